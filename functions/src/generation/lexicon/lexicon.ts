@@ -1,3 +1,4 @@
+import biology from '../data/biology.json';
 import history from '../data/history.json';
 import scientificEnquiry from '../data/scientificEnquiry.json';
 import { contrastSetSchema } from './lexiconSchema';
@@ -6,4 +7,4 @@ import type { ContrastSet } from './types';
 /** The curriculum lexicon, organised by subject and topic. The data files are model-written. */
 export const CONTRAST_SETS: readonly ContrastSet[] = contrastSetSchema
   .array()
-  .parse([...history, ...scientificEnquiry]);
+  .parse([...biology, ...history, ...scientificEnquiry]);
