@@ -1,0 +1,80 @@
+import sharp, { type Sharp } from 'sharp';
+
+import { detectContentType } from './contentType';
+import { openPdf, type PdfFile } from './pdf/pdfFile';
+import { readTextLayer, type TextLayer } from './pdf/readTextLayer';
+import { renderPage, type Raster } from './pdf/renderPage';
+import { createViewport } from './pdf/viewport';
+import type { RotationDegrees } from './types';
+
+const PREVIEW_LONG_SIDE_PIXELS = 1400;
+const PREVIEW_JPEG_QUALITY = 78;
+/** About 240 dots per inch on A4. */
+const OCR_LONG_SIDE_PIXELS = 2800;
+
+export interface PageImage {
+  bytes: Uint8Array;
+  width: number;
+  height: number;
+}
+
+/** One page of a material: a photo, or a page of a PDF. */
+export interface PageSource {
+  /** Returns null for a photo or a damaged page. */
+  readTextLayer(): TextLayer | null;
+  /** Returns null for a damaged page. */
+  getOcrInput(): Uint8Array | Raster | null;
+  renderPreview(rotationDegrees: RotationDegrees): Promise<PageImage>;
+}
+
+async function encodePreview(image: Sharp): Promise<PageImage> {
+  const { data, info } = await image
+    .jpeg({ quality: PREVIEW_JPEG_QUALITY })
+    .toBuffer({ resolveWithObject: true });
+  return { bytes: data, width: info.width, height: info.height };
+}
+
+function createPhotoSource(file: Uint8Array): PageSource {
+  return {
+    readTextLayer: () => null,
+    getOcrInput: () => file,
+    renderPreview: (rotationDegrees) =>
+      encodePreview(
+        sharp(file, { autoOrient: true, failOn: 'error' })
+          .rotate(rotationDegrees)
+          .resize(PREVIEW_LONG_SIDE_PIXELS, PREVIEW_LONG_SIDE_PIXELS, {
+            fit: 'inside',
+            withoutEnlargement: true,
+          })
+          .flatten({ background: 'white' }),
+      ),
+  };
+}
+
+function createPdfPageSource(pdf: PdfFile, pageNumber: number): PageSource {
+  return {
+    readTextLayer: () => pdf.readPage(pageNumber, readTextLayer),
+    getOcrInput: () =>
+      pdf.readPage(pageNumber, (page) =>
+        renderPage(page, createViewport(page, 0), OCR_LONG_SIDE_PIXELS, 'grey'),
+      ),
+    async renderPreview(rotationDegrees) {
+      const raster = pdf.readPage(pageNumber, (page) =>
+        renderPage(page, createViewport(page, rotationDegrees), PREVIEW_LONG_SIDE_PIXELS, 'rgb'),
+      );
+      if (!raster) throw new Error(`FPDF_LoadPage failed for pageNumber ${pageNumber}`);
+      const { pixels, width, height } = raster;
+      return encodePreview(sharp(pixels, { raw: { width, height, channels: 3 } }));
+    },
+  };
+}
+
+/** Returns the pages of `files`, which are one PDF or images in page order. */
+export async function openPageSources(files: Uint8Array[]): Promise<PageSource[]> {
+  const [firstFile] = files;
+  if (!firstFile || (await detectContentType(firstFile)) !== 'application/pdf') {
+    return files.map(createPhotoSource);
+  }
+  const pdf = await openPdf(firstFile);
+  return Array.from({ length: pdf.pageCount }, (_, index) => createPdfPageSource(pdf, index + 1));
+}

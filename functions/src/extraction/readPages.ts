@@ -1,0 +1,89 @@
+import type { OcrEngine } from './ocr/ocrEngine';
+import type { PageSource } from './pageSource';
+import type { TextLayer } from './pdf/readTextLayer';
+import type { ExtractedPage, PositionedPage, RotationDegrees } from './types';
+
+/** OCR replaces a partial text layer only when it finds this many times as many words. */
+const MIN_OCR_WORD_RATIO = 2;
+
+const EMPTY_PAGE: PositionedPage = { width: 1, height: 1, words: [] };
+
+export interface PageReading {
+  pageSource: PageSource;
+  source: ExtractedPage['source'];
+  page: PositionedPage;
+  rotationDegrees: RotationDegrees;
+  isReadable: boolean;
+}
+
+function createTextReading(
+  pageSource: PageSource,
+  { page, rotationDegrees }: TextLayer,
+): PageReading {
+  return { pageSource, source: 'text', page, rotationDegrees, isReadable: true };
+}
+
+async function recognizePage(
+  engine: OcrEngine,
+  pageSource: PageSource,
+  textLayer: TextLayer | null,
+): Promise<PageReading> {
+  const image = pageSource.getOcrInput();
+  const result = image ? await engine.recognizePage(image) : { status: 'unreadable' as const };
+  const { page, rotationDegrees } =
+    result.status === 'read' ? result : { page: EMPTY_PAGE, rotationDegrees: 0 as const };
+  if (
+    textLayer?.quality === 'partial' &&
+    page.words.length < MIN_OCR_WORD_RATIO * textLayer.page.words.length
+  ) {
+    return createTextReading(pageSource, textLayer);
+  }
+  return {
+    pageSource,
+    source: 'ocr',
+    page,
+    rotationDegrees,
+    isReadable: result.status !== 'unreadable',
+  };
+}
+
+/** Returns the positioned words of each page, from its text layer where it has one, else by OCR. */
+export async function readPages(
+  pageSources: PageSource[],
+  onProgress?: (completedPageCount: number) => void,
+): Promise<PageReading[]> {
+  const readings: PageReading[] = [];
+  const ocrQueue: { index: number; pageSource: PageSource; textLayer: TextLayer | null }[] = [];
+  let completedPageCount = 0;
+
+  function completePage(index: number, reading: PageReading): void {
+    readings[index] = reading;
+    completedPageCount += 1;
+    onProgress?.(completedPageCount);
+  }
+
+  async function drainOcrQueue(engine: OcrEngine): Promise<void> {
+    for (let task = ocrQueue.shift(); task; task = ocrQueue.shift()) {
+      completePage(task.index, await recognizePage(engine, task.pageSource, task.textLayer));
+    }
+  }
+
+  pageSources.forEach((pageSource, index) => {
+    const textLayer = pageSource.readTextLayer();
+    if (textLayer?.quality === 'complete')
+      completePage(index, createTextReading(pageSource, textLayer));
+    else ocrQueue.push({ index, pageSource, textLayer });
+  });
+  if (ocrQueue.length === 0) return readings;
+
+  const { createOcrEngine } = await import('./ocr/ocrEngine');
+  const engine = await createOcrEngine();
+  try {
+    // The extra consumer rasterises the next page while every OCR worker is busy.
+    await Promise.all(Array.from({ length: engine.concurrency + 1 }, () => drainOcrQueue(engine)));
+  } finally {
+    ocrQueue.length = 0;
+    await engine.close();
+  }
+  return readings;
+}
