@@ -1,5 +1,11 @@
+import artsAndSociety from '../data/artsAndSociety.json';
 import biology from '../data/biology.json';
+import chemistry from '../data/chemistry.json';
+import english from '../data/english.json';
+import geography from '../data/geography.json';
 import history from '../data/history.json';
+import maths from '../data/maths.json';
+import physics from '../data/physics.json';
 import scientificEnquiry from '../data/scientificEnquiry.json';
 import { contrastSetSchema } from './lexiconSchema';
 import type { ContrastSet } from './types';
@@ -7,4 +13,14 @@ import type { ContrastSet } from './types';
 /** The curriculum lexicon, organised by subject and topic. The data files are model-written. */
 export const CONTRAST_SETS: readonly ContrastSet[] = contrastSetSchema
   .array()
-  .parse([...biology, ...history, ...scientificEnquiry]);
+  .parse([
+    ...artsAndSociety,
+    ...biology,
+    ...chemistry,
+    ...english,
+    ...geography,
+    ...history,
+    ...maths,
+    ...physics,
+    ...scientificEnquiry,
+  ]);
