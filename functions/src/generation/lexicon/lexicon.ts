@@ -1,6 +1,8 @@
 import artsAndSociety from '../data/artsAndSociety.json';
 import biology from '../data/biology.json';
 import chemistry from '../data/chemistry.json';
+import computing from '../data/computing.json';
+import earthAndSpace from '../data/earthAndSpace.json';
 import english from '../data/english.json';
 import geography from '../data/geography.json';
 import history from '../data/history.json';
@@ -17,6 +19,8 @@ export const CONTRAST_SETS: readonly ContrastSet[] = contrastSetSchema
     ...artsAndSociety,
     ...biology,
     ...chemistry,
+    ...computing,
+    ...earthAndSpace,
     ...english,
     ...geography,
     ...history,
