@@ -19,6 +19,10 @@ function findSetIds(predicate) {
 }
 
 describe('CONTRAST_SETS', () => {
+  it('has at least 600 sets', () => {
+    expect(CONTRAST_SETS.length).toBeGreaterThanOrEqual(600);
+  });
+
   it('has unique ids', () => {
     expect(findDuplicates(CONTRAST_SETS.map((set) => set.id))).toEqual([]);
   });
