@@ -1,0 +1,160 @@
+import { describe, expect, it } from 'vitest';
+
+import { createInput } from '../../segments/__tests__/createInput';
+import { writeMathsCandidates } from '../writeMathsCandidates';
+import { listAnswers, solveSheet } from './solveSheet';
+
+describe('a self-contained item', () => {
+  it.each([
+    ['6 x 8 = ____', '48'],
+    ['Work out 305 - 178', '127'],
+    ['14 500 + 2 750 =', '17,250'],
+    ['2 + 5 × 3 =', '17'],
+    ['(0.2)(0.7)', '0.14'],
+    ['3.07 + 1.5 =', '4.57'],
+    ['5.2 ÷ 100 =', '0.052'],
+    ['6 − (−4) =', '10'],
+    ['38 ÷ 5 =', '7 remainder 3'],
+    ['1½ + 2/3 =', '2 1/6'],
+    ['2/3 ÷ 4/5', '5/6'],
+    ['3/5 of 45', '27'],
+    ['35% of £60 =', '£21'],
+    ['£2.80 + £1.70 =', '£4.50'],
+    ['6² + 2³', '44'],
+    ['√144', '12'],
+    ['□ − 16 = 9', '25'],
+    ['8 +      = 15', '7'],
+    ['2/3 = □/15', '10'],
+    ['Solve 4𝑥 − 5 = 23', '7'],
+    ['7n + 1 = 3n + 21', '5'],
+    ['Expand (x + 2)(x − 6)', 'x² − 4x − 12'],
+    ['Simplify 4a + 3b − a + b', '3a + 4b'],
+    ['Factorise 10y + 15', '5(2y + 3)'],
+    ['Factorise x² + x − 20', '(x − 4)(x + 5)'],
+    ['Find the value of 3p − q when p = 4 and q = −2', '14'],
+    ['Round 6,849 to the nearest hundred.', '6,800'],
+    ['Round 7.96 to 1 d.p.', '8.0'],
+    ['Round 0.03718 to 2 significant figures', '0.037'],
+    ['Write 0.00062 in standard form.', '6.2 × 10⁻⁴'],
+    ['3.1 × 10⁴', '31,000'],
+    ['Write 17/5 as a mixed number.', '3 2/5'],
+    ['Write 3 1/4 as an improper fraction.', '13/4'],
+    ['Write 0.45 as a fraction.', '9/20'],
+    ['3/4 = ___%', '75%'],
+    ['What is the value of the 6 in 3.268?', '0.06'],
+    ['2.4 kg = ____ g', '2,400 grams'],
+    ['How many minutes are in 3 hours?', '180 minutes'],
+    ['Find the HCF of 20 and 30', '10'],
+    ['Find the median of 8, 2, 6, 11', '7'],
+    ['31, 27, 23, ___', '19'],
+    ['Decrease 80 by 15%', '68'],
+    ['Share £56 in the ratio 2:5', '£40'],
+    ['What is 100 less than 2,045?', '1,945'],
+    ['Noor has 31 beads. She loses 7. How many beads does she have left?', '24'],
+    ['Kit has £20 and spends 1/4 of it. How much is left?', '£15'],
+  ])('solves %s', (text, answer) => {
+    expect(listAnswers([text])).toEqual([answer]);
+  });
+
+  it.each([
+    ['a date', 'Date: 14/05/2026'],
+    ['a range of years', '1837 - 1901'],
+    ['a page reference', 'See pages 24 - 18'],
+    ['a score', 'Score 7/10'],
+    ['a time slot', '9:15 - 10:00'],
+    ['a count', '3 of 12'],
+    ['an implied product after a division', '8 ÷ 2(1 + 3) ='],
+    ['a root whose bar is lost', '√9 + 16 ='],
+    ['a division by zero', '6 ÷ 0 ='],
+    ['scattered fractions', '2 5 + 1 3 ='],
+    ['a detached exponent', '4,100 = 4.1 × 10 3'],
+    ['a flattened exponent', '4.1 × 103'],
+    ['an unknown symbol', '4 + 6 \uf0b9 2 ='],
+    ['two blanks', '□ × □ = 12'],
+    ['an equation with every solution', '□ × 0 = 0'],
+    ['mixed units', '2 m + 30 cm ='],
+    ['an enormous power', '9^99 ='],
+    ['a story with a further step', 'Noor has 31 beads. She loses 7 each day. How many are left?'],
+  ])('skips %s', (_, text) => {
+    expect(solveSheet([text])).toEqual([]);
+  });
+});
+
+describe('an instruction', () => {
+  it.each([
+    ['Round to the nearest 10.', 'a) 73 b) 285', ['70', '290']],
+    ['Simplify these fractions.', '9/12    4/10', ['3/4', '2/5']],
+    ['Use <, > or = to compare.', '0.7 ___ 0.65', ['> (greater than)']],
+    ['Order from largest to smallest.', '0.3, 0.33, 0.03', ['0.33']],
+    ['Convert to centimetres.', '1) 2.5 m', ['250 centimetres']],
+    ['If a = 5, work out:', '1) 2a + 1', ['11']],
+  ])('"%s" applies to the items below it', (instruction, items, answers) => {
+    expect(listAnswers([instruction, items])).toEqual(answers);
+  });
+
+  it('stays in force after a reminder', () => {
+    expect(listAnswers(['Round to the nearest 10', 'Show your working.', 'a) 73'])).toEqual(['70']);
+  });
+
+  it('ends at the next instruction', () => {
+    expect(listAnswers(['Round to the nearest 10', 'Circle the odd numbers', 'a) 73'])).toEqual([]);
+  });
+
+  it('does not apply to a page number', () => {
+    expect(listAnswers(['Round to the nearest 10', '14'])).toEqual([]);
+  });
+});
+
+describe('a sheet', () => {
+  it.each([
+    '1. 3 × 4 = ___ 2. 9 − 2 = ___',
+    '3 × 4    9 − 2',
+    '3 × 4 = 12 9 − 2 = 7',
+    '3 × 4 = 9 − 2 =',
+    '3 × 4 =\n9 − 2 =',
+    'a) | 3 × 4 | b) | 9 − 2',
+  ])('separates the two problems of %j', (text) => {
+    expect(listAnswers([text])).toEqual(['12', '7']);
+  });
+
+  it('ignores a wrong written answer', () => {
+    expect(listAnswers(['7 × 6 = 44'])).toEqual(['42']);
+  });
+
+  it('asks only the first step of a worked chain', () => {
+    expect(solveSheet(['2 + 3 × 5 = 2 + 15 = 17']).map(({ stem }) => stem)).toEqual([
+      'What is 2 + 3 × 5?',
+    ]);
+  });
+
+  it('asks a commuted fact once', () => {
+    expect(listAnswers(['3 × 8 =', '8 × 3 ='])).toEqual(['24']);
+  });
+
+  it('cites only the problem on a line of several', () => {
+    const text = '1. 3 × 4 = ___ 2. 9 − 2 = ___';
+    const source = solveSheet([text])[1]?.source;
+    expect(text.slice(source?.start, source?.end)).toBe('9 − 2 = ___');
+  });
+
+  it('offers the result of subtracting the smaller digit from the larger', () => {
+    expect(solveSheet(['72 − 38 ='])[0]?.distractors).toContain('46');
+  });
+
+  it('shows the working', () => {
+    expect(solveSheet(['2 + 5 × 3 ='])[0]?.explanation).toContain('5 × 3 = 15, then 2 + 15 = 17');
+  });
+
+  it('keeps the denominator for a child who has not met simplifying', () => {
+    expect(solveSheet(['1/8 + 3/8 ='], 3)[0]?.answer).toBe('4/8');
+  });
+
+  it('tags a concept with few problems by its topic', () => {
+    expect(solveSheet(['15 − 6 ='])[0]?.concept).toBe('Addition and subtraction');
+  });
+
+  it('writes nothing for a list of descending ranges', () => {
+    const input = createInput(['# Dynasties', '2686 - 2181', '2055 - 1650', '1550 - 1069']);
+    expect(writeMathsCandidates(input)).toEqual([]);
+  });
+});

@@ -1,0 +1,42 @@
+import { formatSuperscript } from '../formatNumber';
+
+const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
+  [/⁄/g, '/'],
+  [/[‐‑‒–—]/g, '−'],
+  [/(?<![a-z]{2})-|-(?![a-z])/gi, '−'],
+  [/[*✕✖⨯⋅∙]|(?<=\d )[·•](?= \d)/g, '×'],
+  [/(?<=\d)·(?=\d)/g, '.'],
+  [/➗/g, '÷'],
+  [/_+(?: _+)*|[☐▢◻⬜■◯○△]|\[ ?\]|\( ?\)|\.{3,}|…+\.*|(?<=^|[=+−×÷/] ?)\?/g, '□'],
+  [/[[{]/g, '('],
+  [/[\]}]/g, ')'],
+  [/(?<=\d) (?=%)|(?<=[£$€₱]) (?=\d)/g, ''],
+  // A letter x between two operands is a multiplication sign.
+  [/(?<=[\d)□%²³]|\d ?(?:[cmk]?[mgl]|p))(?: ?[xX] ?(?=[\d□£$€√])| [xX] (?=\(|−\d))/g, ' × '],
+  [/(?<=[\d□)] )(?:plus|add)(?= [\d□−])/gi, '+'],
+  [/(?<=[\d□)] )(?:minus|subtract|take away)(?= [\d□−])/gi, '−'],
+  [/(?<=[\d□)] )(?:times|multiplied by|lots of|groups of)(?= [\d□−])/gi, '×'],
+  [/(?<=[\d□)] )divided by(?= [\d□−])/gi, '÷'],
+  [/(?<=\d) squared\b/gi, '²'],
+  [/(?<=\d) cubed\b/gi, '³'],
+  [/(?:the )?square root of (?=\d)/gi, '√'],
+  [/(?:the )?cube root of (?=\d)/gi, '∛'],
+  // Thousands written with spaces, such as "12 500", but not a list such as "120 340 560".
+  [/(?<![\d.,/] ?|= ?)([1-9]\d?) (\d{3}) (\d{3})(?![\d/]| \d)/g, '$1,$2,$3'],
+  [/(?<![\d.,/] ?|= ?)([1-9]\d?) (\d{3})(?![\d/]| \d)/g, '$1,$2'],
+  [/(?<![\d.,/] ?)([1-9]\d\d) (0\d\d)(?![\d/]| \d)/g, '$1,$2'],
+];
+
+/** Rewrites the many ways to print an operator, a blank or a number into one form each. */
+export function normalizeNotation(text: string): string {
+  const expandedText = text
+    .replace(/[¼-¾⅐-⅞]/g, (fraction) => ` ${fraction.normalize('NFKD')}`)
+    .replace(/[\u{1d400}-\u{1d7ff}]/gu, (letter) => letter.normalize('NFKD'))
+    .replace(/\^(-?\d{1,2})(?![\d./])/g, (_, digits: string) => formatSuperscript(Number(digits)))
+    .replace(/ +/g, ' ')
+    .trim();
+  return REPLACEMENTS.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    expandedText,
+  );
+}

@@ -1,0 +1,117 @@
+import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
+
+import type { Candidate, GenerationInput, SourceSpan } from '../types';
+import { solveAlgebraTasks } from './algebra/solveAlgebraTasks';
+import { solveFractionForms } from './numberTasks/solveFractionForms';
+import { solveAverages, solveCommonFactors, solveSequence } from './numberTasks/solveNumberLists';
+import { solveComparison, solveOrdering, solvePlaceValue } from './numberTasks/solvePlaceValue';
+import { solveProportions } from './numberTasks/solveProportions';
+import { solveRounding } from './numberTasks/solveRounding';
+import { solveStandardForm } from './numberTasks/solveStandardForm';
+import { solveUnitConversion } from './numberTasks/solveUnitConversion';
+import { readSheetItems } from './reading/readSheetItems';
+import { solveStatements } from './solveStatements';
+import { solvePhrase, solveStoryProblem } from './solveWordedProblems';
+import type { Problem, SheetItem, Solver } from './types';
+
+/** A few sums in other material are incidental: a score, a scale or a date. */
+const MIN_PROBLEM_COUNT = 3;
+const MIN_PROBLEM_SHARE = 0.05;
+/** With this many problems the material is a maths sheet, however much prose it has. */
+const SHEET_PROBLEM_COUNT = 6;
+const MIN_CONCEPT_SIZE = 5;
+const MAX_ITEM_COUNT = 3000;
+const CONFIDENCE = 0.95;
+const TRIVIAL_CONFIDENCE = 0.85;
+
+/** The first solver that recognises an item solves it. */
+const SOLVERS: readonly Solver[] = [
+  solveStandardForm,
+  solveRounding,
+  solveUnitConversion,
+  solveComparison,
+  solveAlgebraTasks,
+  solveStatements,
+  solveFractionForms,
+  solveProportions,
+  solvePlaceValue,
+  solveCommonFactors,
+  solveAverages,
+  solveSequence,
+  solveOrdering,
+  solvePhrase,
+  solveStoryProblem,
+];
+
+type SourcedProblem = Problem & { source: SourceSpan };
+
+function solveItem(item: SheetItem, schoolYear: number | null): SourcedProblem[] {
+  for (const solve of SOLVERS) {
+    const problems = solve(item, schoolYear);
+    if (problems.length > 0)
+      return problems.map((problem) => ({ ...problem, source: item.source }));
+  }
+  return [];
+}
+
+function fitsEditor({ distractors, explanation }: Problem): boolean {
+  return distractors.length >= 2 && explanation.length <= QUESTION_LIMITS.maxExplanationLength;
+}
+
+/** True for a sheet of fraction sums whose fractions were all read as separate whole numbers. */
+function hasScatteredFractions(items: readonly SheetItem[]): boolean {
+  const text = items.map((item) => item.text).join('\n');
+  return (
+    /\b(?:denominators?|(?:add|subtract|multiply|divid)\w* fractions)\b/i.test(text) &&
+    !/[\d□]\/[\d□]/.test(text)
+  );
+}
+
+/** Gives "3 × 4" and "4 × 3" one key, since they test one fact. */
+function getFactKey({ stem }: Problem): string {
+  const [, left, operator, right] = /^What is ([\d,.]+) ([+×]) ([\d,.]+)\?$/.exec(stem) ?? [];
+  return `maths:${operator ? [left, right].sort().join(operator) : stem}`;
+}
+
+/** Uses the broader topic when a problem's concept would be too small to master. */
+function selectConcept(problem: Problem, problems: readonly Problem[]): string {
+  const siblings = problems.filter(({ topic }) => topic === problem.topic);
+  const countConcept = (concept: string): number =>
+    siblings.filter((other) => other.concept === concept).length;
+  const isOnlyConcept = countConcept(problem.concept) === siblings.length;
+  return isOnlyConcept || countConcept(problem.concept) >= MIN_CONCEPT_SIZE
+    ? problem.concept
+    : problem.topic;
+}
+
+/** Writes a question for each problem on a maths sheet that can be solved exactly. */
+export function writeMathsCandidates({ pages, schoolYear }: GenerationInput): Candidate[] {
+  const allItems = readSheetItems(pages);
+  if (hasScatteredFractions(allItems)) return [];
+  const items = allItems.filter(({ text }) => /[\d²³]|\b[a-z] [+−×]/.test(text));
+  const problemsByKey = new Map<string, SourcedProblem>();
+  for (const problem of items
+    .slice(0, MAX_ITEM_COUNT)
+    .flatMap((item) => solveItem(item, schoolYear))) {
+    const factKey = getFactKey(problem);
+    if (fitsEditor(problem) && !problemsByKey.has(factKey)) problemsByKey.set(factKey, problem);
+  }
+  const problems = [...problemsByKey.values()];
+  const clearCount = problems.filter(({ isAmbiguous }) => !isAmbiguous).length;
+  const isIncidental =
+    clearCount < SHEET_PROBLEM_COUNT && clearCount < allItems.length * MIN_PROBLEM_SHARE;
+  if (clearCount < MIN_PROBLEM_COUNT || isIncidental) return [];
+
+  return [...problemsByKey].map(([factKey, problem]) => ({
+    stem: problem.stem,
+    answer: problem.answer,
+    distractors: problem.distractors,
+    explanation: problem.explanation,
+    concept: selectConcept(problem, problems),
+    source: problem.source,
+    factKey,
+    confidence: /^What is (?:[01] . \d+|\d+ . [01])\?$/.test(problem.stem)
+      ? TRIVIAL_CONFIDENCE
+      : CONFIDENCE,
+  }));
+}
