@@ -1,0 +1,84 @@
+import { countMentions } from '../analysis/mentions';
+import type { StudyText } from '../analysis/studyText';
+import { countShared, getContentStems } from '../language/contentWords';
+import { capitalize, getIndefiniteArticle, isPlural } from '../language/inflection';
+import type { LexiconTerm } from '../lexicon/types';
+import {
+  getSpellings,
+  isMentioned,
+  type LexiconEntry,
+  type LexiconMatch,
+} from '../terms/lexiconMatches';
+import type { Distractor } from './types';
+
+/** Returns the spelling of `member` that the material uses, or else the lexicon's own. */
+function getSpelling(member: LexiconTerm, text: StudyText): string {
+  return getSpellings(member).find((spelling) => countMentions(spelling, text) > 0) ?? member.term;
+}
+
+/** Returns the member as it stands in a sentence: "the nucleus", "a gas", "friction". */
+export function writeWithArticle({ set, member }: LexiconEntry, spelling = member.term): string {
+  if (member.takesDefiniteArticle) return `the ${spelling}`;
+  const isCountable = member.plural !== undefined && set.termType === 'noun';
+  return isCountable ? `${getIndefiniteArticle(spelling)} ${spelling}` : spelling;
+}
+
+export function writeGlossSentence(entry: LexiconEntry, spelling = entry.member.term): string {
+  const { set, member } = entry;
+  if (set.termType === 'verb' || set.termType === 'adjective') {
+    return `“${capitalize(spelling)}” means ${member.gloss}.`;
+  }
+  const isMany = !member.plural && isPlural(spelling);
+  const isPast = set.termType === 'person' && /^(history|science)/.test(set.id);
+  const verb = isPast ? (isMany ? 'were' : 'was') : isMany ? 'are' : 'is';
+  return `${capitalize(writeWithArticle(entry, spelling))} ${verb} ${member.gloss}.`;
+}
+
+/** Returns whether `claim` fits every member of the set, and so cannot single out one. */
+export function isSharedProperty(claim: string, { set }: LexiconEntry): boolean {
+  const claimStems = getContentStems(claim);
+  const sharedStems = getContentStems([...set.sharedProperties, set.category].join(' '));
+  return claimStems.size - countShared(claimStems, sharedStems) < 1;
+}
+
+/** Returns the other members of the match's set that `claim` does not describe, taught ones first. */
+export function findRivalMembers(
+  match: LexiconMatch,
+  claim: string,
+  text: StudyText,
+): LexiconTerm[] {
+  const claimStems = getContentStems(claim);
+  const ownStems = getContentStems(match.member.gloss);
+  return match.set.terms
+    .filter((member) => {
+      const glossStems = [...getContentStems(member.gloss)];
+      const distinctCount = glossStems.filter(
+        (stem) => claimStems.has(stem) && !ownStems.has(stem),
+      ).length;
+      return (
+        member !== match.member && (distinctCount === 0 || distinctCount < match.glossOverlapCount)
+      );
+    })
+    .sort((first, second) => Number(isMentioned(second, text)) - Number(isMentioned(first, text)));
+}
+
+/** Returns the rival members as distractors in the number and form of `answer`. */
+export function findLexiconDistractors(
+  answer: string,
+  match: LexiconMatch,
+  claim: string,
+  text: StudyText,
+): Distractor[] {
+  const { set, suffix } = match;
+  const needsPlural = !suffix && isPlural(answer) && set.termType === 'noun';
+  return findRivalMembers(match, claim, text).map((member) => {
+    const spelling = getSpelling(member, text);
+    const isName = set.termType !== 'noun' || /^\p{Lu}/u.test(spelling);
+    const form = needsPlural ? (member.plural ?? spelling) : spelling;
+    const article = isName && member.takesDefiniteArticle && !suffix ? 'the ' : '';
+    return {
+      text: suffix ? `${form} ${suffix}` : article + form,
+      contrast: writeGlossSentence({ set, member }, spelling),
+    };
+  });
+}

@@ -1,0 +1,196 @@
+import type { TextRange } from '../../extraction/types';
+import { countMentions } from '../analysis/mentions';
+import { createSpan } from '../analysis/sentences';
+import type { StudyText } from '../analysis/studyText';
+import type { Passage } from '../blocks/classifyBlocks';
+import { splitLabel, type WordClass } from '../blocks/labels';
+import { getContentStems, getTermKey, splitWords } from '../language/contentWords';
+import { capitalize } from '../language/inflection';
+import { removeAsides } from '../language/parseClauses';
+import { isSelfContained } from '../language/selfContainment';
+import { splitSentences } from '../language/splitSentences';
+import { isUsuallyCapitalized, tagWords } from '../language/tagWords';
+import {
+  createWordSet,
+  findTokenIndex,
+  isWord,
+  joinTokens,
+  type Token,
+  trimPunctuation,
+} from '../language/tokens';
+import { getFrequency } from '../language/wordNet';
+import { getLexiconEntries, getSpellings } from '../terms/lexiconMatches';
+import { getMeaningForm } from './meanings';
+import { findTables } from './tables';
+import type { Definition } from './types';
+
+/** A headword and the range of the text beside it. */
+interface Entry {
+  passage: Passage;
+  headword: string;
+  body: TextRange;
+  wordClass?: WordClass;
+  /** True when the headword is in the same block, so that the excerpt can include it. */
+  isInline: boolean;
+}
+
+/** Labels that organise a page rather than name something that it teaches. */
+const ORGANIZING_WORDS = createWordSet(`note example tip hint name date remember step source
+  objective aim goal answer question task activity material equipment method result conclusion
+  warning caution safety direction instruction summary topic title subject year unit lesson chapter
+  part section page fact focus challenge extension homework author credit definition meaning
+  vocabulary keyword word term key purpose location born died advantage disadvantage cause effect
+  important problem solution reason idea introduction overview review think explanation week day`);
+const TERM_HEADER = /\b(words?|terms?|vocabulary|keywords?|concepts?)\b/i;
+const MEANING_HEADER =
+  /\b(definitions?|meanings?|means|descriptions?|explanations?|functions?|roles?|jobs?|what (it|they))\b/i;
+
+function isHeadword({ headword, wordClass }: Entry): boolean {
+  const words = splitWords(headword.toLowerCase());
+  if (words.length > 5 || /\d{2}|^\d|[?!_]/.test(headword) || headword.length < 2) return false;
+  if (wordClass) return true;
+  const keyWords = getTermKey(headword).split(' ');
+  if (keyWords.every((word) => ORGANIZING_WORDS.has(word) || /^(\d+|.)$/.test(word))) return false;
+  if (/\b(example|fact|tip|question|objective|credit)$/.test(keyWords.join(' '))) return false;
+  return !/^(how|what|why|when|where|who|did|for|in|by|on)$/.test(words[0] ?? '');
+}
+
+function findLabelledEntries({ passages }: StudyText): Entry[] {
+  const entries = passages.flatMap((passage) => {
+    const label = passage.role === 'glossary' ? splitLabel(passage.block) : null;
+    return label ? [{ passage, label }] : [];
+  });
+  return entries
+    .filter(({ passage, label }) => {
+      const neighbourCount = entries.filter(
+        (other) => other.passage.pageNumber === passage.pageNumber,
+      ).length;
+      return (
+        label.isBold ||
+        label.wordClass ||
+        neighbourCount >= 3 ||
+        getLexiconEntries(label.text).length > 0
+      );
+    })
+    .map(({ passage, label }) => ({
+      passage,
+      headword: label.text,
+      body: { start: label.bodyStart, end: passage.block.text.length },
+      wordClass: label.wordClass,
+      isInline: true,
+    }));
+}
+
+function findTableEntries(text: StudyText): Entry[] {
+  return findTables(text).flatMap(({ header, rows }) => {
+    const namedColumn =
+      header?.findIndex((cell, index) => index > 0 && MEANING_HEADER.test(cell)) ?? -1;
+    const isWordList =
+      rows.every(({ cells }) => cells.length === 2) &&
+      (!header || TERM_HEADER.test(header[0] ?? ''));
+    const column = namedColumn < 0 && isWordList ? 1 : namedColumn;
+    return rows.flatMap(({ passage, cells }) => {
+      const body = passage.block.table?.cells[column];
+      return body ? [{ passage, headword: cells[0] ?? '', body, isInline: true }] : [];
+    });
+  });
+}
+
+/** Finds a heading that is followed by one phrase, as on a flash card or a knowledge organiser. */
+function findHeadedEntries({ passages }: StudyText): Entry[] {
+  return passages.flatMap((passage, index) => {
+    const previous = passages[index - 1];
+    const isCard =
+      previous?.role === 'heading' &&
+      passage.role === 'exposition' &&
+      passage.block.type !== 'list_item';
+    if (!isCard || !/^(an?|the|when|to) \p{Ll}.*\.$/iu.test(passage.block.text)) return [];
+    const body = { start: 0, end: passage.block.text.length };
+    return [{ passage, headword: previous.block.text, body, isInline: false }];
+  });
+}
+
+/** Returns `phrase`, which a heading or list may capitalise, as running text would write it. */
+export function restoreCase(phrase: string, text: StudyText): string {
+  const spelling = getLexiconEntries(phrase)
+    .flatMap(({ member }) => [...getSpellings(member), member.plural ?? ''])
+    .find((form) => form.toLowerCase() === phrase.toLowerCase());
+  if (spelling) return spelling;
+  const words = phrase.split(' ');
+  const isName = (word: string): boolean =>
+    text.properWords.has(word) || isUsuallyCapitalized(word);
+  if (words.length > 1 && words.some(isName) && /^\p{Lu}/u.test(words.at(-1) ?? '')) return phrase;
+  return words
+    .map((word) => (/^\p{Lu}{2,4}s?$/u.test(word) || isName(word) ? word : word.toLowerCase()))
+    .join(' ');
+}
+
+function guessWordClass(term: string, meaning: readonly Token[]): WordClass {
+  if (meaning[0]?.tag === 'infinitive') return 'verb';
+  const isAdjective = getFrequency(term, 'adjective') > getFrequency(term, 'noun');
+  return isAdjective && !isWord(meaning[0], 'a', 'an', 'the') ? 'adjective' : 'noun';
+}
+
+function readMeaning(sentence: string, text: StudyText): Token[] {
+  const tokens = removeAsides(
+    tagWords(sentence, { properWords: text.properWords, isFragment: true }),
+  );
+  const end = findTokenIndex(
+    tokens,
+    (token) =>
+      isWord(token, ';', ':', 'e.g.', 'i.e.', '–', '—') ||
+      (token.lower === 'for' && isWord(tokens[tokens.indexOf(token) + 1], 'example')),
+  );
+  const isIntroduced =
+    isWord(tokens[0], 'this', 'it', 'these', 'they') &&
+    isWord(tokens[1], 'is', 'are', 'was', 'were', 'means');
+  return trimPunctuation(tokens.slice(isIntroduced ? 2 : 0, end));
+}
+
+function toDefinition(entry: Entry, text: StudyText): Definition[] {
+  const { passage, body } = entry;
+  const bodyText = passage.block.text.slice(body.start, body.end);
+  const [sentence] = splitSentences(bodyText);
+  if (!sentence || !isHeadword(entry) || /\?$|_{2}/.test(bodyText)) return [];
+  const meaning = readMeaning(bodyText.slice(sentence.start, sentence.end), text);
+  const [, article, headword = ''] =
+    /^(?:(an?|the) )?(.*?)(?: \(.*\))?:?$/i.exec(entry.headword) ?? [];
+  const term = restoreCase(headword, text);
+  const wordClass = entry.wordClass ?? guessWordClass(term, meaning);
+  const parsedForm = getMeaningForm(meaning) ?? (entry.wordClass ? 'gloss' : null);
+  const form = parsedForm && wordClass !== 'noun' ? 'gloss' : parsedForm;
+  const isSubstantial = getContentStems(joinTokens(meaning)).size >= (entry.wordClass ? 1 : 2);
+  const isTaught =
+    entry.isInline || countMentions(term, text) > 1 || getLexiconEntries(term).length > 0;
+  if (!form || !isSubstantial || !isTaught || !isSelfContained(meaning, tagWords(term))) return [];
+  const isPast = meaning.some(({ isFinite, verbForm }) => isFinite && verbForm === 'past');
+  const statement =
+    form === 'predicate'
+      ? `${capitalize(term)}: ${joinTokens(meaning)}.`
+      : `“${capitalize(term)}” means ${joinTokens(meaning)}.`;
+  const source = createSpan(passage, { start: 0, end: body.start + sentence.end });
+  return [
+    {
+      term,
+      article: article?.toLowerCase() ?? null,
+      wordClass,
+      meaning,
+      form,
+      isPast,
+      evidence: 'naming',
+      passage,
+      source,
+      statement,
+    },
+  ];
+}
+
+/** Returns the definitions that the layout marks: glossary lines, word tables and cards. */
+export function findGlossaryDefinitions(text: StudyText): Definition[] {
+  const entries = [
+    ...findLabelledEntries(text),
+    ...findTableEntries(text),
+    ...findHeadedEntries(text),
+  ];
+  return entries.flatMap((entry) => toDefinition(entry, text));
+}

@@ -1,0 +1,65 @@
+import { getContentStems } from '../language/contentWords';
+import { getVerbReadings } from '../language/inflection';
+import { findMainVerbIndex, findNounPhraseEnd, getHead, isComplete } from '../language/phrases';
+import { createWordSet, isWord, joinTokens, type Token } from '../language/tokens';
+
+/** How a meaning is worded, which decides the questions that it fits. */
+export type MeaningForm = 'noun_phrase' | 'condition' | 'predicate' | 'gloss';
+
+const EMPTY_HEADS = createWordSet('type kind sort form piece one');
+const OPINION_WORDS = createWordSet(`important amazing interesting useful good bad great wonderful
+  beautiful fascinating essential vital easy difficult unusual special fun incredible remarkable
+  popular key crucial example problem reason idea best favourite favorite`);
+
+/** Returns the form of `tokens` as the meaning of a term, or null if they are no single phrase. */
+export function getMeaningForm(tokens: readonly Token[]): MeaningForm | null {
+  const [first, second] = tokens;
+  if (!first || !isComplete(tokens)) return null;
+  if (isWord(first, 'when'))
+    return findMainVerbIndex(tokens) === tokens.length ? 'condition' : null;
+  const isThirdPerson = getVerbReadings(first.lower).some(({ form }) => form === 'third_person');
+  const startsObject = second?.tag === 'determiner' || second?.tag === 'noun';
+  if (first.isFinite || (isThirdPerson && startsObject)) return 'predicate';
+  if (findMainVerbIndex(tokens) < tokens.length && !hasContactClause(tokens)) return null;
+  const isPhrase = findNounPhraseEnd(tokens, 0) > 0 && first.tag !== 'verb';
+  return isPhrase ? 'noun_phrase' : 'gloss';
+}
+
+/** Returns whether the first finite verb belongs to a relative clause with no "that": "the space a gas fills". */
+function hasContactClause(tokens: readonly Token[]): boolean {
+  return tokens
+    .slice(0, findMainVerbIndex(tokens))
+    .some(
+      (token, index) =>
+        ['determiner', 'pronoun'].includes(token.tag) &&
+        ['noun', 'pronoun'].includes(tokens[index - 1]?.tag ?? ''),
+    );
+}
+
+/** Returns the noun that says what kind of thing is meant: "rock" in "a type of rock that floats". */
+export function getGenus(tokens: readonly Token[]): Token | undefined {
+  const end = findNounPhraseEnd(tokens, 0);
+  const head = getHead(tokens);
+  const isEmpty = EMPTY_HEADS.has(head?.lemma ?? '') && isWord(tokens[end], 'of');
+  return isEmpty ? getGenus(tokens.slice(end + 1)) : head;
+}
+
+export function isOpinion(tokens: readonly Token[]): boolean {
+  const phrase = tokens.slice(0, findNounPhraseEnd(tokens, 0));
+  return phrase.some(({ lower, tag }) => OPINION_WORDS.has(lower) && tag !== 'proper');
+}
+
+export function hasSuperlative(tokens: readonly Token[]): boolean {
+  return tokens.some(
+    ({ tag, lower }) =>
+      /^(first|last|only|main|most|capital|chief)$/.test(lower) ||
+      (tag === 'adjective' && /...est$/.test(lower)),
+  );
+}
+
+/** Returns whether a noun phrase says enough beyond its head to pick out one thing. */
+export function isDistinctive(tokens: readonly Token[]): boolean {
+  const stemCount = getContentStems(joinTokens(tokens)).size;
+  const hasPostmodifier = findNounPhraseEnd(tokens, 0) < tokens.length;
+  return hasPostmodifier ? stemCount >= 2 : stemCount >= 4;
+}

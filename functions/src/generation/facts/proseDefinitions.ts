@@ -1,0 +1,202 @@
+import { type Clause, writeStatement } from '../analysis/clauses';
+import { countMentions } from '../analysis/mentions';
+import { isBold } from '../analysis/sentences';
+import type { StudyText } from '../analysis/studyText';
+import { getContentStems, getTermKey } from '../language/contentWords';
+import { getMainVerb, getPredicate, isCopular, isPastTense } from '../language/parseClauses';
+import { findExtendedPhraseEnd, findNounPhraseEnd, removeArticle } from '../language/phrases';
+import { isSelfContained } from '../language/selfContainment';
+import { isNoun, isWord, joinTokens, type Token } from '../language/tokens';
+import { findLexiconMatches, getLexiconEntries } from '../terms/lexiconMatches';
+import { findName, findNameEnd } from '../terms/names';
+import { getMeaningForm, hasSuperlative, isDistinctive, isOpinion } from './meanings';
+import type { Definition } from './types';
+
+const NAMING_VERB =
+  /^(is|are|was|were) (often |sometimes |usually |commonly |simply )?(called|known as|termed|named|referred to as) /;
+const DEFINING_VERB =
+  /^(means|refers? to|(is|are|can be) defined as|(is|are) (the|a) (name|word|term) (for|given to|used for|used to describe)|(occurs|happens|takes place)(?= when)) /;
+
+export function removeQuotes(tokens: readonly Token[]): Token[] {
+  return tokens.filter(({ text }) => !/^["“”‘’']$/.test(text));
+}
+
+/** Returns the term that starts `tokens`, with its article, or [] if they start with none. */
+export function readTerm(tokens: readonly Token[]): Token[] {
+  const start = isWord(tokens[0], 'a', 'an', 'the', 'its', 'their') ? 1 : 0;
+  const extendedEnd = findExtendedPhraseEnd(tokens, start);
+  const isListed = getLexiconEntries(joinTokens(tokens.slice(start, extendedEnd))).length > 0;
+  const isLoneWord =
+    tokens.length === start + 1 && ['verb', 'adjective'].includes(tokens[start]?.tag ?? '');
+  const end = isListed
+    ? extendedEnd
+    : Math.max(findNounPhraseEnd(tokens, start), findNameEnd(tokens, start));
+  const words = tokens.slice(start, isLoneWord ? start + 1 : end);
+  const isPlain = words.every(
+    ({ tag }, index) => index > 0 || !['determiner', 'pronoun', 'number', 'adverb'].includes(tag),
+  );
+  return words.length > 0 && words.length <= 5 && isPlain
+    ? tokens.slice(0, start + words.length)
+    : [];
+}
+
+/** Returns the words after the verb phrase that `pattern` matches, or null if it does not match. */
+function readAfterVerb(clause: Clause, pattern: RegExp): Token[] | null {
+  const predicate = getPredicate(clause);
+  const match = pattern.exec(`${predicate.map(({ lower }) => lower).join(' ')} `);
+  return match ? predicate.slice(match[0].trim().split(' ').length) : null;
+}
+
+/** Returns the term that `clause` gives as a name: "… is called a delta". */
+export function readGivenName(clause: Clause): Token[] {
+  const words = removeQuotes(readAfterVerb(clause, NAMING_VERB) ?? []);
+  const term = readTerm(words);
+  const next = words[term.length];
+  return !next ||
+    isWord(next, 'or', 'because') ||
+    (isWord(next, 'and') && words[term.length + 1]?.isFinite)
+    ? term
+    : [];
+}
+
+function createDefinition(
+  clause: Clause,
+  term: Token[],
+  meaning: Token[],
+  evidence: Definition['evidence'],
+): Definition[] {
+  const form = getMeaningForm(meaning);
+  if (
+    !form ||
+    form === 'predicate' ||
+    !isSelfContained(meaning, clause.subject === meaning ? [] : term)
+  )
+    return [];
+  const hasArticle = ['determiner'].includes(term[0]?.tag ?? '');
+  const words = term.slice(hasArticle ? 1 : 0);
+  return [
+    {
+      term: joinTokens(words),
+      article: hasArticle ? (term[0]?.lower.replace(/its|their/, 'the') ?? '') : '',
+      wordClass: words.at(-1)?.tag === 'adjective' ? 'adjective' : 'noun',
+      meaning,
+      form,
+      isPast: isPastTense(clause),
+      evidence,
+      passage: clause.sentence.passage,
+      source: clause.source,
+      statement: writeStatement(clause),
+    },
+  ];
+}
+
+function findCalledDefinition(clause: Clause): Definition[] {
+  const term = readGivenName(clause);
+  const { subject, lead } = clause;
+  if (term.length === 0) return [];
+  if (isWord(subject[0], 'it', 'this') && isWord(lead[0], 'when')) {
+    return createDefinition(clause, term, lead, 'naming');
+  }
+  return isDistinctive(subject) && !clause.isResolved
+    ? createDefinition(clause, term, subject, 'naming')
+    : [];
+}
+
+function isTermTaught(
+  term: Token[],
+  meaning: Token[],
+  clause: Clause,
+  text: StudyText,
+): Definition['evidence'] | null {
+  const words = removeArticle(term);
+  const phrase = joinTokens(words);
+  const isName =
+    words.every(({ tag }) => tag === 'proper') || findName(phrase, text.names) !== undefined;
+  const isUnique = isWord(meaning[0], 'the') || meaning[0]?.tag === 'possessive';
+  const hasClause = meaning.some(
+    ({ tag }) => tag === 'relative' || tag === 'subordinator' || tag === 'verb',
+  );
+  if (isName)
+    return (isUnique || hasClause) && (isDistinctive(meaning) || hasSuperlative(meaning))
+      ? 'description'
+      : null;
+  if (!isDistinctive(meaning)) return null;
+  const isMarked = isBold(words, clause.sentence) || text.boldKeys.has(getTermKey(phrase));
+  const [match] = findLexiconMatches(phrase, joinTokens(meaning), clause.sentence.passage, text);
+  const glossOverlapCount = match?.glossOverlapCount ?? 0;
+  if (isBold(words, clause.sentence) || glossOverlapCount >= 2) return 'naming';
+  const isHeading = clause.sentence.passage.headings.some((heading) =>
+    getTermKey(heading).includes(getTermKey(phrase)),
+  );
+  const isGeneric = !isWord(term[0], 'the') || match !== undefined;
+  const isRepeated = countMentions(phrase, text) >= 3 && isGeneric;
+  const isDetailed = getContentStems(joinTokens(meaning)).size >= 3 && (hasClause || isUnique);
+  return (isMarked || isHeading || isRepeated || match) && isDetailed ? 'description' : null;
+}
+
+function findStatedDefinition(clause: Clause, text: StudyText): Definition[] {
+  const subject = removeQuotes(clause.subject).filter(
+    (token, index) => index !== 1 || !isWord(token, 'word', 'term'),
+  );
+  const term = readTerm(subject);
+  if (
+    term.length !== subject.length ||
+    isWord(term[0], 'its', 'their') ||
+    isWord(clause.lead[0], 'if', 'when')
+  )
+    return [];
+  const defined = readAfterVerb(clause, DEFINING_VERB);
+  const continuation = isWord(clause.tail[0], 'such', 'which', 'where') ? [] : clause.tail;
+  const meaning = removeQuotes(defined ?? (isCopular(clause) ? clause.complement : []));
+  if (
+    meaning.length === 0 ||
+    (isOpinion(meaning) && !meaning.some(({ tag }) => tag === 'relative'))
+  )
+    return [];
+  if (isNoun(continuation[0]) || meaning.some((token) => isWord(token, 'because', 'called')))
+    return [];
+  if (defined)
+    return isDistinctive(meaning) || isWord(meaning[0], 'when')
+      ? createDefinition(clause, term, meaning, 'naming')
+      : [];
+  const isDefining = getMeaningForm(meaning) !== 'gloss' || isWord(meaning[0], 'how', 'where');
+  const evidence = isDefining ? isTermTaught(term, meaning, clause, text) : null;
+  return evidence ? createDefinition(clause, term, meaning, evidence) : [];
+}
+
+/** Finds "The longest river in Africa is the Nile", where the description comes first. */
+function findInvertedDefinition(clause: Clause, text: StudyText): Definition[] {
+  const { subject, complement } = clause;
+  const term = readTerm(complement);
+  const isDescription =
+    (isWord(subject[0], 'the') || subject[0]?.tag === 'possessive') && isDistinctive(subject);
+  if (
+    !isCopular(clause) ||
+    !isDescription ||
+    term.length !== complement.length ||
+    !isNoun(term.at(-1))
+  )
+    return [];
+  const phrase = joinTokens(removeArticle(term));
+  const isKnown =
+    isBold(term.slice(-1), clause.sentence) ||
+    findName(phrase, text.names) !== undefined ||
+    (!isWord(term[0], 'a', 'an') &&
+      findLexiconMatches(phrase, joinTokens(subject), clause.sentence.passage, text).length > 0);
+  return isKnown && clause.tail.length === 0
+    ? createDefinition(clause, term, subject, 'description')
+    : [];
+}
+
+/** Returns the definitions that running text states. */
+export function findProseDefinitions(text: StudyText): Definition[] {
+  return text.clauses.flatMap((clause) => {
+    if (!getMainVerb(clause) || /example|instance/.test(clause.connective)) return [];
+    const definitions = [
+      ...findCalledDefinition(clause),
+      ...findStatedDefinition(clause, text),
+      ...findInvertedDefinition(clause, text),
+    ];
+    return definitions.slice(0, 1);
+  });
+}

@@ -1,0 +1,35 @@
+import type { Passage } from '../blocks/classifyBlocks';
+import type { WordClass } from '../blocks/labels';
+import type { Token } from '../language/tokens';
+import type { SourceSpan } from '../types';
+import type { MeaningForm } from './meanings';
+
+export interface Fact {
+  passage: Passage;
+  source: SourceSpan;
+  /** The fact as a sentence that can open an explanation. */
+  statement: string;
+}
+
+/** A term with its meaning. */
+export interface Definition extends Fact {
+  /** Without an article. */
+  term: string;
+  /** The article that the material puts before the term; null when it shows none either way. */
+  article: string | null;
+  wordClass: WordClass;
+  meaning: Token[];
+  form: MeaningForm;
+  isPast: boolean;
+  /** "naming": the material presents the term as the word for the meaning, by layout or wording. */
+  evidence: 'naming' | 'description';
+}
+
+/** A sentence that describes something and then names it: "Leaves hold a green pigment called …". */
+export interface Naming extends Fact {
+  term: string;
+  description: string;
+  /** The words that ask for the name: "What is this pigment called?". */
+  request: string;
+  genus: string | null;
+}

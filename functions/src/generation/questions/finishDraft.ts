@@ -1,0 +1,75 @@
+import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
+
+import type { Distractor } from '../distractors/types';
+import { countShared, getContentStems } from '../language/contentWords';
+import { capitalize } from '../language/inflection';
+import { isSuitable } from '../selection/suitability';
+import type { Candidate } from '../types';
+import type { Draft } from './draft';
+
+const DISTRACTOR_COUNT = QUESTION_LIMITS.maxOptionCount - 1;
+const MAX_STEM_LENGTH = 230;
+const MAX_PRIMARY_STEM_LENGTH = 170;
+const LAST_LOWER_PRIMARY_YEAR = 4;
+const TWO_OPTION_PENALTY = 0.15;
+
+/** Returns the best distractors, with a longer one swapped in if the answer would be the longest. */
+function chooseDistractors({ answer, distractors }: Draft): Distractor[] {
+  const usable = distractors.filter(
+    ({ text }) => text.length <= QUESTION_LIMITS.maxOptionLength && isSuitable(text),
+  );
+  const chosen = usable.slice(0, DISTRACTOR_COUNT);
+  const isLonger = ({ text }: Distractor): boolean => text.length >= answer.length;
+  const longer = usable.slice(0, DISTRACTOR_COUNT + 2).find(isLonger);
+  return longer && !chosen.some(isLonger) ? [...chosen.slice(0, -1), longer] : chosen;
+}
+
+/** Returns whether the stem repeats a word of the answer that no distractor can match. */
+function givesAnswerAway({ stem, answer }: Draft, distractors: readonly Distractor[]): boolean {
+  const stemWords = getContentStems(stem);
+  const answerWords = getContentStems(answer);
+  const echoCount = countShared(answerWords, stemWords);
+  if (echoCount === 0) return false;
+  const rivalEchoCounts = distractors.map(({ text }) =>
+    countShared(getContentStems(text), stemWords),
+  );
+  return echoCount === answerWords.size || rivalEchoCounts.every((count) => count < echoCount);
+}
+
+function writeExplanation({ fact }: Draft, distractors: readonly Distractor[]): string {
+  const contrasts = distractors
+    .flatMap(({ contrast }) => contrast ?? [])
+    .filter((sentence) => isSuitable(sentence));
+  const contrast = contrasts.find(
+    (sentence) =>
+      sentence !== fact.statement &&
+      fact.statement.length + sentence.length < QUESTION_LIMITS.maxExplanationLength,
+  );
+  return contrast ? `${fact.statement} ${contrast}` : fact.statement;
+}
+
+/** Returns `draft` as a candidate under `concepts` (narrowest first), or null if its wording fails. */
+export function finishDraft(
+  draft: Draft,
+  concepts: readonly string[],
+  schoolYear: number | null,
+): Candidate | null {
+  const distractors = chooseDistractors(draft);
+  const maxStemLength =
+    (schoolYear ?? Infinity) <= LAST_LOWER_PRIMARY_YEAR ? MAX_PRIMARY_STEM_LENGTH : MAX_STEM_LENGTH;
+  const [concept, ...broaderConcepts] = concepts;
+  if (!concept || draft.stem.length > maxStemLength || givesAnswerAway(draft, distractors))
+    return null;
+  return {
+    stem: capitalize(draft.stem),
+    answer: capitalize(draft.answer),
+    distractors: distractors.map(({ text }) => capitalize(text)),
+    explanation: writeExplanation(draft, distractors),
+    concept,
+    broaderConcepts,
+    source: draft.fact.source,
+    factKey: draft.factKey,
+    form: draft.form,
+    confidence: draft.confidence - (distractors.length === 1 ? TWO_OPTION_PENALTY : 0),
+  };
+}

@@ -1,0 +1,86 @@
+import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
+import { getComparisonKey } from '@pagesprout/domain/text';
+
+import { countShared, getContentStems, getTermKey } from '../language/contentWords';
+import type { Candidate } from '../types';
+
+export const MIN_CONFIDENCE = 0.6;
+
+/** What one more question costs for each chosen question that it resembles in this way. */
+const REPETITION_COSTS = { block: 0.02, page: 0.1, form: 0.008, answer: 0.08 } as const;
+const LONGEST_ANSWER_COST = 0.12;
+const MAX_WORDING_OVERLAP = 0.75;
+
+function isAnswerLongest({ answer, distractors }: Candidate): boolean {
+  return distractors.every(({ length }) => length < answer.length);
+}
+
+function isSameBlock({ source: first }: Candidate, { source: second }: Candidate): boolean {
+  return first.pageNumber === second.pageNumber && first.blockIndex === second.blockIndex;
+}
+
+/** Returns whether two questions test the same knowledge. Only expository ones have a `form`. */
+function isDuplicate(first: Candidate, second: Candidate): boolean {
+  if (first.factKey === second.factKey) return true;
+  const isSameStem = getComparisonKey(first.stem) === getComparisonKey(second.stem);
+  if (!first.form || !second.form) return isSameStem && first.answer === second.answer;
+  const firstStems = getContentStems(`${first.stem} ${first.answer}`);
+  const secondStems = getContentStems(`${second.stem} ${second.answer}`);
+  const overlap =
+    countShared(firstStems, secondStems) / Math.min(firstStems.size, secondStems.size);
+  const isSameAnswer = getTermKey(first.answer) === getTermKey(second.answer);
+  const isCrossed =
+    getTermKey(first.stem).includes(getTermKey(second.answer)) &&
+    getTermKey(second.stem).includes(getTermKey(first.answer));
+  return (
+    isSameStem ||
+    ((isSameAnswer || isCrossed) && overlap >= (isSameAnswer ? 0.5 : MAX_WORDING_OVERLAP))
+  );
+}
+
+function getScore(candidate: Candidate, chosen: readonly Candidate[], pageCount: number): number {
+  const countChosen = (test: (other: Candidate) => boolean): number => chosen.filter(test).length;
+  const pageQuota = QUESTION_LIMITS.maxGeneratedCountPerMaterial / pageCount;
+  const chanceCount = chosen.reduce(
+    (sum, { distractors }) => sum + 1 / (distractors.length + 1),
+    0,
+  );
+  const isBiasedToLongest =
+    isAnswerLongest(candidate) && countChosen(isAnswerLongest) >= chanceCount;
+  return (
+    candidate.confidence -
+    REPETITION_COSTS.block * countChosen((other) => isSameBlock(candidate, other)) -
+    (REPETITION_COSTS.page *
+      countChosen(({ source }) => source.pageNumber === candidate.source.pageNumber)) /
+      pageQuota -
+    REPETITION_COSTS.form *
+      countChosen(
+        ({ form, concept }) => (form ?? concept) === (candidate.form ?? candidate.concept),
+      ) -
+    REPETITION_COSTS.answer * countChosen(({ answer }) => answer === candidate.answer) -
+    (isBiasedToLongest ? LONGEST_ANSWER_COST : 0)
+  );
+}
+
+function compareByPosition({ source: first }: Candidate, { source: second }: Candidate): number {
+  return (
+    first.pageNumber - second.pageNumber ||
+    first.blockIndex - second.blockIndex ||
+    first.start - second.start
+  );
+}
+
+/** Returns the best distinct candidates, spread over the material, in reading order. */
+export function selectCandidates(candidates: readonly Candidate[]): Candidate[] {
+  let remaining = candidates.filter(({ confidence }) => confidence >= MIN_CONFIDENCE);
+  const pageCount = new Set(remaining.map(({ source }) => source.pageNumber)).size;
+  const chosen: Candidate[] = [];
+  while (remaining.length > 0 && chosen.length < QUESTION_LIMITS.maxGeneratedCountPerMaterial) {
+    const { candidate: best } = remaining
+      .map((candidate) => ({ candidate, score: getScore(candidate, chosen, pageCount) }))
+      .reduce((leader, entry) => (entry.score > leader.score ? entry : leader));
+    chosen.push(best);
+    remaining = remaining.filter((candidate) => !isDuplicate(best, candidate));
+  }
+  return chosen.sort(compareByPosition);
+}

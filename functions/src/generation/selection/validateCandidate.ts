@@ -1,0 +1,50 @@
+import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
+import { getComparisonKey } from '@pagesprout/domain/text';
+
+import type { ExtractedPage } from '../../extraction/types';
+import type { Candidate, SourceSpan } from '../types';
+import { isSuitable } from './suitability';
+
+/** OCR writes this in place of a word that it could not verify. */
+const UNREADABLE_MARK = '\uFFFD';
+
+function getBlockText(source: SourceSpan, pages: readonly ExtractedPage[]): string {
+  const page = pages.find(({ pageNumber }) => pageNumber === source.pageNumber);
+  return page?.blocks[source.blockIndex]?.text ?? '';
+}
+
+export function getExcerpt(source: SourceSpan, pages: readonly ExtractedPage[]): string {
+  return getBlockText(source, pages).slice(source.start, source.end);
+}
+
+function isWithin(text: string, minLength: number, maxLength: number): boolean {
+  return text.trim().length >= minLength && text.length <= maxLength;
+}
+
+/** Returns `candidate` with only its usable distractors, or null if it cannot be a question. */
+export function validateCandidate(
+  candidate: Candidate,
+  pages: readonly ExtractedPage[],
+): Candidate | null {
+  const { stem, answer, explanation, concept, source } = candidate;
+  const blockText = getBlockText(source, pages);
+  const excerpt = getExcerpt(source, pages);
+  const optionKeys = [answer, ...candidate.distractors].map(getComparisonKey);
+  const distractors = candidate.distractors
+    .filter((text, index) => optionKeys.indexOf(getComparisonKey(text)) === index + 1)
+    .filter((text) => isWithin(text, 1, QUESTION_LIMITS.maxOptionLength))
+    .filter((text) => isSuitable(text, blockText) && !text.includes(UNREADABLE_MARK))
+    .slice(0, QUESTION_LIMITS.maxOptionCount - 1);
+  const wording = [stem, answer, explanation, concept].join(' ');
+  const isValid =
+    source.end <= blockText.length &&
+    isWithin(excerpt, 1, QUESTION_LIMITS.maxExcerptLength) &&
+    isWithin(stem, QUESTION_LIMITS.minStemLength, QUESTION_LIMITS.maxStemLength) &&
+    isWithin(answer, 1, QUESTION_LIMITS.maxOptionLength) &&
+    isWithin(explanation, 1, QUESTION_LIMITS.maxExplanationLength) &&
+    isWithin(concept, 1, QUESTION_LIMITS.maxConceptLength) &&
+    distractors.length >= QUESTION_LIMITS.minOptionCount - 1 &&
+    isSuitable([stem, answer, explanation].join(' '), blockText) &&
+    !(excerpt + wording).includes(UNREADABLE_MARK);
+  return isValid ? { ...candidate, distractors } : null;
+}

@@ -1,0 +1,60 @@
+import { toSingular } from '../language/inflection';
+import { memoize } from '../language/memoize';
+import { getAncestors, getNounSynset, getSenses, type Synset } from '../language/wordNet';
+
+/** Broad kinds of common noun, by WordNet lexicographer file number. */
+const CLASSES_BY_FILE: Record<number, string> = {
+  4: 'process',
+  5: 'organism',
+  6: 'artefact',
+  7: 'attribute',
+  8: 'body_part',
+  9: 'idea',
+  10: 'communication',
+  11: 'process',
+  13: 'food',
+  14: 'group',
+  15: 'location',
+  17: 'location',
+  18: 'person',
+  19: 'process',
+  20: 'organism',
+  21: 'idea',
+  22: 'process',
+  23: 'attribute',
+  24: 'attribute',
+  25: 'attribute',
+  26: 'idea',
+  27: 'substance',
+  28: 'time',
+};
+
+/** Returns the synsets of the common noun `noun`, most frequent first. */
+export function getCommonSynsets(noun: string): Synset[] {
+  const lemma = toSingular(noun).toLowerCase();
+  return getSenses(lemma, 'noun')
+    .map(({ synsetOffset }) => getNounSynset(synsetOffset))
+    .filter(({ isInstance }) => !isInstance);
+}
+
+/** Returns the broad kind of the most frequent sense of `noun`, or null for an unknown word. */
+export const getSemanticClass = memoize((noun): string | null => {
+  const lemma = toSingular(noun).toLowerCase();
+  if (/^(person|people|someone|somebody)$/.test(lemma)) return 'person';
+  if (/^(substance|material|chemical|matter|gas|liquid)$/.test(lemma)) return 'substance';
+  if (/^(process|change|movement)$/.test(lemma)) return 'process';
+  if (/^(animal|plant|organism)$/.test(lemma)) return 'organism';
+  if (/^(amount|measure|number|ability)$/.test(lemma)) return 'attribute';
+  const sense = getSenses(lemma, 'noun').find(
+    ({ synsetOffset }) => !getNounSynset(synsetOffset).isInstance,
+  );
+  return sense ? (CLASSES_BY_FILE[sense.fileNumber] ?? null) : null;
+});
+
+/** Returns whether a frequent sense of `specific` is a kind of, or the same as, `general`. */
+export function isKindOf(specific: string, general: string): boolean {
+  const offsets = getCommonSynsets(general).map(({ offset }) => offset);
+  return getCommonSynsets(specific)
+    .slice(0, 3)
+    .some((synset) => getAncestors(synset).some(({ offset }) => offsets.includes(offset)));
+}

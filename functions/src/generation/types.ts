@@ -1,0 +1,51 @@
+import type { FailCode } from '@pagesprout/domain/materialFailure';
+
+import type { ExtractedPage, TextRange } from '../extraction/types';
+
+export interface GenerationInput {
+  pages: ExtractedPage[];
+  schoolYear: number | null;
+  subjectName: string | null;
+  /** Concept tags that the subject already uses. */
+  existingConcepts: string[];
+}
+
+/** A range of one block's text. `blockIndex` indexes the `blocks` of page `pageNumber`. */
+export interface SourceSpan extends TextRange {
+  pageNumber: number;
+  blockIndex: number;
+}
+
+/** A question proposed by a writer, before validation, ranking and option ordering. */
+export interface Candidate {
+  stem: string;
+  answer: string;
+  /** 1 to 3 wrong options, best first. */
+  distractors: string[];
+  explanation: string;
+  concept: string;
+  /** Wider tags, narrowest first, for when too few questions share `concept`. */
+  broaderConcepts?: string[];
+  source: SourceSpan;
+  /** Candidates that test the same knowledge share a key; at most one of them is kept. */
+  factKey: string;
+  /** The writer's estimate, from 0 to 1, that a parent approves the question unedited. */
+  confidence: number;
+  /** Names the question's form, so that ranking can mix forms. */
+  form?: string;
+}
+
+export interface GeneratedQuestion {
+  stem: string;
+  options: string[];
+  correctIndex: number;
+  explanation: string;
+  concept: string;
+  sourcePage: number;
+  sourceExcerpt: string;
+  source: SourceSpan;
+}
+
+export type GenerationResult =
+  | { status: 'review_ready'; questions: GeneratedQuestion[] }
+  | { status: 'failed'; failCode: FailCode };
