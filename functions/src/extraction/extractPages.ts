@@ -1,4 +1,4 @@
-import { buildBlocks } from './layout/buildBlocks';
+import { layOutPages } from './layout/layOutPages';
 import { openPageSources, type PageImage } from './pageSource';
 import { readPages } from './readPages';
 import type { ExtractedPage } from './types';
@@ -17,11 +17,7 @@ export async function extractPages(
 ): Promise<Extraction> {
   const readings = await readPages(await openPageSources(files), onProgress);
   return {
-    pages: readings.map(({ page, source }, index) => ({
-      pageNumber: index + 1,
-      source,
-      blocks: buildBlocks(page),
-    })),
+    pages: layOutPages(readings),
     unreadablePageNumbers: readings.flatMap(({ isReadable }, index) =>
       isReadable ? [] : index + 1,
     ),

@@ -50,3 +50,12 @@ export function getUnion(boxes: readonly Box[]): Box {
   }
   return union;
 }
+
+const TOUCH_TOLERANCE = 1.5;
+
+export function touchesAny(box: Box, others: readonly Box[]): boolean {
+  return others.some(
+    (other) =>
+      getOverlapX(box, other) > -TOUCH_TOLERANCE && getOverlapY(box, other) > -TOUCH_TOLERANCE,
+  );
+}

@@ -1,33 +1,65 @@
-import { getLast, getMedian, splitIntoRuns } from '../sequences';
-import type { Block, PositionedPage } from '../types';
+import { getMedian } from '../sequences';
+import type { Block, PageGraphics, PositionedPage, PositionedWord } from '../types';
+import { arrangeBlocks, type BlockDraft } from './arrangeBlocks';
+import { buildLines } from './buildLines';
+import { findHeadingLevel, type PageContext } from './classifyParagraph';
+import { composeText } from './composeText';
+import { buildVocabulary, type Vocabulary } from './hyphenation';
+import { joinColumnSums, joinDropCapitals } from './joinWords';
+import { getBoldShare } from './line';
+import { segmentPage } from './segmentPage';
 
-export function buildBlocks(page: PositionedPage): Block[] {
-  const bodySize = getMedian(page.words.map((word) => word.fontSize));
-  const paragraphs = splitIntoRuns(page.words, (word, run) => {
-    const previous = getLast(run);
-    const advance = Math.abs(word.baseline - previous.baseline) / previous.fontSize;
-    return advance > 1.6 || (advance > 0.5 && /^(•|\d+[.)])$/.test(word.text));
-  });
-  return paragraphs.map((words) => {
-    const block: Block = { type: 'paragraph', text: '', words: [], boldRanges: [] };
-    for (const word of words) {
-      if (block.text) block.text += ' ';
-      const start = block.text.length;
-      block.text += word.text.normalize('NFC');
-      const end = block.text.length;
-      const bounds = word.imageBounds ?? {
-        x: word.left / page.width,
-        y: word.top / page.height,
-        width: (word.right - word.left) / page.width,
-        height: (word.bottom - word.top) / page.height,
-      };
-      block.words.push({ start, end, bounds });
-      const range = block.boldRanges.at(-1);
-      if (word.isBold && range?.end === start - 1) range.end = end;
-      else if (word.isBold) block.boldRanges.push({ start, end });
-    }
-    if (/^(•|\d+[.)]) /.test(block.text)) return { ...block, type: 'list_item' };
-    const isHeading = words[0].fontSize > 1.15 * bodySize && words.length < 14;
-    return isHeading ? { ...block, type: 'heading', headingLevel: 1, boldRanges: [] } : block;
-  });
+export const NO_GRAPHICS: PageGraphics = {
+  horizontalRules: [],
+  verticalRules: [],
+  panels: [],
+  images: [],
+};
+
+const MAX_EMPHASISED_SHARE = 0.8;
+
+export function getBodyFontSize(words: readonly PositionedWord[]): number {
+  return getMedian(words.map((word) => word.fontSize));
+}
+
+function createBlock(draft: BlockDraft, context: PageContext, vocabulary: Vocabulary): Block {
+  if (draft.type === 'table_row') {
+    const { cells, ...content } = composeText(draft.cells, context.page, vocabulary);
+    return { type: draft.type, ...content, table: { tableIndex: draft.tableIndex, cells } };
+  }
+  const { text, words, boldRanges } = composeText([draft.lines], context.page, vocabulary);
+  // Text that is bold throughout emphasises no term.
+  const isAllBold = getBoldShare(draft.lines.flatMap((line) => line.words)) === 1;
+  const block: Block = {
+    type: draft.type,
+    text,
+    words,
+    boldRanges: isAllBold && (draft.type === 'heading' || words.length > 4) ? [] : boldRanges,
+  };
+  if (draft.type === 'heading') block.headingLevel = findHeadingLevel(draft.lines, context) ?? 1;
+  return block;
+}
+
+/**
+ * Returns the typed blocks of `page` in reading order. `bodyFontSize` is for a page with too
+ * little text to show the size of the document's body text.
+ */
+export function buildBlocks(
+  page: PositionedPage,
+  bodyFontSize = getBodyFontSize(page.words),
+): Block[] {
+  const graphics = page.graphics ?? NO_GRAPHICS;
+  const pageWords = page.words.filter((word) => word.text.trim() !== '');
+  const vocabulary = buildVocabulary(pageWords);
+  const words = joinColumnSums(joinDropCapitals(pageWords, vocabulary));
+  const lines = buildLines(words, graphics);
+  const context = {
+    page,
+    lines,
+    bodyFontSize,
+    isBodyBold: getBoldShare(words) > MAX_EMPHASISED_SHARE,
+  };
+  return arrangeBlocks(segmentPage(lines, graphics), context).map((draft) =>
+    createBlock(draft, context, vocabulary),
+  );
 }

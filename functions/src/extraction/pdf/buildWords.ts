@@ -1,21 +1,142 @@
-import { getUnion } from '../geometry';
-import { getLast, getShare, splitIntoRuns, type NonEmptyArray } from '../sequences';
+import { getOverlapX, getUnion, getWidth } from '../geometry';
+import { ANSWER_LINE } from '../layout/textPatterns';
+import type { NonEmptyArray } from '../sequences';
 import type { PositionedWord } from '../types';
 import type { Glyph } from './readGlyphs';
 
-function startsWord(glyph: Glyph, word: NonEmptyArray<Glyph>): boolean {
-  const previous = getLast(word);
-  const gap = (glyph.left - previous.right) / previous.fontSize;
-  const shift = Math.abs(glyph.baseline - previous.baseline) / previous.fontSize;
-  return glyph.precedingSpace !== 'none' || gap > 0.4 || gap < -1 || shift > 0.2;
+/** Distances are fractions of the font size. */
+const MAX_LETTER_GAP = 0.35;
+const MAX_TOUCHING_GAP = 0.08;
+const MAX_SCRIPT_GAP = 0.25;
+const MAX_SCRIPT_SIZE = 0.87;
+
+const SUPERSCRIPTS = createCharacterMap('0123456789+-−–=()nxyabm', '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁻⁼⁽⁾ⁿˣʸᵃᵇᵐ');
+const SUBSCRIPTS = createCharacterMap('0123456789', '₀₁₂₃₄₅₆₇₈₉');
+const COMBINING_ACCENTS = createCharacterMap(
+  '´`¨ˆ˜¯¸˚ˇ˘',
+  '\u0301\u0300\u0308\u0302\u0303\u0304\u0327\u030A\u030C\u0306',
+);
+
+type Script = 'base' | 'superscript' | 'subscript';
+
+interface WordDraft {
+  /** The last glyph on the baseline. */
+  base: Glyph;
+  glyphs: NonEmptyArray<Glyph>;
+  runs: { script: Script; text: string }[];
 }
 
+function createCharacterMap(keys: string, values: string): Map<string, string> {
+  return new Map([...keys].map((key, index) => [key, values.charAt(index)]));
+}
+
+/** Some typesetters draw an accent as a separate glyph over its letter. */
+function combineAccents(glyphs: readonly Glyph[]): Glyph[] {
+  const combined: Glyph[] = [];
+  for (const glyph of glyphs) {
+    const previous = combined.at(-1);
+    const isAccentFirst = previous !== undefined && COMBINING_ACCENTS.has(previous.text);
+    const [accent, letter] = isAccentFirst ? [previous, glyph] : [glyph, previous];
+    const mark = COMBINING_ACCENTS.get(accent.text);
+    if (
+      previous &&
+      letter &&
+      mark &&
+      getOverlapX(accent, letter) > Math.min(getWidth(accent), getWidth(letter)) / 2
+    ) {
+      const text = letter.text.replace('ı', 'i') + mark;
+      combined[combined.length - 1] = { ...letter, text, precedingSpace: previous.precedingSpace };
+    } else {
+      combined.push(glyph);
+    }
+  }
+  return combined;
+}
+
+/** Returns how `glyph` continues `word`, or null when it starts a new word. */
+function findContinuation(word: WordDraft, glyph: Glyph): Script | null {
+  const { base } = word;
+  const previous = word.glyphs.at(-1) ?? base;
+  const gap = (glyph.left - previous.right) / base.fontSize;
+  const rise = (base.baseline - glyph.baseline) / base.fontSize;
+  const sizeRatio = glyph.fontSize / base.fontSize;
+  if (gap > MAX_LETTER_GAP || glyph.left < previous.left - MAX_SCRIPT_GAP * base.fontSize)
+    return null;
+
+  const isSmaller = sizeRatio <= MAX_SCRIPT_SIZE && sizeRatio > 0.4;
+  const isRaised = rise > (isSmaller ? 0.15 : 0.25) && rise < 0.75 && sizeRatio < 1.05;
+  if (isRaised && (gap <= MAX_SCRIPT_GAP || /\d/.test(base.text))) return 'superscript';
+  if (glyph.precedingSpace === 'explicit') return null;
+  if (isSmaller && rise < -0.06 && rise > -0.4 && gap <= MAX_SCRIPT_GAP) return 'subscript';
+  if (Math.abs(rise) > 0.25 || sizeRatio < 0.55) return null;
+  return glyph.precedingSpace === 'none' || gap <= MAX_TOUCHING_GAP ? 'base' : null;
+}
+
+function mapCharacters(text: string, characters: Map<string, string>): string | null {
+  const mapped = [...text].map((character) => characters.get(character));
+  return mapped.includes(undefined) ? null : mapped.join('');
+}
+
+function formatSuperscript(text: string): string {
+  if (/^[o°]$/.test(text)) return '°';
+  // Ordinal suffixes, quotation marks and footnote signs are raised without being exponents.
+  if (/^(st|nd|rd|th|er?|re|\P{L}*)$/iu.test(text) && !/\d|^[+−–-]$/.test(text)) return text;
+  return mapCharacters(text, SUPERSCRIPTS) ?? `^(${text})`;
+}
+
+function formatRun(
+  { script, text }: WordDraft['runs'][number],
+  index: number,
+  runs: WordDraft['runs'],
+): string {
+  const following = runs
+    .slice(index + 1)
+    .map((run) => run.text)
+    .join('');
+  // A raised numerator, a slash and a lowered denominator make a fraction, not an exponent.
+  if (script === 'superscript' && /^\d+$/.test(text) && /^[/⁄]\d/.test(following)) {
+    if (runs[index + 2]?.script === 'subscript' || following.startsWith('⁄')) return ` ${text}`;
+  }
+  if (script === 'superscript') return formatSuperscript(text);
+  const isDenominator = /[/⁄]$/.test(runs[index - 1]?.text ?? '');
+  return script === 'subscript' && !isDenominator
+    ? (mapCharacters(text, SUBSCRIPTS) ?? text)
+    : text;
+}
+
+function finishWord({ base, glyphs, runs }: WordDraft): PositionedWord {
+  const rawText = runs.map(formatRun).join('');
+  const text = rawText.replace(/_{2,}|[.…]{5,}|…{2,}\.*/g, ANSWER_LINE).replaceAll('⁄', '/');
+  const letters = glyphs.filter((glyph) => /[\p{L}\p{N}]/u.test(glyph.text));
+  const { left, right } = getUnion(glyphs);
+  const { top, bottom, baseline, fontSize } = glyphs[0].fontSize > base.fontSize ? glyphs[0] : base;
+  return {
+    text,
+    left,
+    right,
+    top,
+    bottom,
+    baseline,
+    fontSize,
+    isBold: (letters[0] ?? base).isBold,
+  };
+}
+
+/** Groups `glyphs`, which are in content order, into words with their exponents and subscripts. */
 export function buildWords(glyphs: readonly Glyph[]): PositionedWord[] {
-  return splitIntoRuns(glyphs, startsWord).map((word) => ({
-    ...getUnion(word),
-    text: word.map((glyph) => glyph.text).join(''),
-    baseline: word[0].baseline,
-    fontSize: word[0].fontSize,
-    isBold: getShare(word, (glyph) => glyph.isBold) >= 0.5,
-  }));
+  const words: WordDraft[] = [];
+  for (const glyph of combineAccents(glyphs)) {
+    const word = words.at(-1);
+    const script = word && word.glyphs[0].text !== '•' ? findContinuation(word, glyph) : null;
+    if (!word || !script) {
+      words.push({ base: glyph, glyphs: [glyph], runs: [{ script: 'base', text: glyph.text }] });
+      continue;
+    }
+    word.glyphs.push(glyph);
+    if (script === 'base') word.base = glyph;
+    const run = word.runs.at(-1);
+    if (run?.script === script) run.text += glyph.text;
+    else word.runs.push({ script, text: glyph.text });
+  }
+  return words.map(finishWord);
 }

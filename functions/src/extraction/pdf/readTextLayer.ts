@@ -1,25 +1,40 @@
 import type { PositionedPage, RotationDegrees } from '../types';
 import { buildWords } from './buildWords';
+import { collectGraphics } from './collectGraphics';
+import { applyDrawnMarks } from './drawnMarks';
+import { selectVisibleGlyphs } from './hiddenText';
 import type { PdfPage } from './pdfFile';
 import { detectTextRotation, readGlyphs } from './readGlyphs';
+import { readPageObjects } from './readPageObjects';
+import { extractStackedFractions } from './stackedFractions';
+import { assessTextQuality, type TextQuality } from './textQuality';
 import { createViewport } from './viewport';
 
 export interface TextLayer {
   page: PositionedPage;
   rotationDegrees: RotationDegrees;
-  /** `partial`: the page may show more text than the layer holds. `unusable`: only OCR can read it. */
-  quality: 'complete' | 'partial' | 'unusable';
+  quality: TextQuality;
 }
 
-export function readTextLayer(page: PdfPage): TextLayer {
-  const textPage = { ...page, textHandle: page.pdfium._FPDFText_LoadPage(page.handle) };
-  const rotationDegrees = detectTextRotation(textPage, createViewport(page, 0));
-  const viewport = createViewport(page, rotationDegrees);
-  const words = buildWords(readGlyphs(textPage, viewport));
-  page.pdfium._FPDFText_ClosePage(textPage.textHandle);
-  return {
-    page: { width: viewport.width, height: viewport.height, words },
-    rotationDegrees,
-    quality: words.length > 0 ? 'complete' : 'unusable',
-  };
+/** Returns the visible words and graphics of `pdfPage`, turned so that its text is upright. */
+export function readTextLayer(pdfPage: PdfPage): TextLayer {
+  const { pdfium, handle } = pdfPage;
+  const textPage = { pdfium, handle, textHandle: pdfium._FPDFText_LoadPage(handle) };
+  const rotationDegrees = detectTextRotation(textPage, createViewport(pdfPage, 0));
+  const viewport = createViewport(pdfPage, rotationDegrees);
+  const allGlyphs = readGlyphs(textPage, viewport);
+  pdfium._FPDFText_ClosePage(textPage.textHandle);
+
+  const objects = readPageObjects(pdfPage, viewport);
+  const visibleGlyphs = selectVisibleGlyphs(pdfPage, viewport, objects, allGlyphs);
+  const allGraphics = collectGraphics(objects);
+  const { fractions, glyphs, horizontalRules } = extractStackedFractions(
+    visibleGlyphs,
+    allGraphics,
+  );
+  const graphics = { ...allGraphics, horizontalRules };
+  const words = applyDrawnMarks([...buildWords(glyphs), ...fractions], graphics);
+
+  const page = { width: viewport.width, height: viewport.height, words, graphics };
+  return { page, rotationDegrees, quality: assessTextQuality(page, objects) };
 }

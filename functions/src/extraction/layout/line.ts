@@ -1,0 +1,85 @@
+import { getUnion, getWidth } from '../geometry';
+import { getMedian, getShare, sortBy, splitIntoRuns, type NonEmptyArray } from '../sequences';
+import type { Box, PositionedWord } from '../types';
+import { hasLetter, isListMarker } from './textPatterns';
+
+/** Lines are boxed tightly around their capitals, so that neighbouring lines never overlap. */
+const CAP_HEIGHT = 0.68;
+const DESCENT = 0.07;
+const SPACE_WIDTH = 0.3;
+const MAX_SIZE_RATIO = 1.13;
+
+/** Words that share a baseline within one column or table cell. */
+export interface Line extends Box {
+  words: NonEmptyArray<PositionedWord>;
+  text: string;
+  baseline: number;
+  fontSize: number;
+  /** The smallest panel that holds the line. */
+  panel: Box | null;
+}
+
+export function createLine(words: NonEmptyArray<PositionedWord>, panel: Box | null): Line {
+  const content = words.length > 1 && isListMarker(words[0].text) ? words.slice(1) : words;
+  const baseline = getMedian(content.map((word) => word.baseline));
+  const fontSize = getMedian(content.map((word) => word.fontSize));
+  const { left, right } = getUnion(words);
+  const top = baseline - CAP_HEIGHT * fontSize;
+  const bottom = baseline + DESCENT * fontSize;
+  const text = words.map((word) => word.text).join(' ');
+  return { words, text, left, right, top, bottom, baseline, fontSize, panel };
+}
+
+export function getFontSize(lines: readonly Line[]): number {
+  return getMedian(lines.map((line) => line.fontSize));
+}
+
+export function countWords(lines: readonly Line[]): number {
+  return lines.reduce((sum, line) => sum + line.words.length, 0);
+}
+
+export function joinLineText(lines: readonly Line[]): string {
+  return lines.map((line) => line.text).join(' ');
+}
+
+export function hasSameFontSize(
+  first: { fontSize: number },
+  second: { fontSize: number },
+): boolean {
+  return (
+    Math.max(first.fontSize, second.fontSize) <=
+    MAX_SIZE_RATIO * Math.min(first.fontSize, second.fontSize)
+  );
+}
+
+/** Returns the distance between two baselines, in font sizes. */
+export function getAdvance(upper: Line, lower: Line): number {
+  return (lower.baseline - upper.baseline) / upper.fontSize;
+}
+
+export function getBoldShare(words: readonly PositionedWord[]): number {
+  return getShare(
+    words.filter((word) => hasLetter(word.text)),
+    (word) => word.isBold,
+  );
+}
+
+/** Returns whether the first word of `next` would not have fitted between `line` and `rightEdge`. */
+export function isLineFull(line: Line, next: Line, rightEdge: number): boolean {
+  return line.right + 2 * SPACE_WIDTH * line.fontSize + getWidth(next.words[0]) > rightEdge;
+}
+
+/** Returns whether `line` reads like a whole glossary or word-list entry, or a sum. */
+export function hasEntryShape(line: Line): boolean {
+  const startsWithTerm = line.words[0].isBold && line.words.some((word) => !word.isBold);
+  return startsWithTerm || /^(\S+ ){0,5}\S+( [-–—=]|:) \S|=|^\d\S* [+−×x÷] \d/.test(line.text);
+}
+
+/** Groups `lines` by baseline, top to bottom, with each group ordered left to right. */
+export function groupByBaseline(lines: readonly Line[]): NonEmptyArray<Line>[] {
+  const groups = splitIntoRuns(
+    sortBy(lines, (line) => line.baseline),
+    (line, group) => getAdvance(group[0], line) > 0.45,
+  );
+  return groups.map((group) => group.sort((first, second) => first.left - second.left));
+}

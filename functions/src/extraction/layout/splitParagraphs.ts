@@ -1,0 +1,176 @@
+import { getOverlapX, getUnion, getWidth } from '../geometry';
+import {
+  getAdjacentPairs,
+  getLast,
+  getQuantile,
+  getShare,
+  splitIntoRuns,
+  type NonEmptyArray,
+} from '../sequences';
+import {
+  countWords,
+  createLine,
+  getAdvance,
+  getBoldShare,
+  groupByBaseline,
+  hasEntryShape,
+  hasSameFontSize,
+  isLineFull,
+  joinLineText,
+  type Line,
+} from './line';
+import {
+  ANSWER_LINE,
+  endsMidPhrase,
+  endsSentence,
+  startsListItem,
+  startsLowerCase,
+} from './textPatterns';
+
+/** Distances are multiples of the font size. */
+const MAX_ADVANCE = 2;
+const MAX_MID_SENTENCE_ADVANCE = 3.2;
+const PARAGRAPH_SPACING = 0.22;
+const MIN_INDENT = 0.7;
+const LONG_LINE_WIDTH = 20;
+/** Text that wraps around a picture is full when it is as wide as this many lines around it. */
+const NEIGHBOUR_COUNT = 2;
+
+export type Paragraph = NonEmptyArray<Line>;
+
+/** Evenly spaced lines of one style: one or more paragraphs, or a list without markers. */
+type Stack = NonEmptyArray<Line>;
+
+/** Returns `lines` top to bottom, with the lines that share a baseline joined. */
+export function mergeBaselines(lines: readonly Line[]): Line[] {
+  return groupByBaseline(lines).map(([first, ...rest]) =>
+    rest.length === 0
+      ? first
+      : createLine([...first.words, ...rest.flatMap((line) => line.words)], first.panel),
+  );
+}
+
+export function breaksMidSentence(previous: Line, line: Line): boolean {
+  const startsOpen =
+    startsLowerCase(line.text) || (line.text.startsWith(ANSWER_LINE) && line.text !== ANSWER_LINE);
+  return endsMidPhrase(previous.text) || (!endsSentence(previous.text) && startsOpen);
+}
+
+function isLong(line: Line): boolean {
+  return getWidth(line) >= LONG_LINE_WIDTH * line.fontSize;
+}
+
+/** Returns the usual advance between the lines of a paragraph that is set like `line`. */
+function findLeading(pairs: [Line, Line][], line: Line): number {
+  const alike = pairs.filter((pair) => pair.every((other) => hasSameFontSize(other, line)));
+  return getQuantile(
+    alike.map(([upper, lower]) => getAdvance(upper, lower)).filter((advance) => advance > 0.8),
+    0.15,
+  );
+}
+
+function startsStack(previous: Line, line: Line, leading: number, rightEdge: number): boolean {
+  if (startsListItem(line.text) || line.text === ANSWER_LINE) return true;
+  const advance = getAdvance(previous, line);
+  const isMidSentence = breaksMidSentence(previous, line);
+  if (
+    isMidSentence &&
+    isLong(previous) &&
+    isLineFull(previous, line, rightEdge) &&
+    !hasEntryShape(line)
+  ) {
+    const sizeRatio = line.fontSize / previous.fontSize;
+    if (sizeRatio > 0.8 && sizeRatio < 1.25 && advance <= MAX_MID_SENTENCE_ADVANCE) return false;
+  }
+  if (!hasSameFontSize(previous, line) || getOverlapX(previous, line) <= 0) return true;
+  if (
+    advance >
+    Math.min(leading + PARAGRAPH_SPACING, isMidSentence ? MAX_MID_SENTENCE_ADVANCE : MAX_ADVANCE)
+  )
+    return true;
+  if (isMidSentence) return false;
+  const [wasBold, isBold] = [getBoldShare(previous.words) === 1, getBoldShare(line.words) === 1];
+  const isBoldEnding = isBold && !wasBold && !getLast(previous.words).isBold;
+  return (
+    previous.panel !== line.panel ||
+    isBoldEnding ||
+    (wasBold && getBoldShare(line.words) < 1 && !isLong(previous))
+  );
+}
+
+function findRightEdge(stack: Stack, index: number): number {
+  return getUnion(stack.slice(Math.max(0, index - NEIGHBOUR_COUNT), index + NEIGHBOUR_COUNT + 1))
+    .right;
+}
+
+/** Running text has sentence punctuation or fills its lines; a column of words has neither. */
+function isRunningText(stack: Stack): boolean {
+  const pairs = getAdjacentPairs(stack);
+  if (/[.!?]["'’”)]*( |$)/.test(joinLineText(stack)) || startsListItem(stack[0].text)) return true;
+  if (stack.length <= 3 && countWords(stack) > stack.length) return true;
+  return (
+    pairs.some(([previous]) => endsMidPhrase(previous.text)) &&
+    countWords(stack) >= 2 * stack.length
+  );
+}
+
+function splitEntries(stack: Stack, rightEdge: number): Paragraph[] {
+  return splitIntoRuns(stack, (line, entry) => {
+    const previous = getLast(entry);
+    if (line.left - entry[0].left > MIN_INDENT * line.fontSize && !hasEntryShape(line))
+      return false;
+    const isFull = isLineFull(previous, line, rightEdge);
+    return hasEntryShape(line)
+      ? !(isFull && endsMidPhrase(previous.text))
+      : !isFull && !endsMidPhrase(previous.text);
+  });
+}
+
+function splitRunningText(stack: Stack, columnEdge: number): Paragraph[] {
+  return splitIntoRuns(stack, (line, paragraph, index) => {
+    const previous = getLast(paragraph);
+    if (endsMidPhrase(previous.text)) return false;
+    const isFull = isLineFull(previous, line, findRightEdge(stack, index - 1));
+    const indent = (line.left - previous.left) / line.fontSize;
+    const isHanging =
+      paragraph.length > 1 && previous.left - paragraph[0].left > MIN_INDENT * line.fontSize;
+    if (
+      isHanging &&
+      indent < -MIN_INDENT &&
+      line.left <= paragraph[0].left + 1 &&
+      hasEntryShape(line)
+    )
+      return true;
+    if (breaksMidSentence(previous, line))
+      return !isFull && previous.words.length < 3 && paragraph.length === 1;
+    if (!isFull) return !(startsLowerCase(line.text) && previous.text.endsWith(':'));
+    if (!endsSentence(previous.text)) {
+      return paragraph.length === 1 && !isLong(previous) && !isLineFull(previous, line, columnEdge);
+    }
+    const startsEntry = hasEntryShape(line) && hasEntryShape(paragraph[0]) && !isHanging;
+    return startsEntry || (indent > MIN_INDENT && paragraph.length > 1);
+  });
+}
+
+function splitStack(stack: Stack, columnEdge: number): Paragraph[] {
+  if (
+    stack.length > 1 &&
+    getShare(stack, hasEntryShape) >= 0.6 &&
+    stack.filter(hasEntryShape).length > 1
+  ) {
+    return splitEntries(stack, columnEdge);
+  }
+  return isRunningText(stack) ? splitRunningText(stack, columnEdge) : stack.map((line) => [line]);
+}
+
+/** Splits the lines of one column into paragraphs, list items and headings. */
+export function splitParagraphs(columnLines: readonly Line[]): Paragraph[] {
+  const lines = mergeBaselines(columnLines);
+  const pairs = getAdjacentPairs(lines);
+  const columnEdge = getUnion(lines).right;
+  const stacks = splitIntoRuns(lines, (line, stack, index) => {
+    const leading = findLeading(pairs.slice(Math.max(0, index - 8), index + 8), line);
+    return startsStack(getLast(stack), line, leading, columnEdge);
+  });
+  return stacks.flatMap((stack) => splitStack(stack, columnEdge));
+}

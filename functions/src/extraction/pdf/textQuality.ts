@@ -1,0 +1,72 @@
+import { getArea, getCentreY, getOverlapArea } from '../geometry';
+import { getShare } from '../sequences';
+import type { PositionedPage, PositionedWord } from '../types';
+import { REPLACEMENT_CHARACTER } from './fonts';
+import type { PageObject } from './readPageObjects';
+
+const MAX_GARBLED_WORD_SHARE = 0.4;
+const MIN_SAMPLE_WORD_COUNT = 8;
+/** A page with this many words of its own is not a scan with a stamp or a typed title. */
+const MIN_COMPLETE_WORD_COUNT = 15;
+const MIN_SCAN_COVERAGE = 0.5;
+const MIN_PICTURE_COVERAGE = 0.03;
+/** Text that was converted to outlines has at least this many curve vertices. */
+const MIN_OUTLINED_TEXT_VERTEX_COUNT = 1000;
+const MARGIN_SHARE = 0.1;
+
+/** `partial`: the page may show more text than the layer holds. `unusable`: only OCR can read it. */
+export type TextQuality = 'complete' | 'partial' | 'unusable';
+
+/** A font with a wrong character map yields words with no vowel, or with symbols among letters. */
+function isGarbled({ text }: PositionedWord): boolean {
+  const letters = text.normalize('NFD').replace(/\p{M}/gu, '');
+  return (
+    text.includes(REPLACEMENT_CHARACTER) ||
+    /[b-df-hj-np-tv-xz]{6}|^[b-df-hj-np-tv-xz]{3,}$/i.test(letters) ||
+    /\p{L}[#$%&*@\\^`{|}~[\]]\p{L}|[!-&*-/:-@]{4}/u.test(letters) ||
+    /[\u0080-\u024F]{4}/.test(text)
+  );
+}
+
+function hasGarbledText(words: readonly PositionedWord[]): boolean {
+  const sample = words.filter((word) => word.text.length >= 3 && !/^[\d_.,]+$/.test(word.text));
+  return (
+    sample.length >= MIN_SAMPLE_WORD_COUNT && getShare(sample, isGarbled) > MAX_GARBLED_WORD_SHARE
+  );
+}
+
+function getImageCoverage(
+  { width, height }: PositionedPage,
+  objects: readonly PageObject[],
+): number {
+  const pageBox = { left: 0, top: 0, right: width, bottom: height };
+  const images = objects.filter((object) => object.type === 'image');
+  return images.reduce((sum, image) => sum + getOverlapArea(image, pageBox), 0) / getArea(pageBox);
+}
+
+function countCurveVertices(objects: readonly PageObject[]): number {
+  return objects
+    .flatMap((object) => (object.type === 'path' && object.fill ? object.vertices : []))
+    .filter((vertex) => vertex.segment === 'curve').length;
+}
+
+/** Judges whether the visible words of `page` are all that the page has to read. */
+export function assessTextQuality(
+  page: PositionedPage,
+  objects: readonly PageObject[],
+): TextQuality {
+  if (hasGarbledText(page.words)) return 'unusable';
+  const bodyWordCount = page.words.filter(
+    (word) => Math.abs(getCentreY(word) / page.height - 0.5) < 0.5 - MARGIN_SHARE,
+  ).length;
+  if (bodyWordCount >= MIN_COMPLETE_WORD_COUNT) return 'complete';
+
+  const coverage = getImageCoverage(page, objects);
+  const mayShowText =
+    coverage >= (bodyWordCount === 0 ? MIN_PICTURE_COVERAGE : MIN_SCAN_COVERAGE) ||
+    countCurveVertices(objects) >= MIN_OUTLINED_TEXT_VERTEX_COUNT;
+  if (!mayShowText) return 'complete';
+  return bodyWordCount === 0 && (page.words.length === 0 || coverage > 0.9)
+    ? 'unusable'
+    : 'partial';
+}
