@@ -1,0 +1,102 @@
+import { getUnion } from '../../geometry';
+import type { Box } from '../../types';
+import type { RawGreyImage } from './greyImage';
+
+/** The consecutive set pixels of row `y` from `start` up to, but not including, `end`. */
+export interface PixelRun {
+  y: number;
+  start: number;
+  end: number;
+}
+
+/** A set of pixels, normally 8-connected: a letter, a dot, a rule or part of a picture. */
+export interface Component extends Box {
+  runs: PixelRun[];
+  area: number;
+}
+
+function findRuns({ pixels, width, height }: RawGreyImage): PixelRun[] {
+  const runs: PixelRun[] = [];
+  for (let y = 0; y < height; y++) {
+    const row = pixels.subarray(y * width, (y + 1) * width);
+    for (let start = row.indexOf(1); start >= 0;) {
+      let end = start + 1;
+      while (end < width && row[end] === 1) end++;
+      runs.push({ y, start, end });
+      start = row.indexOf(1, end);
+    }
+  }
+  return runs;
+}
+
+/** Groups `runs`, which must be sorted by row and then by column, into 8-connected components. */
+export function connectRuns(runs: readonly PixelRun[]): Component[] {
+  const parents = Int32Array.from(runs, (_, index) => index);
+  function findRoot(index: number): number {
+    while (parents[index] !== index) index = parents[index] = parents[parents[index]!]!;
+    return index;
+  }
+
+  let firstCandidate = 0;
+  runs.forEach((run, index) => {
+    const isPassed = (other: PixelRun): boolean =>
+      other.y < run.y - 1 || (other.y < run.y && other.end < run.start);
+    while (isPassed(runs[firstCandidate]!)) firstCandidate++;
+    for (
+      let above = firstCandidate;
+      runs[above]!.y < run.y && runs[above]!.start <= run.end;
+      above++
+    ) {
+      parents[findRoot(index)] = findRoot(above);
+    }
+  });
+
+  const components = new Map<number, Component>();
+  runs.forEach((run, index) => {
+    const root = findRoot(index);
+    let component = components.get(root);
+    if (!component) {
+      component = { left: run.start, top: run.y, right: run.end, bottom: run.y, runs: [], area: 0 };
+      components.set(root, component);
+    }
+    component.left = Math.min(component.left, run.start);
+    component.right = Math.max(component.right, run.end);
+    component.bottom = run.y + 1;
+    component.area += run.end - run.start;
+    component.runs.push(run);
+  });
+  return [...components.values()];
+}
+
+/** Returns the 8-connected components of the pixels of `mask` that equal 1. */
+export function findComponents(mask: RawGreyImage): Component[] {
+  return connectRuns(findRuns(mask));
+}
+
+export function mergeComponents(components: readonly Component[]): Component {
+  return {
+    ...getUnion(components),
+    runs: components.flatMap((component) => component.runs),
+    area: components.reduce((sum, component) => sum + component.area, 0),
+  };
+}
+
+/** Returns the fraction of `box` that the pixels of `component` cover. */
+export function getCoverage(component: Component, box: Box = component): number {
+  let covered = 0;
+  for (const { y, start, end } of component.runs) {
+    const rowOverlap = Math.min(y + 1, box.bottom) - Math.max(y, box.top);
+    const columnOverlap = Math.min(end, box.right) - Math.max(start, box.left);
+    if (rowOverlap > 0 && columnOverlap > 0) covered += rowOverlap * columnOverlap;
+  }
+  return covered / ((box.right - box.left) * (box.bottom - box.top));
+}
+
+/** Returns the darkest ink level of `glyph`. */
+export function getPeakLevel({ pixels, width }: RawGreyImage, glyph: Component): number {
+  let peak = 0;
+  for (const { y, start, end } of glyph.runs) {
+    for (let x = start; x < end; x++) peak = Math.max(peak, pixels[y * width + x]!);
+  }
+  return peak;
+}

@@ -1,0 +1,114 @@
+import { getMedian } from '../../sequences';
+import { clamp } from '../statistics';
+import { averageBlocks, BLOCK_SIZE, dilateImage, erodeImage, getLevelQuantile } from './filters';
+import { createGreyImage, fromSharp, toSharp, type RawGreyImage } from './greyImage';
+
+/** A page with its lighting removed: 0 is paper and 255 is black ink. */
+export interface InkMap extends RawGreyImage {
+  /** The lowest level that counts as ink rather than as noise or show-through. */
+  minInkLevel: number;
+}
+
+/** Dark areas wider than this fraction of the long side are shadow or background, not ink. */
+const MAX_STROKE_FRACTION = 0.016;
+/** Limits the gain in dark areas, whose noise would otherwise become ink. */
+const MAX_SHADOW_GAIN = 4;
+/** The standard deviation of noise, as a fraction of the paper level, above which it is smoothed. */
+const MAX_RELATIVE_NOISE = 0.02;
+const MIN_INK_LEVEL = 28;
+/** A pixel is ink when it reaches this fraction of the darkest ink nearby. */
+const LOCAL_THRESHOLD_FRACTION = 0.48;
+const LOCAL_RADIUS_BLOCKS = 2;
+
+/** Estimates the standard deviation of sensor noise from differences between nearby pixels. */
+function estimateNoise({ pixels }: RawGreyImage): number {
+  const differences: number[] = [];
+  for (let index = 0; index + 3 < pixels.length; index += 211) {
+    differences.push(Math.abs(pixels[index]! - pixels[index + 3]!));
+  }
+  return getMedian(differences);
+}
+
+function divideByPaper(
+  image: RawGreyImage,
+  paper: RawGreyImage,
+  minPaperLevel: number,
+): RawGreyImage {
+  const { pixels, width, height } = image;
+  const ink = createGreyImage(width, height);
+  for (let y = 0; y < height; y++) {
+    const paperOffset = Math.min(paper.height - 1, Math.floor(y / BLOCK_SIZE)) * paper.width;
+    for (let x = 0, column = 0; x < width; column++) {
+      const paperLevel = paper.pixels[paperOffset + Math.min(column, paper.width - 1)]!;
+      const gain = 255 / Math.max(paperLevel, minPaperLevel);
+      for (const end = Math.min(width, x + BLOCK_SIZE); x < end; x++) {
+        const depth = paperLevel - pixels[y * width + x]!;
+        if (depth > 0) ink.pixels[y * width + x] = depth * gain;
+      }
+    }
+  }
+  return ink;
+}
+
+/** Divides `image` by an estimate of its blank paper, which removes shadows and dark surroundings. */
+export async function createInkMap(image: RawGreyImage): Promise<InkMap> {
+  const blocks = averageBlocks(image);
+  const paperLevel = Math.max(1, getLevelQuantile(blocks, 0.95));
+  const relativeNoise = estimateNoise(image) / paperLevel;
+  const smoothed =
+    relativeNoise > MAX_RELATIVE_NOISE
+      ? await fromSharp(
+          toSharp(image).blur({ sigma: clamp(relativeNoise * 20, 0.6, 1.5), minAmplitude: 0.05 }),
+        )
+      : image;
+  const radius = Math.ceil((Math.max(blocks.width, blocks.height) * MAX_STROKE_FRACTION) / 2);
+  // A morphological closing. Eroding one block further keeps the edge of the sheet from becoming ink.
+  const paper = erodeImage(dilateImage(blocks, radius), radius + 1);
+  const ink = divideByPaper(smoothed, paper, paperLevel / MAX_SHADOW_GAIN);
+  const darkInkLevel = getLevelQuantile(findBlockMaxima(ink), 0.9, 2 * MIN_INK_LEVEL);
+  return { ...ink, minInkLevel: Math.max(MIN_INK_LEVEL, 0.25 * darkInkLevel) };
+}
+
+function findBlockMaxima({ pixels, width, height }: RawGreyImage): RawGreyImage {
+  const maxima = createGreyImage(Math.ceil(width / BLOCK_SIZE), Math.ceil(height / BLOCK_SIZE));
+  for (let y = 0; y < height; y++) {
+    const offset = Math.floor(y / BLOCK_SIZE) * maxima.width;
+    for (let x = 0; x < width; x++) {
+      const level = pixels[y * width + x]!;
+      if (level < MIN_INK_LEVEL) continue;
+      const index = offset + Math.floor(x / BLOCK_SIZE);
+      if (level > maxima.pixels[index]!) maxima.pixels[index] = level;
+    }
+  }
+  return maxima;
+}
+
+/** Returns a mask that is 1 on ink. The threshold follows local contrast, so grey text survives. */
+export function binarizeInk(ink: InkMap): RawGreyImage {
+  const { pixels, width, height, minInkLevel } = ink;
+  const peaks = dilateImage(findBlockMaxima(ink), LOCAL_RADIUS_BLOCKS);
+  const mask = createGreyImage(width, height);
+  for (let y = 0; y < height; y++) {
+    const offset = Math.floor(y / BLOCK_SIZE) * peaks.width;
+    for (let x = 0; x < width; x++) {
+      const level = pixels[y * width + x]!;
+      if (level < minInkLevel) continue;
+      const peak = peaks.pixels[offset + Math.floor(x / BLOCK_SIZE)]!;
+      if (level >= peak * LOCAL_THRESHOLD_FRACTION && peak >= 1.3 * minInkLevel)
+        mask.pixels[y * width + x] = 1;
+    }
+  }
+  return mask;
+}
+
+/** Applies an unsharp mask, which parts letters and decimal points that blur has joined. */
+export async function sharpenInk(ink: InkMap, sigma: number): Promise<InkMap> {
+  const blurred = await fromSharp(toSharp(ink).blur({ sigma, minAmplitude: 0.1 }));
+  const pixels = new Uint8ClampedArray(ink.pixels.length);
+  const amount = Number(process.env.SA ?? 1);
+  for (let index = 0; index < pixels.length; index++) {
+    const level = ink.pixels[index]!;
+    if (level > 0) pixels[index] = 0.8 * (level + amount * (level - blurred.pixels[index]!));
+  }
+  return { ...ink, pixels: new Uint8Array(pixels.buffer) };
+}

@@ -1,0 +1,64 @@
+import { getHeight, getWidth } from '../../geometry';
+import { getMedian, getQuantile } from '../../sequences';
+import type { StraightPage } from '../geometry/straightenPage';
+import { getPeakLevel } from '../image/components';
+import { sampleImage, type RawGreyImage } from '../image/greyImage';
+import type { TextLine } from './textLines';
+
+/** Lines fainter than this fraction of the page's text are show-through or the grain of a table. */
+const MIN_RELATIVE_CONTRAST = 0.42;
+const MAX_SURROUND_FRACTION = 0.13;
+const MIN_LONG_LINE_GLYPH_COUNT = 8;
+
+/** Counts the letter-sized glyphs that stand on the baseline of `line`. Texture has few. */
+export function countStandingGlyphs({ glyphs, baseline, ascent }: TextLine): number {
+  return glyphs.filter(
+    (glyph) => Math.abs(glyph.bottom - baseline) <= 0.1 * ascent && getHeight(glyph) > 0.5 * ascent,
+  ).length;
+}
+
+/** Returns whether `line` is surely text by its shape, whether or not it can be read. */
+export function isLongTextLine(line: TextLine): boolean {
+  const standingCount = countStandingGlyphs(line);
+  return standingCount >= MIN_LONG_LINE_GLYPH_COUNT && standingCount >= 0.6 * line.glyphs.length;
+}
+
+/** Returns the median ink level around `line`, which is near 0 on paper but not on cloth, wood or a picture. */
+function getSurroundLevel(line: TextLine, ink: RawGreyImage): number {
+  const margin = 1.5 * line.ascent;
+  const step = Math.max(2, line.ascent / 3);
+  const levels: number[] = [];
+  for (let y = line.top - margin; y < line.bottom + margin; y += step) {
+    for (let x = line.left - margin; x < line.right + margin; x += step)
+      levels.push(sampleImage(ink, x, y));
+  }
+  return getMedian(levels);
+}
+
+/** Leaves out the `lines` that are too faint or too shapeless to be worth reading. */
+export function selectPlausibleLines(
+  lines: readonly TextLine[],
+  { ink }: StraightPage,
+): TextLine[] {
+  const contrasts = new Map(
+    lines.map((line) => [
+      line,
+      getQuantile(
+        line.glyphs.map((glyph) => getPeakLevel(ink, glyph)),
+        0.7,
+      ),
+    ]),
+  );
+  const textContrast = getMedian(lines.filter(isLongTextLine).map((line) => contrasts.get(line)!));
+  return lines.filter((line) => {
+    const hasLetterShape = line.glyphs.some(
+      (glyph) =>
+        !glyph.symbol &&
+        getHeight(glyph) > 0.5 * line.ascent &&
+        getWidth(glyph) < 6 * getHeight(glyph),
+    );
+    const contrast = contrasts.get(line)!;
+    if (!hasLetterShape || contrast < MIN_RELATIVE_CONTRAST * textContrast) return false;
+    return isLongTextLine(line) || getSurroundLevel(line, ink) <= MAX_SURROUND_FRACTION * contrast;
+  });
+}

@@ -1,0 +1,125 @@
+import { getCentreX, getCentreY, getHeight, getWidth } from '../../geometry';
+import { getMedian } from '../../sequences';
+import type { Box } from '../../types';
+import { sampleImage, type RawGreyImage } from '../image/greyImage';
+import { findMinimum, getSum } from '../statistics';
+
+export type Operator = '+' | '-' | '×' | '÷' | '=';
+
+/** `ambiguous` is a mark that may be an operator, such as a cross too blurred to tell "+" from "÷". */
+export type OperatorShape = Operator | 'ambiguous';
+
+/** Returns the ink level at an offset from a centre, in units of half the glyph's width. */
+type Sampler = (x: number, y: number) => number;
+
+const SIDES = [-1, 1];
+/** The stem of "+" is as dark as its bar at the same distance. That of "÷" fades between bar and dot. */
+const MIN_PLUS_STEM_RATIO = 0.86;
+const MAX_DIVISION_STEM_RATIO = 0.75;
+/** Ink above and below the middle of a bar, as a fraction of the bar's level. */
+const MAX_MINUS_STEM_LEVEL = 0.14;
+const MIN_STEM_LEVEL = 0.22;
+
+function getSteps(first: number, last: number, count: number): number[] {
+  return Array.from(
+    { length: count },
+    (_, index) => first + ((last - first) * index) / (count - 1),
+  );
+}
+
+const getMean = (values: readonly number[]): number => getSum(values) / values.length;
+
+function createSampler(ink: RawGreyImage, glyph: Box, centreX: number, centreY: number): Sampler {
+  const radius = getWidth(glyph) / 2;
+  return (x, y) => sampleImage(ink, centreX + x * radius, centreY + y * radius);
+}
+
+/** Returns a sampler centred on the darkest row of `glyph` and on the darkest column beside that row. */
+function centreOnBar(ink: RawGreyImage, glyph: Box): Sampler {
+  const rowY = findMinimum(getSteps(glyph.top, glyph.bottom, 33), (y) => {
+    const sample = createSampler(ink, glyph, getCentreX(glyph), y);
+    return -getSum([-0.7, -0.5, 0.5, 0.7].flatMap((x) => [sample(x, -0.08), sample(x, 0.08)]));
+  })!;
+  const columnX = findMinimum(
+    getSteps(-0.12, 0.12, 13).map((offset) => getCentreX(glyph) + offset * getWidth(glyph)),
+    (x) => {
+      const sample = createSampler(ink, glyph, x, rowY);
+      return -getSum([-0.7, -0.5, 0.5, 0.7].flatMap((y) => [sample(-0.08, y), sample(0.08, y)]));
+    },
+  )!;
+  return createSampler(ink, glyph, columnX, rowY);
+}
+
+function isEqualsSign(ink: RawGreyImage, glyph: Box): boolean {
+  if (getWidth(glyph) < 0.9 * getHeight(glyph)) return false;
+  return [0.2, 0.5, 0.8].every((fraction) => {
+    const getLevels = (first: number, last: number): number[] =>
+      getSteps(first, last, 4).map((y) =>
+        sampleImage(ink, glyph.left + fraction * getWidth(glyph), glyph.top + y * getHeight(glyph)),
+      );
+    const barLevel = Math.min(
+      Math.max(...getLevels(0.05, 0.28)),
+      Math.max(...getLevels(0.72, 0.95)),
+    );
+    return Math.min(...getLevels(0.42, 0.58)) < 0.9 * barLevel;
+  });
+}
+
+function isMultiplicationSign(ink: RawGreyImage, glyph: Box): boolean {
+  const aspectRatio = getHeight(glyph) / getWidth(glyph);
+  if (aspectRatio < 0.7 || aspectRatio > 1.4) return false;
+  const sample = createSampler(ink, glyph, getCentreX(glyph), getCentreY(glyph));
+  const corners = SIDES.flatMap((x) => SIDES.map((y) => sample(0.64 * x, 0.64 * y * aspectRatio)));
+  const edges = SIDES.flatMap((side) => [
+    sample(0.9 * side, 0),
+    sample(0, 0.9 * side * aspectRatio),
+  ]);
+  const centre = sample(0, 0);
+  return (
+    getMean(edges) < 0.85 * getMean(corners) &&
+    Math.min(...corners) > 0.3 * centre &&
+    centre > 0.8 * Math.max(...corners)
+  );
+}
+
+/** Tells "-", "+" and "÷" apart. It looks outside the box, since a faint dot may have been lost. */
+function classifyBar(ink: RawGreyImage, glyph: Box): OperatorShape | undefined {
+  const sample = centreOnBar(ink, glyph);
+  const barLevels = getSteps(-0.6, 0.6, 7).map((x) => sample(x, 0));
+  const barLevel = getMedian(barLevels);
+  if (Math.min(...barLevels) < 0.55 * barLevel) return undefined;
+
+  const stemLevels = SIDES.map((side) => {
+    const getExcess = (y: number): number =>
+      sample(0, side * y) - getMean(SIDES.map((x) => sample(0.6 * x, side * y)));
+    return Math.max(...getSteps(0.45, 1.2, 9).map(getExcess)) / barLevel;
+  });
+  const isFlat = getWidth(glyph) > 1.25 * getHeight(glyph);
+  if (isFlat && getMean(stemLevels) < MAX_MINUS_STEM_LEVEL) return '-';
+  const corners = SIDES.flatMap((x) => SIDES.map((y) => sample(0.72 * x, 0.72 * y)));
+  if (Math.max(...corners) > 0.5 * barLevel || getHeight(glyph) > 1.6 * getWidth(glyph))
+    return undefined;
+  if (Math.min(...stemLevels) < MIN_STEM_LEVEL) return isFlat ? 'ambiguous' : undefined;
+
+  const sumArms = (getLevel: (along: number, across: number) => number, distance: number): number =>
+    getSum(
+      SIDES.flatMap((side) => [-0.12, 0, 0.12].map((across) => getLevel(side * distance, across))),
+    );
+  const stemRatio = Math.min(
+    ...getSteps(0.25, 0.65, 7).map(
+      (distance) => sumArms((y, x) => sample(x, y), distance) / sumArms(sample, distance),
+    ),
+  );
+  if (process.env.DBG)
+    console.log('cross', stemRatio.toFixed(2), stemLevels.map((x) => x.toFixed(2)).join());
+  (globalThis as any).lastRatio = stemRatio.toFixed(2);
+  if (stemRatio >= MIN_PLUS_STEM_RATIO) return '+';
+  return stemRatio <= MAX_DIVISION_STEM_RATIO ? '÷' : 'ambiguous';
+}
+
+/** Identifies an operator from its grey levels, which survive blur better than its outline does. */
+export function matchOperatorShape(ink: RawGreyImage, glyph: Box): OperatorShape | undefined {
+  (globalThis as any).lastRatio = '';
+  if (isEqualsSign(ink, glyph)) return '=';
+  return isMultiplicationSign(ink, glyph) ? '×' : classifyBar(ink, glyph);
+}
