@@ -1,10 +1,12 @@
 import type { OcrEngine } from './ocr/ocrEngine';
 import type { PageSource } from './pageSource';
 import type { TextLayer } from './pdf/readTextLayer';
+import { getShare } from './sequences';
 import type { ExtractedPage, PositionedPage, RotationDegrees } from './types';
 
 /** OCR replaces a partial text layer only when it finds this many times as many words. */
 const MIN_OCR_WORD_RATIO = 2;
+const MIN_TYPESET_PAGE_SHARE = 0.6;
 
 const EMPTY_PAGE: PositionedPage = { width: 1, height: 1, words: [] };
 
@@ -68,12 +70,25 @@ export async function readPages(
     }
   }
 
-  pageSources.forEach((pageSource, index) => {
-    const textLayer = pageSource.readTextLayer();
-    if (textLayer?.quality === 'complete')
+  const tasks = pageSources.map((pageSource, index) => ({
+    index,
+    pageSource,
+    textLayer: pageSource.readTextLayer(),
+  }));
+  const isTypeset =
+    getShare(tasks, ({ textLayer }) => textLayer?.quality === 'complete') >= MIN_TYPESET_PAGE_SHARE;
+  for (const task of tasks) {
+    const { index, pageSource, textLayer } = task;
+    // In a typeset document, a colourful page with few words is a full-page picture and not a scan.
+    if (
+      textLayer &&
+      (textLayer.quality === 'complete' || (isTypeset && textLayer.isIllustration))
+    ) {
       completePage(index, createTextReading(pageSource, textLayer));
-    else ocrQueue.push({ index, pageSource, textLayer });
-  });
+    } else {
+      ocrQueue.push(task);
+    }
+  }
   if (ocrQueue.length === 0) return readings;
 
   const { createOcrEngine } = await import('./ocr/ocrEngine');

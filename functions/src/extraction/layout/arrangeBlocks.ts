@@ -8,11 +8,12 @@ import {
   breaksMidSentence,
   mergeBaselines,
   splitParagraphs,
+  splitRunInHeading,
   type Paragraph,
 } from './splitParagraphs';
 import { endsSentence, startsListItem, startsLowerCase } from './textPatterns';
 
-/** A sidebar and a caption or two can interrupt a paragraph. */
+/** Picture labels can also interrupt a paragraph. */
 const MAX_INTERRUPTION_COUNT = 6;
 const MAX_ADVANCE = 2.1;
 const MIN_PROSE_WORD_COUNT = 5;
@@ -24,6 +25,10 @@ export interface ParagraphDraft {
 
 export type BlockDraft =
   ParagraphDraft | { type: 'table_row'; cells: TableRow; tableIndex: number };
+
+function isAside(draft: BlockDraft | undefined): boolean {
+  return draft?.type === 'sidebar' || draft?.type === 'caption';
+}
 
 function isDirectlyBelow(previous: Line, line: Line): boolean {
   const advance = getAdvance(previous, line);
@@ -48,12 +53,13 @@ function canContinue(earlier: ParagraphDraft, later: ParagraphDraft): boolean {
 /** Returns the unfinished paragraph that `draft` continues around a sidebar or in the next column. */
 function findInterruptedParagraph(
   draft: ParagraphDraft,
-  columnEnds: ParagraphDraft[],
+  paragraphs: ParagraphDraft[],
 ): ParagraphDraft | undefined {
   const [line] = draft.lines;
-  const candidates = columnEnds
-    .slice(-MAX_INTERRUPTION_COUNT)
-    .filter((earlier) => canContinue(earlier, draft));
+  const peers = paragraphs
+    .filter((earlier) => isAside(earlier) === isAside(draft))
+    .slice(-MAX_INTERRUPTION_COUNT);
+  const candidates = peers.filter((earlier) => canContinue(earlier, draft));
   const above = candidates.findLast(({ lines }) => {
     const previous = getLast(lines);
     return (
@@ -63,16 +69,13 @@ function findInterruptedParagraph(
     );
   });
   if (above) return above;
-  const lastOfType = columnEnds.findLast(
-    (earlier) => earlier.type !== 'sidebar' && earlier.type !== 'caption',
-  );
   return candidates.find((earlier) => {
     const previous = getLast(earlier.lines);
     const isProse =
       countWords(earlier.lines) >= MIN_PROSE_WORD_COUNT &&
       (startsLowerCase(line.text) || earlier.lines.length > 1);
     return (
-      earlier === lastOfType &&
+      earlier === peers.at(-1) &&
       isProse &&
       line.left > previous.left &&
       line.baseline <= previous.baseline &&
@@ -88,7 +91,7 @@ function trimEmptyCells(cells: TableRow): TableRow {
 /** Returns the paragraphs and table rows of `regions` in reading order. */
 export function arrangeBlocks(regions: readonly Region[], context: PageContext): BlockDraft[] {
   const drafts: BlockDraft[] = [];
-  const columnEnds: ParagraphDraft[] = [];
+  const paragraphs: ParagraphDraft[] = [];
   let tableIndex = 0;
 
   for (const region of regions) {
@@ -99,18 +102,19 @@ export function arrangeBlocks(regions: readonly Region[], context: PageContext):
       continue;
     }
     const column = getUnion(region.lines);
-    for (const [index, lines] of splitParagraphs(region.lines).entries()) {
+    for (const [index, lines] of splitParagraphs(region.lines)
+      .flatMap(splitRunInHeading)
+      .entries()) {
       const draft = { type: classifyParagraph(lines, column, context), lines };
-      const isAfterInterruption =
-        index === 0 || ['sidebar', 'caption'].includes(drafts.at(-1)?.type ?? '');
+      const isAfterInterruption = index === 0 || isAside(drafts.at(-1));
       const interrupted = isAfterInterruption
-        ? findInterruptedParagraph(draft, columnEnds)
+        ? findInterruptedParagraph(draft, paragraphs)
         : undefined;
       if (interrupted) {
         interrupted.lines.push(...lines);
       } else {
         drafts.push(draft);
-        columnEnds.push(draft);
+        paragraphs.push(draft);
       }
     }
   }

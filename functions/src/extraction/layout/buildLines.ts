@@ -1,4 +1,4 @@
-import { containsCentre, getArea, getHeight, getOverlapX } from '../geometry';
+import { containsCentre, getArea, getHeight, getOverlapX, getUnion } from '../geometry';
 import {
   getAdjacentPairs,
   getLast,
@@ -8,7 +8,7 @@ import {
   type NonEmptyArray,
 } from '../sequences';
 import type { Box, PageGraphics, PositionedWord } from '../types';
-import { createLine, hasSameFontSize, type Line } from './line';
+import { createLine, getAdvance, hasSameFontSize, type Line } from './line';
 import { ANSWER_LINE, isListMarker, isOperator } from './textPatterns';
 
 /** Distances are multiples of the font size. */
@@ -19,6 +19,7 @@ const MIN_GUTTER_WIDTH = 0.55;
 const WIDE_GUTTER_WIDTH = 1.5;
 const GUTTER_SEARCH_HEIGHT = 6;
 const MIN_PANEL_HEIGHT = 2.2;
+const MIN_JUSTIFIED_WORD_COUNT = 4;
 
 type Chain = NonEmptyArray<PositionedWord>;
 
@@ -128,9 +129,13 @@ function isBoundPair(previous: PositionedWord, word: PositionedWord): boolean {
   if (isListMarker(word.text)) return false;
   if (previous.text === '=')
     return word.text.startsWith(ANSWER_LINE) || getGap(previous, word) < WIDE_GUTTER_WIDTH;
+  const isOperand = (text: string): boolean => /[\d_□]/.test(text);
+  // An "x" can be a letter, and a hyphen can be the bullet of the next column.
+  const bindsTo = (operator: string, other: string): boolean =>
+    isOperator(operator) && (operator !== 'x' || isOperand(other));
   return (
-    isOperator(previous.text) ||
-    (isOperator(word.text) && (word.text !== '-' || /\d$/.test(previous.text)))
+    bindsTo(previous.text, word.text) ||
+    (bindsTo(word.text, previous.text) && (word.text !== '-' || isOperand(previous.text)))
   );
 }
 
@@ -140,6 +145,37 @@ function findPanel(line: Line, panelsByArea: Box[]): Box | null {
     containsCentre(panel, line.words[0]) &&
     containsCentre(panel, getLast(line.words));
   return panelsByArea.find(holdsLine) ?? null;
+}
+
+/** Rejoins each line of justified text whose stretched spaces were taken for gutters. */
+function rejoinJustifiedLines(lines: Line[]): Line[] {
+  const remaining = new Set(lines);
+  for (const model of lines.filter((line) => line.words.length >= MIN_JUSTIFIED_WORD_COUNT)) {
+    const tolerance = 0.2 * model.fontSize;
+    for (const direction of [1, -1]) {
+      const pieces = lines.filter((line) => {
+        const advance = direction * getAdvance(model, line);
+        return (
+          advance > 0.9 && advance < 1.9 && getOverlapX(model, line) > 0 && remaining.has(line)
+        );
+      });
+      const [first, ...rest] = sortBy(pieces, (line) => line.left);
+      if (
+        !first ||
+        rest.length === 0 ||
+        rest.some((line) => Math.abs(line.baseline - first.baseline) > tolerance)
+      )
+        continue;
+      const { left, right } = getUnion(pieces);
+      if (Math.abs(left - model.left) > tolerance || Math.abs(right - model.right) > tolerance)
+        continue;
+      for (const piece of pieces) remaining.delete(piece);
+      remaining.add(
+        createLine([...first.words, ...rest.flatMap((line) => line.words)], first.panel),
+      );
+    }
+  }
+  return [...remaining];
 }
 
 /** Groups `words` into lines that stop at column gutters and table borders. */
@@ -158,11 +194,9 @@ export function buildLines(words: readonly PositionedWord[], graphics: PageGraph
     return wordsAfterGap.has(word) && isGutter(previous, word, openings);
   }
 
-  return chains
+  const lines = chains
     .flatMap((chain) => splitIntoRuns(chain, startsLine))
-    .map((lineWords) => {
-      const line = createLine(lineWords, null);
-      line.panel = findPanel(line, panelsByArea);
-      return line;
-    });
+    .map((lineWords) => createLine(lineWords, null));
+  for (const line of lines) line.panel = findPanel(line, panelsByArea);
+  return rejoinJustifiedLines(lines);
 }

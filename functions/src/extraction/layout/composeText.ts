@@ -8,6 +8,8 @@ import { joinHyphenatedWord, type Vocabulary } from './hyphenation';
 import type { Line } from './line';
 
 const CELL_SEPARATOR = ' | ';
+/** Punctuation is a word of its own after an answer line, a fraction or a change of font. */
+const CLOSING_PUNCTUATION = /^[.,;)\]]{1,2}$/;
 
 export type BlockText = Pick<Block, 'text' | 'words' | 'boldRanges'>;
 
@@ -46,6 +48,8 @@ function appendLines(
         nextWord && word === getLast(line.words)
           ? joinHyphenatedWord(word.text, nextWord.text, vocabulary)
           : null;
+      if (CLOSING_PUNCTUATION.test(word.text) || /(^| )[([]$/.test(block.text.slice(-2)))
+        separator = '';
       const start = block.text.length + separator.length;
       block.text += separator + normalizeText(joinedText ?? word.text);
       const end = block.text.length;

@@ -4,12 +4,13 @@ import type { Box, PageGraphics } from '../types';
 import { findRulesInGutter, getGutter, type Strip } from './gutters';
 import { countWords, getFontSize, hasEntryShape, type Line } from './line';
 import { continuesSentence, splitAtKeys, splitAtRules } from './tableRows';
-import { startsListItem } from './textPatterns';
+import { startsEnumeratedItem, startsListItem } from './textPatterns';
 
 const MAX_KEY_LINE_COUNT = 4;
 const MAX_KEY_WORD_COUNT = 25;
 const MIN_PAIRED_ROW_SHARE = 0.6;
 const MIN_PROSE_WRAP_SHARE = 0.35;
+const MIN_WIDE_WORD_COUNT = 4.5;
 
 function sortByBaseline(lines: readonly Line[]): Line[] {
   return sortBy(lines, (line) => line.baseline);
@@ -35,7 +36,9 @@ function areParallelLists(leftColumn: Strip, rightColumn: Strip): boolean {
   const isShapeShared = (hasShape: (line: Line) => boolean, minShare: number): boolean =>
     [leftColumn, rightColumn].every((column) => getShare(column.lines, hasShape) >= minShare);
   return (
-    isShapeShared((line) => startsListItem(line.text), 0.25) || isShapeShared(hasEntryShape, 0.6)
+    getShare(rightColumn.lines, (line) => startsEnumeratedItem(line.text)) >= 0.6 ||
+    isShapeShared((line) => startsListItem(line.text), 0.25) ||
+    isShapeShared(hasEntryShape, 0.6)
   );
 }
 
@@ -64,7 +67,7 @@ function areCellsAligned(key: Line[], value: Line[], fontSize: number): boolean 
     Math.abs(keyBox.top - valueBox.top),
     Math.abs(getCentreY(keyBox) - getCentreY(valueBox)),
   );
-  return offset < 0.35 * fontSize;
+  return offset < 0.25 * fontSize;
 }
 
 function isUnruledTable(keyColumn: Strip, column: Strip): boolean {
@@ -87,8 +90,9 @@ function isUnruledTable(keyColumn: Strip, column: Strip): boolean {
   );
   const pairedLineCount = pairs.reduce((sum, { key, value }) => sum + key.length + value.length, 0);
 
-  const isKeyProse =
-    findContinuations(keyColumn).size >= MIN_PROSE_WRAP_SHARE * keyColumn.lines.length;
+  const keyWrapShare = findContinuations(keyColumn).size / keyColumn.lines.length;
+  const isKeyWide = countWords(keyColumn.lines) >= MIN_WIDE_WORD_COUNT * keyColumn.lines.length;
+  const isKeyProse = keyWrapShare >= MIN_PROSE_WRAP_SHARE || (isKeyWide && keyWrapShare > 0.1);
   if (isKeyProse)
     return pairs.length >= 3 && pairedLineCount >= 0.85 * lines.length && brokenShare < 0.25;
   return (

@@ -1,9 +1,9 @@
-import { getCentreY } from '../geometry';
+import { getCentreY, getOverlapX, getOverlapY } from '../geometry';
 import type { PositionedPage } from '../types';
 import { getBodyFontSize, NO_GRAPHICS } from './buildBlocks';
 import { buildLines } from './buildLines';
 import { splitIntoBands, type Strip } from './gutters';
-import type { Line } from './line';
+import { getAdvance, type Line } from './line';
 import { startsListItem } from './textPatterns';
 
 /** Fractions of the page height. */
@@ -23,8 +23,8 @@ interface MarginLine {
   key: string;
   position: number;
   isTitle: boolean;
-  /** Other text shares its baseline closely enough for the line to be a table cell or an operand. */
-  isInRow: boolean;
+  /** It lines up with a neighbour that starts with a digit, as a table cell or an answer does. */
+  isInNumberColumn: boolean;
 }
 
 /** Returns the outermost of `bands` that lie in the margin and stand clear of the body text. */
@@ -39,12 +39,21 @@ function selectMarginBands(bands: Strip[], page: PositionedPage): Strip[] {
   return bands.slice(0, lastIndex + 1);
 }
 
+function isNumberNeighbour(line: Line, other: Line): boolean {
+  const isAligned =
+    getOverlapX(line, other) > 0 &&
+    other.words.length <= 2 &&
+    Math.abs(getAdvance(line, other)) < 4;
+  return /^\d/.test(other.text) && (isAligned || getOverlapY(line, other) > 0);
+}
+
 function findMarginLines(page: PositionedPage): MarginLine[] {
   const bodyFontSize = getBodyFontSize(page.words);
   const outerWords = page.words.filter(
     (word) => Math.abs(word.baseline / page.height - 0.5) > 0.45 - MARGIN_HEIGHT,
   );
-  const bands = splitIntoBands(buildLines(outerWords, NO_GRAPHICS));
+  const lines = buildLines(outerWords, NO_GRAPHICS);
+  const bands = splitIntoBands(lines);
   const header = selectMarginBands(
     bands.filter((band) => band.top < page.height / 2),
     page,
@@ -59,9 +68,7 @@ function findMarginLines(page: PositionedPage): MarginLine[] {
       key: line.text.toLowerCase().replace(/^\d+ | \d+( of \d+)?$|[^\p{L}\p{N}]/gu, ''),
       position: line.baseline / page.height,
       isTitle: line.fontSize >= MIN_TITLE_SIZE * bodyFontSize && header.includes(band),
-      isInRow:
-        band.lines.length > 1 &&
-        (band.lines.length > 3 || band !== (header.includes(band) ? header : footer)[0]),
+      isInNumberColumn: lines.some((other) => other !== line && isNumberNeighbour(line, other)),
     })),
   );
 }
@@ -78,7 +85,7 @@ function isRunningText(
   linesByPage: MarginLine[][],
 ): boolean {
   const { text } = candidate.line;
-  if (IMPRINT.test(text) || (PAGE_NUMBER.test(text) && !candidate.isInRow)) return true;
+  if (IMPRINT.test(text) || (PAGE_NUMBER.test(text) && !candidate.isInNumberColumn)) return true;
   if (!/\p{L}{3}/u.test(text) || startsListItem(text)) return false;
   // A title that is repeated on every page still names the topic once.
   const otherPages = candidate.isTitle

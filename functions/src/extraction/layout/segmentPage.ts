@@ -1,8 +1,10 @@
-import { splitIntoRuns, type NonEmptyArray } from '../sequences';
+import { getOverlapX } from '../geometry';
+import { getShare, sortBy, splitIntoRuns, type NonEmptyArray } from '../sequences';
 import type { PageGraphics } from '../types';
 import { buildTableRows, continuesTable } from './detectTable';
 import { findDividedSection, splitIntoBands, splitIntoColumns, type Strip } from './gutters';
-import { getFontSize, type Line } from './line';
+import { getFontSize, groupByBaseline, type Line } from './line';
+import { hasLetter } from './textPatterns';
 
 /** Bounds the work on a page of scattered labels. Deeper parts are read top to bottom. */
 const MAX_DEPTH = 40;
@@ -27,18 +29,42 @@ function createTableRegions(rows: TableRow[]): Region[] {
   );
 }
 
-function segmentSection(lines: Line[], graphics: PageGraphics, depth: number): Region[] {
+/** A long table is often printed as two halves side by side, each with the same header. */
+function repeatsHeader(group: NonEmptyArray<Strip>, column: Strip): boolean {
+  const [header, nextHeader] = [group[0], column].map(
+    ({ lines }) => sortBy(lines, (line) => line.baseline)[0]?.text,
+  );
+  return group.length >= 2 && header === nextHeader && hasLetter(header ?? '');
+}
+
+/** Returns whether `band` is one line, such as a subheading, that hides a gutter of the other bands. */
+function spansGutter(band: Strip, bands: readonly Strip[]): boolean {
+  const dividedBands = bands.filter((other) =>
+    groupByBaseline(other.lines.filter((line) => getOverlapX(line, band) > 0)).some(
+      (row) => row.length > 1,
+    ),
+  );
+  return band.lines.length === 1 && dividedBands.length >= 2;
+}
+
+function segmentSection(bands: Strip[], graphics: PageGraphics, depth: number): Region[] {
+  const lines = getLines(bands);
   const columns = splitIntoColumns(lines, getFontSize(lines));
   const groups = splitIntoRuns(
     columns,
-    (column, group) => !continuesTable(group[0], column, graphics),
+    (column, group) => repeatsHeader(group, column) || !continuesTable(group[0], column, graphics),
   );
-  return groups.flatMap((group: NonEmptyArray<Strip>) => {
-    const [first, second, ...rest] = group;
-    if (groups.length > 1) return segmentLines(getLines(group), graphics, depth + 1);
-    if (!second) return [{ type: 'flow', lines }];
-    return createTableRegions(buildTableRows([first, second, ...rest], graphics));
-  });
+  const isGrid = getShare(bands, (band) => band.lines.length > 2) >= 0.5;
+  const spanningBands = new Set(isGrid ? bands.filter((band) => spansGutter(band, bands)) : []);
+  const parts =
+    spanningBands.size > 0
+      ? splitIntoRuns(bands, (band, run) => spanningBands.has(band) !== spanningBands.has(run[0]))
+      : groups;
+  if (parts.length > 1)
+    return parts.flatMap((part) => segmentLines(getLines(part), graphics, depth + 1));
+  const [first, second, ...rest] = columns;
+  if (!first || !second) return [{ type: 'flow', lines }];
+  return createTableRegions(buildTableRows([first, second, ...rest], graphics));
 }
 
 function segmentLines(lines: Line[], graphics: PageGraphics, depth: number): Region[] {
@@ -48,7 +74,7 @@ function segmentLines(lines: Line[], graphics: PageGraphics, depth: number): Reg
   if (!section) return [{ type: 'flow', lines }];
   return [
     ...segmentLines(getLines(bands.slice(0, section.start)), graphics, depth + 1),
-    ...segmentSection(getLines(bands.slice(section.start, section.end)), graphics, depth),
+    ...segmentSection(bands.slice(section.start, section.end), graphics, depth),
     ...segmentLines(getLines(bands.slice(section.end)), graphics, depth + 1),
   ];
 }

@@ -33,8 +33,12 @@ const MAX_MID_SENTENCE_ADVANCE = 3.2;
 const PARAGRAPH_SPACING = 0.22;
 const MIN_INDENT = 0.7;
 const LONG_LINE_WIDTH = 20;
+const MIN_PROSE_WORD_COUNT = 12;
 /** Text that wraps around a picture is full when it is as wide as this many lines around it. */
 const NEIGHBOUR_COUNT = 2;
+
+const SENTENCE_OPENER =
+  /^(The|An?|It|In|On|At|As|By|If|Do|This|There|When|What|How|You|We|Many|Most|Some|Imagine)$/;
 
 export type Paragraph = NonEmptyArray<Line>;
 
@@ -120,6 +124,9 @@ function splitEntries(stack: Stack, rightEdge: number): Paragraph[] {
     if (line.left - entry[0].left > MIN_INDENT * line.fontSize && !hasEntryShape(line))
       return false;
     const isFull = isLineFull(previous, line, rightEdge);
+    const startsTerm = line.words[0].isBold && !getLast(previous.words).isBold;
+    const isProse = previous.words.length >= MIN_PROSE_WORD_COUNT && !endsSentence(previous.text);
+    if (isFull && isProse && !startsTerm) return false;
     return hasEntryShape(line)
       ? !(isFull && endsMidPhrase(previous.text))
       : !isFull && !endsMidPhrase(previous.text);
@@ -173,4 +180,26 @@ export function splitParagraphs(columnLines: readonly Line[]): Paragraph[] {
     return startsStack(getLast(stack), line, leading, columnEdge);
   });
   return stacks.flatMap((stack) => splitStack(stack, columnEdge));
+}
+
+/** Separates a bold title that shares its line with the first sentence of a long `paragraph`. */
+export function splitRunInHeading(paragraph: Paragraph): Paragraph[] {
+  const [{ words, panel }, ...laterLines] = paragraph;
+  const [title, sentence, ...rest] = splitIntoRuns(
+    words,
+    (word, run) => word.isBold !== run[0].isBold,
+  );
+  if (!title || !sentence || !title[0].isBold || title.length < 2 || laterLines.length < 2)
+    return [paragraph];
+  const isTitleCase = title.every(({ text }) => /^\p{Lu}[\p{L}’'-]*$|^\p{Ll}{1,4}$/u.test(text));
+  if (
+    !isTitleCase ||
+    !/^\p{Lu}/u.test(getLast(title).text) ||
+    !SENTENCE_OPENER.test(sentence[0].text)
+  )
+    return [paragraph];
+  return [
+    [createLine(title, panel)],
+    [createLine([...sentence, ...rest.flat()], panel), ...laterLines],
+  ];
 }

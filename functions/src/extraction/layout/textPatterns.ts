@@ -2,7 +2,7 @@ export const ANSWER_LINE = '____';
 
 const BULLET = /^[•◦▪▫■□●○◆◇♦❖►▸▶➢➤✓✔☐❑·∙*\uFFFD]$/u;
 const ENUMERATOR =
-  /^(\d{1,3}\)|\d{1,2}\.\)?|\(\d{1,2}\)|Q\d{1,2}[.):]?|\(?[a-jA-H][.)]|\(?[ivx]{1,4}[.)]|[k-z]\))$/;
+  /^(____)?(\d{1,3}\)|\d{1,2}\.\)?|\(\d{1,2}\)|Q\d{1,2}[.):]?|\(?[a-jA-H]\.|\(?[a-zA-Z]\)|\(?[ivx]{1,4}[.)])$/;
 const DASH = /^[-–—]$/;
 const OPERATOR = /^[-+−–×x÷=<>≤≥:/→]$/;
 const SENTENCE_END = /[.!?:…][)\]"'’”]*[⁰¹²³⁴-⁹]*$/;
@@ -14,15 +14,18 @@ export function isListMarker(word: string): boolean {
   return BULLET.test(word) || ENUMERATOR.test(word);
 }
 
+/** Returns whether the line `text` starts with a number or letter that labels what follows. */
+export function startsEnumeratedItem(text: string): boolean {
+  const [first = '', second] = text.replace(/^____ /, '').split(' ', 2);
+  return (ENUMERATOR.test(first) && second !== undefined) || /^\d{1,2}[.)]\p{Lu}/u.test(first);
+}
+
 /** Returns whether the line `text` starts with a list marker and has content after it. */
 export function startsListItem(text: string): boolean {
-  const [first = '', second] = text.split(' ', 2);
-  if (second === undefined) return false;
-  return (
-    isListMarker(first) ||
-    ((DASH.test(first) || first === 'o') && /^\p{L}/u.test(second)) ||
-    /^\d{1,2}[.)]\p{Lu}/u.test(first)
-  );
+  const [first = '', second = ''] = text.split(' ', 2);
+  if (BULLET.test(first)) return second !== '' && !isOperator(second);
+  if (DASH.test(first)) return /^\p{L}/u.test(second);
+  return startsEnumeratedItem(text) || (first === 'o' && /^\p{Lu}/u.test(second));
 }
 
 export function isOperator(word: string): boolean {

@@ -10,7 +10,7 @@ const MAX_TOUCHING_GAP = 0.08;
 const MAX_SCRIPT_GAP = 0.25;
 const MAX_SCRIPT_SIZE = 0.87;
 
-const SUPERSCRIPTS = createCharacterMap('0123456789+-−–=()nxyabm', '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁻⁼⁽⁾ⁿˣʸᵃᵇᵐ');
+const SUPERSCRIPTS = createCharacterMap('0123456789+-−–=()nxyabem', '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁻⁼⁽⁾ⁿˣʸᵃᵇᵉᵐ');
 const SUBSCRIPTS = createCharacterMap('0123456789', '₀₁₂₃₄₅₆₇₈₉');
 const COMBINING_ACCENTS = createCharacterMap(
   '´`¨ˆ˜¯¸˚ˇ˘',
@@ -80,7 +80,7 @@ function mapCharacters(text: string, characters: Map<string, string>): string | 
 function formatSuperscript(text: string): string {
   if (/^[o°]$/.test(text)) return '°';
   // Ordinal suffixes, quotation marks and footnote signs are raised without being exponents.
-  if (/^(st|nd|rd|th|er?|re|\P{L}*)$/iu.test(text) && !/\d|^[+−–-]$/.test(text)) return text;
+  if (/^(st|nd|rd|th|er|re|\P{L}*)$/iu.test(text) && !/\d|^[+−–-]$/.test(text)) return text;
   return mapCharacters(text, SUPERSCRIPTS) ?? `^(${text})`;
 }
 

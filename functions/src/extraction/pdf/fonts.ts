@@ -12,6 +12,8 @@ const REGULAR_NAME = /regular|roman|book|light|medium|italic|oblique/i;
 const MIN_BOLD_WEIGHT = 700;
 const ORNAMENT_FONT = /wingding|webding|dingbat|awesome/i;
 const PRIVATE_USE_OFFSET = 0xf000;
+const LIGATURE_OR_MATHS_LETTER = /[\uFB00-\uFB06\u210E\u{1D400}-\u{1D7FF}]/u;
+const CIRCLED_MARKER = /[①-⑳Ⓐ-ⓩ]/;
 
 /** The characters of the Symbol encoding that differ from ASCII and occur in schoolwork. */
 const SYMBOL_ENCODING: Record<number, string> = {
@@ -63,7 +65,8 @@ export function decodeCharacter(codePoint: number, font: Font, isUnmapped: boole
   if (/\p{Co}/u.test(character) && /symbol/i.test(font.name)) {
     return decodeSymbol(codePoint - PRIVATE_USE_OFFSET);
   }
-  if (isUnmapped || /[\p{Co}\p{Cc}\p{Cn}]/u.test(character)) return REPLACEMENT_CHARACTER;
-  // NFKC would also flatten exponents and fractions, so it is applied to ligatures alone.
-  return /[\uFB00-\uFB06]/.test(character) ? character.normalize('NFKC') : character;
+  if (isUnmapped || /[\p{Co}\p{Cc}\p{Cn}\p{Cs}]/u.test(character)) return REPLACEMENT_CHARACTER;
+  // NFKC would also flatten exponents and fractions, so it is applied to chosen ranges alone.
+  if (CIRCLED_MARKER.test(character)) return `${character.normalize('NFKC')})`;
+  return LIGATURE_OR_MATHS_LETTER.test(character) ? character.normalize('NFKC') : character;
 }

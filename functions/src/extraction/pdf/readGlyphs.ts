@@ -94,11 +94,35 @@ export function detectTextRotation(page: TextPage, viewport: Viewport): Rotation
   return (votes.indexOf(Math.max(...votes)) * 90) as RotationDegrees;
 }
 
-function readText({ pdfium, textHandle }: TextPage, index: number, font: Font): string {
+/** The advance box is too narrow for replacement text, such as a ligature's, so the ink also counts. */
+function readRightEdge(
+  { pdfium, textHandle }: TextPage,
+  index: number,
+  { matrix }: Viewport,
+): number {
+  pdfium._FPDFText_GetLooseCharBox(textHandle, index, pdfium.output);
+  const advanceBox = transformRectangle(matrix, readFloats(pdfium));
+  pdfium._FPDFText_GetCharBox(textHandle, index, ...getOutputAddresses(pdfium, 8));
+  const [left, right, bottom, top] = readDoubles(pdfium);
+  return Math.max(advanceBox.right, transformRectangle(matrix, [left, bottom, right, top]).right);
+}
+
+/** PDFium reports a character beyond U+FFFF as two surrogates, of which the first stands for both. */
+function readCodePoint({ pdfium, textHandle }: TextPage, index: number): number | null {
+  const codeUnit = pdfium._FPDFText_GetUnicode(textHandle, index);
+  if (codeUnit < 0xd800 || codeUnit > 0xdfff) return codeUnit;
+  if (codeUnit >= 0xdc00) return null;
+  const pair = String.fromCharCode(codeUnit, pdfium._FPDFText_GetUnicode(textHandle, index + 1));
+  return pair.codePointAt(0) ?? null;
+}
+
+function readText(page: TextPage, index: number, font: Font): string {
+  const { pdfium, textHandle } = page;
   // PDFium replaces a hyphen at the end of a line with a control character.
   if (pdfium._FPDFText_IsHyphen(textHandle, index) === 1) return '-';
   const isUnmapped = pdfium._FPDFText_HasUnicodeMapError(textHandle, index) === 1;
-  return decodeCharacter(pdfium._FPDFText_GetUnicode(textHandle, index), font, isUnmapped);
+  const codePoint = readCodePoint(page, index);
+  return codePoint === null ? '' : decodeCharacter(codePoint, font, isUnmapped);
 }
 
 /** Returns the horizontal glyphs of `page` in content order. Watermarks and axis labels are tilted. */
@@ -126,8 +150,7 @@ export function readGlyphs(page: TextPage, viewport: Viewport): Glyph[] {
     pdfium._FPDFText_GetCharOrigin(textHandle, index, xAddress, yAddress);
     const [x, y] = readDoubles(pdfium);
     const { x: left, y: baseline } = transformPoint(viewport.matrix, x, y);
-    pdfium._FPDFText_GetLooseCharBox(textHandle, index, pdfium.output);
-    const right = Math.max(left, transformRectangle(viewport.matrix, readFloats(pdfium)).right);
+    const right = Math.max(left, readRightEdge(page, index, viewport));
     const top = baseline - ASCENT * fontSize;
     const bottom = baseline + DESCENT * fontSize;
     glyphs.push({

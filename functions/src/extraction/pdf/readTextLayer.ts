@@ -1,19 +1,21 @@
 import type { PositionedPage, RotationDegrees } from '../types';
 import { buildWords } from './buildWords';
 import { collectGraphics } from './collectGraphics';
-import { applyDrawnMarks } from './drawnMarks';
+import { applyDrawnMarks, findDrawnBullets } from './drawnMarks';
 import { selectVisibleGlyphs } from './hiddenText';
 import type { PdfPage } from './pdfFile';
 import { detectTextRotation, readGlyphs } from './readGlyphs';
 import { readPageObjects } from './readPageObjects';
 import { extractStackedFractions } from './stackedFractions';
-import { assessTextQuality, type TextQuality } from './textQuality';
+import { assessTextQuality, hasGarbledText, isColourful, type TextQuality } from './textQuality';
 import { createViewport } from './viewport';
 
 export interface TextLayer {
   page: PositionedPage;
   rotationDegrees: RotationDegrees;
   quality: TextQuality;
+  /** The page has few words of its own, and looks more like a picture than like paper. */
+  isIllustration: boolean;
 }
 
 /** Returns the visible words and graphics of `pdfPage`, turned so that its text is upright. */
@@ -33,8 +35,15 @@ export function readTextLayer(pdfPage: PdfPage): TextLayer {
     allGraphics,
   );
   const graphics = { ...allGraphics, horizontalRules };
-  const words = applyDrawnMarks([...buildWords(glyphs), ...fractions], graphics);
+  const printedWords = [...buildWords(glyphs), ...fractions];
+  const words = [
+    ...applyDrawnMarks(printedWords, graphics),
+    ...findDrawnBullets(printedWords, objects),
+  ];
 
   const page = { width: viewport.width, height: viewport.height, words, graphics };
-  return { page, rotationDegrees, quality: assessTextQuality(page, objects) };
+  const quality = assessTextQuality(page, objects);
+  const isIllustration =
+    quality !== 'complete' && !hasGarbledText(words) && isColourful(pdfPage, viewport);
+  return { page, rotationDegrees, quality, isIllustration };
 }

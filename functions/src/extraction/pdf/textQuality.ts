@@ -2,7 +2,10 @@ import { getArea, getCentreY, getOverlapArea } from '../geometry';
 import { getShare } from '../sequences';
 import type { PositionedPage, PositionedWord } from '../types';
 import { REPLACEMENT_CHARACTER } from './fonts';
+import type { PdfPage } from './pdfFile';
 import type { PageObject } from './readPageObjects';
+import { renderPage } from './renderPage';
+import type { Viewport } from './viewport';
 
 const MAX_GARBLED_WORD_SHARE = 0.4;
 const MIN_SAMPLE_WORD_COUNT = 8;
@@ -13,6 +16,9 @@ const MIN_PICTURE_COVERAGE = 0.03;
 /** Text that was converted to outlines has at least this many curve vertices. */
 const MIN_OUTLINED_TEXT_VERTEX_COUNT = 1000;
 const MARGIN_SHARE = 0.1;
+const THUMBNAIL_LONG_SIDE_PIXELS = 64;
+const MIN_COLOUR_CHROMA = 50;
+const MIN_COLOURED_SHARE = 0.12;
 
 /** `partial`: the page may show more text than the layer holds. `unusable`: only OCR can read it. */
 export type TextQuality = 'complete' | 'partial' | 'unusable';
@@ -28,7 +34,7 @@ function isGarbled({ text }: PositionedWord): boolean {
   );
 }
 
-function hasGarbledText(words: readonly PositionedWord[]): boolean {
+export function hasGarbledText(words: readonly PositionedWord[]): boolean {
   const sample = words.filter((word) => word.text.length >= 3 && !/^[\d_.,]+$/.test(word.text));
   return (
     sample.length >= MIN_SAMPLE_WORD_COUNT && getShare(sample, isGarbled) > MAX_GARBLED_WORD_SHARE
@@ -69,4 +75,15 @@ export function assessTextQuality(
   return bodyWordCount === 0 && (page.words.length === 0 || coverage > 0.9)
     ? 'unusable'
     : 'partial';
+}
+
+/** Returns whether more of `page` is strongly coloured than a printed sheet usually is. */
+export function isColourful(page: PdfPage, viewport: Viewport): boolean {
+  const { pixels, width, height } = renderPage(page, viewport, THUMBNAIL_LONG_SIDE_PIXELS, 'rgb');
+  let colouredCount = 0;
+  for (let offset = 0; offset < pixels.length; offset += 3) {
+    const pixel = pixels.subarray(offset, offset + 3);
+    if (Math.max(...pixel) - Math.min(...pixel) >= MIN_COLOUR_CHROMA) colouredCount += 1;
+  }
+  return colouredCount >= MIN_COLOURED_SHARE * width * height;
 }
