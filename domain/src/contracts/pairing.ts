@@ -1,0 +1,1 @@
+export type PairingErrorCode = 'device_revoked';

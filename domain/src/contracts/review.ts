@@ -1,0 +1,1 @@
+export type ReviewErrorCode = 'question_changed';
