@@ -1,0 +1,5 @@
+import type { AccountServices } from '../../src/services/accounts/accountServices';
+
+export function createDevAccountServices(): AccountServices {
+  return {};
+}

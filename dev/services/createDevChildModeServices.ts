@@ -1,0 +1,5 @@
+import type { ChildModeServices } from '../../src/services/childMode/childModeServices';
+
+export function createDevChildModeServices(): ChildModeServices {
+  return {};
+}

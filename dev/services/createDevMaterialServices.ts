@@ -1,0 +1,5 @@
+import type { MaterialServices } from '../../src/services/materials/materialServices';
+
+export function createDevMaterialServices(): MaterialServices {
+  return {};
+}

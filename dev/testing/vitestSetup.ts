@@ -1,0 +1,5 @@
+import { afterAll } from 'vitest';
+
+import { closeTestClients } from './clients';
+
+afterAll(closeTestClients);
