@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+
+import { act, render } from '@testing-library/react-native';
+import { deleteApp } from 'firebase/app';
+import { getReactNativePersistence, signInWithEmailAndPassword } from 'firebase/auth';
+import { disableNetwork, enableNetwork } from 'firebase/firestore';
+import { createStore } from 'zustand';
+
+import { getConfiguredPorts, LOOPBACK_HOST } from '../../../dev/environment';
+import { createEmulatorClient } from '../../../dev/services/createEmulatorClient';
+import { admin } from '../../../dev/testing/admin';
+import { closeTestClients } from '../../../dev/testing/clients';
+import { App } from '../../App';
+import { memoizeClients } from '../../lib/firebaseClient';
+import { createMemoryStorage } from './createMemoryStorage';
+import { createTestAccountServices } from './createTestAccountServices';
+import { createTestChildModeServices } from './createTestChildModeServices';
+import { createTestMaterialServices } from './createTestMaterialServices';
+
+const phones = [];
+
+/**
+ * Returns a simulated phone on the emulators. Its storage survives `launch`, which starts the
+ * real app afresh. `screen` queries the phone that was launched last.
+ */
+export function createTestPhone(serviceOverrides = {}) {
+  const phoneId = randomUUID();
+  const storage = createMemoryStorage();
+  const connectivity = createStore(() => ({ isOffline: false }));
+  const clients = [];
+  let view;
+
+  function createClient(name) {
+    const client = createEmulatorClient(`${phoneId}-${name}`, {
+      host: LOOPBACK_HOST,
+      ports: getConfiguredPorts(),
+      devicePersistence: getReactNativePersistence(storage),
+    });
+    if (connectivity.getState().isOffline) disableNetwork(client.firestore);
+    clients.push(client);
+    return client;
+  }
+
+  const phone = {
+    services: {
+      getFirebaseClient: memoizeClients(createClient),
+      storage,
+      connectivity,
+      createId: randomUUID,
+      ...createTestAccountServices(),
+      ...createTestChildModeServices(),
+      ...createTestMaterialServices(),
+      ...serviceOverrides,
+    },
+
+    /** Ends the app and drops everything that it held in memory. */
+    async quit() {
+      view?.unmount();
+      view = undefined;
+      await Promise.all(clients.splice(0).map((client) => deleteApp(client.auth.app)));
+      phone.services = { ...phone.services, getFirebaseClient: memoizeClients(createClient) };
+    },
+
+    async launch() {
+      await phone.quit();
+      view = render(<App services={phone.services} />);
+      return view;
+    },
+
+    /** Sets what the operating system reports, and disconnects or reconnects Firestore. */
+    async setOffline(isOffline) {
+      const setNetwork = isOffline ? disableNetwork : enableNetwork;
+      await Promise.all(clients.map((client) => setNetwork(client.firestore)));
+      await act(async () => connectivity.setState({ isOffline }));
+    },
+  };
+  phones.push(phone);
+  return phone;
+}
+
+/** Launches the app on a new phone that holds the session of `family`'s parent. */
+export async function launchParentPhone(family, serviceOverrides = {}) {
+  const phone = createTestPhone(serviceOverrides);
+  const { auth } = phone.services.getFirebaseClient('parent');
+  await signInWithEmailAndPassword(auth, family.email, family.password);
+  await phone.launch();
+  return phone;
+}
+
+afterEach(async () => {
+  await Promise.all(phones.splice(0).map((phone) => phone.quit()));
+  await closeTestClients();
+});
+
+afterAll(() => admin.firestore.terminate());

@@ -1,0 +1,3 @@
+export function ChildNavigator(): null {
+  return null;
+}

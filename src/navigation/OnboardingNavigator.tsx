@@ -1,0 +1,3 @@
+export function OnboardingNavigator(): null {
+  return null;
+}

@@ -1,0 +1,88 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { SUBJECT_LIMITS } from '@pagesprout/domain/limits';
+import { type Subject, subjectNameSchema } from '@pagesprout/domain/subject';
+import { getComparisonKey } from '@pagesprout/domain/text';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Button } from '../../components/Button';
+import { Chip, ChipRow } from '../../components/Chip';
+import { FormTextField } from '../../components/FormTextField';
+import { ErrorNotice } from '../../components/Notice';
+import { Sheet } from '../../components/Sheet';
+import { getSubjectAppearance } from '../../config/subjectAppearance';
+import { useSaveSubject } from '../../hooks/useSubjects';
+
+const subjectFormSchema = z.object({ name: subjectNameSchema });
+
+interface SubjectSheetProps {
+  childId: string;
+  subjects: Subject[];
+  /** The subject to rename. A subject is added when it is absent. */
+  subject?: Subject;
+  onSaved?: (subjectId: string) => void;
+  onClose: () => void;
+}
+
+export function SubjectSheet({
+  childId,
+  subjects,
+  subject,
+  onSaved,
+  onClose,
+}: SubjectSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const saveSubject = useSaveSubject(childId, subject?.id);
+  const { control, handleSubmit, setValue } = useForm({
+    resolver: zodResolver(subjectFormSchema),
+    defaultValues: { name: subject?.name ?? '' },
+  });
+  const usedNameKeys = subjects.map(({ name }) => getComparisonKey(name));
+  const suggestions = Object.values(
+    t('family.subjects.suggestions', { returnObjects: true }),
+  ).filter((name) => !usedNameKeys.includes(getComparisonKey(name)));
+
+  const submitForm = handleSubmit(async ({ name }) => {
+    const outcome = await saveSubject.run(name);
+    if (outcome.status !== 'succeeded') return;
+    onSaved?.(outcome.result);
+    onClose();
+  });
+
+  return (
+    <Sheet title={t(subject ? 'family.subjects.rename' : 'family.subjects.add')} onClose={onClose}>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('family.subjects.name')}
+        characterLimit={SUBJECT_LIMITS.maxNameLength}
+        autoCapitalize="words"
+        returnKeyType="done"
+        onSubmitEditing={submitForm}
+        testID="subject-sheet-name"
+      />
+      {!subject && (
+        <ChipRow isWrapping>
+          {suggestions.map((name) => (
+            <Chip
+              key={name}
+              role="button"
+              label={name}
+              icon={getSubjectAppearance(name).icon}
+              onPress={() => setValue('name', name, { shouldValidate: true })}
+            />
+          ))}
+        </ChipRow>
+      )}
+      <ErrorNotice errorCode={saveSubject.errorCode} />
+      <Button
+        label={t('common.save')}
+        isLoading={saveSubject.isRunning}
+        onPress={submitForm}
+        testID="subject-sheet-save"
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,5 @@
+import type { ChildModeServices } from './childModeServices';
+
+export function createChildModeServices(): ChildModeServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { MaterialServices } from './materialServices';
+
+export function createMaterialServices(): MaterialServices {
+  return {};
+}
