@@ -8,11 +8,13 @@ import { getFailCode, isAdministrativePage, isForeignLanguage } from './selectio
 import { selectCandidates } from './selection/selectCandidates';
 import { getExcerpt, validateCandidate } from './selection/validateCandidate';
 import type { Candidate, GeneratedQuestion, GenerationInput, GenerationResult } from './types';
+import { writeWordListCandidates } from './wordLists/writeWordListCandidates';
 
 function writeCandidates(input: GenerationInput): Candidate[] {
   const isExpository = !isForeignLanguage(input.pages);
   return [
     ...writeMathsCandidates(input),
+    ...writeWordListCandidates(input),
     ...(isExpository ? writeExpositoryCandidates(analyzeText(input)) : []),
   ];
 }

@@ -1,0 +1,157 @@
+import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
+
+import { splitWords } from '../language/contentWords';
+import { capitalize } from '../language/inflection';
+import { getSenses } from '../language/wordNet';
+import type { Candidate } from '../types';
+import { findLanguageNames, identifyLanguage } from './identifyLanguage';
+import { areMeaningsClose } from './meanings';
+import type { Pair } from './readPairs';
+import { readTranslations, type Translation } from './readTranslations';
+import { selectNeighbours } from './selectNeighbours';
+
+const MIN_CONCEPT_SIZE = 5;
+const MAX_ENTRY_COUNT = 120;
+/** Without a language, a few unknown words are more likely a glossary of technical terms. */
+const MIN_UNIDENTIFIED_COUNT = 10;
+const CONFIDENCE = { firstDirection: 0.93, secondDirection: 0.8, giveawayPenalty: 0.15 };
+
+function getLetters(text: string): string {
+  return (splitWords(text).at(-1) ?? '').normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
+}
+
+function isCognate({ term, meaning }: Translation): boolean {
+  return getLetters(term).slice(0, 4) === getLetters(meaning).slice(0, 4);
+}
+
+/** Returns how unlike `other` looks as an option beside `entry`; 0 is the most alike. */
+function getDistance(
+  entry: Translation,
+  other: Translation,
+  domains: ReadonlyMap<Translation, number | undefined>,
+): number {
+  const getArticle = ({ meaning }: Translation): string =>
+    /^(?:the|an?|to|my) /i.exec(meaning)?.[0].toLowerCase().replace('an', 'a') ?? '';
+  const countWords = ({ term }: Translation): number => Math.min(3, term.split(' ').length);
+  const differences: [boolean, number][] = [
+    [entry.wordClass !== other.wordClass, 8],
+    [getArticle(entry) !== getArticle(other), 6],
+    [/^\p{Lu}/u.test(entry.meaning) !== /^\p{Lu}/u.test(other.meaning), 4],
+    [entry.meaning.endsWith('?') !== other.meaning.endsWith('?'), 3],
+    [entry.heading !== other.heading, 3],
+    [countWords(entry) !== countWords(other), 2],
+    [entry.meaning.endsWith('s') !== other.meaning.endsWith('s'), 1],
+    [domains.get(entry) !== domains.get(other), 1],
+  ];
+  return differences.reduce((sum, [differs, weight]) => sum + (differs ? weight : 0), 0);
+}
+
+function selectConcept(
+  entry: Translation,
+  entries: readonly Translation[],
+  language: string | null,
+): string {
+  const general = language ? `${language} vocabulary` : 'Vocabulary';
+  const topic = entry.heading.replace(/^.*[:–-] (?=\p{L})|^\W*\d+\W*|:$/gu, '');
+  const isTopic =
+    /^\p{L}[\p{L} ,'’&-]+$/u.test(topic) &&
+    findLanguageNames(topic).length === 0 &&
+    !/vocab|word|list|glossary|english|lesson|unit|week/i.test(topic);
+  const concept = `${general}: ${topic.toLowerCase()}`;
+  const countWith = (key: 'heading' | 'wordClass'): number =>
+    entries.filter((other) => other[key] === entry[key]).length;
+  if (
+    isTopic &&
+    countWith('heading') >= MIN_CONCEPT_SIZE &&
+    concept.length <= QUESTION_LIMITS.maxConceptLength
+  )
+    return concept;
+  return language && entry.wordClass !== 'word' && countWith('wordClass') >= MIN_CONCEPT_SIZE
+    ? `${language} ${entry.wordClass}s`
+    : general;
+}
+
+function writeBothDirections(
+  entry: Translation,
+  others: readonly Translation[],
+  language: string | null,
+): Pick<Candidate, 'stem' | 'answer' | 'distractors' | 'explanation'>[] {
+  const { term, meaning, wordClass } = entry;
+  const kind = wordClass === 'phrase' || term.split(' ').length > 2 ? 'phrase' : 'word';
+  const contrasts = others.map((other) => `“${other.term}” means “${other.meaning}”`);
+  const fact = `${language ? `In ${language}, ` : ''}“${term}” means “${meaning}”`;
+  const explanation = [3, 2, 1]
+    .map(
+      (count) =>
+        `${capitalize(fact)}, while ${new Intl.ListFormat('en-GB').format(contrasts.slice(0, count))}.`,
+    )
+    .find(({ length }) => length <= QUESTION_LIMITS.maxExplanationLength);
+  return [
+    {
+      stem: language
+        ? `What does the ${language} ${kind} “${term}” mean?`
+        : `What does “${term}” mean in English?`,
+      answer: meaning,
+      distractors: others.map((other) => other.meaning),
+      explanation: explanation ?? `${fact}.`,
+    },
+    {
+      stem: language
+        ? `How do you say “${meaning}” in ${language}?`
+        : `Which ${kind} means “${meaning}”?`,
+      answer: term,
+      distractors: others.map((other) => other.term),
+      explanation: explanation ?? `${fact}.`,
+    },
+  ];
+}
+
+/** Asks each entry of a foreign-language list in both directions. `titles` may name the language. */
+export function writeTranslationCandidates(pairs: readonly Pair[], titles: string): Candidate[] {
+  const entries = readTranslations(pairs).slice(0, MAX_ENTRY_COUNT);
+  const language = identifyLanguage(
+    entries.map(({ printedTerm }) => printedTerm),
+    titles,
+  );
+  const shortCount = entries.filter(
+    ({ term, meaning }) => /^\p{Ll}/u.test(term) && splitWords(meaning).length <= 2,
+  ).length;
+  if (!language && shortCount < Math.max(MIN_UNIDENTIFIED_COUNT, entries.length * 0.7)) return [];
+  const domains = new Map(
+    entries.map((entry) => [entry, getSenses(getLetters(entry.meaning), 'noun')[0]?.fileNumber]),
+  );
+
+  return entries.flatMap((entry, index) => {
+    if (getLetters(entry.term) === getLetters(entry.meaning)) return [];
+    const sameTermSenses = entries
+      .filter(({ term }) => term.toLowerCase() === entry.term.toLowerCase())
+      .map(({ senses }) => senses)
+      .join(';');
+    const neighbours = selectNeighbours(
+      entries,
+      entry.term,
+      (other) => getDistance(entry, other, domains),
+      (other, chosen) =>
+        getDistance(entry, other, domains) < (chosen.length < 2 ? 14 : 6) &&
+        !areMeaningsClose(sameTermSenses, other.senses) &&
+        chosen.every(
+          ({ term, meaning }) => term !== other.term && !areMeaningsClose(meaning, other.meaning),
+        ),
+    );
+    if (neighbours.length < 2) return [];
+    const isMismatched = neighbours.some((other) => getDistance(entry, other, domains) >= 6);
+    const penalty =
+      (isCognate(entry) ? CONFIDENCE.giveawayPenalty : 0) +
+      (isMismatched ? CONFIDENCE.giveawayPenalty : 0);
+    const key = entry.meaning.toLowerCase().replace(/^(?:the|an?) /, '');
+    return writeBothDirections(entry, neighbours, language).map((question, direction) => ({
+      ...question,
+      concept: selectConcept(entry, entries, language),
+      source: entry.source,
+      factKey: `translation:${direction}:${key}`,
+      confidence:
+        (direction === index % 2 ? CONFIDENCE.firstDirection : CONFIDENCE.secondDirection) -
+        penalty,
+    }));
+  });
+}
