@@ -1,6 +1,6 @@
 import { splitWords } from '../language/contentWords';
 import { getFrequency } from '../language/wordNet';
-import { NUMBER_WORDS } from '../language/.ts';
+import { getWordReadings } from '../language/wordReadings';
 import type { SourceSpan } from '../types';
 import { getEnglishShare } from './dictionary';
 import { findLanguageNames } from './identifyLanguage';
@@ -37,7 +37,8 @@ function isTranslation(foreign: string, english: string): boolean {
 function getWordClass(meaning: string, term: string, { label, heading }: Pair): WordClass {
   const words = splitWords(meaning);
   if (meaning.startsWith('to ') && !/^to (?:the|a) /.test(meaning)) return 'verb';
-  if (words.every((word) => NUMBER_WORDS.has(word.toLowerCase()))) return 'number';
+  if (words.every((word) => getWordReadings(word.toLowerCase())[0]?.tag === 'number'))
+    return 'number';
   if (
     /[?!]$/.test(meaning) ||
     /\b(?:I|you|he|she|we|they|is|are|am|it|please|thanks?|hello|goodbye)\b|^good \w/i.test(meaning)
