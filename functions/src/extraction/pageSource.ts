@@ -9,8 +9,8 @@ import type { RotationDegrees } from './types';
 
 const PREVIEW_LONG_SIDE_PIXELS = 1400;
 const PREVIEW_JPEG_QUALITY = 78;
-/** About 240 dots per inch on A4. */
-const OCR_LONG_SIDE_PIXELS = 2800;
+/** About 200 dots per inch on A4, and the size at which OCR works. */
+const OCR_LONG_SIDE_PIXELS = 2400;
 
 export interface PageImage {
   bytes: Uint8Array;

@@ -3,7 +3,7 @@ import { getLast } from '../sequences';
 import type { BlockType } from '../types';
 import { classifyParagraph, type PageContext } from './classifyParagraph';
 import { countWords, getAdvance, hasEntryShape, hasSameFontSize, type Line } from './line';
-import type { Region, TableRow } from './segmentPage';
+import type { Region, TableRow } from './region';
 import {
   breaksMidSentence,
   mergeBaselines,

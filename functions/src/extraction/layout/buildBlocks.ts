@@ -4,7 +4,6 @@ import { arrangeBlocks, type BlockDraft } from './arrangeBlocks';
 import { buildLines } from './buildLines';
 import { findHeadingLevel, type PageContext } from './classifyParagraph';
 import { composeText } from './composeText';
-import { buildVocabulary, type Vocabulary } from './hyphenation';
 import { joinColumnSums, joinDropCapitals } from './joinWords';
 import { getBoldShare } from './line';
 import { segmentPage } from './segmentPage';
@@ -22,12 +21,12 @@ export function getBodyFontSize(words: readonly PositionedWord[]): number {
   return getMedian(words.map((word) => word.fontSize));
 }
 
-function createBlock(draft: BlockDraft, context: PageContext, vocabulary: Vocabulary): Block {
+function createBlock(draft: BlockDraft, context: PageContext): Block {
   if (draft.type === 'table_row') {
-    const { cells, ...content } = composeText(draft.cells, context.page, vocabulary);
+    const { cells, ...content } = composeText(draft.cells, context.page);
     return { type: draft.type, ...content, table: { tableIndex: draft.tableIndex, cells } };
   }
-  const { text, words, boldRanges } = composeText([draft.lines], context.page, vocabulary);
+  const { text, words, boldRanges } = composeText([draft.lines], context.page);
   // Text that is bold throughout emphasises no term.
   const isAllBold = getBoldShare(draft.lines.flatMap((line) => line.words)) === 1;
   const block: Block = {
@@ -50,8 +49,7 @@ export function buildBlocks(
 ): Block[] {
   const graphics = page.graphics ?? NO_GRAPHICS;
   const pageWords = page.words.filter((word) => word.text.trim() !== '');
-  const vocabulary = buildVocabulary(pageWords);
-  const words = joinColumnSums(joinDropCapitals(pageWords, vocabulary));
+  const words = joinColumnSums(joinDropCapitals(pageWords));
   const lines = buildLines(words, graphics);
   const context = {
     page,
@@ -60,6 +58,6 @@ export function buildBlocks(
     isBodyBold: getBoldShare(words) > MAX_EMPHASISED_SHARE,
   };
   return arrangeBlocks(segmentPage(lines, graphics), context).map((draft) =>
-    createBlock(draft, context, vocabulary),
+    createBlock(draft, context),
   );
 }

@@ -112,7 +112,7 @@ function isDividedByRule(
 ): boolean {
   const middle = word.baseline - 0.3 * word.fontSize;
   return (
-    getGap(previous, word) > 0.35 &&
+    getGap(previous, word) > 0.2 &&
     verticalRules.some(
       (rule) =>
         rule.left > previous.right &&
@@ -189,9 +189,15 @@ export function buildLines(words: readonly PositionedWord[], graphics: PageGraph
     const previous = getLast(lineWords);
     if (lineWords.length === 1 && isListMarker(previous.text) && !isListMarker(word.text))
       return false;
-    if (isBoundPair(previous, word)) return false;
-    if (isDividedByRule(previous, word, graphics.verticalRules)) return true;
-    return wordsAfterGap.has(word) && isGutter(previous, word, openings);
+    const isBound = isBoundPair(previous, word);
+    const isSum = isBound && /[\d_]/.test(previous.text + word.text);
+    if (!isSum && isDividedByRule(previous, word, graphics.verticalRules)) return true;
+    if (isBound) return false;
+    if (!wordsAfterGap.has(word)) return false;
+    return (
+      (isListMarker(word.text) && isListMarker(lineWords[0].text) && lineWords.length > 1) ||
+      isGutter(previous, word, openings)
+    );
   }
 
   const lines = chains

@@ -38,7 +38,7 @@ export function findHeadingLevel(
   if (levelIndex >= 0) return levelIndex + 1;
   const isBold = !isBodyBold && getBoldShare(paragraph.flatMap((line) => line.words)) === 1;
   const isUpperCase = /\p{Lu}{4}/u.test(text) && !/\p{Ll}/u.test(text) && !startsListItem(text);
-  return size >= 0.85 && (isBold || isUpperCase) ? HEADING_LEVEL_SIZES.length + 1 : null;
+  return size >= 0.75 && (isBold || isUpperCase) ? HEADING_LEVEL_SIZES.length + 1 : null;
 }
 
 function isCaption(paragraph: Paragraph, { page, bodyFontSize }: PageContext): boolean {

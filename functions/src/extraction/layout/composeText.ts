@@ -4,7 +4,7 @@ import { normalizeText } from '@pagesprout/domain/text';
 import { getHeight, getWidth } from '../geometry';
 import { getLast } from '../sequences';
 import type { Block, PositionedPage, PositionedWord, TextRange } from '../types';
-import { joinHyphenatedWord, type Vocabulary } from './hyphenation';
+import { joinHyphenatedWord } from './hyphenation';
 import type { Line } from './line';
 
 const CELL_SEPARATOR = ' | ';
@@ -33,12 +33,7 @@ function trimBoldRange(text: string, { start, end }: TextRange): TextRange {
   return { start: start + leadingLength, end: start + leadingLength + length };
 }
 
-function appendLines(
-  block: BlockText,
-  lines: readonly Line[],
-  page: PositionedPage,
-  vocabulary: Vocabulary,
-): void {
+function appendLines(block: BlockText, lines: readonly Line[], page: PositionedPage): void {
   let separator = '';
   let boldRange: TextRange | null = null;
   lines.forEach((line, lineIndex) => {
@@ -46,7 +41,7 @@ function appendLines(
     for (const word of line.words) {
       const joinedText =
         nextWord && word === getLast(line.words)
-          ? joinHyphenatedWord(word.text, nextWord.text, vocabulary)
+          ? joinHyphenatedWord(word.text, nextWord.text)
           : null;
       if (CLOSING_PUNCTUATION.test(word.text) || /(^| )[([]$/.test(block.text.slice(-2)))
         separator = '';
@@ -67,7 +62,6 @@ function appendLines(
 export function composeText(
   cells: readonly (readonly Line[])[],
   page: PositionedPage,
-  vocabulary: Vocabulary,
 ): BlockText & { cells: TextRange[] } {
   const block: BlockText = { text: '', words: [], boldRanges: [] };
   const cellRanges = cells.map((lines, index) => {
@@ -75,7 +69,7 @@ export function composeText(
       block.text +=
         block.text === '' || block.text.endsWith(' ') ? CELL_SEPARATOR.trimStart() : CELL_SEPARATOR;
     const start = block.text.length;
-    appendLines(block, lines, page, vocabulary);
+    appendLines(block, lines, page);
     return { start, end: block.text.length };
   });
   const boldRanges = block.boldRanges

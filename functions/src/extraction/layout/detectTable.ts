@@ -1,16 +1,18 @@
-import { getCentreY, getOverlapY, getUnion } from '../geometry';
-import { getAdjacentPairs, getMedian, getShare, sortBy } from '../sequences';
+import { getCentreY, getOverlapX, getUnion } from '../geometry';
+import { getAdjacentPairs, getShare, sortBy } from '../sequences';
 import type { Box, PageGraphics } from '../types';
-import { findRulesInGutter, getGutter, type Strip } from './gutters';
+import { getGutter, type Strip } from './gutters';
 import { countWords, getFontSize, hasEntryShape, type Line } from './line';
 import { continuesSentence, splitAtKeys, splitAtRules } from './tableRows';
-import { startsEnumeratedItem, startsListItem } from './textPatterns';
+import { hasLetter, isEnumerator, startsListItem } from './textPatterns';
 
 const MAX_KEY_LINE_COUNT = 4;
-const MAX_KEY_WORD_COUNT = 25;
+
 const MIN_PAIRED_ROW_SHARE = 0.6;
 const MIN_PROSE_WRAP_SHARE = 0.35;
 const MIN_WIDE_WORD_COUNT = 4.5;
+/** The marks that a test prints in the margin beside each question. */
+const MARKS = /^(\[\d+( marks?)?\]|\(\d+ marks?\))$/;
 
 function sortByBaseline(lines: readonly Line[]): Line[] {
   return sortBy(lines, (line) => line.baseline);
@@ -32,33 +34,37 @@ function findContinuations(column: Strip): Set<Line> {
 }
 
 /** Two lists printed side by side, such as the halves of a matching exercise, pair nothing. */
-function areParallelLists(leftColumn: Strip, rightColumn: Strip): boolean {
+export function areParallelLists(leftLines: Line[], rightLines: Line[]): boolean {
+  const labelCount = rightLines.filter((line) => isEnumerator(line.words[0].text)).length;
   const isShapeShared = (hasShape: (line: Line) => boolean, minShare: number): boolean =>
-    [leftColumn, rightColumn].every((column) => getShare(column.lines, hasShape) >= minShare);
+    [leftLines, rightLines].every((lines) => getShare(lines, hasShape) >= minShare);
   return (
-    getShare(rightColumn.lines, (line) => startsEnumeratedItem(line.text)) >= 0.6 ||
+    labelCount >= 0.6 * Math.min(leftLines.length, rightLines.length) ||
+    getShare(rightLines, (line) => MARKS.test(line.text)) >= 0.6 ||
     isShapeShared((line) => startsListItem(line.text), 0.25) ||
     isShapeShared(hasEntryShape, 0.6)
   );
 }
 
+/** A long table is often printed as two halves side by side, each with the same header. */
+export function repeatsHeader(firstColumn: Line[], column: Line[]): boolean {
+  const header = sortByBaseline(firstColumn)[0]?.text ?? '';
+  return hasLetter(header) && header === sortByBaseline(column)[0]?.text;
+}
+
+/** Returns the rows between horizontal rules or stripes, or null when those do not mark the rows. */
 function findRuledRows(
   lines: Line[],
   keyColumn: Strip,
   column: Strip,
   graphics: PageGraphics,
 ): Line[][] | null {
-  const gutter = getGutter(keyColumn, column);
-  const rows = splitAtRules(lines, gutter, graphics.horizontalRules);
-  const hasBorder = findRulesInGutter(graphics.verticalRules, gutter).some(
-    (rule) => getOverlapY(rule, column) > 0,
-  );
-  const keyLineCounts = rows.map((row) => selectCell(row, keyColumn).length);
-  const isRuled =
-    rows.length >= 3
-      ? getMedian(keyLineCounts) <= MAX_KEY_LINE_COUNT
-      : rows.length === 2 && hasBorder && Math.max(...keyLineCounts) <= 2;
-  return isRuled ? rows : null;
+  const rows = splitAtRules(lines, getGutter(keyColumn, column), graphics.horizontalRules);
+  const isPaired = (row: Line[]): boolean => {
+    const key = selectCell(row, keyColumn);
+    return key.length > 0 && key.length <= MAX_KEY_LINE_COUNT && selectCell(row, column).length > 0;
+  };
+  return rows.length >= 3 && getShare(rows, isPaired) > 0.7 ? rows : null;
 }
 
 function areCellsAligned(key: Line[], value: Line[], fontSize: number): boolean {
@@ -68,6 +74,15 @@ function areCellsAligned(key: Line[], value: Line[], fontSize: number): boolean 
     Math.abs(getCentreY(keyBox) - getCentreY(valueBox)),
   );
   return offset < 0.25 * fontSize;
+}
+
+/** Returns whether most of `column` lies in panels that leave out `otherColumn`, as a sidebar does. */
+function isOwnPanel(column: Strip, otherColumn: Strip): boolean {
+  const share = getShare(
+    column.lines,
+    ({ panel }) => panel !== null && getOverlapX(panel, otherColumn) <= 0,
+  );
+  return share > 0.6 && new Set(column.lines.map((line) => line.panel)).size <= 2;
 }
 
 function isUnruledTable(keyColumn: Strip, column: Strip): boolean {
@@ -93,7 +108,7 @@ function isUnruledTable(keyColumn: Strip, column: Strip): boolean {
   const keyWrapShare = findContinuations(keyColumn).size / keyColumn.lines.length;
   const isKeyWide = countWords(keyColumn.lines) >= MIN_WIDE_WORD_COUNT * keyColumn.lines.length;
   const isKeyProse = keyWrapShare >= MIN_PROSE_WRAP_SHARE || (isKeyWide && keyWrapShare > 0.1);
-  if (isKeyProse)
+  if (isKeyProse || (isKeyWide && pairs.length < 3))
     return pairs.length >= 3 && pairedLineCount >= 0.85 * lines.length && brokenShare < 0.25;
   return (
     pairs.length >= 2 && pairedLineCount >= MIN_PAIRED_ROW_SHARE * lines.length && brokenShare < 0.7
@@ -102,29 +117,15 @@ function isUnruledTable(keyColumn: Strip, column: Strip): boolean {
 
 /** Returns whether `column` adds a cell to the rows that `keyColumn` starts. */
 export function continuesTable(keyColumn: Strip, column: Strip, graphics: PageGraphics): boolean {
-  if (areParallelLists(keyColumn, column)) return false;
-  const ruledRows = findRuledRows(
-    [...keyColumn.lines, ...column.lines],
-    keyColumn,
-    column,
-    graphics,
+  const lines = [...keyColumn.lines, ...column.lines];
+  if (lines.some((line) => line.nestedRegions) || areParallelLists(keyColumn.lines, column.lines))
+    return false;
+  if (findRuledRows(lines, keyColumn, column, graphics)) return true;
+  return (
+    !isOwnPanel(keyColumn, column) &&
+    !isOwnPanel(column, keyColumn) &&
+    isUnruledTable(keyColumn, column)
   );
-  if (ruledRows) {
-    return (
-      getMedian(ruledRows.map((row) => countWords(selectCell(row, keyColumn)))) <=
-      MAX_KEY_WORD_COUNT
-    );
-  }
-  // A second ruled table beside the first shares none of its rules.
-  const gutter = getGutter(keyColumn, column);
-  const insideKey = { left: keyColumn.right - 1, right: keyColumn.right + 1 };
-  const hasOwnRules =
-    splitAtRules(keyColumn.lines, insideKey, graphics.horizontalRules).length >= 3;
-  const isBordered =
-    findRulesInGutter(graphics.verticalRules, gutter).filter(
-      (rule) => getOverlapY(rule, column) > 0,
-    ).length >= 2;
-  return !(hasOwnRules && isBordered) && isUnruledTable(keyColumn, column);
 }
 
 /** Returns the lines of each cell of the table that `columns` form, row by row. */

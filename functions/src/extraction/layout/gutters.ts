@@ -54,7 +54,7 @@ export function getGutter(leftColumn: Box, rightColumn: Box): Interval {
   return { left: leftColumn.right, right: rightColumn.left };
 }
 
-export function findRulesInGutter(verticalRules: readonly Box[], gutter: Interval): Box[] {
+function findRulesInGutter(verticalRules: readonly Box[], gutter: Interval): Box[] {
   return verticalRules.filter((rule) => rule.left >= gutter.left && rule.right <= gutter.right);
 }
 

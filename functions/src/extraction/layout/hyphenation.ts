@@ -1,60 +1,50 @@
-import type { PositionedWord } from '../types';
+import {
+  findAdjectiveLemma,
+  getVerbReadings,
+  toSingular,
+} from '../../generation/language/inflection';
+import { getSenses } from '../../generation/language/wordNet';
 
-/** Words that keep their hyphen when they start or end a compound. */
-const COMPOUND_PREFIX =
-  /^(self|well|non|half|ill|all|cross|long|high|low|(twen|thir|for|fif|six|seven|eigh|nine)ty|one|two|three|four)$/;
-const COMPOUND_SUFFIX =
-  /^(based|shaped|sized|known|made|blooded|eating|old|year|day|term|century|free)$/;
+/** The closed compounds that WordNet lacks, since it has no pronouns or prepositions. */
+const CLOSED_COMPOUND =
+  /^((some|any|every)(thing|one|body)|(what|when|where|which|who)ever|inside|outside|throughout|cannot)$/;
+const HYPHENATED_PREFIX = /^(\p{L}|non|self)$/u;
+const SUFFIX =
+  /^(er|ers|est|ly|ing|ed|less|ness|ful|able|ment|ion|ions|age|ages|ship|ships|hood|ward|wards)$/;
 
-/** How often each word occurs on a page, in lower case and without surrounding punctuation. */
-export type Vocabulary = ReadonlyMap<string, number>;
-
-export function getVocabularyKey(word: string): string {
-  return word.toLowerCase().replace(/^\P{L}+|[^\p{L}-]+$/gu, '');
+export function isEnglishWord(word: string): boolean {
+  return (
+    getSenses(toSingular(word), 'noun').length > 0 ||
+    getVerbReadings(word).length > 0 ||
+    findAdjectiveLemma(word) !== null ||
+    getSenses(word, 'adjective').length > 0 ||
+    getSenses(word, 'adverb').length > 0 ||
+    CLOSED_COMPOUND.test(word)
+  );
 }
 
-export function buildVocabulary(words: readonly PositionedWord[]): Vocabulary {
-  const vocabulary = new Map<string, number>();
-  for (const word of words) {
-    const key = getVocabularyKey(word.text);
-    vocabulary.set(key, (vocabulary.get(key) ?? 0) + 1);
-  }
-  return vocabulary;
+/** Returns `word` in lower case, without the punctuation around it. */
+export function toBareWord(word: string): string {
+  return word.toLowerCase().replace(/^\P{L}+|(['’]s)?\P{L}*$/gu, '');
 }
 
-function isCompound(head: string, tail: string, vocabulary: Vocabulary): boolean {
-  if (vocabulary.has(`${head}-${tail}`)) return true;
-  if (vocabulary.has(head + tail)) return false;
-  if (
-    head.includes('-') ||
-    tail.includes('-') ||
-    COMPOUND_PREFIX.test(head) ||
-    COMPOUND_SUFFIX.test(tail)
-  ) {
-    return !/^(er|est|ly|ing|ed)$/.test(tail);
-  }
-  return head.length >= 4 && vocabulary.has(head) && (vocabulary.get(tail) ?? 0) > 1;
+function isHyphenatedCompound(head: string, tail: string): boolean {
+  if (head.includes('-') || tail.includes('-') || HYPHENATED_PREFIX.test(head)) return true;
+  if (SUFFIX.test(tail) || isEnglishWord(head + tail)) return false;
+  return [head, tail].every((part) => part.length >= 3 && isEnglishWord(part));
 }
 
 /**
  * Returns the text of `lastWord` when it runs on into `nextWord` on the next line with no space,
  * without its hyphen unless the two form a compound. Returns null when a space separates them.
  */
-export function joinHyphenatedWord(
-  lastWord: string,
-  nextWord: string,
-  vocabulary: Vocabulary,
-): string | null {
+export function joinHyphenatedWord(lastWord: string, nextWord: string): string | null {
   if (/\p{L}—$/u.test(lastWord)) return lastWord;
-  if (
-    !/[\p{L}\p{N}][-‐]$/u.test(lastWord) ||
-    !/^[\p{L}\p{N}]/u.test(nextWord) ||
-    /^(and|or)$/.test(nextWord)
-  )
-    return null;
+  const isHyphenated = /[\p{L}\p{N}][-‐]$/u.test(lastWord) && /^[\p{L}\p{N}]/u.test(nextWord);
+  if (!isHyphenated || /^(and|or)$/.test(nextWord)) return null;
   const head = lastWord.slice(0, -1);
   const isSplitWord = /\p{L}$/u.test(head) && /^\p{Ll}/u.test(nextWord);
-  return isSplitWord && !isCompound(getVocabularyKey(head), getVocabularyKey(nextWord), vocabulary)
+  return isSplitWord && !isHyphenatedCompound(toBareWord(head), toBareWord(nextWord))
     ? head
     : lastWord;
 }

@@ -1,7 +1,7 @@
 import { getCentreY, getOverlapX, getUnion } from '../geometry';
 import { sortBy } from '../sequences';
 import type { PositionedWord } from '../types';
-import { getVocabularyKey, type Vocabulary } from './hyphenation';
+import { isEnglishWord, toBareWord } from './hyphenation';
 import { isOperator } from './textPatterns';
 
 const MIN_DROP_CAPITAL_SIZE = 1.7;
@@ -34,20 +34,16 @@ function findWordAfterCapital(
 }
 
 /** Joins each drop capital to the rest of its word on the first line beside it. */
-export function joinDropCapitals(
-  words: readonly PositionedWord[],
-  vocabulary: Vocabulary,
-): PositionedWord[] {
+export function joinDropCapitals(words: readonly PositionedWord[]): PositionedWord[] {
   const replacements: Replacements = new Map();
   for (const capital of words.filter((word) => /^["'‘“]?\p{Lu}$/u.test(word.text))) {
     const rest = findWordAfterCapital(capital, words);
     if (!rest || replacements.has(rest) || replacements.has(capital)) continue;
     const isOwnWord =
       /[AI]$/.test(capital.text) &&
-      !vocabulary.has(getVocabularyKey(capital.text + rest.text)) &&
-      rest.text.length > 2 &&
-      ((vocabulary.get(getVocabularyKey(rest.text)) ?? 0) > 1 ||
-        rest.left - capital.right > 0.25 * rest.fontSize);
+      !isEnglishWord(toBareWord(capital.text + rest.text)) &&
+      toBareWord(rest.text).length > 2 &&
+      isEnglishWord(toBareWord(rest.text));
     replacements.set(capital, null);
     replacements.set(rest, {
       ...rest,

@@ -1,6 +1,7 @@
 import { getUnion, getWidth } from '../geometry';
 import { getMedian, getShare, sortBy, splitIntoRuns, type NonEmptyArray } from '../sequences';
 import type { Box, PositionedWord } from '../types';
+import type { Region } from './region';
 import { hasLetter, isListMarker } from './textPatterns';
 
 /** Lines are boxed tightly around their capitals, so that neighbouring lines never overlap. */
@@ -17,6 +18,8 @@ export interface Line extends Box {
   fontSize: number;
   /** The smallest panel that holds the line. */
   panel: Box | null;
+  /** Present when the line stands in for a ruled grid, which is placed on the page as one piece. */
+  nestedRegions?: Region[];
 }
 
 export function createLine(words: NonEmptyArray<PositionedWord>, panel: Box | null): Line {
@@ -64,15 +67,24 @@ export function getBoldShare(words: readonly PositionedWord[]): number {
   );
 }
 
+export function isBoldLine(line: Line): boolean {
+  return getBoldShare(line.words) === 1;
+}
+
 /** Returns whether the first word of `next` would not have fitted between `line` and `rightEdge`. */
 export function isLineFull(line: Line, next: Line, rightEdge: number): boolean {
   return line.right + 2 * SPACE_WIDTH * line.fontSize + getWidth(next.words[0]) > rightEdge;
 }
 
-/** Returns whether `line` reads like a whole glossary or word-list entry, or a sum. */
+/** Returns how `line` resembles the start of a glossary entry, a word pair or a sum, if it does. */
+export function getEntryShape(line: Line): 'bold_term' | 'separator' | 'sum' | null {
+  if (line.words[0].isBold && line.words.some((word) => !word.isBold)) return 'bold_term';
+  if (/=|^\d\S* [+−×x÷] \d/.test(line.text)) return 'sum';
+  return /^(\S+ ){0,5}\S+( [-–—]|:) \S/.test(line.text) ? 'separator' : null;
+}
+
 export function hasEntryShape(line: Line): boolean {
-  const startsWithTerm = line.words[0].isBold && line.words.some((word) => !word.isBold);
-  return startsWithTerm || /^(\S+ ){0,5}\S+( [-–—=]|:) \S|=|^\d\S* [+−×x÷] \d/.test(line.text);
+  return getEntryShape(line) !== null;
 }
 
 /** Groups `lines` by baseline, top to bottom, with each group ordered left to right. */

@@ -1,18 +1,15 @@
-import { getOverlapX } from '../geometry';
-import { getShare, sortBy, splitIntoRuns, type NonEmptyArray } from '../sequences';
+import { getOverlapX, getUnion } from '../geometry';
+import { getShare, sortBy, splitIntoRuns } from '../sequences';
 import type { PageGraphics } from '../types';
-import { buildTableRows, continuesTable } from './detectTable';
+import { buildTableRows, continuesTable, repeatsHeader } from './detectTable';
+import { segmentGrid } from './gridRegions';
 import { findDividedSection, splitIntoBands, splitIntoColumns, type Strip } from './gutters';
 import { getFontSize, groupByBaseline, type Line } from './line';
-import { hasLetter } from './textPatterns';
+import type { Region, TableRow } from './region';
+import { fillCells, findGrids } from './ruledGrids';
 
 /** Bounds the work on a page of scattered labels. Deeper parts are read top to bottom. */
 const MAX_DEPTH = 40;
-
-/** The lines of one table row, by cell. */
-export type TableRow = Line[][];
-
-export type Region = { type: 'flow'; lines: Line[] } | { type: 'table'; rows: TableRow[] };
 
 function getLines(strips: readonly Strip[]): Line[] {
   return strips.flatMap((strip) => strip.lines);
@@ -29,12 +26,12 @@ function createTableRegions(rows: TableRow[]): Region[] {
   );
 }
 
-/** A long table is often printed as two halves side by side, each with the same header. */
-function repeatsHeader(group: NonEmptyArray<Strip>, column: Strip): boolean {
-  const [header, nextHeader] = [group[0], column].map(
-    ({ lines }) => sortBy(lines, (line) => line.baseline)[0]?.text,
+function createFlowRegions(lines: Line[]): Region[] {
+  const runs = splitIntoRuns(
+    sortBy(lines, (line) => line.top),
+    (line, run) => line.nestedRegions !== undefined || run[0].nestedRegions !== undefined,
   );
-  return group.length >= 2 && header === nextHeader && hasLetter(header ?? '');
+  return runs.flatMap((run) => run[0].nestedRegions ?? { type: 'flow', lines: run });
 }
 
 /** Returns whether `band` is one line, such as a subheading, that hides a gutter of the other bands. */
@@ -52,7 +49,9 @@ function segmentSection(bands: Strip[], graphics: PageGraphics, depth: number): 
   const columns = splitIntoColumns(lines, getFontSize(lines));
   const groups = splitIntoRuns(
     columns,
-    (column, group) => repeatsHeader(group, column) || !continuesTable(group[0], column, graphics),
+    (column, group) =>
+      (group.length > 1 && repeatsHeader(group[0].lines, column.lines)) ||
+      !continuesTable(group[0], column, graphics),
   );
   const isGrid = getShare(bands, (band) => band.lines.length > 2) >= 0.5;
   const spanningBands = new Set(isGrid ? bands.filter((band) => spansGutter(band, bands)) : []);
@@ -63,7 +62,7 @@ function segmentSection(bands: Strip[], graphics: PageGraphics, depth: number): 
   if (parts.length > 1)
     return parts.flatMap((part) => segmentLines(getLines(part), graphics, depth + 1));
   const [first, second, ...rest] = columns;
-  if (!first || !second) return [{ type: 'flow', lines }];
+  if (!first || !second) return createFlowRegions(lines);
   return createTableRegions(buildTableRows([first, second, ...rest], graphics));
 }
 
@@ -71,7 +70,7 @@ function segmentLines(lines: Line[], graphics: PageGraphics, depth: number): Reg
   if (lines.length === 0) return [];
   const bands = splitIntoBands(lines);
   const section = depth < MAX_DEPTH ? findDividedSection(bands, graphics.verticalRules) : null;
-  if (!section) return [{ type: 'flow', lines }];
+  if (!section) return createFlowRegions(lines);
   return [
     ...segmentLines(getLines(bands.slice(0, section.start)), graphics, depth + 1),
     ...segmentSection(bands.slice(section.start, section.end), graphics, depth),
@@ -80,9 +79,20 @@ function segmentLines(lines: Line[], graphics: PageGraphics, depth: number): Reg
 }
 
 /**
- * Returns the columns and tables of a page in reading order. The page is cut above and below its
- * tallest gutter, then along the gutter unless the text on both sides pairs up as table rows.
+ * Returns the columns and tables of a page in reading order. Ruled grids are read cell by cell. The
+ * rest is cut above and below its tallest gutter, then along the gutter unless the text on both
+ * sides pairs up as table rows.
  */
 export function segmentPage(lines: Line[], graphics: PageGraphics): Region[] {
-  return segmentLines(lines, graphics, 0);
+  let pieces = lines;
+  for (const grid of findGrids(graphics)) {
+    const cells = fillCells(grid, pieces);
+    const gridLines = new Set(cells?.flatMap((cell) => cell.lines));
+    const [firstLine] = gridLines;
+    if (!cells || !firstLine) continue;
+    const nestedRegions = segmentGrid(cells, (cellLines) => segmentLines(cellLines, graphics, 0));
+    const placeholder = { ...firstLine, ...getUnion([...gridLines]), nestedRegions };
+    pieces = [...pieces.filter((line) => !gridLines.has(line)), placeholder];
+  }
+  return segmentLines(pieces, graphics, 0);
 }

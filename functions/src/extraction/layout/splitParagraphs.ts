@@ -11,10 +11,11 @@ import {
   countWords,
   createLine,
   getAdvance,
-  getBoldShare,
+  getEntryShape,
   groupByBaseline,
   hasEntryShape,
   hasSameFontSize,
+  isBoldLine,
   isLineFull,
   joinLineText,
   type Line,
@@ -34,6 +35,7 @@ const PARAGRAPH_SPACING = 0.22;
 const MIN_INDENT = 0.7;
 const LONG_LINE_WIDTH = 20;
 const MIN_PROSE_WORD_COUNT = 12;
+const MIN_GLOSSARY_ENTRY_COUNT = 4;
 /** Text that wraps around a picture is full when it is as wide as this many lines around it. */
 const NEIGHBOUR_COUNT = 2;
 
@@ -45,13 +47,15 @@ export type Paragraph = NonEmptyArray<Line>;
 /** Evenly spaced lines of one style: one or more paragraphs, or a list without markers. */
 type Stack = NonEmptyArray<Line>;
 
-/** Returns `lines` top to bottom, with the lines that share a baseline joined. */
+/** Returns `lines` top to bottom, with those on one baseline joined unless they are list items. */
 export function mergeBaselines(lines: readonly Line[]): Line[] {
-  return groupByBaseline(lines).map(([first, ...rest]) =>
-    rest.length === 0
-      ? first
-      : createLine([...first.words, ...rest.flatMap((line) => line.words)], first.panel),
-  );
+  return groupByBaseline(lines)
+    .flatMap((group) => splitIntoRuns(group, (line) => startsListItem(line.text)))
+    .map(([first, ...rest]) =>
+      rest.length === 0
+        ? first
+        : createLine([...first.words, ...rest.flatMap((line) => line.words)], first.panel),
+    );
 }
 
 export function breaksMidSentence(previous: Line, line: Line): boolean {
@@ -93,13 +97,9 @@ function startsStack(previous: Line, line: Line, leading: number, rightEdge: num
   )
     return true;
   if (isMidSentence) return false;
-  const [wasBold, isBold] = [getBoldShare(previous.words) === 1, getBoldShare(line.words) === 1];
-  const isBoldEnding = isBold && !wasBold && !getLast(previous.words).isBold;
-  return (
-    previous.panel !== line.panel ||
-    isBoldEnding ||
-    (wasBold && getBoldShare(line.words) < 1 && !isLong(previous))
-  );
+  const startsBoldLine = isBoldLine(line) && !getLast(previous.words).isBold;
+  const endsBoldTitle = isBoldLine(previous) && !isBoldLine(line) && !isLong(previous);
+  return previous.panel !== line.panel || startsBoldLine || endsBoldTitle;
 }
 
 function findRightEdge(stack: Stack, index: number): number {
@@ -133,29 +133,42 @@ function splitEntries(stack: Stack, rightEdge: number): Paragraph[] {
   });
 }
 
+/** Returns whether `line` opens a glossary entry like the one that `paragraph` holds. */
+function startsNextEntry(
+  line: Line,
+  paragraph: Paragraph,
+  stack: Stack,
+  isPreviousFull: boolean,
+): boolean {
+  const shape = getEntryShape(line);
+  const isIndented = line.left - paragraph[0].left > MIN_INDENT * line.fontSize;
+  if (shape === null || shape !== getEntryShape(paragraph[0]) || isIndented) return false;
+  const previous = getLast(paragraph);
+  const isOutdented = previous.left - line.left > MIN_INDENT * line.fontSize;
+  const isGlossary =
+    shape !== 'sum' &&
+    stack.filter((other) => getEntryShape(other) === shape).length >= MIN_GLOSSARY_ENTRY_COUNT;
+  return (
+    !isPreviousFull ||
+    endsSentence(previous.text) ||
+    isGlossary ||
+    (isOutdented && paragraph.length > 1)
+  );
+}
+
 function splitRunningText(stack: Stack, columnEdge: number): Paragraph[] {
   return splitIntoRuns(stack, (line, paragraph, index) => {
     const previous = getLast(paragraph);
     if (endsMidPhrase(previous.text)) return false;
     const isFull = isLineFull(previous, line, findRightEdge(stack, index - 1));
-    const indent = (line.left - previous.left) / line.fontSize;
-    const isHanging =
-      paragraph.length > 1 && previous.left - paragraph[0].left > MIN_INDENT * line.fontSize;
-    if (
-      isHanging &&
-      indent < -MIN_INDENT &&
-      line.left <= paragraph[0].left + 1 &&
-      hasEntryShape(line)
-    )
-      return true;
+    if (startsNextEntry(line, paragraph, stack, isFull)) return true;
     if (breaksMidSentence(previous, line))
       return !isFull && previous.words.length < 3 && paragraph.length === 1;
     if (!isFull) return !(startsLowerCase(line.text) && previous.text.endsWith(':'));
-    if (!endsSentence(previous.text)) {
-      return paragraph.length === 1 && !isLong(previous) && !isLineFull(previous, line, columnEdge);
+    if (endsSentence(previous.text)) {
+      return paragraph.length > 1 && line.left - previous.left > MIN_INDENT * line.fontSize;
     }
-    const startsEntry = hasEntryShape(line) && hasEntryShape(paragraph[0]) && !isHanging;
-    return startsEntry || (indent > MIN_INDENT && paragraph.length > 1);
+    return paragraph.length === 1 && !isLong(previous) && !isLineFull(previous, line, columnEdge);
   });
 }
 

@@ -9,7 +9,7 @@ import {
 } from '../sequences';
 import type { Box } from '../types';
 import { splitIntoBands, type Interval, type Strip } from './gutters';
-import { getAdvance, getFontSize, isLineFull, type Line } from './line';
+import { getAdvance, getFontSize, isBoldLine, isLineFull, type Line } from './line';
 import { endsMidPhrase, endsSentence, startsLowerCase } from './textPatterns';
 
 /** Distances are multiples of the font size. */
@@ -63,8 +63,10 @@ export function splitAtKeys(lines: readonly Line[], keyColumn: Box): Line[][] {
     const isValueWrapped =
       value && previousValue && !isPadded && continuesSentence(previousValue, value, right);
 
-    if (!key) return !isValueWrapped && (gap > ROW_GAP || (isPadded && gap >= largeGap));
-    if (!previousKey) return gap > ROW_GAP;
+    if (!key)
+      return !isValueWrapped && (gap > ROW_GAP || (isPadded && gap > largeGap - MIN_ROW_PADDING));
+    if (!previousKey)
+      return gap > ROW_GAP || (row.every(isBoldLine) && !band.lines.every(isBoldLine));
     const isTight = !isPadded && getAdvance(previousKey, key) < MAX_CELL_ADVANCE;
     if (!value)
       return !(isTight && (startsLowerCase(key.text) || gap < largeGap - MIN_ROW_PADDING));

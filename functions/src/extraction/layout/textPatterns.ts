@@ -9,13 +9,17 @@ const SENTENCE_END = /[.!?:…][)\]"'’”]*[⁰¹²³⁴-⁹]*$/;
 const OPEN_ENDING =
   /(,|\p{L}-|\s(a|an|the|of|to|in|on|at|by|for|from|with|into|and|or|but|that|which|is|are|was|were|as|than|its|their))$/u;
 
+export function isEnumerator(word: string): boolean {
+  return ENUMERATOR.test(word);
+}
+
 /** Returns whether `word` can only introduce a list item when it starts a line. */
 export function isListMarker(word: string): boolean {
   return BULLET.test(word) || ENUMERATOR.test(word);
 }
 
 /** Returns whether the line `text` starts with a number or letter that labels what follows. */
-export function startsEnumeratedItem(text: string): boolean {
+function startsEnumeratedItem(text: string): boolean {
   const [first = '', second] = text.replace(/^____ /, '').split(' ', 2);
   return (ENUMERATOR.test(first) && second !== undefined) || /^\d{1,2}[.)]\p{Lu}/u.test(first);
 }

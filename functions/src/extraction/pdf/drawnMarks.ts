@@ -24,7 +24,9 @@ const MAX_UNDERLINE_OVERHANG = 0.7;
 const MAX_ANSWER_BOX_HEIGHT = 3;
 const MAX_ANSWER_BOX_WIDTH = 8;
 /** A page with more small shapes has a pattern or a chart, not a list. */
-const MAX_DOT_COUNT = 400;
+const MAX_DOT_COUNT = 2000;
+/** In page units. */
+const MIN_BULLET_DISTANCE = 7;
 
 function restsOnRule(word: PositionedWord, rule: Box): boolean {
   const drop = (getCentreY(rule) - word.baseline) / word.fontSize;
@@ -119,6 +121,15 @@ function isDot(object: PageObject): boolean {
   );
 }
 
+/** The dots of a dotted border lie closer together than the bullets of two lines can. */
+function isInPattern(dot: Box, dots: readonly Box[]): boolean {
+  const neighbours = dots.filter((other) => {
+    const distance = Math.hypot(other.left - dot.left, other.top - dot.top);
+    return distance > getHeight(dot) / 2 && distance < MIN_BULLET_DISTANCE;
+  });
+  return neighbours.length > 0;
+}
+
 /** Returns a bullet word for each small shape that starts a line. Browsers draw bullets as paths. */
 export function findDrawnBullets(
   words: readonly PositionedWord[],
@@ -127,7 +138,7 @@ export function findDrawnBullets(
   const dots = objects.filter(isDot);
   if (dots.length > MAX_DOT_COUNT) return [];
   const bullets = new Map<PositionedWord, PositionedWord>();
-  for (const dot of dots) {
+  for (const dot of dots.filter((candidate) => !isInPattern(candidate, dots))) {
     const maxSize = dot.type === 'image' ? MAX_PICTURE_BULLET_SIZE : MAX_BULLET_SIZE;
     const neighbours = words.filter((word) => {
       const rise = (word.baseline - getCentreY(dot)) / word.fontSize;

@@ -1,6 +1,7 @@
 import type { PositionedPage, RotationDegrees } from '../types';
 import { buildWords } from './buildWords';
 import { collectGraphics } from './collectGraphics';
+import { emphasiseColouredGlyphs } from './colouredText';
 import { applyDrawnMarks, findDrawnBullets } from './drawnMarks';
 import { selectVisibleGlyphs } from './hiddenText';
 import type { PdfPage } from './pdfFile';
@@ -28,7 +29,10 @@ export function readTextLayer(pdfPage: PdfPage): TextLayer {
   pdfium._FPDFText_ClosePage(textPage.textHandle);
 
   const objects = readPageObjects(pdfPage, viewport);
-  const visibleGlyphs = selectVisibleGlyphs(pdfPage, viewport, objects, allGlyphs);
+  const visibleGlyphs = emphasiseColouredGlyphs(
+    selectVisibleGlyphs(pdfPage, viewport, objects, allGlyphs),
+    objects,
+  );
   const allGraphics = collectGraphics(objects);
   const { fractions, glyphs, horizontalRules } = extractStackedFractions(
     visibleGlyphs,

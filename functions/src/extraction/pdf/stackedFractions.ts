@@ -1,8 +1,17 @@
-import { getCentreX, getCentreY, getOverlapX, getUnion, getWidth, touchesAny } from '../geometry';
+import {
+  getCentreX,
+  getCentreY,
+  getOverlapX,
+  getOverlapY,
+  getUnion,
+  getWidth,
+  touchesAny,
+} from '../geometry';
 import { ANSWER_LINE } from '../layout/textPatterns';
 import { getMedian, sortBy } from '../sequences';
 import type { Box, PageGraphics, PositionedWord } from '../types';
 import { buildWords } from './buildWords';
+import { REPLACEMENT_CHARACTER } from './fonts';
 import type { Glyph } from './readGlyphs';
 
 /** Distances are multiples of the font size. */
@@ -94,34 +103,69 @@ function findTerms(bar: Box, nearbyGlyphs: Glyph[]): [Glyph[], Glyph[]] | null {
   return terms.length === 2 || isBesideEquals ? [numerator, denominator] : null;
 }
 
-/** Turns each numerator, bar and denominator into one word such as "3/4". */
+function createFractionWord(
+  text: string,
+  bar: Box,
+  parts: (Glyph | PositionedWord)[],
+  bodySize: number,
+): PositionedWord {
+  const fontSize = Math.max(bodySize, getMedian(parts.map((part) => part.fontSize)));
+  const baseline = getCentreY(bar) + BAR_HEIGHT * fontSize;
+  return { ...getUnion([bar, ...parts]), text, baseline, fontSize, isBold: false };
+}
+
+/** Returns everything above and below `bar` when it divides another fraction, else nothing. */
+function findComplexTerms(
+  bar: Box,
+  glyphs: Glyph[],
+  fractions: PositionedWord[],
+): (Glyph | PositionedWord)[] {
+  const innerFractions = fractions.filter(
+    (fraction) =>
+      getOverlapX(fraction, bar) > 0.9 * getWidth(fraction) &&
+      getOverlapY(fraction, bar) > -0.5 * fraction.fontSize,
+  );
+  const parts = [...innerFractions, ...selectTerm(glyphs, bar, -2.2, 2.4)];
+  const isAbove = (part: Box): boolean => getCentreY(part) < getCentreY(bar);
+  return innerFractions.length > 0 && parts.some(isAbove) && !parts.every(isAbove) ? parts : [];
+}
+
+/**
+ * Turns each numerator, bar and denominator into one word such as "3/4". A fraction of fractions
+ * becomes U+FFFD, because its parts would otherwise read as different sums.
+ */
 export function extractStackedFractions(glyphs: Glyph[], graphics: PageGraphics): FractionSplit {
   const bodySize = getMedian(glyphs.map((glyph) => glyph.fontSize));
-  const usedGlyphs = new Set<Glyph>();
+  const usedParts = new Set<Box>();
+  const isUnused = (part: Box): boolean => !usedParts.has(part);
   const fractions: PositionedWord[] = [];
 
-  const horizontalRules = graphics.horizontalRules.filter((bar) => {
+  for (const bar of sortBy(graphics.horizontalRules, getWidth)) {
     if (getWidth(bar) > MAX_BAR_WIDTH * bodySize || touchesAny(bar, graphics.verticalRules))
-      return true;
+      continue;
     const nearbyGlyphs = glyphs.filter(
       (glyph) =>
-        Math.abs(getDrop(glyph, bar)) < 2 &&
+        Math.abs(getDrop(glyph, bar)) < 2.4 &&
         getOverlapX(glyph, bar) > -1.5 * glyph.fontSize &&
-        !usedGlyphs.has(glyph),
+        isUnused(glyph),
     );
-    const terms = findTerms(bar, nearbyGlyphs);
-    if (!terms) return true;
-    const termGlyphs = terms.flat();
-    for (const glyph of termGlyphs) usedGlyphs.add(glyph);
-    const fontSize = Math.max(bodySize, getMedian(termGlyphs.map((glyph) => glyph.fontSize)));
-    fractions.push({
-      ...getUnion([bar, ...termGlyphs]),
-      text: terms.map(formatTerm).join('/'),
-      baseline: getCentreY(bar) + BAR_HEIGHT * fontSize,
-      fontSize,
-      isBold: false,
-    });
-    return false;
-  });
-  return { fractions, horizontalRules, glyphs: glyphs.filter((glyph) => !usedGlyphs.has(glyph)) };
+    const complexTerms = findComplexTerms(bar, nearbyGlyphs, fractions.filter(isUnused));
+    const terms = complexTerms.length > 0 ? null : findTerms(bar, nearbyGlyphs);
+    const parts = terms?.flat() ?? complexTerms;
+    if (parts.length === 0) continue;
+    for (const part of [bar, ...parts]) usedParts.add(part);
+    fractions.push(
+      createFractionWord(
+        terms?.map(formatTerm).join('/') ?? REPLACEMENT_CHARACTER,
+        bar,
+        parts,
+        bodySize,
+      ),
+    );
+  }
+  return {
+    fractions: fractions.filter(isUnused),
+    glyphs: glyphs.filter(isUnused),
+    horizontalRules: graphics.horizontalRules.filter(isUnused),
+  };
 }

@@ -1,6 +1,7 @@
 import { getArea, getCentreY, getOverlapArea } from '../geometry';
 import { getShare } from '../sequences';
 import type { PositionedPage, PositionedWord } from '../types';
+import { isStrongColour } from './colouredText';
 import { REPLACEMENT_CHARACTER } from './fonts';
 import type { PdfPage } from './pdfFile';
 import type { PageObject } from './readPageObjects';
@@ -17,7 +18,7 @@ const MIN_PICTURE_COVERAGE = 0.03;
 const MIN_OUTLINED_TEXT_VERTEX_COUNT = 1000;
 const MARGIN_SHARE = 0.1;
 const THUMBNAIL_LONG_SIDE_PIXELS = 64;
-const MIN_COLOUR_CHROMA = 50;
+
 const MIN_COLOURED_SHARE = 0.12;
 
 /** `partial`: the page may show more text than the layer holds. `unusable`: only OCR can read it. */
@@ -82,8 +83,7 @@ export function isColourful(page: PdfPage, viewport: Viewport): boolean {
   const { pixels, width, height } = renderPage(page, viewport, THUMBNAIL_LONG_SIDE_PIXELS, 'rgb');
   let colouredCount = 0;
   for (let offset = 0; offset < pixels.length; offset += 3) {
-    const pixel = pixels.subarray(offset, offset + 3);
-    if (Math.max(...pixel) - Math.min(...pixel) >= MIN_COLOUR_CHROMA) colouredCount += 1;
+    if (isStrongColour(pixels.subarray(offset, offset + 3))) colouredCount += 1;
   }
   return colouredCount >= MIN_COLOURED_SHARE * width * height;
 }
