@@ -108,6 +108,11 @@ export async function createTestMaterial<Key extends ChildKey & { subjectId: str
     failCode: null,
     failReason: null,
     questionCount: 0,
+    hasProvisionalTitle: false,
+    jobId: null,
+    progress: null,
+    retryCount: 0,
+    unreadablePageNumbers: [],
     createdAt: new Date(),
     ...overrides,
   });
