@@ -1,0 +1,3 @@
+export function hasFirebaseCode(error: unknown, code: string): boolean {
+  return (Object(error) as { code?: string }).code === code;
+}

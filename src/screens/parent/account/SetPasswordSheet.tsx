@@ -1,0 +1,57 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { MIN_PASSWORD_LENGTH, signUpSchema } from '@pagesprout/domain/credentials';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/Button';
+import { ErrorNotice } from '../../../components/Notice';
+import { PasswordField } from '../../../components/PasswordField';
+import { Sheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
+import { useSetPassword } from '../../../hooks/accounts/useSetPassword';
+
+const passwordFormSchema = signUpSchema.pick({ password: true });
+
+interface SetPasswordSheetProps {
+  /** Called in place of `onClose` once the password is saved. */
+  onDone: () => void;
+  onClose: () => void;
+}
+
+/** Adds a password to an account that was created with Apple or Google. */
+export function SetPasswordSheet({ onDone, onClose }: SetPasswordSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const setPassword = useSetPassword();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(passwordFormSchema),
+    defaultValues: { password: '' },
+  });
+
+  const submitForm = handleSubmit(async ({ password }) => {
+    if ((await setPassword.run(password)).status === 'succeeded') onDone();
+  });
+
+  return (
+    <Sheet title={t('accounts.setPassword.title')} onClose={onClose} testID="set-password-sheet">
+      <Text color="secondary">{t('accounts.setPassword.message')}</Text>
+      <PasswordField
+        control={control}
+        name="password"
+        label={t('accounts.setPassword.label')}
+        hint={t('accounts.auth.passwordHint', { count: MIN_PASSWORD_LENGTH })}
+        autoComplete="new-password"
+        returnKeyType="done"
+        onSubmitEditing={submitForm}
+        testID="set-password-password"
+      />
+      <ErrorNotice errorCode={setPassword.errorCode} />
+      <Button
+        label={t('accounts.setPassword.submit')}
+        isLoading={setPassword.isRunning}
+        onPress={submitForm}
+        testID="set-password-submit"
+      />
+    </Sheet>
+  );
+}
