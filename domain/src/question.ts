@@ -37,7 +37,7 @@ export interface Question extends QuestionContent, QuestionSource {
   /** Incremented when the parent changes which answer is correct. */
   answerKeyVersion: number;
   createdAt: Date;
-  /** The server time of the latest write. */
+  /** The server time of the question's creation or of the parent's latest write. */
   updatedAt: Date;
 }
 
