@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  type ChildCollection,
+  type ChildKey,
+  getChildCollectionPath,
+} from '@pagesprout/domain/paths';
+import type { Firestore, Query } from 'firebase-admin/firestore';
+
+import type { Dependencies } from '../dependencies';
+import { deleteMaterial } from './deleteMaterial';
+
+export const SUBJECT_DELETIONS = 'subjectDeletions';
+
+const BATCH_SIZE = 400;
+const RETRY_DELAY_MS = 2 * 60 * 1000;
+
+/** Sources come before what is derived from them. */
+const SUBJECT_COLLECTIONS: ChildCollection[] = [
+  'questions',
+  'attempts',
+  'rounds',
+  'questionSummaries',
+  'conceptMastery',
+  'dailyTotals',
+];
+
+interface SubjectKey extends ChildKey {
+  subjectId: string;
+}
+
+/** Exists until nothing of the subject is left, so that the sweep can resume after a crash. */
+export interface SubjectDeletion extends SubjectKey {
+  id: string;
+  dueAt: Date;
+}
+
+function queryBySubject(firestore: Firestore, key: SubjectKey, name: ChildCollection): Query {
+  const collection = firestore.collection(getChildCollectionPath(key, name));
+  return collection.where('subjectId', '==', key.subjectId).select();
+}
+
+async function deleteQueryResults(query: Query): Promise<void> {
+  const { docs } = await query.limit(BATCH_SIZE).get();
+  if (docs.length === 0) return;
+  const batch = query.firestore.batch();
+  for (const { ref } of docs) batch.delete(ref);
+  await batch.commit();
+  await deleteQueryResults(query);
+}
+
+export async function runSubjectDeletion(
+  dependencies: Dependencies,
+  deletion: SubjectDeletion,
+): Promise<void> {
+  const { firestore } = dependencies;
+  const materials = await queryBySubject(firestore, deletion, 'materials').get();
+  for (const { id } of materials.docs) {
+    await deleteMaterial(dependencies, { ...deletion, materialId: id });
+  }
+  for (const name of SUBJECT_COLLECTIONS) {
+    await deleteQueryResults(queryBySubject(firestore, deletion, name));
+  }
+  await firestore.collection(SUBJECT_DELETIONS).doc(deletion.id).delete();
+}
+
+/** Deletes a subject with its materials, questions, rounds and progress. Safe to repeat. */
+export async function deleteSubject(dependencies: Dependencies, key: SubjectKey): Promise<void> {
+  const { firestore } = dependencies;
+  const id = randomUUID();
+  const fields = { ...key, dueAt: new Date(Date.now() + RETRY_DELAY_MS) };
+  await firestore
+    .batch()
+    .delete(firestore.collection(getChildCollectionPath(key, 'subjects')).doc(key.subjectId))
+    .create(firestore.collection(SUBJECT_DELETIONS).doc(id), fields)
+    .commit();
+  await runSubjectDeletion(dependencies, { id, ...fields });
+}

@@ -1,0 +1,46 @@
+import {
+  getUploadHeaders,
+  UPLOAD_FUNCTION_NAME,
+  type UploadMetadata,
+} from '@pagesprout/domain/contracts/materials';
+import { AppError, type ErrorCode } from '@pagesprout/domain/errors';
+
+import type { FirebaseClient } from '../../lib/firebaseClient';
+
+export interface UploadTarget {
+  url: string;
+  headers: Record<string, string>;
+}
+
+export interface UploadResponse {
+  status: number;
+  body: string;
+}
+
+const NO_CONTENT_STATUS = 204;
+
+export async function getUploadTarget(
+  { auth, functionsUrl }: FirebaseClient,
+  metadata: UploadMetadata,
+): Promise<UploadTarget> {
+  if (!auth.currentUser) throw new AppError('unauthenticated', 'auth.currentUser is null');
+  return {
+    url: `${functionsUrl}/${UPLOAD_FUNCTION_NAME}`,
+    headers: getUploadHeaders(await auth.currentUser.getIdToken(), metadata),
+  };
+}
+
+/** A response from a proxy or the platform has no error code. */
+function parseErrorCode(body: string): ErrorCode {
+  try {
+    return JSON.parse(body).error.details.code;
+  } catch {
+    return 'upload_failed';
+  }
+}
+
+/** Throws the server's refusal as an AppError, unless `response` reports success. */
+export function assertUploadAccepted({ status, body }: UploadResponse): void {
+  if (status === NO_CONTENT_STATUS) return;
+  throw new AppError(parseErrorCode(body), `${UPLOAD_FUNCTION_NAME} returned status ${status}`);
+}
