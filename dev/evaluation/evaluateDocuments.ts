@@ -12,6 +12,7 @@ import {
   isExcerptOnPage,
 } from './questionChecks';
 import { formatPercentage, printTable, timeOperation } from './report';
+import { estimateMasteredCount, SIMULATED_ACCURACY } from './simulateMastery';
 
 export type DocumentResult = DocumentEntry & Verdict & { seconds: number };
 
@@ -85,6 +86,11 @@ function printChecks(results: DocumentResult[]): void {
         'In a concept of 5 or more',
         formatShare(conceptSizes.filter((size) => size >= 5)),
         'at least 70%',
+      ],
+      [
+        `Concepts mastered at ${formatPercentage(SIMULATED_ACCURACY)} accuracy`,
+        `${estimateMasteredCount(conceptSizes).toFixed(1)} of ${conceptSizes.length}`,
+        '',
       ],
     ],
   );

@@ -1,13 +1,14 @@
 import sharp, { type Sharp } from 'sharp';
 
 import { detectContentType } from './contentType';
-import { openPdf, type PdfFile } from './pdf/pdfFile';
+import { openPdf, type PdfFile, type PdfPage } from './pdf/pdfFile';
 import { readTextLayer, type TextLayer } from './pdf/readTextLayer';
 import { renderPage, type Raster } from './pdf/renderPage';
 import { createViewport } from './pdf/viewport';
 import type { RotationDegrees } from './types';
 
 const PREVIEW_LONG_SIDE_PIXELS = 1400;
+const MAX_PREVIEW_LONG_SIDE_PIXELS = 8000;
 const PREVIEW_JPEG_QUALITY = 78;
 /** About 200 dots per inch on A4, and the size at which OCR works. */
 const OCR_LONG_SIDE_PIXELS = 2400;
@@ -51,6 +52,16 @@ function createPhotoSource(file: Uint8Array): PageSource {
   };
 }
 
+function renderPreviewRaster(page: PdfPage, rotationDegrees: RotationDegrees): Raster {
+  const viewport = createViewport(page, rotationDegrees);
+  // A sheet that is many pages long keeps one pixel per page unit, or its text would be illegible.
+  const longSidePixels = Math.max(
+    PREVIEW_LONG_SIDE_PIXELS,
+    Math.min(Math.max(viewport.width, viewport.height), MAX_PREVIEW_LONG_SIDE_PIXELS),
+  );
+  return renderPage(page, viewport, longSidePixels, 'rgb');
+}
+
 function createPdfPageSource(pdf: PdfFile, pageNumber: number): PageSource {
   return {
     readTextLayer: () => pdf.readPage(pageNumber, readTextLayer),
@@ -59,9 +70,7 @@ function createPdfPageSource(pdf: PdfFile, pageNumber: number): PageSource {
         renderPage(page, createViewport(page, 0), OCR_LONG_SIDE_PIXELS, 'grey'),
       ),
     async renderPreview(rotationDegrees) {
-      const raster = pdf.readPage(pageNumber, (page) =>
-        renderPage(page, createViewport(page, rotationDegrees), PREVIEW_LONG_SIDE_PIXELS, 'rgb'),
-      );
+      const raster = pdf.readPage(pageNumber, (page) => renderPreviewRaster(page, rotationDegrees));
       if (!raster) throw new Error(`FPDF_LoadPage failed for pageNumber ${pageNumber}`);
       const { pixels, width, height } = raster;
       return encodePreview(sharp(pixels, { raw: { width, height, channels: 3 } }));

@@ -41,7 +41,10 @@ export async function runPipeline(
   onProgress?.({ stage: 'writing' });
   const generation = generateQuestions({ pages: extraction.pages, ...generationOptions });
   if (generation.status === 'failed') {
-    return { status: 'failed', failCode: generation.failCode, pages, unreadablePageNumbers };
+    // When most pages were unreadable, that explains the lack of questions better than the rest does.
+    const failCode =
+      unreadablePageNumbers.length > pages.length / 2 ? 'unreadable' : generation.failCode;
+    return { status: 'failed', failCode, pages, unreadablePageNumbers };
   }
 
   const questions = generation.questions.map((question) =>

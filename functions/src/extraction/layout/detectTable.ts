@@ -46,10 +46,17 @@ export function areParallelLists(leftLines: Line[], rightLines: Line[]): boolean
   );
 }
 
-/** A long table is often printed as two halves side by side, each with the same header. */
-export function repeatsHeader(firstColumn: Line[], column: Line[]): boolean {
-  const header = sortByBaseline(firstColumn)[0]?.text ?? '';
-  return hasLetter(header) && header === sortByBaseline(column)[0]?.text;
+/**
+ * Returns whether the headers of `columns` start over at `index`. A long table is often printed in
+ * parts side by side, each with the same headers.
+ */
+export function repeatsHeaders(columns: Line[][], index: number): boolean {
+  const headers = columns.map((column) => sortByBaseline(column)[0]?.text ?? '');
+  const leading = headers.slice(0, index);
+  return (
+    new Set(leading).size > 1 &&
+    leading.every((header, offset) => hasLetter(header) && header === headers[index + offset])
+  );
 }
 
 /** Returns the rows between horizontal rules or stripes, or null when those do not mark the rows. */

@@ -1,6 +1,6 @@
 import { getOverlapX, getUnion } from '../geometry';
 import { getShare, sortBy, splitIntoRuns, type NonEmptyArray } from '../sequences';
-import { areParallelLists, repeatsHeader } from './detectTable';
+import { areParallelLists, repeatsHeaders } from './detectTable';
 import { countWords, groupByBaseline, type Line } from './line';
 import type { Region } from './region';
 import type { Cell } from './ruledGrids';
@@ -75,7 +75,10 @@ function isTableBoundary(leftCells: Cell[], rightCells: Cell[], x: number): bool
     misalignedShare >= MIN_MISALIGNED_SHARE ||
     hasSpanningHeader(leftCells) ||
     (hasSpanningHeader(rightCells) && leftColumns.length > 1) ||
-    (leftColumns.length > 1 && repeatsHeader(firstColumn, getLines(rightEdge))) ||
+    repeatsHeaders(
+      [...leftColumns, ...groupCells(rightCells, 'left')].map(getLines),
+      leftColumns.length,
+    ) ||
     areParallelLists(firstColumn, getLines(rightEdge))
   );
 }

@@ -1,7 +1,7 @@
 import { getOverlapX, getUnion } from '../geometry';
 import { getShare, sortBy, splitIntoRuns } from '../sequences';
 import type { PageGraphics } from '../types';
-import { buildTableRows, continuesTable, repeatsHeader } from './detectTable';
+import { buildTableRows, continuesTable, repeatsHeaders } from './detectTable';
 import { segmentGrid } from './gridRegions';
 import { findDividedSection, splitIntoBands, splitIntoColumns, type Strip } from './gutters';
 import { getFontSize, groupByBaseline, type Line } from './line';
@@ -49,9 +49,11 @@ function segmentSection(bands: Strip[], graphics: PageGraphics, depth: number): 
   const columns = splitIntoColumns(lines, getFontSize(lines));
   const groups = splitIntoRuns(
     columns,
-    (column, group) =>
-      (group.length > 1 && repeatsHeader(group[0].lines, column.lines)) ||
-      !continuesTable(group[0], column, graphics),
+    (column, group, index) =>
+      repeatsHeaders(
+        columns.map((strip) => strip.lines),
+        index,
+      ) || !continuesTable(group[0], column, graphics),
   );
   const isGrid = getShare(bands, (band) => band.lines.length > 2) >= 0.5;
   const spanningBands = new Set(isGrid ? bands.filter((band) => spansGutter(band, bands)) : []);

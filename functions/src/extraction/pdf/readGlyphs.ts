@@ -12,8 +12,8 @@ import {
 } from './pdfium';
 import { composeMatrices, transformPoint, transformRectangle, type Viewport } from './viewport';
 
-/** Several times the densest printed page. Text beyond it is too small to read. */
-const MAX_GLYPH_COUNT = 40_000;
+/** About 20 ordinary pages. Only the start of a longer page is read, which bounds layout time. */
+const MAX_GLYPH_COUNT = 60_000;
 const MAX_TILT_DEGREES = 12;
 const ORIENTATION_SAMPLE_COUNT = 200;
 const FILL_AND_STROKE_MODE = 2;

@@ -2,8 +2,10 @@ import type { Box, RotationDegrees } from '../types';
 import type { PdfPage } from './pdfFile';
 import { getOutputAddresses, readIntegers, type Matrix, type Quadruple } from './pdfium';
 
-/** Pages are scaled to the long side of A4 in points, so tolerances hold for any paper size. */
-const LONG_SIDE = 842;
+/** Pages are scaled to the short side of A4 in points, so tolerances hold for any paper size. */
+const SHORT_SIDE = 595;
+/** A web page saved as one long sheet is scaled down to this length. */
+const MAX_LONG_SIDE = 15_000;
 
 /** `FPDF_PageToDevice` returns integers, so it is sampled on a finer grid. */
 const SAMPLES_PER_UNIT = 100;
@@ -28,8 +30,9 @@ export function createViewport(page: PdfPage, rotationDegrees: RotationDegrees):
   const pageHeight = pdfium._FPDF_GetPageHeightF(handle);
   const longSide = Math.max(pageWidth, pageHeight);
   const isSideways = rotationDegrees % 180 !== 0;
-  const width = ((isSideways ? pageHeight : pageWidth) * LONG_SIDE) / longSide;
-  const height = ((isSideways ? pageWidth : pageHeight) * LONG_SIDE) / longSide;
+  const scale = Math.min(SHORT_SIDE / Math.min(pageWidth, pageHeight), MAX_LONG_SIDE / longSide);
+  const width = (isSideways ? pageHeight : pageWidth) * scale;
+  const height = (isSideways ? pageWidth : pageHeight) * scale;
 
   function samplePoint(x: number, y: number): Point {
     const [xAddress, yAddress] = getOutputAddresses(pdfium, 4);

@@ -1,0 +1,143 @@
+import { rgb } from 'pdf-lib';
+import { describe, expect, it } from 'vitest';
+
+import { drawRule, extractBlocks, extractText } from '../../__tests__/pdfFixtures';
+import { decodeCharacter } from '../fonts';
+
+function drawFraction({ page, write }, x, y, numerator, denominator) {
+  if (numerator) write(numerator, x + 1, y + 5.5, { size: 9 });
+  write(denominator, x + 1, y - 5.5, { size: 9 });
+  drawRule(page, x, x + 7, y + 3.4);
+  return x + 7;
+}
+
+function getBoldTerms([{ text, boldRanges }]) {
+  return boldRanges.map(({ start, end }) => text.slice(start, end));
+}
+
+describe('notation', () => {
+  it.each([
+    ['10', '2', 4, '10²'],
+    ['10', '-3', 4, '10⁻³'],
+    ['CO', '2', -2, 'CO₂'],
+    ['5', 'th', 4, '5th'],
+    ['20', 'o', 4, '20°'],
+  ])('writes %s with the script %s at rise %i as %s', async (base, script, rise, expected) => {
+    const text = await extractText(({ write }) =>
+      write(script, write(base, 50, 500), 500 + rise, { size: 8 }),
+    );
+    expect(text).toBe(expected);
+  });
+
+  it('reads a mixed number and a stacked fraction', async () => {
+    const text = await extractText((canvas) => {
+      const x = drawFraction(canvas, canvas.write('2', 50, 500), 500, '1', '2');
+      drawFraction(canvas, canvas.write(' + ', x, 500), 500, '3', '4');
+    });
+    expect(text).toBe('2 1/2 + 3/4');
+  });
+
+  it('keeps the blank in a fraction with no numerator', async () => {
+    const text = await extractText((canvas) => {
+      const x = drawFraction(canvas, 50, 500, '1', '2');
+      drawFraction(canvas, canvas.write(' = ', x, 500), 500, '', '8');
+    });
+    expect(text).toBe('1/2 = ____/8');
+  });
+
+  it('marks a fraction of fractions as unknown', async () => {
+    const text = await extractText((canvas) => {
+      canvas.write('Simplify', 50, 500);
+      drawFraction(canvas, 104, 512, '1', '2');
+      drawRule(canvas.page, 100, 115, 503.4);
+      canvas.write('5', 104, 492);
+    });
+    expect(text).toBe('Simplify \uFFFD');
+  });
+
+  it('does not take the line under a column subtraction for a fraction bar', async () => {
+    const text = await extractText(({ page, write }) => {
+      write('58', 70, 514);
+      write('-', 60, 500);
+      write('23', 70, 500);
+      drawRule(page, 68, 85, 496);
+      write('35', 70, 484);
+    });
+    expect(text).toMatch(/^58 - 23\s35$/);
+  });
+
+  it('writes a drawn answer line as underscores', async () => {
+    const text = await extractText(({ page, write }) => {
+      drawRule(page, write('A baby frog is a', 50, 500) + 4, 200, 499);
+      write('.', 202, 500);
+    });
+    expect(text).toBe('A baby frog is a ____.');
+  });
+
+  it('writes an empty box in a sum as underscores', async () => {
+    const text = await extractText(({ page, write }) => {
+      write('3 ×', 50, 500);
+      page.drawRectangle({ x: 72, y: 495, width: 18, height: 18, borderWidth: 1 });
+      write('= 12', 95, 500);
+    });
+    expect(text).toBe('3 × ____ = 12');
+  });
+
+  it('reads a drawn dot as a bullet', async () => {
+    const text = await extractText(({ page, write }) => {
+      page.drawCircle({ x: 52, y: 504, size: 2 });
+      write('Iron is magnetic.', 62, 500);
+    });
+    expect(text).toBe('• Iron is magnetic.');
+  });
+
+  it('does not read a dotted border as bullets', async () => {
+    const text = await extractText(({ page, write }) => {
+      for (let y = 480; y < 530; y += 4) page.drawCircle({ x: 52, y, size: 1 });
+      write('Iron is magnetic.', 62, 500);
+    });
+    expect(text).toBe('Iron is magnetic.');
+  });
+
+  it('combines an accent that is drawn over its letter', async () => {
+    const text = await extractText(({ write }) => {
+      const x = write('caf', 50, 500);
+      write('´', x + 1.5, 500);
+      write('e', x, 500);
+    });
+    expect(text).toBe('café');
+  });
+
+  it.each([
+    [0xfb03, 'Serif', 'ffi'],
+    [0xf0b8, 'SymbolMT', '÷'],
+    [0xf0a7, 'Wingdings', '•'],
+    [0x1d465, 'CambriaMath', 'x'],
+    [0xe123, 'Serif', '\uFFFD'],
+  ])('decodes code point %i in %s as %s', (codePoint, name, expected) => {
+    expect(decodeCharacter(codePoint, { name, weight: 400 }, false)).toBe(expected);
+  });
+});
+
+describe('emphasis', () => {
+  it.each([
+    ['bold', (fonts) => ({ font: fonts.bold })],
+    ['coloured', () => ({ color: rgb(0.8, 0, 0) })],
+  ])('finds a %s term', async (_style, getOptions) => {
+    const blocks = await extractBlocks(({ write, fonts }) => {
+      const x = write('pole', write('Each end of a magnet is a ', 50, 500), 500, getOptions(fonts));
+      write(' of it.', x, 500);
+    });
+    expect(getBoldTerms(blocks)).toEqual(['pole']);
+  });
+
+  it('finds an underlined term', async () => {
+    const blocks = await extractBlocks(({ page, write }) => {
+      const left = write('Each end of a magnet is a ', 50, 500);
+      const right = write('pole', left, 500);
+      drawRule(page, left, right, 498.5);
+      write(' of it.', right, 500);
+    });
+    expect(getBoldTerms(blocks)).toEqual(['pole']);
+  });
+});
