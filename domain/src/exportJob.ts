@@ -13,9 +13,11 @@ export interface ExportJob {
   id: string;
   familyId: string;
   status: 'queued' | 'ready' | 'failed';
-  /** The media store path under which the volumes lie. Null unless they are stored. */
+  /** The media store path under which the volumes lie. Null once they have been removed. */
   fileRef: string | null;
   volumes: ExportVolume[];
+  /** When a function began to build the export. */
+  startedAt: Date | null;
   /** The deadline of a queued job, and the end of the links of a ready one. */
   expiresAt: Date;
   createdAt: Date;

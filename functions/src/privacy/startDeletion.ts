@@ -1,0 +1,86 @@
+import type { Device } from '@pagesprout/domain/device';
+import {
+  type ChildKey,
+  getChildCollectionPath,
+  getChildPath,
+  getFamilyCollectionPath,
+  getFamilyPath,
+} from '@pagesprout/domain/paths';
+import {
+  FieldValue,
+  type Firestore,
+  type QueryDocumentSnapshot,
+  type Transaction,
+} from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
+
+import type { Dependencies } from '../dependencies';
+import type { ParentCaller } from '../lib/callers';
+import { deleteAuthAccounts, DELETION_JOBS_COLLECTION, type DeletionJob } from './deletionJobs';
+
+async function readDevices(
+  firestore: Firestore,
+  transaction: Transaction,
+  key: ChildKey,
+): Promise<QueryDocumentSnapshot[]> {
+  return (await transaction.get(firestore.collection(getChildCollectionPath(key, 'devices')))).docs;
+}
+
+/** Revokes `devices` and creates the job, which deletes their accounts along with `job.uids`. */
+function queueJob(
+  firestore: Firestore,
+  transaction: Transaction,
+  job: Pick<DeletionJob, 'familyId' | 'childId' | 'uids'>,
+  devices: QueryDocumentSnapshot[],
+): void {
+  for (const device of devices) {
+    transaction.update(device.ref, { revoked: true } satisfies Partial<Device>);
+  }
+  transaction.set(firestore.collection(DELETION_JOBS_COLLECTION).doc(), {
+    ...job,
+    uids: [...job.uids, ...devices.map((device) => device.id)],
+    createdAt: new Date(),
+  } satisfies Omit<DeletionJob, 'id'>);
+}
+
+/** Deletes the child's document and queues the rest. Does nothing when the child is gone. */
+export async function deleteChild(firestore: Firestore, key: ChildKey): Promise<void> {
+  await firestore.runTransaction(async (transaction) => {
+    const child = await transaction.get(firestore.doc(getChildPath(key)));
+    if (!child.exists) return;
+    const devices = await readDevices(firestore, transaction, key);
+
+    queueJob(firestore, transaction, { ...key, uids: [] }, devices);
+    transaction.delete(child.ref);
+    transaction.update(firestore.doc(getFamilyPath(key)), { childCount: FieldValue.increment(-1) });
+  });
+}
+
+/** Deletes the family, its children and the parent's account, and queues the rest. */
+export async function deleteFamily(
+  { firestore, auth, appleTokenRevoker }: Dependencies,
+  { familyId, uid }: ParentCaller,
+  appleAuthorizationCode: string | null,
+): Promise<void> {
+  await firestore.runTransaction(async (transaction) => {
+    const family = await transaction.get(firestore.doc(getFamilyPath({ familyId })));
+    if (!family.exists) return;
+    const childrenPath = getFamilyCollectionPath({ familyId }, 'children');
+    const children = (await transaction.get(firestore.collection(childrenPath))).docs;
+    const devices = await Promise.all(
+      children.map(({ id }) => readDevices(firestore, transaction, { familyId, childId: id })),
+    );
+
+    queueJob(firestore, transaction, { familyId, childId: null, uids: [uid] }, devices.flat());
+    for (const document of [family, ...children]) transaction.delete(document.ref);
+  });
+
+  // The deletion is committed, so neither step may fail the request. The job repeats the first.
+  const results = await Promise.allSettled([
+    deleteAuthAccounts(auth, [uid]),
+    appleAuthorizationCode !== null && appleTokenRevoker.revoke(appleAuthorizationCode),
+  ]);
+  for (const result of results.filter((item) => item.status === 'rejected')) {
+    logger.error(`Failed to close the account of family ${familyId}`, result.reason);
+  }
+}
