@@ -1,0 +1,3 @@
+export function PairScreen(): null {
+  return null;
+}
