@@ -7,6 +7,7 @@ import type { ExtractedPage, PositionedPage, RotationDegrees } from './types';
 /** OCR replaces a partial text layer only when it finds this many times as many words. */
 const MIN_OCR_WORD_RATIO = 2;
 const MIN_TYPESET_PAGE_SHARE = 0.6;
+const MIN_PICTURE_BOOK_WORD_COUNT = 150;
 
 const EMPTY_PAGE: PositionedPage = { width: 1, height: 1, words: [] };
 
@@ -23,6 +24,18 @@ function createTextReading(
   { page, rotationDegrees }: TextLayer,
 ): PageReading {
   return { pageSource, source: 'text', page, rotationDegrees, isReadable: true };
+}
+
+/** Returns whether most pages are set as text, be it a few words each as in a picture book. */
+function isTypesetDocument(textLayers: (TextLayer | null)[]): boolean {
+  const wordCount = textLayers.reduce(
+    (sum, textLayer) => sum + (textLayer?.page.words.length ?? 0),
+    0,
+  );
+  const isTypesetPage = (textLayer: TextLayer | null): boolean =>
+    textLayer?.quality === 'complete' ||
+    (textLayer?.quality === 'partial' && wordCount >= MIN_PICTURE_BOOK_WORD_COUNT);
+  return getShare(textLayers, isTypesetPage) >= MIN_TYPESET_PAGE_SHARE;
 }
 
 async function recognizePage(
@@ -75,8 +88,7 @@ export async function readPages(
     pageSource,
     textLayer: pageSource.readTextLayer(),
   }));
-  const isTypeset =
-    getShare(tasks, ({ textLayer }) => textLayer?.quality === 'complete') >= MIN_TYPESET_PAGE_SHARE;
+  const isTypeset = isTypesetDocument(tasks.map((task) => task.textLayer));
   for (const task of tasks) {
     const { index, pageSource, textLayer } = task;
     // In a typeset document, a colourful page with few words is a full-page picture and not a scan.

@@ -50,14 +50,13 @@ export function buildBlocks(
   const graphics = page.graphics ?? NO_GRAPHICS;
   const pageWords = page.words.filter((word) => word.text.trim() !== '');
   const words = joinColumnSums(joinDropCapitals(pageWords));
-  const lines = buildLines(words, graphics);
+  const regions = segmentPage(buildLines(words, graphics), graphics);
+  const flowLines = regions.flatMap((region) => (region.type === 'flow' ? region.lines : []));
   const context = {
     page,
-    lines,
+    flowLines,
     bodyFontSize,
     isBodyBold: getBoldShare(words) > MAX_EMPHASISED_SHARE,
   };
-  return arrangeBlocks(segmentPage(lines, graphics), context).map((draft) =>
-    createBlock(draft, context),
-  );
+  return arrangeBlocks(regions, context).map((draft) => createBlock(draft, context));
 }

@@ -7,15 +7,19 @@ import { ANSWER_LINE, endsMidPhrase, startsListItem } from './textPatterns';
 const MAX_HEADING_WORD_COUNT = 14;
 const MAX_CAPTION_WORD_COUNT = 50;
 const MAX_CAPTION_GAP = 2.5;
+/** A fraction of the page width. */
+const MAX_SIDEBAR_WIDTH = 0.38;
 /** Font sizes relative to the body text. */
 const SMALL_SIZE = 0.92;
+const SIDEBAR_SIZE = 0.88;
 const HEADING_LEVEL_SIZES = [1.7, 1.35, 1.13];
 const CAPTION_LABEL =
   /^((fig(ure)?|table|plate|diagram|picture)\.? ?\d[\d.]*(:| [-–—A-Z]|$)|(photo|image)( credits?)?:)/i;
 
 export interface PageContext {
   page: PositionedPage;
-  lines: Line[];
+  /** The lines that are not in a table. */
+  flowLines: Line[];
   bodyFontSize: number;
   isBodyBold: boolean;
 }
@@ -60,28 +64,17 @@ function isCaption(paragraph: Paragraph, { page, bodyFontSize }: PageContext): b
   return fontSize < SMALL_SIZE * bodyFontSize && (page.graphics?.images.some(isPicture) ?? false);
 }
 
-/** A sidebar is a narrow panel, or narrow small print, that has body text running beside it. */
-function isSidebar(
-  paragraph: Paragraph,
-  column: Box,
-  { page, lines, bodyFontSize }: PageContext,
-): boolean {
-  const { panel } = paragraph[0];
-  const isPanelled = panel !== null && getWidth(panel) < 0.45 * page.width;
-  const box = isPanelled ? panel : column;
-  if (
-    !isPanelled &&
-    (getWidth(box) > 0.35 * page.width || getFontSize(paragraph) > 0.88 * bodyFontSize)
-  )
-    return false;
-  const bodyLines = lines.filter(
+/** A sidebar is narrow, and has body text running beside it. */
+function isSidebar(box: Box, { page, flowLines, bodyFontSize }: PageContext): boolean {
+  if (getWidth(box) > MAX_SIDEBAR_WIDTH * page.width) return false;
+  const bodyLines = flowLines.filter(
     (line) =>
       getOverlapY(line, box) > 0 &&
       getOverlapX(line, box) < 0 &&
       line.fontSize >= SMALL_SIZE * bodyFontSize &&
       (line.panel === null || getOverlapX(line.panel, box) > 0),
   );
-  return bodyLines.length >= 2 && countWords(bodyLines) >= 3 * bodyLines.length;
+  return bodyLines.length >= 2 && countWords(bodyLines) >= 2 * bodyLines.length;
 }
 
 /** Returns the block type of `paragraph`, which lies in `column`. */
@@ -90,13 +83,11 @@ export function classifyParagraph(
   column: Box,
   context: PageContext,
 ): Exclude<BlockType, 'table_row'> {
-  const isAside = isSidebar(paragraph, column, context);
-  const isInNarrowPanel =
-    isAside &&
-    paragraph[0].panel !== null &&
-    getWidth(paragraph[0].panel) < 0.45 * context.page.width;
-  if (!isInNarrowPanel && isCaption(paragraph, context)) return 'caption';
-  if (isAside) return 'sidebar';
+  const [{ panel, text }] = paragraph;
+  if (panel && isSidebar(panel, context)) return 'sidebar';
+  if (isCaption(paragraph, context)) return 'caption';
+  const isSmallPrint = getFontSize(paragraph) < SIDEBAR_SIZE * context.bodyFontSize;
+  if (isSmallPrint && isSidebar(column, context)) return 'sidebar';
   if (findHeadingLevel(paragraph, context) !== null) return 'heading';
-  return startsListItem(paragraph[0].text) ? 'list_item' : 'paragraph';
+  return startsListItem(text) ? 'list_item' : 'paragraph';
 }

@@ -1,7 +1,8 @@
+import { isEnglishWord, toBareWord } from '../dictionary';
 import { getCentreY, getOverlapX, getUnion } from '../geometry';
 import { sortBy } from '../sequences';
 import type { PositionedWord } from '../types';
-import { isEnglishWord, toBareWord } from './hyphenation';
+
 import { isOperator } from './textPatterns';
 
 const MIN_DROP_CAPITAL_SIZE = 1.7;

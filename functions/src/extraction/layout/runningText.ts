@@ -8,6 +8,7 @@ import { startsListItem } from './textPatterns';
 
 /** Fractions of the page height. */
 const MARGIN_HEIGHT = 0.14;
+const EDGE_HEIGHT = 0.07;
 const MAX_POSITION_OFFSET = 0.02;
 /** Multiples of the font size. */
 const MIN_BODY_GAP = 0.9;
@@ -16,7 +17,7 @@ const MAX_BAND_COUNT = 3;
 
 const PAGE_NUMBER =
   /^[-–—|(\s]*((p(age|g)?\.? ?)?\d{1,3}( ?(of|\/) \d{1,3})?|[ivx]{1,5})[-–—|)\s]*$/i;
-const IMPRINT = /©|\bcopyright\b|all rights reserved|^(https?:\/\/|www\.)\S+$/i;
+const IMPRINT = /©|copyright \d{4}|all rights reserved|^(https?:\/\/|www\.)\S+$/i;
 
 interface MarginLine {
   line: Line;
@@ -91,7 +92,12 @@ function isRunningText(
   const otherPages = candidate.isTitle
     ? linesByPage.slice(0, pageIndex)
     : linesByPage.toSpliced(pageIndex, 1);
-  return otherPages.some((lines) => lines.some((other) => isSameLine(candidate, other)));
+  const repeatCount = otherPages.filter((lines) =>
+    lines.some((other) => isSameLine(candidate, other)),
+  ).length;
+  // Further from the edge, two pages can start with the same subheading by chance.
+  const isAtEdge = Math.min(candidate.position, 1 - candidate.position) < EDGE_HEIGHT;
+  return repeatCount >= (isAtEdge ? 1 : Math.max(1, Math.floor(otherPages.length / 2)));
 }
 
 /** Returns `pages` without their running headers, footers, imprints and page numbers. */

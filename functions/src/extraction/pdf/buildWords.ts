@@ -2,6 +2,7 @@ import { getOverlapX, getUnion, getWidth } from '../geometry';
 import { ANSWER_LINE } from '../layout/textPatterns';
 import type { NonEmptyArray } from '../sequences';
 import type { PositionedWord } from '../types';
+import { repairLigatures } from './ligatures';
 import type { Glyph } from './readGlyphs';
 
 /** Distances are fractions of the font size. */
@@ -107,7 +108,7 @@ function formatRun(
 }
 
 function finishWord({ base, glyphs, runs }: WordDraft): PositionedWord {
-  const rawText = runs.map(formatRun).join('');
+  const rawText = repairLigatures(runs.map(formatRun).join(''));
   const text = rawText.replace(/_{2,}|[.…]{5,}|…{2,}\.*/g, ANSWER_LINE).replaceAll('⁄', '/');
   const letters = glyphs.filter((glyph) => /[\p{L}\p{N}]/u.test(glyph.text));
   const { left, right } = getUnion(glyphs);

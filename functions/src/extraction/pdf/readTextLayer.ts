@@ -8,7 +8,12 @@ import type { PdfPage } from './pdfFile';
 import { detectTextRotation, readGlyphs } from './readGlyphs';
 import { readPageObjects } from './readPageObjects';
 import { extractStackedFractions } from './stackedFractions';
-import { assessTextQuality, hasGarbledText, isColourful, type TextQuality } from './textQuality';
+import {
+  assessTextQuality,
+  hasGarbledText,
+  looksLikePicture,
+  type TextQuality,
+} from './textQuality';
 import { createViewport } from './viewport';
 
 export interface TextLayer {
@@ -48,6 +53,6 @@ export function readTextLayer(pdfPage: PdfPage): TextLayer {
   const page = { width: viewport.width, height: viewport.height, words, graphics };
   const quality = assessTextQuality(page, objects);
   const isIllustration =
-    quality !== 'complete' && !hasGarbledText(words) && isColourful(pdfPage, viewport);
+    quality !== 'complete' && !hasGarbledText(words) && looksLikePicture(pdfPage, viewport);
   return { page, rotationDegrees, quality, isIllustration };
 }

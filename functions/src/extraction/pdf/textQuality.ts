@@ -1,4 +1,4 @@
-import { getArea, getCentreY, getOverlapArea } from '../geometry';
+import { containsCentre, getArea, getCentreY, getOverlapArea } from '../geometry';
 import { getShare } from '../sequences';
 import type { PositionedPage, PositionedWord } from '../types';
 import { isStrongColour } from './colouredText';
@@ -12,14 +12,16 @@ const MAX_GARBLED_WORD_SHARE = 0.4;
 const MIN_SAMPLE_WORD_COUNT = 8;
 /** A page with this many words of its own is not a scan with a stamp or a typed title. */
 const MIN_COMPLETE_WORD_COUNT = 15;
-const MIN_SCAN_COVERAGE = 0.5;
+const MAX_INSTRUCTION_WORD_COUNT = 50;
+const MIN_SCAN_COVERAGE = 0.35;
 const MIN_PICTURE_COVERAGE = 0.03;
 /** Text that was converted to outlines has at least this many curve vertices. */
 const MIN_OUTLINED_TEXT_VERTEX_COUNT = 1000;
 const MARGIN_SHARE = 0.1;
 const THUMBNAIL_LONG_SIDE_PIXELS = 64;
 
-const MIN_COLOURED_SHARE = 0.12;
+const MIN_PAPER_LEVEL = 130;
+const MIN_PAINTED_SHARE = 0.12;
 
 /** `partial`: the page may show more text than the layer holds. `unusable`: only OCR can read it. */
 export type TextQuality = 'complete' | 'partial' | 'unusable';
@@ -57,6 +59,15 @@ function countCurveVertices(objects: readonly PageObject[]): number {
     .filter((vertex) => vertex.segment === 'curve').length;
 }
 
+/** A teacher often pastes a picture of a page under a few typed instructions. */
+function hasPastedPage(page: PositionedPage, objects: readonly PageObject[]): boolean {
+  if (page.words.length > MAX_INSTRUCTION_WORD_COUNT) return false;
+  const uncovered = objects.filter(
+    (object) => object.type === 'image' && !page.words.some((word) => containsCentre(object, word)),
+  );
+  return getImageCoverage(page, uncovered) >= MIN_SCAN_COVERAGE;
+}
+
 /** Judges whether the visible words of `page` are all that the page has to read. */
 export function assessTextQuality(
   page: PositionedPage,
@@ -66,7 +77,8 @@ export function assessTextQuality(
   const bodyWordCount = page.words.filter(
     (word) => Math.abs(getCentreY(word) / page.height - 0.5) < 0.5 - MARGIN_SHARE,
   ).length;
-  if (bodyWordCount >= MIN_COMPLETE_WORD_COUNT) return 'complete';
+  if (bodyWordCount >= MIN_COMPLETE_WORD_COUNT)
+    return hasPastedPage(page, objects) ? 'partial' : 'complete';
 
   const coverage = getImageCoverage(page, objects);
   const mayShowText =
@@ -78,12 +90,13 @@ export function assessTextQuality(
     : 'partial';
 }
 
-/** Returns whether more of `page` is strongly coloured than a printed sheet usually is. */
-export function isColourful(page: PdfPage, viewport: Viewport): boolean {
+/** Returns whether more of `page` is coloured or dark than a printed sheet is, seen from afar. */
+export function looksLikePicture(page: PdfPage, viewport: Viewport): boolean {
   const { pixels, width, height } = renderPage(page, viewport, THUMBNAIL_LONG_SIDE_PIXELS, 'rgb');
-  let colouredCount = 0;
+  let paintedCount = 0;
   for (let offset = 0; offset < pixels.length; offset += 3) {
-    if (isStrongColour(pixels.subarray(offset, offset + 3))) colouredCount += 1;
+    const channels = pixels.subarray(offset, offset + 3);
+    if (isStrongColour(channels) || Math.max(...channels) < MIN_PAPER_LEVEL) paintedCount += 1;
   }
-  return colouredCount >= MIN_COLOURED_SHARE * width * height;
+  return paintedCount >= MIN_PAINTED_SHARE * width * height;
 }

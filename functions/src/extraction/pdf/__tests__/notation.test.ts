@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 
 import { drawRule, extractBlocks, extractText } from '../../__tests__/pdfFixtures';
 import { decodeCharacter } from '../fonts';
+import { repairLigatures } from '../ligatures';
 
 function drawFraction({ page, write }, x, y, numerator, denominator) {
   if (numerator) write(numerator, x + 1, y + 5.5, { size: 9 });
@@ -116,6 +117,18 @@ describe('notation', () => {
     [0xe123, 'Serif', '\uFFFD'],
   ])('decodes code point %i in %s as %s', (codePoint, name, expected) => {
     expect(decodeCharacter(codePoint, { name, weight: 400 }, false)).toBe(expected);
+  });
+});
+
+describe('repairLigatures', () => {
+  it.each([
+    ['evaporaƟon', 'evaporation'],
+    ['soŌ', 'soft'],
+    ['Ōsaka', 'Ōsaka'],
+    ['re\uFFFDection,', 'reflection,'],
+    ['\uFFFDat', '\uFFFDat'],
+  ])('gives %s as %s', (word, expected) => {
+    expect(repairLigatures(word)).toBe(expected);
   });
 });
 

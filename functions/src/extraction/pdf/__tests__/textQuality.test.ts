@@ -14,6 +14,12 @@ function shiftLetters(text, offset) {
 describe('assessTextQuality', () => {
   it.each([
     ['prose over a background image', 'complete', setText(20, 300, PROSE), [FULL_PAGE_IMAGE]],
+    [
+      'instructions above a pasted page',
+      'partial',
+      setText(20, 100, PROSE),
+      [{ ...FULL_PAGE_IMAGE, top: 200 }],
+    ],
     ['a blank page', 'complete', [], []],
     ['a sheet of sums', 'complete', setText(20, 300, Array(9).fill('(12+3)×4=____')), []],
     ['a scan with a typed title', 'partial', setText(20, 300, 'Homework'), [FULL_PAGE_IMAGE]],
