@@ -9,7 +9,7 @@ import type { FirebaseClient } from '../../src/lib/firebaseClient';
 import { assertUploadAccepted, getUploadTarget } from '../../src/services/materials/uploadRequest';
 import { admin } from './admin';
 
-export interface TestUpload extends ChildKey, Partial<UploadMetadata> {
+export interface TestUpload extends ChildKey, Partial<Omit<UploadMetadata, 'childId'>> {
   subjectId: string;
   /** One PDF, or images in page order. */
   files: Uint8Array[];

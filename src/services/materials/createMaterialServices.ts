@@ -1,5 +1,7 @@
+import { createLocalFiles } from './localFiles';
+import { createMaterialPicker } from './materialPicker';
 import type { MaterialServices } from './materialServices';
 
 export function createMaterialServices(): MaterialServices {
-  return {};
+  return { materialPicker: createMaterialPicker(), localFiles: createLocalFiles() };
 }

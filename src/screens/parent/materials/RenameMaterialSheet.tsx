@@ -1,0 +1,54 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { MATERIAL_LIMITS } from '@pagesprout/domain/limits';
+import { type Material, materialTitleSchema } from '@pagesprout/domain/material';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Button } from '../../../components/Button';
+import { FormTextField } from '../../../components/FormTextField';
+import { ErrorNotice } from '../../../components/Notice';
+import { Sheet } from '../../../components/Sheet';
+import { useRenameMaterial } from '../../../hooks/materials/useMaterials';
+
+const titleFormSchema = z.object({ title: materialTitleSchema });
+
+interface RenameMaterialSheetProps {
+  material: Material;
+  onClose: () => void;
+}
+
+export function RenameMaterialSheet({ material, onClose }: RenameMaterialSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const renameMaterial = useRenameMaterial(material);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(titleFormSchema),
+    defaultValues: { title: material.title },
+  });
+  const submitForm = handleSubmit(async ({ title }) => {
+    if ((await renameMaterial.run(title)).status === 'succeeded') onClose();
+  });
+
+  return (
+    <Sheet title={t('materials.manage.rename')} onClose={onClose}>
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('materials.manage.name')}
+        characterLimit={MATERIAL_LIMITS.maxTitleLength}
+        autoFocus
+        returnKeyType="done"
+        onSubmitEditing={submitForm}
+        testID="material-sheet-title"
+      />
+      <ErrorNotice errorCode={renameMaterial.errorCode} />
+      <Button
+        label={t('common.save')}
+        isLoading={renameMaterial.isRunning}
+        onPress={submitForm}
+        testID="material-sheet-save"
+      />
+    </Sheet>
+  );
+}

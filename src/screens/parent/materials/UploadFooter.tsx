@@ -1,0 +1,97 @@
+import type { ErrorCode } from '@pagesprout/domain/errors';
+import { getUploadQuota } from '@pagesprout/domain/plans';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { UploadProgressCard } from '../../../components/materials/UploadProgressCard';
+import { ErrorNotice, Notice } from '../../../components/Notice';
+import { Text } from '../../../components/Text';
+import type { SelectionView } from '../../../hooks/materials/useSelection';
+import type { Upload } from '../../../hooks/materials/useUpload';
+import { useFamily } from '../../../hooks/useFamily';
+
+/** Failures that the same files can overcome on another attempt. */
+const TRANSIENT_ERROR_CODES: (ErrorCode | null)[] = [
+  'upload_failed',
+  'offline',
+  'service_unavailable',
+  'rate_limited',
+  'unknown',
+];
+
+function QuotaLine(): ReactElement | null {
+  const { t } = useTranslation();
+  const family = useFamily().data;
+  if (!family) return null;
+  const { period, usedCount, maxCount } = getUploadQuota(family, new Date());
+  const isSpent = usedCount >= maxCount;
+  return (
+    <Text variant="caption" color={isSpent ? 'attention' : 'secondary'} isCentered>
+      {t(`materials.upload.quota.${period}`, {
+        // A lapsed plan can leave more uploads than the current limit.
+        usedCount: Math.min(usedCount, maxCount),
+        maxCount,
+      })}
+    </Text>
+  );
+}
+
+interface UploadFooterProps {
+  selection: SelectionView;
+  upload: Upload;
+  isSubjectMissing: boolean;
+  onSubmit: () => void;
+}
+
+export function UploadFooter({
+  selection: { files, isPicking, deniedSource, errorCode: selectionErrorCode },
+  upload,
+  isSubjectMissing,
+  onSubmit,
+}: UploadFooterProps): ReactElement {
+  const { t } = useTranslation();
+  if (upload.progress) return <UploadProgressCard {...upload.progress} onCancel={upload.cancel} />;
+
+  const isRetry = TRANSIENT_ERROR_CODES.includes(upload.errorCode);
+  const submitLabel =
+    files[0]?.source === 'pdf'
+      ? t('materials.upload.submit')
+      : t('materials.upload.submitPages', { count: files.length });
+  return (
+    <>
+      <ErrorNotice errorCode={upload.errorCode ?? selectionErrorCode} />
+      {isSubjectMissing && (
+        <Notice message={t('materials.upload.subjectRequired')} tone="attention" isAlert />
+      )}
+      {deniedSource && (
+        <>
+          <Notice
+            message={t(`materials.upload.denied.${deniedSource}`)}
+            tone="attention"
+            icon="lock-closed"
+            isAlert
+          />
+          <Button
+            label={t('common.openSettings')}
+            variant="outline"
+            size="compact"
+            icon="settings-outline"
+            onPress={() => Linking.openSettings()}
+          />
+        </>
+      )}
+      {files.length > 0 && (
+        <Button
+          label={isRetry ? t('common.retry') : submitLabel}
+          icon={isRetry ? 'refresh' : undefined}
+          isLoading={isPicking}
+          onPress={onSubmit}
+          testID="upload-submit"
+        />
+      )}
+      <QuotaLine />
+    </>
+  );
+}
