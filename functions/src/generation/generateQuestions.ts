@@ -8,13 +8,17 @@ import { getFailCode, isAdministrativePage, isForeignLanguage } from './selectio
 import { selectCandidates } from './selection/selectCandidates';
 import { getExcerpt, validateCandidate } from './selection/validateCandidate';
 import type { Candidate, GeneratedQuestion, GenerationInput, GenerationResult } from './types';
+import { isNarrative } from './stories/isNarrative';
+import { writeStoryCandidates } from './stories/writeStoryCandidates';
 import { writeWordListCandidates } from './wordLists/writeWordListCandidates';
 
 function writeCandidates(input: GenerationInput): Candidate[] {
-  const isExpository = !isForeignLanguage(input.pages);
+  const isEnglish = !isForeignLanguage(input.pages);
+  const isExpository = isEnglish && !isNarrative(input.pages);
   return [
     ...writeMathsCandidates(input),
     ...writeWordListCandidates(input),
+    ...(isEnglish ? writeStoryCandidates(input) : []),
     ...(isExpository ? writeExpositoryCandidates(analyzeText(input)) : []),
   ];
 }

@@ -17,7 +17,8 @@ export interface Pair {
 const LABEL = String.raw`(?:n?[mf]|n|nt|v|vb|adj|adv|prep|conj|pron|masc|fem|neut|m\.?/f|[mf]\.? ?pl|pl|noun|verb|adjective|adverb)`;
 const LABEL_CELL = new RegExp(String.raw`^\(?${LABEL}\.?\)?$`, 'i');
 const INLINE_LABEL = new RegExp(String.raw`,? (?:\((${LABEL})\.?\)|(${LABEL})\.)(?=,| |$)`);
-const SEPARATOR = / ?(?:[=→⇒↔]|->) ?| [-–—]+ |(?<=\p{L})[–—] ?|: | ?\.{3,} (?=\p{L})(?!.* [-–=] )/u;
+const SEPARATOR =
+  / ?(?:[=→⇒↔]|->) ?| [-–—]{1,2} |(?<=\p{L})[–—] ?|: | ?\.{3,} (?=\p{L})(?!.* [-–=] )/u;
 const MAX_ENTRY_LENGTH = 200;
 
 function createPair(

@@ -1,0 +1,44 @@
+import type { ExtractedPage } from '../../extraction/types';
+import { splitWords } from '../language/contentWords';
+import { selectStoryPassages } from './reading/readStory';
+
+/** A report tells of real people in a news article or a biography, so it also states facts. */
+export type Genre = 'story' | 'report' | 'other';
+
+const MIN_WORD_COUNT = 60;
+/** The rates are occurrences per 100 words. */
+const MIN_PERSONAL_RATE = 2.5;
+const MIN_SPEECH_TAG_RATE = 0.3;
+const MIN_PAST_RATE = 3;
+const MIN_PRESENT_PERSONAL_RATE = 4.5;
+const MAX_STORY_NUMERAL_RATE = 0.35;
+const PERSONAL_PRONOUN = /\b(?:[Hh]e|[Ss]he|[Hh]im|[Hh]is|[Hh]er|I|[Mm]y|me)\b/g;
+const SPEECH_TAG =
+  /[,!?]["”’'] (?:\S+ ){0,3}(?:said|says|asked|asks|cried|cries|replied|shouted|shouts|whispered)\b|\b(?:said|says|asked|replied|cried)[,:] ["“‘']/g;
+const PAST_VERB = /\b(?:\p{Ll}{2,}ed|was|were|had|said|went|came|saw|took|ran|got)\b/gu;
+const NUMERAL = /(?<=\p{L},? [£$€]?)\d[\d,.]*/gu;
+const LETTER_OPENING = /^dear (?:parents?|famil|carers?|guardians?)/im;
+
+export function classifyGenre(pages: readonly ExtractedPage[]): Genre {
+  const text = selectStoryPassages(pages)
+    .map(({ block }) => block.text)
+    .join('\n');
+  const wordCount = splitWords(text).length;
+  const allWordCount = splitWords(
+    pages.flatMap(({ blocks }) => blocks.map((block) => block.text)).join(' '),
+  ).length;
+  if (wordCount < Math.max(MIN_WORD_COUNT, allWordCount * 0.4) || LETTER_OPENING.test(text))
+    return 'other';
+  const getRate = (pattern: RegExp): number =>
+    ((text.match(pattern)?.length ?? 0) * 100) / wordCount;
+  const minPersonalRate =
+    getRate(PAST_VERB) >= MIN_PAST_RATE ? MIN_PERSONAL_RATE : MIN_PRESENT_PERSONAL_RATE;
+  const hasDialogue = getRate(SPEECH_TAG) >= MIN_SPEECH_TAG_RATE;
+  if (!hasDialogue && getRate(PERSONAL_PRONOUN) < minPersonalRate) return 'other';
+  return getRate(NUMERAL) <= MAX_STORY_NUMERAL_RATE ? 'story' : 'report';
+}
+
+/** True for a story, whose sentences are events and not facts to learn. */
+export function isNarrative(pages: ExtractedPage[]): boolean {
+  return classifyGenre(pages) === 'story';
+}

@@ -1,0 +1,128 @@
+import { getContentStems, getWordStem } from '../../language/contentWords';
+import { capitalize, getIndefiniteArticle, toPlural } from '../../language/inflection';
+import { findNounPhraseEnd } from '../../language/phrases';
+import { shuffleSeeded } from '../../language/seededRandom';
+import { createWordSet, isWord, joinTokens, type Token } from '../../language/tokens';
+import { getAncestors, getNounSynset, getSenses } from '../../language/wordNet';
+import type { Story, StoryEvent } from '../types';
+import { getNearbyStems, getVerb } from './events';
+import { NOUN_SETS, type NounSet } from './storyNouns';
+
+const DISTRACTOR_COUNT = 3;
+const QUANTITY_NOUNS =
+  createWordSet(`lot lots piece bit loaf bottle cup glass bowl jug pot bag sack basket
+  bunch pile heap handful pair slice one some couple plenty drop bundle load lump `);
+
+/** Nouns that the rest of a sentence gives away: doors are opened and people go to bed. */
+const PREDICTABLE_NOUNS = createWordSet(
+  'door window floor bed table chair fire room home way seat',
+);
+
+export interface NounChoice {
+  head: Token;
+  set: NounSet;
+  /** The index after the phrase that the choice replaces. */
+  end: number;
+  answer: string;
+  distractors: string[];
+}
+
+export function findNounSet(lemma: string): NounSet | undefined {
+  const listed = NOUN_SETS.find(({ groups }) => groups.some((group) => group.includes(lemma)));
+  const [sense] = getSenses(lemma, 'noun');
+  if (listed ?? !sense) return listed;
+  const categories = getAncestors(getNounSynset(sense.synsetOffset))
+    .slice(2)
+    .flatMap(({ words }) => words);
+  return NOUN_SETS.find(({ category }) => category !== undefined && categories.includes(category));
+}
+
+/** Returns other nouns of `set`, those of the story first, that cannot also answer a question on `event`. */
+export function selectOtherNouns(
+  lemma: string,
+  set: NounSet,
+  event: StoryEvent,
+  story: Story,
+): string[] {
+  const sameVerbTexts = story.events
+    .filter((other) => getVerb(other)?.lemma === getVerb(event)?.lemma)
+    .map(({ sentence }) => sentence.text);
+  const excludedStems = new Set([
+    ...getNearbyStems(event, story),
+    ...getContentStems(sameVerbTexts.join(' ')),
+  ]);
+  const groups = set.groups.filter(
+    (group) => !group.some((noun) => noun === lemma || excludedStems.has(getWordStem(noun))),
+  );
+  const isInStory = (noun: string): boolean => story.stemCounts.has(getWordStem(noun));
+  const nouns = shuffleSeeded(groups, lemma).map(([noun = '']) => noun);
+  return [...nouns.filter(isInStory), ...nouns.filter((noun) => !isInStory(noun))].slice(
+    0,
+    DISTRACTOR_COUNT,
+  );
+}
+
+/** Returns the noun phrase at `start` as an answer, with like phrases as distractors, or null. */
+export function readNounChoice(
+  tokens: readonly Token[],
+  start: number,
+  event: StoryEvent,
+  story: Story,
+): NounChoice | null {
+  const firstEnd =
+    isWord(tokens[start], 'some', 'one') && isWord(tokens[start + 1], 'of')
+      ? start + 1
+      : findNounPhraseEnd(tokens, start);
+  const first = tokens[firstEnd - 1];
+  const isQuantity =
+    first !== undefined && QUANTITY_NOUNS.has(first.lower) && isWord(tokens[firstEnd], 'of');
+  const phraseStart = isQuantity ? firstEnd + 1 : start;
+  const end = isQuantity ? findNounPhraseEnd(tokens, phraseStart) : firstEnd;
+  const phrase = tokens.slice(phraseStart, end);
+  const head = phrase.at(-1);
+  const isForest =
+    head?.lemma === 'wood' &&
+    tokens[start - 1]?.tag === 'preposition' &&
+    isWord(tokens[start], 'the', 'a');
+  const lemma = isForest ? 'forest' : (head?.lemma.replace(/.*-/, '') ?? '');
+  const set = head?.tag === 'noun' ? findNounSet(lemma) : undefined;
+  if (
+    !head ||
+    !set ||
+    set.kind === 'role' ||
+    isWord(tokens[end], 'of') ||
+    PREDICTABLE_NOUNS.has(head.lemma)
+  )
+    return null;
+
+  // Adjectives are left out, so that the answer is no more detailed than its distractors.
+  const ownerEnd = phrase.findLastIndex(({ tag }) => tag === 'possessive') + 1;
+  const determiner = joinTokens(
+    ownerEnd > 0
+      ? phrase.slice(0, ownerEnd)
+      : phrase.filter(({ tag }) => tag === 'determiner').slice(-1),
+  );
+  const formatOption = (noun: string): string => {
+    const keepsDeterminer = ownerEnd > 0 || /^(?:the|his|her|their)$/.test(determiner);
+    if (keepsDeterminer) return `${determiner} ${noun}`;
+    return head.isPlural === true || set.isMass === true
+      ? noun
+      : `${getIndefiniteArticle(noun)} ${noun}`;
+  };
+  const nouns = selectOtherNouns(lemma, set, event, story);
+  const isBareCountNoun = determiner === '' && !head.isPlural && !set.isMass;
+  if (nouns.length < 2 || isBareCountNoun || /^(?:my|no)$/.test(determiner)) return null;
+  const distractors = nouns.map((noun) =>
+    formatOption(head.isPlural && !set.isMass ? toPlural(noun) : noun),
+  );
+  return { head, set, end, answer: formatOption(head.text), distractors };
+}
+
+export function capitalizeOptions(
+  answer: string,
+  distractors: readonly string[],
+  prefix = '',
+): { answer: string; distractors: string[] } {
+  const format = (text: string): string => capitalize(prefix ? `${prefix} ${text}` : text);
+  return { answer: format(answer), distractors: distractors.map(format) };
+}

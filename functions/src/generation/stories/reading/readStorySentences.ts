@@ -1,0 +1,85 @@
+import type { TextRange } from '../../../extraction/types';
+import { findProperWords } from '../../analysis/sentences';
+import type { Passage } from '../../blocks/classifyBlocks';
+import { splitSentences } from '../../language/splitSentences';
+import { tagWords } from '../../language/tagWords';
+import type { SourceSpan } from '../../types';
+import type { Quotation, StorySentence } from '../types';
+
+const MAX_SENTENCE_LENGTH = 600;
+const MAX_SENTENCE_COUNT = 900;
+const QUOTATION_PATTERNS = [
+  /“[^“”]*(?:”|$|(?=“))|^[^“”]*”/g,
+  /(?<=^|[\s(—-])"[^"]*(?:"|$)|^[^"]*[,.!?]"/g,
+  // An apostrophe closes single quotation marks only after punctuation or before a space.
+  /(?<=^|[\s(—-])[‘'](?!(?:tis|twas|em)\b).*?(?:(?<=[,.!?;:–— -])[’'](?!\p{L})|(?<!s|in)[’'](?=[ ,.])|$)|^(?:(?![‘]| ').)*?[,.!?][’'](?= |$)/gu,
+];
+
+/** Returns the pattern of the quotation marks that the story uses most. */
+function selectQuotationPattern(passages: readonly Passage[]): RegExp {
+  const text = passages.map(({ block }) => block.text).join('\n');
+  const counts = [/“/g, /(?<=^|\s)"/gm, /(?<=^|\s)[‘']\p{L}/gmu].map(
+    (opener) => text.match(opener)?.length ?? 0,
+  );
+  return QUOTATION_PATTERNS[counts.indexOf(Math.max(...counts))] as RegExp;
+}
+
+/** Returns the ranges of speech. A few quoted words inside a sentence are part of the narration. */
+function findSpeech(text: string, pattern: RegExp): TextRange[] {
+  return [...text.matchAll(pattern)]
+    .filter(
+      ({ 0: quoted, index }) =>
+        !/\p{L} $/u.test(text.slice(0, index)) ||
+        /[.!?,]/.test(quoted.slice(0, -2)) ||
+        quoted.length > 40,
+    )
+    .map(({ 0: quoted, index }) => ({ start: index, end: index + quoted.length }));
+}
+
+/** Splits `passages` into tagged sentences of narration, each linked to the speech beside it. */
+export function readStorySentences(passages: readonly Passage[]): StorySentence[] {
+  const pattern = selectQuotationPattern(passages);
+  const properWords = findProperWords(passages);
+  const sentences: StorySentence[] = [];
+  for (const { block, pageNumber, blockIndex } of passages) {
+    const createSpan = (start: number, end: number): SourceSpan => ({
+      pageNumber,
+      blockIndex,
+      start,
+      end,
+    });
+    const createQuotation = (range: TextRange | undefined): Quotation | null =>
+      range
+        ? {
+            text: block.text.slice(range.start, range.end),
+            source: createSpan(range.start, range.end),
+          }
+        : null;
+    const speech = findSpeech(block.text, pattern);
+    for (let gapIndex = 0; gapIndex <= speech.length; gapIndex += 1) {
+      const [before, after] = [speech[gapIndex - 1], speech[gapIndex]];
+      const gap = block.text.slice(before?.end ?? 0, after?.start);
+      const narration = gap.replace(/^[\s,.]+/, '');
+      const offset = (before?.end ?? 0) + gap.length - narration.length;
+      const ranges = splitSentences(narration.trimEnd());
+      ranges.forEach(({ start, end }, index) => {
+        const text = narration.slice(start, end);
+        if (
+          text.length > MAX_SENTENCE_LENGTH ||
+          !/\p{L}/u.test(text) ||
+          sentences.length >= MAX_SENTENCE_COUNT
+        )
+          return;
+        sentences.push({
+          index: sentences.length,
+          text,
+          tokens: tagWords(text, { properWords }),
+          source: createSpan(offset + start, offset + end),
+          quotationBefore: createQuotation(index === 0 ? before : undefined),
+          quotationAfter: createQuotation(index === ranges.length - 1 ? after : undefined),
+        });
+      });
+    }
+  }
+  return sentences;
+}

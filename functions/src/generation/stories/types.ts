@@ -1,0 +1,102 @@
+import type { Token } from '../language/tokens';
+import type { SourceSpan } from '../types';
+
+export type Gender = 'male' | 'female' | 'plural' | 'unknown';
+
+export interface Character {
+  /** How a question names the character: "Mrs. Finch", "the old miller", "the narrator". */
+  label: string;
+  /** The lower-case head noun, or null for a character known by name. */
+  noun: string | null;
+  gender: Gender;
+  mentionCount: number;
+}
+
+export interface Quotation {
+  text: string;
+  source: SourceSpan;
+}
+
+/** A sentence of narration, or the part of one that lies outside quotation marks. */
+export interface StorySentence {
+  index: number;
+  text: string;
+  tokens: Token[];
+  source: SourceSpan;
+  /** The speech that ends directly before the sentence, in the same block. */
+  quotationBefore: Quotation | null;
+  quotationAfter: Quotation | null;
+}
+
+/** A noun phrase that refers to a character. `start` and `end` index the sentence's tokens. */
+export interface Mention {
+  character: Character;
+  /** The phrase as a question words it. It can be more specific than the character's label. */
+  label: string;
+  start: number;
+  end: number;
+}
+
+/** How a clause relates to the one that it hangs on. `'main'` clauses state what happened. */
+export type ClauseRole = 'main' | 'time' | 'reason' | 'result' | 'other';
+
+export interface StoryClause {
+  sentence: StorySentence;
+  role: ClauseRole;
+  /** The lower-case word that introduces the clause, or an empty string. */
+  link: string;
+  /** Empty when the clause shares the subject of an earlier one. */
+  subject: Token[];
+  /** The auxiliaries, adverbs and main verb. */
+  verbs: Token[];
+  complement: Token[];
+  /** The earlier clause whose subject this one shares. */
+  subjectClause: StoryClause | null;
+}
+
+/** A clause with the character who is its subject, where that is certain. */
+export interface StoryEvent extends StoryClause {
+  actor: Character | null;
+  /** How the nearest mention names the actor, or an empty string. */
+  actorLabel: string;
+  /** Covers the sentence and, where it fits, the sentence that names the actor. */
+  source: SourceSpan;
+  /** False when `source` refers to the actor only by a pronoun. */
+  isActorCited: boolean;
+}
+
+export interface Story {
+  title: string | null;
+  sentences: StorySentence[];
+  /** The mentions of each sentence, by sentence index. */
+  mentions: Mention[][];
+  characters: Character[];
+  events: StoryEvent[];
+  /** How often each content stem occurs, in narration and speech. */
+  stemCounts: ReadonlyMap<string, number>;
+
+  isPastTense: boolean;
+}
+
+/** A question before it gets the story's title, a concept and a final confidence. */
+export interface StoryQuestion {
+  /** Starts in lower case: "who found the key?". */
+  question: string;
+  answer: string;
+  distractors: string[];
+  explanation: string;
+  kind:
+    | 'speech'
+    | 'actor'
+    | 'detail'
+    | 'reason'
+    | 'feeling'
+    | 'sequence'
+    | 'identity'
+    | 'order'
+    | 'completion';
+  source: SourceSpan;
+  /** Questions about the same clause or quotation share a key. */
+  key: string;
+  confidence: number;
+}
