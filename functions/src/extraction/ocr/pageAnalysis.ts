@@ -5,10 +5,11 @@ import {
   type TextChains,
 } from './geometry/pageGeometry';
 import { findTextDirection, selectLetterCandidates } from './geometry/textDirection';
-import { findComponents, type Component } from './image/components';
+import type { Component } from './image/components';
 import { getLevelQuantile } from './image/filters';
 import { decodeGreyImage, type RawGreyImage } from './image/greyImage';
-import { binarizeInk, createInkMap, type InkMap } from './image/inkMap';
+import { createInkMap, findInkComponents, type InkMap } from './image/inkMap';
+import { invertReversedText } from './image/reversedText';
 
 export interface PageAnalysis {
   ink: InkMap;
@@ -40,8 +41,8 @@ function findOrientations(ink: InkMap, components: readonly Component[]): TextCh
 }
 
 async function analyseImage(image: RawGreyImage): Promise<PageAnalysis> {
-  const ink = await createInkMap(image);
-  const components = findComponents(binarizeInk(ink));
+  const ink = await createInkMap(invertReversedText(image));
+  const components = findInkComponents(ink);
   const orientations = findOrientations(ink, components);
   const isBlank =
     orientations.length === 0 &&

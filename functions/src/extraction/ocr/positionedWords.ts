@@ -3,7 +3,7 @@ import type { Bounds } from '@pagesprout/domain/bounds';
 import { getMedian, getQuantile } from '../sequences';
 import type { Box, PositionedWord } from '../types';
 import type { RawGreyImage } from './image/greyImage';
-import type { LineWord } from './lines/lineReader';
+import type { LineWord } from './lines/glyphReader';
 import type { TextLine } from './lines/textLines';
 
 export interface ReadLine extends TextLine {

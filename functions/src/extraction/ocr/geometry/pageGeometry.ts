@@ -72,9 +72,13 @@ function findChainsAt(
 ): TextChains {
   const boxes = letters
     .map((letter) => getRotatedBox(letter, radians))
-    .filter((box) => getHeight(box) >= 0.5 * letterSize);
+    .filter((box) => getHeight(box) >= 0.5 * letterSize && getHeight(box) <= 2.2 * letterSize);
   const chains = chainLetters(boxes, MAX_GAP_RATIO).filter(isTextChain);
-  return { radians, chains, letterHeight: getMedian(chains.flat().map(getHeight)) };
+  const heights = chains
+    .flat()
+    .map(getHeight)
+    .filter((height) => height <= 1.6 * letterSize);
+  return { radians, chains, letterHeight: getMedian(heights) || letterSize };
 }
 
 /** Chains `letters` along `roughRadians`, refined by the median slope of the chains. */

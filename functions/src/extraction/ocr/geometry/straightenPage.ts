@@ -1,7 +1,7 @@
 import { getHeight, getWidth } from '../../geometry';
-import { findComponents, type Component } from '../image/components';
+import type { Component } from '../image/components';
 import { createGreyImage, sampleImage, type RawGreyImage } from '../image/greyImage';
-import { binarizeInk, sharpenInk, type InkMap } from '../image/inkMap';
+import { findInkComponents, measureEdgeWidth, sharpenInk, type InkMap } from '../image/inkMap';
 import type { PageGeometry } from './pageGeometry';
 import type { Point } from './points';
 
@@ -16,8 +16,9 @@ export interface StraightPage {
 
 /** Smaller text is enlarged to this median letter height, which separates touching letters. */
 const TARGET_LETTER_HEIGHT = 22;
-/** Level text that is at least this tall is used as it is. */
-const MIN_LEVEL_LETTER_HEIGHT = 13;
+/** Text that is this tall and whose edges are this narrow, in letter heights, needs no enlarging or sharpening. */
+const MIN_CRISP_LETTER_HEIGHT = 14;
+const MAX_CRISP_EDGE_WIDTH = 0.11;
 const MAX_PIXEL_COUNT = 12e6;
 /** The mapping is computed at the corners of tiles of this size and interpolated within them. */
 const TILE_SIZE = 16;
@@ -60,18 +61,27 @@ function resampleImage(
   return target;
 }
 
-/** Resamples `ink` through `geometry`. A level page keeps `ink` and its `components`. */
+/** Resamples `ink` through `geometry`. A crisp, level page keeps `ink` and its `components`. */
 export async function straightenPage(
   ink: InkMap,
   components: Component[],
   geometry: PageGeometry,
 ): Promise<StraightPage> {
   const { extent, letterHeight } = geometry;
-  if (geometry.isLevel && letterHeight >= MIN_LEVEL_LETTER_HEIGHT) {
+  const isCrisp =
+    letterHeight >= MIN_CRISP_LETTER_HEIGHT &&
+    measureEdgeWidth(ink, components) <= MAX_CRISP_EDGE_WIDTH * letterHeight;
+  if (process.env.EW)
+    console.log(
+      'edge',
+      (measureEdgeWidth(ink, components) / letterHeight).toFixed(3),
+      letterHeight.toFixed(1),
+    );
+  if (geometry.isLevel && isCrisp) {
     return { ink, components, letterHeight, toImage: geometry.toImage };
   }
   const scale = Math.min(
-    Math.max(1, TARGET_LETTER_HEIGHT / letterHeight),
+    isCrisp ? 1 : Math.max(1, TARGET_LETTER_HEIGHT / letterHeight),
     Math.sqrt(MAX_PIXEL_COUNT / (getWidth(extent) * getHeight(extent))),
   );
   const toImage = ({ x, y }: Point): Point =>
@@ -82,13 +92,13 @@ export async function straightenPage(
     getHeight(extent) * scale,
     toImage,
   );
-  const straightInk = await sharpenInk(
-    { ...ink, ...resampled },
-    Number(process.env.SS ?? 0.09) * letterHeight * scale,
-  );
+  const resampledInk = { ...ink, ...resampled };
+  const straightInk = isCrisp
+    ? resampledInk
+    : await sharpenInk(resampledInk, Number(process.env.SS ?? 0.09) * letterHeight * scale);
   return {
     ink: straightInk,
-    components: findComponents(binarizeInk(straightInk)),
+    components: findInkComponents(straightInk),
     letterHeight: letterHeight * scale,
     toImage,
   };

@@ -14,6 +14,7 @@ export interface TextDirection {
 
 const MIN_LETTER_SIZE = 6;
 const MAX_LETTER_SIZE = 160;
+const MIN_PICTURE_SIZE = 40;
 const MIN_RELATIVE_LEVEL = 0.45;
 const MAX_VOTE_WEIGHT = 20;
 const MIN_NEIGHBOUR_COUNT = 4;
@@ -52,6 +53,15 @@ function createNeighbourLookup(boxes: readonly Box[]): (box: Box, radius: number
     }
     return neighbours;
   };
+}
+
+/** Returns the median of `sizes`, leaving out the rows of pictures that outnumber the letters of some worksheets. */
+function estimateLetterSize(sizes: readonly number[]): number {
+  const median = getMedian(sizes);
+  const smallSizes = sizes.filter((size) => size >= 2 * MIN_LETTER_SIZE && size < 0.62 * median);
+  const hasPictureRows =
+    median > MIN_PICTURE_SIZE && smallSizes.length >= Math.max(8, 0.06 * sizes.length);
+  return hasPictureRows ? getMedian(smallSizes) : median;
 }
 
 /** Returns the `components` that are as large and as dark as letters. */
@@ -104,6 +114,6 @@ export function findTextDirection(letters: readonly Component[]): TextDirection 
   const alignedLinks = links.filter((link) => getWeight(link.degrees, peakDegrees) > 0);
   return {
     radians: (peakDegrees * Math.PI) / 180,
-    letterSize: getMedian(alignedLinks.map((link) => getSize(link.letter))),
+    letterSize: estimateLetterSize(alignedLinks.map((link) => getSize(link.letter))),
   };
 }

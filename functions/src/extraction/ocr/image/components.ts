@@ -15,15 +15,20 @@ export interface Component extends Box {
   area: number;
 }
 
-function findRuns({ pixels, width, height }: RawGreyImage): PixelRun[] {
+/** Returns the parts of `spans` whose pixels are at least `minLevel`. */
+export function findRuns(
+  { pixels, width }: RawGreyImage,
+  spans: readonly PixelRun[],
+  minLevel: number,
+): PixelRun[] {
   const runs: PixelRun[] = [];
-  for (let y = 0; y < height; y++) {
-    const row = pixels.subarray(y * width, (y + 1) * width);
-    for (let start = row.indexOf(1); start >= 0;) {
-      let end = start + 1;
-      while (end < width && row[end] === 1) end++;
-      runs.push({ y, start, end });
-      start = row.indexOf(1, end);
+  for (const { y, start: spanStart, end: spanEnd } of spans) {
+    const offset = y * width;
+    for (let x = spanStart; x < spanEnd; x++) {
+      if (pixels[offset + x]! < minLevel) continue;
+      const start = x;
+      while (x < spanEnd && pixels[offset + x]! >= minLevel) x++;
+      runs.push({ y, start, end: x });
     }
   }
   return runs;
@@ -68,9 +73,10 @@ export function connectRuns(runs: readonly PixelRun[]): Component[] {
   return [...components.values()];
 }
 
-/** Returns the 8-connected components of the pixels of `mask` that equal 1. */
-export function findComponents(mask: RawGreyImage): Component[] {
-  return connectRuns(findRuns(mask));
+/** Returns the 8-connected components of the pixels of `image` that are at least `minLevel`. */
+export function findComponents(image: RawGreyImage, minLevel: number): Component[] {
+  const rows = Array.from({ length: image.height }, (_, y) => ({ y, start: 0, end: image.width }));
+  return connectRuns(findRuns(image, rows, minLevel));
 }
 
 export function mergeComponents(components: readonly Component[]): Component {

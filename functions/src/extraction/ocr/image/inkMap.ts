@@ -1,5 +1,6 @@
-import { getMedian } from '../../sequences';
+import { getMedian, getQuantile, sortBy } from '../../sequences';
 import { clamp } from '../statistics';
+import { connectRuns, findComponents, findRuns, getPeakLevel, type Component } from './components';
 import { averageBlocks, BLOCK_SIZE, dilateImage, erodeImage, getLevelQuantile } from './filters';
 import { createGreyImage, fromSharp, toSharp, type RawGreyImage } from './greyImage';
 
@@ -16,9 +17,9 @@ const MAX_SHADOW_GAIN = 4;
 /** The standard deviation of noise, as a fraction of the paper level, above which it is smoothed. */
 const MAX_RELATIVE_NOISE = 0.02;
 const MIN_INK_LEVEL = 28;
-/** A pixel is ink when it reaches this fraction of the darkest ink nearby. */
-const LOCAL_THRESHOLD_FRACTION = 0.48;
-const LOCAL_RADIUS_BLOCKS = 2;
+const EDGE_SAMPLE_COUNT = 300;
+/** The edge of a stroke lies at this fraction of the level of its middle. */
+const EDGE_FRACTION = Number(process.env.EF ?? 0.53);
 
 /** Estimates the standard deviation of sensor noise from differences between nearby pixels. */
 function estimateNoise({ pixels }: RawGreyImage): number {
@@ -65,40 +66,28 @@ export async function createInkMap(image: RawGreyImage): Promise<InkMap> {
   // A morphological closing. Eroding one block further keeps the edge of the sheet from becoming ink.
   const paper = erodeImage(dilateImage(blocks, radius), radius + 1);
   const ink = divideByPaper(smoothed, paper, paperLevel / MAX_SHADOW_GAIN);
-  const darkInkLevel = getLevelQuantile(findBlockMaxima(ink), 0.9, 2 * MIN_INK_LEVEL);
+  const darkInkLevel = getLevelQuantile(ink, 0.9, 2 * MIN_INK_LEVEL);
   return { ...ink, minInkLevel: Math.max(MIN_INK_LEVEL, 0.25 * darkInkLevel) };
 }
 
-function findBlockMaxima({ pixels, width, height }: RawGreyImage): RawGreyImage {
-  const maxima = createGreyImage(Math.ceil(width / BLOCK_SIZE), Math.ceil(height / BLOCK_SIZE));
-  for (let y = 0; y < height; y++) {
-    const offset = Math.floor(y / BLOCK_SIZE) * maxima.width;
-    for (let x = 0; x < width; x++) {
-      const level = pixels[y * width + x]!;
-      if (level < MIN_INK_LEVEL) continue;
-      const index = offset + Math.floor(x / BLOCK_SIZE);
-      if (level > maxima.pixels[index]!) maxima.pixels[index] = level;
-    }
+/** Returns the mean, over the runs of `component`, of the darkest level in the run. */
+function getStrokeLevel({ pixels, width }: RawGreyImage, { runs }: Component): number {
+  let sum = 0;
+  for (const { y, start, end } of runs) {
+    let peak = 0;
+    for (let x = start; x < end; x++) peak = Math.max(peak, pixels[y * width + x]!);
+    sum += peak;
   }
-  return maxima;
+  return sum / runs.length;
 }
 
-/** Returns a mask that is 1 on ink. The threshold follows local contrast, so grey text survives. */
-export function binarizeInk(ink: InkMap): RawGreyImage {
-  const { pixels, width, height, minInkLevel } = ink;
-  const peaks = dilateImage(findBlockMaxima(ink), LOCAL_RADIUS_BLOCKS);
-  const mask = createGreyImage(width, height);
-  for (let y = 0; y < height; y++) {
-    const offset = Math.floor(y / BLOCK_SIZE) * peaks.width;
-    for (let x = 0; x < width; x++) {
-      const level = pixels[y * width + x]!;
-      if (level < minInkLevel) continue;
-      const peak = peaks.pixels[offset + Math.floor(x / BLOCK_SIZE)]!;
-      if (level >= peak * LOCAL_THRESHOLD_FRACTION && peak >= 1.3 * minInkLevel)
-        mask.pixels[y * width + x] = 1;
-    }
-  }
-  return mask;
+/** Finds the connected ink. Each piece has its own threshold, so grey text survives beside black. */
+export function findInkComponents(ink: InkMap): Component[] {
+  return findComponents(ink, ink.minInkLevel).flatMap((blob) => {
+    const strokeLevel = getStrokeLevel(ink, blob);
+    if (strokeLevel < 1.2 * ink.minInkLevel) return [];
+    return connectRuns(findRuns(ink, blob.runs, EDGE_FRACTION * strokeLevel));
+  });
 }
 
 /** Applies an unsharp mask, which parts letters and decimal points that blur has joined. */
@@ -111,4 +100,20 @@ export async function sharpenInk(ink: InkMap, sigma: number): Promise<InkMap> {
     if (level > 0) pixels[index] = 0.8 * (level + amount * (level - blurred.pixels[index]!));
   }
   return { ...ink, pixels: new Uint8Array(pixels.buffer) };
+}
+
+/** Returns the typical distance in pixels over which the edges of `components` go from paper to ink. */
+export function measureEdgeWidth(ink: RawGreyImage, components: readonly Component[]): number {
+  const large = sortBy(components, ({ area }) => -area).slice(0, EDGE_SAMPLE_COUNT);
+  return getMedian(
+    large.map((component) => {
+      const steps = component.runs
+        .slice(0, 100)
+        .map(
+          ({ y, start }) =>
+            ink.pixels[y * ink.width + start]! - (ink.pixels[y * ink.width + start - 1] ?? 0),
+        );
+      return getPeakLevel(ink, component) / Math.max(1, getQuantile(steps, 0.75));
+    }),
+  );
 }

@@ -2,28 +2,25 @@ import { getCentreY, getHeight, getOverlapX, getWidth } from '../../geometry';
 import { getLast, splitIntoRuns } from '../../sequences';
 import type { Box } from '../../types';
 import { getCoverage, mergeComponents, type Component } from '../image/components';
-import { getSum } from '../statistics';
 import type { Glyph, LineMetrics } from './textLines';
 
 const MIN_LEADER_DOT_COUNT = 5;
 
-/** Tells an answer line from an underline, which has letters standing on it. */
+/** Tells an answer line from an underline or a divider, which has letters standing on it. */
 export function isAnswerLine(rule: Box, letters: readonly Box[], letterHeight: number): boolean {
-  const standing = letters.filter(
+  return !letters.some(
     (letter) =>
-      getOverlapX(rule, letter) > 0 &&
-      Math.abs(letter.bottom - getCentreY(rule)) < 0.6 * letterHeight,
+      getOverlapX(rule, letter) > 0.8 * getWidth(letter) &&
+      Math.abs(getCentreY(rule) - letter.bottom) < 0.7 * letterHeight,
   );
-  return getSum(standing.map(getWidth)) < 0.15 * getWidth(rule);
 }
 
-/** Matches an empty rectangle. Its inked corners tell it from "0", "O" and "D". */
+/** Matches an empty rectangle. Four straight, unbroken sides tell it from "0", "D", "n" and "u". */
 function isEmptyBox(glyph: Component, { ascent }: LineMetrics): boolean {
   const [width, height] = [getWidth(glyph), getHeight(glyph)];
-  if (height < 0.6 * ascent || width < 0.8 * height || glyph.area > 0.55 * width * height)
-    return false;
-  const inset = 0.24 * height;
+  if (height < 0.6 * ascent || width < 0.8 * height) return false;
   const { left, top, right, bottom } = glyph;
+  const inset = 0.24 * height;
   const interior = {
     left: left + inset,
     top: top + inset,
@@ -31,11 +28,18 @@ function isEmptyBox(glyph: Component, { ascent }: LineMetrics): boolean {
     bottom: bottom - inset,
   };
   if (getCoverage(glyph, interior) > 0.02) return false;
-  const side = Math.max(2, 0.12 * height);
-  return [left, right - side].every((x) =>
-    [top, bottom - side].every(
-      (y) => getCoverage(glyph, { left: x, top: y, right: x + side, bottom: y + side }) >= 0.4,
-    ),
+
+  const side = Math.max(2, 0.1 * height);
+  const fractions = [0, 0.25, 0.5, 0.75, 1];
+  return fractions.every((fractionX) =>
+    fractions.every((fractionY) => {
+      const isOnBorder = fractionX % 1 === 0 || fractionY % 1 === 0;
+      const [x, y] = [left + fractionX * (width - side), top + fractionY * (height - side)];
+      return (
+        !isOnBorder ||
+        getCoverage(glyph, { left: x, top: y, right: x + side, bottom: y + side }) >= 0.22
+      );
+    }),
   );
 }
 
@@ -45,10 +49,12 @@ function isOnBaseline(glyph: Box, { baseline, ascent }: LineMetrics): boolean {
 
 /** Marks empty boxes, underscores and dotted leaders among the `glyphs` of a line as blanks. */
 export function extractBlanks(glyphs: readonly Glyph[], metrics: LineMetrics): Glyph[] {
+  // A full stop beside an answer line stays apart from it.
+  const isDash = (glyph: Box): boolean => getWidth(glyph) > 1.8 * getHeight(glyph);
   const groups = splitIntoRuns(glyphs, (next, run) => {
     const previous = getLast(run);
     return (
-      previous.symbol !== next.symbol ||
+      isDash(previous) !== isDash(next) ||
       !isOnBaseline(previous, metrics) ||
       !isOnBaseline(next, metrics) ||
       next.left - previous.right > 0.7 * metrics.ascent

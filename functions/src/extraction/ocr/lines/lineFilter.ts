@@ -23,7 +23,7 @@ export function isLongTextLine(line: TextLine): boolean {
   return standingCount >= MIN_LONG_LINE_GLYPH_COUNT && standingCount >= 0.6 * line.glyphs.length;
 }
 
-/** Returns the median ink level around `line`, which is near 0 on paper but not on cloth, wood or a picture. */
+/** Returns the ink level between and around the letters of `line`, which is near 0 on paper but not on cloth, wood or a picture. */
 function getSurroundLevel(line: TextLine, ink: RawGreyImage): number {
   const margin = 1.5 * line.ascent;
   const step = Math.max(2, line.ascent / 3);
@@ -32,7 +32,7 @@ function getSurroundLevel(line: TextLine, ink: RawGreyImage): number {
     for (let x = line.left - margin; x < line.right + margin; x += step)
       levels.push(sampleImage(ink, x, y));
   }
-  return getMedian(levels);
+  return getQuantile(levels, 0.3);
 }
 
 /** Leaves out the `lines` that are too faint or too shapeless to be worth reading. */

@@ -3,6 +3,7 @@ import type { Component } from '../image/components';
 import { getLevelQuantile } from '../image/filters';
 import { createGreyImage, fromSharp, toSharp, type RawGreyImage } from '../image/greyImage';
 import type { InkMap } from '../image/inkMap';
+import { clamp } from '../statistics';
 import type { LineMetrics } from './textLines';
 
 const E = (k: string, d: number): number => Number(process.env[k] ?? d);
@@ -60,10 +61,9 @@ export async function renderLineImage(
   const image = await fromSharp(toSharp(crop).resize(width, LINE_IMAGE_HEIGHT, { fit: 'fill' }));
   const blackLevel = getLevelQuantile(image, E('BQ', 0.9), Math.round(ink.minInkLevel));
   const whiteLevel = E('WL', 0.1) * blackLevel;
-  const contrasted = Uint8ClampedArray.from(
-    image.pixels,
-    (level) => (255 * (blackLevel - level)) / (blackLevel - whiteLevel),
+  const gain = 255 / (blackLevel - whiteLevel);
+  image.pixels.forEach(
+    (level, index, pixels) => (pixels[index] = clamp(gain * (blackLevel - level), 0, 255)),
   );
-  image.pixels.set(contrasted);
   return image;
 }

@@ -1,109 +1,119 @@
-import { getUnion } from '../../geometry';
-import { splitIntoRuns } from '../../sequences';
+import { getHeight, getUnion, getWidth } from '../../geometry';
+import { getAdjacentPairs, getMedian, getQuantile, splitIntoRuns } from '../../sequences';
 import type { Box } from '../../types';
-import type { InkMap } from '../image/inkMap';
 import { getSum } from '../statistics';
-import type { TesseractPool } from '../tesseractPool';
-import { renderLineImage } from './lineImage';
-import { isPrintedGlyph, type Glyph, type LineMetrics, type TextLine } from './textLines';
-import { alignWords } from './wordAlignment';
+import { createWord, getMeanConfidence, type GlyphReader, type LineWord } from './glyphReader';
+import { isPrintedGlyph, type LineMetrics, type TextLine } from './textLines';
 
-/** Stands for text that is on the page but could not be read with certainty. */
-export const UNREADABLE_TEXT = '\uFFFD';
-
-const E = (k: string, d: number): number => Number(process.env[k] ?? d);
-/** Recognition time is proportional to the width of the line image. */
-const CONDENSED_WIDTH_SCALE = E('WS', 1);
-const RETRY_WIDTH_SCALE = E('RS', 1.15);
-const DOUBTFUL_CONFIDENCE = E('DC', 80);
+const RETRY_WIDTH_SCALE = Number(process.env.RS ?? 1.1);
+const DOUBTFUL_CONFIDENCE = Number(process.env.DC ?? 85);
 /** A line below this confidence is not text, or is upside down. */
-const MIN_RETRY_CONFIDENCE = 35;
+const MIN_RETRY_CONFIDENCE = 25;
 
-export interface LineWord extends Box {
-  text: string;
-  /** From 0 to 100. */
-  confidence: number;
-  /** From left to right; never empty. */
-  glyphs: Glyph[];
+/** No dictionary catches a misread digit, so a number is never trusted to one condensed reading. */
+function isDoubtful({ text, confidence }: LineWord): boolean {
+  return confidence < DOUBTFUL_CONFIDENCE || /\d/.test(text);
 }
 
-export interface ReadOptions {
-  widthScale?: number;
-  allowedCharacters?: string;
-}
-
-/** Reads `glyphs`, which lie in one line from left to right, and shares them out among the words. */
-export type GlyphReader = (
-  glyphs: readonly Glyph[],
-  metrics: LineMetrics,
-  options?: ReadOptions,
-) => Promise<LineWord[]>;
-
-export function createWord(text: string, confidence: number, glyphs: Glyph[]): LineWord {
-  return { ...getUnion(glyphs), text, confidence, glyphs };
-}
-
-/** Creates a word that was identified or verified by its shape. */
-export function createCertainWord(text: string, glyphs: Glyph[]): LineWord {
-  return createWord(text, 95, glyphs);
-}
-
-/** The returned reader rejects with the reason of `signal` once that is aborted. */
-export function createGlyphReader(
-  pool: TesseractPool,
-  ink: InkMap,
-  signal: AbortSignal,
-): GlyphReader {
-  return async (glyphs, metrics, { widthScale = 1, allowedCharacters } = {}) => {
-    signal.throwIfAborted();
-    if (glyphs.length === 0) return [];
-    const image = await renderLineImage(ink, glyphs, metrics, widthScale);
-    const words = await pool.recognizeLine(image, allowedCharacters);
-    const groups = alignWords(
-      words.map(({ text }) => text),
-      glyphs,
-      metrics.ascent,
-    );
-    if (groups)
-      return words.map((word, index) => createWord(word.text, word.confidence, groups[index]!));
-    return [createWord(words.map(({ text }) => text).join('') || UNREADABLE_TEXT, 0, [...glyphs])];
-  };
-}
-
-/** Returns the mean confidence of the characters of `words`. */
-export function getMeanConfidence(words: readonly LineWord[]): number {
-  const characterCount = getSum(words.map(({ text }) => text.length));
-  return (
-    getSum(words.map(({ text, confidence }) => text.length * confidence)) /
-    Math.max(1, characterCount)
-  );
-}
-
-/** Reads the printed glyphs of `line` condensed, for speed, and again wider if a word is doubtful. */
-export async function readLine(line: TextLine, readGlyphs: GlyphReader): Promise<LineWord[]> {
-  const glyphs = line.glyphs.filter(isPrintedGlyph);
-  const words = await readGlyphs(glyphs, line, { widthScale: CONDENSED_WIDTH_SCALE });
-  if (getMeanConfidence(words) < MIN_RETRY_CONFIDENCE) return words;
-
-  // Each doubtful word is read again with its neighbours, which give the model its context.
+/** Reads each doubtful word again, wider and with its neighbours as context. */
+async function retryDoubtfulWords(
+  words: readonly LineWord[],
+  line: TextLine,
+  readGlyphs: GlyphReader,
+): Promise<LineWord[]> {
   const isNearDoubt = (index: number): boolean =>
-    words
-      .slice(Math.max(0, index - 1), index + 2)
-      .some((word) => word.confidence < DOUBTFUL_CONFIDENCE);
+    words.slice(Math.max(0, index - 1), index + 2).some(isDoubtful);
   const result: LineWord[] = [];
   for (const span of splitIntoRuns(
     words,
     (_word, _span, index) => isNearDoubt(index) !== isNearDoubt(index - 1),
   )) {
-    const isDoubtful = span.some((word) => word.confidence < DOUBTFUL_CONFIDENCE);
-    const retried = isDoubtful
+    const retried = span.some(isDoubtful)
       ? await readGlyphs(
           span.flatMap((word) => word.glyphs),
           line,
           { widthScale: RETRY_WIDTH_SCALE },
         )
       : span;
-    result.push(...(getMeanConfidence(retried) > getMeanConfidence(span) ? retried : span));
+    result.push(...(getMeanConfidence(retried) > getMeanConfidence(span) - 1 ? retried : span));
   }
   return result;
+}
+
+function getGaps(boxes: readonly Box[]): number[] {
+  return getAdjacentPairs(boxes).map(([previous, next]) => next.left - previous.right);
+}
+
+/** Splits each word that holds a gap as wide as the line's spaces, which Tesseract sometimes skips. */
+async function restoreSpaces(
+  words: readonly LineWord[],
+  line: TextLine,
+  readGlyphs: GlyphReader,
+): Promise<LineWord[]> {
+  const spaceWidth = getQuantile(getGaps(words), 0.3);
+  const letterGap = getMedian(words.flatMap(({ glyphs }) => getGaps(glyphs)));
+  const minGap = Math.max(
+    0.28 * line.ascent,
+    0.75 * Math.min(spaceWidth, words.length > 3 ? Infinity : 0.4 * line.ascent),
+    2.6 * letterGap,
+  );
+  const result: LineWord[] = [];
+  for (const word of words) {
+    const parts = splitIntoRuns(
+      word.glyphs,
+      (glyph, part) =>
+        glyph.left - getUnion(part).right >= minGap && getHeight(glyph) > 0.5 * line.ascent,
+    );
+    const isJoined = parts.length > 1 && /^[\p{L}.,]+$/u.test(word.text);
+    const partWords = isJoined
+      ? (await Promise.all(parts.map((part) => readGlyphs(part, line)))).flat()
+      : [];
+    // The parts give only the lengths: their letters were read better in context.
+    const hasSameLength = getSum(partWords.map(({ text }) => text.length)) === word.text.length;
+    let offset = 0;
+    const splitWords = partWords.map((part) =>
+      createWord(
+        word.text.slice(offset, (offset += part.text.length)),
+        word.confidence,
+        part.glyphs,
+      ),
+    );
+    result.push(...(hasSameLength ? splitWords : [word]));
+  }
+  return result;
+}
+
+function attachPunctuation(words: readonly LineWord[]): LineWord[] {
+  return splitIntoRuns(words, ({ text }) => !/^[.,;:!?]$/.test(text)).map((run) =>
+    createWord(
+      run.map(({ text }) => text).join(''),
+      run[0].confidence,
+      run.flatMap(({ glyphs }) => glyphs),
+    ),
+  );
+}
+
+/** Turns a final comma into a full stop when its mark is round and has no tail. Sentence boundaries depend on it. */
+function correctFullStop(word: LineWord, { baseline, ascent }: LineMetrics): LineWord {
+  const mark = word.glyphs.at(-1)!;
+  const isFullStop =
+    getHeight(mark) < Math.min(0.3 * ascent, 1.25 * getWidth(mark)) &&
+    mark.bottom < baseline + 0.1 * ascent;
+  return isFullStop ? { ...word, text: word.text.replace(/,$/, '.') } : word;
+}
+
+/** Reads the printed glyphs of `line` condensed by `widthScale`, and takes more care only where needed. */
+export async function readLine(
+  line: TextLine,
+  readGlyphs: GlyphReader,
+  widthScale: number,
+): Promise<LineWord[]> {
+  const firstWords = await readGlyphs(line.glyphs.filter(isPrintedGlyph), line, { widthScale });
+  if (getMeanConfidence(firstWords) < MIN_RETRY_CONFIDENCE) return firstWords;
+  const words = await restoreSpaces(
+    await retryDoubtfulWords(firstWords, line, readGlyphs),
+    line,
+    readGlyphs,
+  );
+  return attachPunctuation(words).map((word) => correctFullStop(word, line));
 }

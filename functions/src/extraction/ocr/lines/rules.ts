@@ -1,5 +1,13 @@
 import { getHeight, getWidth } from '../../geometry';
-import { connectRuns, findComponents, type Component, type PixelRun } from '../image/components';
+import { sortBy } from '../../sequences';
+import type { Box, PageGraphics } from '../../types';
+import {
+  connectRuns,
+  findComponents,
+  getCoverage,
+  type Component,
+  type PixelRun,
+} from '../image/components';
 import { createGreyImage } from '../image/greyImage';
 import { getSum } from '../statistics';
 
@@ -8,6 +16,10 @@ export interface SeparatedInk {
   pieces: Component[];
   /** Horizontal rules that belong to no table or frame: underlines and answer lines. */
   freeRules: Component[];
+  /** The rules of tables and frames. */
+  horizontalRules: Box[];
+  verticalRules: Box[];
+  frames: Box[];
 }
 
 /** Lengths in letter heights. */
@@ -63,7 +75,7 @@ function subtractRules(
     for (const row of [y - 1, y, y + 1]) fillRow(row, start, end, 0);
   for (const { y: x, start, end } of columns)
     for (let y = start; y < end; y++) fillRow(y, x - 1, x + 2, 0);
-  return findComponents(mask).map((piece) => ({
+  return findComponents(mask, 1).map((piece) => ({
     left: piece.left + left,
     right: piece.right + left,
     top: piece.top + top,
@@ -77,55 +89,84 @@ function subtractRules(
   }));
 }
 
-function separateComponent(component: Component, letterHeight: number): SeparatedInk {
+/** The strokes of a large heading are long too, but its letters are compact and dense. */
+function isLargeLettering(component: Component, letterHeight: number): boolean {
   const [width, height] = [getWidth(component), getHeight(component)];
-  const intact = {
-    pieces: height <= MAX_LETTER_HEIGHT * letterHeight ? [component] : [],
-    freeRules: [],
-  };
-  if (Math.max(width, height) < MIN_RULE_LENGTH * letterHeight) return intact;
-  if (height < 0.7 * letterHeight && component.area / width <= MAX_RULE_THICKNESS * letterHeight) {
-    return { pieces: [], freeRules: [component] };
-  }
-
-  const isStraight = (run: PixelRun): boolean => getLength(run) >= MIN_STRAIGHT_RUN * letterHeight;
-  const rows = component.runs.filter(isStraight);
-  const columns = transposeRuns(component.runs, component).filter(isStraight);
-  const straightArea = getSum([...rows, ...columns].map(getLength));
-  // The strokes of a large heading are long too, but thick in proportion to the letter.
-  const isThin =
-    component.area / (width + height) < Math.max(0.06 * Math.min(width, height), letterHeight);
-  const isLargeLetter =
-    width < 1.5 * height &&
-    height <= MAX_LETTER_HEIGHT * letterHeight &&
-    component.area > 0.22 * width * height &&
-    width > 0.4 * letterHeight;
-  if (isLargeLetter || straightArea < MIN_STRAIGHT_SHARE * component.area) return intact;
   if (
-    !isThin &&
-    height <= MAX_LETTER_HEIGHT * letterHeight &&
-    component.area > 0.3 * width * height
+    height > MAX_LETTER_HEIGHT * letterHeight ||
+    width < 0.4 * letterHeight ||
+    height < 2 * letterHeight
   )
-    return intact;
-
-  const isLetterLike = (piece: Component): boolean =>
-    getHeight(piece) >= 0.6 * letterHeight &&
-    getHeight(piece) <= 2.5 * letterHeight &&
-    getWidth(piece) >= 0.25 * letterHeight;
-  return {
-    pieces: subtractRules(component, rows, columns).filter(isLetterLike),
-    freeRules: columns.length === 0 ? connectRuns(rows) : [],
-  };
+    return false;
+  return getCoverage(component) > (width < 1.5 * height ? 0.22 : 0.35);
 }
 
-/** Removes table grids, frames, underlines and pictures from the `components` of a level page. */
+function separateComponent(component: Component, letterHeight: number): Partial<SeparatedInk> {
+  const [width, height] = [getWidth(component), getHeight(component)];
+  if (
+    Math.max(width, height) < MIN_RULE_LENGTH * letterHeight ||
+    isLargeLettering(component, letterHeight)
+  )
+    return { pieces: [component] };
+  if (height < 0.7 * letterHeight && component.area / width <= MAX_RULE_THICKNESS * letterHeight)
+    return { freeRules: [component] };
+
+  const isStraight = (run: PixelRun): boolean => getLength(run) >= MIN_STRAIGHT_RUN * letterHeight;
+  const rowRuns = component.runs.filter(isStraight);
+  const columnRuns = transposeRuns(component.runs, component).filter(isStraight);
+  if (getSum([...rowRuns, ...columnRuns].map(getLength)) < MIN_STRAIGHT_SHARE * component.area) {
+    return height <= MAX_LETTER_HEIGHT * letterHeight ? { pieces: [component] } : {};
+  }
+
+  const pieces = subtractRules(component, rowRuns, columnRuns).filter(
+    (piece) =>
+      getHeight(piece) >= 0.6 * letterHeight &&
+      getHeight(piece) <= 2.5 * letterHeight &&
+      getWidth(piece) >= 0.25 * letterHeight,
+  );
+  const connectRules = (runs: readonly PixelRun[]): Component[] =>
+    connectRuns(sortBy(runs, (run) => run.y * 2 ** 16 + run.start)).filter(
+      (rule) => getHeight(rule) < letterHeight,
+    );
+  if (columnRuns.length === 0) return { pieces, freeRules: connectRules(rowRuns) };
+  const horizontalRules = connectRules(rowRuns);
+  const verticalRules = connectRules(columnRuns).map(({ left, top, right, bottom }) => ({
+    left: top,
+    top: left,
+    right: bottom,
+    bottom: right,
+  }));
+  const isFrame = horizontalRules.length === 2 && verticalRules.length === 2;
+  return { pieces, horizontalRules, verticalRules, frames: isFrame ? [component] : [] };
+}
+
+/** Separates table grids, frames and underlines from the `components` of a level page, and drops pictures. */
 export function separateRules(
   components: readonly Component[],
   letterHeight: number,
 ): SeparatedInk {
   const parts = components.map((component) => separateComponent(component, letterHeight));
   return {
-    pieces: parts.flatMap((part) => part.pieces),
-    freeRules: parts.flatMap((part) => part.freeRules),
+    pieces: parts.flatMap((part) => part.pieces ?? []),
+    freeRules: parts.flatMap((part) => part.freeRules ?? []),
+    horizontalRules: parts.flatMap((part) => part.horizontalRules ?? []),
+    verticalRules: parts.flatMap((part) => part.verticalRules ?? []),
+    frames: parts.flatMap((part) => part.frames ?? []),
+  };
+}
+
+/** Returns the drawn lines of a page, which help layout analysis to find tables and sidebars. */
+export function getPageGraphics({
+  horizontalRules,
+  verticalRules,
+  frames,
+}: SeparatedInk): PageGraphics {
+  const toBoxes = (boxes: readonly Box[]): Box[] =>
+    boxes.map(({ left, top, right, bottom }) => ({ left, top, right, bottom }));
+  return {
+    horizontalRules: toBoxes(horizontalRules),
+    verticalRules: toBoxes(verticalRules),
+    panels: toBoxes(frames),
+    images: [],
   };
 }

@@ -6,15 +6,14 @@ import {
   getUnion,
   getWidth,
 } from '../../geometry';
-import { getQuantile, sortBy } from '../../sequences';
+import { getMedian, getQuantile, sortBy } from '../../sequences';
 import type { Box } from '../../types';
 import { chainLetters } from '../geometry/letterChains';
-import type { StraightPage } from '../geometry/straightenPage';
 import { mergeComponents, type Component } from '../image/components';
 import { extractFractions, type StackedFraction } from '../maths/fractions';
 import { findMinimum } from '../statistics';
 import { extractBlanks, isAnswerLine, isBullet } from './blanks';
-import { separateRules } from './rules';
+import type { SeparatedInk } from './rules';
 
 /** Components that lie above one another in a line, such as the parts of "i" or "÷". */
 export interface Glyph extends Component {
@@ -38,34 +37,37 @@ export interface TextLine extends Box, LineMetrics {
 /** Lengths in letter heights. */
 const MIN_LETTER_HEIGHT = 0.55;
 const MAX_GAP_RATIO = 2;
+/** Lengths in ascents. */
+const MAX_JOIN_GAP = 1.9;
 const MIN_MARK_SIZE = 0.08;
 
 export const isPrintedGlyph = (glyph: Glyph): boolean => !glyph.symbol && !glyph.fraction;
 
 export function measureLine(letters: readonly Box[]): LineMetrics {
-  // Operators and exponents are smaller than the letters and float above the baseline.
   const tallHeight = getQuantile(letters.map(getHeight), 0.8);
-  const standing = letters.filter((letter) => getHeight(letter) >= 0.62 * tallHeight);
+  const isTall = (letter: Box): boolean => getHeight(letter) >= 0.82 * tallHeight;
+  const tallTop = Math.min(...letters.filter(isTall).map(({ top }) => top));
+  // Operators are smaller than any letter, and exponents are small but reach higher.
+  const standing = letters.filter(
+    (letter) => isTall(letter) || (getHeight(letter) >= 0.62 * tallHeight && letter.top > tallTop),
+  );
   const baseline = getQuantile(
     standing.map(({ bottom }) => bottom),
     0.45,
   );
+  const heights = standing.map(({ top }) => baseline - top);
+  const minTallHeight = 0.85 * getQuantile(heights, 0.94);
   return {
     baseline,
-    ascent: Math.max(
-      1,
-      getQuantile(
-        standing.map(({ top }) => baseline - top),
-        0.88,
-      ),
-    ),
+    ascent: Math.max(1, getMedian(heights.filter((height) => height >= minTallHeight))),
   };
 }
 
 /** Returns the distance from `line` to a dot, accent or dash, or infinity when out of reach. */
 function getMarkDistance(line: TextLine, mark: Box): number {
   const offset = (line.baseline - getCentreY(mark)) / line.ascent;
-  if (offset < -0.4 || offset > 1.45) return Infinity;
+  const isRule = getWidth(mark) > 2 * line.ascent && getHeight(mark) < line.ascent;
+  if (offset < (isRule ? -0.6 : -0.4) || offset > (isRule ? 0.3 : 1.45)) return Infinity;
   const gap = Math.max(0, -getOverlapX(line, mark)) / line.ascent;
   const reach = getWidth(mark) > 0.3 * line.ascent ? MAX_GAP_RATIO : 0.9;
   return gap > reach ? Infinity : gap + Math.abs(offset - 0.5);
@@ -105,6 +107,27 @@ function isFragmentOf(fragment: TextLine, line: TextLine): boolean {
   );
 }
 
+function isContinuedBy(line: TextLine, next: TextLine): boolean {
+  const ascent = Math.max(line.ascent, next.ascent);
+  const isSameSize = Math.min(line.ascent, next.ascent) > 0.6 * ascent;
+  return (
+    isSameSize &&
+    Math.abs(line.baseline - next.baseline) < 0.2 * ascent &&
+    next.left - line.right < MAX_JOIN_GAP * ascent
+  );
+}
+
+/** Joins chains on one baseline that an exponent, an operator or a wide space has parted. */
+function joinLines(chains: readonly TextLine[]): TextLine[] {
+  const lines: TextLine[] = [];
+  for (const chain of sortBy(chains, ({ left }) => left)) {
+    const index = lines.findIndex((line) => isContinuedBy(line, chain));
+    if (index < 0) lines.push(chain);
+    else lines[index] = createLine([...lines[index]!.glyphs, ...chain.glyphs]);
+  }
+  return lines;
+}
+
 function attachMarks(lines: readonly TextLine[], marks: readonly Glyph[]): void {
   for (const mark of sortBy(marks, ({ left }) => left)) {
     const line = findMinimum(lines, (candidate) => getMarkDistance(candidate, mark));
@@ -120,9 +143,11 @@ function finishLine(line: TextLine): TextLine {
   return { ...line, ...getUnion(glyphs), glyphs };
 }
 
-/** Groups the ink of `page` into text lines. A wide gap, as between table cells, ends a line. */
-export function findTextLines({ components, letterHeight }: StraightPage): TextLine[] {
-  const { pieces, freeRules } = separateRules(components, letterHeight);
+/** Groups the ink of a level page into text lines. A wide gap, as between table cells, ends a line. */
+export function findTextLines(
+  { pieces, freeRules }: SeparatedInk,
+  letterHeight: number,
+): TextLine[] {
   const glyphs = extractFractions(pieces, letterHeight);
   const isLetter = (glyph: Glyph): boolean => getHeight(glyph) >= MIN_LETTER_HEIGHT * letterHeight;
   const letters = glyphs.filter(isLetter);
@@ -136,7 +161,7 @@ export function findTextLines({ components, letterHeight }: StraightPage): TextL
   const fragments = new Set(
     chains.filter((chain) => chains.some((line) => isFragmentOf(chain, line))),
   );
-  const lines = chains.filter((chain) => !fragments.has(chain));
+  const lines = joinLines(chains.filter((chain) => !fragments.has(chain)));
   attachMarks(lines, [...marks, ...[...fragments].flatMap((fragment) => fragment.glyphs)]);
   return lines.map(finishLine);
 }

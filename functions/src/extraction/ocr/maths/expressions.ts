@@ -8,7 +8,7 @@ import {
   UNREADABLE_TEXT,
   type GlyphReader,
   type LineWord,
-} from '../lines/lineReader';
+} from '../lines/glyphReader';
 import type { Glyph, LineMetrics } from '../lines/textLines';
 import { getGlyphRoles, type GlyphRole } from './glyphRoles';
 import { readExponent, readOperand } from './operands';
@@ -36,7 +36,7 @@ function hasRole(word: LineWord, roles: GlyphRoles, expected: readonly GlyphRole
 
 function isOperatorWord(word: LineWord, roles: GlyphRoles): boolean {
   const isProse = /\p{L}{2}/u.test(word.text);
-  return /^[-–—+*=]$/.test(word.text) || (!isProse && hasRole(word, roles, SPACED_ROLES));
+  return /^([-–—+*=]|[xX]+)$/.test(word.text) || (!isProse && hasRole(word, roles, SPACED_ROLES));
 }
 
 function isNumericWord(word: LineWord, roles: GlyphRoles): boolean {
@@ -57,7 +57,7 @@ function needsVerification(words: readonly LineWord[], roles: GlyphRoles): boole
     (word) => hasRole(word, roles, ['-']) && !/[-–—]/.test(word.text),
   );
   const hasOperator =
-    /[+*=«»~%^]|\d ?[-–—] ?\d/.test(text) ||
+    /[+*=«»~%^]|\d ?[-–—xX] ?\d/.test(text) ||
     words.some((word) => hasRole(word, roles, [...SPACED_ROLES, 'exponent']));
   return hasInnerSeparator || hasMissedDash || hasOperator;
 }
@@ -179,4 +179,15 @@ export async function verifyExpressions(
     result.push(...(isExpression ? await readExpression(run, roles, metrics, readGlyphs) : run));
   }
   return result;
+}
+
+/** Writes "×" for an "x" that stands alone between numbers or blanks. In many fonts they look alike. */
+export function markMultiplications(words: readonly LineWord[]): LineWord[] {
+  return words.map((word, index) => {
+    const isBetweenNumbers =
+      /[\d_]$/.test(words[index - 1]?.text ?? '') && /^[\d_]/.test(words[index + 1]?.text ?? '');
+    return isBetweenNumbers && word.glyphs.length === 1 && /^x+$/i.test(word.text)
+      ? { ...word, text: '×' }
+      : word;
+  });
 }

@@ -22,16 +22,28 @@ function getGlyphRole(
 
   const isDot = height < 0.26 && width < 0.26 && width < 1.4 * height;
   const isFaint = isDot && getPeakLevel(ink, glyph) < 0.45 * inkLevel;
+  if (process.env.DBG && isDot)
+    console.log(
+      'dot',
+      centre.toFixed(2),
+      width.toFixed(2),
+      height.toFixed(2),
+      (glyph.area / ascent ** 2).toFixed(4),
+      (getPeakLevel(ink, glyph) / inkLevel).toFixed(2),
+    );
   if (isFaint || (isDot && (top < -0.05 || bottom > 0.95))) return 'speck';
   // A raised dot is a decimal point in some schools and a multiplication sign in others.
   if (isDot && centre > 0.3 && centre < 0.66) return 'ambiguous';
-  if (top < 0.33 && bottom < 0.12 && width < 0.36) return 'separator';
+  // A serif that has broken off its digit is flatter and thinner than a point.
+  if (top < 0.33 && bottom < 0.12 && width < 0.36)
+    return height > 0.085 && width < 1.7 * height && width > 0.085 ? 'separator' : 'character';
   if (bottom > 0.24 && top > 0.88 && height > 0.44) {
     const isDegreeSign = width > 0.88 * height && height < 0.56;
     return isDegreeSign ? 'character' : 'exponent';
   }
   if (bottom > 0.6 && width > 0.2 && width > 1.5 * height) return 'exponent';
-  if (centre < 0.22 || centre > 0.66 || height > 0.95 || width < 0.22) return 'character';
+  if (centre < 0.22 || centre > 0.66 || top > 0.96 || height > 0.92 || width < 0.22)
+    return 'character';
 
   const shape = matchOperatorShape(ink, glyph);
   if (process.env.OPS && bottom > 0.05 && shape !== '=' && shape)
@@ -43,7 +55,7 @@ function getGlyphRole(
       baseline,
     });
   const isLetterX = shape === '×' && bottom < 0.06;
-  const isTouchingLetters = (shape === '-' || shape === '=') && bottom < 0.08;
+  const isTouchingLetters = shape === '-' || shape === '=' ? bottom < 0.08 : width > 1.05;
   return !shape || isLetterX || isTouchingLetters ? 'character' : shape;
 }
 

@@ -5,7 +5,7 @@ import {
   UNREADABLE_TEXT,
   type GlyphReader,
   type LineWord,
-} from '../lines/lineReader';
+} from '../lines/glyphReader';
 import { measureLine, stackGlyphs, type Glyph, type LineMetrics } from '../lines/textLines';
 import { getSum } from '../statistics';
 import type { StackedFraction } from './fractions';

@@ -17,8 +17,8 @@ const SIDES = [-1, 1];
 const MIN_PLUS_STEM_RATIO = 0.86;
 const MAX_DIVISION_STEM_RATIO = 0.75;
 /** Ink above and below the middle of a bar, as a fraction of the bar's level. */
-const MAX_MINUS_STEM_LEVEL = 0.14;
-const MIN_STEM_LEVEL = 0.22;
+const MAX_MINUS_STEM_LEVEL = 0.2;
+const MIN_STEM_LEVEL = 0.3;
 
 function getSteps(first: number, last: number, count: number): number[] {
   return Array.from(
@@ -85,7 +85,7 @@ function isMultiplicationSign(ink: RawGreyImage, glyph: Box): boolean {
 /** Tells "-", "+" and "÷" apart. It looks outside the box, since a faint dot may have been lost. */
 function classifyBar(ink: RawGreyImage, glyph: Box): OperatorShape | undefined {
   const sample = centreOnBar(ink, glyph);
-  const barLevels = getSteps(-0.6, 0.6, 7).map((x) => sample(x, 0));
+  const barLevels = getSteps(-0.45, 0.45, 7).map((x) => sample(x, 0));
   const barLevel = getMedian(barLevels);
   if (Math.min(...barLevels) < 0.55 * barLevel) return undefined;
 
@@ -95,7 +95,19 @@ function classifyBar(ink: RawGreyImage, glyph: Box): OperatorShape | undefined {
     return Math.max(...getSteps(0.45, 1.2, 9).map(getExcess)) / barLevel;
   });
   const isFlat = getWidth(glyph) > 1.25 * getHeight(glyph);
-  if (isFlat && getMean(stemLevels) < MAX_MINUS_STEM_LEVEL) return '-';
+  if (process.env.DBG && isFlat)
+    console.log(
+      'dash',
+      stemLevels.map((x) => x.toFixed(2)).join(),
+      getWidth(glyph),
+      getHeight(glyph),
+    );
+  if (
+    isFlat &&
+    Math.min(...stemLevels) < MAX_MINUS_STEM_LEVEL &&
+    Math.max(...stemLevels) < MIN_STEM_LEVEL
+  )
+    return '-';
   const corners = SIDES.flatMap((x) => SIDES.map((y) => sample(0.72 * x, 0.72 * y)));
   if (Math.max(...corners) > 0.5 * barLevel || getHeight(glyph) > 1.6 * getWidth(glyph))
     return undefined;
