@@ -2,7 +2,7 @@ import type { TextRange } from '../../extraction/types';
 import { hasAnswerSpace } from '../blocks/blockCues';
 import type { Passage } from '../blocks/classifyBlocks';
 import { splitLabel } from '../blocks/labels';
-import { splitWords } from '../language/contentWords';
+import { getContentStems, getTermKey, splitWords } from '../language/contentWords';
 import { splitSentences } from '../language/splitSentences';
 import { tagWords } from '../language/tagWords';
 import type { Token } from '../language/tokens';
@@ -11,6 +11,9 @@ import type { SourceSpan } from '../types';
 export interface Sentence {
   text: string;
   tokens: Token[];
+  /** The term key of the whole sentence. */
+  key: string;
+  stems: ReadonlySet<string>;
   passage: Passage;
   source: SourceSpan;
   /** False for a question, a quotation, a gap-fill or a sentence that the block cuts off. */
@@ -68,6 +71,8 @@ export function readSentences(
         return {
           text,
           tokens: tagWords(text, { properWords, isFragment }),
+          key: getTermKey(text),
+          stems: getContentStems(text),
           passage,
           source: createSpan(passage, range),
           isStatement: isStatement(text, passage, passages[index + 1]),

@@ -1,3 +1,4 @@
+import { deriveClauses } from './derivedClauses';
 import { classifyBlocks, type Passage } from '../blocks/classifyBlocks';
 import { getContentStems, getTermKey } from '../language/contentWords';
 import { findNames, type Name } from '../terms/names';
@@ -42,14 +43,15 @@ export function analyzeText({ pages, schoolYear }: GenerationInput): StudyText {
   const contentPassages = passages.filter(({ role }) => role !== 'administration');
   const properWords = findProperWords(contentPassages);
   const sentences = readSentences(passages, properWords);
+  const names = findNames(sentences);
   const boldPhrases = passages
     .filter(({ role }) => role === 'exposition' || role === 'glossary')
     .flatMap(({ block }) => block.boldRanges.map(({ start, end }) => block.text.slice(start, end)));
   return {
     passages,
     sentences,
-    clauses: readClauses(sentences),
-    names: findNames(sentences),
+    clauses: readClauses(sentences, names).flatMap((clause) => [clause, ...deriveClauses(clause)]),
+    names,
     properWords,
     stems: getContentStems(contentPassages.map(({ block }) => block.text).join(' ')),
     phraseCounts: countPhrases(contentPassages),

@@ -63,7 +63,9 @@ function getNextZone(zone: Zone, block: Block, previous: Passage | undefined): Z
   if (zone === 'unreliable') return zone;
   if (isShort && announcesExercise(block.text)) return 'exercise';
   if (wordCount <= 4 && isExerciseHeading(block.text) && !block.table) return 'exercise';
-  const answersQuestion = previous?.role === 'exercise' && previous.block.text.endsWith('?');
+  if (wordCount <= 4 && isAdministrationHeading(block.text)) return 'administration';
+  if (previous?.block.type === 'sidebar' && block.type === 'paragraph') return 'teaching';
+  const answersQuestion = previous?.role === 'exercise' && isNumbered(previous.block.text);
   return isProse(block) && !isTask(block.text) && !answersQuestion ? 'teaching' : zone;
 }
 

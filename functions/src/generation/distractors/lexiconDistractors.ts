@@ -1,7 +1,7 @@
 import { countMentions } from '../analysis/mentions';
 import type { StudyText } from '../analysis/studyText';
 import { countShared, getContentStems } from '../language/contentWords';
-import { capitalize, getIndefiniteArticle, isPlural } from '../language/inflection';
+import { capitalize, getIndefiniteArticle, isPlural, toPlural } from '../language/inflection';
 import type { LexiconTerm } from '../lexicon/types';
 import {
   getSpellings,
@@ -70,15 +70,27 @@ export function findLexiconDistractors(
   text: StudyText,
 ): Distractor[] {
   const { set, suffix } = match;
-  const needsPlural = !suffix && isPlural(answer) && set.termType === 'noun';
   return findRivalMembers(match, claim, text).map((member) => {
-    const spelling = getSpelling(member, text);
-    const isName = set.termType !== 'noun' || /^\p{Lu}/u.test(spelling);
-    const form = needsPlural ? (member.plural ?? spelling) : spelling;
-    const article = isName && member.takesDefiniteArticle && !suffix ? 'the ' : '';
-    return {
-      text: suffix ? `${form} ${suffix}` : article + form,
-      contrast: writeGlossSentence({ set, member }, spelling),
-    };
+    const distractor = toDistractor({ set, member }, suffix ? '' : answer, text);
+    return suffix ? { ...distractor, text: `${distractor.text} ${suffix}` } : distractor;
   });
+}
+
+/** Returns a member of a set as an option beside `answer`, in the same number. */
+export function toDistractor(
+  { set, member }: LexiconEntry,
+  answer: string,
+  text: StudyText,
+): Distractor {
+  const spelling = getSpelling(member, text);
+  const isName = set.termType !== 'noun' || /^\p{Lu}/u.test(spelling);
+  const needsPlural = isPlural(answer) && !isName && !member.takesDefiniteArticle;
+  const article = isName && member.takesDefiniteArticle ? 'the ' : '';
+  const pluralSpelling =
+    spelling === member.term ? member.plural : member.plural && toPlural(spelling);
+  return {
+    text: needsPlural ? (pluralSpelling ?? spelling) : article + spelling,
+    contrast: writeGlossSentence({ set, member }, spelling),
+    set,
+  };
 }

@@ -1,3 +1,5 @@
+import { findMainVerbIndex, isComplete, readList } from '../language/phrases';
+import { restoreCase } from '../terms/casing';
 import type { TextRange } from '../../extraction/types';
 import { countMentions } from '../analysis/mentions';
 import { createSpan } from '../analysis/sentences';
@@ -9,7 +11,7 @@ import { capitalize } from '../language/inflection';
 import { removeAsides } from '../language/parseClauses';
 import { isSelfContained } from '../language/selfContainment';
 import { splitSentences } from '../language/splitSentences';
-import { isUsuallyCapitalized, tagWords } from '../language/tagWords';
+import { tagWords } from '../language/tagWords';
 import {
   createWordSet,
   findTokenIndex,
@@ -19,9 +21,9 @@ import {
   trimPunctuation,
 } from '../language/tokens';
 import { getFrequency } from '../language/wordNet';
-import { getLexiconEntries, getSpellings } from '../terms/lexiconMatches';
+import { getLexiconEntries } from '../terms/lexiconMatches';
 import { getMeaningForm } from './meanings';
-import { findTables } from './tables';
+import { findTables, type TableRow } from './tables';
 import type { Definition } from './types';
 
 /** A headword and the range of the text beside it. */
@@ -40,14 +42,15 @@ const ORGANIZING_WORDS = createWordSet(`note example tip hint name date remember
   warning caution safety direction instruction summary topic title subject year unit lesson chapter
   part section page fact focus challenge extension homework author credit definition meaning
   vocabulary keyword word term key purpose location born died advantage disadvantage cause effect
-  important problem solution reason idea introduction overview review think explanation week day`);
+  important problem solution reason idea introduction overview review think explanation week day
+  height weight length size diet lifespan habitat capital population language currency area colour`);
 const TERM_HEADER = /\b(words?|terms?|vocabulary|keywords?|concepts?)\b/i;
 const MEANING_HEADER =
   /\b(definitions?|meanings?|means|descriptions?|explanations?|functions?|roles?|jobs?|what (it|they))\b/i;
 
 function isHeadword({ headword, wordClass }: Entry): boolean {
   const words = splitWords(headword.toLowerCase());
-  if (words.length > 5 || /\d{2}|^\d|[?!_]/.test(headword) || headword.length < 2) return false;
+  if (words.length > 5 || /\d{2}|\b\d\b|[?!_]/.test(headword) || headword.length < 2) return false;
   if (wordClass) return true;
   const keyWords = getTermKey(headword).split(' ');
   if (keyWords.every((word) => ORGANIZING_WORDS.has(word) || /^(\d+|.)$/.test(word))) return false;
@@ -85,8 +88,11 @@ function findTableEntries(text: StudyText): Entry[] {
   return findTables(text).flatMap(({ header, rows }) => {
     const namedColumn =
       header?.findIndex((cell, index) => index > 0 && MEANING_HEADER.test(cell)) ?? -1;
+    const isExplained = ({ cells: [term = '', meaning = ''] }: TableRow): boolean =>
+      meaning.length > term.length * 1.5;
     const isWordList =
       rows.every(({ cells }) => cells.length === 2) &&
+      rows.filter(isExplained).length >= rows.length * 0.7 &&
       (!header || TERM_HEADER.test(header[0] ?? ''));
     const column = namedColumn < 0 && isWordList ? 1 : namedColumn;
     return rows.flatMap(({ passage, cells }) => {
@@ -110,21 +116,6 @@ function findHeadedEntries({ passages }: StudyText): Entry[] {
   });
 }
 
-/** Returns `phrase`, which a heading or list may capitalise, as running text would write it. */
-export function restoreCase(phrase: string, text: StudyText): string {
-  const spelling = getLexiconEntries(phrase)
-    .flatMap(({ member }) => [...getSpellings(member), member.plural ?? ''])
-    .find((form) => form.toLowerCase() === phrase.toLowerCase());
-  if (spelling) return spelling;
-  const words = phrase.split(' ');
-  const isName = (word: string): boolean =>
-    text.properWords.has(word) || isUsuallyCapitalized(word);
-  if (words.length > 1 && words.some(isName) && /^\p{Lu}/u.test(words.at(-1) ?? '')) return phrase;
-  return words
-    .map((word) => (/^\p{Lu}{2,4}s?$/u.test(word) || isName(word) ? word : word.toLowerCase()))
-    .join(' ');
-}
-
 function guessWordClass(term: string, meaning: readonly Token[]): WordClass {
   if (meaning[0]?.tag === 'infinitive') return 'verb';
   const isAdjective = getFrequency(term, 'adjective') > getFrequency(term, 'noun');
@@ -142,9 +133,29 @@ function readMeaning(sentence: string, text: StudyText): Token[] {
       (token.lower === 'for' && isWord(tokens[tokens.indexOf(token) + 1], 'example')),
   );
   const isIntroduced =
-    isWord(tokens[0], 'this', 'it', 'these', 'they') &&
+    isWord(tokens[0], 'this', 'it', 'these', 'they', 'he', 'she') &&
+    tokens[2]?.tag !== 'verb' &&
     isWord(tokens[1], 'is', 'are', 'was', 'were', 'means');
-  return trimPunctuation(tokens.slice(isIntroduced ? 2 : 0, end));
+  const hasPronounSubject =
+    isWord(tokens[0], 'it', 'they', 'he', 'she', 'this', 'these') && tokens[1]?.isFinite;
+  return trimPunctuation(tokens.slice(isIntroduced ? 2 : hasPronounSubject ? 1 : 0, end));
+}
+
+/** Returns whether `meaning` describes something, as a bare value, name or list does not. */
+function isDescriptive(meaning: readonly Token[]): boolean {
+  const commonWords = meaning.filter(({ tag }) => ['noun', 'verb', 'adjective'].includes(tag));
+  const isValue = meaning.length <= 5 && meaning.some(({ tag }) => tag === 'number');
+  const isList =
+    readList(meaning, 0).items.length > 2 ||
+    meaning.some(({ text }) => text === '&' || text === '•');
+  return (
+    commonWords.length > 0 && getContentStems(joinTokens(meaning)).size >= 2 && !isValue && !isList
+  );
+}
+
+function hasMainVerb(sentence: string): boolean {
+  const tokens = tagWords(sentence);
+  return findMainVerbIndex(tokens) < tokens.length;
 }
 
 function toDefinition(entry: Entry, text: StudyText): Definition[] {
@@ -157,13 +168,17 @@ function toDefinition(entry: Entry, text: StudyText): Definition[] {
     /^(?:(an?|the) )?(.*?)(?: \(.*\))?:?$/i.exec(entry.headword) ?? [];
   const term = restoreCase(headword, text);
   const wordClass = entry.wordClass ?? guessWordClass(term, meaning);
-  const parsedForm = getMeaningForm(meaning) ?? (entry.wordClass ? 'gloss' : null);
+  const parsedForm =
+    getMeaningForm(meaning) ?? (entry.wordClass && isComplete(meaning) ? 'gloss' : null);
   const form = parsedForm && wordClass !== 'noun' ? 'gloss' : parsedForm;
-  const isSubstantial = getContentStems(joinTokens(meaning)).size >= (entry.wordClass ? 1 : 2);
+  const isSubstantial = entry.wordClass !== undefined || isDescriptive(meaning);
   const isTaught =
-    entry.isInline || countMentions(term, text) > 1 || getLexiconEntries(term).length > 0;
+    entry.isInline ||
+    (!getTermKey(joinTokens(meaning)).includes(getTermKey(term)) &&
+      !hasMainVerb(bodyText) &&
+      (countMentions(term, text) > 1 || getLexiconEntries(term).length > 0));
   if (!form || !isSubstantial || !isTaught || !isSelfContained(meaning, tagWords(term))) return [];
-  const isPast = meaning.some(({ isFinite, verbForm }) => isFinite && verbForm === 'past');
+  const isPast = meaning.some(({ verbForm }) => verbForm === 'past');
   const statement =
     form === 'predicate'
       ? `${capitalize(term)}: ${joinTokens(meaning)}.`

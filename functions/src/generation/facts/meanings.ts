@@ -9,7 +9,7 @@ export type MeaningForm = 'noun_phrase' | 'condition' | 'predicate' | 'gloss';
 const EMPTY_HEADS = createWordSet('type kind sort form piece one');
 const OPINION_WORDS = createWordSet(`important amazing interesting useful good bad great wonderful
   beautiful fascinating essential vital easy difficult unusual special fun incredible remarkable
-  popular key crucial example problem reason idea best favourite favorite`);
+  popular key crucial example problem reason idea best better worse excellent favourite favorite bit lot`);
 
 /** Returns the form of `tokens` as the meaning of a term, or null if they are no single phrase. */
 export function getMeaningForm(tokens: readonly Token[]): MeaningForm | null {
@@ -45,14 +45,14 @@ export function getGenus(tokens: readonly Token[]): Token | undefined {
 }
 
 export function isOpinion(tokens: readonly Token[]): boolean {
-  const phrase = tokens.slice(0, findNounPhraseEnd(tokens, 0));
+  const phrase = tokens.slice(0, Math.max(2, findNounPhraseEnd(tokens, 0)));
   return phrase.some(({ lower, tag }) => OPINION_WORDS.has(lower) && tag !== 'proper');
 }
 
 export function hasSuperlative(tokens: readonly Token[]): boolean {
   return tokens.some(
     ({ tag, lower }) =>
-      /^(first|last|only|main|most|capital|chief)$/.test(lower) ||
+      /^(first|last|only|main|most|least|capital|chief)$/.test(lower) ||
       (tag === 'adjective' && /...est$/.test(lower)),
   );
 }

@@ -1,9 +1,16 @@
+import { getFirstComplement } from '../analysis/derivedClauses';
 import { type Clause, writeStatement } from '../analysis/clauses';
 import { countMentions } from '../analysis/mentions';
 import { isBold } from '../analysis/sentences';
 import type { StudyText } from '../analysis/studyText';
 import { getContentStems, getTermKey } from '../language/contentWords';
-import { getMainVerb, getPredicate, isCopular, isPastTense } from '../language/parseClauses';
+import {
+  getMainVerb,
+  getPredicate,
+  isCopular,
+  isPastTense,
+  type ParsedClause,
+} from '../language/parseClauses';
 import { findExtendedPhraseEnd, findNounPhraseEnd, removeArticle } from '../language/phrases';
 import { isSelfContained } from '../language/selfContainment';
 import { isNoun, isWord, joinTokens, type Token } from '../language/tokens';
@@ -13,9 +20,9 @@ import { getMeaningForm, hasSuperlative, isDistinctive, isOpinion } from './mean
 import type { Definition } from './types';
 
 const NAMING_VERB =
-  /^(is|are|was|were) (often |sometimes |usually |commonly |simply )?(called|known as|termed|named|referred to as) /;
+  /^(is|are|was|were|became) (often |sometimes |usually |commonly |simply )?(called|known as|termed|named|referred to as) /;
 const DEFINING_VERB =
-  /^(means|refers? to|(is|are|can be) defined as|(is|are) (the|a) (name|word|term) (for|given to|used for|used to describe)|(occurs|happens|takes place)(?= when)) /;
+  /^(means|refers? to|describes?(?= (the|an?|how) )|(is|are|can be) defined as|(is|are) (the|a) (name|word|term) (for|given to|used for|used to describe)|(occurs|happens|takes place)(?= when)) /;
 
 export function removeQuotes(tokens: readonly Token[]): Token[] {
   return tokens.filter(({ text }) => !/^["“”‘’']$/.test(text));
@@ -41,14 +48,14 @@ export function readTerm(tokens: readonly Token[]): Token[] {
 }
 
 /** Returns the words after the verb phrase that `pattern` matches, or null if it does not match. */
-function readAfterVerb(clause: Clause, pattern: RegExp): Token[] | null {
+function readAfterVerb(clause: ParsedClause, pattern: RegExp): Token[] | null {
   const predicate = getPredicate(clause);
   const match = pattern.exec(`${predicate.map(({ lower }) => lower).join(' ')} `);
   return match ? predicate.slice(match[0].trim().split(' ').length) : null;
 }
 
 /** Returns the term that `clause` gives as a name: "… is called a delta". */
-export function readGivenName(clause: Clause): Token[] {
+export function readGivenName(clause: ParsedClause): Token[] {
   const words = removeQuotes(readAfterVerb(clause, NAMING_VERB) ?? []);
   const term = readTerm(words);
   const next = words[term.length];
@@ -97,7 +104,7 @@ function findCalledDefinition(clause: Clause): Definition[] {
   if (isWord(subject[0], 'it', 'this') && isWord(lead[0], 'when')) {
     return createDefinition(clause, term, lead, 'naming');
   }
-  return isDistinctive(subject) && !clause.isResolved
+  return isDistinctive(subject) && !clause.isResolved && !isWord(subject[0], 'each', 'some')
     ? createDefinition(clause, term, subject, 'naming')
     : [];
 }
@@ -147,19 +154,24 @@ function findStatedDefinition(clause: Clause, text: StudyText): Definition[] {
     return [];
   const defined = readAfterVerb(clause, DEFINING_VERB);
   const continuation = isWord(clause.tail[0], 'such', 'which', 'where') ? [] : clause.tail;
-  const meaning = removeQuotes(defined ?? (isCopular(clause) ? clause.complement : []));
-  if (
-    meaning.length === 0 ||
-    (isOpinion(meaning) && !meaning.some(({ tag }) => tag === 'relative'))
-  )
-    return [];
+  const complement = clause.complement.slice(
+    isWord(clause.complement[0], 'essentially', 'simply', 'basically', 'just') ? 1 : 0,
+  );
+  const meaning = removeQuotes(
+    defined ?? (isCopular(clause) ? getFirstComplement({ ...clause, complement }) : []),
+  );
+  if (meaning.length === 0 || isOpinion(meaning)) return [];
   if (isNoun(continuation[0]) || meaning.some((token) => isWord(token, 'because', 'called')))
     return [];
-  if (defined)
+  if (defined && getMainVerb(clause)?.lemma !== 'describe')
     return isDistinctive(meaning) || isWord(meaning[0], 'when')
       ? createDefinition(clause, term, meaning, 'naming')
       : [];
-  const isDefining = getMeaningForm(meaning) !== 'gloss' || isWord(meaning[0], 'how', 'where');
+  const isDefining =
+    (getMeaningForm(meaning) !== 'gloss' &&
+      !meaning.some((token) => isWord(token, 'than')) &&
+      meaning[0]?.tag !== 'adverb') ||
+    isWord(meaning[0], 'how', 'where');
   const evidence = isDefining ? isTermTaught(term, meaning, clause, text) : null;
   return evidence ? createDefinition(clause, term, meaning, evidence) : [];
 }
@@ -169,7 +181,9 @@ function findInvertedDefinition(clause: Clause, text: StudyText): Definition[] {
   const { subject, complement } = clause;
   const term = readTerm(complement);
   const isDescription =
-    (isWord(subject[0], 'the') || subject[0]?.tag === 'possessive') && isDistinctive(subject);
+    (isWord(subject[0], 'the') || subject.some(({ tag }) => tag === 'possessive')) &&
+    (isDistinctive(subject) ||
+      (hasSuperlative(subject) && getContentStems(joinTokens(subject)).size >= 3));
   if (
     !isCopular(clause) ||
     !isDescription ||

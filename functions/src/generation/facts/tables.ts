@@ -19,7 +19,7 @@ const ITEM_MARKER = /^(_+ ?)?\(?(\d{1,2}|[a-z])[.)](\s|$)/i;
 function isHeader(first: TableRow, rest: readonly TableRow[]): boolean {
   const getLength = ({ cells }: TableRow): number => splitWords(cells.slice(1).join(' ')).length;
   const isShort = first.cells.every(
-    (cell) => splitWords(cell).length <= MAX_HEADER_WORD_COUNT && !/^\d|\.$/.test(cell),
+    (cell) => splitWords(cell).length <= MAX_HEADER_WORD_COUNT && !/^\d|\.$|^an? /.test(cell),
   );
   const lastCellStart = first.passage.block.table?.cells.at(-1)?.start ?? 0;
   const isBold = first.passage.block.boldRanges.some(({ end }) => end > lastCellStart);

@@ -1,3 +1,4 @@
+import type { Clause } from '../analysis/clauses';
 import type { Passage } from '../blocks/classifyBlocks';
 import type { WordClass } from '../blocks/labels';
 import type { Token } from '../language/tokens';
@@ -32,4 +33,9 @@ export interface Naming extends Fact {
   /** The words that ask for the name: "What is this pigment called?". */
   request: string;
   genus: string | null;
+}
+
+/** A clause that stands alone. Its subject, objects and adverbials can each be asked for. */
+export interface Statement extends Fact {
+  clause: Clause;
 }

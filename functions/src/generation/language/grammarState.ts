@@ -62,7 +62,10 @@ function getFiniteVerbCost(state: GrammarState, verb: Reading): number {
   if (clause) return isCoordinated && verb.verbForm === 'base' ? 2 : 5;
   if (!isNominal(previous)) return UNGRAMMATICAL;
   if (previous.tag === 'pronoun') return 1 + getAgreementCost(verb, previous.isPlural);
-  return (state.hasBoundary ? 1.8 : 4) + getAgreementCost(verb, previous.isPlural);
+  const isParallel = verb.lemma === lastFiniteVerb?.lemma;
+  return (
+    (state.hasBoundary ? (isParallel ? 0 : 1.5) : 4) + getAgreementCost(verb, previous.isPlural)
+  );
 }
 
 function getNonFiniteVerbCost(state: GrammarState, verb: Reading): number {
@@ -78,7 +81,8 @@ function getNonFiniteVerbCost(state: GrammarState, verb: Reading): number {
     return verb.verbForm === 'participle' ? 0 : 0.7;
   }
   if (previous?.tag === 'preposition' && verb.verbForm === 'gerund') return 0.3;
-  return ['call', 'know', 'name'].includes(verb.lemma) ? 0.3 : 2;
+  if (['call', 'know', 'name'].includes(verb.lemma)) return 0.3;
+  return state.openClauses.length > 0 ? 2.4 : 2;
 }
 
 function getCostAfterNoun(previous: Reading, reading: Reading): number {

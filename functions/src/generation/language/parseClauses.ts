@@ -19,7 +19,7 @@ export interface ParsedClause {
 }
 
 const CONNECTIVE =
-  /^(however|therefore|thus|also|so|but|and|yet|then|next|finally|first(ly)?|second(ly)?|lastly|eventually|later|meanwhile|instead|still|indeed|moreover|furthermore|additionally|similarly|likewise|consequently|interestingly|amazingly|unfortunately|fortunately|actually|basically|while|whereas|in (fact|addition|contrast|general|short|turn|other words)|for (example|instance)|as a result|on the other hand|of course|(remember|recall|note) that|did you know( that)?)(?: ,|(?= ))/;
+  /^(however|therefore|thus|also|so|but|and|yet|then|next|finally|first(ly)?|second(ly)?|lastly|eventually|later|meanwhile|instead|rather|still|indeed|moreover|furthermore|additionally|similarly|likewise|consequently|interestingly|amazingly|unfortunately|fortunately|actually|basically|while|whereas|in (fact|addition|contrast|general|short|turn|other words)|for (example|instance)|as a result|on the other hand|of course|(remember|recall|note) that|did you know( that)?)(?: ,|(?= ))/;
 const DASH = /^([–—-]|--)$/;
 const CLAUSE_JOINERS = createWordSet('and but so while whereas yet');
 
@@ -77,7 +77,8 @@ function findLeadEnd(tokens: readonly Token[]): number {
     ['preposition', 'subordinator', 'infinitive'].includes(first?.tag ?? '') ||
     (first?.tag === 'adverb' && commaIndex <= 3) ||
     isWord(tokens[commaIndex - 1], 'ago', 'later', 'earlier') ||
-    isWord(first, 'according');
+    isWord(first, 'according') ||
+    (first?.tag === 'verb' && !first.isFinite && commaIndex < findMainVerbIndex(tokens));
   if (!isFronted) return 0;
   const leadEnd = findTokenIndex(tokens, ({ text }, index) => {
     const before = tokens.slice(0, index);
@@ -85,7 +86,7 @@ function findLeadEnd(tokens: readonly Token[]): number {
     return text === ',' && findMainVerbIndex(before) === index && findNounPhraseEnd(rest, 0) > 0;
   });
   if (leadEnd < tokens.length) return leadEnd;
-  if (first?.tag !== 'preposition') return 0;
+  if (first?.tag !== 'preposition' || isWord(tokens[2], 'time')) return 0;
   const dateEnd = findTokenIndex(
     tokens,
     ({ tag, text }) => tag !== 'number' && !/^(BCE?|AD|CE)$/.test(text),
@@ -118,6 +119,7 @@ function findTailStart(tokens: readonly Token[]): number {
     const [before, after] = [tokens[index - 1], tokens[index + 1]];
     const joinsLikeWords =
       before?.tag === after?.tag && ['adjective', 'verb'].includes(after?.tag ?? '');
+    if (isWord(after, 'because')) return false;
     const endsWordList = after?.tag === 'conjunction' && isWord(tokens[index - 2], ',');
     return !isInsideDate && !joinsLikeWords && !endsWordList;
   });

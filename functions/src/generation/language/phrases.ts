@@ -74,6 +74,7 @@ export function isComplete(tokens: readonly Token[]): boolean {
   ];
   if (openTags.includes(last.tag) || isWord(last, 'as', 'than', 'including', 'like', 'such'))
     return false;
+  if (last.tag === 'adjective' && isWord(tokens.at(-2), 'a', 'an')) return false;
   if (last.tag === 'preposition' && tokens.at(-2)?.tag !== 'verb') return false;
   const lastOpenerIndex = tokens.findLastIndex(
     ({ tag }) => tag === 'relative' || tag === 'subordinator',

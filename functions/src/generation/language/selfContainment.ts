@@ -3,31 +3,49 @@ import { createWordSet, isNoun, isWord, type Token } from './tokens';
 const CONTEXT_WORDS = createWordSet(`this these here i me my let's former latter following previous
   aforementioned too again instead else etc likewise similarly respectively however therefore thus
   it's that's there's they're you're you'll we'll we're`);
-const PAGE_WORDS = createWordSet(`figure fig diagram picture photo photograph illustration chapter
-  lesson module worksheet activity page video slide shown pictured exercise quiz teacher classmate`);
+const PAGE_WORDS =
+  createWordSet(`fig picture photo illustration chapter lesson module worksheet quiz
+  classmate`);
+const AMBIGUOUS_PAGE_WORDS = createWordSet(
+  'figure diagram image table graph activity exercise page video',
+);
+const TIME_NOUNS = createWordSet('day week month year decade century time');
 const SINGULAR_PRONOUNS = createWordSet('it its itself');
 const PLURAL_PRONOUNS = createWordSet('they them their themselves');
 const PERSONAL_PRONOUNS = createWordSet('he him his she her himself herself');
 
+function canBeAntecedent(pronoun: Token, token: Token, previous: Token | undefined): boolean {
+  if (SINGULAR_PRONOUNS.has(pronoun.lower))
+    return (isNoun(token) && !token.isPlural) || /thing$/.test(token.lower);
+  if (PERSONAL_PRONOUNS.has(pronoun.lower))
+    return token.tag === 'proper' || isWord(token, 'king', 'queen', 'person', 'who');
+  if (token.tag === 'proper') return token.lower.endsWith('s') || isWord(previous, 'the');
+  return (
+    (token.isPlural === true && token.tag === 'noun' && !TIME_NOUNS.has(token.lemma)) ||
+    isWord(token, 'someone', 'person', 'and')
+  );
+}
+
 function hasAntecedent(pronoun: Token, before: readonly Token[]): boolean {
-  if (SINGULAR_PRONOUNS.has(pronoun.lower)) {
-    return before.some((token) => (isNoun(token) && !token.isPlural) || /thing$/.test(token.lower));
-  }
-  if (PLURAL_PRONOUNS.has(pronoun.lower)) {
-    return before.some(
-      (token, index) =>
-        (token.tag === 'noun' && token.isPlural) ||
-        (token.tag === 'proper' &&
-          (token.lower.endsWith('s') || isWord(before[index - 1], 'the'))) ||
-        isWord(token, 'someone', 'person', 'and'),
-    );
-  }
-  if (PERSONAL_PRONOUNS.has(pronoun.lower)) {
-    return before.some(
-      (token) => token.tag === 'proper' || isWord(token, 'king', 'queen', 'person', 'who'),
-    );
-  }
-  return true;
+  if (
+    ![SINGULAR_PRONOUNS, PLURAL_PRONOUNS, PERSONAL_PRONOUNS].some((words) =>
+      words.has(pronoun.lower),
+    )
+  )
+    return true;
+  const antecedentCount = before.filter(
+    (token, index) =>
+      canBeAntecedent(pronoun, token, before[index - 1]) && !isNoun(before[index + 1]),
+  ).length;
+  // A verb's object cannot mean its subject, and "the place where it …" cannot mean the place.
+  const isObject =
+    pronoun.tag === 'pronoun' &&
+    !pronoun.lower.includes('sel') &&
+    before.at(-1)?.isFinite &&
+    before.filter(({ tag }) => tag === 'verb').length === 1;
+  const isInRelative =
+    isWord(before.at(-1), 'where', 'which') && !before.some(({ isFinite }) => isFinite);
+  return antecedentCount > (isObject || isInRelative ? 1 : 0);
 }
 
 function pointsOutside(token: Token, index: number, tokens: readonly Token[]): boolean {
@@ -35,7 +53,14 @@ function pointsOutside(token: Token, index: number, tokens: readonly Token[]): b
   if (CONTEXT_WORDS.has(token.lower) && !(token.text === 'I' && previous?.tag === 'proper')) {
     return !(token.lower === 'too' && (next?.tag === 'adjective' || isWord(next, 'much', 'many')));
   }
-  if (PAGE_WORDS.has(token.lower)) return !['adjective', 'noun'].includes(previous?.tag ?? '');
+  if (PAGE_WORDS.has(token.lemma) || isWord(token, 'shown', 'pictured')) return true;
+  if (AMBIGUOUS_PAGE_WORDS.has(token.lemma))
+    return isWord(previous, 'the', 'next', 'in', 'see') && !isWord(next, 'of');
+  if (
+    isWord(token, 'first', 'second', 'third', 'next', 'last') &&
+    isWord(next, 'sentence', 'paragraph', 'example', 'column')
+  )
+    return true;
   if (isWord(token, 'that', 'those')) return token.tag !== 'relative' && !isWord(next, 'of', 'who');
   if (isWord(token, 'such')) return !isWord(next, 'as');
   if (isWord(token, 'there')) return next?.tag !== 'verb' && next?.tag !== 'modal';

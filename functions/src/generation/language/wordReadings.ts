@@ -1,3 +1,4 @@
+import { isNumberWord } from './numbers';
 import { findAdjectiveLemma, getVerbReadings, toSingular, type VerbForm } from './inflection';
 import { memoize } from './memoize';
 import { createWordSet, type Reading, type Tag } from './tokens';
@@ -8,21 +9,17 @@ export interface WeightedReading extends Reading {
   cost: number;
 }
 
-export const NUMBER_WORDS = createWordSet(`zero one two three four five six seven eight nine ten
-  eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen twenty thirty forty
-  fifty sixty seventy eighty ninety hundred thousand million billion trillion`);
-
 const FUNCTION_WORDS: [Tag, ReadonlySet<string>][] = [
   [
     'determiner',
     createWordSet(`a an the this that these those each every some any no all both another either
-      neither my your his her its our their many several few much`),
+      neither my your his her its our their many several few much most`),
   ],
   [
     'pronoun',
     createWordSet(`i you he she it we they me him her us them this that these those there itself
       himself herself themselves yourself ourselves something anything everything nothing someone
-      anyone everyone nobody somebody everybody others some many all both each much none`),
+      anyone everyone nobody somebody everybody others some many all both each much most none`),
   ],
   [
     'preposition',
@@ -47,7 +44,7 @@ const FUNCTION_WORDS: [Tag, ReadonlySet<string>][] = [
   [
     'adverb',
     createWordSet(`not never also very too so then often always usually sometimes just only even
-      still however together away here there now today about around once almost again yet`),
+      still however together away here there now today about around once almost again yet most`),
   ],
 ];
 
@@ -61,7 +58,8 @@ const BE_FORMS: Record<string, Omit<Reading, 'tag' | 'lemma'>> = {
   was: { verbForm: 'past', isFinite: true, isPlural: false },
   were: { verbForm: 'past', isFinite: true, isPlural: true },
 };
-const PLURAL_PRONOUNS = createWordSet('i you we they these those others some many all both');
+const PLURAL_PRONOUNS = createWordSet('i you we they these those others many both');
+const UNNUMBERED_PRONOUNS = createWordSet('there some all most none');
 const FORM_SHARES: Record<VerbForm, number> = {
   base: 0.5,
   third_person: 0.3,
@@ -111,7 +109,8 @@ function getFunctionWordReadings(word: string): WeightedReading[] {
       lemma: word,
       cost: index * 0.3,
       isFinite: tag === 'modal',
-      isPlural: tag === 'pronoun' && word !== 'there' ? PLURAL_PRONOUNS.has(word) : undefined,
+      isPlural:
+        tag === 'pronoun' && !UNNUMBERED_PRONOUNS.has(word) ? PLURAL_PRONOUNS.has(word) : undefined,
     }),
   );
   const contentReadings = ['like', 'outside', 'inside', 'will', 'might'].includes(word)
@@ -130,7 +129,7 @@ export const getWordReadings = memoize((word): WeightedReading[] => {
   if (isFunctionWord(word)) return getFunctionWordReadings(word);
   if (/^\d+(st|nd|rd|th|-\p{L}.*)$/u.test(word))
     return [{ tag: 'adjective', lemma: word, cost: 0 }];
-  if (/^[-−£$€]?\d/.test(word) || word.split('-').every((part) => NUMBER_WORDS.has(part))) {
+  if (/^[-−£$€]?\d/.test(word) || word.split('-').every(isNumberWord)) {
     return [{ tag: 'number', lemma: word, cost: 0 }];
   }
   if (/^(it|that|there|he|she|let|what|here)'s$|'(re|ll|ve|d|m)$/.test(word)) {

@@ -29,6 +29,10 @@ export const contrastSetSchema = z.strictObject({
   termType: z.enum(['noun', 'adjective', 'verb', 'person', 'location', 'proper_noun']),
   /** The earliest school year (1 to 13) that usually teaches the set. */
   minSchoolYear: z.int().min(1).max(13),
+  /** True for common words, which a text must be explaining before they count as terms. */
+  isEveryday: z.boolean().optional(),
+  /** True when a thing can belong to only one member: granite is one type of rock. */
+  isClassification: z.boolean().optional(),
   /** Lower-case words that show that a text uses the terms in this set's sense. */
   contextWords: z.array(textSchema),
   /** Predicates that hold for every member, so cannot identify one: "is a physical change". */

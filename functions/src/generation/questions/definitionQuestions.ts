@@ -1,9 +1,11 @@
+import { getQuestionWords, isPersonal } from './questionWords';
 import {
   findRivalMembers,
   writeGlossSentence,
   writeWithArticle,
 } from '../distractors/lexiconDistractors';
-import { findTermOptions, type Knowledge, type TermOptions } from '../distractors/termDistractors';
+import { findTermOptions, type TermOptions } from '../distractors/termDistractors';
+import { type Knowledge } from '../terms/keyTerms';
 import type { Distractor } from '../distractors/types';
 import { getGenus } from '../facts/meanings';
 import type { Definition } from '../facts/types';
@@ -16,11 +18,12 @@ import { getSemanticClass, isKindOf } from '../terms/semanticClass';
 import type { Draft } from './draft';
 
 const LAST_PRIMARY_YEAR = 6;
-const MAX_MEANING_OPTION_LENGTH = 90;
+const MAX_MEANING_OPTION_LENGTH = 110;
 const MEANING_QUESTION_SHARE = 0.3;
 
-function getBeVerb({ term, isPast }: Definition): string {
-  if (isPlural(term)) return isPast ? 'were' : 'are';
+function getBeVerb({ term, isPast, meaning }: Definition): string {
+  const isName = /^\p{Lu}/u.test(term);
+  if (isPlural(isName ? (getGenus(meaning)?.text ?? term) : term)) return isPast ? 'were' : 'are';
   return isPast ? 'was' : 'is';
 }
 
@@ -37,9 +40,10 @@ function writeTermStem(
   );
   const wordStem = `Which ${isPrimary && isSingleWord ? 'word' : 'term'} means “${meaning}”?`;
   if (form === 'condition') return `What is it called ${meaning}?`;
-  if (form === 'predicate') return `Which of these ${meaning}?`;
+  if (form === 'predicate')
+    return `${getQuestionWords(options, isPlural(term), meaning)} ${meaning}?`;
   if (form === 'gloss') return wordStem;
-  if (options.name?.kind === 'person') return `Who ${getBeVerb(definition)} ${meaning}?`;
+  if (isPersonal(options)) return `Who ${getBeVerb(definition)} ${meaning}?`;
   if (evidence === 'description' || /^\p{Lu}\p{Ll}/u.test(term))
     return `Which of these ${getBeVerb(definition)} ${meaning}?`;
   if (getSeededFraction(`wording:${term}`) < 0.35) return wordStem;
@@ -58,7 +62,7 @@ function writeMeaningStem(definition: Definition, options: TermOptions | null): 
       ? `What ${isPlural(term) ? 'do' : 'does'} ${subject} do?`
       : `Which of these describes “${term}”?`;
   }
-  if (options?.name?.kind === 'person') return `Who ${getBeVerb(definition)} ${term}?`;
+  if (options && isPersonal(options)) return `Who ${getBeVerb(definition)} ${term}?`;
   const canAskDirectly = subject && wordClass === 'noun' && form === 'noun_phrase';
   return canAskDirectly ? `What ${getBeVerb(definition)} ${subject}?` : `What does “${term}” mean?`;
 }
@@ -78,6 +82,10 @@ function findOtherMeanings(
   const getRank = (other: Definition): number =>
     Number(rivalKeys.includes(getTermKey(other.term))) * 2 +
     Number(getKind(other) === getKind(definition));
+  const getOrder = (other: Definition): number =>
+    Math.abs(joinTokens(other.meaning).length - meaning.length) / MAX_MEANING_OPTION_LENGTH +
+    getSeededFraction(definition.term + other.term) / 4 -
+    getRank(other);
   const stated = definitions
     .filter(
       ({ form, wordClass, term }) =>
@@ -101,7 +109,7 @@ function findOtherMeanings(
         1,
     )
     .filter((other) => !options?.match || getRank(other) >= 2)
-    .sort((first, second) => getRank(second) - getRank(first));
+    .sort((first, second) => getOrder(first) - getOrder(second));
   const match =
     definition.form === 'noun_phrase' && !isPlural(definition.term) ? options?.match : undefined;
   const listed = match
@@ -139,8 +147,14 @@ export function writeDefinitionDrafts(knowledge: Knowledge): Draft[] {
         ...shared,
         ...options,
         stem: writeTermStem(definition, options, knowledge.text.schoolYear),
-        form: 'term_from_meaning',
-        confidence: confidence - (options.similarity === 'same_kind' ? 0 : 0.15),
+        form: /^(the )?\p{Lu}\p{Ll}/u.test(term) ? 'name_from_identity' : 'term_from_meaning',
+        confidence:
+          confidence -
+          (options.similarity === 'same_word_class'
+            ? 0.22
+            : options.match || options.name
+              ? 0
+              : 0.06),
       });
     }
     const otherMeanings = findOtherMeanings(definition, options, knowledge);
@@ -151,7 +165,7 @@ export function writeDefinitionDrafts(knowledge: Knowledge): Draft[] {
         stem: writeMeaningStem(definition, options),
         answer: meaning,
         distractors: otherMeanings,
-        form: 'meaning_from_term',
+        form: /^\p{Lu}\p{Ll}/u.test(term) ? 'identity_from_name' : 'meaning_from_term',
         confidence: confidence + (isPreferred && evidence === 'naming' ? 0.01 : -0.08),
       });
     }

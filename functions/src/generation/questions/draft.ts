@@ -1,5 +1,5 @@
 import type { Distractor } from '../distractors/types';
-import type { Fact } from '../facts/types';
+import type { Fact, Statement } from '../facts/types';
 import type { ContrastSet } from '../lexicon/types';
 
 /** An expository question before its options, explanation and concept are settled. */
@@ -12,6 +12,13 @@ export interface Draft {
   factKey: string;
   form: string;
   confidence: number;
+  /** True when the stem offers the options itself, so that repeating the answer reveals nothing. */
+  namesOptions?: boolean;
   /** The contrast set that the question tests, if any. */
   set?: ContrastSet;
+}
+
+/** Returns a key that all questions about one predicate of one sentence share. */
+export function getFactKey({ source, clause }: Statement): string {
+  return `statement:${source.pageNumber}:${source.blockIndex}:${source.end}:${clause.verbGroup[0]?.start}`;
 }

@@ -11,7 +11,9 @@ const DISTRACTOR_COUNT = QUESTION_LIMITS.maxOptionCount - 1;
 const MAX_STEM_LENGTH = 230;
 const MAX_PRIMARY_STEM_LENGTH = 170;
 const LAST_LOWER_PRIMARY_YEAR = 4;
-const TWO_OPTION_PENALTY = 0.15;
+const MAX_LENGTH_RATIO = 1.3;
+const LENGTH_TOLERANCE = 12;
+const TWO_OPTION_PENALTY = 0.12;
 
 /** Returns the best distractors, with a longer one swapped in if the answer would be the longest. */
 function chooseDistractors({ answer, distractors }: Draft): Distractor[] {
@@ -24,8 +26,14 @@ function chooseDistractors({ answer, distractors }: Draft): Distractor[] {
   return longer && !chosen.some(isLonger) ? [...chosen.slice(0, -1), longer] : chosen;
 }
 
-/** Returns whether the stem repeats a word of the answer that no distractor can match. */
-function givesAnswerAway({ stem, answer }: Draft, distractors: readonly Distractor[]): boolean {
+/** Returns whether the answer stands out by its length, or by a word that the stem repeats. */
+function givesAnswerAway(
+  { stem, answer, namesOptions }: Draft,
+  distractors: readonly Distractor[],
+): boolean {
+  if (namesOptions) return false;
+  const longestLength = Math.max(...distractors.map(({ text }) => text.length));
+  if (answer.length > longestLength * MAX_LENGTH_RATIO + LENGTH_TOLERANCE) return true;
   const stemWords = getContentStems(stem);
   const answerWords = getContentStems(answer);
   const echoCount = countShared(answerWords, stemWords);

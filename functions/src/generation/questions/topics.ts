@@ -1,104 +1,115 @@
+import { memoize } from '../language/memoize';
+import type { ContrastSet } from '../lexicon/types';
 import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
 
 import { countMentions } from '../analysis/mentions';
 import type { StudyText } from '../analysis/studyText';
 import { isAdministrationHeading, isExerciseHeading, isTask } from '../blocks/blockCues';
-import { restoreCase } from '../facts/glossaryDefinitions';
-import { getContentStems, getTermKey, splitWords } from '../language/contentWords';
+import { countShared, getContentStems, getTermKey, splitWords } from '../language/contentWords';
 import { capitalize } from '../language/inflection';
 import { tagWords } from '../language/tagWords';
 import { createWordSet, isNoun } from '../language/tokens';
+import { restoreCase } from '../terms/casing';
 import type { Draft } from './draft';
 
 /** Words of headings that organise a page and name no topic. */
-const STRUCTURE_WORDS = createWordSet(`introduction summary overview review vocabulary glossary key
-  word term fact idea point knowledge organiser organizer chapter lesson unit section module part
-  big question background conclusion analysis abstraction presentation new discussion note reading
-  read learn learning more about important definition timeline date event people main example
-  information sheet recap starter plenary objective essential sticky takeaway grade year term topic
-  what is it the and of to i we you need know a in did science history geography biology chemistry
-  physics computing english autumn spring summer`);
-const MAX_HEADING_WORD_COUNT = 6;
+const STRUCTURE_WORDS = createWordSet(`introduction introducing summary overview review vocabulary
+  glossary key word term fact idea point knowledge organiser organizer chapter lesson unit section
+  module part big question background conclusion analysis abstraction presentation new discussion
+  note reading read learn learning more about important definition timeline date event people main
+  example information sheet file recap starter plenary objective essential sticky takeaway grade year
+  topic realm concept basic author what is it the and of to i we you need know a in did science history
+  geography biology chemistry physics computing computer english gcse autumn spring summer`);
+const FRAMING = [
+  /\b(chapter|lesson|unit|section|module|part|topic|year|grade|ks) ?(\d+\w?|[IVXL]+)\b\.?|^[\d.]+ /gi,
+  /(\b(history|science|geography|computing) )?\b(knowledge organi[sz]er|fact ?(sheet|file)|glossary|(key )?vocabulary|revision notes|chapter)\b/gi,
+  /\(.*?\)|^\W*((an )?introduction to|introducing|(more|all) about|what (is|are|was|were)( an?)?) /gi,
+];
+/** Divides a topic with many questions by what they ask for. */
+const FACETS: Record<string, string> = {
+  term_from_meaning: 'key words',
+  meaning_from_term: 'key words',
+  name_from_description: 'key words',
+  date: 'key dates',
+  event: 'key dates',
+};
+const MAX_HEADING_WORD_COUNT = 10;
+const TITLE_HEADING_COUNT = 4;
 
 function removeFraming(heading: string): string {
-  return heading
-    .replace(
-      /^((chapter|lesson|unit|section|module|part|topic|year|grade|ks) ?[\dIVXL]+\w?\b|[\d.]+ )[\s.:–—-]*/i,
-      '',
-    )
-    .replace(
-      /[\s:–—-]*\b(knowledge organi[sz]er|fact ?(sheet|file)|glossary|(key )?vocabulary|revision notes)\b[\s:–—-]*/i,
-      ' ',
-    )
-    .replace(/^((an )?introduction to|(more|all) about|what (is|are|was|were)( an?)?) /i, '')
-    .replace(/[.?!:\s]+$/, '')
-    .trim();
+  return FRAMING.reduce((rest, pattern) => rest.replace(pattern, ''), heading);
+}
+
+function isTopicPhrase(phrase: string, text: StudyText): boolean {
+  const words = splitWords(getTermKey(phrase));
+  const topicWords = words.filter((word) => !STRUCTURE_WORDS.has(word) && !/^\d+$/.test(word));
+  const isShort =
+    words.length <= MAX_HEADING_WORD_COUNT && phrase.length <= QUESTION_LIMITS.maxConceptLength;
+  const isFurniture =
+    isTask(phrase) || isExerciseHeading(phrase) || isAdministrationHeading(phrase);
+  if (topicWords.length === 0 || !isShort || isFurniture || /[^\p{L}\d ,'’&-]/u.test(phrase))
+    return false;
+  const tokens = tagWords(phrase, { ...text, isFragment: true });
+  const isClause = tokens.some(
+    ({ isFinite, tag }) => isFinite || ['pronoun', 'relative', 'subordinator'].includes(tag),
+  );
+  const isDiscussed =
+    topicWords.filter((word) => countMentions(word, text) > 1).length * 2 >= topicWords.length;
+  return tokens.some(isNoun) && !isClause && tokens[0]?.tag !== 'preposition' && isDiscussed;
 }
 
 /** Returns the topic that `heading` names, or null if it is a sentence, a joke or page furniture. */
 function toTopic(heading: string, text: StudyText): string | null {
-  const parts = removeFraming(heading).split(/: | [–—|-] /);
-  const topic = parts.find((part) => {
-    const words = splitWords(getTermKey(part));
-    const topicWords = words.filter((word) => !STRUCTURE_WORDS.has(word) && !/^\d+$/.test(word));
-    if (
-      topicWords.length === 0 ||
-      words.length > MAX_HEADING_WORD_COUNT ||
-      part.length > QUESTION_LIMITS.maxConceptLength
-    )
-      return false;
-    if (
-      isTask(part) ||
-      isExerciseHeading(part) ||
-      isAdministrationHeading(part) ||
-      /[^\p{L}\d ,'’&-]/u.test(part)
-    )
-      return false;
-    const tokens = tagWords(part.toLowerCase(), { isFragment: true });
-    const isPhrase =
-      tokens.some(isNoun) &&
-      !tokens.some(
-        ({ isFinite, tag }) => isFinite || ['pronoun', 'relative', 'subordinator'].includes(tag),
-      );
-    return (
-      isPhrase &&
-      topicWords.filter((word) => countMentions(word, text) > 1).length * 2 >= topicWords.length
-    );
-  });
-  return topic
-    ? capitalize(
-        restoreCase(topic, text).replace(/(?<= )(Of|The|And|In|A|On|To)\b/g, (word) =>
-          word.toLowerCase(),
-        ),
-      )
-    : null;
+  const topic = removeFraming(heading)
+    .split(/:|\s[–—|-]\s/)
+    .map((part) => restoreCase(part.replace(/^\W+|[.?!\s–—-]+$/g, ''), text))
+    .find((part) => isTopicPhrase(part, text));
+  return topic ? capitalize(topic) : null;
 }
 
 function findMostFrequent(values: readonly string[]): string | undefined {
-  const count = (value: string): number => values.filter((other) => other === value).length;
-  return [...new Set(values)].sort((first, second) => count(second) - count(first))[0];
+  const counts = new Map<string, number>();
+  for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
+  return [...counts].sort((first, second) => second[1] - first[1])[0]?.[0];
 }
 
-/** Returns the topic of the whole material: its title, its main curriculum topic or its main noun. */
-function findMainTopic(drafts: readonly Draft[], text: StudyText): string | undefined {
-  const firstHeadings = text.passages.filter(({ role }) => role === 'heading').slice(0, 3);
-  const topLevel = Math.min(...text.passages.map(({ block }) => block.headingLevel ?? Infinity));
-  const titleCount = text.passages.filter(({ block }) => block.headingLevel === topLevel).length;
-  const title = firstHeadings
-    .map(({ block }) => (block.headingLevel === topLevel ? toTopic(block.text, text) : null))
-    .find(Boolean);
-  if (title && titleCount <= 2) return title;
-  const topics = drafts.flatMap(({ set }) => set?.topic ?? []);
-  const topic = findMostFrequent(topics);
-  if (topic && topics.filter((other) => other === topic).length * 3 >= drafts.length) return topic;
-  const nouns = drafts
-    .flatMap(({ fact }) => tagWords(fact.statement, text).filter(isNoun))
-    .filter(({ lower }) => getContentStems(lower).size > 0);
+function findMainNoun(text: StudyText): string | undefined {
+  const nouns = text.sentences
+    .flatMap(({ tokens }) => tokens)
+    .filter((token) => isNoun(token) && getContentStems(token.text).size > 0);
   const lemma = findMostFrequent(nouns.map((noun) => noun.lemma));
-  const noun = findMostFrequent(
-    nouns.filter((other) => other.lemma === lemma).map((other) => other.text),
-  );
-  return title ?? (noun && capitalize(noun));
+  const forms = nouns.filter((noun) => noun.lemma === lemma);
+  const name = text.names.find(({ keys }) => keys.includes(getTermKey(lemma ?? '')));
+  const form = name?.text ?? (forms.find(({ isPlural }) => isPlural) ?? forms[0])?.text;
+  return form && capitalize(form);
+}
+
+function findTitle(text: StudyText): string | undefined {
+  const headings = text.passages.filter(({ role }) => role === 'heading').map(({ block }) => block);
+  const topLevel = Math.min(...headings.map(({ headingLevel = 1 }) => headingLevel));
+  const [title] = headings
+    .slice(0, TITLE_HEADING_COUNT)
+    .filter(
+      (block) => (block.headingLevel ?? 1) === topLevel && removeFraming(block.text).trim() !== '',
+    );
+  return (title && toTopic(title.text, text)) ?? undefined;
+}
+
+/** Returns the curriculum topic that many drafts share, or else the material's main noun. */
+function findMainTopic(drafts: readonly Draft[], text: StudyText): string | undefined {
+  const topics = drafts.flatMap(({ set }) => (isCurriculumSet(set) ? set.topic : []));
+  const topic = findMostFrequent(topics);
+  const isDominant = topics.filter((other) => other === topic).length * 3 >= drafts.length;
+  return isDominant ? topic : (findMainNoun(text) ?? topic);
+}
+
+/** Returns false for a set of names, whose concept ("World rivers") is seldom the material's. */
+function isCurriculumSet(set: ContrastSet | undefined): set is ContrastSet {
+  return ['noun', 'adjective', 'verb'].includes(set?.termType ?? '');
+}
+
+function isAbout(topic: string, stems: ReadonlySet<string>): boolean {
+  return countShared(getContentStems(topic), stems) * 2 >= getContentStems(topic).size;
 }
 
 /** Returns a function that gives the concept tags that fit a draft, narrowest first. */
@@ -106,12 +117,37 @@ export function createTopicFinder(
   drafts: readonly Draft[],
   text: StudyText,
 ): (draft: Draft) => string[] {
-  const mainTopic = findMainTopic(drafts, text);
-  return ({ set, fact }) => {
-    const [section, ...chapters] = fact.passage.headings
-      .flatMap((heading) => toTopic(heading, text) ?? [])
-      .reverse();
-    const topics = [set?.concept, section, ...chapters, set?.topic, mainTopic];
-    return [...new Set(topics.filter((topic) => topic !== undefined))];
+  const title = findTitle(text);
+  const mainTopic = title ?? findMainTopic(drafts, text);
+  const hasOtherFacets = new Set(drafts.map(({ form }) => FACETS[form])).size > 1;
+  const findTopic = memoize((heading) => toTopic(heading, text));
+  const getPageStems = memoize((pageNumber) =>
+    getContentStems(
+      text.passages
+        .flatMap((passage) => (String(passage.pageNumber) === pageNumber ? passage.block.text : []))
+        .join(' '),
+    ),
+  );
+  return ({ set, fact: { passage }, stem, answer, form }) => {
+    const stems = getContentStems(`${stem} ${answer} ${passage.block.text} ${set?.concept ?? ''}`);
+    const [chapter = null, ...sections] = passage.headings.map(findTopic);
+    const isInMainTopic =
+      mainTopic &&
+      (!chapter ||
+        chapter === title ||
+        isAbout(mainTopic, getPageStems(String(passage.pageNumber))));
+    const widest = isInMainTopic ? mainTopic : (chapter ?? set?.topic);
+    const facet = widest && FACETS[form] ? `${widest}: ${FACETS[form]}` : undefined;
+    const topics = [
+      isCurriculumSet(set) ? set.concept : undefined,
+      ...[chapter, ...sections]
+        .reverse()
+        .filter((topic) => topic && topic !== widest && isAbout(topic, stems)),
+      hasOtherFacets && facet && facet.length <= QUESTION_LIMITS.maxConceptLength
+        ? facet
+        : undefined,
+      widest,
+    ];
+    return [...new Set(topics.flatMap((topic) => topic ?? []))];
   };
 }

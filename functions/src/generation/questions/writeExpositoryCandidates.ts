@@ -1,17 +1,64 @@
+import { writeClassificationDrafts } from './classificationQuestions';
+import { writeCompletionDrafts } from './completionQuestions';
 import type { StudyText } from '../analysis/studyText';
-import { collectKeyTerms, type Knowledge } from '../distractors/termDistractors';
+import { collectKnowledge } from '../terms/keyTerms';
+import { findAppositionDefinitions } from '../facts/appositions';
+import { findCategories } from '../facts/categories';
+import { findCauses } from '../facts/causes';
+import { findComparisons } from '../facts/comparisons';
+import { findDatedEvents } from '../facts/dates';
 import { findGlossaryDefinitions } from '../facts/glossaryDefinitions';
+import { findNamings } from '../facts/namings';
 import { findProseDefinitions } from '../facts/proseDefinitions';
+import { findQuantities } from '../facts/quantities';
+import { findSequences } from '../facts/sequences';
+import { findStatements, removeReasonLead } from '../facts/statements';
+import { findTables } from '../facts/tables';
 import type { Candidate } from '../types';
+import { writeCategoryDrafts, writeSequenceDrafts } from './categoryQuestions';
+import { writeCauseDrafts } from './causeQuestions';
+import { writeComparisonDrafts } from './comparisonQuestions';
+import { writeDateDrafts } from './dateQuestions';
 import { writeDefinitionDrafts } from './definitionQuestions';
+import type { Draft } from './draft';
 import { finishDraft } from './finishDraft';
+import { writeNamingDrafts } from './namingQuestions';
+import { writeObjectDrafts } from './objectQuestions';
+import { writeQuantityDrafts } from './quantityQuestions';
+import { writeSubjectDrafts } from './subjectQuestions';
+import { writeTableDrafts } from './tableQuestions';
 import { createTopicFinder } from './topics';
+
+function writeDrafts(text: StudyText): Draft[] {
+  const definitions = [
+    ...findGlossaryDefinitions(text),
+    ...findProseDefinitions(text),
+    ...findAppositionDefinitions(text),
+  ];
+  const namings = findNamings(text);
+  const explainedStatements = findStatements(text, definitions);
+  const statements = explainedStatements.map(removeReasonLead);
+  const knowledge = collectKnowledge(text, definitions, namings, statements);
+  return [
+    ...writeDefinitionDrafts(knowledge),
+    ...writeNamingDrafts(namings, knowledge),
+    ...writeSubjectDrafts(statements, knowledge),
+    ...writeObjectDrafts(statements, knowledge),
+    ...writeClassificationDrafts(statements, knowledge),
+    ...writeCompletionDrafts(statements, knowledge),
+    ...writeDateDrafts(findDatedEvents(text, statements)),
+    ...writeQuantityDrafts(findQuantities(statements)),
+    ...writeCauseDrafts(findCauses(explainedStatements)),
+    ...writeComparisonDrafts(findComparisons(statements)),
+    ...writeCategoryDrafts(findCategories(text), knowledge),
+    ...writeSequenceDrafts(findSequences(text)),
+    ...writeTableDrafts(findTables(text), text),
+  ];
+}
 
 /** Returns every question that the facts of non-fiction material support. */
 export function writeExpositoryCandidates(text: StudyText): Candidate[] {
-  const definitions = [...findGlossaryDefinitions(text), ...findProseDefinitions(text)];
-  const knowledge: Knowledge = { text, definitions, keyTerms: collectKeyTerms(definitions, []) };
-  const drafts = [...writeDefinitionDrafts(knowledge)];
+  const drafts = writeDrafts(text);
   const findTopics = createTopicFinder(drafts, text);
   return drafts.flatMap((draft) => finishDraft(draft, findTopics(draft), text.schoolYear) ?? []);
 }

@@ -36,13 +36,22 @@ export function groupConcepts(
     (first, second) => countFitting(first) - countFitting(second),
   );
 
-  for (const minSize of [MIN_GROUP_SIZE, 2]) {
-    for (const key of minSize === MIN_GROUP_SIZE ? narrowestFirst : narrowestFirst.toReversed()) {
-      const indexes = findFreeIndexes(key);
-      const isInUse = existingKeys.has(key) || assignedKeys.includes(key);
-      if (indexes.length >= minSize || isInUse)
-        indexes.forEach((index) => (assignedKeys[index] = key));
-    }
+  const assign = (key: string): void =>
+    findFreeIndexes(key).forEach((index) => (assignedKeys[index] = key));
+  const leavesRemnant = (key: string): boolean => {
+    const indexes = findFreeIndexes(key);
+    const widestKey = keyLists[indexes[0] ?? 0]?.at(-1) ?? key;
+    const widestIndexes = findFreeIndexes(widestKey);
+    const remainingCount = widestIndexes.filter((index) => !indexes.includes(index)).length;
+    return remainingCount > 0 && remainingCount < MIN_GROUP_SIZE;
+  };
+
+  narrowestFirst.filter((key) => existingKeys.has(key)).forEach(assign);
+  for (const key of narrowestFirst) {
+    if (findFreeIndexes(key).length >= MIN_GROUP_SIZE && !leavesRemnant(key)) assign(key);
+  }
+  for (const key of narrowestFirst.toReversed()) {
+    if (findFreeIndexes(key).length >= 2 || assignedKeys.includes(key)) assign(key);
   }
   return candidates.map(
     ({ concept }, index) => spellings.get(assignedKeys[index] ?? '') ?? concept,

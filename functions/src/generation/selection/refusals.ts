@@ -18,7 +18,6 @@ const FAMILY_ADDRESS = /\byour (child|children|student|son|daughter)\b/gi;
 const SCHEDULE_ITEM =
   /\b((mon|tues|wednes|thurs|fri)day|(week|day|period) \d+|\d{1,2}[:.]\d{2} ?([ap]m|[-–]))/gi;
 const CONTENTS_HEADING = /^(table of )?contents$/i;
-const CONTENTS_ENTRY = /\p{L}[^|]*[ .|]\d{1,3}$/u;
 
 function getTexts(pages: readonly ExtractedPage[]): string[] {
   return pages.flatMap(({ blocks }) => blocks.map(({ text }) => text));
@@ -44,13 +43,10 @@ function isTimetable(text: string): boolean {
 }
 
 function isContents(texts: readonly string[]): boolean {
-  const entryCount = texts.filter(
-    (text) => CONTENTS_ENTRY.test(text) && !/[=+×÷]/.test(text),
-  ).length;
   const leaderCount = texts.join(' ').match(/\p{L} ?(\. ?){5,}\d/gu)?.length ?? 0;
   const isTitled = texts.slice(0, 4).some((text) => CONTENTS_HEADING.test(text));
   const hasProse = texts.some((text) => /\p{Ll}\. \p{Lu}.*\p{Ll}\.$/u.test(text));
-  return !hasProse && (isTitled || leaderCount >= 5) && entryCount + leaderCount >= 1;
+  return !hasProse && (isTitled || leaderCount >= 5);
 }
 
 /** Returns whether `page` is a letter, a timetable or a contents page. */

@@ -1,9 +1,9 @@
 import { countMentions } from '../analysis/mentions';
 import type { StudyText } from '../analysis/studyText';
 import type { Passage } from '../blocks/classifyBlocks';
-import { countShared, getContentStems, getTermKey, getWordStem } from '../language/contentWords';
+import { countShared, getContentStems, getTermKey } from '../language/contentWords';
 import { toSingular } from '../language/inflection';
-import { getSenses } from '../language/wordNet';
+import { getFrequency, getSenses } from '../language/wordNet';
 import { CONTRAST_SETS } from '../lexicon/lexicon';
 import type { ContrastSet, LexiconTerm } from '../lexicon/types';
 
@@ -20,7 +20,8 @@ export interface LexiconMatch extends LexiconEntry {
   score: number;
 }
 
-const MIN_SCORE = 3;
+const MIN_SCORE = 2.75;
+const MAX_TECHNICAL_FREQUENCY = 15;
 
 export function getSpellings(member: LexiconTerm): string[] {
   return [member.term, ...(member.variants ?? [])];
@@ -49,8 +50,23 @@ function findEntries(phrase: string): (LexiconEntry & { suffix: string })[] {
   const [, modifier, suffix = ''] = /^(.+) (\p{Ll}+)$/u.exec(phrase) ?? [];
   if (entries.length > 0 || !modifier) return entries;
   return getLexiconEntries(modifier)
-    .filter(({ set }) => getContentStems(`${set.category} ${set.concept}`).has(getWordStem(suffix)))
+    .filter(({ set }) => {
+      const nouns =
+        set.termType === 'adjective' ? [set.category, ...set.contextWords] : [set.category];
+      return (
+        ['adjective', 'noun'].includes(set.termType) &&
+        nouns.some((noun) => getTermKey(noun).endsWith(getTermKey(suffix)))
+      );
+    })
     .map((entry) => ({ ...entry, suffix }));
+}
+
+/** Returns whether `phrase` has so few senses that it is unlikely to be meant in an everyday one. */
+export function isTechnicalTerm(phrase: string): boolean {
+  const lemma = toSingular(phrase);
+  return (
+    getSenses(lemma, 'noun').length <= 2 && getFrequency(lemma, 'noun') <= MAX_TECHNICAL_FREQUENCY
+  );
 }
 
 /**
@@ -62,13 +78,14 @@ export function findLexiconMatches(
   claim: string,
   passage: Passage,
   text: StudyText,
+  minScore = MIN_SCORE,
 ): LexiconMatch[] {
   const entries = findEntries(phrase);
   if (entries.length === 0) return [];
   const phraseStems = getContentStems(phrase);
   const claimStems = new Set([...getContentStems(claim)].filter((stem) => !phraseStems.has(stem)));
   const nearbyStems = getContentStems(`${passage.headings.join(' ')} ${passage.block.text}`);
-  const isTechnical = getSenses(toSingular(phrase), 'noun').length <= 2 || /^\p{Lu}/u.test(phrase);
+  const isTechnical = isTechnicalTerm(phrase) || /^\p{Lu}/u.test(phrase);
   return entries
     .map((entry): LexiconMatch => {
       const { set, member } = entry;
@@ -88,6 +105,9 @@ export function findLexiconMatches(
         (isTooAdvanced ? 1 : 0);
       return { ...entry, glossOverlapCount, score };
     })
-    .filter(({ score }) => score >= MIN_SCORE)
+    .filter(
+      ({ set, score, glossOverlapCount }) =>
+        score >= minScore && (!set.isEveryday || glossOverlapCount >= 2),
+    )
     .sort((first, second) => second.score - first.score);
 }

@@ -1,10 +1,11 @@
+import { isUsuallyCapitalized } from '../language/tagWords';
 import nlp from 'compromise/two';
 
 import type { Sentence } from '../analysis/sentences';
 import { getTermKey } from '../language/contentWords';
-import { toSingular } from '../language/inflection';
+import { isPlural, toSingular } from '../language/inflection';
 import { createWordSet, findTokenIndex, isWord, joinTokens, type Token } from '../language/tokens';
-import { getAncestors, getNounSynset, getSenses } from '../language/wordNet';
+import { getAncestors, getNounSynset, getSenses, type Sense } from '../language/wordNet';
 import { isDictionaryWord } from '../language/wordReadings';
 import { getLexiconEntries } from './lexiconMatches';
 import { getSemanticClass } from './semanticClass';
@@ -21,7 +22,7 @@ export interface Name {
 const TITLES = createWordSet(`king queen emperor empress pharaoh prince princess sir lord lady duke
   earl president general captain pope saint st. dr dr. mr mr. mrs mrs. chief tsar sultan admiral`);
 const KIND_NOUNS = createWordSet(`river sea ocean lake mountain desert island empire dynasty war
-  battle treaty act revolution age city country continent planet god kingdom state ship period`);
+  battle treaty act revolution age city country continent planet god state ship period`);
 const KIND_ALIASES: Record<string, string> = {
   mount: 'mountain',
   'mt.': 'mountain',
@@ -34,6 +35,7 @@ const KIND_ALIASES: Record<string, string> = {
   capital: 'city',
   'city-state': 'city',
   nation: 'country',
+  kingdom: 'country',
   'american state': 'state',
   'major planet': 'planet',
   'terrestrial planet': 'planet',
@@ -59,20 +61,39 @@ export function findNameEnd(tokens: readonly Token[], start: number): number {
   return isLinked && tokens[next]?.tag === 'proper' ? findNameEnd(tokens, next) : end;
 }
 
-function findDictionaryKind(name: string, hasArticle: boolean): string | null {
-  const lemma = getSenses(name, 'noun').length > 0 ? name : toSingular(name);
-  const [sense] = getSenses(lemma, 'noun');
-  if (!sense) return null;
+function findSenseKind(lemma: string, sense: Sense, hasArticle: boolean): string | null {
   const synset = getNounSynset(sense.synsetOffset);
   if (synset.words.includes(lemma.toLowerCase())) return null;
-  const kind = getAncestors(synset)
+  const [kind] = getAncestors(synset)
     .slice(1, 6)
-    .flatMap(({ words }) => words.flatMap((word) => toKind(word) ?? []))[0];
-  if (kind === 'state' && !synset.gloss.includes('United States')) return 'country';
-  if (kind && synset.isInstance) return kind;
+    .flatMap(({ words }) => words.flatMap((word) => toKind(word) ?? []));
+  if (kind && synset.isInstance)
+    return kind === 'state' && !/\ba state (in|on|of)\b/.test(synset.gloss) ? 'country' : kind;
   if (sense.fileNumber !== PERSON_FILE) return null;
   if (synset.isInstance) return hasArticle ? null : 'person';
   return hasArticle ? 'people' : null;
+}
+
+/** Returns the kind that the dictionary gives `name`. `previous` is the word before it. */
+function findDictionaryKind(name: string, previous: Token | undefined): string | null {
+  const hasArticle = isWord(previous, 'the');
+  const lemma = getSenses(name, 'noun').length > 0 ? name : toSingular(name);
+  const kinds = getSenses(lemma, 'noun').map((sense) => findSenseKind(lemma, sense, hasArticle));
+  const isCommonWord = !name.includes(' ') && !isUsuallyCapitalized(name);
+  if (isCommonWord || previous?.tag === 'number' || isWord(previous, 'degrees')) return null;
+  if (isWord(previous, 'in', 'at', 'near'))
+    return kinds.find((kind) => kind && kind !== 'person') ?? null;
+  const [kind = null] = kinds;
+  if (kind === 'people')
+    return isPlural(name) || /(ish|ese|ch)$/.test(name) || getLexiconEntries(name).length > 0
+      ? kind
+      : null;
+  const isAmbiguous =
+    kind !== 'person' &&
+    kind !== 'god' &&
+    kinds.includes('person') &&
+    previous?.tag !== 'preposition';
+  return isAmbiguous || (kind === 'country' && hasArticle && !name.includes(' ')) ? null : kind;
 }
 
 /** Returns the noun that the sentence puts beside the name: "the city of Ur", "Ra, the sun god". */
@@ -91,7 +112,10 @@ function findDescriptor(tokens: readonly Token[], start: number, end: number): s
     ({ tag }, index) => tag === 'noun' && tokens[index + 1]?.tag !== 'noun',
     end,
   );
-  return headIndex <= end + 5 ? (tokens[headIndex]?.lemma ?? null) : null;
+  const startsClause = tokens
+    .slice(headIndex + 1, headIndex + 4)
+    .find(({ tag }) => tag !== 'adverb')?.isFinite;
+  return headIndex <= end + 5 && !startsClause ? (tokens[headIndex]?.lemma ?? null) : null;
 }
 
 function findKind(tokens: readonly Token[], start: number, end: number): string | null {
@@ -100,12 +124,32 @@ function findKind(tokens: readonly Token[], start: number, end: number): string 
   const hasArticle = isWord(tokens[start - 1], 'the');
   const [first] = words;
   const ownKind = [words.at(-1), first].map((word) => toKind(word?.lower ?? '')).find(Boolean);
-  if (ownKind) return words.length > 1 ? ownKind : null;
+  if (/'m$/.test(first?.lower ?? '') || text === text.toUpperCase()) return null;
+  const kindWordIndex = words.findIndex(({ lower }) => toKind(lower) !== null);
+  const isHeadKind =
+    kindWordIndex === words.length - 1 ||
+    (kindWordIndex === 0 && (words.length === 2 || isWord(words[1], 'of')));
+  if (ownKind && !words.some((word) => isWord(word, 'of') && kindWordIndex > 0))
+    return words.length > 1 && isHeadKind ? ownKind : null;
+  if (isWord(tokens[start - 1], 'in', 'at'))
+    return (
+      toKind(findDescriptor(tokens, start, end) ?? '') ??
+      findDictionaryKind(text, tokens[start - 1])
+    );
   if (TITLES.has(first?.lower ?? '')) return words.length > 1 ? 'person' : null;
   const descriptor = findDescriptor(tokens, start, end) ?? '';
   if (toKind(descriptor)) return toKind(descriptor);
-  if (!hasArticle && getSemanticClass(descriptor) === 'person') return 'person';
-  const kind = findDictionaryKind(text, hasArticle);
+  if (
+    !hasArticle &&
+    getSemanticClass(descriptor) === 'person' &&
+    !(
+      isPlural(text) &&
+      isDictionaryWord(words.at(-1)?.lower ?? '') &&
+      !isUsuallyCapitalized(words.at(-1)?.text ?? '')
+    )
+  )
+    return 'person';
+  const kind = findDictionaryKind(text, tokens[start - 1]);
   if (kind || hasArticle) return kind;
   const isLexiconPerson = getLexiconEntries(text).some(({ set }) => set.termType === 'person');
   const isFullName = words.length > 1 && nlp(text).has('^#FirstName');
@@ -152,4 +196,21 @@ export function findNames(sentences: readonly Sentence[]): Name[] {
 export function findName(phrase: string, names: readonly Name[]): Name | undefined {
   const key = getTermKey(phrase);
   return /\p{Lu}/u.test(phrase) ? names.find(({ keys }) => keys.includes(key)) : undefined;
+}
+
+/** Returns whether `noun` can describe what `name` names: "ruler" a person, "port" a city. */
+export function isKindOfName(noun: string, { kind }: Name): boolean {
+  const isPersonal = kind === 'person' || kind === 'god' || kind === 'people';
+  return toKind(noun)
+    ? toKind(noun) === kind
+    : isPersonal === (getSemanticClass(noun) === 'person');
+}
+
+/** Returns whether two names share a word other than a title, as "Richard I" and "King Richard" do. */
+export function couldBeSamePerson(first: string, second: string): boolean {
+  const getWords = (name: string): string[] =>
+    getTermKey(name)
+      .split(' ')
+      .filter((word) => !TITLES.has(word) && !NAME_PARTICLES.has(word) && word !== 'the');
+  return getWords(first).some((word) => getWords(second).includes(word));
 }

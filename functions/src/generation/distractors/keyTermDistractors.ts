@@ -1,0 +1,119 @@
+import { createWordSet } from '../language/tokens';
+import { countShared, getContentStems, getTermKey } from '../language/contentWords';
+import { isPlural, toPlural, toSingular } from '../language/inflection';
+import { CONTRAST_SETS } from '../lexicon/lexicon';
+import type { ContrastSet } from '../lexicon/types';
+import type { KeyTerm, Knowledge } from '../terms/keyTerms';
+import { isMentioned } from '../terms/lexiconMatches';
+import { getSemanticClass, isKindOf } from '../terms/semanticClass';
+import { toDistractor } from './lexiconDistractors';
+import type { Distractor } from './types';
+
+export interface RankedDistractor extends Distractor {
+  similarity: number;
+}
+
+/** From this similarity on, two terms are the same kind of thing. */
+export const SAME_KIND_SIMILARITY = 2;
+
+const BROAD_GENERA =
+  createWordSet(`process event term structure object substance system device material
+ part place group word period stage line action movement method model unit quantity property`);
+
+function getKinds({ text, genus }: KeyTerm): string[] {
+  const termKind = getSemanticClass(text) ?? getSemanticClass(text.split(' ').at(-1) ?? '');
+  return [getSemanticClass(genus ?? ''), termKind].filter((kind) => kind !== null);
+}
+
+function getSimilarity(first: KeyTerm, second: KeyTerm): number {
+  const [firstKinds, secondKinds] = [getKinds(first), getKinds(second)];
+  const sharedKindCount = firstKinds.filter((kind) => secondKinds.includes(kind)).length;
+  const getHeadWord = ({ text }: KeyTerm): string | undefined => getTermKey(text).split(' ').at(-1);
+  const isSameSection = first.passage.headings.at(-1) === second.passage.headings.at(-1);
+  return (
+    (first.genus && first.genus === second.genus ? 3 : 0) +
+    (getHeadWord(first) === getHeadWord(second) ? 3 : 0) +
+    (firstKinds[0] && firstKinds[0] === secondKinds[0] ? 1 : 0) +
+    sharedKindCount * 0.75 +
+    (isSameSection ? 0.3 : 0) +
+    (isPlural(first.text) === isPlural(second.text) ? 0.25 : 0)
+  );
+}
+
+function isProper({ text }: KeyTerm): boolean {
+  return /^\p{Lu}\p{Ll}/u.test(text);
+}
+
+function areRelated(first: string, second: string): boolean {
+  return isKindOf(first, second) || isKindOf(second, first);
+}
+
+/** Returns the material's other key terms, most like `own` first, in the number of `answer`. */
+export function findKeyTermDistractors(
+  own: KeyTerm,
+  answer: string,
+  { keyTerms }: Knowledge,
+): RankedDistractor[] {
+  const isPerson = (term: KeyTerm): boolean => getKinds(term)[0] === 'person';
+  return keyTerms
+    .filter((other) => other !== own && other.wordClass === own.wordClass)
+    .filter((other) => isProper(other) === isProper(own) && isPerson(other) === isPerson(own))
+    .filter((other) => getTermKey(other.text) !== own.genus && other.genus !== getTermKey(own.text))
+    .filter((other) => !areRelated(own.text, other.text))
+    .map((other) => {
+      const singular = toSingular(other.text);
+      const inflected = isPlural(answer) && other.isCountable ? toPlural(singular) : singular;
+      const isFixed =
+        isProper(other) || other.wordClass !== 'noun' || isPlural(other.text) === isPlural(answer);
+      return {
+        text: isFixed ? other.text : inflected,
+        contrast: other.statement,
+        similarity: getSimilarity(own, other),
+      };
+    })
+    .sort((first, second) => second.similarity - first.similarity);
+}
+
+function getCategoryHead({ category }: ContrastSet): string {
+  return (
+    getTermKey(category.replace(/^(type|kind) of /, '').split(/ (?:of|in|for) /)[0] ?? '')
+      .split(' ')
+      .at(-1) ?? ''
+  );
+}
+
+/** Returns lexicon terms of the genus of `own`, which no contrast set holds: enzymes for "pepsin". */
+export function findGenusDistractors(
+  own: KeyTerm,
+  claim: string,
+  { text }: Knowledge,
+): Distractor[] {
+  const claimStems = getContentStems(claim);
+  const [set] = CONTRAST_SETS.filter(
+    (other) =>
+      other.termType === 'noun' && !other.isEveryday && getCategoryHead(other) === own.genus,
+  )
+    .filter(
+      (other) =>
+        !BROAD_GENERA.has(own.genus ?? '') ||
+        other.terms.filter((member) => isMentioned(member, text)).length >= 2,
+    )
+    .map((other) => ({
+      set: other,
+      score:
+        countShared(getContentStems(other.contextWords.join(' ')), text.stems) +
+        other.terms.filter((member) => isMentioned(member, text)).length,
+    }))
+    .filter(({ score }) => score >= 4)
+    .sort((first, second) => second.score - first.score)
+    .map((entry) => entry.set);
+  if (!set || isProper(own)) return [];
+  for (const stem of getContentStems(own.genus ?? '')) claimStems.delete(stem);
+  return set.terms
+    .filter(
+      (member) =>
+        countShared(getContentStems(member.gloss), claimStems) === 0 &&
+        !areRelated(own.text, member.term),
+    )
+    .map((member) => toDistractor({ set, member }, own.text, text));
+}

@@ -1,0 +1,128 @@
+import { isBold, type Sentence } from '../analysis/sentences';
+import type { StudyText } from '../analysis/studyText';
+import { capitalize, isPlural } from '../language/inflection';
+import { findMainVerbIndex, findNounPhraseEnd, removeArticle } from '../language/phrases';
+import { isSelfContained } from '../language/selfContainment';
+import { findTokenIndex, isWord, joinTokens, type Token } from '../language/tokens';
+import { findLexiconMatches } from '../terms/lexiconMatches';
+import { findName, findNameEnd, isKindOfName } from '../terms/names';
+import { getGenus, getMeaningForm, hasSuperlative, isDistinctive, isOpinion } from './meanings';
+import type { Definition } from './types';
+
+const OPENER = /^([,(–—]|--)$/;
+const CLOSER = /^([,.;:()!–—]|--)$/;
+
+/** Returns the term that ends just before `end`, with its article. */
+function readTermBefore(tokens: readonly Token[], end: number, sentence: Sentence): Token[] {
+  const start = findTokenIndex(tokens, (_, index) => {
+    const wordStart = isWord(tokens[index], 'a', 'an', 'the') ? index + 1 : index;
+    const words = tokens.slice(wordStart, end);
+    const isPhrase =
+      findNounPhraseEnd(tokens, index) === end && words.every(({ tag }) => tag !== 'determiner');
+    const isPartlyBold = isBold(words.slice(-1), sentence) && !isBold(words, sentence);
+    return index < end && (findNameEnd(tokens, wordStart) === end || (isPhrase && !isPartlyBold));
+  });
+  return tokens.slice(start, end);
+}
+
+function readDescription(tokens: readonly Token[], openerIndex: number): Token[] {
+  const start = isWord(tokens[openerIndex + 1], 'or') ? openerIndex + 2 : openerIndex + 1;
+  const end = findTokenIndex(
+    tokens,
+    ({ text }) => CLOSER.test(text),
+    Math.max(start, findNounPhraseEnd(tokens, start)),
+  );
+  const description = tokens.slice(start, end);
+  const isListItem =
+    isWord(tokens[end], ',') &&
+    (isWord(tokens[end + 1], 'and', 'or') || findNounPhraseEnd(tokens, end + 1) > end + 1);
+  const isAfterLead = isWord(tokens[0], 'using', 'in', 'during', 'with');
+  const isArticleLed = isWord(description[0], 'a', 'an', 'the');
+  const isListEnd =
+    isWord(tokens[openerIndex], ',') &&
+    description.some(
+      (token, index) =>
+        isWord(token, 'and', 'or') && isWord(description[index + 1], 'a', 'an', 'the'),
+    );
+  if (
+    (isListItem && !isAfterLead) ||
+    isListEnd ||
+    findMainVerbIndex(description) < description.length
+  )
+    return [];
+  return isArticleLed || start > openerIndex + 1 || !isWord(tokens[openerIndex], ',')
+    ? description
+    : [];
+}
+
+function getEvidence(
+  term: Token[],
+  meaning: Token[],
+  sentence: Sentence,
+  text: StudyText,
+): Definition['evidence'] | null {
+  const phrase = joinTokens(removeArticle(term));
+  const name = findName(phrase, text.names);
+  if (name) {
+    const isUnique = isWord(meaning[0], 'the')
+      ? hasSuperlative(meaning) || isDistinctive(meaning) || name.kind === 'god'
+      : meaning.some(({ tag }) => tag === 'relative');
+    return isUnique && isKindOfName(getGenus(meaning)?.lemma ?? '', name) ? 'description' : null;
+  }
+  if (!isDistinctive(meaning) && meaning.length < 3) return null;
+  const [match] = findLexiconMatches(phrase, joinTokens(meaning), sentence.passage, text);
+  return isBold(removeArticle(term), sentence) || (match?.glossOverlapCount ?? 0) >= 2
+    ? 'naming'
+    : null;
+}
+
+function findInSentence(sentence: Sentence, text: StudyText): Definition[] {
+  const { tokens, passage, source } = sentence;
+  return tokens.flatMap((token, index): Definition[] => {
+    if (!OPENER.test(token.text)) return [];
+    const term = readTermBefore(tokens, index, sentence);
+    const meaning = term.length > 0 ? readDescription(tokens, index) : [];
+    if (
+      getMeaningForm(meaning) !== 'noun_phrase' ||
+      isOpinion(meaning) ||
+      !isSelfContained(meaning)
+    )
+      return [];
+    const evidence = getEvidence(term, meaning, sentence, text);
+    if (!evidence) return [];
+    const words = removeArticle(term);
+    const isPast =
+      evidence === 'description' &&
+      tokens.some(({ verbForm }) => verbForm === 'past') &&
+      /^(person|god|people)$/.test(findName(joinTokens(words), text.names)?.kind ?? '');
+    const verb =
+      isPlural(joinTokens(words)) && isPlural(getGenus(meaning)?.text ?? '')
+        ? 'are'
+        : isPast
+          ? 'was'
+          : 'is';
+    const statement = `${capitalize(joinTokens(term))} ${verb} ${joinTokens(meaning)}.`;
+    const article = words.length < term.length ? (term[0]?.lower ?? '') : '';
+    return [
+      {
+        term: joinTokens(words),
+        article,
+        wordClass: 'noun',
+        meaning,
+        form: 'noun_phrase',
+        isPast,
+        evidence,
+        passage,
+        source,
+        statement,
+      },
+    ];
+  });
+}
+
+/** Returns the definitions that are set off beside their term: "the aorta, the largest artery". */
+export function findAppositionDefinitions(text: StudyText): Definition[] {
+  return text.sentences
+    .filter(({ isStatement }) => isStatement)
+    .flatMap((sentence) => findInSentence(sentence, text));
+}

@@ -1,0 +1,145 @@
+import { type Clause, writeStatement } from '../analysis/clauses';
+import { createBlockSpan, createSpan } from '../analysis/sentences';
+import type { StudyText } from '../analysis/studyText';
+import type { Passage } from '../blocks/classifyBlocks';
+import { splitWords } from '../language/contentWords';
+import { capitalize } from '../language/inflection';
+import {
+  isPastTense,
+  parseClauses,
+  type ParsedClause,
+  removeAsides,
+} from '../language/parseClauses';
+import { isComplete } from '../language/phrases';
+import { isSelfContained } from '../language/selfContainment';
+import { getListMarkerLength, splitSentences } from '../language/splitSentences';
+import { tagWords } from '../language/tagWords';
+import {
+  findTokenIndex,
+  isNoun,
+  isWord,
+  joinTokens,
+  type Token,
+  trimPunctuation,
+} from '../language/tokens';
+import type { Fact, Statement } from './types';
+
+export interface HistoricalDate {
+  /** As an option shows it: "1066", "AD 43", "the 1530s", "1939 to 1945". */
+  text: string;
+  /** Negative before the common era. For a range, its start. */
+  year: number;
+  precision: 'year' | 'approximate' | 'period';
+}
+
+export interface DatedEvent extends Fact {
+  date: HistoricalDate;
+  /** The event without its date; null for a timeline entry that is no full clause. */
+  clause: ParsedClause | null;
+  /** The wording of a timeline entry; null for an event from running text. */
+  entry: string | null;
+}
+
+const MONTH =
+  '(?:January|February|March|April|May|June|July|August|September|October|November|December)';
+const DAY = String.raw`(?:(?:the )?\d{1,2}(?:st|nd|rd|th)? (?:of )?${MONTH},? |${MONTH} (?:\d{1,2}(?:st|nd|rd|th)?,? |of )?)`;
+const ERA = String.raw`(?:BCE?|AD|CE|B\.C\.(?:E\.)?|A\.D\.|C\.E\.)`;
+const YEAR = String.raw`(?:${ERA} ?\d{1,4}|(?:\d{1,2},\d{3}|\d{1,5}) ?${ERA}|1\d{3}|20[0-3]\d|[3-9]\d{2})`;
+const ROUGHLY = String.raw`(?:about|around|approximately|roughly|circa|c\.?) ?`;
+const RANGE = String.raw`(?:${YEAR}|\d{1,4})(?: ?[-–] ?| (?:to|and|until) )${YEAR}`;
+const DATE = String.raw`(?<roughly>${ROUGHLY})?(?:the year )?(?:(?<range>${RANGE})|(?<decade>(?:the )?(?:early |late |mid-?)?\d{2,3}0s)|(?:early |late |the (?:spring|summer|autumn|fall|winter) of )?${DAY}?(?<year>${YEAR}))`;
+const DATE_PHRASE = new RegExp(
+  String.raw`^(?:(?:in|on|during|from|between) |(?=around|about))${DATE}$`,
+  'u',
+);
+const TIMELINE_LABEL = new RegExp(String.raw`^${DATE}(?: ?[:|–—-] | (?=\p{Lu}))`, 'u');
+const MAX_DATE_TOKEN_COUNT = 9;
+
+function toDate({ groups = {} }: RegExpExecArray): HistoricalDate {
+  const text = (groups.range ?? groups.decade ?? groups.year ?? '').replace(
+    / ?[-–] ?(?=[\dA])| (and|until) /,
+    ' to ',
+  );
+  const number = Number(/\d[\d,]*/.exec(text)?.[0].replace(',', ''));
+  const precision = groups.year ? (groups.roughly ? 'approximate' : 'year') : 'period';
+  return { text, year: /B\.?C/.test(text) ? -number : number, precision };
+}
+
+/** Returns the first date phrase of `tokens` that lies outside any embedded clause. */
+function findDatePhrase(
+  tokens: readonly Token[],
+): { date: HistoricalDate; start: number; end: number } | null {
+  const limit = findTokenIndex(tokens, ({ tag }) =>
+    ['relative', 'subordinator', 'verb'].includes(tag),
+  );
+  for (let start = 0; start < limit; start += 1) {
+    for (
+      let end = Math.min(tokens.length, start + MAX_DATE_TOKEN_COUNT);
+      end > start + 1;
+      end -= 1
+    ) {
+      const match = DATE_PHRASE.exec(joinTokens(tokens.slice(start, end)));
+      const isCount = isNoun(tokens[end]) || isWord(tokens[end], 'and', 'or', 'to', 'of', 'until');
+      const isBound = isWord(tokens[start], 'from', 'between') && !match?.groups?.range;
+      const isUnmarked =
+        isWord(tokens[start], 'around', 'about') && /^\d{3}$/.test(match?.groups?.year ?? '');
+      if (match && (!isCount || tokens[end + 1]?.isFinite) && !isBound && !isUnmarked)
+        return { date: toDate(match), start, end };
+    }
+  }
+  return null;
+}
+
+function toEvent(statement: Statement): DatedEvent[] {
+  const { clause } = statement;
+  if (!isPastTense(clause)) return [];
+  const inLead = findDatePhrase(clause.lead);
+  const found = inLead ?? findDatePhrase(clause.complement);
+  if (!found) return [];
+  const removeDate = (tokens: readonly Token[]): Token[] =>
+    trimPunctuation([...tokens.slice(0, found.start), ...tokens.slice(found.end)]);
+  const rest: Clause = inLead
+    ? { ...clause, lead: [] }
+    : { ...clause, complement: removeDate(clause.complement) };
+  const before = inLead ? [] : clause.complement.slice(0, found.start);
+  const isDangling =
+    (before.at(-1)?.tag === 'preposition' && before.length > 1) ||
+    before.some((token) => isWord(token, 'until', 'since', 'before', 'after', 'following', 'from'));
+  return isDangling ? [] : [{ ...statement, date: found.date, clause: rest, entry: null }];
+}
+
+function readTimelineEntry(passage: Passage, text: StudyText): DatedEvent[] {
+  const start = getListMarkerLength(passage.block.text);
+  const match = TIMELINE_LABEL.exec(passage.block.text.slice(start));
+  if (!match || !['exposition', 'glossary', 'table'].includes(passage.role)) return [];
+  const bodyStart = start + match[0].length;
+  const [body = ''] = passage.block.text.slice(bodyStart).split(' | ');
+  const [sentence] = splitSentences(body);
+  if (!sentence || splitWords(body).length < 2) return [];
+  const tokens = trimPunctuation(
+    removeAsides(tagWords(body.slice(sentence.start, sentence.end), { ...text, isFragment: true })),
+  );
+  if (
+    !isSelfContained(tokens) ||
+    !isComplete(tokens) ||
+    tokens.some(({ text: word }) => /^\d{4}$/.test(word))
+  )
+    return [];
+  const date = toDate(match);
+  const clauses = parseClauses(tokens);
+  const [clause = null] = clauses.length === 1 && tokens.length > 2 ? clauses : [];
+  const entry = capitalize(joinTokens(tokens));
+  const source = passage.block.table
+    ? createBlockSpan(passage)
+    : createSpan(passage, { start, end: bodyStart + sentence.end });
+  const statement = clause && isPastTense(clause) ? writeStatement(clause) : `${entry}.`;
+  return [
+    { date, clause, entry, passage, source, statement: `${capitalize(date.text)}: ${statement}` },
+  ];
+}
+
+/** Returns the events that the material dates, in running text or on a timeline. */
+export function findDatedEvents(text: StudyText, statements: readonly Statement[]): DatedEvent[] {
+  const entries = text.passages.flatMap((passage) => readTimelineEntry(passage, text));
+  return [...(entries.length >= 2 ? entries : []), ...statements.flatMap(toEvent)];
+}

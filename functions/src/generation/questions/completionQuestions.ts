@@ -1,0 +1,71 @@
+import { isBold } from '../analysis/sentences';
+import { findTermOptions } from '../distractors/termDistractors';
+import { readTerm } from '../facts/proseDefinitions';
+import { isNegated } from '../facts/statements';
+import type { Statement } from '../facts/types';
+import { getContentStems, getTermKey } from '../language/contentWords';
+import { getPredicate } from '../language/parseClauses';
+import { removeArticle } from '../language/phrases';
+import { isNoun, isWord, joinTokens, type Token } from '../language/tokens';
+import type { Knowledge } from '../terms/keyTerms';
+import { type Draft, getFactKey } from './draft';
+import { writeCompletion } from './wording';
+
+const MAX_CLAUSE_LENGTH = 24;
+const MIN_CLAIM_STEM_COUNT = 3;
+
+/** Returns the start and end index of each whole term of `tokens` that is not a list item or example. */
+function findTermRanges(tokens: readonly Token[]): [start: number, end: number][] {
+  return tokens.flatMap((token, index): [number, number][] => {
+    const previous = tokens[index - 1];
+    const isPhraseStart =
+      !previous || ['preposition', 'verb', 'relative', 'subordinator'].includes(previous.tag);
+    const term = isPhraseStart && token.tag !== 'verb' ? readTerm(tokens.slice(index)) : [];
+    const end = index + term.length;
+    const isOpen =
+      (isWord(previous, 'as', 'like', 'including') && !isWord(tokens[index - 2], 'known')) ||
+      isWord(tokens[end], ',', 'and', 'or');
+    return isNoun(term.at(-1)) && !isOpen ? [[end - removeArticle(term).length, end]] : [];
+  });
+}
+
+/** Returns sentences to complete, for key terms that no wh-question can reach. */
+export function writeCompletionDrafts(
+  statements: readonly Statement[],
+  knowledge: Knowledge,
+): Draft[] {
+  return statements.flatMap((statement) => {
+    const { clause, passage } = statement;
+    const all = [...clause.lead, ...clause.subject, ...getPredicate(clause)];
+    if (all.length > MAX_CLAUSE_LENGTH || isNegated(all)) return [];
+    return (['subject', 'complement'] as const).flatMap((part) =>
+      findTermRanges(clause[part]).flatMap(([start, end]) => {
+        const words = clause[part].slice(start, end);
+        const term = joinTokens(words);
+        const claim = joinTokens(all.filter((token) => !words.includes(token)));
+        const options = findTermOptions({ term, claim, passage }, knowledge);
+        if (
+          options?.similarity !== 'same_kind' ||
+          getContentStems(claim).size < MIN_CLAIM_STEM_COUNT
+        )
+          return [];
+        const overlapCount = options.match?.glossOverlapCount ?? 0;
+        const isIntroduced =
+          isBold(words, clause.sentence) && (part === 'complement' || overlapCount > 0);
+        if (overlapCount < 2 && !isIntroduced) return [];
+        const hasOwnArticle = /^the /.test(options.answer) || options.name !== undefined;
+        const blankStart =
+          hasOwnArticle && isWord(clause[part][start - 1], 'the') ? start - 1 : start;
+        return {
+          ...options,
+          fact: statement,
+          stem: writeCompletion(clause, part, blankStart, end),
+          factKey: isIntroduced ? `definition:${getTermKey(term)}` : getFactKey(statement),
+          form: 'completion',
+          confidence: overlapCount >= 2 ? 0.75 : 0.69,
+          set: options.match?.set,
+        };
+      }),
+    );
+  });
+}

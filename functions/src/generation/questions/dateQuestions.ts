@@ -1,0 +1,111 @@
+import { getFirstComplement } from '../analysis/derivedClauses';
+import { findDateDistractors } from '../distractors/numberDistractors';
+import type { DatedEvent } from '../facts/dates';
+import { isNegated } from '../facts/statements';
+import { getContentStems } from '../language/contentWords';
+import { findNounPhraseEnd, isComplete } from '../language/phrases';
+import { getSeededFraction } from '../language/seededRandom';
+import { isWord, joinTokens } from '../language/tokens';
+import type { Draft } from './draft';
+import { writeInvertedQuestion } from './wording';
+
+const QUESTION_WORDS = {
+  year: 'in which year',
+  approximate: 'about when',
+  period: 'when',
+} as const;
+const MAX_EVENT_OPTION_LENGTH = 80;
+
+function writeDateStem({ clause, date, entry }: DatedEvent): string | null {
+  const questionWords = QUESTION_WORDS[date.precision];
+  const quoted = entry ? `${questionWords} did this happen: “${entry}”?` : null;
+  if (!clause) return quoted;
+  const complement = getFirstComplement(clause);
+  const words = [...clause.subject, ...clause.verbGroup, ...complement];
+  const isSpecific =
+    words.some(({ text }) => /^\p{Lu}/u.test(text)) || getContentStems(joinTokens(words)).size >= 4;
+  const hasOtherDate = [...clause.lead, ...words].some(({ text }) => /^\d{3,4}s?$/.test(text));
+  const lacksArticle =
+    entry !== null &&
+    clause.subject[0]?.tag !== 'determiner' &&
+    clause.subject.at(-1)?.tag !== 'proper';
+  const object = complement.slice(0, findNounPhraseEnd(complement, 0));
+  const isObjectVague =
+    isWord(object[0], 'the') &&
+    object.length === complement.length &&
+    object.every(({ tag }) => tag !== 'proper') &&
+    object.length <= 3 &&
+    !entry &&
+    /^(first|second|last|new)$/.test(object[1]?.lower ?? '');
+  if (
+    !isSpecific ||
+    isObjectVague ||
+    hasOtherDate ||
+    lacksArticle ||
+    isNegated(clause.verbGroup) ||
+    !isComplete(words)
+  )
+    return quoted;
+  return writeInvertedQuestion(questionWords, clause, complement, true) ?? quoted;
+}
+
+/** Returns "What happened in 1066?" with other entries of the timeline as distractors. */
+function writeEventDraft(
+  event: DatedEvent,
+  events: readonly DatedEvent[],
+): Pick<Draft, 'stem' | 'answer' | 'distractors'> | null {
+  const { date, entry } = event;
+  const getDistance = (other: DatedEvent): number => Math.abs(other.date.year - date.year);
+  const distractors = events
+    .filter((other) => getDistance(other) > 0 && other.date.precision !== 'period')
+    .sort((first, second) => getDistance(first) - getDistance(second))
+    .flatMap((other) =>
+      other.entry && other.entry.length <= MAX_EVENT_OPTION_LENGTH
+        ? [{ text: other.entry, contrast: other.statement }]
+        : [],
+    );
+  if (
+    !entry ||
+    entry.length > MAX_EVENT_OPTION_LENGTH ||
+    date.precision === 'period' ||
+    distractors.length < 2
+  )
+    return null;
+  return {
+    stem: `What happened ${date.precision === 'year' ? 'in' : 'around'} ${date.text}?`,
+    answer: entry,
+    distractors,
+  };
+}
+
+/** Returns questions that ask when an event happened, or what happened at a date. */
+export function writeDateDrafts(events: readonly DatedEvent[]): Draft[] {
+  return events.flatMap((event) => {
+    const { source, date } = event;
+    const shared = {
+      fact: event,
+      factKey: `date:${date.text}:${event.entry ? source.blockIndex : ''}`,
+    };
+    const stem = writeDateStem(event);
+    const eventDraft = writeEventDraft(event, events);
+    const prefersEvent = !event.clause || getSeededFraction(event.statement) < 0.4;
+    const drafts: Draft[] = [];
+    if (stem)
+      drafts.push({
+        ...shared,
+        stem,
+        answer: date.text,
+        distractors: findDateDistractors(event, events),
+        form: 'date',
+        confidence: 0.84,
+      });
+    if (eventDraft)
+      drafts.push({
+        ...shared,
+        ...eventDraft,
+        form: 'event',
+        confidence: prefersEvent ? 0.87 : 0.8,
+      });
+    return drafts;
+  });
+}

@@ -1,0 +1,23 @@
+import { findTermOptions } from '../distractors/termDistractors';
+import { type Knowledge } from '../terms/keyTerms';
+import type { Naming } from '../facts/types';
+import { getTermKey } from '../language/contentWords';
+import type { Draft } from './draft';
+
+/** Returns questions that repeat a description and ask for its name. */
+export function writeNamingDrafts(namings: readonly Naming[], knowledge: Knowledge): Draft[] {
+  return namings.flatMap((naming) => {
+    const { term, description, request, passage } = naming;
+    const options = findTermOptions({ term, claim: description, passage }, knowledge);
+    if (!options) return [];
+    return {
+      ...options,
+      fact: naming,
+      stem: `${description} ${request}`,
+      factKey: `definition:${getTermKey(term)}`,
+      form: 'name_from_description',
+      confidence: options.similarity === 'same_kind' ? 0.85 : 0.66,
+      set: options.match?.set,
+    };
+  });
+}

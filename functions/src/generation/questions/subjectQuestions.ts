@@ -1,0 +1,118 @@
+import { getFirstComplement } from '../analysis/derivedClauses';
+import { isSubjectPlural } from '../analysis/pronouns';
+import { findTermOptions, type TermOptions } from '../distractors/termDistractors';
+import { hasSuperlative, isOpinion } from '../facts/meanings';
+import { readGivenName, readTerm } from '../facts/proseDefinitions';
+import { isNegated } from '../facts/statements';
+import type { Statement } from '../facts/types';
+import { getContentStems } from '../language/contentWords';
+import { getMainVerb, isCopular, isPastTense } from '../language/parseClauses';
+import { isComplete, removeArticle } from '../language/phrases';
+import { isSelfContained } from '../language/selfContainment';
+import { createWordSet, findTokenIndex, isWord, joinTokens, type Token } from '../language/tokens';
+import { findKeyTerm, type Knowledge } from '../terms/keyTerms';
+import { isTechnicalTerm } from '../terms/lexiconMatches';
+import { type Draft, getFactKey } from './draft';
+import { getQuestionWords, isPersonal } from './questionWords';
+import { writeQuestion } from './wording';
+
+/** Verbs whose subject matters less than what follows them. */
+const MINOR_VERBS = createWordSet(
+  'say add explain note tell ask think believe know hope want feel include seem look',
+);
+const MAX_PREDICATE_LENGTH = 20;
+
+function getNameConfidence(
+  { clause }: Statement,
+  options: TermOptions,
+  claim: readonly Token[],
+): number {
+  const stemCount = getContentStems(joinTokens(claim)).size;
+  const detailCount = claim.filter(
+    ({ tag }, index) =>
+      tag === 'number' || (tag === 'proper' && claim[index - 1]?.tag !== 'proper'),
+  ).length;
+  const isUnique = hasSuperlative(claim) || detailCount >= 1;
+  const isPlace = /^(city|country|continent|state)$/.test(options.name?.kind ?? '');
+  if (isPlace && !(hasSuperlative(claim) && isCopular(clause)) && detailCount < 2) return 0;
+  if (isUnique && stemCount >= 3) return isPersonal(options) ? 0.78 : 0.74;
+  return stemCount >= 5 && !isPlace && options.name?.kind !== 'people' ? 0.68 : 0;
+}
+
+function getConfidence(
+  statement: Statement,
+  options: TermOptions,
+  claim: readonly Token[],
+  knowledge: Knowledge,
+): number {
+  const { clause } = statement;
+  const { answer, match, name } = options;
+  const stemCount = getContentStems(joinTokens(claim)).size;
+  const overlapCount = match?.glossOverlapCount ?? 0;
+  if (overlapCount >= 2 && stemCount >= (/^(the )?\p{Lu}/u.test(answer) ? 3 : 2)) return 0.88;
+  if (name || (match && match.set.termType !== 'noun' && match.set.termType !== 'adjective'))
+    return getNameConfidence(statement, options, claim);
+  const isKeyTerm = findKeyTerm(answer, knowledge) !== undefined;
+  const isParticular =
+    isWord(clause.subject[0], 'the') &&
+    !match?.member.takesDefiniteArticle &&
+    !isKeyTerm &&
+    !isTechnicalTerm(answer);
+  if (isParticular) return 0;
+  if (overlapCount === 1 && stemCount >= 2) return stemCount >= 3 ? 0.78 : 0.7;
+  return stemCount >= 4 &&
+    (isKeyTerm || isTechnicalTerm(answer) || match?.member.takesDefiniteArticle)
+    ? 0.68
+    : 0;
+}
+
+/** Returns the predicate without a reason, and without a second predicate if it is long. */
+function getShortPredicate({ clause }: Statement): Token[] {
+  const { verbGroup, complement } = clause;
+  const whole = complement.slice(
+    0,
+    findTokenIndex(complement, (token) => isWord(token, 'because')),
+  );
+  return [
+    ...verbGroup,
+    ...(whole.length > 14 ? getFirstComplement({ ...clause, complement: whole }) : whole),
+  ];
+}
+
+/** Returns questions that ask who or what does something. */
+export function writeSubjectDrafts(
+  statements: readonly Statement[],
+  knowledge: Knowledge,
+): Draft[] {
+  return statements.flatMap((statement) => {
+    const { clause, passage } = statement;
+    const { subject, lead, verbGroup, complement } = clause;
+    const predicate = getShortPredicate(statement);
+    const claim = [...lead, ...predicate];
+    const isAskable =
+      readTerm(subject).length === subject.length &&
+      readGivenName(clause).length === 0 &&
+      predicate.length <= MAX_PREDICATE_LENGTH &&
+      isComplete(predicate) &&
+      !isNegated(verbGroup) &&
+      !isOpinion(complement) &&
+      !isWord(complement[0], 'such', 'like') &&
+      isSelfContained(claim, subject) &&
+      !MINOR_VERBS.has(getMainVerb(clause)?.lemma ?? '') &&
+      !(isWord(subject[0], 'a', 'an') && isPastTense(clause));
+    if (!isAskable) return [];
+    const term = joinTokens(removeArticle(subject));
+    const options = findTermOptions({ term, claim: joinTokens(claim), passage }, knowledge);
+    if (options?.similarity !== 'same_kind') return [];
+    const questionWords = getQuestionWords(options, isSubjectPlural(clause), joinTokens(claim));
+    return {
+      ...options,
+      fact: statement,
+      stem: writeQuestion(clause, `${questionWords} ${joinTokens(predicate)}`),
+      factKey: getFactKey(statement),
+      form: 'subject',
+      confidence: getConfidence(statement, options, claim, knowledge),
+      set: options.match?.set,
+    };
+  });
+}

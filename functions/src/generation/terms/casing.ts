@@ -1,0 +1,49 @@
+import type { StudyText } from '../analysis/studyText';
+import { capitalize } from '../language/inflection';
+import { isUsuallyCapitalized } from '../language/tagWords';
+import { isDictionaryWord, isFunctionWord } from '../language/wordReadings';
+import { getLexiconEntries, getSpellings } from './lexiconMatches';
+
+/** Returns how running text writes `phrase` after a lower-case word, if it has the phrase. */
+function findRunningForm(phrase: string, { passages }: StudyText): string | undefined {
+  const lower = phrase.toLowerCase();
+  for (const { block, role } of passages) {
+    const index = role === 'heading' ? -1 : block.text.toLowerCase().indexOf(` ${lower}`);
+    if (
+      index > 0 &&
+      /(^| )(\p{Ll}+|The),?$/u.test(block.text.slice(Math.max(0, index - 20), index))
+    ) {
+      return block.text.slice(index + 1, index + 1 + phrase.length);
+    }
+  }
+  return undefined;
+}
+
+function restoreWordCase(word: string, text: StudyText): string {
+  const lower = word.toLowerCase();
+  const titled = capitalize(lower);
+  if (isFunctionWord(lower) && word !== 'A' && word !== 'I') return lower;
+  if (
+    /^\p{Lu}{1,4}s?$|\p{Ll}\p{Lu}/u.test(word) &&
+    (word.length === 1 || !isDictionaryWord(lower) || lower.length <= 3)
+  )
+    return word;
+  const isName = text.properWords.has(titled.replace(/['’]s$/, '')) || isUsuallyCapitalized(word);
+  return isName && word !== lower ? titled : lower;
+}
+
+/** Returns `phrase`, which a heading or a list may capitalise, as running text would write it. */
+export function restoreCase(phrase: string, text: StudyText): string {
+  const [, article = '', rest = ''] = /^((?:the|an?) )?(.*)$/i.exec(phrase) ?? [];
+  const listed = getLexiconEntries(rest)
+    .flatMap(({ member }) => [...getSpellings(member), member.plural ?? ''])
+    .find((form) => form.toLowerCase() === rest.toLowerCase());
+  const words = rest.split(' ').map((word) => restoreWordCase(word, text));
+  const isFullName =
+    words.length > 1 &&
+    words.length <= 3 &&
+    words.some((word) => /^\p{Lu}\p{Ll}/u.test(word)) &&
+    /^(\p{Lu}\p{Ll}+[ '’s]*)+$/u.test(rest);
+  const running = words.length > 1 ? findRunningForm(rest, text) : undefined;
+  return article.toLowerCase() + (listed ?? running ?? (isFullName ? rest : words.join(' ')));
+}
