@@ -4,6 +4,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { getFakesUrl, PROJECT_ID } from '../environment';
+import { createFakeAppleTokenRevoker } from '../fakes/fakeAppleTokenRevoker';
 import { createFakeMediaStore, type FakeMediaStore } from '../fakes/fakeMediaStore';
 import { createFakeNotifier, type FakeNotifier } from '../fakes/fakeNotifier';
 import { createFakeReceiptVerifier } from '../fakes/fakeReceiptVerifier';
@@ -21,6 +22,7 @@ export function createDevDependencies(): DevDependencies {
     auth: getAuth(app),
     mediaStore: createFakeMediaStore(getFakesUrl()),
     notifier: createFakeNotifier(getFakesUrl()),
+    appleTokenRevoker: createFakeAppleTokenRevoker(),
     receiptVerifier: createFakeReceiptVerifier(),
   };
 }

@@ -4,6 +4,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import type { ReceiptVerifier } from './billing/receiptVerifier';
 import type { MediaStore } from './media/mediaStore';
 import type { Notifier } from './notifications/notifier';
+import type { AppleTokenRevoker } from './privacy/appleTokenRevoker';
 
 /** What an entry point hands to the functions. */
 export interface Dependencies {
@@ -12,4 +13,5 @@ export interface Dependencies {
   mediaStore: MediaStore;
   notifier: Notifier;
   receiptVerifier: ReceiptVerifier;
+  appleTokenRevoker: AppleTokenRevoker;
 }
