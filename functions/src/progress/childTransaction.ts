@@ -30,19 +30,19 @@ export interface ChildTransaction {
 }
 
 /**
- * Runs `update` in a transaction. Nothing is written when the family, the child or a document
- * that `update` updates has been deleted, so a deletion leaves no derived document behind.
+ * Runs `update` in a transaction. Returns false, having written nothing, when the family, the child
+ * or a document that `update` updates has been deleted, so a deletion leaves nothing behind.
  */
 export async function runChildTransaction(
   firestore: Firestore,
   key: ChildKey,
   update: (context: ChildTransaction) => Promise<void>,
-): Promise<void> {
+): Promise<boolean> {
   function getCollection(name: ChildCollection): CollectionReference {
     return firestore.collection(getChildCollectionPath(key, name));
   }
 
-  async function runUpdate(transaction: Transaction): Promise<void> {
+  async function runUpdate(transaction: Transaction): Promise<boolean> {
     const [family, child] = await Promise.all([
       // Read without a lock, so that progress never blocks the family's quota transactions.
       firestore
@@ -51,16 +51,20 @@ export async function runChildTransaction(
         .then(readOptionalEntity<Family>),
       transaction.get(firestore.doc(getChildPath(key))).then(readOptionalEntity<Child>),
     ]);
-    if (!family || !child) return;
+    if (!family || !child) return false;
     const read: ChildTransaction['read'] = async (name, id) =>
       readOptionalEntity(await transaction.get(getCollection(name).doc(id)));
     await update({ transaction, family, child, getCollection, read });
+    return true;
   }
 
   try {
-    await firestore.runTransaction(runUpdate, { maxAttempts: MAX_TRANSACTION_ATTEMPT_COUNT });
+    return await firestore.runTransaction(runUpdate, {
+      maxAttempts: MAX_TRANSACTION_ATTEMPT_COUNT,
+    });
   } catch (error) {
     if ((error as { code?: GrpcStatus }).code !== GrpcStatus.NOT_FOUND) throw error;
+    return false;
   }
 }
 

@@ -1,5 +1,5 @@
 import { getDayKey } from '@pagesprout/domain/calendar';
-import type { ChildKey } from '@pagesprout/domain/paths';
+import { type ChildKey, getChildCollectionPath } from '@pagesprout/domain/paths';
 import type { AttemptRecord } from '@pagesprout/domain/progressEntities';
 import { applyAttempt, getFirstAttempt } from '@pagesprout/domain/questionHistory';
 import type { Attempt, ReportedAttempt } from '@pagesprout/domain/round';
@@ -20,15 +20,14 @@ export function toAttemptRecord(
 }
 
 /** Derives an attempt's `answeredAt` and `isFirstAttempt`, and adds it to the totals once. */
-export function recordAttempt(
+export async function recordAttempt(
   firestore: Firestore,
   key: ChildKey,
   attemptId: string,
 ): Promise<void> {
-  return runChildTransaction(firestore, key, async (context) => {
-    const snapshot = await context.transaction.get(
-      context.getCollection('attempts').doc(attemptId),
-    );
+  const reference = firestore.collection(getChildCollectionPath(key, 'attempts')).doc(attemptId);
+  const isRecorded = await runChildTransaction(firestore, key, async (context) => {
+    const snapshot = await context.transaction.get(reference);
     const attempt = readOptionalEntity<ReportedAttempt & Partial<Attempt>>(snapshot);
     if (!attempt || !snapshot.createTime || attempt.answeredAt) return;
 
@@ -46,6 +45,8 @@ export function recordAttempt(
 
     await saveSummary(context, { questionId: attempt.questionId, previous: summary, next });
     const isFirstAttempt = getFirstAttempt(next)?.id === attemptId;
-    context.transaction.update(snapshot.ref, { answeredAt, isFirstAttempt });
+    context.transaction.update(reference, { answeredAt, isFirstAttempt });
   });
+  // A device that was offline can deliver an attempt after its subject has been deleted.
+  if (!isRecorded) await reference.delete();
 }

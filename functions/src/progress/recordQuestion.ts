@@ -13,12 +13,12 @@ import { readHistory, saveSummary } from './saveSummary';
  * Brings the totals up to date with a question that was created, changed or deleted.
  * `eventQuestion` may be out of date, so its state is used only when the document is gone.
  */
-export function recordQuestion(
+export async function recordQuestion(
   firestore: Firestore,
   key: ChildKey,
   eventQuestion: Question,
 ): Promise<void> {
-  return runChildTransaction(firestore, key, async (context) => {
+  await runChildTransaction(firestore, key, async (context) => {
     const { question, summary, history } = await readHistory(context, eventQuestion.id);
     const next = buildSummaryFields(
       eventQuestion.subjectId,

@@ -20,12 +20,21 @@ export function isRoundRecorded(round: StoredRound): boolean {
 }
 
 /** Counts a round once, advances the child's `lastPlayedAt`, and raises each of its flags once. */
-export function recordRound(firestore: Firestore, key: ChildKey, roundId: string): Promise<void> {
-  return runChildTransaction(firestore, key, async (context) => {
+export async function recordRound(
+  firestore: Firestore,
+  key: ChildKey,
+  roundId: string,
+): Promise<void> {
+  await runChildTransaction(firestore, key, async (context) => {
     const { transaction, child, getCollection, read } = context;
     const snapshot = await transaction.get(getCollection('rounds').doc(roundId));
     const round = readOptionalEntity<StoredRound>(snapshot);
     if (!round || !snapshot.updateTime || isRoundRecorded(round)) return;
+    // A device that was offline can deliver a round after its subject has been deleted.
+    if (!(await getCollection('subjects').doc(round.subjectId).get()).exists) {
+      transaction.delete(snapshot.ref);
+      return;
+    }
 
     const receivedAt = snapshot.updateTime.toDate();
     const reportedAt = round.endedAt ?? round.startedAt;

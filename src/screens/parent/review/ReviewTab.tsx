@@ -1,8 +1,106 @@
+import type { Question } from '@pagesprout/domain/question';
+import { sumSubjectTotals } from '@pagesprout/domain/subject';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ChildTabScreen } from '../../../components/family/ChildTabScreen';
+import { LiveContent } from '../../../components/LiveContent';
+import { FlagBanner } from '../../../components/review/FlagBanner';
+import { Text } from '../../../components/Text';
+import { MIN_TOUCH_SIZE, SCREEN_PADDING, SPACING } from '../../../config/layout';
+import { getListTotal, useQuestionFilter } from '../../../hooks/review/useQuestionFilter';
+import { useQuestions } from '../../../hooks/review/useQuestions';
+import type { PagedItems } from '../../../hooks/usePagedData';
 import type { ChildTabProps } from '../../../navigation/childTabs';
+import { ApproveAllButton } from './ApproveAllButton';
+import { EmptyQuestionList } from './EmptyQuestionList';
+import { QuestionList } from './QuestionList';
+import { ReviewFilters } from './ReviewFilters';
 
-export function ReviewTab({ child }: ChildTabProps<'Review'>): ReactElement {
-  return <ChildTabScreen child={child}>{null}</ChildTabScreen>;
+/** The loaded questions are exact and current; `total` covers those that are not loaded. */
+function formatCount({ items, hasMore }: PagedItems<Question>, total: number | undefined): string {
+  if (!hasMore) return `${items.length}`;
+  return total === undefined ? `${items.length}+` : `${Math.max(total, items.length)}`;
 }
+
+export function ReviewTab({ child, subjects, route }: ChildTabProps<'Review'>): ReactElement {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useQuestionFilter(route.params, subjects);
+  const questions = useQuestions(child.id, filter);
+  const totals = sumSubjectTotals(
+    subjects.filter(({ id }) => filter.subjectId === null || id === filter.subjectId),
+  );
+  const page = questions.data?.items.length ? questions.data : null;
+
+  const flagBanner =
+    filter.list === 'pending' && totals.flaggedCount > 0 ? (
+      <FlagBanner
+        childName={child.name}
+        flaggedCount={totals.flaggedCount}
+        onPress={() => setFilter({ ...filter, list: 'flagged', materialId: null })}
+      />
+    ) : null;
+
+  return (
+    <ChildTabScreen child={child} isScrollable={false} testID="review-screen">
+      <View style={styles.toolbar}>
+        <ReviewFilters
+          childId={child.id}
+          subjects={subjects}
+          totals={totals}
+          filter={filter}
+          onChange={setFilter}
+        />
+        <View style={[styles.summary, page && styles.filledSummary]}>
+          {page && (
+            <Text variant="secondary" color="secondary" testID="review-count">
+              {t(`review.counts.${filter.list}`, {
+                amount: formatCount(page, getListTotal(totals, filter)),
+              })}
+            </Text>
+          )}
+          <ApproveAllButton
+            child={child}
+            filter={filter}
+            isVisible={page !== null && filter.list === 'pending'}
+          />
+        </View>
+      </View>
+      {page ? (
+        <QuestionList
+          child={child}
+          questions={page.items}
+          header={flagBanner}
+          onEndReached={page.loadMore}
+        />
+      ) : (
+        <ScrollView contentContainerStyle={styles.placeholder}>
+          {flagBanner}
+          <LiveContent liveData={questions} skeletonHeights={[380, 380]}>
+            {() => (
+              <EmptyQuestionList
+                child={child}
+                subjects={subjects}
+                filter={filter}
+                onChangeFilter={setFilter}
+              />
+            )}
+          </LiveContent>
+        </ScrollView>
+      )}
+    </ChildTabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { paddingHorizontal: SCREEN_PADDING, paddingTop: SPACING.sm },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+  filledSummary: { minHeight: MIN_TOUCH_SIZE },
+  placeholder: { flexGrow: 1, gap: SPACING.md, padding: SCREEN_PADDING },
+});

@@ -1,0 +1,142 @@
+import type { Citation, MaterialSentences } from '@pagesprout/domain/contracts/review';
+import { AppError } from '@pagesprout/domain/errors';
+import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
+import type { Material, MaterialPage } from '@pagesprout/domain/material';
+import { type ChildKey, getChildCollectionPath, getChildPath } from '@pagesprout/domain/paths';
+import {
+  INITIAL_REVIEW_STATE,
+  type Question,
+  type QuestionContent,
+} from '@pagesprout/domain/question';
+import { normalizeText } from '@pagesprout/domain/text';
+import {
+  type DocumentReference,
+  FieldValue,
+  type Firestore,
+  type Query,
+} from 'firebase-admin/firestore';
+
+import { splitSentences } from '../generation/language/splitSentences';
+import { readEntities, readEntity, readOptionalEntity } from '../lib/documents';
+
+const { maxExcerptLength, maxGeneratedCountPerMaterial, maxParentWrittenCountPerMaterial } =
+  QUESTION_LIMITS;
+
+/** Extraction writes this character in place of text that it could not read. */
+const REPLACEMENT_CHARACTER = '\uFFFD';
+
+interface MaterialKey extends ChildKey {
+  materialId: string;
+}
+
+interface WrittenQuestion extends MaterialKey {
+  questionId: string;
+  citation: Citation;
+  content: QuestionContent;
+}
+
+function getMaterialReference(firestore: Firestore, key: MaterialKey): DocumentReference {
+  return firestore.collection(getChildCollectionPath(key, 'materials')).doc(key.materialId);
+}
+
+function selectWrittenQuestions(firestore: Firestore, key: MaterialKey): Query {
+  return firestore
+    .collection(getChildCollectionPath(key, 'questions'))
+    .where('materialId', '==', key.materialId)
+    .where('origin', '==', 'parent');
+}
+
+function isCitable(sentence: string): boolean {
+  return (
+    sentence.length <= maxExcerptLength &&
+    /[\p{L}\p{N}]/u.test(sentence) &&
+    !sentence.includes(REPLACEMENT_CHARACTER)
+  );
+}
+
+function getCitations({ pageNumber, text }: MaterialPage): Citation[] {
+  const sentences = text
+    .split('\n')
+    .flatMap((line) => splitSentences(line).map(({ start, end }) => line.slice(start, end)))
+    .map(normalizeText)
+    .filter(isCitable);
+  return [...new Set(sentences)].map((sourceExcerpt) => ({
+    sourcePage: pageNumber,
+    sourceExcerpt,
+  }));
+}
+
+export async function listSentences(
+  firestore: Firestore,
+  key: MaterialKey,
+): Promise<MaterialSentences> {
+  const materialReference = getMaterialReference(firestore, key);
+  const [material, pages, writtenQuestions] = await Promise.all([
+    materialReference.get(),
+    materialReference.collection('pages').orderBy('pageNumber').get(),
+    selectWrittenQuestions(firestore, key).get(),
+  ]);
+  readEntity(material);
+  return {
+    citations: readEntities<MaterialPage>(pages).flatMap(getCitations),
+    remainingCount: maxParentWrittenCountPerMaterial - writtenQuestions.size,
+  };
+}
+
+/** Creates a pending question that cites a sentence of the material. */
+export async function writeQuestion(firestore: Firestore, input: WrittenQuestion): Promise<void> {
+  const { childId, materialId, questionId, citation, content } = input;
+  const materialReference = getMaterialReference(firestore, input);
+  const pageReference = materialReference.collection('pages').doc(`${citation.sourcePage}`);
+  const reference = firestore.doc(`${getChildCollectionPath(input, 'questions')}/${questionId}`);
+
+  await firestore.runTransaction(async (transaction) => {
+    readEntity(await transaction.get(firestore.doc(getChildPath(input))));
+    const { subjectId } = readEntity<Material>(await transaction.get(materialReference));
+    const subjects = firestore.collection(getChildCollectionPath(input, 'subjects'));
+    readEntity(await transaction.get(subjects.doc(subjectId)));
+
+    const page = readOptionalEntity<MaterialPage>(await transaction.get(pageReference));
+    if (!page || !normalizeText(page.text).includes(citation.sourceExcerpt)) {
+      throw new AppError(
+        'excerpt_not_on_page',
+        `sourceExcerpt is not on sourcePage ${citation.sourcePage}`,
+      );
+    }
+
+    const writtenQuestions = readEntities<Question>(
+      await transaction.get(selectWrittenQuestions(firestore, input)),
+    );
+    const updatedAt = FieldValue.serverTimestamp();
+    const existingQuestion = writtenQuestions.find((question) => question.id === questionId);
+    if (existingQuestion) {
+      // The parent may have changed the text before repeating a request whose response was lost.
+      if (existingQuestion.status !== 'pending' || existingQuestion.editedByParent) {
+        throw new AppError('question_changed', `Question ${questionId} has since been changed`);
+      }
+      const revision = existingQuestion.revision + 1;
+      transaction.update(reference, { ...content, ...citation, revision, updatedAt });
+      return;
+    }
+    if (writtenQuestions.length >= maxParentWrittenCountPerMaterial) {
+      throw new AppError(
+        'written_limit_reached',
+        `Material ${materialId} has ${writtenQuestions.length} questions with origin parent`,
+      );
+    }
+
+    const fields: Omit<Question, 'id' | 'updatedAt'> = {
+      ...INITIAL_REVIEW_STATE,
+      ...content,
+      ...citation,
+      sourceBounds: [],
+      childId,
+      subjectId,
+      materialId,
+      origin: 'parent',
+      position: maxGeneratedCountPerMaterial + writtenQuestions.length,
+      createdAt: new Date(),
+    };
+    transaction.create(reference, { ...fields, updatedAt });
+  });
+}

@@ -1,0 +1,39 @@
+import type { Question, QuestionContent } from '@pagesprout/domain/question';
+import { useCallback, useMemo } from 'react';
+
+import { useChildScope } from '../../context/ParentContext';
+import {
+  QUESTION_PAGE_SIZE,
+  type QuestionFilter,
+  watchQuestion,
+  watchQuestions,
+} from '../../services/review/questionService';
+import { editQuestion } from '../../services/review/reviewService';
+import { type Action, useAction } from '../useAction';
+import { type LiveData, useLiveData } from '../useLiveData';
+import { type PagedItems, usePagedData } from '../usePagedData';
+
+export function useQuestions(
+  childId: string,
+  { list, subjectId, materialId }: QuestionFilter,
+): LiveData<PagedItems<Question>> {
+  const scope = useChildScope(childId);
+  return usePagedData(
+    useCallback(
+      (maxCount) => watchQuestions(scope, { list, subjectId, materialId }, maxCount),
+      [scope, list, subjectId, materialId],
+    ),
+    QUESTION_PAGE_SIZE,
+  );
+}
+
+export function useQuestion(childId: string, questionId: string): LiveData<Question> {
+  const scope = useChildScope(childId);
+  return useLiveData(useMemo(() => watchQuestion(scope, questionId), [scope, questionId]));
+}
+
+/** Saves an edit of the revision that `question` has. */
+export function useEditQuestion(question: Question): Action<[QuestionContent]> {
+  const scope = useChildScope(question.childId);
+  return useAction((content: QuestionContent) => editQuestion(scope, question, content));
+}

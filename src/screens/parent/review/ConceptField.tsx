@@ -1,0 +1,67 @@
+import type { QuestionContent } from '@pagesprout/domain/question';
+import { getComparisonKey } from '@pagesprout/domain/text';
+import { type ReactElement, useState } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { ChoiceSheet } from '../../../components/ChoiceSheet';
+import { FormTextField } from '../../../components/FormTextField';
+import { IconButton } from '../../../components/IconButton';
+import { useConceptTags } from '../../../hooks/progress/useConcepts';
+
+interface ConceptFieldProps {
+  childId: string;
+  subjectId: string;
+}
+
+function ConceptSheet({
+  childId,
+  subjectId,
+  onClose,
+}: ConceptFieldProps & { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { control, setValue } = useFormContext<QuestionContent>();
+  const conceptKey = getComparisonKey(useWatch({ control, name: 'concept' }));
+  const tags = useConceptTags(childId, subjectId).data ?? [];
+  return (
+    <ChoiceSheet
+      title={t('review.editor.chooseConcept')}
+      choices={tags.map((tag) => ({ value: tag, label: tag }))}
+      selectedValue={tags.find((tag) => getComparisonKey(tag) === conceptKey) ?? ''}
+      onSelect={(tag) => setValue('concept', tag, { shouldDirty: true, shouldValidate: true })}
+      onClose={onClose}
+    />
+  );
+}
+
+/** The concept of the enclosing question form: typed, or chosen from the subject's tags. */
+export function ConceptField(subjectKey: ConceptFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { control } = useFormContext<QuestionContent>();
+  const [isChoosing, setIsChoosing] = useState(false);
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="concept"
+        label={t('review.editor.concept')}
+        hint={t('review.editor.conceptHint')}
+        returnKeyType="done"
+        testID="editor-concept"
+        trailing={
+          <IconButton
+            icon="chevron-down"
+            color="secondary"
+            label={t('review.editor.chooseConcept')}
+            onPress={() => {
+              Keyboard.dismiss();
+              setIsChoosing(true);
+            }}
+          />
+        }
+      />
+      {isChoosing && <ConceptSheet {...subjectKey} onClose={() => setIsChoosing(false)} />}
+    </>
+  );
+}

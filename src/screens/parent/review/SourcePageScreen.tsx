@@ -1,0 +1,71 @@
+import type { Question } from '@pagesprout/domain/question';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '../../../components/Card';
+import { PendingScreen } from '../../../components/PendingScreen';
+import { HighlightedText } from '../../../components/review/HighlightedText';
+import { SourceExcerpt } from '../../../components/review/SourceExcerpt';
+import { ZoomablePage } from '../../../components/review/ZoomablePage';
+import { Screen } from '../../../components/Screen';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { Text } from '../../../components/Text';
+import { SPACING } from '../../../config/layout';
+import { useQuestion } from '../../../hooks/review/useQuestions';
+import { useSourcePage } from '../../../hooks/review/useSources';
+import type { ParentScreenProps } from '../../../navigation/parentStack';
+
+const SKELETON_HEIGHTS = [480];
+
+function SourcePage({ question }: { question: Question }): ReactElement {
+  const { t } = useTranslation();
+  const { childId, materialId, sourcePage, sourceExcerpt, sourceBounds } = question;
+  const page = useSourcePage(childId, materialId, sourcePage);
+  const [hasImageFailed, setHasImageFailed] = useState(false);
+  const header = <ScreenHeader title={t('review.card.page', { page: sourcePage })} />;
+
+  if (page.status !== 'ready') {
+    return <PendingScreen liveData={page} header={header} skeletonHeights={SKELETON_HEIGHTS} />;
+  }
+
+  const { text, image } = page.data;
+  const excerpt = <SourceExcerpt pageNumber={sourcePage} excerpt={sourceExcerpt} surface="card" />;
+  if (image && !hasImageFailed) {
+    return (
+      <Screen header={header} isScrollable={false} footer={sourceBounds.length === 0 && excerpt}>
+        <ZoomablePage
+          {...image}
+          highlights={sourceBounds}
+          label={t('review.page.image', { excerpt: sourceExcerpt })}
+          onError={() => setHasImageFailed(true)}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header}>
+      <Text variant="secondary" color="secondary">
+        {t('review.page.textOnly')}
+      </Text>
+      <Card style={styles.text}>
+        {text.split('\n').map((line, index) => (
+          <HighlightedText key={index} text={line} phrase={sourceExcerpt} />
+        ))}
+      </Card>
+    </Screen>
+  );
+}
+
+/** The original page of a question, or the page's text when no image of it can be shown. */
+export function SourcePageScreen({ route }: ParentScreenProps<'SourcePage'>): ReactElement {
+  const question = useQuestion(route.params.childId, route.params.questionId);
+  if (question.status !== 'ready') {
+    return <PendingScreen liveData={question} skeletonHeights={SKELETON_HEIGHTS} />;
+  }
+  return <SourcePage question={question.data} />;
+}
+
+const styles = StyleSheet.create({
+  text: { gap: SPACING.sm },
+});
