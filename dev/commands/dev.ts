@@ -25,7 +25,7 @@ runCommand(async () => {
   if (options['backend-only']) return new Promise(() => {});
 
   console.log('Seeding the demo family…');
-  const { email, password } = await seedDemoFamily();
+  const { email, password } = await seedDemoFamily('parent@example.com');
   setInterval(() => runScheduledFunctions().catch(console.error), SCHEDULE_INTERVAL_MS);
   console.log(`\nOpen ${getPreviewUrl()} and sign in as ${email} with password ${password}\n`);
   await once(startInteractiveExpo(options.lan ? 'lan' : 'localhost'), 'exit');
