@@ -1,3 +1,6 @@
+import { addMonths } from 'date-fns/addMonths';
+import { parseISO } from 'date-fns/parseISO';
+
 import { getMonthKey } from './calendar';
 import type { Family, Tier } from './family';
 
@@ -38,4 +41,9 @@ export function getUploadQuota(family: Family, now: Date): UploadQuota {
   const usedCount =
     uploadPeriod === 'month' ? getMonthUploadCount(family, now) : family.uploadUsage.lifetimeCount;
   return { usedCount, maxCount: maxUploadCount, period: uploadPeriod };
+}
+
+/** Returns the first day of the family's next month, as a date in the device's time zone. */
+export function getUploadResetDate({ timeZone }: Family, now: Date): Date {
+  return addMonths(parseISO(getMonthKey(now, timeZone)), 1);
 }

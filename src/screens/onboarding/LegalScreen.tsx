@@ -18,7 +18,11 @@ export function LegalScreen({ route }: { route: { params: LegalParams } }): Reac
   const { t } = useTranslation();
   const { title, sections } = t(`accounts.legal.${route.params.document}`, { returnObjects: true });
   return (
-    <Screen header={<ScreenHeader title={title} />} hasOfflineBanner={false} testID="legal-screen">
+    <Screen
+      header={<ScreenHeader title={title} leadingAction="close" />}
+      hasOfflineBanner={false}
+      testID="legal-screen"
+    >
       {Object.values(sections).map(({ heading, body }) => (
         <Card key={heading} style={styles.section}>
           <Text variant="bodyStrong" role="heading">
