@@ -1,5 +1,5 @@
 import { getCentreX, getCentreY, getHeight, getUnion } from '../../geometry';
-import { getMedian } from '../../sequences';
+import { getAdjacentPairs, getMedian } from '../../sequences';
 import type { Box } from '../../types';
 import type { Component } from '../image/components';
 import { getSum } from '../statistics';
@@ -29,7 +29,7 @@ export interface PageGeometry {
 const MAX_GAP_RATIO = 2.2;
 const MIN_CHAIN_LENGTH = 3;
 /** A chain whose letters stray further than this from their neighbours is texture, not text. */
-const MAX_ROUGHNESS = 0.14;
+const MAX_ROUGHNESS = 0.12;
 
 /** Returns the bounding box of `component` in the frame that is turned by `radians`. */
 function getRotatedBox(component: Component, radians: number): Box {
@@ -50,18 +50,22 @@ function getRotatedBox(component: Component, radians: number): Box {
   return box;
 }
 
-/** Returns how far `edge` moves from each letter of `chain` to the next, in letter heights. */
-function getEdgeSteps(chain: readonly Box[], edge: 'top' | 'bottom'): number[] {
-  return chain
-    .slice(1)
-    .map((letter, index) => Math.abs(letter[edge] - chain[index]![edge]) / getHeight(letter));
+/** Returns how far `getY` moves from each letter of `chain` to the next, in letter heights. */
+function getSteps(chain: readonly Box[], getY: (letter: Box) => number): number[] {
+  return getAdjacentPairs(chain).map(
+    ([previous, next]) =>
+      Math.abs(getY(next) - getY(previous)) / Math.max(getHeight(previous), getHeight(next)),
+  );
 }
+
+const getTop = (box: Box): number => box.top;
+const getBottom = (box: Box): number => box.bottom;
 
 function isTextChain(chain: readonly Box[]): boolean {
   if (chain.length < MIN_CHAIN_LENGTH) return false;
-  return (
-    Math.min(getMedian(getEdgeSteps(chain, 'top')), getMedian(getEdgeSteps(chain, 'bottom'))) <=
-    MAX_ROUGHNESS
+  // Letters share a baseline; digits and operators share a centre line.
+  return [getTop, getBottom, getCentreY].some(
+    (getY) => getMedian(getSteps(chain, getY)) <= MAX_ROUGHNESS,
   );
 }
 
@@ -96,9 +100,9 @@ export function findTextChains(
 
 /** Latin text has more ascenders than descenders, so its lower edge is the smoother one. */
 export function isProbablyUpsideDown({ chains }: TextChains): boolean {
-  const countSteps = (edge: 'top' | 'bottom'): number =>
-    getSum(chains.map((chain) => getEdgeSteps(chain, edge).filter((step) => step > 0.18).length));
-  return countSteps('bottom') > 1.1 * countSteps('top');
+  const countSteps = (getY: (letter: Box) => number): number =>
+    getSum(chains.map((chain) => getSteps(chain, getY).filter((step) => step > 0.16).length));
+  return countSteps(getBottom) > 1.1 * countSteps(getTop);
 }
 
 export function turnUpsideDown({ radians, chains, letterHeight }: TextChains): TextChains {

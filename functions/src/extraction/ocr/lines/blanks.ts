@@ -1,8 +1,17 @@
-import { getCentreY, getHeight, getOverlapX, getWidth } from '../../geometry';
+import {
+  containsCentre,
+  getCentreX,
+  getCentreY,
+  getHeight,
+  getOverlapX,
+  getWidth,
+} from '../../geometry';
 import { getLast, splitIntoRuns } from '../../sequences';
 import type { Box } from '../../types';
-import { getCoverage, mergeComponents, type Component } from '../image/components';
-import type { Glyph, LineMetrics } from './textLines';
+import { getCoverage, mergeComponents, type Component, type PixelRun } from '../image/components';
+import { findMinimum } from '../statistics';
+import { isPrintedGlyph, type Glyph, type LineMetrics } from './glyphs';
+import type { SeparatedInk } from './rules';
 
 const MIN_LEADER_DOT_COUNT = 5;
 
@@ -15,32 +24,61 @@ export function isAnswerLine(rule: Box, letters: readonly Box[], letterHeight: n
   );
 }
 
-/** Matches an empty rectangle. Four straight, unbroken sides tell it from "0", "D", "n" and "u". */
-function isEmptyBox(glyph: Component, { ascent }: LineMetrics): boolean {
+/** Returns the city-block distance from each corner of the box of `glyph` to its nearest pixel. */
+function getCornerDistances({ left, top, right, bottom, runs }: Component): number[] {
+  const getDistance = (measure: (run: PixelRun) => number): number =>
+    measure(findMinimum(runs, measure)!);
+  return [
+    getDistance(({ y, start }) => start - left + (y - top)),
+    getDistance(({ y, end }) => right - end + (y - top)),
+    getDistance(({ y, start }) => start - left + (bottom - 1 - y)),
+    getDistance(({ y, end }) => right - end + (bottom - 1 - y)),
+  ];
+}
+
+/** Matches a hollow rectangle. Square corners and four unbroken sides tell it from "o", "D", "n" and "u". */
+function isHollowBox(glyph: Component): boolean {
   const [width, height] = [getWidth(glyph), getHeight(glyph)];
-  if (height < 0.6 * ascent || width < 0.8 * height) return false;
+  if (width < 0.8 * height || height < 8) return false;
   const { left, top, right, bottom } = glyph;
   const inset = 0.24 * height;
-  const interior = {
+  const inner = {
     left: left + inset,
     top: top + inset,
     right: right - inset,
     bottom: bottom - inset,
   };
-  if (getCoverage(glyph, interior) > 0.02) return false;
+  if (getCoverage(glyph, inner) > 0.02 || Math.max(...getCornerDistances(glyph)) > 0.16 * height)
+    return false;
+  const [x, y] = [Math.floor(getCentreX(glyph)), Math.floor(getCentreY(glyph))];
+  const sides = [
+    { left: x, right: x + 1, top, bottom: inner.top },
+    { left: x, right: x + 1, top: inner.bottom, bottom },
+    { top: y, bottom: y + 1, left, right: inner.left },
+    { top: y, bottom: y + 1, left: inner.right, right },
+  ];
+  return sides.every((side) => getCoverage(glyph, side) > 0);
+}
 
-  const side = Math.max(2, 0.1 * height);
-  const fractions = [0, 0.25, 0.5, 0.75, 1];
-  return fractions.every((fractionX) =>
-    fractions.every((fractionY) => {
-      const isOnBorder = fractionX % 1 === 0 || fractionY % 1 === 0;
-      const [x, y] = [left + fractionX * (width - side), top + fractionY * (height - side)];
-      return (
-        !isOnBorder ||
-        getCoverage(glyph, { left: x, top: y, right: x + side, bottom: y + side }) >= 0.22
-      );
-    }),
-  );
+/** Returns the empty answer boxes of a page that are too large to be linked as letters. */
+export function findAnswerBoxes(
+  { pieces, frames }: SeparatedInk,
+  letterHeight: number,
+): Component[] {
+  return [...pieces, ...frames].filter((box) => {
+    const isSized =
+      getHeight(box) > 1.7 * letterHeight &&
+      getHeight(box) < 6 * letterHeight &&
+      getWidth(box) < 14 * letterHeight;
+    return (
+      isSized &&
+      isHollowBox(box) &&
+      !pieces.some(
+        (piece) =>
+          piece !== box && getHeight(piece) > 0.5 * letterHeight && containsCentre(box, piece),
+      )
+    );
+  });
 }
 
 function isOnBaseline(glyph: Box, { baseline, ascent }: LineMetrics): boolean {
@@ -65,7 +103,7 @@ export function extractBlanks(glyphs: readonly Glyph[], metrics: LineMetrics): G
     const isBlank = isOnBaseline(first, metrics)
       ? group.length >= MIN_LEADER_DOT_COUNT ||
         group.some((glyph) => getWidth(glyph) > 0.8 * metrics.ascent)
-      : !first.fraction && isEmptyBox(first, metrics);
+      : isPrintedGlyph(first) && getHeight(first) > 0.6 * metrics.ascent && isHollowBox(first);
     return isBlank ? { ...mergeComponents(group), symbol: '____' as const } : group;
   });
 }

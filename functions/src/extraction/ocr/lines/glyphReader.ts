@@ -1,14 +1,17 @@
-import { getUnion } from '../../geometry';
+import { getUnion, getWidth } from '../../geometry';
 import type { Box } from '../../types';
 import type { InkMap } from '../image/inkMap';
 import { getSum } from '../statistics';
 import type { TesseractPool } from '../tesseractPool';
+import type { Glyph, LineMetrics, TextLine } from './glyphs';
 import { renderLineImage } from './lineImage';
-import type { Glyph, LineMetrics } from './textLines';
 import { alignWords } from './wordAlignment';
 
 /** Stands for text that is on the page but could not be read with certainty. */
 export const UNREADABLE_TEXT = '\uFFFD';
+
+/** The confidence of a symbol that its shape identifies. */
+export const SHAPE_CONFIDENCE = 95;
 
 export interface LineWord extends Box {
   text: string;
@@ -16,6 +19,10 @@ export interface LineWord extends Box {
   confidence: number;
   /** From left to right; never empty. */
   glyphs: Glyph[];
+}
+
+export interface ReadLine extends TextLine {
+  words: LineWord[];
 }
 
 export interface ReadOptions {
@@ -36,7 +43,7 @@ export function createWord(text: string, confidence: number, glyphs: Glyph[]): L
 
 /** Creates a word that was identified or verified by its shape. */
 export function createCertainWord(text: string, glyphs: Glyph[]): LineWord {
-  return createWord(text, 95, glyphs);
+  return createWord(text, SHAPE_CONFIDENCE, glyphs);
 }
 
 /** The returned reader rejects with the reason of `signal` once that is aborted. */
@@ -61,11 +68,17 @@ export function createGlyphReader(
   };
 }
 
-/** Returns the mean confidence of the characters of `words`. */
+/** Returns the mean confidence of `words`, weighted by their width. */
 export function getMeanConfidence(words: readonly LineWord[]): number {
-  const characterCount = getSum(words.map(({ text }) => text.length));
   return (
-    getSum(words.map(({ text, confidence }) => text.length * confidence)) /
-    Math.max(1, characterCount)
+    getSum(words.map((word) => getWidth(word) * word.confidence)) /
+    Math.max(1, getSum(words.map(getWidth)))
   );
+}
+
+/** Returns the words of `lines` apart from blanks and bullets. */
+export function getPrintedWords(lines: readonly ReadLine[]): LineWord[] {
+  return lines
+    .flatMap((line) => line.words)
+    .filter((word) => word.glyphs.some((glyph) => !glyph.symbol));
 }

@@ -3,24 +3,34 @@ import { getMedian, getQuantile } from '../../sequences';
 import type { StraightPage } from '../geometry/straightenPage';
 import { getPeakLevel } from '../image/components';
 import { sampleImage, type RawGreyImage } from '../image/greyImage';
-import type { TextLine } from './textLines';
+import { getSum } from '../statistics';
+import { isPrintedGlyph, type TextLine } from './glyphs';
 
 /** Lines fainter than this fraction of the page's text are show-through or the grain of a table. */
 const MIN_RELATIVE_CONTRAST = 0.42;
 const MAX_SURROUND_FRACTION = 0.13;
-const MIN_LONG_LINE_GLYPH_COUNT = 8;
+/** In ascents. */
+const MIN_LONG_LINE_WIDTH = 7;
 
-/** Counts the letter-sized glyphs that stand on the baseline of `line`. Texture has few. */
-export function countStandingGlyphs({ glyphs, baseline, ascent }: TextLine): number {
-  return glyphs.filter(
-    (glyph) => Math.abs(glyph.bottom - baseline) <= 0.1 * ascent && getHeight(glyph) > 0.5 * ascent,
-  ).length;
+/** Returns the width, in ascents, of the letters that stand on the baseline of `line`. Texture has few. */
+export function getStandingWidth({ glyphs, baseline, ascent }: TextLine): number {
+  const standing = glyphs.filter(
+    (glyph) =>
+      glyph.bottom > baseline - 0.1 * ascent &&
+      glyph.bottom < baseline + 0.35 * ascent &&
+      getHeight(glyph) > 0.5 * ascent &&
+      getWidth(glyph) < 6 * ascent,
+  );
+  return getSum(standing.map(getWidth)) / ascent;
 }
 
 /** Returns whether `line` is surely text by its shape, whether or not it can be read. */
 export function isLongTextLine(line: TextLine): boolean {
-  const standingCount = countStandingGlyphs(line);
-  return standingCount >= MIN_LONG_LINE_GLYPH_COUNT && standingCount >= 0.6 * line.glyphs.length;
+  const width = getStandingWidth(line);
+  return (
+    width >= MIN_LONG_LINE_WIDTH &&
+    width * line.ascent >= 0.8 * getSum(line.glyphs.filter(isPrintedGlyph).map(getWidth))
+  );
 }
 
 /** Returns the ink level between and around the letters of `line`, which is near 0 on paper but not on cloth, wood or a picture. */

@@ -4,7 +4,7 @@ import { getLevelQuantile } from '../image/filters';
 import { createGreyImage, fromSharp, toSharp, type RawGreyImage } from '../image/greyImage';
 import type { InkMap } from '../image/inkMap';
 import { clamp } from '../statistics';
-import type { LineMetrics } from './textLines';
+import type { LineMetrics } from './glyphs';
 
 const E = (k: string, d: number): number => Number(process.env[k] ?? d);
 /** The input height of Tesseract's English model, which spares it a second resampling. */

@@ -3,7 +3,7 @@ import { getAdjacentPairs, getMedian, getQuantile, splitIntoRuns } from '../../s
 import type { Box } from '../../types';
 import { getSum } from '../statistics';
 import { createWord, getMeanConfidence, type GlyphReader, type LineWord } from './glyphReader';
-import { isPrintedGlyph, type LineMetrics, type TextLine } from './textLines';
+import { isPrintedGlyph, type LineMetrics, type TextLine } from './glyphs';
 
 const RETRY_WIDTH_SCALE = Number(process.env.RS ?? 1.1);
 const DOUBTFUL_CONFIDENCE = Number(process.env.DC ?? 85);

@@ -19,7 +19,7 @@ export interface SeparatedInk {
   /** The rules of tables and frames. */
   horizontalRules: Box[];
   verticalRules: Box[];
-  frames: Box[];
+  frames: Component[];
 }
 
 /** Lengths in letter heights. */

@@ -6,33 +6,14 @@ import {
   getUnion,
   getWidth,
 } from '../../geometry';
-import { getMedian, getQuantile, sortBy } from '../../sequences';
+import { sortBy } from '../../sequences';
 import type { Box } from '../../types';
 import { chainLetters } from '../geometry/letterChains';
-import { mergeComponents, type Component } from '../image/components';
-import { extractFractions, type StackedFraction } from '../maths/fractions';
+import { extractFractions } from '../maths/fractions';
 import { findMinimum } from '../statistics';
-import { extractBlanks, isAnswerLine, isBullet } from './blanks';
+import { extractBlanks, findAnswerBoxes, isAnswerLine, isBullet } from './blanks';
+import { measureLine, stackGlyphs, type Glyph, type TextLine } from './glyphs';
 import type { SeparatedInk } from './rules';
-
-/** Components that lie above one another in a line, such as the parts of "i" or "÷". */
-export interface Glyph extends Component {
-  /** Set on a glyph that its shape alone identifies. Tesseract is not shown these. */
-  symbol?: '____' | '•';
-  /** Set on a stacked fraction. Tesseract is shown its two parts separately. */
-  fraction?: StackedFraction;
-}
-
-export interface LineMetrics {
-  baseline: number;
-  /** The height of the line's tall letters above the baseline. */
-  ascent: number;
-}
-
-export interface TextLine extends Box, LineMetrics {
-  /** From left to right. */
-  glyphs: Glyph[];
-}
 
 /** Lengths in letter heights. */
 const MIN_LETTER_HEIGHT = 0.55;
@@ -40,28 +21,6 @@ const MAX_GAP_RATIO = 2;
 /** Lengths in ascents. */
 const MAX_JOIN_GAP = 1.9;
 const MIN_MARK_SIZE = 0.08;
-
-export const isPrintedGlyph = (glyph: Glyph): boolean => !glyph.symbol && !glyph.fraction;
-
-export function measureLine(letters: readonly Box[]): LineMetrics {
-  const tallHeight = getQuantile(letters.map(getHeight), 0.8);
-  const isTall = (letter: Box): boolean => getHeight(letter) >= 0.82 * tallHeight;
-  const tallTop = Math.min(...letters.filter(isTall).map(({ top }) => top));
-  // Operators are smaller than any letter, and exponents are small but reach higher.
-  const standing = letters.filter(
-    (letter) => isTall(letter) || (getHeight(letter) >= 0.62 * tallHeight && letter.top > tallTop),
-  );
-  const baseline = getQuantile(
-    standing.map(({ bottom }) => bottom),
-    0.45,
-  );
-  const heights = standing.map(({ top }) => baseline - top);
-  const minTallHeight = 0.85 * getQuantile(heights, 0.94);
-  return {
-    baseline,
-    ascent: Math.max(1, getMedian(heights.filter((height) => height >= minTallHeight))),
-  };
-}
 
 /** Returns the distance from `line` to a dot, accent or dash, or infinity when out of reach. */
 function getMarkDistance(line: TextLine, mark: Box): number {
@@ -71,21 +30,6 @@ function getMarkDistance(line: TextLine, mark: Box): number {
   const gap = Math.max(0, -getOverlapX(line, mark)) / line.ascent;
   const reach = getWidth(mark) > 0.3 * line.ascent ? MAX_GAP_RATIO : 0.9;
   return gap > reach ? Infinity : gap + Math.abs(offset - 0.5);
-}
-
-export function stackGlyphs(pieces: readonly Glyph[]): Glyph[] {
-  const glyphs: Glyph[] = [];
-  for (const piece of sortBy(pieces, ({ left }) => left)) {
-    const previous = glyphs.at(-1);
-    const isStacked =
-      previous &&
-      isPrintedGlyph(previous) &&
-      isPrintedGlyph(piece) &&
-      getOverlapX(previous, piece) > 0.6 * Math.min(getWidth(previous), getWidth(piece));
-    if (isStacked) glyphs[glyphs.length - 1] = mergeComponents([previous, piece]);
-    else glyphs.push(piece);
-  }
-  return glyphs;
 }
 
 function createLine(letters: Glyph[]): TextLine {
@@ -144,17 +88,20 @@ function finishLine(line: TextLine): TextLine {
 }
 
 /** Groups the ink of a level page into text lines. A wide gap, as between table cells, ends a line. */
-export function findTextLines(
-  { pieces, freeRules }: SeparatedInk,
-  letterHeight: number,
-): TextLine[] {
-  const glyphs = extractFractions(pieces, letterHeight);
+export function findTextLines(ink: SeparatedInk, letterHeight: number): TextLine[] {
+  const answerBoxes = findAnswerBoxes(ink, letterHeight);
+  const glyphs = extractFractions(
+    ink.pieces.filter((piece) => !answerBoxes.includes(piece)),
+    letterHeight,
+  );
   const isLetter = (glyph: Glyph): boolean => getHeight(glyph) >= MIN_LETTER_HEIGHT * letterHeight;
   const letters = glyphs.filter(isLetter);
-  const answerLines = freeRules
-    .filter((rule) => isAnswerLine(rule, letters, letterHeight))
-    .map((rule): Glyph => ({ ...rule, symbol: '____' }));
-  const marks = [...glyphs.filter((glyph) => !isLetter(glyph)), ...answerLines];
+  const answerLines = ink.freeRules.filter((rule) => isAnswerLine(rule, letters, letterHeight));
+  const blanks = [...answerLines, ...answerBoxes].map((blank): Glyph => ({
+    ...blank,
+    symbol: '____',
+  }));
+  const marks = [...glyphs.filter((glyph) => !isLetter(glyph)), ...blanks];
   const bridges = marks.filter((mark) => getWidth(mark) > 0.35 * letterHeight);
 
   const chains = chainLetters(letters, MAX_GAP_RATIO, bridges).map(createLine);

@@ -5,13 +5,14 @@ import {
   createCertainWord,
   createWord,
   getMeanConfidence,
+  SHAPE_CONFIDENCE,
   UNREADABLE_TEXT,
   type GlyphReader,
   type LineWord,
 } from '../lines/glyphReader';
-import type { Glyph, LineMetrics } from '../lines/textLines';
+import type { Glyph, LineMetrics } from '../lines/glyphs';
 import { getGlyphRoles, type GlyphRole } from './glyphRoles';
-import { readExponent, readOperand } from './operands';
+import { readExponent, readOperand, type Reading } from './operands';
 
 /** Consecutive glyphs that are read as one unit. */
 interface Token {
@@ -25,7 +26,7 @@ type GlyphRoles = ReadonlyMap<Glyph, GlyphRole>;
 /** Operators that are always a word of their own. A dash may be a hyphen or a sign. */
 const SPACED_ROLES: readonly GlyphRole[] = ['+', '×', '÷', '=', 'ambiguous'];
 /** A digit, an operator, or what Tesseract makes of the exponent of a variable or a unit. */
-const POSSIBLE_MATHS = /[\d=+]|^\(?[a-z]{1,2}[?°*®%>]/i;
+const POSSIBLE_MATHS = /[\d=+]|^[^\p{L}]$|^\(?[a-z]{1,2}[?°*®%>]/iu;
 /** Lengths in ascents. */
 const MIN_SPACE_WIDTH = 0.36;
 const MIN_DIGIT_WIDTH = 0.58;
@@ -48,7 +49,9 @@ function isNumericWord(word: LineWord, roles: GlyphRoles): boolean {
 /** Plain whole numbers and dates in prose need no check. */
 function needsVerification(words: readonly LineWord[], roles: GlyphRoles): boolean {
   const text = words.map((word) => word.text).join(' ');
-  if (!words.some((word) => isNumericWord(word, roles) || hasRole(word, roles, ['=', '÷'])))
+  if (
+    !words.some((word) => isNumericWord(word, roles) || hasRole(word, roles, ['=', '÷', '×', '+']))
+  )
     return false;
   const hasInnerSeparator = words.some((word) =>
     word.glyphs.slice(0, -1).some((glyph) => roles.get(glyph) === 'separator'),
@@ -114,12 +117,14 @@ async function readExpression(
     .flatMap((word) => word.glyphs)
     .filter((glyph) => roles.get(glyph) !== 'speck');
   const lineText = words.map((word) => word.text).join(' ');
-  async function readToken(token: Token): Promise<string | undefined> {
-    if (token.role === 'ambiguous') return undefined;
-    if (token.role === 'exponent') return readExponent(token.glyphs, readGlyphs);
-    if (token.role !== 'character') return token.role;
-    const separators = new Set(token.glyphs.filter((glyph) => roles.get(glyph) === 'separator'));
-    return readOperand({ glyphs: token.glyphs, separators }, metrics, readGlyphs, lineText);
+  async function readToken({ role, glyphs: tokenGlyphs }: Token): Promise<Reading | undefined> {
+    if (role === 'ambiguous') return undefined;
+    if (role === 'character') {
+      const separators = new Set(tokenGlyphs.filter((glyph) => roles.get(glyph) === 'separator'));
+      return readOperand({ glyphs: tokenGlyphs, separators }, metrics, readGlyphs, lineText);
+    }
+    const text = role === 'exponent' ? await readExponent(tokenGlyphs, readGlyphs) : role;
+    return text === undefined ? undefined : { text, confidence: SHAPE_CONFIDENCE };
   }
 
   if (process.env.DBG)
@@ -129,16 +134,17 @@ async function readExpression(
     splitIntoTokens(glyphs, roles, metrics.ascent),
     (token) => token.isAfterSpace,
   )) {
-    const texts: (string | undefined)[] = [];
-    for (const token of tokens) texts.push(await readToken(token));
-    if (texts.includes(undefined))
-      return [createWord(UNREADABLE_TEXT, getMeanConfidence(words), glyphs)];
-    result.push(
-      createCertainWord(
-        texts.join(''),
-        tokens.flatMap((token) => token.glyphs),
-      ),
+    const word = createCertainWord(
+      '',
+      tokens.flatMap((token) => token.glyphs),
     );
+    for (const token of tokens) {
+      const reading = await readToken(token);
+      if (!reading) return [createWord(UNREADABLE_TEXT, getMeanConfidence(words), glyphs)];
+      word.text += reading.text;
+      word.confidence = Math.min(word.confidence, reading.confidence);
+    }
+    result.push(word);
   }
   return result;
 }

@@ -1,11 +1,6 @@
 import { getCentreX, getCentreY, getHeight, getOverlapX, getUnion, getWidth } from '../../geometry';
 import { mergeComponents, type Component } from '../image/components';
-import type { Glyph } from '../lines/textLines';
-
-export interface StackedFraction {
-  numerator: Component[];
-  denominator: Component[];
-}
+import type { Glyph } from '../lines/glyphs';
 
 /** Lengths in letter heights. */
 const MIN_DIGIT_HEIGHT = 0.55;
@@ -31,7 +26,7 @@ function isFractionPart(
   const isCentred = Math.abs(getCentreX(box) - getCentreX(bar)) < 0.25 * letterHeight;
   const fitsBar =
     getWidth(box) <= getWidth(bar) + 0.2 * letterHeight &&
-    getWidth(bar) < getWidth(box) + 1.5 * letterHeight;
+    getWidth(bar) < getWidth(box) + 2.6 * letterHeight;
   const hasNeighbour = row.some(
     (other) => !part.includes(other) && -getOverlapX(box, other) < 0.25 * letterHeight,
   );

@@ -2,7 +2,7 @@ import { getWidth } from '../../geometry';
 import { getMedian } from '../../sequences';
 import { getPeakLevel } from '../image/components';
 import type { RawGreyImage } from '../image/greyImage';
-import type { Glyph, LineMetrics } from '../lines/textLines';
+import type { Glyph, LineMetrics } from '../lines/glyphs';
 import { matchOperatorShape, type OperatorShape } from './operatorShapes';
 
 /** What a glyph's size, position and shape say about it, before Tesseract has read it. */

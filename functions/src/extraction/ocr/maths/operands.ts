@@ -2,13 +2,19 @@ import { getHeight, getWidth } from '../../geometry';
 import {
   createCertainWord,
   getMeanConfidence,
+  SHAPE_CONFIDENCE,
   UNREADABLE_TEXT,
   type GlyphReader,
   type LineWord,
 } from '../lines/glyphReader';
-import { measureLine, stackGlyphs, type Glyph, type LineMetrics } from '../lines/textLines';
+import {
+  measureLine,
+  stackGlyphs,
+  type Glyph,
+  type LineMetrics,
+  type StackedFraction,
+} from '../lines/glyphs';
 import { getSum } from '../statistics';
-import type { StackedFraction } from './fractions';
 
 /** The glyphs of a number, a variable or a word that stand between operators and spaces. */
 export interface Operand {
@@ -19,6 +25,7 @@ export interface Operand {
 
 const NUMBER_CHARACTERS = '0123456789.,';
 const MAX_GLYPH_COUNT = 40;
+const PERCENT_RING_COUNT = 2;
 /** A reading is accepted at once at this confidence, and otherwise when another reading repeats it. */
 const CERTAIN_CONFIDENCE = 88;
 const MIN_CONFIDENCE = 45;
@@ -80,11 +87,13 @@ function reconcileText(
       .join('');
   }
   const { minimum, maximum } = getCharacterCountRange(characterGlyphs, metrics.ascent);
-  const isCountPlausible = characters.length >= minimum && characters.length <= maximum;
+  const isCountPlausible =
+    characters.length >= minimum - (text.includes('%') ? PERCENT_RING_COUNT : 0) &&
+    characters.length <= maximum;
   return isCountPlausible && readSeparatorCount >= separators.size ? text : undefined;
 }
 
-interface Reading {
+export interface Reading {
   text: string;
   confidence: number;
 }
@@ -141,10 +150,13 @@ export async function readOperand(
   metrics: LineMetrics,
   readGlyphs: GlyphReader,
   lineText = '',
-): Promise<string | undefined> {
+): Promise<Reading | undefined> {
   const { glyphs, separators } = operand;
   if (separators.size === glyphs.length)
-    return glyphs.map((glyph) => getSeparatorText(glyph, metrics)).join('');
+    return {
+      text: glyphs.map((glyph) => getSeparatorText(glyph, metrics)).join(''),
+      confidence: SHAPE_CONFIDENCE,
+    };
   if (glyphs.length > MAX_GLYPH_COUNT) return undefined;
 
   const earlierTexts = new Set<string>(lineText.match(/\d+(?:[.,/]\d+)*/g));
@@ -159,19 +171,21 @@ export async function readOperand(
         glyphs.map((g) => (getWidth(g) / metrics.ascent).toFixed(2)).join(),
       );
     if (text === undefined || reading.confidence < MIN_CONFIDENCE) continue;
-    if (reading.confidence >= CERTAIN_CONFIDENCE || earlierTexts.has(text)) return text;
+    if (reading.confidence >= CERTAIN_CONFIDENCE || earlierTexts.has(text))
+      return { text, confidence: reading.confidence };
     earlierTexts.add(text);
   }
   return undefined;
 }
 
 /** Reads an exponent, numerator or denominator, which has its own size and baseline. */
-export function readSmallOperand(
+async function readSmallOperand(
   pieces: readonly Glyph[],
   readGlyphs: GlyphReader,
 ): Promise<string | undefined> {
   const glyphs = stackGlyphs(pieces);
-  return readOperand({ glyphs, separators: new Set() }, measureLine(glyphs), readGlyphs);
+  return (await readOperand({ glyphs, separators: new Set() }, measureLine(glyphs), readGlyphs))
+    ?.text;
 }
 
 export async function readFraction(
