@@ -1,9 +1,12 @@
+import { MATERIAL_LIMITS } from '@pagesprout/domain/limits';
 import sharp, { type Sharp } from 'sharp';
 
 import { detectContentType } from './contentType';
 import { openPdf, type PdfFile, type PdfPage } from './pdf/pdfFile';
 import { readTextLayer, type TextLayer } from './pdf/readTextLayer';
 import { renderPage, type Raster } from './pdf/renderPage';
+import { readScannedJpeg, type ScannedJpeg } from './pdf/scannedJpeg';
+import { looksLikePicture } from './pdf/textQuality';
 import { createViewport } from './pdf/viewport';
 import type { RotationDegrees } from './types';
 
@@ -12,6 +15,8 @@ const MAX_PREVIEW_LONG_SIDE_PIXELS = 8000;
 const PREVIEW_JPEG_QUALITY = 78;
 /** About 200 dots per inch on A4, and the size at which OCR works. */
 const OCR_LONG_SIDE_PIXELS = 2400;
+
+const LUMA_WEIGHTS: [number, number, number] = [0.299, 0.587, 0.114];
 
 export interface PageImage {
   bytes: Uint8Array;
@@ -23,8 +28,10 @@ export interface PageImage {
 export interface PageSource {
   /** Returns null for a photo or a damaged page. */
   readTextLayer(): TextLayer | null;
+  /** Returns whether the page looks more like an illustration than like a printed sheet. */
+  isIllustration(): boolean;
   /** Returns null for a damaged page. */
-  getOcrInput(): Uint8Array | Raster | null;
+  getOcrInput(): Promise<Uint8Array | Raster | null>;
   renderPreview(rotationDegrees: RotationDegrees): Promise<PageImage>;
 }
 
@@ -38,7 +45,8 @@ async function encodePreview(image: Sharp): Promise<PageImage> {
 function createPhotoSource(file: Uint8Array): PageSource {
   return {
     readTextLayer: () => null,
-    getOcrInput: () => file,
+    isIllustration: () => false,
+    getOcrInput: async () => file,
     renderPreview: (rotationDegrees) =>
       encodePreview(
         sharp(file, { autoOrient: true, failOn: 'error' })
@@ -50,6 +58,23 @@ function createPhotoSource(file: Uint8Array): PageSource {
           .flatten({ background: 'white' }),
       ),
   };
+}
+
+/** Decodes several times as fast as PDFium. Returns null for a JPEG that only PDFium may repair. */
+async function decodeScannedJpeg({ bytes, aspectRatio }: ScannedJpeg): Promise<Raster | null> {
+  const width = Math.ceil(OCR_LONG_SIDE_PIXELS * Math.min(1, aspectRatio));
+  const height = Math.ceil(width / aspectRatio);
+  try {
+    const image = sharp(bytes, { limitInputPixels: MATERIAL_LIMITS.maxImagePixelCount });
+    // A PDF can invert the inks of a CMYK image outside the JPEG data.
+    if ((await image.metadata()).space === 'cmyk') return null;
+    const resized = image.resize(width, height, { fit: 'fill', kernel: 'linear' });
+    // Mixing the channels after resizing costs a fraction of `greyscale`, which runs before it.
+    const luma = resized.recomb([LUMA_WEIGHTS, LUMA_WEIGHTS, LUMA_WEIGHTS]).extractChannel(0);
+    return { pixels: await luma.raw().toBuffer(), width, height };
+  } catch {
+    return null;
+  }
 }
 
 function renderPreviewRaster(page: PdfPage, rotationDegrees: RotationDegrees): Raster {
@@ -65,10 +90,17 @@ function renderPreviewRaster(page: PdfPage, rotationDegrees: RotationDegrees): R
 function createPdfPageSource(pdf: PdfFile, pageNumber: number): PageSource {
   return {
     readTextLayer: () => pdf.readPage(pageNumber, readTextLayer),
-    getOcrInput: () =>
-      pdf.readPage(pageNumber, (page) =>
-        renderPage(page, createViewport(page, 0), OCR_LONG_SIDE_PIXELS, 'grey'),
-      ),
+    isIllustration: () => pdf.readPage(pageNumber, looksLikePicture) ?? false,
+    async getOcrInput() {
+      const jpeg = pdf.readPage(pageNumber, readScannedJpeg);
+      const raster = jpeg && (await decodeScannedJpeg(jpeg));
+      return (
+        raster ??
+        pdf.readPage(pageNumber, (page) =>
+          renderPage(page, createViewport(page, 0), OCR_LONG_SIDE_PIXELS, 'grey'),
+        )
+      );
+    },
     async renderPreview(rotationDegrees) {
       const raster = pdf.readPage(pageNumber, (page) => renderPreviewRaster(page, rotationDegrees));
       if (!raster) throw new Error(`FPDF_LoadPage failed for pageNumber ${pageNumber}`);

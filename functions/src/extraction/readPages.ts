@@ -38,12 +38,18 @@ function isTypesetDocument(textLayers: (TextLayer | null)[]): boolean {
   return getShare(textLayers, isTypesetPage) >= MIN_TYPESET_PAGE_SHARE;
 }
 
+function needsOcr(pageSource: PageSource, { quality }: TextLayer, isTypeset: boolean): boolean {
+  if (quality === 'complete') return false;
+  // In a typeset document, a colourful page with few words is a picture and not a scan.
+  return quality === 'garbled' || !isTypeset || !pageSource.isIllustration();
+}
+
 async function recognizePage(
   engine: OcrEngine,
   pageSource: PageSource,
   textLayer: TextLayer | null,
 ): Promise<PageReading> {
-  const image = pageSource.getOcrInput();
+  const image = await pageSource.getOcrInput();
   const result = image ? await engine.recognizePage(image) : { status: 'unreadable' as const };
   const { page, rotationDegrees } =
     result.status === 'read' ? result : { page: EMPTY_PAGE, rotationDegrees: 0 as const };
@@ -91,11 +97,7 @@ export async function readPages(
   const isTypeset = isTypesetDocument(tasks.map((task) => task.textLayer));
   for (const task of tasks) {
     const { index, pageSource, textLayer } = task;
-    // In a typeset document, a colourful page with few words is a full-page picture and not a scan.
-    if (
-      textLayer &&
-      (textLayer.quality === 'complete' || (isTypeset && textLayer.isIllustration))
-    ) {
+    if (textLayer && !needsOcr(pageSource, textLayer, isTypeset)) {
       completePage(index, createTextReading(pageSource, textLayer));
     } else {
       ocrQueue.push(task);

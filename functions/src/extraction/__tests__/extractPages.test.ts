@@ -140,6 +140,20 @@ describe('OCR', () => {
     expect([pages[0].source, getPageText(pages[0])]).toEqual(['ocr', PARAGRAPH]);
   });
 
+  it('locates words on a scan that is placed with margins', async () => {
+    const pdf = await drawPage(async ({ document, page }) => {
+      page.drawImage(await document.embedJpg(Uint8Array.from(pageJpeg)), {
+        x: 60,
+        y: 20,
+        width: 500,
+        height: 708,
+      });
+    });
+    const extraction = await extractPages([pdf]);
+    expect(getPageText(extraction.pages[0])).toBe(PARAGRAPH);
+    expect(await measureFirstWord(extraction)).toBeLessThan(230);
+  });
+
   it('locates words on the upright image of a sideways photo', async () => {
     const photo = await sharp(pageJpeg)
       .rotate(90)

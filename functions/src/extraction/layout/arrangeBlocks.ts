@@ -102,16 +102,17 @@ export function arrangeBlocks(regions: readonly Region[], context: PageContext):
       continue;
     }
     const column = getUnion(region.lines);
-    for (const [index, lines] of splitParagraphs(region.lines)
+    const columnDrafts = splitParagraphs(region.lines)
       .flatMap(splitRunInHeading)
-      .entries()) {
-      const draft = { type: classifyParagraph(lines, column, context), lines };
-      const isAfterInterruption = index === 0 || isAside(drafts.at(-1));
+      .map((lines) => ({ type: classifyParagraph(lines, column, context), lines }));
+    for (const [index, draft] of columnDrafts.entries()) {
+      const previous = columnDrafts[index - 1];
+      const isAfterInterruption = index === 0 || (isAside(previous) && !isAside(draft));
       const interrupted = isAfterInterruption
         ? findInterruptedParagraph(draft, paragraphs)
         : undefined;
       if (interrupted) {
-        interrupted.lines.push(...lines);
+        interrupted.lines.push(...draft.lines);
       } else {
         drafts.push(draft);
         paragraphs.push(draft);

@@ -7,6 +7,7 @@ import { composeText } from './composeText';
 import { joinColumnSums, joinDropCapitals } from './joinWords';
 import { getBoldShare } from './line';
 import { segmentPage } from './segmentPage';
+import { smoothFontSizes } from './smoothFontSizes';
 
 export const NO_GRAPHICS: PageGraphics = {
   horizontalRules: [],
@@ -50,7 +51,9 @@ export function buildBlocks(
   const graphics = page.graphics ?? NO_GRAPHICS;
   const pageWords = page.words.filter((word) => word.text.trim() !== '');
   const words = joinColumnSums(joinDropCapitals(pageWords));
-  const regions = segmentPage(buildLines(words, graphics), graphics);
+  const lines = buildLines(words, graphics);
+  const isRecognised = words.some((word) => word.imageBounds);
+  const regions = segmentPage(isRecognised ? smoothFontSizes(lines) : lines, graphics);
   const flowLines = regions.flatMap((region) => (region.type === 'flow' ? region.lines : []));
   const context = {
     page,

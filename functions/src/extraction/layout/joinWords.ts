@@ -2,7 +2,6 @@ import { isEnglishWord, toBareWord } from '../dictionary';
 import { getCentreY, getOverlapX, getUnion } from '../geometry';
 import { sortBy } from '../sequences';
 import type { PositionedWord } from '../types';
-
 import { isOperator } from './textPatterns';
 
 const MIN_DROP_CAPITAL_SIZE = 1.7;

@@ -85,3 +85,9 @@ export function readMatrix(pdfium: Pdfium): Matrix {
   const [e, f] = readQuadruple(pdfium.HEAPF32, pdfium.output + 16);
   return [...readFloats(pdfium), e, f];
 }
+
+/** Returns the ASCII output of a function that reported `byteCount` bytes, including the final zero. */
+export function readString({ HEAPU8, output }: Pdfium, byteCount: number): string {
+  if (byteCount > OUTPUT_BYTE_COUNT) return '';
+  return String.fromCharCode(...HEAPU8.subarray(output, output + Math.max(0, byteCount - 1)));
+}

@@ -7,6 +7,7 @@ import {
   readDoubles,
   readFloats,
   readMatrix,
+  readString,
   type Matrix,
   type Pdfium,
 } from './pdfium';
@@ -53,9 +54,8 @@ function getAngleDegrees([a, b]: Matrix): number {
 function readFont(pdfium: Pdfium, textHandle: number, index: number): Font {
   const { output } = pdfium;
   const byteCount = pdfium._FPDFText_GetFontInfo(textHandle, index, output, OUTPUT_BYTE_COUNT, 0);
-  const nameLength = byteCount > OUTPUT_BYTE_COUNT ? 0 : Math.max(0, byteCount - 1);
   return {
-    name: String.fromCharCode(...pdfium.HEAPU8.subarray(output, output + nameLength)),
+    name: readString(pdfium, byteCount),
     weight: pdfium._FPDFText_GetFontWeight(textHandle, index),
   };
 }

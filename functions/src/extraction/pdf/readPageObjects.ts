@@ -49,7 +49,8 @@ export type PathObject = Box & {
   fill: Colour | null;
   isStroked: boolean;
 };
-export type PageObject = TextObject | PathObject | (Box & { type: 'image' | 'shading' });
+export type PageObject =
+  TextObject | PathObject | (Box & { type: 'image'; handle: number }) | (Box & { type: 'shading' });
 
 export function getLuma({ red, green, blue }: Colour): number {
   return 0.299 * red + 0.587 * green + 0.114 * blue;
@@ -67,7 +68,7 @@ function readPoint(pdfium: Pdfium, segment: number, matrix: Matrix): Point {
   return transformPoint(matrix, x, y);
 }
 
-function readObjectMatrix(pdfium: Pdfium, handle: number, parentMatrix: Matrix): Matrix {
+export function readObjectMatrix(pdfium: Pdfium, handle: number, parentMatrix: Matrix): Matrix {
   pdfium._FPDFPageObj_GetMatrix(handle, pdfium.output);
   return composeMatrices(readMatrix(pdfium), parentMatrix);
 }
@@ -168,6 +169,7 @@ export function readPageObjects(page: PdfPage, viewport: Viewport): PageObject[]
       case OBJECT_TYPES.image:
         objects.push({
           type: 'image',
+          handle,
           ...intersectClips(readClip(pdfium, handle, matrix, parentClip), box),
         });
         break;

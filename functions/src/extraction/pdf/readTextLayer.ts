@@ -8,20 +8,13 @@ import type { PdfPage } from './pdfFile';
 import { detectTextRotation, readGlyphs } from './readGlyphs';
 import { readPageObjects } from './readPageObjects';
 import { extractStackedFractions } from './stackedFractions';
-import {
-  assessTextQuality,
-  hasGarbledText,
-  looksLikePicture,
-  type TextQuality,
-} from './textQuality';
+import { assessTextQuality, type TextQuality } from './textQuality';
 import { createViewport } from './viewport';
 
 export interface TextLayer {
   page: PositionedPage;
   rotationDegrees: RotationDegrees;
   quality: TextQuality;
-  /** The page has few words of its own, and looks more like a picture than like paper. */
-  isIllustration: boolean;
 }
 
 /** Returns the visible words and graphics of `pdfPage`, turned so that its text is upright. */
@@ -51,8 +44,5 @@ export function readTextLayer(pdfPage: PdfPage): TextLayer {
   ];
 
   const page = { width: viewport.width, height: viewport.height, words, graphics };
-  const quality = assessTextQuality(page, objects);
-  const isIllustration =
-    quality !== 'complete' && !hasGarbledText(words) && looksLikePicture(pdfPage, viewport);
-  return { page, rotationDegrees, quality, isIllustration };
+  return { page, rotationDegrees, quality: assessTextQuality(page, objects) };
 }

@@ -6,7 +6,7 @@ import { REPLACEMENT_CHARACTER } from './fonts';
 import type { PdfPage } from './pdfFile';
 import type { PageObject } from './readPageObjects';
 import { renderPage } from './renderPage';
-import type { Viewport } from './viewport';
+import { createViewport } from './viewport';
 
 const MAX_GARBLED_WORD_SHARE = 0.4;
 const MIN_SAMPLE_WORD_COUNT = 8;
@@ -23,8 +23,8 @@ const THUMBNAIL_LONG_SIDE_PIXELS = 64;
 const MIN_PAPER_LEVEL = 130;
 const MIN_PAINTED_SHARE = 0.12;
 
-/** `partial`: the page may show more text than the layer holds. `unusable`: only OCR can read it. */
-export type TextQuality = 'complete' | 'partial' | 'unusable';
+/** How well a text layer represents its page. With `partial`, pictures may hold more of the text. */
+export type TextQuality = 'complete' | 'partial' | 'missing' | 'garbled';
 
 /** A font with a wrong character map yields words with no vowel, or with symbols among letters. */
 function isGarbled({ text }: PositionedWord): boolean {
@@ -37,7 +37,7 @@ function isGarbled({ text }: PositionedWord): boolean {
   );
 }
 
-export function hasGarbledText(words: readonly PositionedWord[]): boolean {
+function hasGarbledText(words: readonly PositionedWord[]): boolean {
   const sample = words.filter((word) => word.text.length >= 3 && !/^[\d_.,]+$/.test(word.text));
   return (
     sample.length >= MIN_SAMPLE_WORD_COUNT && getShare(sample, isGarbled) > MAX_GARBLED_WORD_SHARE
@@ -73,7 +73,7 @@ export function assessTextQuality(
   page: PositionedPage,
   objects: readonly PageObject[],
 ): TextQuality {
-  if (hasGarbledText(page.words)) return 'unusable';
+  if (hasGarbledText(page.words)) return 'garbled';
   const bodyWordCount = page.words.filter(
     (word) => Math.abs(getCentreY(word) / page.height - 0.5) < 0.5 - MARGIN_SHARE,
   ).length;
@@ -85,14 +85,17 @@ export function assessTextQuality(
     coverage >= (bodyWordCount === 0 ? MIN_PICTURE_COVERAGE : MIN_SCAN_COVERAGE) ||
     countCurveVertices(objects) >= MIN_OUTLINED_TEXT_VERTEX_COUNT;
   if (!mayShowText) return 'complete';
-  return bodyWordCount === 0 && (page.words.length === 0 || coverage > 0.9)
-    ? 'unusable'
-    : 'partial';
+  return bodyWordCount === 0 && (page.words.length === 0 || coverage > 0.9) ? 'missing' : 'partial';
 }
 
 /** Returns whether more of `page` is coloured or dark than a printed sheet is, seen from afar. */
-export function looksLikePicture(page: PdfPage, viewport: Viewport): boolean {
-  const { pixels, width, height } = renderPage(page, viewport, THUMBNAIL_LONG_SIDE_PIXELS, 'rgb');
+export function looksLikePicture(page: PdfPage): boolean {
+  const { pixels, width, height } = renderPage(
+    page,
+    createViewport(page, 0),
+    THUMBNAIL_LONG_SIDE_PIXELS,
+    'rgb',
+  );
   let paintedCount = 0;
   for (let offset = 0; offset < pixels.length; offset += 3) {
     const channels = pixels.subarray(offset, offset + 3);

@@ -30,6 +30,21 @@ describe('paragraphs', () => {
     expect(getTexts([setText(50, 100, PROSE, { leading: 24 })])).toEqual([PROSE.join(' ')]);
   });
 
+  it('keeps a paragraph whole when OCR misjudges the size of one line', () => {
+    const lines = [
+      'Bees keep warm in winter.',
+      'They huddle close inside.',
+      'Few of them ever fly out.',
+    ];
+    const imageBounds = { x: 0, y: 0, width: 0, height: 0 };
+    const words = setText(50, 100, lines).map((word) => ({
+      ...word,
+      imageBounds,
+      fontSize: word.baseline === 113 ? 8.3 : 10,
+    }));
+    expect(getTexts([words])).toEqual([lines.join(' ')]);
+  });
+
   it('keeps each word of a spelling list separate', () => {
     const words = ['island', 'answer', 'knight', 'listen', 'castle'];
     expect(getTexts([setText(50, 100, words)])).toEqual(words);

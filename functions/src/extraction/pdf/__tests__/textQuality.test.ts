@@ -25,12 +25,12 @@ describe('assessTextQuality', () => {
     ['a scan with a typed title', 'partial', setText(20, 300, 'Homework'), [FULL_PAGE_IMAGE]],
     [
       'a scan with a stamp in its margin',
-      'unusable',
+      'missing',
       setText(20, 830, 'Scanned on Monday'),
       [FULL_PAGE_IMAGE],
     ],
-    ['unmapped glyphs', 'unusable', setText(20, 300, PROSE.replace(/\S/g, '\uFFFD')), []],
-    ['a shifted character map', 'unusable', setText(20, 300, shiftLetters(PROSE, -29)), []],
+    ['unmapped glyphs', 'garbled', setText(20, 300, PROSE.replace(/\S/g, '\uFFFD')), []],
+    ['a shifted character map', 'garbled', setText(20, 300, shiftLetters(PROSE, -29)), []],
   ])('judges %s as %s', (_name, expected, words, objects) => {
     expect(assessTextQuality(createPage([words]), objects)).toBe(expected);
   });
