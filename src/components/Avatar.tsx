@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { BRAND_COLORS } from '../config/colors';
 import { RADII } from '../config/layout';
 import { useColors } from '../config/theme';
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 interface AvatarProps {
@@ -17,7 +18,7 @@ interface AvatarProps {
 
 export function Avatar({ name, colour, size = 48, hasRing = false }: AvatarProps): ReactElement {
   const backgroundColor = useColors().tones[colour].foreground;
-  const [initial = ''] = name.trim();
+  const [initial] = name.trim();
   return (
     <View
       aria-hidden
@@ -27,14 +28,18 @@ export function Avatar({ name, colour, size = 48, hasRing = false }: AvatarProps
         { width: size, height: size, backgroundColor },
       ]}
     >
-      <Text
-        variant="heading"
-        color="onTone"
-        allowFontScaling={false}
-        style={{ fontSize: size * 0.42, lineHeight: size * 0.56 }}
-      >
-        {initial.toUpperCase()}
-      </Text>
+      {initial === undefined ? (
+        <Icon name="person" size={size / 2} color="onTone" />
+      ) : (
+        <Text
+          variant="heading"
+          color="onTone"
+          allowFontScaling={false}
+          style={{ fontSize: size * 0.42, lineHeight: size * 0.56 }}
+        >
+          {initial.toUpperCase()}
+        </Text>
+      )}
     </View>
   );
 }
