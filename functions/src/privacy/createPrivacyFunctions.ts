@@ -64,7 +64,7 @@ export function createPrivacyFunctions(dependencies: Dependencies): FunctionGrou
       deleteFamilyContract,
       requireRecentSignIn,
       (parent, input) => deleteFamily(dependencies, parent, input.appleAuthorizationCode),
-      { secrets: appleTokenRevoker?.secrets ?? [] },
+      { secrets: appleTokenRevoker.secrets },
     ),
     runDeletionJob: onDocumentCreated(
       { document: `${DELETION_JOBS_COLLECTION}/{jobId}`, timeoutSeconds: JOB_TIMEOUT_SECONDS },
