@@ -32,32 +32,43 @@ function constrainTransform({ scale, x, y }: Transform, viewport: Size, page: Si
   return { scale, x: clamp(x, -maxX, maxX), y: clamp(y, -maxY, maxY) };
 }
 
-function getInitialTransform(viewport: Size, page: Size, highlights: Bounds[]): Transform {
-  if (highlights.length === 0) return { scale: 1, x: 0, y: 0 };
+/** Returns the rectangle around `highlights`, or the whole page when there are none. */
+function getFocus(highlights: Bounds[]): Bounds {
+  if (highlights.length === 0) return { x: 0, y: 0, width: 1, height: 1 };
   const left = Math.min(...highlights.map(({ x }) => x));
   const right = Math.max(...highlights.map(({ x, width }) => x + width));
   const top = Math.min(...highlights.map(({ y }) => y));
   const bottom = Math.max(...highlights.map(({ y, height }) => y + height));
+  return { x: left, y: top, width: right - left, height: bottom - top };
+}
+
+/** Returns the transform that centres `focus` at `scale`, before it is constrained. */
+function centerFocus(focus: Bounds, page: Size, scale: number): Transform {
+  const x = (0.5 - focus.x - focus.width / 2) * page.width * scale;
+  const y = (0.5 - focus.y - focus.height / 2) * page.height * scale;
+  return { scale, x, y };
+}
+
+function getInitialTransform(viewport: Size, page: Size, focus: Bounds): Transform {
   const fittingScale = Math.min(
-    (HIGHLIGHT_WIDTH_FRACTION * viewport.width) / ((right - left) * page.width),
-    viewport.height / ((bottom - top) * page.height),
+    (HIGHLIGHT_WIDTH_FRACTION * viewport.width) / (focus.width * page.width),
+    viewport.height / (focus.height * page.height),
   );
   const scale = clamp(fittingScale, 1, READING_SCALE);
-  const x = (0.5 - (left + right) / 2) * page.width * scale;
-  const y = (0.5 - (top + bottom) / 2) * page.height * scale;
-  return constrainTransform({ scale, x, y }, viewport, page);
+  return constrainTransform(centerFocus(focus, page, scale), viewport, page);
 }
 
 interface PageZoom {
   gesture: ComposedGesture;
   pageStyle: AnimatedStyle<ViewStyle>;
-  /** Zooms about the centre of the viewport. */
+  /** Zooms about the highlights, or about the nearest visible point. */
   zoomBy: (factor: number) => void;
 }
 
 /** Zooms and pans a page that is centred in `viewport`, starting at its `highlights`. */
 export function usePageZoom(viewport: Size, page: Size, highlights: Bounds[]): PageZoom {
-  const transform = useSharedValue(getInitialTransform(viewport, page, highlights));
+  const focus = getFocus(highlights);
+  const transform = useSharedValue(getInitialTransform(viewport, page, focus));
 
   /** Returns the transform that keeps the viewport's point (`focalX`, `focalY`) still. */
   function getZoomedTransform(factor: number, focalX: number, focalY: number): Transform {
@@ -74,6 +85,14 @@ export function usePageZoom(viewport: Size, page: Size, highlights: Bounds[]): P
     'worklet';
     const target = getZoomedTransform(factor, focalX, focalY);
     transform.set(withTiming(target, { duration: MOTION_DURATION_MS.medium }));
+  }
+
+  function zoomBy(factor: number): void {
+    const current = transform.get();
+    const centered = centerFocus(focus, page, current.scale);
+    const focalX = clamp(viewport.width / 2 + current.x - centered.x, 0, viewport.width);
+    const focalY = clamp(viewport.height / 2 + current.y - centered.y, 0, viewport.height);
+    animateZoom(factor, focalX, focalY);
   }
 
   const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
@@ -100,6 +119,6 @@ export function usePageZoom(viewport: Size, page: Size, highlights: Bounds[]): P
   return {
     gesture: Gesture.Race(doubleTap, Gesture.Simultaneous(pinch, pan)),
     pageStyle,
-    zoomBy: (factor) => animateZoom(factor, viewport.width / 2, viewport.height / 2),
+    zoomBy,
   };
 }

@@ -106,6 +106,8 @@ export function QuestionList({
         ListHeaderComponent={header && <View style={styles.row}>{header}</View>}
         contentContainerStyle={styles.content}
         maintainVisibleContentPosition={{ disabled: true }}
+        // A pooled cell can stay on top of the card that replaces a removed one.
+        maxItemsInRecyclePool={0}
         onEndReached={onEndReached}
         testID="review-list"
       />

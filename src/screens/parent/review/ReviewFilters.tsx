@@ -19,7 +19,8 @@ interface FilterProps {
 
 interface FilterChipProps {
   name: 'list' | 'subject' | 'material';
-  value: string;
+  /** Absent while the filter lets everything through. */
+  value?: string;
   onPress: () => void;
 }
 
@@ -29,8 +30,11 @@ function FilterChip({ name, value, onPress }: FilterChipProps): ReactElement {
   return (
     <Chip
       isMenu
-      label={value}
-      accessibilityLabel={t('review.filters.label', { title, value })}
+      label={value ?? title}
+      accessibilityLabel={t('review.filters.label', {
+        title,
+        value: value ?? t('review.filters.all'),
+      })}
       isSelected={name === 'list'}
       onPress={onPress}
       testID={`review-filter-${name}`}
@@ -97,11 +101,7 @@ export function ReviewFilters({
           value={t(`review.filters.lists.${filter.list}`)}
           onPress={() => setOpenSheet('list')}
         />
-        <FilterChip
-          name="subject"
-          value={subjectName ?? t('review.filters.allSubjects')}
-          onPress={() => setOpenSheet('subject')}
-        />
+        <FilterChip name="subject" value={subjectName} onPress={() => setOpenSheet('subject')} />
         {filter.materialId ? (
           <ChosenMaterialChip
             childId={childId}
@@ -111,7 +111,7 @@ export function ReviewFilters({
         ) : (
           <FilterChip
             name="material"
-            value={t('review.filters.allMaterials')}
+
             onPress={openMaterialSheet}
           />
         )}
