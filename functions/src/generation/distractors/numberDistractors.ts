@@ -6,7 +6,7 @@ import type { Distractor } from './types';
 
 const DISTRACTOR_COUNT = 3;
 const LATEST_YEAR = 2024;
-const MAX_SMALL_COUNT = 12;
+export const MAX_SMALL_COUNT = 12;
 
 /** Returns values from both sides, nearest first, so that the answer's rank in size is uniform. */
 function pickAround(lower: readonly number[], higher: readonly number[], seed: string): number[] {
@@ -18,13 +18,18 @@ function pickAround(lower: readonly number[], higher: readonly number[], seed: s
   return [...below, ...higher.slice(0, DISTRACTOR_COUNT - below.length)];
 }
 
-function getDigitCount(value: number): number {
+export function getDigitCount(value: number): number {
   return String(value)
     .replace('.', '')
     .replace(/^0+|0+$/g, '').length;
 }
 
-function findOtherValues({ value, unit, isApproximate, statement }: Quantity): number[] {
+export function findOtherValues({
+  value,
+  unit,
+  isApproximate,
+  statement,
+}: Pick<Quantity, 'value' | 'unit' | 'isApproximate' | 'statement'>): number[] {
   if (unit === '' && value <= MAX_SMALL_COUNT && !isApproximate) {
     return pickAround(
       [value - 1, value - 2, value - 3].filter((count) => count >= 2),
@@ -43,8 +48,8 @@ function findOtherValues({ value, unit, isApproximate, statement }: Quantity): n
   const isUsable = (other: number, index: number, all: number[]): boolean =>
     other > 1 && other !== value && all.indexOf(other) === index && (!isPercentage || other < 100);
   return pickAround(
-    [0.5, 0.25, 0.1].map(scale).filter(isUsable),
-    (isPercentage ? [1.3, 2, 3] : [2, 3, 5]).map(scale).filter(isUsable),
+    [0.6, 0.35, 0.15].map(scale).filter(isUsable),
+    (isPercentage ? [1.3, 2, 3] : [1.6, 2.3, 4]).map(scale).filter(isUsable),
     statement,
   );
 }
@@ -68,11 +73,11 @@ function shiftDate({ text, year }: HistoricalDate, offset: number): string {
 function getYearStep({ text, year, precision }: HistoricalDate): number {
   const [first = 0, last = first] =
     text.match(/\d[\d,]*/g)?.map((digits) => Number(digits.replace(',', ''))) ?? [];
-  if (year < -1000) return year < -6000 ? 2000 : 500;
+  if (year < -1000 && last === first) return year < -6000 ? 2000 : 500;
   if (precision === 'year') return year > 1700 ? 6 : year % 10 === 0 ? 50 : 23;
   return year > 1700 && Math.abs(last - first) < 20
     ? 20
-    : Math.max(1, Math.ceil(Math.abs(last - first) / 200)) * 100;
+    : Math.max(1, Math.ceil(Math.abs(last - first) / 100)) * 100;
 }
 
 /** Returns other dates of the material that have the same form, then shifted ones. */

@@ -67,6 +67,8 @@ export interface StoryEvent extends StoryClause {
 
 export interface Story {
   title: string | null;
+  /** True for a news article or a biography. */
+  isReport: boolean;
   sentences: StorySentence[];
   /** The mentions of each sentence, by sentence index. */
   mentions: Mention[][];
@@ -93,6 +95,7 @@ export interface StoryQuestion {
     | 'feeling'
     | 'sequence'
     | 'identity'
+    | 'deed'
     | 'order'
     | 'completion';
   source: SourceSpan;

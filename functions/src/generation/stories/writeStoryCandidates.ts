@@ -9,6 +9,7 @@ import { writeCompletionQuestions } from './questions/writeCompletionQuestions';
 import { writeDescriptionQuestions } from './questions/writeDescriptionQuestions';
 import { writeDetailQuestions } from './questions/writeDetailQuestions';
 import { writeMotiveQuestions } from './questions/writeMotiveQuestions';
+import { writeOrderQuestions } from './questions/writeOrderQuestions';
 import { writeSpeechQuestions } from './questions/writeSpeechQuestions';
 import { readStory } from './reading/readStory';
 import type { StoryQuestion } from './types';
@@ -38,7 +39,7 @@ function getLastWord(text: string): string {
 
 /** Keeps the best question on each event, and only a few of each kind or with the same answer. */
 function rankQuestions(questions: readonly StoryQuestion[]): StoryQuestion[] {
-  const getStems = ({ question, answer }: StoryQuestion): Set<string> =>
+  const getStems = ({ question, answer }: StoryQuestion): ReadonlySet<string> =>
     getContentStems(`${question} ${answer}`);
   const ranked: StoryQuestion[] = [];
   for (const question of questions.toSorted(
@@ -65,21 +66,25 @@ function rankQuestions(questions: readonly StoryQuestion[]): StoryQuestion[] {
 export function writeStoryCandidates({ pages }: GenerationInput): Candidate[] {
   const genre = classifyGenre(pages);
   if (genre === 'other') return [];
-  const story = readStory(pages);
+  const story = readStory(pages, genre === 'report');
   const { title } = story;
-  const opening = title ? `In “${title}”` : `In the ${genre === 'story' ? 'story' : 'article'}`;
+  const opening = title ? `In “${title}”` : `In the ${story.isReport ? 'article' : 'story'}`;
   const topic = title ?? 'Reading comprehension';
   const questions = [
     writeSpeechQuestions,
     writeActionQuestions,
     writeDetailQuestions,
     writeMotiveQuestions,
+    writeOrderQuestions,
     writeDescriptionQuestions,
     writeCompletionQuestions,
   ]
     .flatMap((write) => write(story))
     .filter(
-      (question) => question.confidence >= MIN_CONFIDENCE && !isGivenAway(question, title ?? ''),
+      (question) =>
+        question.confidence >= MIN_CONFIDENCE &&
+        question.distractors.length > 0 &&
+        !isGivenAway(question, title ?? ''),
     );
 
   return rankQuestions(questions).map(({ question, kind, key, ...fields }) => {

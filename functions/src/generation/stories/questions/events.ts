@@ -25,13 +25,17 @@ const LIGHT_VERBS =
   start keep happen mean become get wonder reply answer continue add stop let grow appear sigh shake
   stare glance pause believe suppose remain like speak exclaim cry use need fall sleep wake`);
 
+/** Verbs whose object is incomplete without the infinitive after it: "told the boy to wait". */
+export const REQUEST_VERBS = createWordSet(
+  'ask tell order beg warn advise invite command want allow cause force',
+);
 const PLOT_VERBS =
   createWordSet(`steal kill save give marry rescue trick catch escape hide find lose build buy
   sell promise break win help eat cut send invite discover throw chase attack bring offer demand order
   free burn bake pick plant sew share make meet lend borrow pay warn teach defeat fight bury swallow
   bite shoot tie lock drop fetch gather collect feed choose write paint draw dig cook mend fix destroy
   forget refuse receive capture release hang fill live invent create hatch lay trap follow carry put
-  take snatch grab seize strike kiss change organise organize plan visit tell show drink chop divide`);
+  take snatch grab seize strike kiss change organise organize plan visit tell show drink chop divide apologise apologize accept thank leave join cross swim climb prepare`);
 const BACKGROUND_NOUNS =
   createWordSet(`head hand arm leg foot eye face mouth back way time day night morning
   evening moment minute side corner room door floor ground place thing end top bottom lot bit while home
@@ -62,26 +66,38 @@ export function isPast({ verbs }: StoryEvent): boolean {
 export function getQuestionVerbs(event: StoryEvent): [auxiliary: string, verb: string] | null {
   const [first, second, third] = event.verbs.filter(({ tag }) => tag !== 'adverb');
   if (!first || third || first.tag === 'modal' || first.lower === 'there') return null;
-  if (second)
-    return first.lemma === 'be' && second.verbForm === 'gerund'
-      ? [first.lower, second.lower]
-      : null;
+  if (second) {
+    const isCompound =
+      first.lemma === 'be'
+        ? second.verbForm === 'gerund'
+        : first.lower === 'had' && second.lemma !== 'be';
+    return isCompound ? [first.lower, second.lower] : null;
+  }
   if (first.lemma === 'be') return [first.lower, ''];
   if (isPast(event)) return ['did', first.lemma];
   return [event.actor?.gender === 'plural' ? 'do' : 'does', first.lemma];
 }
 
+/** True for a main clause, and for a past "when" or "who" clause, which is just as true. */
+export function isAsserted(event: StoryEvent): boolean {
+  const isPresupposed =
+    ['when', 'after', 'who', 'till', 'until'].includes(event.link) &&
+    isPast(event) &&
+    !/\b(?:would|should|could|whoever)\b/.test(event.sentence.text);
+  return event.role === 'main' || event.role === 'result' || isPresupposed;
+}
+
 /** True when the story states that a known character really did or was what `event` says. */
 export function isFactual(event: StoryEvent, story: Story): boolean {
-  const { role, actor, sentence } = event;
-  const isSupposed = /\?$|\b(?:if|dream(?:ed|t)|imagined|pretended|perhaps|maybe)\b/i.test(
+  const { actor, sentence } = event;
+  const isSupposed = /\?$|^Had |\b(?:if|dream(?:ed|t)|imagined|pretended|perhaps|maybe)\b/i.test(
     sentence.text,
   );
   const isCutOff = /^\p{Ll}/u.test(sentence.text) && !sentence.quotationBefore;
   // A present tense in a story told in the past is an aside, or a noun tagged as a verb.
   if (story.isPastTense && !isPast(event)) return false;
   return (
-    (role === 'main' || role === 'result') &&
+    isAsserted(event) &&
     actor !== null &&
     !isSupposed &&
     !isCutOff &&
@@ -148,7 +164,8 @@ export function getClearComplement(event: StoryEvent): Token[] | null {
     const startsPhrase =
       (token.tag === 'preposition' && !isWord(token, 'of') && !PARTICLES.has(token.lower)) ||
       isWord(token, 'and', 'to', 'in', 'on');
-    return startsPhrase && isNoun(tokens[index - 1]) ? [index] : [];
+    const isRequest = token.tag === 'infinitive' && REQUEST_VERBS.has(getVerb(event)?.lemma ?? '');
+    return startsPhrase && !isRequest && isNoun(tokens[index - 1]) ? [index] : [];
   });
   // The last phrase is unfinished when a clause continues it: "asked the boy who found it".
   const ends = isRestricted ? boundaries : [...boundaries, tokens.length];
@@ -224,8 +241,33 @@ export function describeTime(event: StoryEvent, story: Story): string {
   return text && hasContent ? ` ${clause.link === 'as' ? 'just as' : clause.link} ${text}` : '';
 }
 
+/** Returns the action told directly before `event`, when it is clear enough to date it. */
+export function findPreviousAction(event: StoryEvent, story: Story): StoryEvent | null {
+  const previous = story.events
+    .slice(0, story.events.indexOf(event))
+    .findLast(({ role }) => role !== 'other' && role !== 'reason');
+  if (!previous || event.sentence.index - previous.sentence.index > 1 || previous.role === 'time')
+    return null;
+  const isNewScene =
+    /^(?:one|the next|next|many|some|years?|later|meanwhile|after a|every)\b/i.test(
+      event.sentence.text,
+    ) || event.sentence.quotationBefore !== null;
+  if (previous.sentence !== event.sentence && (isNewScene || previous.sentence.quotationAfter))
+    return null;
+  const isAction =
+    isFactual(previous, story) &&
+    !isLightVerb(previous) &&
+    getQuestionVerbs(previous)?.[0].startsWith('d') === true;
+  const matters =
+    getImportance(previous.complement, story) + Number(isPlotVerb(previous)) > 0.6 &&
+    previous.complement.some(isNoun);
+  return isAction && matters && !/^(?:want|live|love|try)$/.test(getVerb(previous)?.lemma ?? '')
+    ? previous
+    : null;
+}
+
 /** Returns the content stems of the narration and speech around `event`. */
-export function getNearbyStems({ sentence }: StoryEvent, story: Story): Set<string> {
+export function getNearbyStems({ sentence }: StoryEvent, story: Story): ReadonlySet<string> {
   const nearby = story.sentences.slice(
     Math.max(0, sentence.index - NEARBY_DISTANCE),
     sentence.index + NEARBY_DISTANCE + 1,

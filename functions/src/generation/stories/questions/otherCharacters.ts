@@ -5,10 +5,15 @@ import type { Character, Story } from '../types';
 import { findNounSet } from './nounOptions';
 
 const DISTRACTOR_COUNT = 3;
+const RULERS = createWordSet('king raja sultan emperor tsar pharaoh chief ruler');
 /** Nouns by which a story may refer to any other character. */
 const GENERAL_NOUNS =
   createWordSet(`man woman boy girl child fellow lady lad youth maiden stranger friend
   visitor guest son daughter brother sister wife husband bride lass lassie maid creature mother father master bird animal beast narrator`);
+
+export function isGeneral({ noun }: Character): boolean {
+  return noun !== null && GENERAL_NOUNS.has(noun);
+}
 
 export function isAnimal({ noun, label }: Character): boolean {
   return findNounSet(noun ?? label.toLowerCase())?.kind === 'animal';
@@ -54,9 +59,19 @@ function takeTurns(first: Character, second: Character, { events }: Story): bool
   });
 }
 
+/** True for "the mother" beside "the mother goat", and "the king" beside "Sultan Omar". */
+function sharesWord({ noun }: Character, { label }: Character): boolean {
+  const words = splitWords(label.toLowerCase().replace(/^.*['’]s /, ''));
+  return (
+    noun !== null &&
+    (words.includes(noun) || (RULERS.has(noun) && words.some((word) => RULERS.has(word))))
+  );
+}
+
 /** True only when the story shows that `first` and `second` are not one character under two names. */
 function areDistinct(first: Character, second: Character, story: Story): boolean {
   if (first === second || (first.noun !== null && first.noun === second.noun)) return false;
+  if (sharesWord(first, second) || sharesWord(second, first)) return false;
   const genders = [first.gender, second.gender];
   if (first.gender !== second.gender && !genders.includes('unknown')) return true;
   if (first.noun === null && second.noun === null) {
@@ -65,7 +80,7 @@ function areDistinct(first: Character, second: Character, story: Story): boolean
     );
   }
   const areSpecific = [first, second].every(
-    ({ noun }) => noun !== null && !GENERAL_NOUNS.has(noun),
+    (character) => character.noun !== null && !isGeneral(character),
   );
   const isOwner = first.label.startsWith(second.label) || second.label.startsWith(first.label);
   const areBothProminent = Math.min(first.mentionCount, second.mentionCount) > 1;

@@ -92,6 +92,23 @@ const SOURCES: readonly NounSetSource[] = [
   },
   {
     kind: 'thing',
+    isMass: true,
+    nouns: 'flour/dough sugar chalk oil pepper/spice paint/ink soap',
+  },
+  {
+    kind: 'thing',
+    nouns: 'needle/pin spindle thimble button ribbon/thread nail hook wand compass telescope',
+  },
+  { kind: 'thing', nouns: 'camera phone/telephone computer/laptop radio television/tv calendar' },
+  { kind: 'thing', nouns: 'song/tune story/tale poem/rhyme riddle joke speech' },
+  {
+    kind: 'thing',
+    nouns:
+      'party/feast/festival/celebration wedding race/contest/competition concert/show picnic parade/procession meeting battle/war',
+  },
+  { kind: 'thing', nouns: 'storm/gale flood drought/famine earthquake rainbow' },
+  {
+    kind: 'thing',
     category: 'vehicle',
     nouns:
       'boat/ship/canoe/raft cart/wagon/carriage/coach bicycle/bike car/van/truck bus train sledge/sled/sleigh wheelbarrow',
@@ -100,14 +117,15 @@ const SOURCES: readonly NounSetSource[] = [
     kind: 'place',
     category: 'container',
     nouns:
-      'basket box/chest/trunk bag/sack/purse bottle/flask jar/pot/pitcher/jug  bucket/pail/can barrel/cask bowl/dish/plate/cup pocket tank/cage',
+      'basket box/chest/trunk bag/sack/purse bottle/flask jar/pot/pitcher/jug bucket/pail/can barrel/cask bowl/dish/plate/cup pocket tank/cage',
   },
   {
     kind: 'place',
-    nouns: 'forest/wood/woods/jungle village/town/city desert mountain/hill valley swamp/marsh',
+    nouns:
+      'forest/wood/woods/jungle village/town/city desert mountain/hill valley island swamp/marsh',
   },
   { kind: 'place', nouns: 'field/meadow/pasture garden/yard orchard park farmyard greenhouse' },
-  { kind: 'place', nouns: 'river/stream/brook/creek pond/pool/lake sea/ocean/bay  well waterfall' },
+  { kind: 'place', nouns: 'river/stream/brook/creek pond/pool/lake sea/ocean/bay well waterfall' },
   {
     kind: 'place',
     nouns:
@@ -154,12 +172,13 @@ const SOURCES: readonly NounSetSource[] = [
   {
     kind: 'animal',
     category: 'mammal',
-    nouns: 'fox/jackal wolf bear lion tiger/leopard monkey/ape elephant squirrel hedgehog camel',
+    nouns:
+      'fox/jackal wolf bear lion tiger/leopard deer/stag monkey/ape elephant squirrel hedgehog camel',
   },
   {
     kind: 'role',
     nouns:
-      'farmer/peasant fisherman/sailor hunter/huntsman baker/cook teacher/headmaster doctor/nurse soldier/guard merchant/shopkeeper tailor/shoemaker woodcutter/carpenter miller shepherd',
+      'farmer/peasant fisherman/sailor hunter/huntsman baker/cook teacher/headmaster doctor/nurse soldier/guard merchant/shopkeeper tailor/shoemaker woodcutter/carpenter miller shepherd blacksmith/smith potter explorer/traveller gardener',
   },
 ];
 

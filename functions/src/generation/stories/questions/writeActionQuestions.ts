@@ -1,74 +1,55 @@
+import { joinSpans } from '../../analysis/clauses';
 import { countShared, getContentStems } from '../../language/contentWords';
-import { capitalize } from '../../language/inflection';
+import { capitalize, getVerbReadings } from '../../language/inflection';
 import { findNounPhraseEnd } from '../../language/phrases';
 import { shuffleSeeded } from '../../language/seededRandom';
-import { createWordSet, isNoun, isWord, joinTokens, type Token } from '../../language/tokens';
+import { createWordSet, isNoun, isWord, joinTokens } from '../../language/tokens';
 import { getPronounGender } from '../reading/findCharacters';
 import type { Story, StoryEvent, StoryQuestion } from '../types';
+import { type Action, getSignificance, listActions } from './actions';
 import {
   describeClause,
   describeTime,
   explainEvent,
+  findPreviousAction,
   getClearComplement,
   getEventKey,
   getImportance,
   getNearbyStems,
-  getPredicate,
   getPronoun,
   getQuestionVerbs,
   getVerb,
   isClear,
   isFactual,
-  isLightVerb,
-  isPlotVerb,
-  listSiblings,
+  REQUEST_VERBS,
 } from './events';
 import { capitalizeOptions } from './nounOptions';
 import { isNamedIn, selectOtherCharacters } from './otherCharacters';
 
 const DISTRACTOR_COUNT = 3;
-const MIN_ORDER_SCORE = 0.6;
 const MIN_SENTENCE_DISTANCE = 4;
 const MOTION_VERBS = createWordSet('go come walk run return reach arrive hurry set leave pass');
+/** Wrong options for a story with too few actions of its own. */
+const STOCK_ACTIONS = [
+  'hid in a barn',
+  'lit a bonfire',
+  'built a raft',
+  'wrote a letter',
+  'dug a deep ditch',
+  'stole a purse of coins',
+  'borrowed a tall ladder',
+  'shouted for a doctor',
+  'sheltered in an empty cottage',
+  'bought some fish at the harbour',
+  'followed a trail of muddy footprints',
+  'rescued a kitten from a burning shed',
+  'buried a wooden chest behind the windmill',
+];
 const INTENTION_VERBS = createWordSet('want decide promise plan agree offer try refuse wish hope');
 
-/** An event whose verb and complement tell an action by themselves. */
-interface Action {
-  event: StoryEvent;
-  complement: Token[];
-  predicate: string;
-  stems: Set<string>;
-}
-
-function listActions(story: Story): Action[] {
-  return story.events.flatMap((event) => {
-    const [complement, predicate] = [getClearComplement(event), getPredicate(event)];
-    const startsAction =
-      ['begin', 'start'].includes(getVerb(event)?.lemma ?? '') &&
-      complement?.slice(0, 2).some(({ tag }) => tag === 'verb');
-    if (
-      !isFactual(event, story) ||
-      (isLightVerb(event) && !startsAction) ||
-      !predicate ||
-      !complement ||
-      !isNoun(complement.at(-1))
-    )
-      return [];
-    return { event, complement, predicate, stems: getContentStems(predicate) };
-  });
-}
-
-function hasObject({ complement }: Action): boolean {
-  const start = isWord(complement[0], 'up', 'out', 'off') ? 1 : 0;
-  return findNounPhraseEnd(complement, start) > start;
-}
-
-/** Returns from 0 to 1 how likely it is that `action` matters to the plot. */
-function getSignificance(action: Action, story: Story): number {
-  return (
-    getImportance(action.complement, story) * 0.45 +
-    Number(isPlotVerb(action.event)) * 0.4 +
-    Number(hasObject(action)) * 0.15
+function isDeed(event: StoryEvent): boolean {
+  return !/^(?:see|hear|find|meet|notice|lose|want|fall|forget|love|live|miss|receive)$/.test(
+    getVerb(event)?.lemma ?? '',
   );
 }
 
@@ -150,6 +131,7 @@ function selectOtherActions(
       [null, event.actor?.gender].includes(getGender(other) as never) &&
       !/\btheir\b/.test(other.predicate) &&
       !INTENTION_VERBS.has(getVerb(other.event)?.lemma ?? '') &&
+      isDeed(other.event) &&
       event.actor !== null &&
       !isNamedIn(event.actor, other.predicate) &&
       countShared(other.stems, nearbyStems) <= other.stems.size / 2 &&
@@ -170,55 +152,101 @@ function selectOtherActions(
   return chosen;
 }
 
+/** Returns the predicates of `others`, made up to three with actions that the story does not have. */
+function listWrongActions(
+  others: readonly Action[],
+  { predicate }: Action,
+  story: Story,
+): string[] {
+  const invented = shuffleSeeded(
+    story.isPastTense && !story.isReport ? STOCK_ACTIONS : [],
+    predicate,
+  )
+    .filter((text) => [...getContentStems(text)].every((stem) => !story.stemCounts.has(stem)))
+    .sort(
+      (first, second) =>
+        Math.abs(first.length - predicate.length) - Math.abs(second.length - predicate.length),
+    );
+  const predicates = others.map((other) => other.predicate);
+  return [...predicates, ...invented].slice(0, Math.max(2, predicates.length));
+}
+
 function askNextAction(action: Action, actions: readonly Action[], story: Story): StoryQuestion[] {
-  const { event, predicate, complement } = action;
+  const { event, predicate } = action;
   const [auxiliary] = getQuestionVerbs(event) ?? [];
-  const previous = actions.find(
-    (other) =>
-      other.event === listSiblings(event, story).before && other.event.actor === event.actor,
-  );
-  const previousText =
-    previous &&
-    event.link !== 'but' &&
-    event.role === 'main' &&
-    describeClause(previous.event, event.actor);
   const time = describeTime(event, story);
+  const previous = time || event.link === 'but' ? null : findPreviousAction(event, story);
+  const previousText = previous && describeClause(previous, event.actor);
   const occasion = time || (previousText ? ` just after ${previousText}` : '');
-  const isDeed = ![
-    'see',
-    'hear',
-    'find',
-    'meet',
-    'notice',
-    'lose',
-    'want',
-    'fall',
-    'forget',
-  ].includes(getVerb(event)?.lemma ?? '');
-  if (!occasion || !isDeed || !auxiliary?.startsWith('d')) return [];
-  // Only an earlier action is certain not to have followed.
+  if (!occasion || event.role === 'time' || !isDeed(event) || !auxiliary?.startsWith('d'))
+    return [];
+  // Only an earlier action of the same actor is certain not to have followed.
   const others = selectOtherActions(action, actions, story, occasion).filter(
     (other) =>
-      time ||
-      other.event.actor !== event.actor ||
-      other.event.sentence.index < event.sentence.index,
+      other.event.actor !== event.actor || other.event.sentence.index < event.sentence.index,
   );
-  if (others.length < 2) return [];
+  const distractors = listWrongActions(others, action, story);
+  if (distractors.length < 2) return [];
   return [
     {
       question: `what ${auxiliary} ${event.actorLabel} do${occasion}?`,
-      ...capitalizeOptions(
-        predicate,
-        others.map((other) => other.predicate),
-        getPronoun(event.actor) ?? '',
-      ),
-      explanation: `${explainEvent(event)} The other things happen in different parts of the story.`,
+      ...capitalizeOptions(predicate, distractors, getPronoun(event.actor) ?? ''),
+      explanation: explainEvent(event),
       kind: 'sequence',
-      source: event.source,
+      source: (previous && joinSpans(previous.source, event.source)) ?? event.source,
       key: getEventKey(event),
-      confidence: (time ? 0.68 : 0.58) + getSignificance(action, story) * 0.18,
+      confidence: (time ? 0.66 : 0.62) + getSignificance(action, story) * 0.18,
     },
   ];
+}
+
+/** Asks which action is a character's, against actions of others that the character never does. */
+function askDeed(action: Action, actions: readonly Action[], story: Story): StoryQuestion[] {
+  const { event, predicate, stems } = action;
+  const { actor } = event;
+  if (
+    !actor ||
+    actor.mentionCount < 3 ||
+    getQuestionVerbs(event)?.[0] !== 'did' ||
+    stems.size < 2 ||
+    !isDeed(event) ||
+    story.isReport
+  )
+    return [];
+  const otherCharacters = selectOtherCharacters(actor, story, () => true);
+  const ownVerbs = story.events
+    .filter((other) => !otherCharacters.some((character) => character === other.actor))
+    .map((other) => getVerb(other)?.lemma);
+  const others = selectOtherActions(
+    action,
+    actions.filter((other) => !ownVerbs.includes(getVerb(other.event)?.lemma)),
+    story,
+    '',
+  );
+  const distractors = listWrongActions(others, action, story);
+  if (distractors.length < 2) return [];
+  return [
+    {
+      question: `which of these things did ${event.actorLabel} do?`,
+      ...capitalizeOptions(predicate, distractors, getPronoun(actor) ?? ''),
+      explanation: explainEvent(event),
+      kind: 'deed',
+      source: event.source,
+      key: getEventKey(event),
+      confidence: 0.6 + getSignificance(action, story) * 0.17 + (stems.size >= 3 ? 0.02 : 0),
+    },
+  ];
+}
+
+/** Turns "quickly hid in a barn" into "hide in a barn". */
+function toInfinitive(predicate: string): string {
+  const words = predicate.split(' ');
+  const lemmas = words.map(
+    (word) =>
+      getVerbReadings(word).find(({ form }) => form === 'past' || form === 'third_person')?.lemma,
+  );
+  const index = lemmas.findIndex(Boolean);
+  return [lemmas[index], ...words.slice(index + 1)].join(' ');
 }
 
 function askIntention(
@@ -228,84 +256,38 @@ function askIntention(
 ): StoryQuestion[] {
   const complement = getClearComplement(event) ?? [];
   const [auxiliary, verb = ''] = getQuestionVerbs(event) ?? [];
+  const toIndex = REQUEST_VERBS.has(verb) ? findNounPhraseEnd(complement, 0) : 0;
   const isIntention =
-    INTENTION_VERBS.has(verb) &&
-    isWord(complement[0], 'to') &&
-    complement[1]?.tag === 'verb' &&
-    complement[1].lemma !== 'be';
+    (INTENTION_VERBS.has(verb) || toIndex > 0) &&
+    isWord(complement[toIndex], 'to') &&
+    complement[toIndex + 1]?.tag === 'verb' &&
+    complement[toIndex + 1]?.lemma !== 'be';
   if (
     !isFactual(event, story) ||
+    !auxiliary?.startsWith('d') ||
     !isIntention ||
-    !complement.some(isNoun) ||
+    !complement.slice(toIndex).some(isNoun) ||
     !isClear(complement, event.actor)
   )
     return [];
-  const predicate = joinTokens(complement.slice(1));
+  const predicate = joinTokens(complement.slice(toIndex + 1));
   const action = { event, complement, predicate, stems: getContentStems(predicate) };
   const byOthers = actions.filter(
     (other) => other.event.actor !== event.actor && countShared(other.stems, action.stems) === 0,
   );
   const others = selectOtherActions(action, byOthers, story, '');
-  if (others.length < 2) return [];
+  const distractors = listWrongActions(others, action, story).map(toInfinitive);
+  if (distractors.length < 2) return [];
   return [
     {
-      question: `what ${auxiliary} ${event.actorLabel} ${verb} to do${describeTime(event, story)}?`,
+      question: `what ${auxiliary} ${event.actorLabel} ${verb} ${joinTokens(complement.slice(0, toIndex + 1))} do${describeTime(event, story)}?`,
       answer: capitalize(predicate),
-      distractors: others.map((other) =>
-        capitalize(`${getVerb(other.event)?.lemma} ${joinTokens(other.complement)}`),
-      ),
+      distractors: distractors.map(capitalize),
       explanation: explainEvent(event),
       kind: 'detail',
       source: event.source,
       key: getEventKey(event),
-      confidence: (verb === 'try' ? 0.62 : 0.72) + getImportance(complement, story) * 0.1,
-    },
-  ];
-}
-
-/** Asks which of three prominent actions, far apart in the story, comes first or last. */
-function askOrder(
-  actions: readonly Action[],
-  story: Story,
-  position: 'first' | 'last',
-): StoryQuestion[] {
-  const isUnique = (action: Action): boolean =>
-    story.events.every(
-      (other) =>
-        other === action.event ||
-        getVerb(other)?.lemma !== getVerb(action.event)?.lemma ||
-        other.actor !== action.event.actor,
-    );
-  const getScore = (action: Action): number =>
-    getSignificance(action, story) +
-    Math.min(action.stems.size, 4) * 0.05 -
-    Number(action.predicate.length > 60);
-  const sentenceCount = story.sentences.length;
-  const picks = [0, 1, 2].flatMap((third) => {
-    const ranked = actions
-      .filter(
-        (action) =>
-          Math.floor((action.event.sentence.index * 3) / sentenceCount) === third &&
-          isUnique(action) &&
-          getScore(action) >= MIN_ORDER_SCORE,
-      )
-      .sort((first, second) => getScore(second) - getScore(first));
-    // The two questions use different actions.
-    return ranked[position === 'last' ? 1 : 0] ?? [];
-  });
-  const target = position === 'first' ? picks[0] : picks[2];
-  if (!target || picks.length < 3) return [];
-  const describe = ({ event, predicate }: Action): string => `${event.actorLabel} ${predicate}`;
-  const [early, middle, late] = picks.map(describe);
-  return [
-    {
-      question: `which of these ${story.isPastTense ? 'happened' : 'happens'} ${position}?`,
-      ...capitalizeOptions(describe(target), picks.filter((pick) => pick !== target).map(describe)),
-      explanation: `Near the start, ${early}. Later, ${middle}. Near the end, ${late}.`,
-      kind: 'order',
-      source: target.event.source,
-      key: `order:${position}`,
-      confidence: position === 'first' ? 0.82 : 0.76,
+      confidence: (verb === 'try' ? 0.6 : 0.72) + getImportance(complement, story) * 0.1,
     },
   ];
 }
@@ -317,9 +299,8 @@ export function writeActionQuestions(story: Story): StoryQuestion[] {
     ...actions.flatMap((action) => [
       ...askActor(action, story),
       ...askNextAction(action, actions, story),
+      ...askDeed(action, actions, story),
     ]),
     ...story.events.flatMap((event) => askIntention(event, actions, story)),
-    ...askOrder(actions, story, 'first'),
-    ...askOrder(actions, story, 'last'),
   ];
 }

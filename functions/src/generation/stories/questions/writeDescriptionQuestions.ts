@@ -4,11 +4,12 @@ import { findNounPhraseEnd, getHead } from '../../language/phrases';
 import { shuffleSeeded } from '../../language/seededRandom';
 import { findTokenIndex, isWord, joinTokens, type Token } from '../../language/tokens';
 import { isAnimateNoun } from '../reading/findCharacters';
+import { SPEECH_VERBS } from '../reading/splitClauses';
 import type { Character, Story, StoryEvent, StoryQuestion } from '../types';
-import { explainEvent, isClear, isNegated } from './events';
+import { explainEvent, getVerb, isAsserted, isClear, isNegated } from './events';
 import { capitalizeOptions, findNounSet, selectOtherNouns } from './nounOptions';
 
-import { isNamedIn, selectOtherCharacters } from './otherCharacters';
+import { isGeneral, isNamedIn, selectOtherCharacters } from './otherCharacters';
 
 const DISTRACTOR_COUNT = 3;
 /** Traits in groups that could describe the same character. The first serves as a distractor. */
@@ -18,13 +19,18 @@ const TRAITS = [
   'foolish silly stupid simple careless forgetful',
   'greedy selfish mean cruel wicked evil nasty rude naughty mischievous fierce grumpy bad-tempered',
   'lazy idle',
-  'brave bold fearless daring strong',
+  'beautiful handsome pretty lovely',
+  'brave bold fearless daring adventurous strong',
   'shy timid quiet lonely serious',
   'proud vain boastful stubborn',
-  'rich wealthy famous',
+  'rich wealthy',
   'tidy careful hard-working',
   'cheerful merry jolly lively playful',
 ].map((group) => group.split(' '));
+
+function addArticle(noun: string): string {
+  return `${getIndefiniteArticle(noun)} ${noun}`;
+}
 
 /** Asks what a named character is, from "Pip the mouse", "Pip, a mouse," or "a mouse called Pip". */
 function askIdentities(story: Story): StoryQuestion[] {
@@ -49,7 +55,7 @@ function askIdentities(story: Story): StoryQuestion[] {
       )
         return [];
       if (character.label.toLowerCase().includes(noun.lemma)) return [];
-      const withArticle = (word: string): string => `${getIndefiniteArticle(word)} ${word}`;
+
       return [
         {
           question:
@@ -57,10 +63,10 @@ function askIdentities(story: Story): StoryQuestion[] {
               ? `what kind of animal is ${character.label}?`
               : `what is ${character.label}’s job?`,
           ...capitalizeOptions(
-            withArticle(noun.lemma),
-            selectOtherNouns(noun.lemma, set, event, story).map(withArticle),
+            addArticle(noun.lemma),
+            selectOtherNouns(noun.lemma, set, event, story).map(addArticle),
           ),
-          explanation: `${capitalize(character.label)} is ${withArticle(noun.lemma)}. ${explainEvent(event).replace(/ Here “.*$/, '')}`,
+          explanation: `${capitalize(character.label)} is ${addArticle(noun.lemma)}. ${explainEvent(event).replace(/ Here “.*$/, '')}`,
           kind: 'identity',
           source: sentence.source,
           key: `identity:${character.label}`,
@@ -71,8 +77,50 @@ function askIdentities(story: Story): StoryQuestion[] {
   );
 }
 
+/** Asks which animal, and which kind of worker, has a part in the story. */
+function askCast(story: Story): StoryQuestion[] {
+  return story.characters.flatMap((character): StoryQuestion[] => {
+    const { noun, gender, mentionCount } = character;
+    const set =
+      noun !== null && gender !== 'plural' && mentionCount > 1 ? findNounSet(noun) : undefined;
+    const event = story.events.find(
+      ({ actor, isActorCited }) => actor === character && isActorCited,
+    );
+    if (
+      !noun ||
+      !event ||
+      !set?.groups.flat().includes(noun) ||
+      (set.kind !== 'animal' && set.kind !== 'role')
+    )
+      return [];
+    const absentNouns = shuffleSeeded(set.groups, noun)
+      .filter(
+        (group) =>
+          !group.some((other) => other === noun || story.stemCounts.has(getWordStem(other))),
+      )
+      .slice(0, DISTRACTOR_COUNT)
+      .map(([other = '']) => addArticle(other));
+    return [
+      {
+        question: `which of these ${set.kind === 'animal' ? 'animals' : 'people'} is one of the characters?`,
+        ...capitalizeOptions(addArticle(noun), absentNouns),
+        explanation: `${explainEvent(event)} The others are never mentioned.`,
+        kind: 'identity',
+        source: event.source,
+        key: `cast:${set.kind}`,
+        confidence: 0.72 + Math.min(mentionCount, 10) * 0.005,
+      },
+    ];
+  });
+}
+
 /** Asks who has the role in "Jo Park, a keeper at the zoo, said …". */
 function askRoles(story: Story): StoryQuestion[] {
+  const speakers = new Set(
+    story.events
+      .filter((event) => SPEECH_VERBS.has(getVerb(event)?.lemma ?? ''))
+      .map(({ actor }) => actor),
+  );
   return story.sentences.flatMap(({ index, tokens, source }) =>
     (story.mentions[index] ?? []).flatMap(({ character, end }): StoryQuestion[] => {
       const role = tokens.slice(
@@ -85,6 +133,7 @@ function askRoles(story: Story): StoryQuestion[] {
         head?.tag === 'noun' &&
         !head.isPlural &&
         isAnimateNoun(head.lemma) &&
+        findNounSet(head.lemma)?.kind !== 'animal' &&
         role.length > 2 &&
         isClear(role, null);
       const text = joinTokens(role);
@@ -93,7 +142,7 @@ function askRoles(story: Story): StoryQuestion[] {
           ? selectOtherCharacters(
               character,
               story,
-              (other) => other.noun === null && !isNamedIn(other, text),
+              (other) => other.noun === null && speakers.has(other) && !isNamedIn(other, text),
             )
           : [];
       if (others.length === 0) return [];
@@ -119,7 +168,7 @@ function askRoles(story: Story): StoryQuestion[] {
 
 /** Returns the adjectives of "Pip was very shy", "Pip, who was shy" and "the shy girl". */
 function listDescriptions(event: StoryEvent, story: Story): [Character, Token][] {
-  const { sentence, verbs, complement, link } = event;
+  const { sentence, verbs, complement } = event;
   const mentions = story.mentions[sentence.index] ?? [];
   const attributes = mentions.flatMap(({ character, start, end }) =>
     sentence.tokens[end - 1]?.tag === 'possessive'
@@ -128,24 +177,27 @@ function listDescriptions(event: StoryEvent, story: Story): [Character, Token][]
           .slice(start, end - 1)
           .map((token): [Character, Token] => [character, token]),
   );
-  const antecedent = mentions.find(
-    ({ end }) => sentence.tokens[end + 2] === verbs[0] && isWord(sentence.tokens[end], ','),
-  );
-  const character =
-    link === 'who' ? antecedent?.character : event.role === 'other' ? null : event.actor;
+  const character = isAsserted(event) ? event.actor : null;
   const isCopular =
     verbs.at(-1)?.lemma === 'be' && verbs.every(({ tag }) => tag !== 'modal') && !isNegated(event);
   const [first] = complement.filter(
     ({ tag, lower }) => tag !== 'adverb' && !['a', 'an', 'so', 'such', 'most'].includes(lower),
   );
-  return character && isCopular && first ? [...attributes, [character, first]] : attributes;
+  const isAttitude = complement.some(
+    (token, index) => token === first && isWord(complement[index + 1], 'of', 'to', 'about'),
+  );
+  return character && isCopular && first && !isAttitude
+    ? [...attributes, [character, first]]
+    : attributes;
 }
 
 function askTraits(story: Story): StoryQuestion[] {
   return story.events.flatMap((event) =>
     listDescriptions(event, story).flatMap(([character, { lower }]): StoryQuestion[] => {
       const label = character.label.replace(`${lower} `, '');
-      if (!TRAITS.flat().includes(lower) || character.mentionCount < 3) return [];
+      if (!TRAITS.flat().includes(lower) || character.mentionCount < 2) return [];
+      // "The girl" and "the lazy girl" may be two people.
+      if (isGeneral(character) && event.sentence.index > story.sentences.length / 4) return [];
       const distractors = shuffleSeeded(TRAITS, lower)
         .filter(
           (group) => !group.includes(lower) && !story.stemCounts.has(getWordStem(group[0] ?? '')),
@@ -169,5 +221,8 @@ function askTraits(story: Story): StoryQuestion[] {
 
 /** Asks what a character is, and how the story describes one. */
 export function writeDescriptionQuestions(story: Story): StoryQuestion[] {
-  return [...askIdentities(story), ...askRoles(story), ...askTraits(story)];
+  const askers = story.isReport
+    ? [askIdentities, askRoles]
+    : [askIdentities, askRoles, askCast, askTraits];
+  return askers.flatMap((ask) => ask(story));
 }

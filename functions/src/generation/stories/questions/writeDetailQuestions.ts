@@ -14,7 +14,7 @@ import {
   isPlotVerb,
   listSiblings,
 } from './events';
-import { listOtherCounts } from './listOtherCounts';
+import { readNumberChoice } from './numberOptions';
 import { capitalizeOptions, readNounChoice } from './nounOptions';
 
 const PARTICLES = createWordSet('up down out off back away over straight right');
@@ -81,6 +81,7 @@ function askObject({ event, story, complement, opening, verb, occasion }: Contex
       : readNounChoice(complement, start, event, story);
   if (!choice || findNounPhraseEnd(complement, choice.end) > choice.end) return null;
   const rest = skipListItems(complement, choice.end);
+  if (isWord(rest[0], 'with') && !isWord(rest[1], 'his', 'her')) return null;
   const context = rest.some(isNoun) ? '' : occasion;
   const isIdentified = rest.some(isNoun) || context !== '' || SPECIFIC_VERBS.has(verb) || start > 0;
   const isCharacter = story.characters.some(
@@ -138,12 +139,11 @@ function askPlace({ event, story, complement, opening, verb, occasion }: Context
 }
 
 function askCount({ story, complement, opening }: Context): Detail | null {
-  const count = complement[0]?.lower ?? '';
-  const distractors = listOtherCounts(count);
+  const choice = readNumberChoice(complement, 0);
   const end = findNounPhraseEnd(complement, 0);
   const head = complement[end - 1];
   if (
-    distractors.length === 0 ||
+    choice?.end !== 1 ||
     !head?.isPlural ||
     /^(?:minute|hour|day|week|year|time|step)$/.test(head.lemma)
   )
@@ -151,7 +151,8 @@ function askCount({ story, complement, opening }: Context): Detail | null {
 
   return {
     question: `${joinWords('how many', complement.slice(1, end), opening, skipListItems(complement, end))}?`,
-    ...capitalizeOptions(count, distractors),
+    answer: choice.answer,
+    distractors: choice.distractors,
     confidence: 0.7 + getImportance([head], story) * 0.14,
   };
 }

@@ -6,6 +6,7 @@ import {
   describeClause,
   describeTime,
   explainEvent,
+  findPreviousAction,
   getClearComplement,
   getEventKey,
   getImportance,
@@ -27,11 +28,11 @@ const DISTRACTOR_COUNT = 3;
 /** Feelings in groups of near synonyms. The first of each group serves as a distractor. */
 const FEELINGS = [
   'happy glad pleased delighted joyful cheerful excited thrilled overjoyed relieved proud grateful thankful',
-  'sad unhappy sorry miserable upset disappointed lonely heartbroken gloomy ashamed embarrassed guilty',
-  'angry cross furious annoyed vexed mad enraged jealous envious upset',
-  'frightened afraid scared terrified worried nervous anxious alarmed shy',
+  'sad unhappy sorry miserable upset disappointed lonely heartbroken gloomy hurt neglected downcast terrible awful ashamed embarrassed guilty',
+  'angry cross furious annoyed vexed mad enraged irritable frustrated jealous envious upset',
+  'frightened afraid scared terrified worried nervous anxious alarmed startled shocked shy',
   'bored tired sleepy weary exhausted',
-  'surprised amazed astonished shocked startled puzzled confused curious',
+  'surprised amazed astonished puzzled confused curious',
 ].map((group) => group.split(' '));
 const STATES = [
   ...FEELINGS.slice(2, 4),
@@ -141,11 +142,14 @@ function askWhy(
 ): string | null {
   const [finite, main] = event.verbs.filter(({ tag }) => tag !== 'adverb');
   const refusal = isNegated(event) && main && /^(?:did|could|would)/.exec(finite?.lower ?? '')?.[0];
-  const [auxiliary, verb] = refusal
-    ? [`${refusal}n’t`, main.lower]
-    : isFactual(event, story)
-      ? (getQuestionVerbs(event) ?? [])
-      : [];
+  const isPassive = finite?.lemma === 'be' && main?.verbForm === 'participle' && !isNegated(event);
+  const [auxiliary, verb] = isPassive
+    ? [finite.lower, main.lower]
+    : refusal
+      ? [`${refusal}n’t`, main.lower]
+      : isFactual(event, story)
+        ? (getQuestionVerbs(event) ?? [])
+        : [];
   if (
     !auxiliary ||
     !complement ||
@@ -186,19 +190,35 @@ function getState(event: StoryEvent): Token | undefined {
   );
   const words = [...event.verbs.slice(1), ...event.complement].filter(
     ({ tag, lower }) =>
-      tag !== 'adverb' && !['so', 'most', 'much', 'a', 'little', 'bit'].includes(lower),
+      tag !== 'adverb' && !['so', 'most', 'much', 'a', 'little', 'bit', 'too'].includes(lower),
   );
   const [word] = words;
   const isAdjective = word?.tag === 'adjective' || FEELINGS.flat().includes(word?.lower ?? '');
-  return isLinking && isAdjective && !isNegated(event) && !isNoun(words[1]) ? word : undefined;
+  return isLinking &&
+    isAdjective &&
+    !isWord(event.complement[0], 'too') &&
+    !isNegated(event) &&
+    !isNoun(words[1])
+    ? word
+    : undefined;
 }
 
 function askCause(event: StoryEvent, story: Story): StoryQuestion[] {
   const { before, after } = listSiblings(event, story);
-  const cause = after?.role === 'reason' ? after : event.role === 'result' ? before : undefined;
+  const isExplainedByState =
+    after?.link === 'as' &&
+    after.actor === event.actor &&
+    after.complement.some(({ lower }) => STATES.flat().includes(lower));
+  const cause =
+    after?.role === 'reason' || isExplainedByState
+      ? after
+      : event.role === 'result'
+        ? before
+        : undefined;
   const question = askWhy(event, story);
   if (!cause || !question || !isPast(event)) return [];
-  const state = cause.actor === event.actor && event.link === 'that' ? getState(cause) : undefined;
+  const isDegreeResult = cause === before && event.link === 'that';
+  const state = cause.actor === event.actor && isDegreeResult ? getState(cause) : undefined;
   const subject = getPronoun(event.actor) ?? event.actorLabel;
   const explanation =
     event.role === 'result'
@@ -220,7 +240,7 @@ function askCause(event: StoryEvent, story: Story): StoryQuestion[] {
     listSiblings(cause, story).after?.role === 'other' &&
     listSiblings(cause, story).after?.link !== 'and';
   const reason =
-    event.link === 'that' || isContinued || cause.complement.length === 0
+    isDegreeResult || isContinued || cause.complement.length === 0
       ? null
       : describeClause(cause, event.actor);
   if (!reason) return [];
@@ -313,6 +333,13 @@ function askObstacle(event: StoryEvent, story: Story): StoryQuestion[] {
   );
 }
 
+/** Returns "after the fox …" for the action told just before a feeling. */
+function describeTrigger(event: StoryEvent, story: Story): string {
+  const previous = findPreviousAction(event, story);
+  const trigger = previous && describeClause(previous, event.actor);
+  return trigger ? ` after ${trigger}` : '';
+}
+
 /** Returns "when she …" for the action that follows a feeling in the same sentence. */
 function describeReaction(event: StoryEvent, story: Story): string {
   const { after } = listSiblings(event, story);
@@ -339,7 +366,9 @@ function askFeeling(event: StoryEvent, story: Story): StoryQuestion[] {
   const occasion = isOccasion
     ? ` ${joinTokens(rest)}`
     : rest.length === 0
-      ? describeTime(event, story) || describeReaction(event, story)
+      ? describeTime(event, story) ||
+        describeReaction(event, story) ||
+        describeTrigger(event, story)
       : '';
   if (!occasion) return [];
   // Surprise goes with any other feeling, so it is never a distractor.

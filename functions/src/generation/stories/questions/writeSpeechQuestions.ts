@@ -95,7 +95,7 @@ export function writeSpeechQuestions(story: Story): StoryQuestion[] {
     const lines = listAttributedSpeech(event, story).flatMap((quotation) =>
       listLines(quotation).map((line) => ({ line, quotation, stems: getContentStems(line) })),
     );
-    const isSaidByOthers = (stems: Set<string>): boolean =>
+    const isSaidByOthers = (stems: ReadonlySet<string>): boolean =>
       allSpeech.some(
         (text) =>
           speakers.get(text) !== actor &&
@@ -108,7 +108,10 @@ export function writeSpeechQuestions(story: Story): StoryQuestion[] {
       )
       .map((entry) => ({
         ...entry,
-        score: countShared(entry.stems, recurringStems) + (INTENT.test(entry.line) ? 1 : 0),
+        score:
+          countShared(entry.stems, recurringStems) +
+          Number(INTENT.test(entry.line)) +
+          Number(entry.stems.size >= 5),
       }))
       .sort((first, second) => second.score - first.score);
     if (!best) return [];
@@ -139,7 +142,7 @@ export function writeSpeechQuestions(story: Story): StoryQuestion[] {
         source,
         key: `speech:${best.line}`,
         confidence:
-          0.62 +
+          0.61 +
           Math.min(best.score, 5) * 0.045 -
           (others.length === 1 ? 0.05 : 0) -
           (event.isActorCited ? 0 : 0.15) -

@@ -20,12 +20,15 @@ const ORDINALS = createWordSet(
 const LASTING_MODIFIERS = createWordSet(
   'old young little white black grey gray red brown prime royal',
 );
+const ANIMATE_VERBS = createWordSet(
+  'feel know think want decide listen laugh smile reply march play dance sing eat talk thank agree like love promise',
+);
 const VAGUE_NOUNS = createWordSet(
-  'same have character member eldest youngest people person one thing creature somebody rest dear great well whole back head hand',
+  'voice last same have character member eldest youngest people person one thing creature somebody rest dear great well whole back head hand',
 );
 const TIME_NAMES =
   /^(?:\w+day|january|february|march|july|august|\w+ber|christmas|easter|god|heaven|english|french)$/;
-const FILE_NUMBERS = { animal: 5, artifact: 6, location: 15, object: 17, person: 18 };
+const FILE_NUMBERS = { animal: 5, artifact: 6, group: 14, location: 15, object: 17, person: 18 };
 export const NARRATOR_LABEL = 'the narrator';
 
 /** A noun phrase that may refer to a character, before phrases are grouped. */
@@ -45,33 +48,37 @@ export function getPronounGender(token: Token | undefined): Gender | null {
 }
 
 function getWordGender(tokens: readonly Token[]): Gender {
-  if (tokens.some(({ lemma }) => MALE_WORDS.has(lemma))) return 'male';
-  return tokens.some(({ lemma }) => FEMALE_WORDS.has(lemma)) ? 'female' : 'unknown';
+  if (tokens.some(({ lemma }) => MALE_WORDS.has(lemma.replace(/.*-/, '')))) return 'male';
+  return tokens.some(({ lemma }) => FEMALE_WORDS.has(lemma.replace(/.*-/, '')))
+    ? 'female'
+    : 'unknown';
 }
 
-export function isAnimateNoun(lemma: string): boolean {
+export function isAnimateNoun(noun: string): boolean {
+  const lemma = noun.replace(/.*-/, '');
   if (
     MALE_WORDS.has(lemma) ||
     FEMALE_WORDS.has(lemma) ||
     ['giant', 'dragon', 'monster', 'fairy', 'tiger', 'chicken', 'robot'].includes(lemma)
   )
     return true;
-  const [sense] = getSenses(lemma, 'noun');
+  const sense = getSenses(lemma, 'noun').find(
+    ({ synsetOffset }) => !getNounSynset(synsetOffset).isInstance,
+  );
   const isLiving =
     sense?.fileNumber === FILE_NUMBERS.animal || sense?.fileNumber === FILE_NUMBERS.person;
   return (
     isLiving &&
     !VAGUE_NOUNS.has(lemma) &&
-    !getNounSynset(sense.synsetOffset).isInstance &&
     !/^(?:feather|wing|tail|egg|shell|paw|beak|horn|claw|fur)$/.test(lemma)
   );
 }
 
 function readReference(
-  tokens: readonly Token[],
+  { tokens, index: sentenceIndex }: StorySentence,
   start: number,
   end: number,
-  sentenceIndex: number,
+  personifiedNouns: ReadonlySet<string>,
 ): Reference | null {
   const phrase = tokens.slice(start, end);
   const head = phrase.at(-1);
@@ -95,11 +102,8 @@ function readReference(
       ? null
       : { ...position, key: label, label, noun: null, gender };
   }
-  if (
-    !isAnimateNoun(head.lemma) ||
-    !hasDeterminer ||
-    isWord(phrase[0], 'no', 'any', 'every', 'each', 'another')
-  )
+  const isAnimate = isAnimateNoun(head.lemma) || personifiedNouns.has(head.lemma);
+  if (!isAnimate || !hasDeterminer || isWord(phrase[0], 'no', 'any', 'every', 'each', 'another'))
     return null;
   const ordinal = phrase.find(({ lower }) => ORDINALS.has(lower))?.lower ?? '';
   const words = phrase.filter(
@@ -117,7 +121,7 @@ function readReference(
     phrase[0] === words[0];
   const label =
     (isOwnedByName ? '' : isWord(phrase[0], 'my') ? `${NARRATOR_LABEL}’s ` : 'the ') +
-    removePossessive(joinTokens(words));
+    removePossessive(joinTokens(words)).replace(/\b\p{Lu}{2,}\b/gu, (word) => word.toLowerCase());
   const isPlural = head.isPlural === true;
   return {
     ...position,
@@ -128,7 +132,11 @@ function readReference(
   };
 }
 
-function readReferences({ tokens, index: sentenceIndex }: StorySentence): Reference[] {
+function readReferences(
+  sentence: StorySentence,
+  personifiedNouns: ReadonlySet<string>,
+): Reference[] {
+  const { tokens, index: sentenceIndex } = sentence;
   const references: Reference[] = [];
   for (let start = 0; start < tokens.length; start += 1) {
     if (isWord(tokens[start], 'i')) {
@@ -163,7 +171,7 @@ function readReferences({ tokens, index: sentenceIndex }: StorySentence): Refere
           ];
     references.push(
       ...parts.flatMap(
-        ([from = 0, to = 0]) => readReference(tokens, from, to, sentenceIndex) ?? [],
+        ([from = 0, to = 0]) => readReference(sentence, from, to, personifiedNouns) ?? [],
       ),
     );
     start = phraseEnd - 1;
@@ -231,7 +239,7 @@ function selectLabel(labels: readonly string[], isNamed: boolean): string {
   const preferred = getMostFrequent(longer);
   const count = longer.filter((label) => label === preferred).length;
   return (
-    (count >= labels.length / (isNamed ? 8 : 4) ? preferred : undefined) ??
+    (count >= labels.length / 8 && (isNamed || longer.length > 1) ? preferred : undefined) ??
     getMostFrequent(labels) ??
     ''
   );
@@ -276,6 +284,7 @@ function hasCommonerObjectSense(noun: string): boolean {
   return (
     senses[0]?.fileNumber === FILE_NUMBERS.person &&
     senses[0].tagCount < 2 &&
+    !/[eo]r$/.test(noun) &&
     senses.some(({ fileNumber }) => fileNumber === FILE_NUMBERS.artifact)
   );
 }
@@ -289,7 +298,33 @@ function isThingName(label: string): boolean {
 
 function isPlaceName(label: string): boolean {
   const [sense] = getSenses(label.replace(/^the /, ''), 'noun');
-  return sense?.fileNumber === FILE_NUMBERS.location || sense?.fileNumber === FILE_NUMBERS.object;
+  return (
+    sense !== undefined &&
+    [FILE_NUMBERS.group, FILE_NUMBERS.location, FILE_NUMBERS.object].includes(sense.fileNumber)
+  );
+}
+
+/** Returns the nouns for things that speak, or that often think and act, as they do in a fable. */
+function findPersonifiedNouns(clauses: readonly StoryClause[]): Set<string> {
+  const scores = new Map<string, number>();
+  for (const { subject, verbs, sentence } of clauses) {
+    const [head, verb] = [subject.at(-1), verbs.at(-1)?.lemma ?? ''];
+    if (
+      head?.tag !== 'noun' ||
+      !isWord(subject[0], 'the') ||
+      subject.length > 3 ||
+      VAGUE_NOUNS.has(head.lemma) ||
+      ORDINALS.has(head.lemma)
+    )
+      continue;
+    const isSpeechTag =
+      (sentence.quotationBefore ?? sentence.quotationAfter) !== null && SPEECH_VERBS.has(verb);
+    scores.set(
+      head.lemma,
+      (scores.get(head.lemma) ?? 0) + (isSpeechTag ? 2 : Number(ANIMATE_VERBS.has(verb))),
+    );
+  }
+  return new Set([...scores].filter(([, score]) => score >= 2).map(([noun]) => noun));
 }
 
 /** Finds the people and animals of a story, and the phrases of each sentence that refer to them. */
@@ -297,9 +332,9 @@ export function findCharacters(
   sentences: readonly StorySentence[],
   clauses: readonly StoryClause[],
 ): { characters: Character[]; mentions: Mention[][] } {
-  const allReferences = mergeAliases(
-    mergeAppositions(sentences.flatMap(readReferences), sentences),
-  );
+  const personifiedNouns = findPersonifiedNouns(clauses);
+  const phrases = sentences.flatMap((sentence) => readReferences(sentence, personifiedNouns));
+  const allReferences = mergeAliases(mergeAppositions(phrases, sentences));
   const subjectVerbs = new Map(
     clauses.flatMap(({ subject, verbs }) =>
       subject.map((token) => [token, verbs.at(-1)?.lemma ?? ''] as const),
@@ -316,16 +351,19 @@ export function findCharacters(
     const located = group.filter(({ sentenceIndex, start }) =>
       isWord(sentences[sentenceIndex]?.tokens[start - 1], 'in', 'at', 'of', 'from', 'to', 'near'),
     );
-    return isPlaceName(key) || located.length * 2 >= group.length;
+    return located.length * 2 >= group.length;
+  };
+  const isActingName = (key: string): boolean => {
+    const verbs = listVerbs(key).filter((verb) => verb !== 'be');
+    const speechCount = verbs.filter((verb) => SPEECH_VERBS.has(verb)).length;
+    if (isPlaceName(key)) return speechCount > 1 || verbs.length > 3;
+    return speechCount > 0 || (verbs.length > 0 && !isMostlyLocation(key) && !isThingName(key));
   };
   const isCharacter = ({ key, noun, gender }: Reference): boolean =>
     (noun !== null && !hasCommonerObjectSense(noun)) ||
     gender === 'male' ||
     gender === 'female' ||
-    listVerbs(key).some(
-      (verb) =>
-        SPEECH_VERBS.has(verb) || (verb !== 'be' && !isMostlyLocation(key) && !isThingName(key)),
-    );
+    isActingName(key);
   const keys = new Set(
     [...new Map(allReferences.map((reference) => [reference.key, reference])).values()]
       .filter(isCharacter)

@@ -13,6 +13,7 @@ import { resolveActors } from './resolveActors';
 import { splitClauses } from './splitClauses';
 
 const TITLE_BLOCK_COUNT = 4;
+const MIN_PAST_SHARE = 0.7;
 const MAX_TITLE_LENGTH = 50;
 const NOT_A_TITLE =
   /^(?:chapter|part|lesson|unit|week|year|name|date|by|written|illustrated)\b|comprehension|worksheet|reading|homework/i;
@@ -34,8 +35,9 @@ export function selectStoryPassages(pages: readonly ExtractedPage[]): Passage[] 
     const isShort = splitWords(block.text).length <= 15 && !/^["“‘']/.test(block.text);
     const announcesQuestions =
       isShort &&
-      isTask(block.text) &&
-      /\b(?:questions|true or false|sentences|in order|blanks?|gaps)\b/i.test(block.text);
+      (/\btrue or false\b/i.test(block.text) ||
+        (isTask(block.text) &&
+          /\b(?:questions|sentences|in order|blanks?|gaps)\b/i.test(block.text)));
     if (block.type === 'heading') isInExercise = isExerciseHeading(block.text);
     if (announcesQuestions && !/^read\b/i.test(block.text)) isInExercise = true;
     const isProse =
@@ -83,7 +85,7 @@ function countStems(passages: readonly Passage[]): Map<string, number> {
   return counts;
 }
 
-export function readStory(pages: readonly ExtractedPage[]): Story {
+export function readStory(pages: readonly ExtractedPage[], isReport: boolean): Story {
   const passages = selectStoryPassages(pages);
   const sentences = readStorySentences(passages);
   const clauses = sentences.flatMap(splitClauses);
@@ -94,11 +96,12 @@ export function readStory(pages: readonly ExtractedPage[]): Story {
   ).length;
   return {
     title: findTitle(pages),
+    isReport,
     sentences,
     mentions,
     characters,
     events,
     stemCounts: countStems(passages),
-    isPastTense: pastCount * 2 >= events.length,
+    isPastTense: pastCount >= events.length * MIN_PAST_SHARE,
   };
 }

@@ -8,20 +8,19 @@ import type { Quotation, StorySentence } from '../types';
 
 const MAX_SENTENCE_LENGTH = 600;
 const MAX_SENTENCE_COUNT = 900;
-const QUOTATION_PATTERNS = [
-  /“[^“”]*(?:”|$|(?=“))|^[^“”]*”/g,
-  /(?<=^|[\s(—-])"[^"]*(?:"|$)|^[^"]*[,.!?]"/g,
-  // An apostrophe closes single quotation marks only after punctuation or before a space.
-  /(?<=^|[\s(—-])[‘'](?!(?:tis|twas|em)\b).*?(?:(?<=[,.!?;:–— -])[’'](?!\p{L})|(?<!s|in)[’'](?=[ ,.])|$)|^(?:(?![‘]| ').)*?[,.!?][’'](?= |$)/gu,
-];
+/** Curly and straight marks are often mixed. A block may start or end inside a speech. */
+const DOUBLE_QUOTATION =
+  /(?:“|(?<=^|[\s(—-])"(?=\S))[^“”"]*(?:[”"]|$|(?=“))|^[^“”"]*(?:”|[,.!?]")/g;
+/** An apostrophe closes single quotation marks only after punctuation or before a space. */
+const SINGLE_QUOTATION =
+  /(?<=^|[\s(—-])[‘'](?!(?:tis|twas|em)\b).*?(?:(?<=[,.!?;:–— -])[’'](?!\p{L})|(?<!s|in)[’'](?=[ ,.])|$)|^(?:(?![‘]| ').)*?[,.!?][’'](?= |$)/gu;
 
 /** Returns the pattern of the quotation marks that the story uses most. */
 function selectQuotationPattern(passages: readonly Passage[]): RegExp {
   const text = passages.map(({ block }) => block.text).join('\n');
-  const counts = [/“/g, /(?<=^|\s)"/gm, /(?<=^|\s)[‘']\p{L}/gmu].map(
-    (opener) => text.match(opener)?.length ?? 0,
-  );
-  return QUOTATION_PATTERNS[counts.indexOf(Math.max(...counts))] as RegExp;
+  const countMatches = (opener: RegExp): number => text.match(opener)?.length ?? 0;
+  const usesSingleMarks = countMatches(/(?<=^|\s)[‘']\p{L}/gmu) > countMatches(/(?<=^|\s)[“"]/gm);
+  return usesSingleMarks ? SINGLE_QUOTATION : DOUBLE_QUOTATION;
 }
 
 /** Returns the ranges of speech. A few quoted words inside a sentence are part of the narration. */

@@ -17,12 +17,22 @@ interface Antecedent {
 }
 
 const MAX_SENTENCE_DISTANCE = 2;
+const RIVAL_DISTANCE = 6;
 const SPEECH_TAG_DISTANCE = 4;
 
 function findSubjectMention(
-  { sentence, subject }: StoryClause,
+  { sentence, subject, link, verbs }: StoryClause,
   mentions: readonly Mention[],
 ): Mention | undefined {
+  if (link === 'who' && subject.length === 0) {
+    const linkIndex = sentence.tokens.findLastIndex(
+      (token) => token.lower === 'who' && token.start < (verbs[0]?.start ?? 0),
+    );
+    const nounEnd = isWord(sentence.tokens[linkIndex - 1], ',') ? linkIndex - 1 : linkIndex;
+    return mentions.find(
+      ({ start, end }) => end === nounEnd && !isWord(sentence.tokens[start - 1], 'of'),
+    );
+  }
   // "The captain of the guard" and "Pip the mouse" are named by their first noun phrase.
   const headIndex = subject.findIndex(
     (_, index) => index === subject.length - 1 || isWord(subject[index + 1], 'of', 'the'),
@@ -41,33 +51,50 @@ function canReferTo(gender: Gender, antecedent: Antecedent): boolean {
   return isCompatible && antecedent.character?.label !== NARRATOR_LABEL;
 }
 
+/** Returns the one character of `gender` that the story has had in view for a long stretch. */
+function findSoleCandidate(gender: Gender, history: readonly Antecedent[]): Antecedent | null {
+  const named = history.filter(
+    (other) =>
+      other.character !== null &&
+      other.namingSentence === other.sentence &&
+      canReferTo(gender, other),
+  );
+  const latest = named.findLast((other) => other.gender === gender);
+  const rivals = named.filter(
+    (other) =>
+      other.character !== latest?.character &&
+      other.sentence.index >= (latest?.sentence.index ?? 0) - RIVAL_DISTANCE &&
+      (other.gender === gender || other.isSubject),
+  );
+  return latest && rivals.length === 0 ? latest : null;
+}
+
 /** Returns the antecedent of `pronoun` only when no other character could be meant. */
 function findAntecedent(
   pronoun: Token,
   sentence: StorySentence,
   history: readonly Antecedent[],
 ): Antecedent | null {
-  const gender = getPronounGender(pronoun);
+  const gender = getPronounGender(pronoun) ?? 'unknown';
+  const earlier = history.filter(
+    (other) => other.sentence !== sentence || other.offset < pronoun.start,
+  );
   const maxDistance = sentence.quotationBefore ? SPEECH_TAG_DISTANCE : MAX_SENTENCE_DISTANCE;
-  const recent = history.filter(
-    (other) =>
-      gender &&
-      canReferTo(gender, other) &&
-      sentence.index - other.sentence.index <= maxDistance &&
-      (other.sentence !== sentence || other.offset < pronoun.start),
+  const recent = earlier.filter(
+    (other) => canReferTo(gender, other) && sentence.index - other.sentence.index <= maxDistance,
   );
   const latest = recent.at(-1);
-  if (!latest?.character) return null;
-  const hasRival = (list: readonly Antecedent[]): boolean =>
-    list.some(({ character }) => character !== latest.character);
-  if (sentence.quotationBefore && latest.sentence !== sentence) {
-    const isSameParagraph = joinSpans(latest.sentence.source, sentence.source) !== null;
-    if (!isSameParagraph) return hasRival(recent) ? null : latest;
-  }
-
-  if (latest.isSubject) return latest;
-  // A character who was not the subject is meant only when nobody else was in view.
-  return hasRival(recent) || latest.gender === 'unknown' ? null : latest;
+  if (!latest?.character) return findSoleCandidate(gender, earlier);
+  const hasRival = recent.some(({ character }) => character !== latest.character);
+  // A new paragraph of dialogue usually changes the speaker.
+  const startsTurn =
+    sentence.quotationBefore !== null &&
+    joinSpans(latest.sentence.source, sentence.source) === null;
+  if (latest.isSubject && !startsTurn) return latest;
+  return hasRival ||
+    (latest.gender === 'unknown' && !latest.isSubject && latest.sentence !== sentence)
+    ? findSoleCandidate(gender, earlier)
+    : latest;
 }
 
 /** Returns the only character in view, other than the actor, who could be the object of `event`. */
@@ -89,6 +116,41 @@ function findObject(
   return latest?.character && latest.gender === gender && isOnly ? latest : null;
 }
 
+/** Returns the actor of "the hare and the fox ran", and of a "they" that directly follows a group. */
+function resolveGroup(
+  { subject, sentence }: StoryClause,
+  mentions: readonly Mention[],
+  earlier: readonly StoryEvent[],
+): Pick<StoryEvent, 'actor' | 'actorLabel' | 'source'> | null {
+  const members = mentions.filter(({ end }) =>
+    subject.some((token) => token === sentence.tokens[end - 1]),
+  );
+  if (
+    members.length === 2 &&
+    subject.some((token) => isWord(token, 'and')) &&
+    members.every(({ character }) => character.label !== NARRATOR_LABEL)
+  ) {
+    const label = members.map(({ character }) => character.label).join(' and ');
+    const actor = earlier.find((event) => event.actorLabel === label)?.actor ?? {
+      label,
+      noun: null,
+      gender: 'plural',
+      mentionCount: 1,
+    };
+    return { actor, actorLabel: label, source: sentence.source };
+  }
+  const previous = earlier.at(-1);
+  if (subject.length !== 1 || !isWord(subject[0], 'they') || previous?.actor?.gender !== 'plural')
+    return null;
+  const source = joinSpans(previous.source, sentence.source);
+  const hasRival = previous.complement.some(
+    ({ tag, isPlural }) => tag === 'proper' || isPlural === true,
+  );
+  return source && !hasRival && sentence.index - previous.sentence.index <= 1
+    ? { actor: previous.actor, actorLabel: previous.actorLabel, source }
+    : null;
+}
+
 /** Gives each clause the character who is its subject, resolving "he" and "she" where that is safe. */
 export function resolveActors(
   clauses: readonly StoryClause[],
@@ -101,8 +163,11 @@ export function resolveActors(
       findSubjectMention(clause, mentions[clause.sentence.index] ?? []),
     ]),
   );
+  // The subject of "when the baker had helped" need not be the "he" of the main clause.
   const subjects = new Set(
-    clauses.filter(({ role }) => role !== 'other').map((clause) => subjectMentions.get(clause)),
+    clauses
+      .filter(({ role }) => role === 'main' || role === 'result')
+      .map((clause) => subjectMentions.get(clause)),
   );
   let history: Antecedent[] = [];
   const remember = (antecedents: Antecedent[]): void => {
@@ -121,7 +186,7 @@ export function resolveActors(
           gender: mention.character.gender,
           sentence,
           offset: sentence.tokens[mention.end - 1]?.start ?? 0,
-          isSubject: subjects.has(mention),
+          isSubject: subjects.has(mention) || isWord(sentence.tokens[mention.start - 2], 'name'),
           namingSentence: sentence,
         })),
       );
@@ -144,6 +209,10 @@ export function resolveActors(
         source: shared.source,
         isActorCited: shared.isActorCited,
       };
+    const group = shared
+      ? null
+      : resolveGroup(clause, mentions[sentence.index] ?? [], [...events.values()]);
+    if (group) event = { ...event, ...group };
     if (first && gender) {
       // In "When she woke, Mina ran" the pronoun may point forwards.
       const following =
@@ -206,5 +275,18 @@ export function resolveActors(
     });
     events.set(clause, { ...event, complement: namedComplement });
   });
-  return [...events.values()];
+  // "The son" identifies nobody in a story with an eldest and a second son.
+  const characters = [...new Set(mentions.flat().map(({ character }) => character))];
+  const isAmbiguous = ({ actor, actorLabel }: StoryEvent): boolean =>
+    actorLabel === `the ${actor?.noun}` &&
+    characters.some(
+      (character) =>
+        character !== actor &&
+        character.noun === actor?.noun &&
+        character.gender !== 'plural' &&
+        actor.gender !== 'plural',
+    );
+  return [...events.values()].map((event) =>
+    isAmbiguous(event) ? { ...event, actor: null, actorLabel: '' } : event,
+  );
 }

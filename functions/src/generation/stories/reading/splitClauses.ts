@@ -8,6 +8,8 @@ export const SPEECH_VERBS = createWordSet(`say ask reply answer cry shout call y
   snap grumble moan gasp sob laugh promise tell think wonder interrupt continue boast hiss croak`);
 
 const COORDINATORS = createWordSet('and but then yet');
+/** What someone knows or notices is true. */
+const FACTIVE_VERBS = createWordSet('know realise realize notice discover');
 const TIME_LINKS = createWordSet('when while after before as whenever until till once');
 const SUBORDINATORS = createWordSet(`when while whenever because if unless although though whether
   which who whom whose where what how why than whatever`);
@@ -34,6 +36,10 @@ function skipAdverbs(tokens: readonly Token[], start: number): number {
 function findSubjectEnd(tokens: readonly Token[], start: number): number {
   const end = findNounPhraseEnd(tokens, start);
   if (end === start) return start;
+  // Only a first subject is joined by "and": later, "and" usually starts the next clause.
+  const isFirst = tokens.slice(0, start).every(({ isFinite }) => !isFinite);
+  if (isFirst && isWord(tokens[end], 'and'))
+    return findNounPhraseEnd(tokens, end + 1) > end + 1 ? findNounPhraseEnd(tokens, end + 1) : end;
   if (tokens[end - 1]?.tag === 'proper' && isWord(tokens[end], 'the'))
     return Math.max(end, findNounPhraseEnd(tokens, end));
   return isWord(tokens[end], 'of') ? Math.max(end, findNounPhraseEnd(tokens, end + 1)) : end;
@@ -119,6 +125,13 @@ function getRole(
     previous.complement.some((token) => isWord(token, 'so'))
   )
     return 'result';
+  if (
+    link === 'that' &&
+    previous?.role === 'main' &&
+    previous.complement.length === 0 &&
+    FACTIVE_VERBS.has(previous.verbs.at(-1)?.lemma ?? '')
+  )
+    return 'main';
   if (link !== '' && link !== 'so' && !COORDINATORS.has(link)) return 'other';
   if (!previous || mark === ';' || previous.role === 'main')
     return previous && link === '' && mark === '' ? 'other' : 'main';
