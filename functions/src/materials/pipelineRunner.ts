@@ -20,6 +20,7 @@ function requestResult(
 ): Promise<PipelineResult> {
   return new Promise((resolve, reject) => {
     signal.addEventListener('abort', () => reject(signal.reason));
+    worker.on('error', reject);
     worker.on('close', (exitCode, signalName) => {
       reject(new Error(`The worker ended with exitCode ${exitCode} and signal ${signalName}`));
     });
@@ -27,7 +28,7 @@ function requestResult(
       if (message.type === 'progress') onProgress(message.progress);
       else resolve(message.result);
     });
-    worker.send(input, (error) => error && reject(error));
+    worker.send(input);
   });
 }
 
@@ -49,7 +50,8 @@ export function createPipelineRunner(workerUrl: URL): PipelineRunner {
     const worker = acquireWorker();
     try {
       const result = await requestResult(worker, input, options);
-      idleWorkers.push(worker.removeAllListeners('message').removeAllListeners('close'));
+      for (const eventName of ['error', 'close', 'message']) worker.removeAllListeners(eventName);
+      idleWorkers.push(worker);
       return result;
     } catch (error) {
       worker.kill('SIGKILL');
