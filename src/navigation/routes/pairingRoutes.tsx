@@ -1,7 +1,10 @@
-import { ParentStack } from '../parentStack';
+import { PairDeviceScreen } from '../../screens/parent/devices/PairDeviceScreen';
+import { MODAL_OPTIONS, ParentStack } from '../parentStack';
 
 export type PairingRouteParams = {
   PairDevice: { childId: string };
 };
 
-export const pairingRoutes = <ParentStack.Group>{null}</ParentStack.Group>;
+export const pairingRoutes = (
+  <ParentStack.Screen name="PairDevice" component={PairDeviceScreen} options={MODAL_OPTIONS} />
+);

@@ -1,0 +1,40 @@
+import { getRoundGrade, type RoundResult } from '@pagesprout/domain/roundResult';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../config/layout';
+import { Card } from '../Card';
+import { IconTile } from '../IconTile';
+import { Text } from '../Text';
+
+const GRADE_APPEARANCES = {
+  perfect: { icon: 'checkmark-circle', tone: 'green' },
+  great: { icon: 'leaf', tone: 'teal' },
+  good: { icon: 'leaf', tone: 'teal' },
+  effort: { icon: 'refresh', tone: 'orange' },
+} as const;
+
+export function PractisedConcepts({ concepts }: Pick<RoundResult, 'concepts'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      {concepts.map(({ concept, ...counts }) => (
+        <View key={concept} accessible style={styles.row}>
+          <IconTile {...GRADE_APPEARANCES[getRoundGrade(counts)]} />
+          <Text variant="bodyStrong" style={styles.concept}>
+            {concept}
+          </Text>
+          <Text variant="secondary" color="secondary">
+            {t('play.summary.conceptScore', counts)}
+          </Text>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  concept: { flex: 1 },
+});

@@ -1,0 +1,116 @@
+import type { Child } from '@pagesprout/domain/child';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { PairingOfferCard } from '../../../components/childMode/PairingOfferCard';
+import { EmptyState } from '../../../components/EmptyState';
+import { Icon } from '../../../components/Icon';
+import { LiveContent } from '../../../components/LiveContent';
+import { PendingScreen } from '../../../components/PendingScreen';
+import { Screen } from '../../../components/Screen';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { Text } from '../../../components/Text';
+import { SPACING } from '../../../config/layout';
+import { useHasPassword } from '../../../hooks/accounts/useHasPassword';
+import { useCountdown } from '../../../hooks/childMode/useCountdown';
+import {
+  type TimedPairingOffer,
+  usePairedDevices,
+  usePairingOffer,
+} from '../../../hooks/childMode/useDevices';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useChild } from '../../../hooks/useChildren';
+import type { ParentScreenProps } from '../../../navigation/parentStack';
+import { SetPasswordSheet } from '../account/SetPasswordSheet';
+
+const SKELETON_HEIGHTS = [420];
+
+function PairDeviceHeader(): ReactElement {
+  const { t } = useTranslation();
+  return <ScreenHeader title={t('pairing.devices.pair')} leadingAction="close" />;
+}
+
+function OpenOffer({ offer, name }: { offer: TimedPairingOffer; name: string }): ReactElement {
+  const { t } = useTranslation();
+  const remainingMs = useCountdown(offer.expiresAt);
+  useAnnouncement(remainingMs === 0 ? t('errors.code_expired') : null);
+  if (remainingMs === 0) {
+    const message = t('pairing.offer.expiredMessage', { name });
+    return <EmptyState mood="think" title={t('errors.code_expired')} message={message} />;
+  }
+  return (
+    <>
+      <Text color="secondary" isCentered>
+        {t('pairing.offer.instruction', { name })}
+        <Text weight="semibold">{t('pairing.offer.instructionButton')}</Text>.
+      </Text>
+      <PairingOfferCard offer={offer} remainingMs={remainingMs} />
+      <View style={styles.note}>
+        <Icon name="lock-closed" size={16} color="secondary" />
+        <Text variant="secondary" color="secondary" style={styles.noteText}>
+          {t('pairing.offer.singleUse', { name })}
+        </Text>
+      </View>
+    </>
+  );
+}
+
+function OfferScreen({ child: { id, name } }: { child: Child }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { offer, renewOffer } = usePairingOffer(id);
+  const device = usePairedDevices(id).data?.find((item) => item.id === offer.data?.deviceId);
+  const pairedTitle = device ? t('pairing.offer.pairedTitle', { label: device.label }) : null;
+  useAnnouncement(pairedTitle);
+
+  const footer = device ? (
+    <Button label={t('common.done')} onPress={navigation.goBack} testID="pair-device-done" />
+  ) : (
+    offer.status === 'ready' && (
+      <Button label={t('pairing.offer.newCode')} variant="outline" onPress={renewOffer} />
+    )
+  );
+  return (
+    <Screen header={<PairDeviceHeader />} footer={footer} testID="pair-device-screen">
+      {pairedTitle ? (
+        <EmptyState
+          mood="cheer"
+          title={pairedTitle}
+          message={t('pairing.offer.pairedMessage', { name })}
+        />
+      ) : (
+        <LiveContent liveData={offer} skeletonHeights={SKELETON_HEIGHTS}>
+          {(timedOffer) => <OpenOffer offer={timedOffer} name={name} />}
+        </LiveContent>
+      )}
+    </Screen>
+  );
+}
+
+export function PairDeviceScreen({
+  route,
+  navigation,
+}: ParentScreenProps<'PairDevice'>): ReactElement {
+  const child = useChild(route.params.childId);
+  const hasPassword = useHasPassword();
+  if (child.status === 'ready' && hasPassword) return <OfferScreen child={child.data} />;
+  return (
+    <>
+      <PendingScreen
+        liveData={child}
+        header={<PairDeviceHeader />}
+        skeletonHeights={SKELETON_HEIGHTS}
+      />
+      {/* Saving the password changes `hasPassword`, which replaces the sheet with the offer. */}
+      {!hasPassword && <SetPasswordSheet onDone={() => undefined} onClose={navigation.goBack} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
+  noteText: { flexShrink: 1 },
+});
