@@ -1,6 +1,6 @@
 import { useMemo, useRef } from 'react';
 
-export const DOUBLE_TAP_WINDOW_MS = 500;
+const DOUBLE_TAP_WINDOW_MS = 500;
 
 interface DoubleTapGuard {
   /** Starts the window, when a tap has moved another control under the finger. */

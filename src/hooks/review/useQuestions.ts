@@ -27,6 +27,16 @@ export function useQuestions(
   );
 }
 
+/**
+ * Returns the size of a list: the number loaded when that is all of it, since `total` lags behind
+ * by a trigger. An open-ended list with no `total` reads "40+".
+ */
+export function formatQuestionCount(page: PagedItems<Question>, total: number | undefined): string {
+  const loadedCount = page.items.length;
+  if (total === undefined) return page.hasMore ? `${loadedCount}+` : `${loadedCount}`;
+  return `${total > QUESTION_PAGE_SIZE ? Math.max(total, loadedCount) : loadedCount}`;
+}
+
 export function useQuestion(childId: string, questionId: string): LiveData<Question> {
   const scope = useChildScope(childId);
   return useLiveData(useMemo(() => watchQuestion(scope, questionId), [scope, questionId]));

@@ -28,22 +28,25 @@ export function useSubmitVerdict(
         showToast({ message: t(`errors.${errorCode}`), isError: true });
       }
 
-      function startWrite(write: () => Promise<void>): boolean {
-        if (connectivity.getState().isOffline) {
-          showError('offline');
-          return false;
-        }
-        write().catch((error: unknown) => showError(getErrorCode(error)));
-        return true;
+      function checkConnection(): boolean {
+        const { isOffline } = connectivity.getState();
+        if (isOffline) showError('offline');
+        return !isOffline;
       }
+
+      if (!checkConnection()) return false;
+      const write = reviewQuestion(scope, question, verdict);
+      write.catch((error: unknown) => showError(getErrorCode(error)));
 
       function undoVerdict(): void {
-        if (startWrite(() => undoReview(scope, question))) {
-          showToast({ message: t('review.results.undone') });
-        }
+        if (!checkConnection()) return;
+        // After a refused write the next revision is another phone's, which must not be undone.
+        write
+          .then(() => undoReview(scope, question))
+          .catch((error: unknown) => showError(getErrorCode(error)));
+        showToast({ message: t('review.results.undone') });
       }
 
-      if (!startWrite(() => reviewQuestion(scope, question, verdict))) return false;
       // Only a child can raise a flag, so clearing one with no change of status has no undo.
       const canUndo = verdict.status !== question.status;
       showToast({

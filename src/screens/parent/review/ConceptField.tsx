@@ -3,11 +3,12 @@ import { getComparisonKey } from '@pagesprout/domain/text';
 import { type ReactElement, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { ActivityIndicator, Keyboard } from 'react-native';
 
 import { ChoiceSheet } from '../../../components/ChoiceSheet';
 import { FormTextField } from '../../../components/FormTextField';
 import { IconButton } from '../../../components/IconButton';
+import { ErrorNotice, Notice } from '../../../components/Notice';
 import { useConceptTags } from '../../../hooks/progress/useConcepts';
 
 interface ConceptFieldProps {
@@ -15,7 +16,8 @@ interface ConceptFieldProps {
   subjectId: string;
 }
 
-function ConceptSheet({
+/** Reads the subject's tags only when they are asked for. */
+function ConceptChoices({
   childId,
   subjectId,
   onClose,
@@ -23,7 +25,12 @@ function ConceptSheet({
   const { t } = useTranslation();
   const { control, setValue } = useFormContext<QuestionContent>();
   const conceptKey = getComparisonKey(useWatch({ control, name: 'concept' }));
-  const tags = useConceptTags(childId, subjectId).data ?? [];
+  const liveTags = useConceptTags(childId, subjectId);
+  if (liveTags.status === 'loading') return <ActivityIndicator aria-label={t('common.loading')} />;
+  if (liveTags.status === 'error') return <ErrorNotice errorCode={liveTags.errorCode} />;
+
+  const tags = liveTags.data;
+  if (tags.length === 0) return <Notice message={t('review.editor.noConcepts')} isAlert />;
   return (
     <ChoiceSheet
       title={t('review.editor.chooseConcept')}
@@ -61,7 +68,7 @@ export function ConceptField(subjectKey: ConceptFieldProps): ReactElement {
           />
         }
       />
-      {isChoosing && <ConceptSheet {...subjectKey} onClose={() => setIsChoosing(false)} />}
+      {isChoosing && <ConceptChoices {...subjectKey} onClose={() => setIsChoosing(false)} />}
     </>
   );
 }

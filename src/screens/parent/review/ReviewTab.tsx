@@ -1,4 +1,3 @@
-import type { Question } from '@pagesprout/domain/question';
 import { sumSubjectTotals } from '@pagesprout/domain/subject';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,19 +9,12 @@ import { FlagBanner } from '../../../components/review/FlagBanner';
 import { Text } from '../../../components/Text';
 import { MIN_TOUCH_SIZE, SCREEN_PADDING, SPACING } from '../../../config/layout';
 import { getListTotal, useQuestionFilter } from '../../../hooks/review/useQuestionFilter';
-import { useQuestions } from '../../../hooks/review/useQuestions';
-import type { PagedItems } from '../../../hooks/usePagedData';
+import { formatQuestionCount, useQuestions } from '../../../hooks/review/useQuestions';
 import type { ChildTabProps } from '../../../navigation/childTabs';
 import { ApproveAllButton } from './ApproveAllButton';
 import { EmptyQuestionList } from './EmptyQuestionList';
 import { QuestionList } from './QuestionList';
 import { ReviewFilters } from './ReviewFilters';
-
-/** The loaded questions are exact and current; `total` covers those that are not loaded. */
-function formatCount({ items, hasMore }: PagedItems<Question>, total: number | undefined): string {
-  if (!hasMore) return `${items.length}`;
-  return total === undefined ? `${items.length}+` : `${Math.max(total, items.length)}`;
-}
 
 export function ReviewTab({ child, subjects, route }: ChildTabProps<'Review'>): ReactElement {
   const { t } = useTranslation();
@@ -56,7 +48,7 @@ export function ReviewTab({ child, subjects, route }: ChildTabProps<'Review'>): 
           {page && (
             <Text variant="secondary" color="secondary" testID="review-count">
               {t(`review.counts.${filter.list}`, {
-                amount: formatCount(page, getListTotal(totals, filter)),
+                amount: formatQuestionCount(page, getListTotal(totals, filter)),
               })}
             </Text>
           )}
