@@ -101,7 +101,11 @@ function refersToSubject(clause: ParsedClause, previous: Clause, names: readonly
   )
     return false;
   const rivals = rest.filter((token) => isNoun(token) && isPlural(token.text) === isPronounPlural);
-  if (isCopular(previous) || rivals.length === 0) return true;
+  if (clause.complement.some(({ lemma }) => lemma === head?.lemma)) return false;
+  const isDescribed =
+    isCopular(previous) &&
+    (previous.complement[0]?.tag === 'determiner' || rivals.every(({ tag }) => tag !== 'proper'));
+  if (isDescribed || rivals.length === 0) return true;
   const isPassive = clause.verbGroup.some(({ lemma }) => lemma === 'be');
   const isOnlyAgent =
     (isPeople || getSemanticClass(head?.lemma ?? '') === 'person') &&

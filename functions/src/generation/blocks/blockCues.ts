@@ -39,8 +39,11 @@ export function announcesUnreliableText(text: string): boolean {
 
 /** Returns whether `text` tells the reader to work on the items that follow it. */
 export function announcesExercise(text: string): boolean {
+  const isCopying = /\b(write|copy|read|study) (out )?the following\W*$/i.test(text);
   return (
-    isTask(text) && /\b(following|below|each|correct|questions|sentences|blanks?|gaps)\b/.test(text)
+    isTask(text) &&
+    !isCopying &&
+    /\b(following|below|each|correct|questions|sentences|blanks?|gaps)\b/.test(text)
   );
 }
 

@@ -76,6 +76,12 @@ const EVERYDAY_CLASSES: EverydayClass[] = [
     answerOnly: 'farmer, nurse, soldier, teacher, doctor, hunter, weaver, trader, fisherman',
   },
   {
+    frame: /^measure in$/,
+    questionWords: 'which unit',
+    members: 'volts, grams, bytes, litres, newtons, watts',
+    answerOnly: 'hertz, joule, decibel, amp, ohm, pascal, kilogram, calorie',
+  },
+  {
     frame: /^speak$|^write in$/,
     questionWords: 'which language',
     members: 'Russian, Japanese, Portuguese, Arabic, Dutch',

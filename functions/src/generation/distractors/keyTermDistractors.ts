@@ -2,7 +2,7 @@ import { createWordSet } from '../language/tokens';
 import { countShared, getContentStems, getTermKey } from '../language/contentWords';
 import { isPlural, toPlural, toSingular } from '../language/inflection';
 import { CONTRAST_SETS } from '../lexicon/lexicon';
-import type { ContrastSet } from '../lexicon/types';
+import { memoize } from '../language/memoize';
 import type { KeyTerm, Knowledge } from '../terms/keyTerms';
 import { isMentioned } from '../terms/lexiconMatches';
 import { getSemanticClass, isKindOf } from '../terms/semanticClass';
@@ -15,7 +15,11 @@ export interface RankedDistractor extends Distractor {
 
 /** From this similarity on, two terms are the same kind of thing. */
 export const SAME_KIND_SIMILARITY = 2;
+/** From this similarity on, two terms share their genus or their head word. */
+export const SAME_GENUS_SIMILARITY = 3.1;
 
+/** How many key terms before and after a term are considered as its rivals. */
+const MAX_TERM_DISTANCE = 30;
 const BROAD_GENERA =
   createWordSet(`process event term structure object substance system device material
  part place group word period stage line action movement method model unit quantity property`);
@@ -34,7 +38,10 @@ function getSimilarity(first: KeyTerm, second: KeyTerm): number {
     (first.genus && first.genus === second.genus ? 3 : 0) +
     (getHeadWord(first) === getHeadWord(second) ? 3 : 0) +
     (firstKinds[0] && firstKinds[0] === secondKinds[0] ? 1 : 0) +
-    sharedKindCount * 0.75 +
+    Math.max(
+      sharedKindCount * 0.75,
+      firstKinds.at(-1) && firstKinds.at(-1) === secondKinds.at(-1) ? 1 : 0,
+    ) +
     (isSameSection ? 0.3 : 0) +
     (isPlural(first.text) === isPlural(second.text) ? 0.25 : 0)
   );
@@ -55,11 +62,14 @@ export function findKeyTermDistractors(
   { keyTerms }: Knowledge,
 ): RankedDistractor[] {
   const isPerson = (term: KeyTerm): boolean => getKinds(term)[0] === 'person';
+  const ownIndex = keyTerms.indexOf(own);
   return keyTerms
+    .slice(Math.max(0, ownIndex - MAX_TERM_DISTANCE), ownIndex + MAX_TERM_DISTANCE)
     .filter((other) => other !== own && other.wordClass === own.wordClass)
     .filter((other) => isProper(other) === isProper(own) && isPerson(other) === isPerson(own))
     .filter((other) => getTermKey(other.text) !== own.genus && other.genus !== getTermKey(own.text))
     .filter((other) => !areRelated(own.text, other.text))
+    .filter((other) => !isProper(own) || getSimilarity(own, other) >= SAME_GENUS_SIMILARITY)
     .map((other) => {
       const singular = toSingular(other.text);
       const inflected = isPlural(answer) && other.isCountable ? toPlural(singular) : singular;
@@ -74,13 +84,13 @@ export function findKeyTermDistractors(
     .sort((first, second) => second.similarity - first.similarity);
 }
 
-function getCategoryHead({ category }: ContrastSet): string {
+const getCategoryHead = memoize((category): string => {
   return (
     getTermKey(category.replace(/^(type|kind) of /, '').split(/ (?:of|in|for) /)[0] ?? '')
       .split(' ')
       .at(-1) ?? ''
   );
-}
+});
 
 /** Returns lexicon terms of the genus of `own`, which no contrast set holds: enzymes for "pepsin". */
 export function findGenusDistractors(
@@ -88,10 +98,12 @@ export function findGenusDistractors(
   claim: string,
   { text }: Knowledge,
 ): Distractor[] {
-  const claimStems = getContentStems(claim);
+  const claimStems = new Set(getContentStems(claim));
   const [set] = CONTRAST_SETS.filter(
     (other) =>
-      other.termType === 'noun' && !other.isEveryday && getCategoryHead(other) === own.genus,
+      other.termType === 'noun' &&
+      !other.isEveryday &&
+      getCategoryHead(other.category) === own.genus,
   )
     .filter(
       (other) =>

@@ -1,7 +1,13 @@
 import { countMentions } from '../analysis/mentions';
 import type { StudyText } from '../analysis/studyText';
 import { countShared, getContentStems } from '../language/contentWords';
-import { capitalize, getIndefiniteArticle, isPlural, toPlural } from '../language/inflection';
+import {
+  capitalize,
+  getBeForm,
+  getIndefiniteArticle,
+  isPlural,
+  toPlural,
+} from '../language/inflection';
 import type { LexiconTerm } from '../lexicon/types';
 import {
   getSpellings,
@@ -30,7 +36,7 @@ export function writeGlossSentence(entry: LexiconEntry, spelling = entry.member.
   }
   const isMany = !member.plural && isPlural(spelling);
   const isPast = set.termType === 'person' && /^(history|science)/.test(set.id);
-  const verb = isPast ? (isMany ? 'were' : 'was') : isMany ? 'are' : 'is';
+  const verb = getBeForm(isMany, isPast);
   return `${capitalize(writeWithArticle(entry, spelling))} ${verb} ${member.gloss}.`;
 }
 
@@ -56,7 +62,8 @@ export function findRivalMembers(
         (stem) => claimStems.has(stem) && !ownStems.has(stem),
       ).length;
       return (
-        member !== match.member && (distinctCount === 0 || distinctCount < match.glossOverlapCount)
+        member !== match.member &&
+        (distinctCount === 0 || distinctCount < countShared(claimStems, ownStems))
       );
     })
     .sort((first, second) => Number(isMentioned(second, text)) - Number(isMentioned(first, text)));

@@ -7,6 +7,7 @@ import { findWellKnownNames } from './everydayClasses';
 import {
   findGenusDistractors,
   findKeyTermDistractors,
+  SAME_GENUS_SIMILARITY,
   SAME_KIND_SIMILARITY,
 } from './keyTermDistractors';
 import { findLexiconDistractors, isSharedProperty } from './lexiconDistractors';
@@ -25,11 +26,10 @@ export interface TermOptions {
   distractors: Distractor[];
   match?: LexiconMatch;
   name?: Name;
-  /** "same_kind": every distractor is the answer's kind of thing, not only its part of speech. */
-  similarity: 'same_kind' | 'same_word_class';
 }
 
 const ENOUGH_DISTRACTORS = 2;
+const MAX_POOL_SIZE = 8;
 const MAX_CLAIM_COVERAGE = 0.7;
 
 function containsKey(textKey: string, key: string): boolean {
@@ -56,6 +56,7 @@ function isClaimedOf(
     return false;
   return text.sentences.some(({ key, stems }) => {
     if (
+      !key.includes(rivalKey) ||
       !containsKey(key, rivalKey) ||
       countShared(claimStems, stems) < claimStems.size * MAX_CLAIM_COVERAGE
     )
@@ -105,7 +106,11 @@ function findOtherNames(name: Name, { passage }: TermQuery, { text }: Knowledge)
         other.kind === name.kind &&
         !(isPlace && /^(country|city)$/.test(name.kind) && isNearby(other)),
     )
-    .filter((other) => isPlace || !couldBeSamePerson(name.text, other.text))
+    .filter((other) =>
+      isPlace
+        ? /s$/.test(name.text) || !/\b(Acts|Wars|Rivers|Islands)$/.test(other.text)
+        : !couldBeSamePerson(name.text, other.text),
+    )
     .sort((first, second) => getLengthGap(first) - getLengthGap(second))
     .map((other) => ({ text: other.text }));
 }
@@ -122,14 +127,24 @@ export function findTermOptions(query: TermQuery, knowledge: Knowledge): TermOpt
   const { term, claim, passage } = query;
   const { text } = knowledge;
   const name = findName(term, text.names);
-  const matches = findLexiconMatches(name?.text.replace(/^the /, '') ?? term, claim, passage, text);
+  const matches = findLexiconMatches(
+    name?.text.replace(/^(the|Sir|Dr\.?) /, '') ?? term,
+    claim,
+    passage,
+    text,
+  );
   const [match] = matches;
   if (match && isSharedProperty(claim, match)) return null;
   const own = name ? undefined : findKeyTerm(term, knowledge);
   const isLexiconName = match?.member.takesDefiniteArticle && /^\p{Lu}/u.test(term);
   const answer =
     isLexiconName && !name?.text.startsWith('the ') ? `the ${term}` : (name?.text ?? term);
-  const keyTerms = own ? findKeyTermDistractors(own, answer, knowledge) : [];
+  const findSimilarTerms = (minSimilarity: number): Distractor[] =>
+    own
+      ? findKeyTermDistractors(own, answer, knowledge).filter(
+          ({ similarity }) => similarity >= minSimilarity,
+        )
+      : [];
   const sources: (() => Distractor[])[] = [
     () =>
       matches
@@ -139,40 +154,29 @@ export function findTermOptions(query: TermQuery, knowledge: Knowledge): TermOpt
             (set.category === match?.set.category && score >= match.score - 1),
         )
         .flatMap((other) => findLexiconDistractors(term, other, claim, text)),
-    () =>
-      name
-        ? findOtherNames(name, query, knowledge)
-        : keyTerms.filter(({ similarity }) => similarity > SAME_KIND_SIMILARITY + 1),
+    () => (name ? findOtherNames(name, query, knowledge) : findSimilarTerms(SAME_GENUS_SIMILARITY)),
     () =>
       name
         ? findWellKnownNames(name.text, name.kind, text)
         : own
           ? findGenusDistractors(own, claim, knowledge)
           : [],
-    () =>
-      keyTerms
-        .filter(({ similarity }) => similarity >= SAME_KIND_SIMILARITY)
-        .slice(0, ENOUGH_DISTRACTORS),
+    () => findSimilarTerms(SAME_KIND_SIMILARITY).slice(0, match ? 1 : ENOUGH_DISTRACTORS + 1),
   ];
-  let sameKind: Distractor[] = [];
+  let distractors: Distractor[] = [];
   for (const findMore of sources) {
-    if (sameKind.length < ENOUGH_DISTRACTORS)
-      sameKind = selectUsable([...sameKind, ...findMore()], query, knowledge);
-  }
-  const isEnough = sameKind.length >= ENOUGH_DISTRACTORS || sameKind[0]?.set !== undefined;
-  const distractors = isEnough
-    ? sameKind
-    : selectUsable(
-        [...sameKind, ...keyTerms.filter(({ contrast }) => contrast)],
+    if (distractors.length < ENOUGH_DISTRACTORS)
+      distractors = selectUsable(
+        [...distractors, ...findMore().slice(0, MAX_POOL_SIZE)],
         query,
         knowledge,
-      ).slice(0, ENOUGH_DISTRACTORS);
-  if (distractors.length === 0) return null;
+      );
+  }
+  if (distractors.length < ENOUGH_DISTRACTORS && !distractors[0]?.set) return null;
   return {
     answer,
-    distractors: distractors.map((distractor) => withOwnContrast(distractor, knowledge)),
+    distractors: distractors.map((rival) => withOwnContrast(rival, knowledge)),
     match,
     name,
-    similarity: isEnough ? 'same_kind' : 'same_word_class',
   };
 }

@@ -1,12 +1,18 @@
 import { isBold, type Sentence } from '../analysis/sentences';
 import type { StudyText } from '../analysis/studyText';
-import { capitalize, isPlural } from '../language/inflection';
 import { findMainVerbIndex, findNounPhraseEnd, removeArticle } from '../language/phrases';
 import { isSelfContained } from '../language/selfContainment';
 import { findTokenIndex, isWord, joinTokens, type Token } from '../language/tokens';
 import { findLexiconMatches } from '../terms/lexiconMatches';
 import { findName, findNameEnd, isKindOfName } from '../terms/names';
-import { getGenus, getMeaningForm, hasSuperlative, isDistinctive, isOpinion } from './meanings';
+import {
+  getGenus,
+  getMeaningForm,
+  hasSuperlative,
+  isDistinctive,
+  isOpinion,
+  writeDefinitionStatement,
+} from './meanings';
 import type { Definition } from './types';
 
 const OPENER = /^([,(–—]|--)$/;
@@ -67,9 +73,18 @@ function getEvidence(
     const isUnique = isWord(meaning[0], 'the')
       ? hasSuperlative(meaning) || isDistinctive(meaning) || name.kind === 'god'
       : meaning.some(({ tag }) => tag === 'relative');
-    return isUnique && isKindOfName(getGenus(meaning)?.lemma ?? '', name) ? 'description' : null;
+    const isPersonal = name.kind === 'person' || name.kind === 'god';
+    return isUnique &&
+      (isPersonal || hasSuperlative(meaning)) &&
+      isKindOfName(getGenus(meaning)?.lemma ?? '', name)
+      ? 'description'
+      : null;
   }
-  if (!isDistinctive(meaning) && meaning.length < 3) return null;
+  if (
+    (!isDistinctive(meaning) && meaning.length < 3) ||
+    meaning.slice(0, 2).some(({ tag }) => tag === 'number')
+  )
+    return null;
   const [match] = findLexiconMatches(phrase, joinTokens(meaning), sentence.passage, text);
   return isBold(removeArticle(term), sentence) || (match?.glossOverlapCount ?? 0) >= 2
     ? 'naming'
@@ -95,13 +110,7 @@ function findInSentence(sentence: Sentence, text: StudyText): Definition[] {
       evidence === 'description' &&
       tokens.some(({ verbForm }) => verbForm === 'past') &&
       /^(person|god|people)$/.test(findName(joinTokens(words), text.names)?.kind ?? '');
-    const verb =
-      isPlural(joinTokens(words)) && isPlural(getGenus(meaning)?.text ?? '')
-        ? 'are'
-        : isPast
-          ? 'was'
-          : 'is';
-    const statement = `${capitalize(joinTokens(term))} ${verb} ${joinTokens(meaning)}.`;
+    const statement = writeDefinitionStatement(term, meaning, isPast);
     const article = words.length < term.length ? (term[0]?.lower ?? '') : '';
     return [
       {

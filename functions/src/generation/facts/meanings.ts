@@ -1,5 +1,5 @@
 import { getContentStems } from '../language/contentWords';
-import { getVerbReadings } from '../language/inflection';
+import { capitalize, getBeForm, getVerbReadings, isPlural } from '../language/inflection';
 import { findMainVerbIndex, findNounPhraseEnd, getHead, isComplete } from '../language/phrases';
 import { createWordSet, isWord, joinTokens, type Token } from '../language/tokens';
 
@@ -49,11 +49,15 @@ export function isOpinion(tokens: readonly Token[]): boolean {
   return phrase.some(({ lower, tag }) => OPINION_WORDS.has(lower) && tag !== 'proper');
 }
 
+/** Returns whether `tokens` single out one thing: "the longest", but not "one of the longest". */
 export function hasSuperlative(tokens: readonly Token[]): boolean {
-  return tokens.some(
-    ({ tag, lower }) =>
-      /^(first|last|only|main|most|least|capital|chief)$/.test(lower) ||
-      (tag === 'adjective' && /...est$/.test(lower)),
+  return (
+    !isOneOfMany(tokens) &&
+    tokens.some(
+      ({ tag, lower }) =>
+        /^(first|last|only|main|most|least|capital|chief)$/.test(lower) ||
+        (tag === 'adjective' && /...est$/.test(lower)),
+    )
   );
 }
 
@@ -62,4 +66,23 @@ export function isDistinctive(tokens: readonly Token[]): boolean {
   const stemCount = getContentStems(joinTokens(tokens)).size;
   const hasPostmodifier = findNounPhraseEnd(tokens, 0) < tokens.length;
   return hasPostmodifier ? stemCount >= 2 : stemCount >= 4;
+}
+
+export function isOneOfMany(tokens: readonly Token[]): boolean {
+  return tokens
+    .slice(0, 4)
+    .some(
+      (token, index) =>
+        isWord(token, 'among') || (isWord(token, 'one', 'some') && isWord(tokens[index + 1], 'of')),
+    );
+}
+
+/** Returns "<Term> is <meaning>." with the verb in the right number and tense. */
+export function writeDefinitionStatement(
+  term: readonly Token[],
+  meaning: readonly Token[],
+  isPast: boolean,
+): string {
+  const isMany = isPlural(joinTokens(term)) && isPlural(getGenus(meaning)?.text ?? '');
+  return `${capitalize(joinTokens(term))} ${getBeForm(isMany, isPast)} ${joinTokens(meaning)}.`;
 }

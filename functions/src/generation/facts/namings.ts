@@ -2,7 +2,7 @@ import { isBold } from '../analysis/sentences';
 import { type Clause, getClauseTokens, joinSpans, writeStatement } from '../analysis/clauses';
 import type { StudyText } from '../analysis/studyText';
 import { getContentStems } from '../language/contentWords';
-import { capitalize, isPlural } from '../language/inflection';
+import { capitalize, getBeForm, getIndefiniteArticle, isPlural } from '../language/inflection';
 import {
   getFiniteVerb,
   getMainVerb,
@@ -113,7 +113,11 @@ function findEmbeddedName(clause: Clause): Naming[] {
     clause.complement,
     isTailName ? clause.tail : [],
   ];
-  const tokens = removeQuotes(parts.flat());
+  const tokens = removeQuotes(parts.flat()).map((token, index) =>
+    index === 0 && isWord(token, 'another')
+      ? { ...token, text: getIndefiniteArticle(clause.subject[1]?.text ?? ''), lower: 'a' }
+      : token,
+  );
   const index = findTokenIndex(tokens, (token, tokenIndex) => {
     const isNamingWord =
       isWord(token, 'called', 'named') ||
@@ -156,7 +160,7 @@ function findEmbeddedName(clause: Clause): Naming[] {
   if (!genus || !isIntroduced || isSubjectVague || !isDescription([...clause.lead, ...description]))
     return [];
   const isMany = isPlural(genus.text);
-  const verb = isPastTense(clause) ? (isMany ? 'were' : 'was') : isMany ? 'are' : 'is';
+  const verb = getBeForm(isMany, isPastTense(clause));
   return [
     {
       term: name,

@@ -1,4 +1,4 @@
-import { getFirstComplement } from '../analysis/derivedClauses';
+import { getFirstComplement, readFinalPhrase } from '../analysis/derivedClauses';
 import { type Clause, writeStatement } from '../analysis/clauses';
 import { countMentions } from '../analysis/mentions';
 import { isBold } from '../analysis/sentences';
@@ -14,9 +14,16 @@ import {
 import { findExtendedPhraseEnd, findNounPhraseEnd, removeArticle } from '../language/phrases';
 import { isSelfContained } from '../language/selfContainment';
 import { isNoun, isWord, joinTokens, type Token } from '../language/tokens';
-import { findLexiconMatches, getLexiconEntries } from '../terms/lexiconMatches';
+import { findLexiconMatches, getLexiconEntries, isTechnicalTerm } from '../terms/lexiconMatches';
 import { findName, findNameEnd } from '../terms/names';
-import { getMeaningForm, hasSuperlative, isDistinctive, isOpinion } from './meanings';
+import {
+  getMeaningForm,
+  hasSuperlative,
+  isDistinctive,
+  isOneOfMany,
+  isOpinion,
+  writeDefinitionStatement,
+} from './meanings';
 import type { Definition } from './types';
 
 const NAMING_VERB =
@@ -138,7 +145,10 @@ function isTermTaught(
   const isGeneric = !isWord(term[0], 'the') || match !== undefined;
   const isRepeated = countMentions(phrase, text) >= 3 && isGeneric;
   const isDetailed = getContentStems(joinTokens(meaning)).size >= 3 && (hasClause || isUnique);
-  return (isMarked || isHeading || isRepeated || match) && isDetailed ? 'description' : null;
+  const isTechnical = isGeneric && hasClause && isTechnicalTerm(phrase) && !isPastTense(clause);
+  return (isMarked || isHeading || isRepeated || isTechnical || match) && isDetailed
+    ? 'description'
+    : null;
 }
 
 function findStatedDefinition(clause: Clause, text: StudyText): Definition[] {
@@ -154,13 +164,21 @@ function findStatedDefinition(clause: Clause, text: StudyText): Definition[] {
     return [];
   const defined = readAfterVerb(clause, DEFINING_VERB);
   const continuation = isWord(clause.tail[0], 'such', 'which', 'where') ? [] : clause.tail;
-  const complement = clause.complement.slice(
-    isWord(clause.complement[0], 'essentially', 'simply', 'basically', 'just') ? 1 : 0,
-  );
+  const complement =
+    defined ??
+    clause.complement.slice(
+      isWord(clause.complement[0], 'essentially', 'basically', 'just') ? 1 : 0,
+    );
   const meaning = removeQuotes(
-    defined ?? (isCopular(clause) ? getFirstComplement({ ...clause, complement }) : []),
+    defined || isCopular(clause) ? getFirstComplement({ ...clause, complement }) : [],
   );
-  if (meaning.length === 0 || isOpinion(meaning)) return [];
+  if (
+    meaning.length === 0 ||
+    isWord(meaning[0], 'that') ||
+    (isOneOfMany(meaning) && !meaning.some(({ tag }) => tag === 'relative')) ||
+    isOpinion(meaning)
+  )
+    return [];
   if (isNoun(continuation[0]) || meaning.some((token) => isWord(token, 'because', 'called')))
     return [];
   if (defined && getMainVerb(clause)?.lemma !== 'describe')
@@ -202,6 +220,29 @@ function findInvertedDefinition(clause: Clause, text: StudyText): Definition[] {
     : [];
 }
 
+/** Finds "… an enzyme called amylase that breaks down starch", whatever the rest of the clause says. */
+function findRelativeDefinition(clause: Clause): Definition[] {
+  const tokens = [...clause.complement, ...(isWord(clause.tail[0], 'which') ? clause.tail : [])];
+  const index = tokens.findIndex((token) => isWord(token, 'called'));
+  const phrase = readFinalPhrase(tokens.slice(0, Math.max(0, index)));
+  const term = readTerm(tokens.slice(index + 1));
+  const relative = tokens.slice(index + 1 + term.length);
+  const isIndefinite =
+    phrase.length > 0 && (isWord(phrase[0], 'a', 'an') || phrase[0]?.tag !== 'determiner');
+  if (
+    !isIndefinite ||
+    term.length === 0 ||
+    !isWord(relative[0], 'that', 'which', 'where') ||
+    relative.some((token) => isWord(token, 'called', ','))
+  )
+    return [];
+  const meaning = [...phrase, ...relative];
+  return createDefinition(clause, term, meaning, 'naming').map((definition) => ({
+    ...definition,
+    statement: writeDefinitionStatement(term, meaning, isPastTense(clause)),
+  }));
+}
+
 /** Returns the definitions that running text states. */
 export function findProseDefinitions(text: StudyText): Definition[] {
   return text.clauses.flatMap((clause) => {
@@ -210,6 +251,7 @@ export function findProseDefinitions(text: StudyText): Definition[] {
       ...findCalledDefinition(clause),
       ...findStatedDefinition(clause, text),
       ...findInvertedDefinition(clause, text),
+      ...findRelativeDefinition(clause),
     ];
     return definitions.slice(0, 1);
   });

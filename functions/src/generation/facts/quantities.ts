@@ -24,7 +24,7 @@ const UNITS = createWordSet(`mm cm m km millimetre centimetre metre kilometre mi
   hertz hz joule newton calorie time`);
 const UNIT_SUFFIX = /^(celsius|fahrenheit|c|f|(per|an?) (second|minute|hour|day|year))\b/;
 const QUALIFIER =
-  /(?:^| )(about|around|approximately|roughly|nearly|almost|(?:just )?over|more than|up to|at least|as (?:many|much) as|some)$/;
+  /(?:^| )(about|around|approximately|roughly|nearly|almost|(?:just )?over|more than|up to|at least|an average of|as (?:many|much) as|some)$/;
 
 function findUnitEnd(tokens: readonly Token[], start: number): number {
   if (isWord(tokens[start], 'per') && isWord(tokens[start + 1], 'cent')) return start + 2;

@@ -41,7 +41,9 @@ function findListedSteps({ tokens: allTokens, text, passage, source }: Sentence)
   const tokens = trimPunctuation(removeAsides(allTokens));
   const colonIndex = tokens.findIndex((token) => isWord(token, ':'));
   const start =
-    (colonIndex >= 0 ? colonIndex : tokens.findLastIndex((token) => isWord(token, 'are'))) + 1;
+    (colonIndex >= 0
+      ? colonIndex
+      : tokens.findLastIndex((token) => isWord(token, 'are', 'called'))) + 1;
   const name = readName(tokens.slice(0, start));
   const { items, end } = readList(tokens, start);
   const isNameKnown =

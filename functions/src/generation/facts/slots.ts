@@ -18,6 +18,7 @@ const ADVERBIAL_PREPOSITIONS = createWordSet(
   'in at on inside from to into by through with across during using',
 );
 const MAX_SLOT_COUNT = 2;
+const MAX_TRAILING_LENGTH = 7;
 
 function readPreposition(complement: readonly Token[], index: number): Token[] {
   const [first, second] = complement.slice(index);
@@ -49,9 +50,11 @@ export function findSlots(clause: ParsedClause, complement: readonly Token[]): S
     const { items, end } = readItems(complement.slice(start));
     const after = complement.slice(start + end);
     const [next] = after;
+    const isAlternative = complement.slice(start, start + end).some((token) => isWord(token, 'or'));
     const isWhole =
       !next ||
-      (['preposition', 'infinitive', 'subordinator'].includes(next.tag) &&
+      (['preposition', 'infinitive'].includes(next.tag) &&
+        after.length <= MAX_TRAILING_LENGTH &&
         !isWord(next, 'of', 'such', 'like', 'as', 'than'));
     const isDated = isWord(next, 'on', 'in') && after.at(-1)?.tag === 'number';
     const isAdverbial =
@@ -68,7 +71,7 @@ export function findSlots(clause: ParsedClause, complement: readonly Token[]): S
       clause.tail.length > 0 &&
       !isWord(clause.tail[0], 'which', 'who', 'where', 'but') &&
       complement.length === clause.complement.length;
-    if (items.length > 0 && isWhole && canMove && !isRange && !isCutList) {
+    if (items.length > 0 && isWhole && canMove && !isRange && !isAlternative && !isCutList) {
       slots.push({
         before: complement.slice(0, index),
         preposition,

@@ -1,3 +1,5 @@
+import { getFirstComplement } from '../analysis/derivedClauses';
+import { getSemanticClass } from '../terms/semanticClass';
 import { type Clause, getClauseTokens, writeStatement } from '../analysis/clauses';
 import { countMentions } from '../analysis/mentions';
 import type { StudyText } from '../analysis/studyText';
@@ -12,10 +14,13 @@ import type { Definition, Statement } from './types';
 const HEDGES = createWordSet(`may might could would should perhaps maybe possibly probably sometimes
   seem seems seemed appear appears suppose imagine if`);
 const NEGATIONS = /^(not|never|no|cannot|nor|neither|hardly|rarely)$|n't$/;
-const RELATIVE_TIME = createWordSet(
-  'then later soon now next afterwards earlier meanwhile eventually finally',
-);
+const RELATIVE_TIME = createWordSet('now next afterwards earlier meanwhile');
 const UNSPECIFIC_DETERMINERS = createWordSet('some several few one many both another other');
+const UNIQUE_NOUNS = createWordSet(`world body air ground sea soil sky weather environment light
+  heat wind rain water past government army church people public law throne`);
+const VAGUE_NOUNS =
+  createWordSet(`process system structure region area realm cycle continent country
+  city empire kingdom site period rest`);
 const MAX_CLAUSE_LENGTH = 30;
 const MAX_LEAD_LENGTH = 11;
 
@@ -67,6 +72,49 @@ function isSubjectKnown(
   return isPastTense(clause) ? hasName : countMentions(getHead(subject)?.lemma ?? '', text) >= 2;
 }
 
+/** Returns whether the clause has a phrase such as "the process" that only the page explains. */
+function hasVagueReference(
+  clause: Clause,
+  text: StudyText,
+  definedKeys: ReadonlySet<string>,
+): boolean {
+  const tokens = getClauseTokens(clause);
+  return tokens.some((token, index) => {
+    if (!isWord(token, 'the')) return false;
+    const end = findNounPhraseEnd(tokens, index);
+    const phrase = tokens.slice(index, end);
+    const head = phrase.at(-1);
+    const next = tokens[end];
+    const isQualified =
+      isWord(next, 'of', 'for', 'between') ||
+      next?.tag === 'relative' ||
+      (next?.tag === 'verb' && !next.isFinite) ||
+      next?.tag === 'determiner';
+    const isOrdinal =
+      phrase.length === 3 &&
+      isWord(phrase[1], 'first', 'second', 'last', 'new') &&
+      next?.tag !== 'infinitive';
+    if (
+      !head ||
+      head.tag === 'proper' ||
+      isQualified ||
+      (phrase.length > 2 && !isOrdinal) ||
+      UNIQUE_NOUNS.has(head.lemma)
+    )
+      return false;
+    const isAbstract =
+      isOrdinal ||
+      VAGUE_NOUNS.has(head.lemma) ||
+      /^(process|idea|communication|group)$/.test(getSemanticClass(head.lemma) ?? '');
+    const isRepeated = tokens.slice(0, index).some(({ lemma }) => lemma === head.lemma);
+    return (
+      isAbstract &&
+      !isRepeated &&
+      (VAGUE_NOUNS.has(head.lemma) || !isTaughtTerm(phrase, clause, text, definedKeys))
+    );
+  });
+}
+
 /** Returns `clause` without a lead that only links it to the sentence before. */
 function removeLinkingLead(clause: Clause): Clause {
   const { lead } = clause;
@@ -99,12 +147,17 @@ function removeLinkingLead(clause: Clause): Clause {
 function isAssertion(clause: Clause): boolean {
   const tokens = getClauseTokens(clause);
   const main = [...clause.subject, ...clause.verbGroup];
+  const isInterrupted = clause.tail.some(
+    (token, index) => isWord(token, ',') && clause.tail[index + 1]?.tag === 'infinitive',
+  );
   const isIntroduction =
     clause.sentence.text.endsWith(':') ||
     (clause.complement.length === 0 && clause.tail.length > 0);
   return (
     getMainVerb(clause)?.tag === 'verb' &&
     !isIntroduction &&
+    !isInterrupted &&
+    !(isPastTense(clause) && tokens.some((token) => isWord(token, 'you'))) &&
     clause.lead.length <= MAX_LEAD_LENGTH &&
     !/example|instance/.test(clause.connective) &&
     tokens.length <= MAX_CLAUSE_LENGTH &&
@@ -121,7 +174,15 @@ export function findStatements(text: StudyText, definitions: readonly Definition
   const definedKeys = new Set(definitions.map(({ term }) => getTermKey(term)));
   return text.clauses
     .map(removeLinkingLead)
-    .filter((clause) => isAssertion(clause) && isSubjectKnown(clause, text, definedKeys))
+    .map((clause) =>
+      isAssertion(clause) ? clause : { ...clause, complement: getFirstComplement(clause) },
+    )
+    .filter(
+      (clause) =>
+        isAssertion(clause) &&
+        isSubjectKnown(clause, text, definedKeys) &&
+        !hasVagueReference(clause, text, definedKeys),
+    )
     .map((clause) => ({
       clause,
       passage: clause.sentence.passage,

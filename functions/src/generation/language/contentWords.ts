@@ -26,12 +26,12 @@ export function splitWords(text: string): string[] {
 }
 
 /** Returns the stems of the words of `text` that carry meaning. */
-export function getContentStems(text: string): Set<string> {
+export const getContentStems = memoize((text): ReadonlySet<string> => {
   const words = splitWords(text.toLowerCase());
   return new Set(
     words.filter((word) => !isFunctionWord(word) && !LIGHT_WORDS.has(word)).map(getWordStem),
   );
-}
+});
 
 export function countShared(first: ReadonlySet<string>, second: ReadonlySet<string>): number {
   return [...first].filter((stem) => second.has(stem)).length;
@@ -43,7 +43,7 @@ export function getOverlap(first: ReadonlySet<string>, second: ReadonlySet<strin
 }
 
 /** Returns the key under which a term equals its plural, ignoring case, hyphens and an article. */
-export function getTermKey(term: string): string {
+export const getTermKey = memoize((term): string => {
   const words = splitWords(term.toLowerCase().replace(/^(an?|the|to) /, ''));
   return words.map((word) => toSingular(word)).join(' ');
-}
+});

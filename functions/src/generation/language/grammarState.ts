@@ -54,7 +54,8 @@ function getFiniteVerbCost(state: GrammarState, verb: Reading): number {
   if (previous.tag === 'preposition') return 5;
   const isCoordinated = previous.tag === 'conjunction' || previous.lemma === ',';
   if (isCoordinated && lastFiniteVerb && (!clause || previous.tag === 'conjunction')) {
-    return verb.verbForm === lastFiniteVerb.verbForm || verb.tag === 'modal' ? 0.6 : 3.5;
+    if (verb.verbForm !== lastFiniteVerb.verbForm && verb.tag !== 'modal') return 3.5;
+    return verb.verbForm === 'third_person' && previous.tag === 'conjunction' ? 0.1 : 0.6;
   }
   if (previous.tag === 'conjunction') return UNGRAMMATICAL;
   const adjacencyCost = previous.tag === 'verb' || previous.tag === 'adjective' ? 2.5 : 0;

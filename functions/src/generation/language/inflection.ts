@@ -150,10 +150,10 @@ export function toPlural(phrase: string): string {
   });
 }
 
-export function isPlural(phrase: string): boolean {
+export const isPlural = memoize((phrase): boolean => {
   const head = /\p{L}+(?= of |$)/u.exec(phrase)?.[0].toLowerCase() ?? '';
   return singularizeWord(head) !== head;
-}
+});
 
 /** Returns "a" or "an" for `phrase`. */
 export function getIndefiniteArticle(phrase: string): 'a' | 'an' {
@@ -165,4 +165,9 @@ export function getIndefiniteArticle(phrase: string): 'a' | 'an' {
 
 export function capitalize(text: string): string {
   return /^[a-z][A-Z]/.test(text) ? text : text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+export function getBeForm(isMany: boolean, isPast: boolean): string {
+  if (isPast) return isMany ? 'were' : 'was';
+  return isMany ? 'are' : 'is';
 }

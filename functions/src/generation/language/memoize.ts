@@ -1,4 +1,4 @@
-const MAX_ENTRY_COUNT = 50_000;
+const MAX_ENTRY_COUNT = 20_000;
 
 /** Caches `compute` by its argument. The cache empties when full, so memory stays bounded. */
 export function memoize<Value>(compute: (key: string) => Value): (key: string) => Value {

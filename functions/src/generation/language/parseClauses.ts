@@ -20,6 +20,9 @@ export interface ParsedClause {
 
 const CONNECTIVE =
   /^(however|therefore|thus|also|so|but|and|yet|then|next|finally|first(ly)?|second(ly)?|lastly|eventually|later|meanwhile|instead|rather|still|indeed|moreover|furthermore|additionally|similarly|likewise|consequently|interestingly|amazingly|unfortunately|fortunately|actually|basically|while|whereas|in (fact|addition|contrast|general|short|turn|other words)|for (example|instance)|as a result|on the other hand|of course|(remember|recall|note) that|did you know( that)?)(?: ,|(?= ))/;
+const LINKING_ADVERBS = createWordSet(
+  'also then actually therefore thus even finally eventually later soon simply',
+);
 const DASH = /^([–—-]|--)$/;
 const CLAUSE_JOINERS = createWordSet('and but so while whereas yet');
 
@@ -33,9 +36,15 @@ function removeBrackets(tokens: readonly Token[]): Token[] {
   });
 }
 
-/** Returns `tokens` without bracketed asides and without an aside between a pair of dashes. */
+/** Returns `tokens` without asides: in brackets, between a pair of dashes, or ", however,". */
 export function removeAsides(tokens: readonly Token[]): Token[] {
-  const kept = removeBrackets(tokens);
+  const kept = removeBrackets(tokens).filter((_, index, all) => {
+    const isAside = (center: number): boolean =>
+      isWord(all[center], 'however', 'therefore', 'though') &&
+      isWord(all[center - 1], ',') &&
+      isWord(all[center + 1], ',');
+    return ![index - 1, index, index + 1].some(isAside);
+  });
   const [first, second] = kept.flatMap((token, index) => (DASH.test(token.text) ? [index] : []));
   return first === undefined || second === undefined
     ? kept
@@ -61,7 +70,9 @@ function splitIndependentClauses(tokens: readonly Token[]): Token[][] {
       ({ tag }) => tag === 'relative' || tag === 'subordinator',
     );
     const isSetOff = isWord(before.at(-1), ',') || (!hasSubordinateClause && token.lower !== 'so');
-    return isSetOff && findMainVerbIndex(before) < before.length;
+    return (
+      isSetOff && findMainVerbIndex(before) < before.length && isComplete(trimPunctuation(before))
+    );
   });
   const separator = tokens[index];
   if (!separator) return [[...tokens]];
@@ -83,7 +94,18 @@ function findLeadEnd(tokens: readonly Token[]): number {
   const leadEnd = findTokenIndex(tokens, ({ text }, index) => {
     const before = tokens.slice(0, index);
     const rest = tokens.slice(index + 1);
-    return text === ',' && findMainVerbIndex(before) === index && findNounPhraseEnd(rest, 0) > 0;
+    const restVerbIndex = findMainVerbIndex(rest);
+    const isPlaceOrYear =
+      rest[0]?.tag !== 'determiner' &&
+      isWord(rest[findNounPhraseEnd(rest, 0)], ',') &&
+      rest.slice(0, restVerbIndex).filter((token) => isWord(token, ',')).length === 1 &&
+      ['proper', 'number'].includes(rest[0]?.tag ?? '');
+    return (
+      text === ',' &&
+      findMainVerbIndex(before) === index &&
+      findNounPhraseEnd(rest, 0) > 0 &&
+      !isPlaceOrYear
+    );
   });
   if (leadEnd < tokens.length) return leadEnd;
   if (first?.tag !== 'preposition' || isWord(tokens[2], 'time')) return 0;
@@ -150,12 +172,10 @@ export function parsePredicate(
   const rest = tokens.slice(verbEnd);
   const tailStart = findTailStart(rest);
   return {
-    verbGroup: tokens
-      .slice(0, verbEnd)
-      .filter((token) => !isWord(token, 'also', 'then', 'actually', 'therefore', 'even')),
+    verbGroup: tokens.slice(0, verbEnd).filter((token) => !LINKING_ADVERBS.has(token.lower)),
     complement: rest
       .slice(0, tailStart)
-      .filter((token, index) => index > 0 || !isWord(token, 'also', 'actually', 'therefore')),
+      .filter((token, index) => index > 0 || !LINKING_ADVERBS.has(token.lower)),
     tail: rest.slice(tailStart + 1),
   };
 }

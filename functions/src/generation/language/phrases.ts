@@ -22,7 +22,9 @@ export function findNounPhraseEnd(tokens: readonly Token[], start: number): numb
     }
     const joinsAdjectives =
       isWord(token, ',', 'and', 'or') && previous?.tag === 'adjective' && next?.tag === 'adjective';
-    const gradesAdjective = token.tag === 'adverb' && next?.tag === 'adjective';
+    const gradesAdjective =
+      token.tag === 'adverb' &&
+      (next?.tag === 'adjective' || (next?.verbForm === 'participle' && index > start));
     if (!isModifier(token) && !joinsAdjectives && !gradesAdjective) break;
     if (isNoun(token) || token.tag === 'number') end = index + 1;
   }

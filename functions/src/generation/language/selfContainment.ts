@@ -1,7 +1,7 @@
 import { createWordSet, isNoun, isWord, type Token } from './tokens';
 
 const CONTEXT_WORDS = createWordSet(`this these here i me my let's former latter following previous
-  aforementioned too again instead else etc likewise similarly respectively however therefore thus
+  aforementioned too again instead else etc likewise similarly respectively especially however therefore thus
   it's that's there's they're you're you'll we'll we're`);
 const PAGE_WORDS =
   createWordSet(`fig picture photo illustration chapter lesson module worksheet quiz
@@ -61,7 +61,12 @@ function pointsOutside(token: Token, index: number, tokens: readonly Token[]): b
     isWord(next, 'sentence', 'paragraph', 'example', 'column')
   )
     return true;
-  if (isWord(token, 'that', 'those')) return token.tag !== 'relative' && !isWord(next, 'of', 'who');
+  if (isWord(token, 'that', 'those'))
+    return (
+      token.tag !== 'relative' &&
+      !isWord(next, 'of', 'who') &&
+      !(token.lower === 'those' && tokens.slice(index).some(({ tag }) => tag === 'relative'))
+    );
   if (isWord(token, 'such')) return !isWord(next, 'as');
   if (isWord(token, 'there')) return next?.tag !== 'verb' && next?.tag !== 'modal';
   if (isWord(token, 'above', 'below')) return !next || next.tag === 'punctuation';

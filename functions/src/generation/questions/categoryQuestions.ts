@@ -18,11 +18,7 @@ export function writeCategoryDrafts(
     const { name, members, passage } = category;
     const list = joinList(members);
     const options = findTermOptions({ term: name, claim: list, passage }, knowledge);
-    if (
-      options?.similarity !== 'same_kind' ||
-      (options.match && !options.match.set.isClassification)
-    )
-      return [];
+    if (!options || (options.match && !options.match.set.isClassification)) return [];
     const distractors = options.distractors.filter(
       ({ text }) => !members.some((member) => isKindOf(member.replace(/^(an?|the) /, ''), text)),
     );

@@ -21,7 +21,7 @@ function findReversedExplanations({ explanation }: Cause): Distractor[] {
 
 /** Returns the explanations that the material gives for unrelated things. */
 function findOtherExplanations(cause: Cause, causes: readonly Cause[]): Distractor[] {
-  const getTopicStems = ({ effect }: Cause): Set<string> =>
+  const getTopicStems = ({ effect }: Cause): ReadonlySet<string> =>
     getContentStems(
       joinTokens(
         (effect.complement.length > 0 ? effect.complement : effect.subject).filter(isNoun),

@@ -1,4 +1,4 @@
-import { toSingular } from '../language/inflection';
+import { getBeForm, toSingular } from '../language/inflection';
 import { getFirstComplement } from '../analysis/derivedClauses';
 import { isSubjectPlural } from '../analysis/pronouns';
 import { findLexiconDistractors } from '../distractors/lexiconDistractors';
@@ -36,8 +36,7 @@ function readClass(clause: ParsedClause): Token[] {
 
 function writeStem(clause: ParsedClause, { set, suffix }: LexiconMatch, answer: string): string {
   const subject = joinTokens(clause.subject);
-  const isMany = isSubjectPlural(clause);
-  const verb = isPastTense(clause) ? (isMany ? 'were' : 'was') : isMany ? 'are' : 'is';
+  const verb = getBeForm(isSubjectPlural(clause), isPastTense(clause));
   const hedge = isWord(clause.complement[0], 'usually', 'mostly', 'often')
     ? ` ${clause.complement[0]?.lower}`
     : '';

@@ -1,11 +1,12 @@
+import { capitalize } from '../language/inflection';
 import { isSubjectPlural } from '../analysis/pronouns';
 import { replaceWord } from '../distractors/opposites';
-import type { Comparison } from '../facts/comparisons';
+import type { Comparison, Correlation } from '../facts/comparisons';
 import { getMainVerb, isCopular } from '../language/parseClauses';
 import { findExtendedPhraseEnd } from '../language/phrases';
 import { isWord, joinTokens } from '../language/tokens';
 import { type Draft, getFactKey } from './draft';
-import { writeCompletion, writeInvertedQuestion, writeQuestion } from './wording';
+import { BLANK, writeCompletion, writeInvertedQuestion, writeQuestion } from './wording';
 
 type Wording = Pick<Draft, 'stem' | 'answer' | 'distractors'>;
 
@@ -56,7 +57,13 @@ function writeContrast({ clause, wordIndex, opposite }: Comparison): Wording | n
   }
   const start = isWord(complement[wordIndex - 1], 'a', 'an') ? wordIndex - 1 : wordIndex;
   const words = complement.slice(start, thanIndex);
-  if (words.length > 4 || isWord(words.at(-1), 'away') || !writeInvertedQuestion('how', clause, []))
+  if (
+    !isPlain ||
+    clause.verbGroup.at(-1)?.verbForm === 'gerund' ||
+    words.length > 4 ||
+    isWord(words.at(-1), 'away') ||
+    !writeInvertedQuestion('how', clause, [])
+  )
     return null;
   return {
     stem: writeCompletion(clause, 'complement', start, thanIndex),
@@ -81,5 +88,22 @@ export function writeComparisonDrafts(comparisons: readonly Comparison[]): Draft
           },
         ]
       : [];
+  });
+}
+
+/** Returns sentences of the form "The more …, the ____ …" to complete. */
+export function writeCorrelationDrafts(correlations: readonly Correlation[]): Draft[] {
+  return correlations.map((correlation) => {
+    const { tokens, wordIndex, opposite, statement } = correlation;
+    return {
+      fact: correlation,
+      stem: `Complete the sentence: ${capitalize(replaceWord(tokens, wordIndex, BLANK))}`,
+      answer: tokens[wordIndex]?.text ?? '',
+      distractors: [{ text: opposite }],
+      namesOptions: true,
+      factKey: `correlation:${statement}`,
+      form: 'comparison',
+      confidence: 0.8,
+    };
   });
 }

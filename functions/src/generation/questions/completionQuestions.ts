@@ -37,22 +37,23 @@ export function writeCompletionDrafts(
   return statements.flatMap((statement) => {
     const { clause, passage } = statement;
     const all = [...clause.lead, ...clause.subject, ...getPredicate(clause)];
-    if (all.length > MAX_CLAUSE_LENGTH || isNegated(all)) return [];
+    if (
+      all.length > MAX_CLAUSE_LENGTH ||
+      isNegated(all) ||
+      all.some((token) => isWord(token, 'because'))
+    )
+      return [];
     return (['subject', 'complement'] as const).flatMap((part) =>
       findTermRanges(clause[part]).flatMap(([start, end]) => {
         const words = clause[part].slice(start, end);
         const term = joinTokens(words);
         const claim = joinTokens(all.filter((token) => !words.includes(token)));
         const options = findTermOptions({ term, claim, passage }, knowledge);
-        if (
-          options?.similarity !== 'same_kind' ||
-          getContentStems(claim).size < MIN_CLAIM_STEM_COUNT
-        )
-          return [];
+        if (!options || getContentStems(claim).size < MIN_CLAIM_STEM_COUNT) return [];
         const overlapCount = options.match?.glossOverlapCount ?? 0;
         const isIntroduced =
           isBold(words, clause.sentence) && (part === 'complement' || overlapCount > 0);
-        if (overlapCount < 2 && !isIntroduced) return [];
+        if (!isIntroduced && (overlapCount < 2 || options.name)) return [];
         const hasOwnArticle = /^the /.test(options.answer) || options.name !== undefined;
         const blankStart =
           hasOwnArticle && isWord(clause[part][start - 1], 'the') ? start - 1 : start;

@@ -1,11 +1,12 @@
+import { getMainVerb } from '../language/parseClauses';
 import { getFirstComplement } from '../analysis/derivedClauses';
 import { findDateDistractors } from '../distractors/numberDistractors';
 import type { DatedEvent } from '../facts/dates';
 import { isNegated } from '../facts/statements';
 import { getContentStems } from '../language/contentWords';
-import { findNounPhraseEnd, isComplete } from '../language/phrases';
+import { isComplete } from '../language/phrases';
 import { getSeededFraction } from '../language/seededRandom';
-import { isWord, joinTokens } from '../language/tokens';
+import { joinTokens } from '../language/tokens';
 import type { Draft } from './draft';
 import { writeInvertedQuestion } from './wording';
 
@@ -29,17 +30,11 @@ function writeDateStem({ clause, date, entry }: DatedEvent): string | null {
     entry !== null &&
     clause.subject[0]?.tag !== 'determiner' &&
     clause.subject.at(-1)?.tag !== 'proper';
-  const object = complement.slice(0, findNounPhraseEnd(complement, 0));
-  const isObjectVague =
-    isWord(object[0], 'the') &&
-    object.length === complement.length &&
-    object.every(({ tag }) => tag !== 'proper') &&
-    object.length <= 3 &&
-    !entry &&
-    /^(first|second|last|new)$/.test(object[1]?.lower ?? '');
+  const verb = getMainVerb(clause);
+  const isState = verb?.lemma === 'be' || verb?.lemma === 'have' || verb?.verbForm === 'gerund';
   if (
     !isSpecific ||
-    isObjectVague ||
+    isState ||
     hasOtherDate ||
     lacksArticle ||
     isNegated(clause.verbGroup) ||

@@ -37,12 +37,12 @@ function getTerm(item: readonly Token[]): string {
 /** Turns "X is measured using Y" into "What is used to measure X?". */
 function writeInstrumentStem(
   clause: ParsedClause,
-  { before, after }: Slot,
+  { before, items, after }: Slot,
   questionWords: string,
 ): string | null {
   const verb = getMainVerb(clause);
   const isPast = isPastTense(clause);
-  if (after.length > 0 || !verb) return null;
+  if (after.length > 0 || items.length > 1 || !verb) return null;
   if (verb.verbForm === 'participle') {
     const rest = joinTokens([...clause.subject, ...before]);
     return writeQuestion(
@@ -64,6 +64,12 @@ function writeStem(clause: ParsedClause, slot: Slot, questionWords: string): str
   if (isAdverbial || preposition.length === 0)
     return writeInvertedQuestion(questionWords, clause, [...before, ...after]);
   if (after.length > 0 && after[0]?.tag === 'preposition') return null;
+  if (before.length > 0 && questionWords !== 'who') {
+    return writeInvertedQuestion(`${joinTokens(preposition)} ${questionWords}`, clause, [
+      ...before,
+      ...after,
+    ]);
+  }
   return writeInvertedQuestion(questionWords, clause, [...before, ...preposition, ...after]);
 }
 
@@ -77,14 +83,26 @@ function getConfidence(
   const isExclusive = EXCLUSIVE_FRAME.test(slot.frame);
   const isOpenEnded =
     OPEN_ENDED_VERBS.has(getMainVerb(clause)?.lemma ?? '') && slot.preposition.length === 0;
+  const isStranded =
+    slot.preposition.length > 0 &&
+    slot.before.length > 0 &&
+    !isWord(slot.preposition[0], 'through', 'by', 'using', 'into', 'in', 'during');
+  const isPlaceInPlace = options.name && slot.before.some((token) => isWord(token, 'in', 'at'));
+  if (isStranded || isPlaceInPlace) return 0;
   if (overlapCount >= 2) return 0.85;
   if (options.name) {
     const isSpecific = clause.subject.some(({ tag }) => tag === 'proper') || !isPastTense(clause);
     return isSpecific && slot.items.length === 1 && (isExclusive || overlapCount === 1) ? 0.76 : 0;
   }
+
   if (slot.items.length >= 3 && options.match) return isOpenEnded && overlapCount === 0 ? 0 : 0.7;
   if (isOpenEnded) return 0;
-  if (overlapCount === 1) return isExclusive || isTechnicalTerm(options.answer) ? 0.76 : 0.66;
+  if (overlapCount === 1)
+    return isExclusive || isTechnicalTerm(options.answer)
+      ? 0.76
+      : slot.preposition.length === 0
+        ? 0.66
+        : 0;
   return isExclusive && options.match && getContentStems(claim).size >= 2 ? 0.7 : 0;
 }
 
@@ -96,8 +114,7 @@ function writeTermWording(
   knowledge: Knowledge,
 ): Wording | null {
   const options = findTermOptions({ term: getTerm(item), claim, passage }, knowledge);
-  if (options?.similarity !== 'same_kind' || (isCopular(clause) && slot.preposition.length === 0))
-    return null;
+  if (!options || (isCopular(clause) && slot.preposition.length === 0)) return null;
   const listedKeys = slot.items.map((other) => ` ${getTermKey(joinTokens(other))} `);
   const distractors = options.distractors.filter(
     ({ text }) => !listedKeys.some((key) => key.includes(` ${getTermKey(text)} `)),

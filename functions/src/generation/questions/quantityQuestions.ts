@@ -1,8 +1,13 @@
 import { getFirstComplement } from '../analysis/derivedClauses';
-import { findQuantityDistractors, writeQuantity } from '../distractors/numberDistractors';
+import {
+  findQuantityDistractors,
+  getDigitCount,
+  MAX_SMALL_COUNT,
+  writeQuantity,
+} from '../distractors/numberDistractors';
 import type { Quantity } from '../facts/quantities';
 import { isNegated } from '../facts/statements';
-import { getMainVerb, getPredicate, isCopular } from '../language/parseClauses';
+import { getMainVerb, getPredicate, isCopular, isPastTense } from '../language/parseClauses';
 import { findExtendedPhraseEnd, findNounPhraseEnd, getHead } from '../language/phrases';
 import { createWordSet, isWord, joinTokens } from '../language/tokens';
 import { type Draft, getFactKey } from './draft';
@@ -13,7 +18,9 @@ const STRUCTURE_VERBS = createWordSet('have contain consist divide make compose 
 const ORGANIZING_NOUNS = createWordSet(
   'factor area group way class reason thing category name point kind type',
 );
-const MAX_SMALL_COUNT = 12;
+const MAX_LEAD_LENGTH = 4;
+/** A number with more significant digits is a detail that nobody is expected to learn. */
+const MAX_DIGIT_COUNT = 4;
 const MEASURES = createWordSet(
   'temperature speed height length depth distance diameter mass weight area point',
 );
@@ -74,7 +81,7 @@ function writeComplementStem(quantity: Quantity, about: string): string | null {
     end === complement.length &&
     isCopular(clause) &&
     MEASURES.has(getHead(clause.subject)?.lemma ?? '');
-  if (isValue) return ask('what', 0, end);
+  if (isValue) return writeInvertedQuestion(about ? 'roughly what' : 'what', clause, []);
   const verb = getMainVerb(clause)?.lemma;
   if (start === 0 && verb === 'weigh') return ask('how much', 0, end);
   return start === 0 && (verb === 'take' || verb === 'last') && TIME_UNIT.test(unit)
@@ -101,7 +108,8 @@ export function writeQuantityDrafts(quantities: readonly Quantity[]): Draft[] {
       part === 'subject' ? writeSubjectStem(quantity, about) : writeComplementStem(quantity, about);
     const hasBound = /^(over|more|up|at|just)$/.test(clause[part][start]?.lower ?? '');
     const blankStart = isApproximate && !hasBound ? start + 1 : start;
-    if (!question && (!unit || hasBound)) return [];
+    const isDetail = clause.lead.length > MAX_LEAD_LENGTH || getDigitCount(value) > MAX_DIGIT_COUNT;
+    if (isDetail || (!question && (!unit || hasBound || isPastTense(clause)))) return [];
     return {
       fact: quantity,
       stem:

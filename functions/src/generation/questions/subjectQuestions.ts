@@ -1,7 +1,7 @@
 import { getFirstComplement } from '../analysis/derivedClauses';
 import { isSubjectPlural } from '../analysis/pronouns';
 import { findTermOptions, type TermOptions } from '../distractors/termDistractors';
-import { hasSuperlative, isOpinion } from '../facts/meanings';
+import { hasSuperlative, isOneOfMany, isOpinion } from '../facts/meanings';
 import { readGivenName, readTerm } from '../facts/proseDefinitions';
 import { isNegated } from '../facts/statements';
 import type { Statement } from '../facts/types';
@@ -34,9 +34,20 @@ function getNameConfidence(
   ).length;
   const isUnique = hasSuperlative(claim) || detailCount >= 1;
   const isPlace = /^(city|country|continent|state)$/.test(options.name?.kind ?? '');
+  const isLargeFeature = !isPersonal(options) && !isPastTense(clause) && !hasSuperlative(claim);
+  if (isLargeFeature && (detailCount === 0 || stemCount < 4)) return 0;
+  if (isPlace && isPastTense(clause) && !hasSuperlative(claim) && clause.verbGroup.length === 1)
+    return 0;
   if (isPlace && !(hasSuperlative(claim) && isCopular(clause)) && detailCount < 2) return 0;
   if (isUnique && stemCount >= 3) return isPersonal(options) ? 0.78 : 0.74;
-  return stemCount >= 5 && !isPlace && options.name?.kind !== 'people' ? 0.68 : 0;
+  if (isPersonal(options) && stemCount >= 3 && (options.match?.glossOverlapCount ?? 0) > 0)
+    return 0.8;
+  return stemCount >= 5 &&
+    !isPlace &&
+    options.name?.kind !== 'people' &&
+    options.match?.set.category !== 'people'
+    ? 0.68
+    : 0;
 }
 
 function getConfidence(
@@ -52,6 +63,9 @@ function getConfidence(
   if (overlapCount >= 2 && stemCount >= (/^(the )?\p{Lu}/u.test(answer) ? 3 : 2)) return 0.88;
   if (name || (match && match.set.termType !== 'noun' && match.set.termType !== 'adjective'))
     return getNameConfidence(statement, options, claim);
+  const isLooseDescription =
+    isCopular(clause) && !hasSuperlative(claim) && stemCount < (overlapCount > 0 ? 3 : 5);
+  if (isLooseDescription) return 0;
   const isKeyTerm = findKeyTerm(answer, knowledge) !== undefined;
   const isParticular =
     isWord(clause.subject[0], 'the') &&
@@ -61,6 +75,7 @@ function getConfidence(
   if (isParticular) return 0;
   if (overlapCount === 1 && stemCount >= 2) return stemCount >= 3 ? 0.78 : 0.7;
   return stemCount >= 4 &&
+    !isPastTense(clause) &&
     (isKeyTerm || isTechnicalTerm(answer) || match?.member.takesDefiniteArticle)
     ? 0.68
     : 0;
@@ -94,7 +109,9 @@ export function writeSubjectDrafts(
       readGivenName(clause).length === 0 &&
       predicate.length <= MAX_PREDICATE_LENGTH &&
       isComplete(predicate) &&
-      !isNegated(verbGroup) &&
+      !isNegated([...verbGroup, ...complement.slice(0, 2)]) &&
+      !isOneOfMany(complement) &&
+      getMainVerb(clause)?.verbForm !== 'gerund' &&
       !isOpinion(complement) &&
       !isWord(complement[0], 'such', 'like') &&
       isSelfContained(claim, subject) &&
@@ -103,7 +120,7 @@ export function writeSubjectDrafts(
     if (!isAskable) return [];
     const term = joinTokens(removeArticle(subject));
     const options = findTermOptions({ term, claim: joinTokens(claim), passage }, knowledge);
-    if (options?.similarity !== 'same_kind') return [];
+    if (!options) return [];
     const questionWords = getQuestionWords(options, isSubjectPlural(clause), joinTokens(claim));
     return {
       ...options,

@@ -6,7 +6,6 @@ import type { Table, TableRow } from '../facts/tables';
 import { getContentStems, getOverlap, getTermKey } from '../language/contentWords';
 import { capitalize, getIndefiniteArticle, isPlural, toSingular } from '../language/inflection';
 import { tagWords } from '../language/tagWords';
-import { isNoun } from '../language/tokens';
 import { writeWithArticle } from '../distractors/lexiconDistractors';
 import { getLexiconEntries } from '../terms/lexiconMatches';
 import type { Draft } from './draft';
@@ -50,7 +49,7 @@ function isNounPhrase(label: string): boolean {
   const tokens = tagWords(label.toLowerCase(), { isFragment: true });
   return (
     tokens.length <= 5 &&
-    isNoun(tokens.at(-1)) &&
+    getFrequency(tokens.at(-1)?.lemma ?? '', 'noun') > 0 &&
     tokens.every(
       ({ isFinite, tag }) =>
         !isFinite && !['relative', 'subordinator', 'pronoun', 'punctuation'].includes(tag),

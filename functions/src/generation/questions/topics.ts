@@ -1,3 +1,4 @@
+import type { Name } from '../terms/names';
 import { memoize } from '../language/memoize';
 import type { ContrastSet } from '../lexicon/types';
 import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
@@ -8,7 +9,7 @@ import { isAdministrationHeading, isExerciseHeading, isTask } from '../blocks/bl
 import { countShared, getContentStems, getTermKey, splitWords } from '../language/contentWords';
 import { capitalize } from '../language/inflection';
 import { tagWords } from '../language/tagWords';
-import { createWordSet, isNoun } from '../language/tokens';
+import { createWordSet, isNoun, type Token } from '../language/tokens';
 import { restoreCase } from '../terms/casing';
 import type { Draft } from './draft';
 
@@ -23,7 +24,7 @@ const STRUCTURE_WORDS = createWordSet(`introduction introducing summary overview
 const FRAMING = [
   /\b(chapter|lesson|unit|section|module|part|topic|year|grade|ks) ?(\d+\w?|[IVXL]+)\b\.?|^[\d.]+ /gi,
   /(\b(history|science|geography|computing) )?\b(knowledge organi[sz]er|fact ?(sheet|file)|glossary|(key )?vocabulary|revision notes|chapter)\b/gi,
-  /\(.*?\)|^\W*((an )?introduction to|introducing|(more|all) about|what (is|are|was|were)( an?)?) /gi,
+  /\(.*?\)|^\W*((an )?(introduction to|overview of)|introducing|(more|all) about|what (is|are|was|were)( an?)?) /gi,
 ];
 /** Divides a topic with many questions by what they ask for. */
 const FACETS: Record<string, string> = {
@@ -35,6 +36,7 @@ const FACETS: Record<string, string> = {
 };
 const MAX_HEADING_WORD_COUNT = 10;
 const TITLE_HEADING_COUNT = 4;
+const MAX_SINGLE_TOPIC_PAGE_COUNT = 3;
 
 function removeFraming(heading: string): string {
   return FRAMING.reduce((rest, pattern) => rest.replace(pattern, ''), heading);
@@ -74,13 +76,22 @@ function findMostFrequent(values: readonly string[]): string | undefined {
 }
 
 function findMainNoun(text: StudyText): string | undefined {
-  const nouns = text.sentences
-    .flatMap(({ tokens }) => tokens)
-    .filter((token) => isNoun(token) && getContentStems(token.text).size > 0);
-  const lemma = findMostFrequent(nouns.map((noun) => noun.lemma));
-  const forms = nouns.filter((noun) => noun.lemma === lemma);
-  const name = text.names.find(({ keys }) => keys.includes(getTermKey(lemma ?? '')));
-  const form = name?.text ?? (forms.find(({ isPlural }) => isPlural) ?? forms[0])?.text;
+  const isTopicWord = ({ text: word, lemma }: Token): boolean =>
+    !STRUCTURE_WORDS.has(lemma) && !/^(BCE?|AD|CE)$/.test(word) && getContentStems(word).size > 0;
+  const heads = text.sentences.flatMap(({ tokens }) =>
+    tokens.filter(
+      (token, index) => isNoun(token) && !isNoun(tokens[index + 1]) && isTopicWord(token),
+    ),
+  );
+  const lemma = findMostFrequent(heads.map((noun) => noun.lemma)) ?? '';
+  const forms = heads.filter((noun) => noun.lemma === lemma);
+  const countName = ({ keys }: Name): number =>
+    Math.max(...keys.map((key) => text.phraseCounts.get(key) ?? 0));
+  const [name] = text.names.toSorted((first, second) => countName(second) - countName(first));
+  const form =
+    name && countName(name) * 2 >= forms.length
+      ? name.text
+      : (forms.find(({ isPlural }) => isPlural) ?? forms[0])?.text;
   return form && capitalize(form);
 }
 
@@ -119,7 +130,8 @@ export function createTopicFinder(
 ): (draft: Draft) => string[] {
   const title = findTitle(text);
   const mainTopic = title ?? findMainTopic(drafts, text);
-  const hasOtherFacets = new Set(drafts.map(({ form }) => FACETS[form])).size > 1;
+  const hasChapters =
+    new Set(text.passages.map(({ pageNumber }) => pageNumber)).size > MAX_SINGLE_TOPIC_PAGE_COUNT;
   const findTopic = memoize((heading) => toTopic(heading, text));
   const getPageStems = memoize((pageNumber) =>
     getContentStems(
@@ -134,20 +146,24 @@ export function createTopicFinder(
     const isInMainTopic =
       mainTopic &&
       (!chapter ||
+        !hasChapters ||
         chapter === title ||
         isAbout(mainTopic, getPageStems(String(passage.pageNumber))));
     const widest = isInMainTopic ? mainTopic : (chapter ?? set?.topic);
     const facet = widest && FACETS[form] ? `${widest}: ${FACETS[form]}` : undefined;
-    const topics = [
+    const topics: (string | null | undefined)[] = [
       isCurriculumSet(set) ? set.concept : undefined,
       ...[chapter, ...sections]
         .reverse()
-        .filter((topic) => topic && topic !== widest && isAbout(topic, stems)),
-      hasOtherFacets && facet && facet.length <= QUESTION_LIMITS.maxConceptLength
-        ? facet
-        : undefined,
+        .filter(
+          (topic) =>
+            topic && getTermKey(topic) !== getTermKey(widest ?? '') && isAbout(topic, stems),
+        ),
+      facet && facet.length <= QUESTION_LIMITS.maxConceptLength ? facet : undefined,
       widest,
     ];
-    return [...new Set(topics.flatMap((topic) => topic ?? []))];
+    return topics.flatMap((topic, index) =>
+      topic && topics.lastIndexOf(topic) === index ? topic : [],
+    );
   };
 }

@@ -1,3 +1,5 @@
+import { findGlossedMentions } from '../facts/glossedMentions';
+import { writeGlossDrafts } from './glossQuestions';
 import { writeClassificationDrafts } from './classificationQuestions';
 import { writeCompletionDrafts } from './completionQuestions';
 import type { StudyText } from '../analysis/studyText';
@@ -5,7 +7,7 @@ import { collectKnowledge } from '../terms/keyTerms';
 import { findAppositionDefinitions } from '../facts/appositions';
 import { findCategories } from '../facts/categories';
 import { findCauses } from '../facts/causes';
-import { findComparisons } from '../facts/comparisons';
+import { findComparisons, findCorrelations } from '../facts/comparisons';
 import { findDatedEvents } from '../facts/dates';
 import { findGlossaryDefinitions } from '../facts/glossaryDefinitions';
 import { findNamings } from '../facts/namings';
@@ -17,7 +19,7 @@ import { findTables } from '../facts/tables';
 import type { Candidate } from '../types';
 import { writeCategoryDrafts, writeSequenceDrafts } from './categoryQuestions';
 import { writeCauseDrafts } from './causeQuestions';
-import { writeComparisonDrafts } from './comparisonQuestions';
+import { writeComparisonDrafts, writeCorrelationDrafts } from './comparisonQuestions';
 import { writeDateDrafts } from './dateQuestions';
 import { writeDefinitionDrafts } from './definitionQuestions';
 import type { Draft } from './draft';
@@ -42,6 +44,7 @@ function writeDrafts(text: StudyText): Draft[] {
   return [
     ...writeDefinitionDrafts(knowledge),
     ...writeNamingDrafts(namings, knowledge),
+    ...writeGlossDrafts(findGlossedMentions(text), knowledge),
     ...writeSubjectDrafts(statements, knowledge),
     ...writeObjectDrafts(statements, knowledge),
     ...writeClassificationDrafts(statements, knowledge),
@@ -50,6 +53,7 @@ function writeDrafts(text: StudyText): Draft[] {
     ...writeQuantityDrafts(findQuantities(statements)),
     ...writeCauseDrafts(findCauses(explainedStatements)),
     ...writeComparisonDrafts(findComparisons(statements)),
+    ...writeCorrelationDrafts(findCorrelations(text)),
     ...writeCategoryDrafts(findCategories(text), knowledge),
     ...writeSequenceDrafts(findSequences(text)),
     ...writeTableDrafts(findTables(text), text),

@@ -38,22 +38,24 @@ export function groupConcepts(
 
   const assign = (key: string): void =>
     findFreeIndexes(key).forEach((index) => (assignedKeys[index] = key));
-  const leavesRemnant = (key: string): boolean => {
+  const isNeedlessSplit = (key: string): boolean => {
     const indexes = findFreeIndexes(key);
     const widestKey = keyLists[indexes[0] ?? 0]?.at(-1) ?? key;
     const widestIndexes = findFreeIndexes(widestKey);
     const remainingCount = widestIndexes.filter((index) => !indexes.includes(index)).length;
-    return remainingCount > 0 && remainingCount < MIN_GROUP_SIZE;
+    const isFacetOfAll = remainingCount === 0 && key !== widestKey && key.startsWith(widestKey);
+    return isFacetOfAll || (remainingCount > 0 && remainingCount < MIN_GROUP_SIZE);
   };
 
   narrowestFirst.filter((key) => existingKeys.has(key)).forEach(assign);
   for (const key of narrowestFirst) {
-    if (findFreeIndexes(key).length >= MIN_GROUP_SIZE && !leavesRemnant(key)) assign(key);
+    if (findFreeIndexes(key).length >= MIN_GROUP_SIZE && !isNeedlessSplit(key)) assign(key);
   }
   for (const key of narrowestFirst.toReversed()) {
     if (findFreeIndexes(key).length >= 2 || assignedKeys.includes(key)) assign(key);
   }
   return candidates.map(
-    ({ concept }, index) => spellings.get(assignedKeys[index] ?? '') ?? concept,
+    ({ concept }, index) =>
+      spellings.get(assignedKeys[index] ?? keyLists[index]?.at(-1) ?? '') ?? concept,
   );
 }

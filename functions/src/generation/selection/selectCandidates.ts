@@ -4,11 +4,12 @@ import { getComparisonKey } from '@pagesprout/domain/text';
 import { countShared, getContentStems, getTermKey } from '../language/contentWords';
 import type { Candidate } from '../types';
 
-export const MIN_CONFIDENCE = 0.6;
+const MIN_CONFIDENCE = 0.6;
 
 /** What one more question costs for each chosen question that it resembles in this way. */
 const REPETITION_COSTS = { block: 0.02, page: 0.1, form: 0.008, answer: 0.08 } as const;
 const LONGEST_ANSWER_COST = 0.12;
+const MAX_SAME_ANSWER_COUNT = 2;
 const MAX_WORDING_OVERLAP = 0.75;
 
 function isAnswerLongest({ answer, distractors }: Candidate): boolean {
@@ -17,6 +18,14 @@ function isAnswerLongest({ answer, distractors }: Candidate): boolean {
 
 function isSameBlock({ source: first }: Candidate, { source: second }: Candidate): boolean {
   return first.pageNumber === second.pageNumber && first.blockIndex === second.blockIndex;
+}
+
+function hasSameTermAnswer(first: Candidate, second: Candidate): boolean {
+  return (
+    Boolean(first.form && second.form) &&
+    getTermKey(first.answer) === getTermKey(second.answer) &&
+    !/^\d/.test(first.answer)
+  );
 }
 
 /** Returns whether two questions test the same knowledge. Only expository ones have a `form`. */
@@ -80,7 +89,12 @@ export function selectCandidates(candidates: readonly Candidate[]): Candidate[] 
       .map((candidate) => ({ candidate, score: getScore(candidate, chosen, pageCount) }))
       .reduce((leader, entry) => (entry.score > leader.score ? entry : leader));
     chosen.push(best);
-    remaining = remaining.filter((candidate) => !isDuplicate(best, candidate));
+    const isAnswerSpent =
+      chosen.filter((other) => hasSameTermAnswer(best, other)).length >= MAX_SAME_ANSWER_COUNT;
+    remaining = remaining.filter(
+      (candidate) =>
+        !isDuplicate(best, candidate) && !(isAnswerSpent && hasSameTermAnswer(best, candidate)),
+    );
   }
   return chosen.sort(compareByPosition);
 }

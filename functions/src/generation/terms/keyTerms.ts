@@ -1,3 +1,5 @@
+import { isTechnicalTerm } from './lexiconMatches';
+import { getSemanticClass } from './semanticClass';
 import { findName } from './names';
 import { countMentions } from '../analysis/mentions';
 import { isBold, type Sentence } from '../analysis/sentences';
@@ -7,10 +9,10 @@ import type { WordClass } from '../blocks/labels';
 import { getGenus } from '../facts/meanings';
 import type { Definition, Naming, Statement } from '../facts/types';
 import { getTermKey } from '../language/contentWords';
-import { isPlural } from '../language/inflection';
-import { findNounPhraseEnd } from '../language/phrases';
+import { isPlural, toSingular } from '../language/inflection';
+import { findNounPhraseEnd, removeArticle } from '../language/phrases';
 import { isNoun, joinTokens, type Token } from '../language/tokens';
-import { getFrequency } from '../language/wordNet';
+import { getSenses } from '../language/wordNet';
 
 /** A term that the material defines, names or prints in bold. */
 export interface KeyTerm {
@@ -35,7 +37,7 @@ export interface Knowledge {
 
 const MAX_BOLD_TERM_LENGTH = 3;
 const MAX_CONTRAST_LENGTH = 150;
-const MAX_TECHNICAL_FREQUENCY = 12;
+const CONCRETE_CLASS = /^(body_part|substance|organism|person|artefact)$/;
 
 /** Returns the runs of words in `sentence` that are bold and form a noun phrase. */
 function findBoldPhrases(sentence: Sentence): Token[][] {
@@ -61,9 +63,7 @@ function findBoldTerms(text: StudyText): KeyTerm[] {
         .map(joinTokens)
         .filter(
           (phrase) =>
-            countMentions(phrase, text) > 1 ||
-            (!phrase.includes(' ') &&
-              getFrequency(getTermKey(phrase), 'noun') <= MAX_TECHNICAL_FREQUENCY),
+            countMentions(phrase, text) > 1 || (!phrase.includes(' ') && isTechnicalTerm(phrase)),
         )
         .map((phrase): KeyTerm => ({
           text: phrase,
@@ -75,10 +75,36 @@ function findBoldTerms(text: StudyText): KeyTerm[] {
     );
 }
 
+/** Returns the rare nouns of a concrete kind that the material makes a subject and mentions again. */
+function findTechnicalSubjects(text: StudyText, statements: readonly Statement[]): KeyTerm[] {
+  return statements.flatMap(({ clause, passage }) => {
+    const words = removeArticle(clause.subject);
+    const term = joinTokens(words);
+    const isListed = getSenses(toSingular(term), 'noun').length > 0;
+    const isTerm =
+      words.every(({ tag }) => tag === 'noun' || tag === 'adjective') &&
+      isListed &&
+      isTechnicalTerm(term) &&
+      CONCRETE_CLASS.test(getSemanticClass(term) ?? '');
+    return isTerm && countMentions(term, text) > 1
+      ? [
+          {
+            text: term,
+            wordClass: 'noun' as const,
+            genus: null,
+            isCountable: isPlural(term),
+            passage,
+          },
+        ]
+      : [];
+  });
+}
+
 function collectKeyTerms(
   text: StudyText,
   definitions: readonly Definition[],
   namings: readonly Naming[],
+  statements: readonly Statement[],
 ): KeyTerm[] {
   const defined = definitions.map(
     ({ term, wordClass, meaning, statement, passage, article, form }) => ({
@@ -100,9 +126,16 @@ function collectKeyTerms(
       passage,
     };
   });
-  const terms = [...defined, ...named, ...findBoldTerms(text)];
+  const terms = [
+    ...defined,
+    ...named,
+    ...findBoldTerms(text),
+    ...findTechnicalSubjects(text, statements),
+  ];
   const keys = terms.map((term) => getTermKey(term.text));
-  return terms.filter((term, index) => keys.indexOf(getTermKey(term.text)) === index);
+  return terms
+    .filter((term, index) => keys.indexOf(getTermKey(term.text)) === index)
+    .sort((first, second) => first.passage.pageNumber - second.passage.pageNumber);
 }
 
 export function findKeyTerm(term: string, { keyTerms }: Knowledge): KeyTerm | undefined {
@@ -128,7 +161,7 @@ export function collectKnowledge(
   return {
     text,
     definitions,
-    keyTerms: collectKeyTerms(text, definitions, namings),
+    keyTerms: collectKeyTerms(text, definitions, namings, statements),
     statementsBySubject: new Map(entries.reverse()),
   };
 }

@@ -1,3 +1,4 @@
+import { memoize } from '../language/memoize';
 import { countMentions } from '../analysis/mentions';
 import type { StudyText } from '../analysis/studyText';
 import type { Passage } from '../blocks/classifyBlocks';
@@ -15,7 +16,7 @@ export interface LexiconEntry {
 export interface LexiconMatch extends LexiconEntry {
   /** The noun after an adjective term, which the other members take too: "materials". */
   suffix: string;
-  /** How many words of the claim the member's gloss has too. */
+  /** How many words of the claim are among those that set the member's gloss apart. */
   glossOverlapCount: number;
   score: number;
 }
@@ -69,6 +70,73 @@ export function isTechnicalTerm(phrase: string): boolean {
   );
 }
 
+/** Returns the stems of the member's gloss that are not also true of the whole set. */
+function getDistinctiveStems({ set, member }: LexiconEntry): Set<string> {
+  const otherGlosses = set.terms
+    .filter((other) => other !== member)
+    .map(({ gloss }) => getContentStems(gloss));
+  const categoryStems = getContentStems(set.category);
+  const isCommon = (stem: string): boolean =>
+    categoryStems.has(stem) ||
+    otherGlosses.filter((stems) => stems.has(stem)).length > Math.max(1, otherGlosses.length / 2);
+  return new Set([...getContentStems(member.gloss)].filter((stem) => !isCommon(stem)));
+}
+
+const getTechnicalMembers = memoize((topic) =>
+  CONTRAST_SETS.filter((set) => set.topic === topic)
+    .flatMap(({ terms }) => terms)
+    .filter(({ term }) => isTechnicalTerm(term)),
+);
+
+/** Returns how many other technical terms of the entry's curriculum topic the material uses. */
+function countTopicTerms({ set, member }: LexiconEntry, text: StudyText): number {
+  return getTechnicalMembers(set.topic).filter(
+    (other) => other.term !== member.term && isMentioned(other, text),
+  ).length;
+}
+
+function scoreEntry(
+  entry: LexiconEntry,
+  phrase: string,
+  claim: string,
+  passage: Passage,
+  text: StudyText,
+): Pick<LexiconMatch, 'glossOverlapCount' | 'score'> {
+  const { set, member } = entry;
+  const phraseStems = getContentStems(phrase);
+  const removePhrase = (stems: ReadonlySet<string>): Set<string> =>
+    new Set([...stems].filter((stem) => !phraseStems.has(stem)));
+  const claimStems = removePhrase(getContentStems(claim));
+  const contextStems = removePhrase(getContentStems([...set.contextWords, set.category].join(' ')));
+  const nearbyStems = getContentStems(`${passage.headings.join(' ')} ${passage.block.text}`);
+  const siblingCount = set.terms.filter(
+    (other) => other !== member && isMentioned(other, text),
+  ).length;
+  const isSetComplete = siblingCount === set.terms.length - 1;
+  const isUnambiguous = isTechnicalTerm(phrase) || /^\p{Lu}/u.test(phrase);
+  const glossCount = countShared(claimStems, getContentStems(member.gloss));
+  const nearbyCount = countShared(contextStems, nearbyStems);
+  const isInTopic =
+    isUnambiguous ||
+    siblingCount >= 2 ||
+    isSetComplete ||
+    glossCount + nearbyCount >= 3 ||
+    countTopicTerms(entry, text) >= 2;
+  const isTooAdvanced = set.minSchoolYear > (text.schoolYear ?? Infinity) + 2;
+  const score =
+    Math.min(3, siblingCount) * 0.75 +
+    (isSetComplete ? 0.5 : 0) +
+    Math.min(2, nearbyCount) * 0.75 +
+    Math.min(3, countShared(contextStems, text.stems)) * 0.25 +
+    glossCount * 1.25 +
+    (isUnambiguous ? (phrase.includes(' ') ? 2 : 1.5) : 0) -
+    (isTooAdvanced ? 1 : 0);
+  return {
+    glossOverlapCount: countShared(claimStems, getDistinctiveStems(entry)),
+    score: isInTopic ? score : 0,
+  };
+}
+
 /**
  * Returns the contrast sets that hold `phrase` in the sense that `passage` uses, best first.
  * `claim` is what the material says about the phrase.
@@ -80,34 +148,16 @@ export function findLexiconMatches(
   text: StudyText,
   minScore = MIN_SCORE,
 ): LexiconMatch[] {
-  const entries = findEntries(phrase);
-  if (entries.length === 0) return [];
-  const phraseStems = getContentStems(phrase);
-  const claimStems = new Set([...getContentStems(claim)].filter((stem) => !phraseStems.has(stem)));
-  const nearbyStems = getContentStems(`${passage.headings.join(' ')} ${passage.block.text}`);
-  const isTechnical = isTechnicalTerm(phrase) || /^\p{Lu}/u.test(phrase);
-  return entries
-    .map((entry): LexiconMatch => {
-      const { set, member } = entry;
-      const contextStems = getContentStems([...set.contextWords, set.category].join(' '));
-      for (const stem of phraseStems) contextStems.delete(stem);
-      const siblingCount = set.terms.filter(
-        (other) => other !== member && isMentioned(other, text),
-      ).length;
-      const glossOverlapCount = countShared(claimStems, getContentStems(member.gloss));
-      const isTooAdvanced = set.minSchoolYear > (text.schoolYear ?? Infinity) + 2;
-      const score =
-        Math.min(3, siblingCount) * 0.75 +
-        Math.min(2, countShared(contextStems, nearbyStems)) * 0.75 +
-        Math.min(3, countShared(contextStems, text.stems)) * 0.25 +
-        glossOverlapCount * 1.25 +
-        (isTechnical ? 1 : 0) -
-        (isTooAdvanced ? 1 : 0);
-      return { ...entry, glossOverlapCount, score };
-    })
-    .filter(
-      ({ set, score, glossOverlapCount }) =>
-        score >= minScore && (!set.isEveryday || glossOverlapCount >= 2),
-    )
+  const matches = findEntries(phrase)
+    .map((entry): LexiconMatch => ({
+      ...entry,
+      ...scoreEntry(entry, phrase, claim, passage, text),
+    }))
+    .filter(({ score }) => score >= minScore)
     .sort((first, second) => second.score - first.score);
+  const isEverydayUse = ({ set, glossOverlapCount }: LexiconMatch): boolean =>
+    set.isEveryday === true && glossOverlapCount < 2;
+  return matches[0] && isEverydayUse(matches[0])
+    ? []
+    : matches.filter((match) => !isEverydayUse(match));
 }

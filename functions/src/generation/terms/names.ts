@@ -89,10 +89,7 @@ function findDictionaryKind(name: string, previous: Token | undefined): string |
       ? kind
       : null;
   const isAmbiguous =
-    kind !== 'person' &&
-    kind !== 'god' &&
-    kinds.includes('person') &&
-    previous?.tag !== 'preposition';
+    kind !== 'person' && kind !== 'god' && kinds.includes('person') && kind === 'city';
   return isAmbiguous || (kind === 'country' && hasArticle && !name.includes(' ')) ? null : kind;
 }
 
@@ -136,17 +133,14 @@ function findKind(tokens: readonly Token[], start: number, end: number): string 
       toKind(findDescriptor(tokens, start, end) ?? '') ??
       findDictionaryKind(text, tokens[start - 1])
     );
-  if (TITLES.has(first?.lower ?? '')) return words.length > 1 ? 'person' : null;
+  if (TITLES.has(first?.lower ?? ''))
+    return words.length > 1 && first?.lower !== 'st.' ? 'person' : null;
   const descriptor = findDescriptor(tokens, start, end) ?? '';
   if (toKind(descriptor)) return toKind(descriptor);
   if (
     !hasArticle &&
     getSemanticClass(descriptor) === 'person' &&
-    !(
-      isPlural(text) &&
-      isDictionaryWord(words.at(-1)?.lower ?? '') &&
-      !isUsuallyCapitalized(words.at(-1)?.text ?? '')
-    )
+    !(isPlural(text) && isDictionaryWord(words.at(-1)?.lower ?? ''))
   )
     return 'person';
   const kind = findDictionaryKind(text, tokens[start - 1]);
@@ -172,9 +166,10 @@ export function findNames(sentences: readonly Sentence[]): Name[] {
       const key = getTermKey(joinTokens(tokens.slice(start, end)));
       if (!['noun', 'adjective'].includes(tokens[end]?.tag ?? '') && !mentions.get(key)?.kind) {
         const kind = findKind(tokens, start, end) ?? '';
-        const hasArticle = isWord(tokens[start - 1], 'the') && kind !== 'person';
+        const hasArticle =
+          (isWord(tokens[start - 1], 'the') && kind !== 'person') || kind === 'river';
         mentions.set(key, {
-          text: joinTokens(tokens.slice(hasArticle ? start - 1 : start, end)),
+          text: (hasArticle ? 'the ' : '') + joinTokens(tokens.slice(start, end)),
           kind,
           keys: [key],
         });

@@ -2,6 +2,8 @@ import { toSingular } from '../language/inflection';
 import { memoize } from '../language/memoize';
 import { getAncestors, getNounSynset, getSenses, type Synset } from '../language/wordNet';
 
+const FREQUENT_SENSE_COUNT = 3;
+
 /** Broad kinds of common noun, by WordNet lexicographer file number. */
 const CLASSES_BY_FILE: Record<number, string> = {
   4: 'process',
@@ -30,12 +32,16 @@ const CLASSES_BY_FILE: Record<number, string> = {
 };
 
 /** Returns the synsets of the common noun `noun`, most frequent first. */
-export function getCommonSynsets(noun: string): Synset[] {
-  const lemma = toSingular(noun).toLowerCase();
-  return getSenses(lemma, 'noun')
+const getCommonSynsets = memoize((noun): Synset[] =>
+  getSenses(toSingular(noun), 'noun')
     .map(({ synsetOffset }) => getNounSynset(synsetOffset))
-    .filter(({ isInstance }) => !isInstance);
-}
+    .filter(({ isInstance }) => !isInstance),
+);
+
+const getAncestorOffsets = memoize((noun): ReadonlySet<number> => {
+  const ancestors = getCommonSynsets(noun).slice(0, FREQUENT_SENSE_COUNT).flatMap(getAncestors);
+  return new Set(ancestors.map(({ offset }) => offset));
+});
 
 /** Returns the broad kind of the most frequent sense of `noun`, or null for an unknown word. */
 export const getSemanticClass = memoize((noun): string | null => {
@@ -53,8 +59,5 @@ export const getSemanticClass = memoize((noun): string | null => {
 
 /** Returns whether a frequent sense of `specific` is a kind of, or the same as, `general`. */
 export function isKindOf(specific: string, general: string): boolean {
-  const offsets = getCommonSynsets(general).map(({ offset }) => offset);
-  return getCommonSynsets(specific)
-    .slice(0, 3)
-    .some((synset) => getAncestors(synset).some(({ offset }) => offsets.includes(offset)));
+  return getCommonSynsets(general).some(({ offset }) => getAncestorOffsets(specific).has(offset));
 }

@@ -1,0 +1,96 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+import { analyzeBlocks, generateFrom } from '../../__tests__/studyMaterial';
+import { collectKnowledge } from '../../terms/keyTerms';
+import { findTermOptions } from '../termDistractors';
+
+function listDistractors(term: string, claim: string, ...blocks: string[]) {
+  const text = analyzeBlocks(...blocks);
+  const options = findTermOptions(
+    { term, claim, passage: text.passages[0] },
+    collectKnowledge(text, [], [], []),
+  );
+  return options?.distractors.map((distractor) => distractor.text);
+}
+
+describe('findTermOptions', () => {
+  it('takes the other members of the contrast set', () => {
+    expect(listDistractors('herbivore', 'eats only plants', 'A herbivore is an animal.')).toEqual([
+      'carnivore',
+      'omnivore',
+    ]);
+  });
+
+  it('matches the number of the answer', () => {
+    expect(listDistractors('herbivores', 'eat only plants', 'Herbivores are animals.')).toEqual([
+      'carnivores',
+      'omnivores',
+    ]);
+  });
+
+  it('uses the spelling of the material', () => {
+    expect(
+      listDistractors(
+        'stomach',
+        'churns food with acid',
+        'Food goes from the esophagus to the stomach.',
+      ),
+    ).toContain('esophagus');
+  });
+
+  it('chooses the sense that fits the material', () => {
+    expect(
+      listDistractors(
+        'mouth',
+        'where a river enters the sea',
+        'A river runs from its source to its mouth.',
+      ),
+    ).toContain('source');
+  });
+
+  it('leaves out a rival of which the material says the same', () => {
+    const blocks = [
+      'Fat is a nutrient that can be burned as a reserve fuel.',
+      'Protein can be burned as a reserve fuel.',
+      'A diet needs vitamins and fibre.',
+    ];
+    const distractors = listDistractors('fat', 'can be burned as a reserve fuel', ...blocks);
+    expect([distractors?.includes('vitamin'), distractors?.includes('protein')]).toEqual([
+      true,
+      false,
+    ]);
+  });
+
+  it('leaves out another name of the same person', () => {
+    const block = 'Many knew King Olaf, Olaf the Stout, Earl Sweyn and Queen Astrid.';
+    expect(listDistractors('King Olaf', 'built a church', block)?.toSorted()).toEqual([
+      'Earl Sweyn',
+      'Queen Astrid',
+    ]);
+  });
+});
+
+describe('number distractors', () => {
+  it('gives three other years, none in the future, for any year', () => {
+    fc.assert(
+      fc.property(fc.integer({ min: 1000, max: 2024 }), (year) => {
+        const [question] = generateFrom(`The Northern League was founded in ${year}.`);
+        expect(question?.answer).toBe(String(year));
+        expect(new Set(question?.options).size).toBe(4);
+        expect(Math.max(...(question?.options ?? []).map(Number))).toBeLessThanOrEqual(2024);
+      }),
+      { seed: 4, numRuns: 40 },
+    );
+  });
+
+  it('keeps every percentage below 100', () => {
+    const [question] = generateFrom('# Water', 'Water covers about 71% of Earth.');
+    expect(Math.max(...(question?.options ?? ['100']).map(parseFloat))).toBeLessThan(100);
+  });
+
+  it('keeps the era of the answer', () => {
+    const [question] = generateFrom('Julius Caesar invaded Britain in 55 BC.');
+    expect(question?.distractors).toEqual(Array(3).fill(expect.stringMatching(/^\d+ BC$/)));
+  });
+});

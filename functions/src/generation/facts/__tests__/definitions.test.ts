@@ -1,0 +1,62 @@
+import { describe, expect, it } from 'vitest';
+
+import { analyzeBlocks } from '../../__tests__/studyMaterial';
+import { joinTokens } from '../../language/tokens';
+import { findAppositionDefinitions } from '../appositions';
+import { findGlossaryDefinitions } from '../glossaryDefinitions';
+import { findProseDefinitions } from '../proseDefinitions';
+
+function listDefinitions(...blocks: string[]) {
+  const text = analyzeBlocks(...blocks);
+  return [findGlossaryDefinitions, findProseDefinitions, findAppositionDefinitions]
+    .flatMap((findDefinitions) => findDefinitions(text))
+    .map(({ term, meaning }) => `${term} = ${joinTokens(meaning)}`);
+}
+
+describe('definitions', () => {
+  it.each([
+    ['a dictionary entry', 'kiln, n. an oven for baking clay (12)'],
+    ['a bold label', '**Kiln**: An oven for baking clay.'],
+    ['a bold subject', 'A **kiln** is an oven for baking clay.'],
+    ['"is called"', 'An oven for baking clay is called a kiln.'],
+    ['an apposition', 'Potters need a **kiln**, an oven for baking clay.'],
+  ])('reads %s', (_, block) => {
+    expect(listDefinitions(block)).toEqual(['kiln = an oven for baking clay']);
+  });
+
+  it('reads a table of words and meanings', () => {
+    expect(
+      listDefinitions(
+        'Word | Meaning',
+        'Kiln | An oven for baking clay',
+        'Glaze | A shiny coating for pots',
+      ),
+    ).toEqual(['kiln = an oven for baking clay', 'glaze = a shiny coating for pots']);
+  });
+
+  it('reads a name that follows its description', () => {
+    expect(listDefinitions('The longest river in Africa is the Nile.')).toEqual([
+      'Nile = the longest river in Africa',
+    ]);
+  });
+
+  it.each([
+    ['an opinion', 'The **kiln** is an amazing invention for potters.'],
+    ['a sentence with "is" and no other evidence', 'The room is a place with two windows.'],
+    ['a consequence', 'The **heat** means that clay hardens quickly.'],
+    ['one of many', '**Clay** is one of the oldest building materials.'],
+    ['a meaning that needs the page', 'A **kiln** is the oven shown in this picture.'],
+    ['a cut-off meaning', 'kiln, n. an oven for'],
+    ['an organising label', '**Remember**: a warm oven for baking clay'],
+    ['a measurement', '**Wingspan**: about 2 metres'],
+    ['a run-in heading', '**Firing**: Some clays are harder than others.'],
+  ])('takes none from %s', (_, block) => {
+    expect(listDefinitions(block)).toEqual([]);
+  });
+
+  it('takes none from a table that only lists phrases side by side', () => {
+    expect(
+      listDefinitions('a herd of cows | a pack of wolves', 'a pod of whales | a swarm of bees'),
+    ).toEqual([]);
+  });
+});

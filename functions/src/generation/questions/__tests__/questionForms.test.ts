@@ -1,0 +1,146 @@
+import { describe, expect, it } from 'vitest';
+
+import { generateFrom, listQuestions, writeCandidatesFrom } from '../../__tests__/studyMaterial';
+
+describe('question forms', () => {
+  it.each([
+    [
+      'a subject',
+      ['# Plant parts', 'Roots anchor the plant in the soil.'],
+      'Which parts of a plant anchor the plant in the soil? -> Roots',
+    ],
+    [
+      'an identity',
+      ['Poseidon was the Greek god of the sea.'],
+      'Who was the Greek god of the sea? -> Poseidon',
+    ],
+    [
+      'a date',
+      ['The Normans invaded England in 1066.'],
+      'In which year did the Normans invade England? -> 1066',
+    ],
+    [
+      'a passive date',
+      ['Rome was founded in about 750 BC.'],
+      'About when was Rome founded? -> 750 BC',
+    ],
+    ['a place', ['Marie Curie was born in Poland.'], 'Where was Marie Curie born? -> Poland'],
+    [
+      'a count',
+      ['# Insects', 'An insect has six legs.'],
+      'How many legs does an insect have? -> 6',
+    ],
+    ['a measure', ['The Thames is about 346 km long.'], 'About how long is the Thames? -> 346 km'],
+    ['a material', ['Saxon houses were made of wood.'], 'What were Saxon houses made of? -> Wood'],
+    [
+      'an instrument',
+      ['# Wind speed', 'Wind speed is measured using an anemometer.'],
+      'Which instrument is used to measure wind speed? -> Anemometer',
+    ],
+    [
+      'a class',
+      ['# Rocks', 'Granite is an igneous rock.'],
+      'What type of rock is granite? -> Igneous rock',
+    ],
+    [
+      'a reason',
+      ['# Cork', 'Cork floats because it is lighter than water.'],
+      'Why does cork float? -> Because it is lighter than water',
+    ],
+    [
+      'a comparison',
+      ['Jupiter is larger than Saturn.'],
+      'Which is larger: Jupiter or Saturn? -> Jupiter',
+    ],
+    [
+      'a change',
+      ['# Metals', 'Metals expand when they are heated.'],
+      'What happens to metals when they are heated? -> They expand',
+    ],
+    [
+      'a name',
+      ['# Leaves', 'Leaves take in gases through tiny holes called stomata.'],
+      'Leaves take in gases through tiny holes. What are these holes called? -> Stomata',
+    ],
+    [
+      'a table value',
+      ['**Country** | **Capital**', 'Chad | Ndjamena', 'Mali | Bamako', 'Togo | Lomé'],
+      'What is the capital of Mali? -> Bamako',
+    ],
+  ])('asks for %s', (_, blocks, expected) => {
+    expect(
+      writeCandidatesFrom(...blocks).map(({ stem, answer }) => `${stem} -> ${answer}`),
+    ).toContain(expected);
+  });
+
+  it('asks for the next step of a sequence', () => {
+    const steps = ['Egg', 'Larva', 'Pupa', 'Adult'];
+    const question = generateFrom(
+      'The life cycle of a moth has four stages: egg, larva, pupa and adult.',
+    ).find(({ stem }) => stem.includes('straight after'));
+    const givenIndex = steps.findIndex((step) => question?.stem.includes(step.toLowerCase()));
+    expect(question?.answer).toBe(steps[givenIndex + 1]);
+  });
+
+  it('asks about a term that the text explains loosely, in the words of the lexicon', () => {
+    expect(
+      listQuestions(
+        '# The heart and lungs',
+        'With a hand on your chest you will feel your heart as it pumps your blood.',
+      ),
+    ).toEqual(['What do we call the organ that pumps blood? -> Heart']);
+  });
+
+  it('puts a timeline in the past tense', () => {
+    expect(
+      listQuestions('1588: The Armada sails from Spain', '1603: Queen Elizabeth dies'),
+    ).toContain('In which year did Queen Elizabeth die? -> 1603');
+  });
+
+  it('asks about terms that no contrast set holds', () => {
+    const questions = generateFrom(
+      '# Pottery',
+      '**Kiln**: an oven for baking clay',
+      '**Glaze**: a shiny coating for pots',
+      '**Slip**: a runny paste that joins pieces',
+    );
+    expect(questions).toHaveLength(3);
+  });
+
+  it('explains the fact and the likely mistake', () => {
+    const [question] = generateFrom('**Evaporation** is the change from a liquid into a gas.');
+    expect(question?.explanation).toMatch(
+      /^Evaporation is the change from a liquid into a gas\. (Melting|Freezing|Condensation) is /,
+    );
+  });
+});
+
+describe('questions that are not asked', () => {
+  it.each([
+    ['a property that the whole set shares', ['# Cells', 'The nucleus is found in cells.']],
+    ['a deed of several peoples', ['The Romans invaded Britain.']],
+    [
+      'a stem that repeats the answer',
+      ['The **melting point** is the temperature at which a solid melts.'],
+    ],
+    ['a count of the text’s own headings', ['# Farming', 'Farming has two main areas.']],
+    [
+      'an everyday word in its everyday sense',
+      ['# Kenya', 'The lake is home to many pink birds and fish.'],
+    ],
+    [
+      'a class that does not exclude the others',
+      ['# Properties of metals', 'Metals are malleable.'],
+    ],
+    [
+      'a false statement in an exercise',
+      ['Write true or false.', '1. **Melting** is the change from a gas into a liquid.'],
+    ],
+    [
+      'a sentence with an unreadable word',
+      ['**Evaporation** is the change from a \uFFFD into a gas.'],
+    ],
+  ])('asks nothing about %s', (_, blocks) => {
+    expect(listQuestions(...blocks)).toEqual([]);
+  });
+});
