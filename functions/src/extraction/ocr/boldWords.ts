@@ -8,9 +8,9 @@ interface WeighedWord {
   weight: number;
 }
 
-const MIN_BOLD_RATIO = Number(process.env.BR ?? 1.2);
+const MIN_BOLD_RATIO = 1.15;
 /** A short word is bold at this ratio when it stands beside a bold word. */
-const MIN_SHORT_BOLD_RATIO = 1.1;
+const MIN_SHORT_BOLD_RATIO = 1.08;
 /** The stroke width of a shorter word depends too much on which letters it holds. */
 const MIN_MEASURABLE_LENGTH = 3;
 const NEIGHBOUR_COUNT = 24;
@@ -35,7 +35,7 @@ function measureStrokeWeight({ pixels, width }: RawGreyImage, word: LineWord): n
       variation += Math.sqrt(stepX * stepX + stepY * stepY) / 2;
     }
   }
-  return ((2 * mass) / Math.max(1, variation)) * (peak / 255) ** Number(process.env.BP ?? 0.5);
+  return ((2 * mass) / Math.max(1, variation)) * Math.sqrt(peak / 255);
 }
 
 function isMeasurable({ text }: LineWord): boolean {

@@ -122,8 +122,6 @@ async function startTrial(
       word.text === UNREADABLE_TEXT ? { ...word, confidence: 0 } : word,
     ),
   );
-  if (process.env.DBG)
-    console.log('trial', orientation.radians, orientation.letterHeight, lines.length, confidence);
   return {
     page,
     graphics: getPageGraphics(separatedInk),

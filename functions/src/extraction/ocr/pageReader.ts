@@ -95,8 +95,6 @@ export async function readPage(
   const lines = removeStrayMarks(
     allLines.filter((line) => isLegible(line) || isLongTextLine(line)),
   );
-  if (process.env.DBG)
-    console.log('page', getMeanConfidence(getPrintedWords(lines.filter(isLegible))));
   if (!isReadable(lines)) return { status: 'unreadable' };
 
   const { page, graphics, rotationDegrees } = trial;

@@ -19,6 +19,8 @@ const TARGET_LETTER_HEIGHT = 22;
 /** Text that is this tall and whose edges are this narrow, in letter heights, needs no enlarging or sharpening. */
 const MIN_CRISP_LETTER_HEIGHT = 14;
 const MAX_CRISP_EDGE_WIDTH = 0.11;
+/** In letter heights. */
+const SHARPENING_SIGMA = 0.09;
 const MAX_PIXEL_COUNT = 12e6;
 /** The mapping is computed at the corners of tiles of this size and interpolated within them. */
 const TILE_SIZE = 16;
@@ -71,12 +73,6 @@ export async function straightenPage(
   const isCrisp =
     letterHeight >= MIN_CRISP_LETTER_HEIGHT &&
     measureEdgeWidth(ink, components) <= MAX_CRISP_EDGE_WIDTH * letterHeight;
-  if (process.env.EW)
-    console.log(
-      'edge',
-      (measureEdgeWidth(ink, components) / letterHeight).toFixed(3),
-      letterHeight.toFixed(1),
-    );
   if (geometry.isLevel && isCrisp) {
     return { ink, components, letterHeight, toImage: geometry.toImage };
   }
@@ -95,7 +91,7 @@ export async function straightenPage(
   const resampledInk = { ...ink, ...resampled };
   const straightInk = isCrisp
     ? resampledInk
-    : await sharpenInk(resampledInk, Number(process.env.SS ?? 0.09) * letterHeight * scale);
+    : await sharpenInk(resampledInk, SHARPENING_SIGMA * letterHeight * scale);
   return {
     ink: straightInk,
     components: findInkComponents(straightInk),

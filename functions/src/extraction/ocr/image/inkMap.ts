@@ -18,8 +18,10 @@ const MAX_SHADOW_GAIN = 4;
 const MAX_RELATIVE_NOISE = 0.02;
 const MIN_INK_LEVEL = 28;
 const EDGE_SAMPLE_COUNT = 300;
+/** Leaves room for the overshoot of sharpening, which would otherwise clip. */
+const SHARPENED_GAIN = 0.8;
 /** The edge of a stroke lies at this fraction of the level of its middle. */
-const EDGE_FRACTION = Number(process.env.EF ?? 0.53);
+const EDGE_FRACTION = 0.53;
 
 /** Estimates the standard deviation of sensor noise from differences between nearby pixels. */
 function estimateNoise({ pixels }: RawGreyImage): number {
@@ -94,10 +96,10 @@ export function findInkComponents(ink: InkMap): Component[] {
 export async function sharpenInk(ink: InkMap, sigma: number): Promise<InkMap> {
   const blurred = await fromSharp(toSharp(ink).blur({ sigma, minAmplitude: 0.1 }));
   const pixels = new Uint8ClampedArray(ink.pixels.length);
-  const amount = Number(process.env.SA ?? 1);
+
   for (let index = 0; index < pixels.length; index++) {
     const level = ink.pixels[index]!;
-    if (level > 0) pixels[index] = 0.8 * (level + amount * (level - blurred.pixels[index]!));
+    if (level > 0) pixels[index] = SHARPENED_GAIN * (2 * level - blurred.pixels[index]!);
   }
   return { ...ink, pixels: new Uint8Array(pixels.buffer) };
 }

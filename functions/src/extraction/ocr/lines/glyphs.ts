@@ -1,5 +1,5 @@
 import { getHeight, getOverlapX, getWidth } from '../../geometry';
-import { getMedian, getQuantile, sortBy } from '../../sequences';
+import { getAdjacentPairs, getMedian, getQuantile, sortBy } from '../../sequences';
 import type { Box } from '../../types';
 import { mergeComponents, type Component } from '../image/components';
 
@@ -27,9 +27,30 @@ export interface TextLine extends Box, LineMetrics {
   glyphs: Glyph[];
 }
 
+/** The height of an ascender against that of a lower-case "x". */
+const MIN_ASCENDER_RATIO = 1.2;
+const MAX_ASCENDER_RATIO = 1.7;
+
 export const isPrintedGlyph = (glyph: Glyph): boolean => !glyph.symbol && !glyph.fraction;
 
-export function measureLine(letters: readonly Box[]): LineMetrics {
+/** Leaves out brackets, which are narrow and reach below the baseline of the digits beside them. */
+function removeBrackets(glyphs: readonly Box[]): Box[] {
+  const digitShaped = glyphs.filter(
+    (glyph) =>
+      getWidth(glyph) > 0.45 * getHeight(glyph) && getWidth(glyph) < 0.85 * getHeight(glyph),
+  );
+  const digitHeight = getMedian(digitShaped.map(getHeight)) || Infinity;
+  const digitBottom = getMedian(digitShaped.map(({ bottom }) => bottom));
+  return glyphs.filter(
+    (glyph) =>
+      getWidth(glyph) > 0.4 * getHeight(glyph) ||
+      glyph.bottom < digitBottom + 0.1 * digitHeight ||
+      getHeight(glyph) < 1.1 * digitHeight,
+  );
+}
+
+export function measureLine(glyphs: readonly Box[]): LineMetrics {
+  const letters = removeBrackets(glyphs);
   const tallHeight = getQuantile(letters.map(getHeight), 0.8);
   const isTall = (letter: Box): boolean => getHeight(letter) >= 0.82 * tallHeight;
   const tallTop = Math.min(...letters.filter(isTall).map(({ top }) => top));
@@ -42,7 +63,14 @@ export function measureLine(letters: readonly Box[]): LineMetrics {
     0.45,
   );
   const heights = standing.map(({ top }) => baseline - top);
-  const minTallHeight = 0.85 * getQuantile(heights, 0.94);
+  // A line may have a single ascender, but anything much taller than that is a blot.
+  const maxHeight = MAX_ASCENDER_RATIO * getMedian(heights);
+  const commonHeight = getQuantile(heights, 0.9);
+  const hasCommonAscenders = commonHeight > MIN_ASCENDER_RATIO * getQuantile(heights, 0.25);
+  const tallestHeight = hasCommonAscenders
+    ? commonHeight
+    : Math.max(...heights.filter((height) => height <= maxHeight));
+  const minTallHeight = 0.85 * tallestHeight;
   return {
     baseline,
     ascent: Math.max(1, getMedian(heights.filter((height) => height >= minTallHeight))),
@@ -63,4 +91,9 @@ export function stackGlyphs(pieces: readonly Glyph[]): Glyph[] {
     else glyphs.push(piece);
   }
   return glyphs;
+}
+
+/** Returns the horizontal gap between each of `boxes` and the next. */
+export function getGaps(boxes: readonly Box[]): number[] {
+  return getAdjacentPairs(boxes).map(([previous, next]) => next.left - previous.right);
 }

@@ -1,14 +1,15 @@
-import { getHeight, getWidth } from '../../geometry';
-import { getMedian, getQuantile } from '../../sequences';
+import { getHeight, getOverlapX, getOverlapY, getUnion, getWidth } from '../../geometry';
+import { getQuantile } from '../../sequences';
 import type { StraightPage } from '../geometry/straightenPage';
 import { getPeakLevel } from '../image/components';
-import { sampleImage, type RawGreyImage } from '../image/greyImage';
 import { getSum } from '../statistics';
 import { isPrintedGlyph, type TextLine } from './glyphs';
 
-/** Lines fainter than this fraction of the page's text are show-through or the grain of a table. */
-const MIN_RELATIVE_CONTRAST = 0.42;
-const MAX_SURROUND_FRACTION = 0.13;
+/** The least darkness of a line as a fraction of the body text's, within and outside the text area. */
+const MIN_CONTRAST = 0.38;
+const MIN_OUTLYING_CONTRAST = 0.72;
+/** In letter heights. */
+const TEXT_AREA_MARGIN = 3;
 /** In ascents. */
 const MIN_LONG_LINE_WIDTH = 7;
 
@@ -33,25 +34,21 @@ export function isLongTextLine(line: TextLine): boolean {
   );
 }
 
-/** Returns the ink level between and around the letters of `line`, which is near 0 on paper but not on cloth, wood or a picture. */
-function getSurroundLevel(line: TextLine, ink: RawGreyImage): number {
-  const margin = 1.5 * line.ascent;
-  const step = Math.max(2, line.ascent / 3);
-  const levels: number[] = [];
-  for (let y = line.top - margin; y < line.bottom + margin; y += step) {
-    for (let x = line.left - margin; x < line.right + margin; x += step)
-      levels.push(sampleImage(ink, x, y));
-  }
-  return getQuantile(levels, 0.3);
+function hasLetterShape({ glyphs, ascent }: TextLine): boolean {
+  return glyphs.some(
+    (glyph) =>
+      !glyph.symbol && getHeight(glyph) > 0.5 * ascent && getWidth(glyph) < 6 * getHeight(glyph),
+  );
 }
 
-/** Leaves out the `lines` that are too faint or too shapeless to be worth reading. */
+/** Leaves out the `lines` that are not worth reading: show-through, and the grain of the table. */
 export function selectPlausibleLines(
   lines: readonly TextLine[],
-  { ink }: StraightPage,
+  { ink, letterHeight }: StraightPage,
 ): TextLine[] {
-  const contrasts = new Map(
-    lines.map((line) => [
+  const shaped = lines.filter(hasLetterShape);
+  const levels = new Map(
+    shaped.map((line) => [
       line,
       getQuantile(
         line.glyphs.map((glyph) => getPeakLevel(ink, glyph)),
@@ -59,16 +56,20 @@ export function selectPlausibleLines(
       ),
     ]),
   );
-  const textContrast = getMedian(lines.filter(isLongTextLine).map((line) => contrasts.get(line)!));
-  return lines.filter((line) => {
-    const hasLetterShape = line.glyphs.some(
-      (glyph) =>
-        !glyph.symbol &&
-        getHeight(glyph) > 0.5 * line.ascent &&
-        getWidth(glyph) < 6 * getHeight(glyph),
-    );
-    const contrast = contrasts.get(line)!;
-    if (!hasLetterShape || contrast < MIN_RELATIVE_CONTRAST * textContrast) return false;
-    return isLongTextLine(line) || getSurroundLevel(line, ink) <= MAX_SURROUND_FRACTION * contrast;
+  const textLevel = getQuantile(
+    shaped.filter(isLongTextLine).map((line) => levels.get(line)!),
+    0.7,
+  );
+  const getContrast = (line: TextLine): number => levels.get(line)! / textLevel;
+  const textArea = getUnion(
+    shaped.filter((line) => line.glyphs.length >= 3 && getContrast(line) >= MIN_OUTLYING_CONTRAST),
+  );
+
+  return shaped.filter((line) => {
+    const isInTextArea =
+      getOverlapX(line, textArea) > -TEXT_AREA_MARGIN * letterHeight &&
+      getOverlapY(line, textArea) > -2 * TEXT_AREA_MARGIN * letterHeight;
+    const isSurelyText = isInTextArea || (isLongTextLine(line) && getContrast(line) > 0.5);
+    return getContrast(line) >= (isSurelyText ? MIN_CONTRAST : MIN_OUTLYING_CONTRAST);
   });
 }

@@ -6,14 +6,13 @@ import type { InkMap } from '../image/inkMap';
 import { clamp } from '../statistics';
 import type { LineMetrics } from './glyphs';
 
-const E = (k: string, d: number): number => Number(process.env[k] ?? d);
 /** The input height of Tesseract's English model, which spares it a second resampling. */
-const LINE_IMAGE_HEIGHT = E('LH', 36);
+const LINE_IMAGE_HEIGHT = 36;
 /** Lengths in ascents. */
-const SPACE_ABOVE_BASELINE = E('UP', 1.25);
-const SPACE_BELOW_BASELINE = E('DN', 0.45);
-const SIDE_PADDING = E('PAD', 0.15);
-const HALO_RADIUS = E('HALO', 0.1);
+const SPACE_ABOVE_BASELINE = 1.25;
+const SPACE_BELOW_BASELINE = 0.45;
+const SIDE_PADDING = 0.15;
+const HALO_RADIUS = 0.1;
 
 /** Copies the ink of `glyphs` and the faint halo around them, leaving out all other ink. */
 function cropGlyphs(
@@ -59,8 +58,8 @@ export async function renderLineImage(
     Math.round((crop.width * widthScale * LINE_IMAGE_HEIGHT) / crop.height),
   );
   const image = await fromSharp(toSharp(crop).resize(width, LINE_IMAGE_HEIGHT, { fit: 'fill' }));
-  const blackLevel = getLevelQuantile(image, E('BQ', 0.9), Math.round(ink.minInkLevel));
-  const whiteLevel = E('WL', 0.1) * blackLevel;
+  const blackLevel = getLevelQuantile(image, 0.9, Math.round(ink.minInkLevel));
+  const whiteLevel = 0.1 * blackLevel;
   const gain = 255 / (blackLevel - whiteLevel);
   image.pixels.forEach(
     (level, index, pixels) => (pixels[index] = clamp(gain * (blackLevel - level), 0, 255)),

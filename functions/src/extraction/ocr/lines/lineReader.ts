@@ -1,12 +1,11 @@
 import { getHeight, getUnion, getWidth } from '../../geometry';
-import { getAdjacentPairs, getMedian, getQuantile, splitIntoRuns } from '../../sequences';
-import type { Box } from '../../types';
+import { getMedian, getQuantile, splitIntoRuns } from '../../sequences';
 import { getSum } from '../statistics';
 import { createWord, getMeanConfidence, type GlyphReader, type LineWord } from './glyphReader';
-import { isPrintedGlyph, type LineMetrics, type TextLine } from './glyphs';
+import { getGaps, isPrintedGlyph, type LineMetrics, type TextLine } from './glyphs';
 
-const RETRY_WIDTH_SCALE = Number(process.env.RS ?? 1.1);
-const DOUBTFUL_CONFIDENCE = Number(process.env.DC ?? 85);
+const RETRY_WIDTH_SCALE = 1.1;
+const DOUBTFUL_CONFIDENCE = 85;
 /** A line below this confidence is not text, or is upside down. */
 const MIN_RETRY_CONFIDENCE = 25;
 
@@ -38,10 +37,6 @@ async function retryDoubtfulWords(
     result.push(...(getMeanConfidence(retried) > getMeanConfidence(span) - 1 ? retried : span));
   }
   return result;
-}
-
-function getGaps(boxes: readonly Box[]): number[] {
-  return getAdjacentPairs(boxes).map(([previous, next]) => next.left - previous.right);
 }
 
 /** Splits each word that holds a gap as wide as the line's spaces, which Tesseract sometimes skips. */

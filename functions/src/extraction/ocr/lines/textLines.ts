@@ -21,6 +21,7 @@ const MAX_GAP_RATIO = 2;
 /** Lengths in ascents. */
 const MAX_JOIN_GAP = 1.9;
 const MIN_MARK_SIZE = 0.08;
+const MAX_BRACKET_HEIGHT = 1.7;
 
 /** Returns the distance from `line` to a dot, accent or dash, or infinity when out of reach. */
 function getMarkDistance(line: TextLine, mark: Box): number {
@@ -36,17 +37,18 @@ function createLine(letters: Glyph[]): TextLine {
   return { ...getUnion(letters), ...measureLine(letters), glyphs: letters };
 }
 
-/** A short chain inside a longer line holds that line's quotation marks, commas or exponents. */
+/** A short chain inside a longer line holds that line's quotation marks, commas, brackets or exponents. */
 function isFragmentOf(fragment: TextLine, line: TextLine): boolean {
   if (
     fragment.glyphs.length > 3 ||
     line.glyphs.length < fragment.glyphs.length ||
-    fragment.ascent >= line.ascent
+    fragment.ascent >=
+      (line.glyphs.length > fragment.glyphs.length ? MAX_BRACKET_HEIGHT : 1) * line.ascent
   )
     return false;
   return (
     getOverlapY(fragment, line) > 0.2 * getHeight(fragment) &&
-    -getOverlapX(fragment, line) < 0.5 * line.ascent &&
+    -getOverlapX(fragment, line) < 0.7 * line.ascent &&
     getMarkDistance(line, fragment) < Infinity
   );
 }
@@ -77,7 +79,8 @@ function attachMarks(lines: readonly TextLine[], marks: readonly Glyph[]): void 
     const line = findMinimum(lines, (candidate) => getMarkDistance(candidate, mark));
     if (!line || Math.max(getWidth(mark), getHeight(mark)) < MIN_MARK_SIZE * line.ascent) continue;
     line.glyphs.push(mark);
-    if (getWidth(mark) > 0.3 * line.ascent) line.right = Math.max(line.right, mark.right);
+    if (Math.max(getWidth(mark), getHeight(mark)) > 0.25 * line.ascent)
+      line.right = Math.max(line.right, mark.right);
   }
 }
 

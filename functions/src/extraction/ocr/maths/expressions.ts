@@ -1,4 +1,4 @@
-import { getWidth } from '../../geometry';
+import { getOverlapX } from '../../geometry';
 import { splitIntoRuns } from '../../sequences';
 import type { RawGreyImage } from '../image/greyImage';
 import {
@@ -10,26 +10,13 @@ import {
   type GlyphReader,
   type LineWord,
 } from '../lines/glyphReader';
-import type { Glyph, LineMetrics } from '../lines/glyphs';
+import { getGaps, type LineMetrics } from '../lines/glyphs';
 import { getGlyphRoles, type GlyphRole } from './glyphRoles';
 import { readExponent, readOperand, type Reading } from './operands';
+import { SPACED_ROLES, splitIntoTokens, type GlyphRoles, type Token } from './tokens';
 
-/** Consecutive glyphs that are read as one unit. */
-interface Token {
-  role: GlyphRole;
-  glyphs: Glyph[];
-  isAfterSpace: boolean;
-}
-
-type GlyphRoles = ReadonlyMap<Glyph, GlyphRole>;
-
-/** Operators that are always a word of their own. A dash may be a hyphen or a sign. */
-const SPACED_ROLES: readonly GlyphRole[] = ['+', '×', '÷', '=', 'ambiguous'];
 /** A digit, an operator, or what Tesseract makes of the exponent of a variable or a unit. */
 const POSSIBLE_MATHS = /[\d=+]|^[^\p{L}]$|^\(?[a-z]{1,2}[?°*®%>]/iu;
-/** Lengths in ascents. */
-const MIN_SPACE_WIDTH = 0.36;
-const MIN_DIGIT_WIDTH = 0.58;
 
 function hasRole(word: LineWord, roles: GlyphRoles, expected: readonly GlyphRole[]): boolean {
   return word.glyphs.some((glyph) => expected.includes(roles.get(glyph)!));
@@ -43,7 +30,31 @@ function isOperatorWord(word: LineWord, roles: GlyphRoles): boolean {
 function isNumericWord(word: LineWord, roles: GlyphRoles): boolean {
   const isUnitPower =
     /^\(?[a-z]{1,2}[^a-z'’‘"“”]+$/i.test(word.text) && hasRole(word, roles, ['exponent']);
-  return /\d/.test(word.text) || isUnitPower;
+  const isCompoundWord =
+    /\p{L}{4}/u.test(word.text) && !hasRole(word, roles, ['+', '×', '÷', '=', 'exponent']);
+  return (/\d/.test(word.text) && !isCompoundWord) || isUnitPower;
+}
+
+/** Returns, for each of `words`, whether it may be part of an expression. */
+function findExpressionWords(
+  words: readonly LineWord[],
+  roles: GlyphRoles,
+  { ascent }: LineMetrics,
+): boolean[] {
+  const isCore = (word: LineWord): boolean =>
+    isNumericWord(word, roles) || isOperatorWord(word, roles);
+  return words.map((word, index) => {
+    const neighbours = [words[index - 1], words[index + 1]].filter((other) => other !== undefined);
+    const isVariable =
+      word.text.length === 1 && neighbours.some((other) => isOperatorWord(other, roles));
+    // A word that holds a space, or has none beside it, may have been given a glyph of the expression.
+    const innerGap = Math.max(0, ...getGaps(word.glyphs));
+    const isMisaligned = neighbours.filter(isCore).some((other) => {
+      const outerGap = -getOverlapX(word, other);
+      return outerGap < 0.2 * ascent || innerGap > 0.7 * outerGap;
+    });
+    return isCore(word) || isVariable || isMisaligned;
+  });
 }
 
 /** Plain whole numbers and dates in prose need no check. */
@@ -63,47 +74,6 @@ function needsVerification(words: readonly LineWord[], roles: GlyphRoles): boole
     /[+*=«»~%^]|\d ?[-–—xX] ?\d/.test(text) ||
     words.some((word) => hasRole(word, roles, [...SPACED_ROLES, 'exponent']));
   return hasInnerSeparator || hasMissedDash || hasOperator;
-}
-
-function isSpaceBefore(
-  index: number,
-  glyphs: readonly Glyph[],
-  roles: GlyphRoles,
-  ascent: number,
-): boolean {
-  // A narrow "1" is set in a cell as wide as any other digit's.
-  const getBearing = (glyph: Glyph): number =>
-    roles.get(glyph) === 'character'
-      ? Math.max(0, MIN_DIGIT_WIDTH * ascent - getWidth(glyph)) / 2
-      : 0;
-  const getGapBefore = (glyphIndex: number): number => {
-    const [previous, next] = [glyphs[glyphIndex - 1], glyphs[glyphIndex]!];
-    return previous
-      ? (next.left - previous.right - getBearing(previous) - getBearing(next)) / ascent
-      : 0;
-  };
-  if (index === 0) return true;
-  if (roles.get(glyphs[index]!) === 'separator') return getGapBefore(index) > 2 * MIN_SPACE_WIDTH;
-  // A decimal point is centred between its digits; the point of "1. 5 + 3" is not.
-  if (roles.get(glyphs[index - 1]!) === 'separator')
-    return getGapBefore(index) > Math.max(0.3, getGapBefore(index - 1) + 0.22);
-  return getGapBefore(index) > MIN_SPACE_WIDTH;
-}
-
-function splitIntoTokens(glyphs: readonly Glyph[], roles: GlyphRoles, ascent: number): Token[] {
-  const tokens: Token[] = [];
-  glyphs.forEach((glyph, index) => {
-    const role = roles.get(glyph) === 'separator' ? 'character' : roles.get(glyph)!;
-    const previous = tokens.at(-1);
-    const isBesideOperator =
-      SPACED_ROLES.includes(role) ||
-      (previous !== undefined && SPACED_ROLES.includes(previous.role));
-    const isAfterSpace = isBesideOperator || isSpaceBefore(index, glyphs, roles, ascent);
-    const isContinued = !isAfterSpace && previous?.role === role && role !== '-';
-    if (isContinued) previous.glyphs.push(glyph);
-    else tokens.push({ role, glyphs: [glyph], isAfterSpace });
-  });
-  return tokens;
 }
 
 /** Rebuilds an expression from its glyphs. If any token is uncertain, the whole is unreadable. */
@@ -127,8 +97,6 @@ async function readExpression(
     return text === undefined ? undefined : { text, confidence: SHAPE_CONFIDENCE };
   }
 
-  if (process.env.DBG)
-    console.log('EXPR', lineText, glyphs.map((glyph) => roles.get(glyph)!.slice(0, 3)).join(' '));
   const result: LineWord[] = [];
   for (const tokens of splitIntoRuns(
     splitIntoTokens(glyphs, roles, metrics.ascent),
@@ -165,16 +133,7 @@ export async function verifyExpressions(
     words.flatMap((word) => word.glyphs),
     metrics,
   );
-  const isInExpression = words.map((word, index) => {
-    const isBesideOperator = [words[index - 1], words[index + 1]].some(
-      (other) => other && isOperatorWord(other, roles),
-    );
-    return (
-      isNumericWord(word, roles) ||
-      isOperatorWord(word, roles) ||
-      (isBesideOperator && word.text.length === 1)
-    );
-  });
+  const isInExpression = findExpressionWords(words, roles, metrics);
 
   const result: LineWord[] = [];
   for (const run of splitIntoRuns(

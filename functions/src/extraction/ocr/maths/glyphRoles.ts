@@ -22,15 +22,6 @@ function getGlyphRole(
 
   const isDot = height < 0.26 && width < 0.26 && width < 1.4 * height;
   const isFaint = isDot && getPeakLevel(ink, glyph) < 0.45 * inkLevel;
-  if (process.env.DBG && isDot)
-    console.log(
-      'dot',
-      centre.toFixed(2),
-      width.toFixed(2),
-      height.toFixed(2),
-      (glyph.area / ascent ** 2).toFixed(4),
-      (getPeakLevel(ink, glyph) / inkLevel).toFixed(2),
-    );
   if (isFaint || (isDot && (top < -0.05 || bottom > 0.95))) return 'speck';
   // A raised dot is a decimal point in some schools and a multiplication sign in others.
   if (isDot && centre > 0.3 && centre < 0.66) return 'ambiguous';
@@ -46,14 +37,6 @@ function getGlyphRole(
     return 'character';
 
   const shape = matchOperatorShape(ink, glyph);
-  if (process.env.OPS && bottom > 0.05 && shape !== '=' && shape)
-    (globalThis as any).ops?.push({
-      ink,
-      glyph,
-      shape: shape + (globalThis as any).lastRatio,
-      ascent,
-      baseline,
-    });
   const isLetterX = shape === '×' && bottom < 0.06;
   const isTouchingLetters = shape === '-' || shape === '=' ? bottom < 0.08 : width > 1.05;
   return !shape || isLetterX || isTouchingLetters ? 'character' : shape;

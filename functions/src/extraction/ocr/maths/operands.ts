@@ -162,14 +162,6 @@ export async function readOperand(
   const earlierTexts = new Set<string>(lineText.match(/\d+(?:[.,/]\d+)*/g));
   for await (const reading of generateReadings(operand, metrics, readGlyphs)) {
     const text = reconcileText(reading.text, operand, metrics);
-    if (process.env.DBG)
-      console.log(
-        'operand',
-        reading.text,
-        text,
-        reading.confidence | 0,
-        glyphs.map((g) => (getWidth(g) / metrics.ascent).toFixed(2)).join(),
-      );
     if (text === undefined || reading.confidence < MIN_CONFIDENCE) continue;
     if (reading.confidence >= CERTAIN_CONFIDENCE || earlierTexts.has(text))
       return { text, confidence: reading.confidence };

@@ -95,13 +95,6 @@ function classifyBar(ink: RawGreyImage, glyph: Box): OperatorShape | undefined {
     return Math.max(...getSteps(0.45, 1.2, 9).map(getExcess)) / barLevel;
   });
   const isFlat = getWidth(glyph) > 1.25 * getHeight(glyph);
-  if (process.env.DBG && isFlat)
-    console.log(
-      'dash',
-      stemLevels.map((x) => x.toFixed(2)).join(),
-      getWidth(glyph),
-      getHeight(glyph),
-    );
   if (
     isFlat &&
     Math.min(...stemLevels) < MAX_MINUS_STEM_LEVEL &&
@@ -122,16 +115,12 @@ function classifyBar(ink: RawGreyImage, glyph: Box): OperatorShape | undefined {
       (distance) => sumArms((y, x) => sample(x, y), distance) / sumArms(sample, distance),
     ),
   );
-  if (process.env.DBG)
-    console.log('cross', stemRatio.toFixed(2), stemLevels.map((x) => x.toFixed(2)).join());
-  (globalThis as any).lastRatio = stemRatio.toFixed(2);
   if (stemRatio >= MIN_PLUS_STEM_RATIO) return '+';
   return stemRatio <= MAX_DIVISION_STEM_RATIO ? '÷' : 'ambiguous';
 }
 
 /** Identifies an operator from its grey levels, which survive blur better than its outline does. */
 export function matchOperatorShape(ink: RawGreyImage, glyph: Box): OperatorShape | undefined {
-  (globalThis as any).lastRatio = '';
   if (isEqualsSign(ink, glyph)) return '=';
   return isMultiplicationSign(ink, glyph) ? '×' : classifyBar(ink, glyph);
 }
