@@ -26,6 +26,9 @@ import { parseUploadRequest } from './uploadRequest';
 
 const UPLOAD_OPTIONS = { memory: '2GiB', concurrency: 4, timeoutSeconds: 300 } as const;
 
+/** Deleting a subject can mean hundreds of materials. */
+const DELETION_OPTIONS = { timeoutSeconds: 300 } as const;
+
 const PROCESSING_OPTIONS = {
   document: `${PROCESSING_JOBS}/{jobId}`,
   memory: '4GiB',
@@ -47,7 +50,9 @@ export function createMaterialFunctions(dependencies: Dependencies): FunctionGro
     processMaterial: onDocumentCreated(PROCESSING_OPTIONS, async ({ data }) => {
       if (data) await processMaterial(dependencies, runPipeline, readEntity(data));
     }),
-    sweepMaterials: onSchedule('every 1 minutes', () => sweepMaterials(dependencies)),
+    sweepMaterials: onSchedule({ ...DELETION_OPTIONS, schedule: 'every 1 minutes' }, () =>
+      sweepMaterials(dependencies),
+    ),
     retryMaterial: createParentCallable(retryMaterialContract, ({ familyId }, input) =>
       retryMaterial(firestore, { familyId, ...input }),
     ),
@@ -57,8 +62,10 @@ export function createMaterialFunctions(dependencies: Dependencies): FunctionGro
     deleteMaterial: createParentCallable(deleteMaterialContract, ({ familyId }, input) =>
       deleteMaterial(dependencies, { familyId, ...input }),
     ),
-    deleteSubject: createParentCallable(deleteSubjectContract, ({ familyId }, input) =>
-      deleteSubject(dependencies, { familyId, ...input }),
+    deleteSubject: createParentCallable(
+      deleteSubjectContract,
+      ({ familyId }, input) => deleteSubject(dependencies, { familyId, ...input }),
+      DELETION_OPTIONS,
     ),
     getPageImageUrl: createParentCallable(getPageImageUrlContract, ({ familyId }, input) =>
       getPageImageUrl(dependencies, { familyId, ...input }, input.pageNumber),

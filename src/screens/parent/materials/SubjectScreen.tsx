@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { DeleteButton } from '../../../components/DeleteButton';
 import { EmptyState } from '../../../components/EmptyState';
-import { SubjectCard } from '../../../components/family/SubjectCard';
 import { IconButton } from '../../../components/IconButton';
 import { MaterialCard } from '../../../components/materials/MaterialCard';
+import { SubjectHero } from '../../../components/materials/SubjectHero';
 import { PendingScreen } from '../../../components/PendingScreen';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
@@ -23,10 +23,12 @@ export function SubjectScreen({ route, navigation }: ParentScreenProps<'Subject'
   const { childId, subjectId } = route.params;
   const { liveData, deletion } = useSubjectDetails(childId, subjectId);
   const [isRenaming, setIsRenaming] = useState(false);
-  if (liveData.status !== 'ready') return <PendingScreen liveData={liveData} />;
+  if (liveData.status !== 'ready')
+    return <PendingScreen liveData={liveData} skeletonHeights={[160, 96, 96]} />;
 
   const { subject, materials } = liveData.data;
   const { name } = subject;
+  const isEmpty = materials.length === 0;
 
   const renameButton = (
     <IconButton
@@ -36,9 +38,20 @@ export function SubjectScreen({ route, navigation }: ParentScreenProps<'Subject'
       testID="subject-rename"
     />
   );
-  const listHeader = materials.length > 0 && (
+  const deleteButton = (
+    <DeleteButton
+      label={t('materials.subject.delete')}
+      dialogTitle={t('materials.subject.deleteTitle', { name })}
+      dialogMessage={t('materials.subject.deleteMessage')}
+      deletedMessage={t('materials.subject.deleted', { name })}
+      deletion={deletion}
+      onDeleted={navigation.goBack}
+      testID="subject-delete"
+    />
+  );
+  const listHeader = (
     <View style={styles.listHeader}>
-      <SubjectCard
+      <SubjectHero
         subject={subject}
         onPress={() =>
           navigation.popTo('ChildDetail', { childId, screen: 'Review', params: { subjectId } })
@@ -59,46 +72,38 @@ export function SubjectScreen({ route, navigation }: ParentScreenProps<'Subject'
           testID="subject-add-material"
         />
       }
-      isScrollable={false}
+      isScrollable={isEmpty}
       testID="subject-screen"
     >
-      <FlashList
-        data={materials}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <View style={styles.item}>
-            <MaterialCard
-              material={item}
-              onPress={() =>
-                navigation.navigate('MaterialStatus', { childId, materialId: item.id })
-              }
-            />
-          </View>
-        )}
-        ListHeaderComponent={listHeader || null}
-        ListEmptyComponent={
-          <View style={styles.empty}>
-            <EmptyState
-              title={t('materials.subject.emptyTitle')}
-              message={t('materials.subject.emptyMessage')}
-            />
-          </View>
-        }
-        ListFooterComponent={
-          <DeleteButton
-            label={t('materials.subject.delete')}
-            dialogTitle={t('materials.subject.deleteTitle', { name })}
-            dialogMessage={t('materials.subject.deleteMessage')}
-            deletedMessage={t('materials.subject.deleted', { name })}
-            deletion={deletion}
-            onDeleted={navigation.goBack}
-            testID="subject-delete"
+      {isEmpty ? (
+        <>
+          <EmptyState
+            title={t('materials.subject.emptyTitle')}
+            message={t('materials.subject.emptyMessage')}
           />
-        }
-        // A new material is inserted at the top, where it should be seen.
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.list}
-      />
+          {deleteButton}
+        </>
+      ) : (
+        <FlashList
+          data={materials}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => (
+            <View style={styles.item}>
+              <MaterialCard
+                material={item}
+                onPress={() =>
+                  navigation.navigate('MaterialStatus', { childId, materialId: item.id })
+                }
+              />
+            </View>
+          )}
+          ListHeaderComponent={listHeader}
+          ListFooterComponent={deleteButton}
+          // A new material is inserted at the top, where it should be seen.
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.list}
+        />
+      )}
       {isRenaming && (
         <SubjectSheet
           childId={childId}
@@ -115,5 +120,4 @@ const styles = StyleSheet.create({
   list: { padding: SCREEN_PADDING, paddingTop: SPACING.sm },
   listHeader: { gap: CARD_GAP, marginBottom: CARD_GAP },
   item: { paddingBottom: CARD_GAP },
-  empty: { paddingVertical: SPACING.xxxl },
 });

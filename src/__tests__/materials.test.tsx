@@ -1,0 +1,318 @@
+import { createHash } from 'node:crypto';
+
+import { MATERIAL_LIMITS } from '@pagesprout/domain/limits';
+import { getMaterialPath } from '@pagesprout/domain/material';
+import { getChildCollectionPath, getFamilyPath } from '@pagesprout/domain/paths';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
+import { Linking } from 'react-native';
+
+import { buildSampleWorksheet } from '../../dev/fixtures/sampleWorksheet';
+import { admin } from '../../dev/testing/admin';
+import {
+  createTestChild,
+  createTestFamily,
+  createTestMaterial,
+  createTestSubject,
+} from '../../dev/testing/records';
+import {
+  fillField,
+  openChildTab,
+  pressButton,
+  pressTestId,
+  pressText,
+} from './helpers/interactions';
+import { launchParentPhone } from './helpers/testPhone';
+
+const PHOTO = { bytes: Buffer.from('photo') };
+let pdf;
+
+beforeAll(async () => {
+  pdf = { name: 'science_revision.pdf', bytes: await buildSampleWorksheet(3) };
+});
+
+async function createSubject(familyOverrides = {}) {
+  return createTestSubject(await createTestChild(await createTestFamily(familyOverrides)));
+}
+
+async function readCollection(key, name) {
+  const { docs } = await admin.firestore.collection(getChildCollectionPath(key, name)).get();
+  return docs.map((document) => document.data());
+}
+
+async function openUpload(family) {
+  const phone = await launchParentPhone(family);
+  await pressButton('Add schoolwork');
+  await screen.findByText(/uploads used/);
+  return { phone, ...phone.services };
+}
+
+async function submitPdf(materialPicker, file = pdf) {
+  materialPicker.queuePick(file);
+  await pressText('Choose a PDF');
+  await pressButton('Make questions');
+}
+
+async function createEarlierUpload(subject) {
+  const sha256 = createHash('sha256').update(pdf.bytes).digest('hex');
+  return createTestMaterial(subject, { sha256, title: 'Earlier worksheet' });
+}
+
+describe('uploading a PDF', () => {
+  it('acceptance check 2: a 3-page PDF becomes review_ready, and its questions are pending', async () => {
+    const subject = await createSubject();
+    const { materialPicker } = await openUpload(subject);
+
+    await submitPdf(materialPicker);
+    await pressButton(/^Review \d+ questions$/);
+
+    const questions = await readCollection(subject, 'questions');
+    const firstQuestion = questions.find(({ position }) => position === 0);
+    expect(await screen.findByText(firstQuestion.stem)).toBeOnTheScreen();
+    expect(questions.every(({ status }) => status === 'pending')).toBe(true);
+    expect(await readCollection(subject, 'materials')).toMatchObject([
+      { status: 'review_ready', pages: 3, title: 'Science revision' },
+    ]);
+  });
+
+  it('acceptance check 3: the same file shows the duplicate dialog, and "Use existing" adds no record', async () => {
+    const subject = await createSubject();
+    const { materialPicker } = await openUpload(subject);
+    await submitPdf(materialPicker);
+    await screen.findByTestId('material-status-review');
+
+    await pressButton('Back');
+    await openChildTab('Mia', 'subjects');
+    await pressTestId('subjects-add-material');
+    await submitPdf(materialPicker, { ...pdf, name: 'copy.pdf' });
+    await pressButton('Use existing');
+
+    expect(await screen.findByRole('heading', { name: 'Science revision' })).toBeOnTheScreen();
+    expect(await readCollection(subject, 'materials')).toHaveLength(1);
+  });
+
+  it('adds a second record after "Upload anyway"', async () => {
+    const subject = await createSubject();
+    await createEarlierUpload(subject);
+    const { materialPicker } = await openUpload(subject);
+
+    await submitPdf(materialPicker);
+    await pressButton('Upload anyway');
+
+    await screen.findByTestId('material-status-screen');
+    expect(await readCollection(subject, 'materials')).toHaveLength(2);
+  });
+
+  it('creates one material when Retry follows a lost response', async () => {
+    const subject = await createSubject();
+    const { materialPicker, localFiles } = await openUpload(subject);
+    const { postFiles } = localFiles;
+    jest.spyOn(localFiles, 'postFiles').mockImplementationOnce(async (...parameters) => {
+      await postFiles(...parameters);
+      throw new Error('The connection was reset');
+    });
+
+    await submitPdf(materialPicker);
+    await pressButton('Retry');
+
+    await screen.findByTestId('material-status-screen');
+    expect(await readCollection(subject, 'materials')).toHaveLength(1);
+  });
+
+  it('aborts the request on Cancel and keeps the file', async () => {
+    const { materialPicker, localFiles } = await openUpload(await createSubject());
+    const postFiles = jest.spyOn(localFiles, 'postFiles');
+    postFiles.mockImplementation(
+      (_uris, _target, { onProgress }) => new Promise(() => onProgress(0.4)),
+    );
+    await submitPdf(materialPicker);
+    await screen.findByText('40%');
+
+    await pressButton('Cancel');
+
+    expect(await screen.findByRole('button', { name: 'Make questions' })).toBeOnTheScreen();
+    expect(postFiles.mock.calls[0][2].signal.aborted).toBe(true);
+  });
+
+  it("names the cause of the server's refusal", async () => {
+    const { materialPicker } = await openUpload(await createSubject());
+    await submitPdf(materialPicker, { ...pdf, bytes: pdf.bytes.subarray(0, 500) });
+    expect(await screen.findByText(/damaged or incomplete/)).toBeOnTheScreen();
+  });
+
+  it('refuses a PDF over 20 MB as soon as it is picked', async () => {
+    const { materialPicker } = await openUpload(await createSubject());
+    materialPicker.queuePick({ bytes: { length: MATERIAL_LIMITS.maxPdfBytes + 1 } });
+    await pressText('Choose a PDF');
+    expect(await screen.findByText(/over 20 MB/)).toBeOnTheScreen();
+  });
+
+  it('sends nothing offline, and offers Retry', async () => {
+    const { phone, materialPicker, localFiles } = await openUpload(await createSubject());
+    const postFiles = jest.spyOn(localFiles, 'postFiles');
+    await screen.findByRole('radio', { name: 'Science' });
+    await phone.setOffline(true);
+
+    await submitPdf(materialPicker);
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+    expect(screen.getAllByText("You're offline")).not.toHaveLength(0);
+    expect(postFiles).not.toHaveBeenCalled();
+  });
+
+  it('opens Access at the limit, and keeps the file for the return', async () => {
+    const uploadUsage = { lifetimeCount: 3, monthKey: '2020-01', monthCount: 3 };
+    const subject = await createSubject({ uploadUsage });
+    const { materialPicker } = await openUpload(subject);
+    await submitPdf(materialPicker);
+    await screen.findByText('Restore purchases');
+
+    await admin.firestore
+      .doc(getFamilyPath(subject))
+      .update({ tier: 'study', tierExpiresAt: addDays(new Date(), 30) });
+    await pressButton(/^(Close|Back)$/);
+    await screen.findByText('0 of 30 uploads used this month');
+    await pressButton('Make questions');
+
+    expect(await screen.findByTestId('material-status-screen')).toBeOnTheScreen();
+  });
+
+  it('asks for a first subject, then uploads to it', async () => {
+    const child = await createTestChild(await createTestFamily());
+    const { materialPicker } = await openUpload(child);
+    await screen.findByTestId('upload-add-subject');
+
+    await submitPdf(materialPicker);
+    await fillField('Subject name', 'Science');
+    await pressButton('Save');
+    await screen.findByRole('radio', { name: 'Science', checked: true });
+    await pressButton('Make questions');
+
+    expect(await screen.findByTestId('material-status-screen')).toBeOnTheScreen();
+  });
+});
+
+describe('picking photos', () => {
+  async function pickPhotos(...photos) {
+    const services = await openUpload(await createSubject());
+    services.materialPicker.queuePick(...photos);
+    await pressText('Choose photos');
+    return services;
+  }
+
+  it('keeps the other photos when one is too small', async () => {
+    await pickPhotos(PHOTO, { ...PHOTO, width: 799 }, PHOTO);
+    expect(await screen.findByText('Make questions from 2 pages')).toBeOnTheScreen();
+    expect(screen.getByText(/too small to read/)).toBeOnTheScreen();
+  });
+
+  it('keeps the first ten of eleven photos', async () => {
+    await pickPhotos(...Array(11).fill(PHOTO));
+    expect(await screen.findByText(/up to 10 photos/)).toBeOnTheScreen();
+    expect(screen.getByText('Make questions from 10 pages')).toBeOnTheScreen();
+  });
+
+  it('sends the pages in order after a removal and a retake', async () => {
+    const [first, second, third, retaken] = ['a', 'b', 'c', 'd'].map((text) => ({
+      bytes: Buffer.from(text),
+    }));
+    const { materialPicker, localFiles } = await pickPhotos(first, second, third);
+    const postFiles = jest.spyOn(localFiles, 'postFiles').mockRejectedValue(new Error('Offline'));
+
+    await pressButton('Remove this page');
+    fireEvent.press(screen.getByRole('radio', { name: 'Page 1' }));
+    materialPicker.queuePick(retaken);
+    await pressButton('Retake');
+    await pressButton('Make questions from 2 pages');
+
+    await waitFor(() => expect(postFiles).toHaveBeenCalled());
+    const sentFiles = await Promise.all(postFiles.mock.calls[0][0].map(localFiles.readBytes));
+    expect(sentFiles.join('')).toBe('db');
+  });
+
+  it('links to settings when the camera is denied, and still picks a PDF', async () => {
+    const { materialPicker } = await openUpload(await createSubject());
+    materialPicker.deniedSources.add('camera');
+
+    await pressText('Take photos');
+    await pressButton('Open settings');
+    materialPicker.queuePick(pdf);
+    await pressText('Choose a PDF');
+
+    expect(Linking.openSettings).toHaveBeenCalled();
+    expect(await screen.findByText(pdf.name)).toBeOnTheScreen();
+  });
+});
+
+describe('Material Status', () => {
+  async function openMaterial(overrides) {
+    const material = await createTestMaterial(await createSubject(), overrides);
+    await launchParentPhone(material);
+    await openChildTab('Mia', 'subjects');
+    await pressText('Science');
+    await pressText('The Water Cycle');
+    return material;
+  }
+
+  it('follows page progress live', async () => {
+    const material = await openMaterial({ status: 'uploaded', pages: 6 });
+    await screen.findByText('Starting');
+
+    await admin.firestore
+      .doc(getMaterialPath(material))
+      .update({ status: 'processing', progress: { stage: 'reading', completedPageCount: 3 } });
+
+    expect(await screen.findByText('Page 4 of 6')).toBeOnTheScreen();
+  });
+
+  it('names unreadable pages and states a low yield', async () => {
+    await openMaterial({ questionCount: 3, unreadablePageNumbers: [2, 4, 5] });
+    expect(await screen.findByText(/couldn't read pages 2, 4 and 5/)).toBeOnTheScreen();
+    expect(screen.getByText(/less than a full round/)).toBeOnTheScreen();
+  });
+
+  it('offers Retake for an unreadable photo', async () => {
+    await openMaterial({ status: 'failed', failCode: 'unreadable' });
+    await screen.findByText('text not readable; retake in good light');
+    await pressButton('Retake');
+    expect(await screen.findByText('Take photos')).toBeOnTheScreen();
+  });
+
+  it('offers no Retry after the third has failed', async () => {
+    await openMaterial({ status: 'failed', failCode: 'timeout', retryCount: 2 });
+    await screen.findByText('timeout');
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('No retries left')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
+
+  it('renames the material', async () => {
+    await openMaterial();
+    await pressButton('Rename schoolwork');
+    await fillField('Name', '  Rain   and rivers ');
+    await pressButton('Save');
+    expect(await screen.findByRole('heading', { name: 'Rain and rivers' })).toBeOnTheScreen();
+  });
+
+  it('deletes the material and returns to its subject', async () => {
+    await openMaterial();
+    await pressButton('Delete schoolwork');
+    await pressTestId('dialog-confirm');
+    expect(await screen.findByText('No schoolwork yet')).toBeOnTheScreen();
+  });
+});
+
+describe('Subject', () => {
+  it('deletes the subject and returns to the Subjects tab', async () => {
+    await launchParentPhone(await createTestMaterial(await createSubject()));
+    await openChildTab('Mia', 'subjects');
+    await pressText('Science');
+
+    await pressButton('Delete subject');
+    await pressTestId('dialog-confirm');
+
+    expect(await screen.findByText('What is Mia learning?')).toBeOnTheScreen();
+  });
+});
