@@ -72,7 +72,9 @@ test('onboarding and an account with no password', async ({ page }) => {
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await getButton(page, 'Retry').click();
 
-  await press(page, 'home-settings', 'settings-set-password');
+  await press(page, 'home-settings');
+  await getByText(page, 'Free').waitFor();
+  await press(page, 'settings-set-password');
   await captureAfter(page, 'Save password', 'settings-set-password');
   await getButton(page, 'Close').click();
   await press(page, 'settings-delete');
@@ -112,7 +114,7 @@ test('Access', async ({ page, context }) => {
   await captureAfter(page, /plan has ended/, 'access-lapsed');
   await setStoredValue(page, BILLING_OUTCOME_KEY, 'purchased');
   await press(page, 'access-plan-family', 'access-buy');
-  await captureAfter(page, 'You have our biggest plan', 'access-subscribed');
+  await captureAfter(page, "There's room for the whole family", 'access-subscribed');
   await context.setOffline(true);
   await captureAfter(page, "You're offline", 'access-offline');
 });

@@ -57,14 +57,16 @@ describe('an error while rendering', () => {
   const error = new Error('Rendering failed');
 
   async function launchCrashingPhone() {
-    const phone = createTestPhone();
+    const platformSignIn = {
+      get providers() {
+        throw error;
+      },
+    };
+    const phone = createTestPhone({ platformSignIn });
     const logSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
-    const stateSpy = jest.spyOn(phone.services.connectivity, 'getState').mockImplementation(() => {
-      throw error;
-    });
     await phone.launch();
+    await pressButton("I'm a parent");
     await screen.findByText('Something went wrong');
-    stateSpy.mockRestore();
     logSpy.mockRestore();
     return phone;
   }

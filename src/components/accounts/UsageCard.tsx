@@ -43,17 +43,20 @@ export function UsageCard({ family, now }: { family: Family; now: Date }): React
   const styles = useStyles();
   const tier = getEffectiveTier(family, now);
   const { usedCount, maxCount, period } = getUploadQuota(family, now);
+  const { maxChildCount } = TIER_LIMITS[tier];
+  // Only an earlier plan can have taken usage past the free limits.
+  const hasLapsed = tier === 'none' && (usedCount > maxCount || family.childCount > maxChildCount);
   return (
     <Card testID="access-usage">
       <View style={styles.meters}>
         <UsageMeter
           label={t('accounts.access.children')}
           used={family.childCount}
-          max={TIER_LIMITS[tier].maxChildCount}
+          max={maxChildCount}
         />
         <UsageMeter
           label={t(`accounts.access.uploads.${period}`)}
-          used={usedCount}
+          used={Math.min(usedCount, maxCount)}
           max={maxCount}
         />
       </View>
@@ -65,12 +68,11 @@ export function UsageCard({ family, now }: { family: Family; now: Date }): React
           })}
         </Text>
       )}
-      {tier === 'none' &&
-        (usedCount > maxCount || family.childCount > TIER_LIMITS.none.maxChildCount) && (
-          <Text variant="caption" color="secondary">
-            {t('accounts.access.lapsed')}
-          </Text>
-        )}
+      {hasLapsed && (
+        <Text variant="caption" color="secondary">
+          {t('accounts.access.lapsed')}
+        </Text>
+      )}
     </Card>
   );
 }

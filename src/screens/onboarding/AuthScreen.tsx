@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { EmailField } from '../../components/accounts/EmailField';
-import { LegalLinks } from '../../components/accounts/LegalLinks';
+import { LegalNote } from '../../components/accounts/LegalNote';
 import { PlatformButton } from '../../components/accounts/PlatformButton';
 import { Button } from '../../components/Button';
 import { Mascot } from '../../components/Mascot';
@@ -59,6 +59,13 @@ export function AuthScreen({ navigation }: OnboardingScreenProps<'Auth'>): React
 
   const submitForm = handleSubmit((credentials) => authenticate({ method: mode, credentials }));
 
+  const consentNotice = (
+    <LegalNote
+      message={t('accounts.auth.consent')}
+      onOpen={(document) => navigation.navigate('Legal', { document })}
+    />
+  );
+
   return (
     <Screen header={<ScreenHeader />} testID="auth-screen">
       <View style={styles.heading}>
@@ -102,6 +109,7 @@ export function AuthScreen({ navigation }: OnboardingScreenProps<'Auth'>): React
           testID="auth-forgot-password"
         />
       )}
+      {isSignUp && consentNotice}
       <ErrorNotice errorCode={authentication.errorCode} />
       <Button
         label={t(`accounts.auth.${mode}.submit`)}
@@ -137,11 +145,8 @@ export function AuthScreen({ navigation }: OnboardingScreenProps<'Auth'>): React
           onPress={() => authenticate({ method: provider })}
         />
       ))}
-      {/* Apple and Google sign-in can create an account in either mode. */}
-      <Text variant="caption" color="secondary" isCentered style={styles.consent}>
-        {t('accounts.auth.consent')}
-      </Text>
-      <LegalLinks onOpen={(document) => navigation.navigate('Legal', { document })} />
+      {/* Apple and Google sign-in can also create an account. */}
+      {!isSignUp && providers.length > 0 && consentNotice}
       {isResetOpen && (
         <ResetPasswordSheet
           initialEmail={getValues('email')}
@@ -159,5 +164,4 @@ const useStyles = createThemedStyles((colors) => ({
   switchMode: { marginVertical: -SPACING.xs },
   divider: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   rule: { flex: 1, height: 1, backgroundColor: colors.inputBorder },
-  consent: { marginTop: 'auto' },
 }));

@@ -59,5 +59,11 @@ export function WelcomeScreen({ navigation }: OnboardingScreenProps<'Welcome'>):
 
 const styles = StyleSheet.create({
   wordmark: { marginTop: SPACING.xs },
-  introduction: { flexGrow: 1, justifyContent: 'center', gap: SPACING.sm },
+  introduction: {
+    alignSelf: 'center',
+    maxWidth: 330,
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.sm,
+  },
 });

@@ -8,14 +8,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AccessHero } from '../../../components/accounts/AccessHero';
-import { LegalLinks } from '../../../components/accounts/LegalLinks';
+import { LegalNote } from '../../../components/accounts/LegalNote';
 import { PlanCard } from '../../../components/accounts/PlanCard';
 import { UsageCard } from '../../../components/accounts/UsageCard';
 import { PendingScreen } from '../../../components/PendingScreen';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
-import { Text } from '../../../components/Text';
-import { CARD_GAP, SPACING } from '../../../config/layout';
+import { CARD_GAP } from '../../../config/layout';
 import { useToast } from '../../../context/ToastContext';
 import { usePrices } from '../../../hooks/accounts/usePurchases';
 import { useFamily } from '../../../hooks/useFamily';
@@ -85,10 +84,10 @@ function AccessContent({ family, reason, header }: AccessContentProps): ReactEle
       </View>
       <UsageCard family={family} now={now} />
       <View style={styles.terms}>
-        <Text variant="caption" color="secondary" isCentered>
-          {t('accounts.access.renewalTerms')}
-        </Text>
-        <LegalLinks onOpen={(document) => navigation.navigate('Legal', { document })} />
+        <LegalNote
+          message={t('accounts.access.renewalTerms')}
+          onOpen={(document) => navigation.navigate('Legal', { document })}
+        />
       </View>
     </Screen>
   );
@@ -108,5 +107,5 @@ export function AccessScreen({ route }: ParentScreenProps<'Access'>): ReactEleme
 
 const styles = StyleSheet.create({
   plans: { gap: CARD_GAP },
-  terms: { marginTop: 'auto', gap: SPACING.xs },
+  terms: { marginTop: 'auto' },
 });

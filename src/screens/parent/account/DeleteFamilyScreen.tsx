@@ -46,6 +46,16 @@ export function DeleteFamilyScreen({
       header={<ScreenHeader title={t('accounts.deleteFamily.title')} />}
       footer={
         <>
+          <TextField
+            label={t('accounts.deleteFamily.label', { word: DELETION_CONFIRMATION })}
+            value={confirmation}
+            onChangeText={setConfirmation}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            autoComplete="off"
+            returnKeyType="done"
+            testID="delete-family-confirmation"
+          />
           <ErrorNotice errorCode={deleteFamily.errorCode} />
           <Button
             label={t('accounts.deleteFamily.submit')}
@@ -76,16 +86,6 @@ export function DeleteFamilyScreen({
         icon="download-outline"
         variant="text"
         onPress={() => navigation.navigate('Export')}
-      />
-      <TextField
-        label={t('accounts.deleteFamily.label', { word: DELETION_CONFIRMATION })}
-        value={confirmation}
-        onChangeText={setConfirmation}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        autoComplete="off"
-        returnKeyType="done"
-        testID="delete-family-confirmation"
       />
       {isConfirming && (
         <ConfirmIdentitySheet
