@@ -1,5 +1,6 @@
 import { MATERIAL_LIMITS } from '@pagesprout/domain/limits';
 import type { FileRefusalCode } from '@pagesprout/domain/materialFailure';
+import { findSizeRefusal, isImageTooSmall } from '@pagesprout/domain/materialFiles';
 import sharp from 'sharp';
 
 import { detectContentType, type ContentType } from './contentType';
@@ -20,7 +21,6 @@ function isPdfTruncated(file: Uint8Array): boolean {
 }
 
 async function inspectPdf(file: Uint8Array): Promise<FileInspection> {
-  if (file.length > MATERIAL_LIMITS.maxPdfBytes) return refuseFiles('pdf_too_large');
   if (isPdfTruncated(file)) return refuseFiles('file_damaged');
   try {
     const { pageCount } = await openPdf(file);
@@ -38,7 +38,7 @@ async function findImageRefusal(file: Uint8Array): Promise<FileRefusalCode | nul
     const image = sharp(file, { limitInputPixels: false, failOn: 'error' });
     const { width, height } = await image.metadata();
     if (width * height > MATERIAL_LIMITS.maxImagePixelCount) return 'image_too_many_pixels';
-    if (Math.min(width, height) < MATERIAL_LIMITS.minImageShortSidePixels) return 'image_too_small';
+    if (isImageTooSmall({ width, height })) return 'image_too_small';
     // Only decoding reveals truncation, and a thumbnail is the cheapest way to decode every row.
     await image.resize(64, 64, { fit: 'fill' }).raw().toBuffer();
     return null;
@@ -51,13 +51,6 @@ async function inspectImages(
   files: Uint8Array[],
   contentTypes: ContentType[],
 ): Promise<FileInspection> {
-  if (files.some((file) => file.length > MATERIAL_LIMITS.maxImageBytes)) {
-    return refuseFiles('image_too_large');
-  }
-  const totalByteCount = files.reduce((sum, file) => sum + file.length, 0);
-  if (totalByteCount > MATERIAL_LIMITS.maxTotalImageBytes) {
-    return refuseFiles('images_too_large_in_total');
-  }
   // One image at a time bounds memory: an interlaced image is decoded whole.
   for (const file of files) {
     const refusalCode = await findImageRefusal(file);
@@ -70,12 +63,17 @@ async function inspectImages(
 export async function inspectFiles(files: Uint8Array[]): Promise<FileInspection> {
   const [firstFile] = files;
   if (!firstFile || files.some((file) => file.length === 0)) return refuseFiles('file_empty');
-  if (files.length > MATERIAL_LIMITS.maxImageCount) return refuseFiles('too_many_images');
 
   const contentTypes = await Promise.all(files.map(detectContentType));
   if (!contentTypes.every((contentType) => contentType !== null)) {
     return refuseFiles('file_type_unsupported');
   }
-  if (!contentTypes.includes('application/pdf')) return inspectImages(files, contentTypes);
-  return files.length === 1 ? inspectPdf(firstFile) : refuseFiles('file_type_unsupported');
+  const kind = contentTypes.includes('application/pdf') ? 'pdf' : 'image';
+  if (kind === 'pdf' && files.length > 1) return refuseFiles('file_type_unsupported');
+  const sizeRefusal = findSizeRefusal(
+    kind,
+    files.map((file) => file.length),
+  );
+  if (sizeRefusal) return refuseFiles(sizeRefusal);
+  return kind === 'pdf' ? inspectPdf(firstFile) : inspectImages(files, contentTypes);
 }

@@ -14,7 +14,7 @@ import { getLuma, hideTextObject, type PageObject, type TextObject } from './rea
 import { renderPage, type Raster } from './renderPage';
 import type { Viewport } from './viewport';
 
-const MIN_FONT_SIZE = 2.5;
+const MIN_FONT_SIZE = 1.5;
 const MIN_LUMA_CONTRAST = 40;
 const MIN_OPAQUE_ALPHA = 64;
 const MIN_PIXEL_DIFFERENCE = 10;
