@@ -97,7 +97,10 @@ export function formatExpression(expression: Expression): string {
     case 'power':
       return formatExpression(expression.operand) + formatSuperscript(expression.exponent);
     case 'root':
-      return (expression.degree === 2 ? '√' : '∛') + formatExpression(expression.operand);
+      return (
+        (expression.degree === 2 ? '√' : '∛') +
+        formatExpression(expression.operand).replace(/^\(([\d.,]+)\)$/, '$1')
+      );
     case 'binary': {
       const { operator, left, right, isImplicit } = expression;
       const [leftFactor, rightFactor] = isImplicit ? [left, right].map(getSignedLiteral) : [];

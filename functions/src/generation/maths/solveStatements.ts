@@ -55,7 +55,8 @@ function solveStatement(
   return selectCalculations(statement).flatMap((side) => {
     const text = formatExpression(side);
     const problem = mayHaveLostExponent(text, item) ? null : solveCalculation(side, schoolYear);
-    if (!problem) return [];
+    // A lone "0/5" is a score.
+    if (!problem || /^\d+\/\d+$/.test(text)) return [];
     if (!RANGE.test(text)) return [problem];
     // An ascending pair with no equals sign, such as "10 − 20" or "1939 − 1945", is a range.
     const isRange =

@@ -38,6 +38,8 @@ export interface SheetItem {
   text: string;
   /** The nearest instruction or heading above the item, or an empty string. */
   instruction: string;
+  /** The first headings of the material, or an empty string. */
+  title: string;
   /** False for an unnumbered item alone in its block, which may be a page number or a label. */
   isListed: boolean;
   source: SourceSpan;

@@ -3,9 +3,15 @@ import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
 import type { Candidate, GenerationInput, SourceSpan } from '../types';
 import { solveAlgebraTasks } from './algebra/solveAlgebraTasks';
 import { solveFractionForms } from './numberTasks/solveFractionForms';
-import { solveAverages, solveCommonFactors, solveSequence } from './numberTasks/solveNumberLists';
+import {
+  solveAverages,
+  solveCommonDenominator,
+  solveCommonFactors,
+  solveSequence,
+} from './numberTasks/solveNumberLists';
 import { solveComparison, solveOrdering, solvePlaceValue } from './numberTasks/solvePlaceValue';
 import { solveProportions } from './numberTasks/solveProportions';
+import { solveRomanNumerals } from './numberTasks/solveRomanNumerals';
 import { solveRounding } from './numberTasks/solveRounding';
 import { solveStandardForm } from './numberTasks/solveStandardForm';
 import { solveUnitConversion } from './numberTasks/solveUnitConversion';
@@ -20,7 +26,8 @@ const MIN_PROBLEM_SHARE = 0.05;
 /** With this many problems the material is a maths sheet, however much prose it has. */
 const SHEET_PROBLEM_COUNT = 6;
 const MIN_CONCEPT_SIZE = 5;
-const MAX_ITEM_COUNT = 3000;
+/** A longer workbook is sampled evenly, since only a few of its problems become questions. */
+const MAX_ITEM_COUNT = 600;
 const CONFIDENCE = 0.95;
 const TRIVIAL_CONFIDENCE = 0.85;
 
@@ -36,6 +43,8 @@ const SOLVERS: readonly Solver[] = [
   solveProportions,
   solvePlaceValue,
   solveCommonFactors,
+  solveCommonDenominator,
+  solveRomanNumerals,
   solveAverages,
   solveSequence,
   solveOrdering,
@@ -88,10 +97,11 @@ function selectConcept(problem: Problem, problems: readonly Problem[]): string {
 export function writeMathsCandidates({ pages, schoolYear }: GenerationInput): Candidate[] {
   const allItems = readSheetItems(pages);
   if (hasScatteredFractions(allItems)) return [];
-  const items = allItems.filter(({ text }) => /[\d²³]|\b[a-z] [+−×]/.test(text));
+  const items = allItems.filter(({ text }) => /[\d²³]|\b[a-z] [+−×]|^[MDCLXVI]+\b/.test(text));
+  const stride = Math.ceil(items.length / MAX_ITEM_COUNT);
   const problemsByKey = new Map<string, SourcedProblem>();
   for (const problem of items
-    .slice(0, MAX_ITEM_COUNT)
+    .filter((_, index) => index % stride === 0)
     .flatMap((item) => solveItem(item, schoolYear))) {
     const factKey = getFactKey(problem);
     if (fitsEditor(problem) && !problemsByKey.has(factKey)) problemsByKey.set(factKey, problem);

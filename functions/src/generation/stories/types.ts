@@ -14,6 +14,7 @@ export interface Character {
 
 export interface Quotation {
   text: string;
+  stems: ReadonlySet<string>;
   source: SourceSpan;
 }
 
@@ -22,6 +23,7 @@ export interface StorySentence {
   index: number;
   text: string;
   tokens: Token[];
+  stems: ReadonlySet<string>;
   source: SourceSpan;
   /** The speech that ends directly before the sentence, in the same block. */
   quotationBefore: Quotation | null;
@@ -74,6 +76,8 @@ export interface Story {
   mentions: Mention[][];
   characters: Character[];
   events: StoryEvent[];
+  /** For each character, those that the story shows to be someone else. */
+  partners: ReadonlyMap<Character, ReadonlySet<Character>>;
   /** How often each content stem occurs, in narration and speech. */
   stemCounts: ReadonlyMap<string, number>;
 

@@ -15,6 +15,8 @@ export interface ListLine {
   cells: Cell[];
   text: string;
   source: SourceSpan;
+  /** The figure that starts a line of a list of numbers, as in "7 sept", else null. */
+  numeral: Cell | null;
   /** The nearest heading above the line, or an empty string. */
   heading: string;
   /** True in a matching or translation exercise, whose neighbouring cells need not belong together. */
@@ -23,6 +25,7 @@ export interface ListLine {
 
 const EXERCISE_INSTRUCTION =
   /^\W*(?:\w[.)] )?(?:match|join|link|connect|draw (?:a )?lines?|pair up|translate|unscramble|correct the|relie[zr]?|associe[zr]?|trouve[zr]? les paires|empareja|relaciona|une (?:las|los|con)|verbinde|ordne|was passt|abbina|collega|cysyllt\w+)\b/i;
+const NUMBERS_HEADING = /numbers|counting|nombres|chiffres|números|zahlen|numeri|rhifau/i;
 const LETTER_MARKER = /^\(?[a-z][.)](?: |$)/i;
 const ENTRY_SEPARATOR = /[,:=→(]| [-–—] /;
 const MAX_INSTRUCTION_LENGTH = 200;
@@ -57,6 +60,13 @@ function hasMatchingMarkers(texts: readonly string[]): boolean {
     /^[_\s]*\d+[.)] .* [a-z][.)] \p{L}{2}/u.test(lineText.replace(/ [mfnv]\. /g, ' ')) ||
     texts.slice(1).some((text) => LETTER_MARKER.test(text) && !/^[mfnv]\./.test(text))
   );
+}
+
+/** An item number has a full stop or a bracket, and a numeral to learn has neither. */
+function readNumeral(block: Block, source: SourceSpan): Cell | null {
+  const [, text] =
+    /^(\d{1,4}) (?:[|=–-] )?[\p{L} -]+$/u.exec(block.text.slice(source.start, source.end)) ?? [];
+  return text ? { text, source } : null;
 }
 
 /** Splits the pages into lines of cells, each with its heading. */
@@ -94,9 +104,13 @@ export function readListLines(pages: readonly ExtractedPage[]): ListLine[] {
         const [first, last] = [cells[0], cells.at(-1)];
         if (!first || !last) continue;
         const source = { ...first.source, end: last.source.end };
+        const numeral = NUMBERS_HEADING.test(heading)
+          ? readNumeral(block, { ...source, start: ranges[0]?.start ?? 0 })
+          : null;
         const text = block.text.slice(source.start, source.end);
         lines.push({
           cells,
+          numeral,
           text,
           source,
           heading,

@@ -131,6 +131,15 @@ export function readPairs(allLines: readonly ListLine[]): Pair[] {
     ]),
   );
   return lines.flatMap((line) => {
+    if (line.numeral && line.cells.length === 1) {
+      return createPair(
+        line.numeral.text,
+        line.text.replace(/^\P{L}+/u, ''),
+        'numeral',
+        line,
+        line.numeral.source,
+      );
+    }
     if (isInline(line))
       return line.cells.flatMap(splitEntries).flatMap((cell) => readEntry(cell, line));
     const cells = getContentCells(line);

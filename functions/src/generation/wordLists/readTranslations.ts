@@ -82,7 +82,12 @@ function createTranslation(pair: Pair, foreign: string, english: string): Transl
     HEADER.test(meaning) &&
     (findLanguageNames(term).length > 0 || getEnglishShare(term) === 1 || HEADER.test(term));
   const isName = /^\p{Lu}/u.test(term) && pair.layout === 'comma' && pair.label === '';
-  if (!isWellFormed(term) || !isWellFormed(meaning) || getEnglishShare(meaning) < 1) return [];
+  if (
+    !isWellFormed(term) ||
+    !(isWellFormed(meaning) || pair.layout === 'numeral') ||
+    getEnglishShare(meaning) < 1
+  )
+    return [];
   if (isHeader || isName || CROSS_REFERENCE.test(senses)) return [];
   const wordClass = getWordClass(meaning, term, pair);
   return [

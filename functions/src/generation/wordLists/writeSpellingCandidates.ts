@@ -23,12 +23,16 @@ const MAX_WORD_COUNT = 200;
 const MIN_WORD_LENGTH = 4;
 /** Without a title that says so, a page is a spelling list only when it holds little else. */
 const MIN_UNTITLED_SHARE = 0.85;
-const MIN_TITLED_SHARE = 0.15;
+const MIN_TITLED_SHARE = 0.06;
 
 function readWords(line: ListLine): SpellingWord[] {
   const isFormHeader = line.cells.filter(({ text }) => FORM_WORD.test(text)).length >= 2;
   if (isFormHeader || line.isUnreliable) return [];
   return line.cells.flatMap(({ text, source }) => {
+    const [, headword = '', example = ''] = /^(\p{L}+)(?: [-–—]|:) (.+)$/u.exec(text) ?? [];
+    if (headword && example.toLowerCase().includes(headword.toLowerCase())) {
+      return { word: headword, heading: line.heading, source };
+    }
     const matches = [...text.matchAll(/(?<![(\p{L}'’-])\p{L}+(?![\p{L}'’-])/gu)];
     const words = matches.map(([word]) => word);
     const functionWordCount = words.filter((word) => isFunctionWord(word.toLowerCase())).length;

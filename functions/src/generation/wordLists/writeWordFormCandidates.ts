@@ -18,6 +18,7 @@ type Question = Pick<Candidate, 'stem' | 'distractors' | 'explanation' | 'concep
 type FormWriter = (base: string, form: string, titles: string) => Question | null;
 
 const MIN_PAIR_COUNT = 4;
+const MAX_CANDIDATE_COUNT = 200;
 const MIN_PAIRED_SHARE = 0.3;
 const CONFIDENCE = 0.92;
 /** Verbs whose participle is also accepted as a past tense. */
@@ -218,7 +219,9 @@ function writeLineCandidates({ text, source }: ListLine, titles: string): Candid
 
 /** Asks for past tenses, plurals, affixes and contractions that are printed beside their base. */
 export function writeWordFormCandidates(lines: readonly ListLine[], titles: string): Candidate[] {
-  const candidates = lines.flatMap((line) => writeLineCandidates(line, titles));
+  const candidates = lines
+    .flatMap((line) => writeLineCandidates(line, titles))
+    .slice(0, MAX_CANDIDATE_COUNT);
   return candidates.filter(
     ({ concept }) =>
       candidates.filter((other) => other.concept === concept).length >= MIN_PAIR_COUNT,

@@ -7,7 +7,7 @@ import { isSpellingTitle, writeSpellingCandidates } from './writeSpellingCandida
 import { writeTranslationCandidates } from './writeTranslationCandidates';
 import { writeWordFormCandidates } from './writeWordFormCandidates';
 
-const TITLE_BLOCK_COUNT = 3;
+const TITLE_BLOCK_COUNT = 5;
 const MAX_TITLE_LENGTH = 120;
 
 /** Returns the subject name, the headings and the short opening blocks, such as a header row. */

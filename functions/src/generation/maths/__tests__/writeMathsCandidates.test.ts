@@ -48,6 +48,9 @@ describe('a self-contained item', () => {
     ['Find the median of 8, 2, 6, 11', '7'],
     ['31, 27, 23, ___', '19'],
     ['Decrease 80 by 15%', '68'],
+    ['Write 49 in Roman numerals', 'XLIX'],
+    ['Find the lowest common denominator of 1/6 and 3/8', '24'],
+    ['0.007 = 7 × 10⁻³', '7 × 10⁻³'],
     ['Share £56 in the ratio 2:5', '£40'],
     ['What is 100 less than 2,045?', '1,945'],
     ['Noor has 31 beads. She loses 7. How many beads does she have left?', '24'],
@@ -70,6 +73,7 @@ describe('a self-contained item', () => {
     ['a detached exponent', '4,100 = 4.1 × 10 3'],
     ['a flattened exponent', '4.1 × 103'],
     ['an unknown symbol', '4 + 6 \uf0b9 2 ='],
+    ['a spaced variable', 'y − 2 = 1/3 y + 6'],
     ['two blanks', '□ × □ = 12'],
     ['an equation with every solution', '□ × 0 = 0'],
     ['mixed units', '2 m + 30 cm ='],
@@ -86,6 +90,10 @@ describe('an instruction', () => {
     ['Simplify these fractions.', '9/12    4/10', ['3/4', '2/5']],
     ['Use <, > or = to compare.', '0.7 ___ 0.65', ['> (greater than)']],
     ['Order from largest to smallest.', '0.3, 0.33, 0.03', ['0.33']],
+    ['Read these Roman numerals.', 'XCIV = ____', ['94']],
+    ['Number | Nearest 10 | Nearest 100', '1,368', ['1,370', '1,400']],
+    ['Fraction | Decimal | Percentage', '1/5', ['0.2', '20%']],
+    ['Write <, > or = in each box.', '1/2     2/3', ['< (less than)']],
     ['Convert to centimetres.', '1) 2.5 m', ['250 centimetres']],
     ['If a = 5, work out:', '1) 2a + 1', ['11']],
   ])('"%s" applies to the items below it', (instruction, items, answers) => {
@@ -115,6 +123,10 @@ describe('a sheet', () => {
     'a) | 3 × 4 | b) | 9 − 2',
   ])('separates the two problems of %j', (text) => {
     expect(listAnswers([text])).toEqual(['12', '7']);
+  });
+
+  it('reads past item numbers that have no punctuation', () => {
+    expect(listAnswers(['1 Work out 30 + 4', '2 250 + 18 ='])).toEqual(['34', '268']);
   });
 
   it('ignores a wrong written answer', () => {

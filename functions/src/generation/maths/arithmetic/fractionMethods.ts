@@ -51,7 +51,7 @@ function getProductMethod({ operator, left, right, result }: Operation): Method 
     mistakes: [
       applyOperator(isProduct ? '÷' : '×', left.value, right.value),
       isProduct ? divideTerms(a + c, b + d) : applyOperator('÷', right.value, left.value),
-      divideTerms(a * c, b + d),
+      result.gt(1) ? result.add(1) : divideTerms(a * c, b + d),
       divideTerms(result.n + 1n, result.d),
       divideTerms(result.n, result.d + 1n),
     ],

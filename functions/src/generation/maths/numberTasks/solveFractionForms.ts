@@ -196,7 +196,7 @@ function convertToFraction({ value, text, notation }: NumberLiteral): Problem | 
 
 function createTargetPattern(form: string): RegExp {
   return new RegExp(
-    `\\b(?:as|to|into) (?:an? |its |their )?(?:equivalent )?${form}s?\\b(?! places?)`,
+    `\\b(?:as|to|into) (?:an? |its |their )?(?:equivalent )?${form}s?\\b(?! places?)|^${form}$`,
     'i',
   );
 }

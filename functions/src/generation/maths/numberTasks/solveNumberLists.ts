@@ -61,6 +61,24 @@ export function solveCommonFactors(item: SheetItem): Problem[] {
   ];
 }
 
+export function solveCommonDenominator(item: SheetItem): Problem[] {
+  const numbers = readTask(item, /(?:lowest|least) common denominators?/i)?.numbers ?? [];
+  if (numbers.length < 2 || numbers.some(({ notation }) => notation !== 'fraction')) return [];
+  const denominators = numbers.map(({ value }) => value.d).join(', ');
+  const isReduced = numbers.every(({ text, value }) => text.endsWith(`/${value.d}`));
+  return (isReduced ? solveCommonFactors({ ...item, text: `LCM of ${denominators}` }) : []).map(
+    (problem) => ({
+      ...problem,
+      stem: `What is the lowest common denominator of ${numbers
+        .map(({ text }) => text)
+        .join(', ')
+        .replace(/, (?!.*, )/, ' and ')}?`,
+      concept: 'Common denominators',
+      topic: 'Equivalent fractions',
+    }),
+  );
+}
+
 /** Returns each average with its working. The mode is null unless one value is the most frequent. */
 function computeAverages(
   values: readonly Fraction[],

@@ -16,6 +16,10 @@ import { readTask, removeAnswer } from './readTask';
 const MAX_EXPONENT = 12;
 const TASK =
   /(?:(?:in|to|into) )?(?:(?<scientific>scientific notations?)|standard (?:index )?form)/i;
+const WORKED_CONVERSION = new RegExp(
+  `^[a-z :]*(${DECIMAL}) = ${DECIMAL} × 10[⁻⁰¹²³⁴⁵⁶⁷⁸⁹]+\\.?$`,
+  'i',
+);
 const POWER_PRODUCT = new RegExp(
   `^[a-z :]*(${DECIMAL}) × 10(⁻?[⁰¹²³⁴⁵⁶⁷⁸⁹]{1,2})[a-z ]*[.?]?$`,
   'i',
@@ -74,13 +78,13 @@ function convertToOrdinaryNumber(text: string, topic: string): Problem | null {
     answer,
     distractors: selectDistractors(result, mistakes, formatDecimal),
     explanation: `The power is ${exponent > 0 ? 'positive' : 'negative'}, so every digit moves ${describePlaceCount(Math.abs(exponent))} to the ${exponent > 0 ? 'left' : 'right'}: ${product} = ${answer}.`,
-    concept: `${topic} to ordinary numbers`,
+    concept: 'Powers of ten as ordinary numbers',
     topic,
   };
 }
 
 export function solveStandardForm(item: SheetItem): Problem[] {
-  const isScientific = /scientific/i.test(item.text + item.instruction);
+  const isScientific = /scientific/i.test(item.text + item.instruction + item.title);
   const ordinary = convertToOrdinaryNumber(
     item.text,
     isScientific ? 'Scientific notation' : 'Standard form',
@@ -89,9 +93,9 @@ export function solveStandardForm(item: SheetItem): Problem[] {
   // On American place-value sheets "standard form" means ordinary digits.
   if (/expanded|word form/i.test(item.instruction)) return [];
   const formName = isScientific ? 'scientific notation' : 'standard form';
-  return (
-    readTask(item, TASK)?.numbers.flatMap(
-      (number) => convertToStandardForm(number, formName) ?? [],
-    ) ?? []
-  );
+  const [, converted] = WORKED_CONVERSION.exec(item.text) ?? [];
+  const numbers = converted
+    ? [parseNumberLiteral(converted)]
+    : (readTask(item, TASK)?.numbers ?? []);
+  return numbers.flatMap((number) => convertToStandardForm(number, formName) ?? []);
 }

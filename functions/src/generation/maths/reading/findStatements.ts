@@ -65,6 +65,12 @@ export function findStatements(text: string, letterMode: LetterMode): Statement[
   };
   for (const token of tokens) {
     if (token.kind === 'word') {
+      // In "x − 4 = 1/2 x + 5" the spaced letter continues the equation.
+      if (
+        token.text.length === 1 &&
+        run.some(({ kind, text }) => kind === 'variable' && text === token.text)
+      )
+        return [];
       closeRun();
 
       continue;

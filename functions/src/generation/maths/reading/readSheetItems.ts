@@ -4,11 +4,19 @@ import type { SheetItem } from '../types';
 import { normalizeNotation } from './normalizeNotation';
 
 const MAX_ITEM_LENGTH = 300;
+const TITLE_HEADING_COUNT = 3;
 const MARKER =
   /(?<=^| )(?:\(?(?:[a-l]|[ivx]{1,4})\)|\(?[1-9]\d?[a-z]?\)\.?|(?:Q ?)?[1-9]\d{0,2}[a-z]?\.\)?|Q[1-9]\d?:?|[a-lA-L]\.|[A-L]\)|[•●▪◦➢✓ⓐ-ⓩ①-⑳])(?= |$)/g;
 /** Text between an instruction and its items that leaves the instruction in force. */
 const ASIDE =
   /^(?:show |remember|hint|e\.g\.|for example|example|answer|the first |you (?:may|can|must)|do not|don['’]t|use (?:a|the|your) (?!sign|symbol|correct)|give your|write your|choose your|check )|\bmarks?\)?$/i;
+
+const HEADER_CELL = /^(?:\p{L}[\p{L} ]{2,}|(?:to the )?nearest .+|[1-4] ?[ds]\.?[pf]\.?)$/iu;
+
+interface Part extends TextRange {
+  text: string;
+  hasMarker: boolean;
+}
 
 function continuesProblem(left: string, right: string, separator: 'line' | 'gap'): boolean {
   if (/[+×÷(−–-]$|[\d□_] x$|\bof$/.test(left) || /^(?:[+×÷=)]|[−–xX-](?: |$)|of\b)/.test(right)) {
@@ -44,7 +52,7 @@ function isMarker(marker: string, before: string, after: string): boolean {
   return after !== '' && !/[a-z] $/i.test(before) && !/^ [A-Z][a-z]/.test(after);
 }
 
-function splitAtMarkers(text: string, range: TextRange): (TextRange & { hasMarker: boolean })[] {
+function splitAtMarkers(text: string, range: TextRange): Omit<Part, 'text'>[] {
   const rangeText = text.slice(range.start, range.end);
   let current = { ...range, hasMarker: false };
   const parts = [current];
@@ -60,25 +68,81 @@ function splitAtMarkers(text: string, range: TextRange): (TextRange & { hasMarke
 }
 
 function isInstruction(text: string): boolean {
-  return /^(?:\p{L}{3}|\p{Lu}\p{Ll} )/u.test(text) && !ASIDE.test(text);
+  return (
+    /^(?:\p{L}{3}|\p{Lu}\p{Ll} )/u.test(text) && !/^[MDCLXVI]+\b/.test(text) && !ASIDE.test(text)
+  );
+}
+
+function readLeadingNumber(block: Block | undefined): number {
+  return Number(/^\d{1,2}(?= (?![+−×÷=x–-]))/.exec(block?.text ?? '')?.[0]);
+}
+
+/** Returns the length of a bare item number, as in "7 25 + 18", in sequence with a neighbour's. */
+function getItemNumberLength(blocks: readonly Block[], index: number): number {
+  const [previous, number, next] = [-1, 0, 1].map((offset) =>
+    readLeadingNumber(blocks[index + offset]),
+  );
+  const isInSequence = Number(previous) + 1 === number || Number(next) - 1 === number;
+  const prefix = /^\d{1,2} (?=\d+(?![\d/])|\p{Lu}\p{Ll})/u.exec(blocks[index]?.text ?? '')?.[0];
+  return isInSequence && prefix ? prefix.length : 0;
+}
+
+function splitParts(block: Block, start: number, instruction: string): Part[] {
+  const parts = splitAtGaps(block)
+    .filter(({ end }) => end > start)
+    .flatMap((range) =>
+      splitAtMarkers(block.text, { ...range, start: Math.max(start, range.start) }),
+    )
+    .map((part) => ({
+      ...part,
+      text: block.text.slice(part.start, part.end).replaceAll(' | ', ' '),
+    }))
+    .filter(({ text }) => text !== '');
+  // The boxes between numbers to compare are drawn, so only the numbers are left.
+  const isComparison =
+    instruction.includes('<') &&
+    parts.length % 2 === 0 &&
+    parts.every(({ text }) => /^[\d.,/ −-]+$/.test(text));
+  if (!isComparison) return parts;
+  return parts.flatMap((part, index) => {
+    const next = parts[index + 1];
+    return index % 2 === 0 && next
+      ? { ...part, end: next.end, text: `${part.text} □ ${next.text}` }
+      : [];
+  });
 }
 
 /** Splits the pages into single problems and sentences, each with the instruction above it. */
 export function readSheetItems(pages: readonly ExtractedPage[]): SheetItem[] {
+  const headings = pages.flatMap(({ blocks }) => blocks).filter(({ type }) => type === 'heading');
+  const title = headings
+    .slice(0, TITLE_HEADING_COUNT)
+    .map(({ text }) => text)
+    .join(' ');
   const items: SheetItem[] = [];
-  let instruction = '';
+  /** One instruction, or the cells of a header row, each of which applies to the rows below. */
+  let instructions = [''];
   for (const { pageNumber, blocks } of pages) {
     blocks.forEach((block, blockIndex) => {
-      const parts = splitAtGaps(block).flatMap((range) => splitAtMarkers(block.text, range));
-      for (const { start, end, hasMarker } of parts) {
-        const printedText = block.text.slice(start, end).replaceAll(' | ', ' ');
-        if (printedText.length > MAX_ITEM_LENGTH) instruction = '';
-        if (printedText === '' || printedText.length > MAX_ITEM_LENGTH) continue;
+      const parts = splitParts(block, getItemNumberLength(blocks, blockIndex), instructions.join());
+      if (block.table && parts.length > 1 && parts.every(({ text }) => HEADER_CELL.test(text))) {
+        instructions = [...parts.map(({ text }) => text), instructions.at(-1) ?? ''];
+        return;
+      }
+      for (const { start, end, hasMarker, text: printedText } of parts) {
+        if (printedText.length > MAX_ITEM_LENGTH) {
+          instructions = [''];
+          continue;
+        }
         // A dash and a space before an unnumbered item is a bullet, not a minus sign.
         const text = normalizeNotation(hasMarker ? printedText : printedText.replace(/^[–-] /, ''));
         const isListed = hasMarker || parts.length > 1;
-        items.push({ text, instruction, isListed, source: { pageNumber, blockIndex, start, end } });
-        if (isInstruction(text)) instruction = text;
+        const source = { pageNumber, blockIndex, start, end };
+        const applicable = /^[\d.,/ %£−]+$/.test(text) ? instructions : instructions.slice(-1);
+        items.push(
+          ...applicable.map((instruction) => ({ text, instruction, title, isListed, source })),
+        );
+        if (isInstruction(text)) instructions = [text];
       }
     });
   }

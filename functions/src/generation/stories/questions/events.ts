@@ -1,4 +1,4 @@
-import { getContentStems, getWordStem } from '../../language/contentWords';
+import { getWordStem } from '../../language/contentWords';
 import { findNounPhraseEnd, isComplete } from '../../language/phrases';
 import { createWordSet, isNoun, isWord, joinTokens, type Token } from '../../language/tokens';
 import { getPronounGender, NARRATOR_LABEL } from '../reading/findCharacters';
@@ -272,13 +272,12 @@ export function getNearbyStems({ sentence }: StoryEvent, story: Story): Readonly
     Math.max(0, sentence.index - NEARBY_DISTANCE),
     sentence.index + NEARBY_DISTANCE + 1,
   );
-  return getContentStems(
-    nearby
-      .map(
-        ({ text, quotationBefore, quotationAfter }) =>
-          `${quotationBefore?.text ?? ''} ${text} ${quotationAfter?.text ?? ''}`,
-      )
-      .join(' '),
+  return new Set(
+    nearby.flatMap((other) =>
+      [other, other.quotationBefore, other.quotationAfter].flatMap((part) => [
+        ...(part?.stems ?? []),
+      ]),
+    ),
   );
 }
 

@@ -1,4 +1,4 @@
-import { getContentStems, getWordStem } from '../../language/contentWords';
+import { getWordStem } from '../../language/contentWords';
 import { capitalize, getIndefiniteArticle, toPlural } from '../../language/inflection';
 import { findNounPhraseEnd } from '../../language/phrases';
 import { shuffleSeeded } from '../../language/seededRandom';
@@ -44,13 +44,10 @@ export function selectOtherNouns(
   event: StoryEvent,
   story: Story,
 ): string[] {
-  const sameVerbTexts = story.events
+  const sameVerbStems = story.events
     .filter((other) => getVerb(other)?.lemma === getVerb(event)?.lemma)
-    .map(({ sentence }) => sentence.text);
-  const excludedStems = new Set([
-    ...getNearbyStems(event, story),
-    ...getContentStems(sameVerbTexts.join(' ')),
-  ]);
+    .flatMap(({ sentence }) => [...sentence.stems]);
+  const excludedStems = new Set([...getNearbyStems(event, story), ...sameVerbStems]);
   const groups = set.groups.filter(
     (group) => !group.some((noun) => noun === lemma || excludedStems.has(getWordStem(noun))),
   );

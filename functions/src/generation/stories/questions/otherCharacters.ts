@@ -1,5 +1,5 @@
 import { splitWords } from '../../language/contentWords';
-import { createWordSet, isNoun, isWord, type Token } from '../../language/tokens';
+import { createWordSet } from '../../language/tokens';
 import { NARRATOR_LABEL } from '../reading/findCharacters';
 import type { Character, Story } from '../types';
 import { findNounSet } from './nounOptions';
@@ -17,46 +17,6 @@ export function isGeneral({ noun }: Character): boolean {
 
 export function isAnimal({ noun, label }: Character): boolean {
   return findNounSet(noun ?? label.toLowerCase())?.kind === 'animal';
-}
-
-/** True when `actor` does something to `other`, or the two are listed together. */
-function actsOn(actor: Character, other: Character, story: Story): boolean {
-  return story.events.some(({ actor: eventActor, subject, verbs, complement, sentence }) => {
-    const isAmong = (character: Character, tokens: readonly Token[]): boolean =>
-      (story.mentions[sentence.index] ?? []).some(
-        (mention) =>
-          mention.character === character &&
-          tokens.some((token) => token === sentence.tokens[mention.end - 1]),
-      );
-    const isDescription = verbs.some(({ lemma }) =>
-      ['be', 'become', 'call', 'name'].includes(lemma),
-    );
-    const areListed =
-      subject.some((token) => isWord(token, 'and')) &&
-      isAmong(actor, subject) &&
-      isAmong(other, subject);
-    return (
-      areListed ||
-      (eventActor === actor && subject.length > 0 && !isDescription && isAmong(other, complement))
-    );
-  });
-}
-
-/** True when the two are named subjects of one sentence, or one answers the other. */
-function takeTurns(first: Character, second: Character, { events }: Story): boolean {
-  const named = events.filter(({ actor, subject }) => actor !== null && subject.some(isNoun));
-  return named.some((event, index) => {
-    const next = named[index + 1];
-    const actors = [event.actor, next?.actor];
-    if (!next || !actors.includes(first) || !actors.includes(second)) return false;
-    const isReply =
-      /^(?:answer|reply)$/.test(next.verbs.at(-1)?.lemma ?? '') &&
-      event.sentence.quotationAfter !== null;
-    return (
-      next.sentence === event.sentence ||
-      (isReply && next.sentence.index === event.sentence.index + 1)
-    );
-  });
 }
 
 /** True for "the mother" beside "the mother goat", and "the king" beside "Sultan Omar". */
@@ -86,9 +46,7 @@ function areDistinct(first: Character, second: Character, story: Story): boolean
   const areBothProminent = Math.min(first.mentionCount, second.mentionCount) > 1;
   if (isOwner || (areSpecific && (isAnimal(first) || isAnimal(second) || areBothProminent)))
     return true;
-  return (
-    actsOn(first, second, story) || actsOn(second, first, story) || takeTurns(first, second, story)
-  );
+  return story.partners.get(first)?.has(second) ?? false;
 }
 
 /** Returns the most prominent characters who pass `isEligible` and differ from `character` and each other. */

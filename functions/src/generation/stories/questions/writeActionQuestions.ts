@@ -27,6 +27,7 @@ import { capitalizeOptions } from './nounOptions';
 import { isNamedIn, selectOtherCharacters } from './otherCharacters';
 
 const DISTRACTOR_COUNT = 3;
+const MAX_ACTION_COUNT = 60;
 const MIN_SENTENCE_DISTANCE = 4;
 const MOTION_VERBS = createWordSet('go come walk run return reach arrive hurry set leave pass');
 /** Wrong options for a story with too few actions of its own. */
@@ -63,7 +64,7 @@ function askActor(action: Action, story: Story): StoryQuestion[] {
   if (!actor || isNamedIn(actor, predicate)) return [];
   // Anyone in a sentence with most of the same words may have done the same.
   const similarSentences = story.sentences.filter(
-    ({ text }) => countShared(stems, getContentStems(text)) >= Math.max(2, stems.size * 0.6),
+    (sentence) => countShared(stems, sentence.stems) >= Math.max(2, stems.size * 0.6),
   );
   const similarEvents = story.events.filter(
     (other) =>
@@ -123,6 +124,7 @@ function selectOtherActions(
 ): Action[] {
   const { event, predicate } = action;
   const nearbyStems = getNearbyStems(event, story);
+  const questionStems = getContentStems(stemText);
   const chosen: Action[] = [];
   const eligible = shuffleSeeded(actions, predicate).filter(
     (other) =>
@@ -135,7 +137,7 @@ function selectOtherActions(
       event.actor !== null &&
       !isNamedIn(event.actor, other.predicate) &&
       countShared(other.stems, nearbyStems) <= other.stems.size / 2 &&
-      countShared(other.stems, getContentStems(stemText)) < 2,
+      countShared(other.stems, questionStems) < 2,
   );
   const getLengthGap = (other: Action): number =>
     Math.floor(Math.abs(other.predicate.length - predicate.length) / 12);
@@ -295,8 +297,12 @@ function askIntention(
 /** Asks who did an action, what a character did at a given moment, and what one meant to do. */
 export function writeActionQuestions(story: Story): StoryQuestion[] {
   const actions = listActions(story);
+  // Only the most significant actions can become questions, and each costs a pass over the story.
+  const leadingActions = actions
+    .toSorted((first, second) => getSignificance(second, story) - getSignificance(first, story))
+    .slice(0, MAX_ACTION_COUNT);
   return [
-    ...actions.flatMap((action) => [
+    ...leadingActions.flatMap((action) => [
       ...askActor(action, story),
       ...askNextAction(action, actions, story),
       ...askDeed(action, actions, story),

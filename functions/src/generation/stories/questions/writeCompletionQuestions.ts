@@ -4,7 +4,6 @@ import { tagWords } from '../../language/tagWords';
 import { isNoun, isWord, joinTokens, type Token } from '../../language/tokens';
 import type { Story, StoryEvent, StoryQuestion } from '../types';
 import { explainEvent, getEventKey, getImportance, isPlotVerb } from './events';
-
 import { readNounChoice } from './nounOptions';
 import { readNumberChoice } from './numberOptions';
 import { readStatement } from './readStatement';

@@ -8,7 +8,6 @@ import { SPEECH_VERBS } from '../reading/splitClauses';
 import type { Character, Story, StoryEvent, StoryQuestion } from '../types';
 import { explainEvent, getVerb, isAsserted, isClear, isNegated } from './events';
 import { capitalizeOptions, findNounSet, selectOtherNouns } from './nounOptions';
-
 import { isGeneral, isNamedIn, selectOtherCharacters } from './otherCharacters';
 
 const DISTRACTOR_COUNT = 3;

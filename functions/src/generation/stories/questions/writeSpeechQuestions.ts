@@ -68,14 +68,9 @@ export function citeSpeech(quotation: Quotation, { source }: StoryEvent): Source
 
 /** Asks who said the most telling sentence of each attributed speech. */
 export function writeSpeechQuestions(story: Story): StoryQuestion[] {
-  const allSpeech = [
-    ...new Set(
-      story.sentences.flatMap(({ quotationBefore, quotationAfter }) => [
-        quotationBefore?.text ?? '',
-        quotationAfter?.text ?? '',
-      ]),
-    ),
-  ];
+  const allSpeech = story.sentences
+    .flatMap(({ quotationBefore, quotationAfter }) => [quotationBefore, quotationAfter])
+    .filter((quotation) => quotation !== null);
   const speakers = new Map(
     story.events.flatMap((event) =>
       listAttributedSpeech(event, story).map(({ text }) => [text, event.actor] as const),
@@ -97,9 +92,9 @@ export function writeSpeechQuestions(story: Story): StoryQuestion[] {
     );
     const isSaidByOthers = (stems: ReadonlySet<string>): boolean =>
       allSpeech.some(
-        (text) =>
-          speakers.get(text) !== actor &&
-          countShared(stems, getContentStems(text)) > stems.size * MAX_REPEATED_SHARE,
+        (other) =>
+          speakers.get(other.text) !== actor &&
+          countShared(stems, other.stems) > stems.size * MAX_REPEATED_SHARE,
       );
     const [best] = lines
       .filter(

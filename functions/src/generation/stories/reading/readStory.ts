@@ -6,8 +6,8 @@ import { capitalize } from '../../language/inflection';
 import { splitSentences } from '../../language/splitSentences';
 import { isFunctionWord } from '../../language/wordReadings';
 import type { Story } from '../types';
-
 import { findCharacters } from './findCharacters';
+import { findPartners } from './findPartners';
 import { readStorySentences } from './readStorySentences';
 import { resolveActors } from './resolveActors';
 import { splitClauses } from './splitClauses';
@@ -101,6 +101,7 @@ export function readStory(pages: readonly ExtractedPage[], isReport: boolean): S
     mentions,
     characters,
     events,
+    partners: findPartners(events, mentions),
     stemCounts: countStems(passages),
     isPastTense: pastCount >= events.length * MIN_PAST_SHARE,
   };

@@ -1,6 +1,7 @@
 import type { TextRange } from '../../../extraction/types';
 import { findProperWords } from '../../analysis/sentences';
 import type { Passage } from '../../blocks/classifyBlocks';
+import { getContentStems } from '../../language/contentWords';
 import { splitSentences } from '../../language/splitSentences';
 import { tagWords } from '../../language/tagWords';
 import type { SourceSpan } from '../../types';
@@ -51,6 +52,7 @@ export function readStorySentences(passages: readonly Passage[]): StorySentence[
       range
         ? {
             text: block.text.slice(range.start, range.end),
+            stems: getContentStems(block.text.slice(range.start, range.end)),
             source: createSpan(range.start, range.end),
           }
         : null;
@@ -72,6 +74,7 @@ export function readStorySentences(passages: readonly Passage[]): StorySentence[
         sentences.push({
           index: sentences.length,
           text,
+          stems: getContentStems(text),
           tokens: tagWords(text, { properWords }),
           source: createSpan(offset + start, offset + end),
           quotationBefore: createQuotation(index === 0 ? before : undefined),

@@ -90,6 +90,11 @@ describe('a foreign-language list', () => {
     ).toBe('cat');
   });
 
+  it('pairs number words with their figures', () => {
+    const blocks = ['# German numbers', '1 | eins', '2 | zwei', '3 | drei', '4 | vier', '5 | fünf'];
+    expect(findCandidate(blocks, '“drei”')?.answer).toBe('3');
+  });
+
   it('does not ask the header row', () => {
     expect(findCandidate(['Français | English', ...frenchRows], 'Français')).toBeUndefined();
   });
@@ -226,6 +231,14 @@ describe('a spelling list', () => {
     );
     expect(factKeys).toEqual(expect.arrayContaining(['spelling:necessary', 'spelling:receive']));
     expect(new Set(factKeys).size).toBe(factKeys.length);
+  });
+
+  it('reads a word that comes with an example sentence', () => {
+    const blocks = [
+      '# Spellings',
+      ...words.map((word) => `${word} – We can all spell ${word} now.`),
+    ];
+    expect(writeCandidates(blocks).map(({ factKey }) => factKey)).toContain('spelling:separate');
   });
 
   it('skips the nonsense syllables of a phonics list', () => {

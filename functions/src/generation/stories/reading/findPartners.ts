@@ -1,0 +1,52 @@
+import { isNoun, isWord, type Token } from '../../language/tokens';
+import type { Character, Mention, StoryEvent } from '../types';
+
+const DESCRIBING_VERBS = ['be', 'become', 'call', 'name'];
+
+/** Returns the characters of one clause who cannot be the same: listed together, or actor and object. */
+function listParticipants(
+  { actor, subject, verbs, complement, sentence }: StoryEvent,
+  mentions: readonly Mention[],
+): [Character, Character][] {
+  const findIn = (tokens: readonly Token[]): Character[] =>
+    mentions
+      .filter(({ end }) => tokens.some((token) => token === sentence.tokens[end - 1]))
+      .map(({ character }) => character);
+  const [first, second] = subject.some((token) => isWord(token, 'and')) ? findIn(subject) : [];
+  if (first && second) return [[first, second]];
+  const isAction =
+    subject.length > 0 && !verbs.some(({ lemma }) => DESCRIBING_VERBS.includes(lemma));
+  return actor && isAction ? findIn(complement).map((object) => [actor, object]) : [];
+}
+
+/** True when the two are subjects of one sentence, or `next` answers `event`. */
+function takeTurns(event: StoryEvent, next: StoryEvent): boolean {
+  const isReply =
+    /^(?:answer|reply)$/.test(next.verbs.at(-1)?.lemma ?? '') &&
+    event.sentence.quotationAfter !== null;
+  return (
+    next.sentence === event.sentence ||
+    (isReply && next.sentence.index === event.sentence.index + 1)
+  );
+}
+
+/** Returns, for each character, those that the story shows to be someone else. */
+export function findPartners(
+  events: readonly StoryEvent[],
+  mentions: readonly Mention[][],
+): Map<Character, Set<Character>> {
+  const namedEvents = events.filter(({ actor, subject }) => actor !== null && subject.some(isNoun));
+  const turns = namedEvents.flatMap((event, index): [Character, Character][] => {
+    const next = namedEvents[index + 1];
+    return event.actor && next?.actor && takeTurns(event, next) ? [[event.actor, next.actor]] : [];
+  });
+  const participants = events.flatMap((event) =>
+    listParticipants(event, mentions[event.sentence.index] ?? []),
+  );
+  const partners = new Map<Character, Set<Character>>();
+  for (const [first, second] of [...turns, ...participants]) {
+    partners.set(first, (partners.get(first) ?? new Set<Character>()).add(second));
+    partners.set(second, (partners.get(second) ?? new Set<Character>()).add(first));
+  }
+  return partners;
+}
