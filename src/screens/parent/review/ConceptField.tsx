@@ -9,6 +9,7 @@ import { ChoiceSheet } from '../../../components/ChoiceSheet';
 import { FormTextField } from '../../../components/FormTextField';
 import { IconButton } from '../../../components/IconButton';
 import { ErrorNotice, Notice } from '../../../components/Notice';
+import { WRAPPING_FIELD_PROPS } from '../../../components/review/wrappingFieldProps';
 import { useConceptTags } from '../../../hooks/progress/useConcepts';
 
 interface ConceptFieldProps {
@@ -50,11 +51,11 @@ export function ConceptField(subjectKey: ConceptFieldProps): ReactElement {
   return (
     <>
       <FormTextField
+        {...WRAPPING_FIELD_PROPS}
         control={control}
         name="concept"
         label={t('review.editor.concept')}
         hint={t('review.editor.conceptHint')}
-        returnKeyType="done"
         testID="editor-concept"
         trailing={
           <IconButton

@@ -40,7 +40,7 @@ function RevisionForm({ question, onLoadLatest }: RevisionFormProps): ReactEleme
       subjectId={question.subjectId}
       initialContent={{ stem, options, correctIndex, explanation, concept }}
       save={editQuestion}
-      optionsNote={question.status === 'approved' && <AnswerKeyNotice question={question} />}
+      optionsNote={question.revision > 0 && <AnswerKeyNotice question={question} />}
       outro={
         <SourceExcerpt
           pageNumber={question.sourcePage}

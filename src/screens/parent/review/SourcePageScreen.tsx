@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
 import { PendingScreen } from '../../../components/PendingScreen';
 import { HighlightedText } from '../../../components/review/HighlightedText';
-import { SourceExcerpt } from '../../../components/review/SourceExcerpt';
 import { ZoomablePage } from '../../../components/review/ZoomablePage';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
@@ -30,10 +29,14 @@ function SourcePage({ question }: { question: Question }): ReactElement {
   }
 
   const { text, image } = page.data;
-  const excerpt = <SourceExcerpt pageNumber={sourcePage} excerpt={sourceExcerpt} surface="card" />;
   if (image && !hasImageFailed) {
+    const caption = sourceBounds.length === 0 && (
+      <Text variant="secondary" numberOfLines={4}>
+        {t('review.page.lookFor', { excerpt: sourceExcerpt })}
+      </Text>
+    );
     return (
-      <Screen header={header} isScrollable={false} footer={sourceBounds.length === 0 && excerpt}>
+      <Screen header={header} isScrollable={false} footer={caption}>
         <ZoomablePage
           {...image}
           highlights={sourceBounds}
