@@ -8,6 +8,7 @@ import { writeActionQuestions } from './questions/writeActionQuestions';
 import { writeCompletionQuestions } from './questions/writeCompletionQuestions';
 import { writeDescriptionQuestions } from './questions/writeDescriptionQuestions';
 import { writeDetailQuestions } from './questions/writeDetailQuestions';
+import { writeFeelingQuestions } from './questions/writeFeelingQuestions';
 import { writeMotiveQuestions } from './questions/writeMotiveQuestions';
 import { writeOrderQuestions } from './questions/writeOrderQuestions';
 import { writeSpeechQuestions } from './questions/writeSpeechQuestions';
@@ -75,6 +76,7 @@ export function writeStoryCandidates({ pages }: GenerationInput): Candidate[] {
     writeActionQuestions,
     writeDetailQuestions,
     writeMotiveQuestions,
+    writeFeelingQuestions,
     writeOrderQuestions,
     writeDescriptionQuestions,
     writeCompletionQuestions,

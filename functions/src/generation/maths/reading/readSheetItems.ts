@@ -6,7 +6,7 @@ import { normalizeNotation } from './normalizeNotation';
 const MAX_ITEM_LENGTH = 300;
 const TITLE_HEADING_COUNT = 3;
 const MARKER =
-  /(?<=^| )(?:\(?(?:[a-l]|[ivx]{1,4})\)|\(?[1-9]\d?[a-z]?\)\.?|(?:Q ?)?[1-9]\d{0,2}[a-z]?\.\)?|Q[1-9]\d?:?|[a-lA-L]\.|[A-L]\)|[•●▪◦➢✓ⓐ-ⓩ①-⑳])(?= |$)/g;
+  /(?<=^| )(?:\(?(?:[a-l¢]|[ivx]{1,4})\)|\(?[1-9]\d?[a-z]?\)\.?|(?:Q ?)?[1-9]\d{0,2}[a-z]?\.\)?|Q[1-9]\d?:?|[a-lA-L]\.|[A-L]\)|[•●▪◦➢✓ⓐ-ⓩ①-⑳])(?= |$)/g;
 /** Text between an instruction and its items that leaves the instruction in force. */
 const ASIDE =
   /^(?:show |remember|hint|e\.g\.|for example|example|answer|the first |you (?:may|can|must)|do not|don['’]t|use (?:a|the|your) (?!sign|symbol|correct)|give your|write your|choose your|check )|\bmarks?\)?$/i;

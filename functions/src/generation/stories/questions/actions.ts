@@ -3,15 +3,9 @@ import { findNounPhraseEnd } from '../../language/phrases';
 import { isNoun, isWord, type Token } from '../../language/tokens';
 import { SPEECH_VERBS } from '../reading/splitClauses';
 import type { Story, StoryEvent } from '../types';
-import {
-  getClearComplement,
-  getImportance,
-  getPredicate,
-  getVerb,
-  isFactual,
-  isLightVerb,
-  isPlotVerb,
-} from './events';
+import { getVerb, isFactual, isLightVerb } from './events';
+import { getImportance, isPlotVerb } from './importance';
+import { getClearComplement, getPredicate } from './phrasing';
 
 /** An event whose verb and complement tell an action by themselves. */
 export interface Action {

@@ -12,7 +12,6 @@ const DISTRACTOR_COUNT = 3;
 const QUANTITY_NOUNS =
   createWordSet(`lot lots piece bit loaf bottle cup glass bowl jug pot bag sack basket
   bunch pile heap handful pair slice one some couple plenty drop bundle load lump `);
-
 /** Nouns that the rest of a sentence gives away: doors are opened and people go to bed. */
 const PREDICTABLE_NOUNS = createWordSet(
   'door window floor bed table chair fire room home way seat',

@@ -1,6 +1,6 @@
 import { splitWords } from '../../language/contentWords';
 import { createWordSet } from '../../language/tokens';
-import { NARRATOR_LABEL } from '../reading/findCharacters';
+import { NARRATOR_LABEL } from '../reading/readReferences';
 import type { Character, Story } from '../types';
 import { findNounSet } from './nounOptions';
 

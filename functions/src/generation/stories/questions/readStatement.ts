@@ -1,6 +1,6 @@
 import { isComplete } from '../../language/phrases';
 import { createWordSet, isNoun, isWord, type Token } from '../../language/tokens';
-import { getPronounGender } from '../reading/findCharacters';
+import { getPronounGender } from '../reading/readReferences';
 import type { Story, StoryEvent } from '../types';
 import { isAsserted, isPast } from './events';
 

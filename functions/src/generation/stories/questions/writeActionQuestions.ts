@@ -1,62 +1,35 @@
 import { joinSpans } from '../../analysis/clauses';
 import { countShared, getContentStems } from '../../language/contentWords';
-import { capitalize, getVerbReadings } from '../../language/inflection';
+import { capitalize } from '../../language/inflection';
 import { findNounPhraseEnd } from '../../language/phrases';
-import { shuffleSeeded } from '../../language/seededRandom';
 import { createWordSet, isNoun, isWord, joinTokens } from '../../language/tokens';
-import { getPronounGender } from '../reading/findCharacters';
 import type { Story, StoryEvent, StoryQuestion } from '../types';
+import {
+  getGender,
+  INTENTION_VERBS,
+  isDeed,
+  listWrongActions,
+  selectOtherActions,
+  toInfinitive,
+} from './actionOptions';
 import { type Action, getSignificance, listActions } from './actions';
+import { getEventKey, getQuestionVerbs, getVerb, isFactual } from './events';
+import { getImportance } from './importance';
+import { capitalizeOptions } from './nounOptions';
+import { isNamedIn, selectOtherCharacters } from './otherCharacters';
 import {
   describeClause,
   describeTime,
   explainEvent,
   findPreviousAction,
   getClearComplement,
-  getEventKey,
-  getImportance,
-  getNearbyStems,
   getPronoun,
-  getQuestionVerbs,
-  getVerb,
   isClear,
-  isFactual,
   REQUEST_VERBS,
-} from './events';
-import { capitalizeOptions } from './nounOptions';
-import { isNamedIn, selectOtherCharacters } from './otherCharacters';
+} from './phrasing';
 
-const DISTRACTOR_COUNT = 3;
 const MAX_ACTION_COUNT = 60;
-const MIN_SENTENCE_DISTANCE = 4;
 const MOTION_VERBS = createWordSet('go come walk run return reach arrive hurry set leave pass');
-/** Wrong options for a story with too few actions of its own. */
-const STOCK_ACTIONS = [
-  'hid in a barn',
-  'lit a bonfire',
-  'built a raft',
-  'wrote a letter',
-  'dug a deep ditch',
-  'stole a purse of coins',
-  'borrowed a tall ladder',
-  'shouted for a doctor',
-  'sheltered in an empty cottage',
-  'bought some fish at the harbour',
-  'followed a trail of muddy footprints',
-  'rescued a kitten from a burning shed',
-  'buried a wooden chest behind the windmill',
-];
-const INTENTION_VERBS = createWordSet('want decide promise plan agree offer try refuse wish hope');
-
-function isDeed(event: StoryEvent): boolean {
-  return !/^(?:see|hear|find|meet|notice|lose|want|fall|forget|love|live|miss|receive)$/.test(
-    getVerb(event)?.lemma ?? '',
-  );
-}
-
-function getGender({ complement }: Action): string | null {
-  return complement.map(getPronounGender).find(Boolean) ?? null;
-}
 
 function askActor(action: Action, story: Story): StoryQuestion[] {
   const { event, complement, predicate, stems } = action;
@@ -113,64 +86,6 @@ function askActor(action: Action, story: Story): StoryQuestion[] {
         (event.isActorCited ? 0 : 0.15),
     },
   ];
-}
-
-/** Returns actions from other parts of the story that `action`'s actor could be said to do. */
-function selectOtherActions(
-  action: Action,
-  actions: readonly Action[],
-  story: Story,
-  stemText: string,
-): Action[] {
-  const { event, predicate } = action;
-  const nearbyStems = getNearbyStems(event, story);
-  const questionStems = getContentStems(stemText);
-  const chosen: Action[] = [];
-  const eligible = shuffleSeeded(actions, predicate).filter(
-    (other) =>
-      Math.abs(other.event.sentence.index - event.sentence.index) >= MIN_SENTENCE_DISTANCE &&
-      getQuestionVerbs(other.event)?.[0] === getQuestionVerbs(event)?.[0] &&
-      [null, event.actor?.gender].includes(getGender(other) as never) &&
-      !/\btheir\b/.test(other.predicate) &&
-      !INTENTION_VERBS.has(getVerb(other.event)?.lemma ?? '') &&
-      isDeed(other.event) &&
-      event.actor !== null &&
-      !isNamedIn(event.actor, other.predicate) &&
-      countShared(other.stems, nearbyStems) <= other.stems.size / 2 &&
-      countShared(other.stems, questionStems) < 2,
-  );
-  const getLengthGap = (other: Action): number =>
-    Math.floor(Math.abs(other.predicate.length - predicate.length) / 12);
-  for (const other of eligible.sort(
-    (first, second) => getLengthGap(first) - getLengthGap(second),
-  )) {
-    const isNew = [action, ...chosen].every(
-      (known) =>
-        getVerb(known.event)?.lemma !== getVerb(other.event)?.lemma &&
-        countShared(known.stems, other.stems) < 2,
-    );
-    if (isNew && chosen.length < DISTRACTOR_COUNT) chosen.push(other);
-  }
-  return chosen;
-}
-
-/** Returns the predicates of `others`, made up to three with actions that the story does not have. */
-function listWrongActions(
-  others: readonly Action[],
-  { predicate }: Action,
-  story: Story,
-): string[] {
-  const invented = shuffleSeeded(
-    story.isPastTense && !story.isReport ? STOCK_ACTIONS : [],
-    predicate,
-  )
-    .filter((text) => [...getContentStems(text)].every((stem) => !story.stemCounts.has(stem)))
-    .sort(
-      (first, second) =>
-        Math.abs(first.length - predicate.length) - Math.abs(second.length - predicate.length),
-    );
-  const predicates = others.map((other) => other.predicate);
-  return [...predicates, ...invented].slice(0, Math.max(2, predicates.length));
 }
 
 function askNextAction(action: Action, actions: readonly Action[], story: Story): StoryQuestion[] {
@@ -238,17 +153,6 @@ function askDeed(action: Action, actions: readonly Action[], story: Story): Stor
       confidence: 0.6 + getSignificance(action, story) * 0.17 + (stems.size >= 3 ? 0.02 : 0),
     },
   ];
-}
-
-/** Turns "quickly hid in a barn" into "hide in a barn". */
-function toInfinitive(predicate: string): string {
-  const words = predicate.split(' ');
-  const lemmas = words.map(
-    (word) =>
-      getVerbReadings(word).find(({ form }) => form === 'past' || form === 'third_person')?.lemma,
-  );
-  const index = lemmas.findIndex(Boolean);
-  return [lemmas[index], ...words.slice(index + 1)].join(' ');
 }
 
 function askIntention(

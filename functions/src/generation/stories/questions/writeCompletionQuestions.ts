@@ -3,9 +3,11 @@ import { capitalize } from '../../language/inflection';
 import { tagWords } from '../../language/tagWords';
 import { isNoun, isWord, joinTokens, type Token } from '../../language/tokens';
 import type { Story, StoryEvent, StoryQuestion } from '../types';
-import { explainEvent, getEventKey, getImportance, isPlotVerb } from './events';
+import { getEventKey } from './events';
+import { getImportance, isPlotVerb } from './importance';
 import { readNounChoice } from './nounOptions';
 import { readNumberChoice } from './numberOptions';
+import { explainEvent } from './phrasing';
 import { readStatement } from './readStatement';
 import { citeSpeech, listAttributedSpeech, listLines } from './writeSpeechQuestions';
 

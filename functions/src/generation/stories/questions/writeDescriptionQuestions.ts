@@ -3,12 +3,13 @@ import { capitalize, getIndefiniteArticle } from '../../language/inflection';
 import { findNounPhraseEnd, getHead } from '../../language/phrases';
 import { shuffleSeeded } from '../../language/seededRandom';
 import { findTokenIndex, isWord, joinTokens, type Token } from '../../language/tokens';
-import { isAnimateNoun } from '../reading/findCharacters';
+import { isAnimateNoun } from '../reading/readReferences';
 import { SPEECH_VERBS } from '../reading/splitClauses';
 import type { Character, Story, StoryEvent, StoryQuestion } from '../types';
-import { explainEvent, getVerb, isAsserted, isClear, isNegated } from './events';
+import { getVerb, isAsserted, isNegated } from './events';
 import { capitalizeOptions, findNounSet, selectOtherNouns } from './nounOptions';
 import { isGeneral, isNamedIn, selectOtherCharacters } from './otherCharacters';
+import { explainEvent, isClear } from './phrasing';
 
 const DISTRACTOR_COUNT = 3;
 /** Traits in groups that could describe the same character. The first serves as a distractor. */

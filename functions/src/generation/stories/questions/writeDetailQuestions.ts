@@ -1,21 +1,11 @@
 import { findNounPhraseEnd } from '../../language/phrases';
 import { createWordSet, isNoun, isWord, joinTokens, type Token } from '../../language/tokens';
 import type { Story, StoryEvent, StoryQuestion } from '../types';
-import {
-  describeClause,
-  describeTime,
-  explainEvent,
-  getClearComplement,
-  getEventKey,
-  getImportance,
-  getQuestionVerbs,
-  isFactual,
-  isLightVerb,
-  isPlotVerb,
-  listSiblings,
-} from './events';
-import { readNumberChoice } from './numberOptions';
+import { getEventKey, getQuestionVerbs, isFactual, isLightVerb, listSiblings } from './events';
+import { getImportance, isPlotVerb } from './importance';
 import { capitalizeOptions, readNounChoice } from './nounOptions';
+import { readNumberChoice } from './numberOptions';
+import { describeClause, describeTime, explainEvent, getClearComplement } from './phrasing';
 
 const PARTICLES = createWordSet('up down out off back away over straight right');
 const PLACE_PREPOSITIONS = createWordSet(

@@ -2,104 +2,26 @@ import { getVerbReadings } from '../../language/inflection';
 import { findNounPhraseEnd } from '../../language/phrases';
 import { createWordSet, findTokenIndex, isNoun, isWord, type Token } from '../../language/tokens';
 import type { ClauseRole, StoryClause, StorySentence } from '../types';
+import {
+  findSubjectEnd,
+  isFiniteVerb,
+  OPTIONAL_LINKS,
+  type Piece,
+  skipAdverbs,
+  splitPieces,
+  startsClause,
+  SUBORDINATORS,
+} from './splitPieces';
 
 export const SPEECH_VERBS = createWordSet(`say ask reply answer cry shout call yell whisper exclaim
   scream beg plead explain add mutter sigh roar growl squeak declare announce warn insist suggest
   snap grumble moan gasp sob laugh promise tell think wonder interrupt continue boast hiss croak`);
-
 const COORDINATORS = createWordSet('and but then yet');
 /** What someone knows or notices is true. */
 const FACTIVE_VERBS = createWordSet('know realise realize notice discover');
 const TIME_LINKS = createWordSet('when while after before as whenever until till once');
-const SUBORDINATORS = createWordSet(`when while whenever because if unless although though whether
-  which who whom whose where what how why than whatever`);
-/** Words that start a clause only when a subject and a verb follow. */
-const OPTIONAL_LINKS = createWordSet(
-  'and but or then so for as after before until till since once that yet',
-);
 const PREPOSITION_LINKS = createWordSet('after before for once until since');
 const TIME_NOUNS = createWordSet('day morning night evening time afternoon while');
-const SUBJECT_PRONOUNS = createWordSet('he she they i we');
-const BREAK = /^(?:[,;:.!?()–—-]|--)$/;
-
-/** The tagger sometimes reads a past tense after "and" or a comma as a participle. */
-function isFiniteVerb(token: Token | undefined): boolean {
-  if (token?.verbForm !== 'participle') return token?.isFinite === true;
-  return getVerbReadings(token.lower).some(({ form }) => form === 'past');
-}
-
-function skipAdverbs(tokens: readonly Token[], start: number): number {
-  return findTokenIndex(tokens, ({ tag }) => tag !== 'adverb', start);
-}
-
-/** Returns the end of the noun phrase at `start`, with "of" phrases and a title such as "the Bold". */
-function findSubjectEnd(tokens: readonly Token[], start: number): number {
-  const end = findNounPhraseEnd(tokens, start);
-  if (end === start) return start;
-  // Only a first subject is joined by "and": later, "and" usually starts the next clause.
-  const isFirst = tokens.slice(0, start).every(({ isFinite }) => !isFinite);
-  if (isFirst && isWord(tokens[end], 'and'))
-    return findNounPhraseEnd(tokens, end + 1) > end + 1 ? findNounPhraseEnd(tokens, end + 1) : end;
-  if (tokens[end - 1]?.tag === 'proper' && isWord(tokens[end], 'the'))
-    return Math.max(end, findNounPhraseEnd(tokens, end));
-  return isWord(tokens[end], 'of') ? Math.max(end, findNounPhraseEnd(tokens, end + 1)) : end;
-}
-
-function startsClause(tokens: readonly Token[], start: number): boolean {
-  const subjectEnd = findSubjectEnd(tokens, start);
-  return subjectEnd > start && tokens[skipAdverbs(tokens, subjectEnd)]?.isFinite === true;
-}
-
-function startsPiece(tokens: readonly Token[], index: number, piece: readonly Token[]): boolean {
-  const token = tokens[index];
-  if (!token || piece.length === 0) return false;
-  if (SUBORDINATORS.has(token.lower))
-    return !piece.every(({ lower }) => OPTIONAL_LINKS.has(lower) || lower === 'just');
-  const hasVerb = piece.some(isFiniteVerb);
-  if (!hasVerb) return false;
-  const nextIndex = skipAdverbs(tokens, index + 1);
-  if (
-    isWord(token, 'and', 'but', 'or', 'then') &&
-    (isFiniteVerb(tokens[nextIndex]) || SUBORDINATORS.has(tokens[nextIndex]?.lower ?? ''))
-  )
-    return true;
-  if (isWord(token, 'that') && tokens[index + 1]?.isFinite) return true;
-  if (OPTIONAL_LINKS.has(token.lower)) return startsClause(tokens, nextIndex);
-  // A clause with no link word: "she knew he had gone", "when it fell the fox ran".
-  const isAfterLink = piece.length === 1 || OPTIONAL_LINKS.has(piece.at(-1)?.lower ?? '');
-  const canStart =
-    SUBJECT_PRONOUNS.has(token.lower) ||
-    token.tag === 'determiner' ||
-    token.tag === 'pronoun' ||
-    (token.tag === 'proper' &&
-      piece.at(-1)?.tag !== 'proper' &&
-      piece.at(-1)?.tag !== 'determiner');
-  return !isAfterLink && canStart && startsClause(tokens, index);
-}
-
-interface Piece {
-  tokens: Token[];
-  /** The punctuation before the piece, or an empty string. */
-  mark: string;
-}
-
-function splitPieces(tokens: readonly Token[]): Piece[] {
-  let piece: Piece = { tokens: [], mark: '.' };
-  const pieces = [piece];
-  tokens.forEach((token, index) => {
-    const joinsAdjectives =
-      token.text === ',' &&
-      tokens[index - 1]?.tag === 'adjective' &&
-      tokens[index + 1]?.tag === 'adjective';
-    const isBreak = BREAK.test(token.text) && !joinsAdjectives;
-    if (isBreak || startsPiece(tokens, index, piece.tokens)) {
-      piece = { tokens: [], mark: isBreak ? token.text : '' };
-      pieces.push(piece);
-    }
-    if (!isBreak) piece.tokens.push(token);
-  });
-  return pieces.filter(({ tokens: { length } }) => length > 0);
-}
 
 function findVerbsEnd(tokens: readonly Token[], start: number): number {
   const last = tokens[start];

@@ -1,0 +1,29 @@
+import { getWordStem } from '../../language/contentWords';
+import { createWordSet, isNoun, type Token } from '../../language/tokens';
+import type { Story, StoryEvent } from '../types';
+import { getVerb } from './events';
+
+const PLOT_VERBS =
+  createWordSet(`steal kill save give marry rescue trick catch escape hide find lose build buy
+  sell promise break win help eat cut send invite discover throw chase attack bring offer demand order
+  free burn bake pick plant sew share make meet lend borrow pay warn teach defeat fight bury swallow
+  bite shoot tie lock drop fetch gather collect feed choose write paint draw dig cook mend fix destroy
+  forget refuse receive capture release hang fill live invent create hatch lay trap follow carry put
+  take snatch grab seize strike kiss change organise organize plan visit tell show drink chop divide apologise apologize accept thank leave join cross swim climb prepare`);
+const BACKGROUND_NOUNS =
+  createWordSet(`head hand arm leg foot eye face mouth back way time day night morning
+  evening moment minute side corner room door floor ground place thing end top bottom lot bit while home
+  air voice word mind heart rest part`);
+
+/** Returns from 0 to 1 how much the story dwells on the things and people that `tokens` name. */
+export function getImportance(tokens: readonly Token[], story: Story): number {
+  const counts = tokens
+    .filter((token) => isNoun(token) && !BACKGROUND_NOUNS.has(token.lemma))
+    .map(({ lower }) => story.stemCounts.get(getWordStem(lower)) ?? 0);
+  return Math.min(1, Math.max(0, ...counts.map((count) => count - 1)) / 3);
+}
+
+/** True for a verb that tends to move a plot on, unlike "walk" or "open". */
+export function isPlotVerb(event: StoryEvent): boolean {
+  return PLOT_VERBS.has(getVerb(event)?.lemma ?? '');
+}

@@ -1,0 +1,210 @@
+import { findNounPhraseEnd } from '../../language/phrases';
+import { createWordSet, isNoun, isWord, joinTokens, type Token } from '../../language/tokens';
+import { getNounSynset, getSenses } from '../../language/wordNet';
+import type { Gender, StoryClause, StorySentence } from '../types';
+import { SPEECH_VERBS } from './splitClauses';
+
+const MALE_WORDS =
+  createWordSet(`mr. mr sir lord king prince emperor man boy father dad daddy papa son
+  brother uncle grandfather grandpa grandad husband nephew lad fellow gentleman master landlord
+  wizard monk raja sultan boyfriend parson duke rooster cock bull fisherman huntsman policeman postman headmaster`);
+const FEMALE_WORDS =
+  createWordSet(`mrs. mrs miss ms lady queen princess empress woman girl mother mum
+  mom mummy mama daughter sister aunt auntie grandmother grandma granny wife niece lass lassie girlfriend maiden maid witch
+  widow stepmother godmother bride hen duchess mistress landlady`);
+/** Modifiers that tell two characters with the same noun apart. */
+const ORDINALS = createWordSet(
+  'first second third fourth eldest oldest elder older youngest younger middle other',
+);
+/** Modifiers that stay true of a character throughout a story, unlike "hungry" or "dead". */
+const LASTING_MODIFIERS = createWordSet(
+  'old young little white black grey gray red brown prime royal',
+);
+const ANIMATE_VERBS = createWordSet(
+  'feel know think want decide listen laugh smile reply march play dance sing eat talk thank agree like love promise',
+);
+const VAGUE_NOUNS = createWordSet(
+  'voice last same have character member eldest youngest people person one thing creature somebody rest dear great well whole back head hand',
+);
+const TIME_NAMES =
+  /^(?:\w+day|january|february|march|july|august|\w+ber|christmas|easter|god|heaven|english|french)$/;
+export const FILE_NUMBERS = {
+  animal: 5,
+  artifact: 6,
+  group: 14,
+  location: 15,
+  object: 17,
+  person: 18,
+};
+export const NARRATOR_LABEL = 'the narrator';
+
+/** A noun phrase that may refer to a character, before phrases are grouped. */
+export interface Reference {
+  sentenceIndex: number;
+  start: number;
+  end: number;
+  key: string;
+  label: string;
+  noun: string | null;
+  gender: Gender;
+}
+
+export function getPronounGender(token: Token | undefined): Gender | null {
+  if (isWord(token, 'he', 'him', 'his', 'himself')) return 'male';
+  return isWord(token, 'she', 'her', 'herself') ? 'female' : null;
+}
+
+function getWordGender(tokens: readonly Token[]): Gender {
+  if (tokens.some(({ lemma }) => MALE_WORDS.has(lemma.replace(/.*-/, '')))) return 'male';
+  return tokens.some(({ lemma }) => FEMALE_WORDS.has(lemma.replace(/.*-/, '')))
+    ? 'female'
+    : 'unknown';
+}
+
+export function isAnimateNoun(noun: string): boolean {
+  const lemma = noun.replace(/.*-/, '');
+  if (
+    MALE_WORDS.has(lemma) ||
+    FEMALE_WORDS.has(lemma) ||
+    ['giant', 'dragon', 'monster', 'fairy', 'tiger', 'chicken', 'robot'].includes(lemma)
+  )
+    return true;
+  const sense = getSenses(lemma, 'noun').find(
+    ({ synsetOffset }) => !getNounSynset(synsetOffset).isInstance,
+  );
+  const isLiving =
+    sense?.fileNumber === FILE_NUMBERS.animal || sense?.fileNumber === FILE_NUMBERS.person;
+  return (
+    isLiving &&
+    !VAGUE_NOUNS.has(lemma) &&
+    !/^(?:feather|wing|tail|egg|shell|paw|beak|horn|claw|fur)$/.test(lemma)
+  );
+}
+
+function readReference(
+  { tokens, index: sentenceIndex }: StorySentence,
+  start: number,
+  end: number,
+  personifiedNouns: ReadonlySet<string>,
+): Reference | null {
+  const phrase = tokens.slice(start, end);
+  const head = phrase.at(-1);
+  if (!head || !(isNoun(head) || head.tag === 'possessive')) return null;
+  const position = { sentenceIndex, start, end };
+  const removePossessive = (text: string): string => text.replace(/['’]s?$/, '');
+  const hasDeterminer =
+    phrase[0]?.tag === 'determiner' || phrase.slice(0, -1).some(({ tag }) => tag === 'possessive');
+  const nameStart =
+    phrase.findLastIndex(
+      ({ text, tag }, index) =>
+        !/^\p{Lu}/u.test(text) || (tag === 'possessive' && index < phrase.length - 1),
+    ) + 1;
+  const name = phrase.slice(nameStart);
+  if (name.length > 0 && !(hasDeterminer && isAnimateNoun(head.lemma))) {
+    const article = isWord(phrase[0], 'the') && nameStart === 1 ? 'the ' : '';
+    const label = article + removePossessive(joinTokens(name));
+    const gender = article && head.lemma.endsWith('s') ? 'plural' : getWordGender(name.slice(0, 1));
+    const isContraction = /^(?:I|He|She|Who|We|They|It|You|That|There)(?:['’]|$)/.test(head.text);
+    return TIME_NAMES.test(head.lemma) || isContraction
+      ? null
+      : { ...position, key: label, label, noun: null, gender };
+  }
+  const isAnimate = isAnimateNoun(head.lemma) || personifiedNouns.has(head.lemma);
+  if (!isAnimate || !hasDeterminer || isWord(phrase[0], 'no', 'any', 'every', 'each', 'another'))
+    return null;
+  const ordinal = phrase.find(({ lower }) => ORDINALS.has(lower))?.lower ?? '';
+  const words = phrase.filter(
+    (token) =>
+      isNoun(token) ||
+      token.tag === 'possessive' ||
+      ORDINALS.has(token.lower) ||
+      LASTING_MODIFIERS.has(token.lower) ||
+      token === head,
+  );
+  const isOwnedByName =
+    words[0]?.tag === 'possessive' &&
+    /^\p{Lu}/u.test(words[0].text) &&
+    words.length > 1 &&
+    phrase[0] === words[0];
+  const label =
+    (isOwnedByName ? '' : isWord(phrase[0], 'my') ? `${NARRATOR_LABEL}’s ` : 'the ') +
+    removePossessive(joinTokens(words)).replace(/\b\p{Lu}{2,}\b/gu, (word) => word.toLowerCase());
+  const isPlural = head.isPlural === true;
+  return {
+    ...position,
+    key: `${ordinal} ${head.lemma}${isPlural ? 's' : ''}`,
+    label,
+    noun: head.lemma,
+    gender: isPlural ? 'plural' : getWordGender([head]),
+  };
+}
+
+export function readReferences(
+  sentence: StorySentence,
+  personifiedNouns: ReadonlySet<string>,
+): Reference[] {
+  const { tokens, index: sentenceIndex } = sentence;
+  const references: Reference[] = [];
+  for (let start = 0; start < tokens.length; start += 1) {
+    if (isWord(tokens[start], 'i')) {
+      references.push({
+        sentenceIndex,
+        start,
+        end: start + 1,
+        key: NARRATOR_LABEL,
+        label: NARRATOR_LABEL,
+        noun: 'narrator',
+        gender: 'unknown',
+      });
+      continue;
+    }
+    const phraseEnd = findNounPhraseEnd(tokens, start);
+    if (phraseEnd === start || tokens[start]?.tag === 'verb') continue;
+    // An owner and a name after a common noun are references of their own: "Pip's aunt", "one day Pip".
+    const splitIndex = tokens.findIndex(
+      (token, index) =>
+        index >= start &&
+        index < phraseEnd - 1 &&
+        (token.tag === 'possessive' ||
+          (token.tag === 'noun' && tokens[index + 1]?.tag === 'proper')),
+    );
+    const isOwner = tokens[splitIndex]?.tag === 'possessive';
+    const parts =
+      splitIndex < 0
+        ? [[start, phraseEnd]]
+        : [
+            [start, splitIndex + 1],
+            [isOwner ? start : splitIndex + 1, phraseEnd],
+          ];
+    references.push(
+      ...parts.flatMap(
+        ([from = 0, to = 0]) => readReference(sentence, from, to, personifiedNouns) ?? [],
+      ),
+    );
+    start = phraseEnd - 1;
+  }
+  return references;
+}
+
+/** Returns the nouns for things that speak, or that often think and act, as they do in a fable. */
+export function findPersonifiedNouns(clauses: readonly StoryClause[]): Set<string> {
+  const scores = new Map<string, number>();
+  for (const { subject, verbs, sentence } of clauses) {
+    const [head, verb] = [subject.at(-1), verbs.at(-1)?.lemma ?? ''];
+    if (
+      head?.tag !== 'noun' ||
+      !isWord(subject[0], 'the') ||
+      subject.length > 3 ||
+      VAGUE_NOUNS.has(head.lemma) ||
+      ORDINALS.has(head.lemma)
+    )
+      continue;
+    const isSpeechTag =
+      (sentence.quotationBefore ?? sentence.quotationAfter) !== null && SPEECH_VERBS.has(verb);
+    scores.set(
+      head.lemma,
+      (scores.get(head.lemma) ?? 0) + (isSpeechTag ? 2 : Number(ANIMATE_VERBS.has(verb))),
+    );
+  }
+  return new Set([...scores].filter(([, score]) => score >= 2).map(([noun]) => noun));
+}
