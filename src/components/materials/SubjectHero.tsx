@@ -20,7 +20,7 @@ interface SubjectHeroProps {
   onPress: () => void;
 }
 
-/** Says where a subject's questions stand, and leads to them. */
+/** Says where a subject's questions stand, and leads to the pending ones. */
 export function SubjectHero({ subject, onPress }: SubjectHeroProps): ReactElement {
   const { t } = useTranslation();
   const { approvedCount, pendingCount } = subject;
@@ -29,13 +29,9 @@ export function SubjectHero({ subject, onPress }: SubjectHeroProps): ReactElemen
       overline={t('family.subjects.approved', { count: approvedCount })}
       title={getTitle(subject)}
     >
-      {approvedCount + pendingCount > 0 && (
+      {pendingCount > 0 && (
         <HeroButton
-          label={
-            pendingCount > 0
-              ? t('family.home.steps.review.action')
-              : t('materials.status.review', { count: 0 })
-          }
+          label={t('family.home.steps.review.action')}
           icon="arrow-forward"
           onPress={onPress}
           testID="subject-review"

@@ -38,19 +38,22 @@ export function MaterialStatusScreen({
       testID="material-status-rename"
     />
   );
-  const reviewButton = (
-    <Button
-      label={t('materials.status.review', { count: pendingCount })}
-      onPress={() =>
-        navigation.popTo('ChildDetail', {
-          childId,
-          screen: 'Review',
-          params: { subjectId, materialId },
-        })
-      }
-      testID="material-status-review"
-    />
-  );
+  const readyButton =
+    pendingCount === 0 ? (
+      <Button label={t('common.done')} onPress={navigation.goBack} />
+    ) : (
+      <Button
+        label={t('materials.status.review', { count: pendingCount })}
+        onPress={() =>
+          navigation.popTo('ChildDetail', {
+            childId,
+            screen: 'Review',
+            params: { subjectId, materialId },
+          })
+        }
+        testID="material-status-review"
+      />
+    );
 
   return (
     <Screen
@@ -59,7 +62,7 @@ export function MaterialStatusScreen({
         status === 'failed' ? (
           <FailureActions material={material} />
         ) : (
-          status === 'review_ready' && reviewButton
+          status === 'review_ready' && readyButton
         )
       }
       testID="material-status-screen"

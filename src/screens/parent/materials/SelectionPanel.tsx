@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AccessDeniedCard } from '../../../components/materials/AccessDeniedCard';
 import { Footnote } from '../../../components/materials/Footnote';
 import { PdfPreview } from '../../../components/materials/PdfPreview';
 import { PhotoPreview } from '../../../components/materials/PhotoPreview';
@@ -21,7 +22,7 @@ export function SelectionPanel({
   onEdit,
 }: SelectionPanelProps): ReactElement {
   const { t } = useTranslation();
-  const { files, isPicking } = selection;
+  const { files, isPicking, deniedSource } = selection;
   const [firstFile] = files;
   const isDisabled = isPicking || isUploading;
 
@@ -41,6 +42,7 @@ export function SelectionPanel({
   }
   return (
     <>
+      {deniedSource && <AccessDeniedCard source={deniedSource} />}
       {firstFile ? (
         <PhotoPreview
           files={files}

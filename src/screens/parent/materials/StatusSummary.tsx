@@ -39,6 +39,9 @@ function ResultNotices({ material, questions }: MaterialDetails): ReactElement {
   const { unreadablePageNumbers } = material;
   return (
     <>
+      {Math.max(material.questionCount, questions.length) < ROUND_LIMITS.baseQuestionCount && (
+        <Notice message={t('materials.status.lowYield')} />
+      )}
       {unreadablePageNumbers.length > 0 && (
         <Notice
           tone="attention"
@@ -48,9 +51,6 @@ function ResultNotices({ material, questions }: MaterialDetails): ReactElement {
             pages: formatPageNumbers(unreadablePageNumbers),
           })}
         />
-      )}
-      {Math.max(material.questionCount, questions.length) < ROUND_LIMITS.baseQuestionCount && (
-        <Notice message={t('materials.status.lowYield')} />
       )}
     </>
   );

@@ -2,7 +2,6 @@ import type { ErrorCode } from '@pagesprout/domain/errors';
 import { getUploadQuota } from '@pagesprout/domain/plans';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { UploadProgressCard } from '../../../components/materials/UploadProgressCard';
@@ -46,7 +45,7 @@ interface UploadFooterProps {
 }
 
 export function UploadFooter({
-  selection: { files, isPicking, deniedSource, errorCode: selectionErrorCode },
+  selection: { files, isPicking, errorCode: selectionErrorCode },
   upload,
   isSubjectMissing,
   onSubmit,
@@ -64,23 +63,6 @@ export function UploadFooter({
       <ErrorNotice errorCode={upload.errorCode ?? selectionErrorCode} />
       {isSubjectMissing && (
         <Notice message={t('materials.upload.subjectRequired')} tone="attention" isAlert />
-      )}
-      {deniedSource && (
-        <>
-          <Notice
-            message={t(`materials.upload.denied.${deniedSource}`)}
-            tone="attention"
-            icon="lock-closed"
-            isAlert
-          />
-          <Button
-            label={t('common.openSettings')}
-            variant="outline"
-            size="compact"
-            icon="settings-outline"
-            onPress={() => Linking.openSettings()}
-          />
-        </>
       )}
       {files.length > 0 && (
         <Button
