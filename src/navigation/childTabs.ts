@@ -1,4 +1,5 @@
 import type { Child } from '@pagesprout/domain/child';
+import type { QuestionStatus } from '@pagesprout/domain/question';
 import type { Subject } from '@pagesprout/domain/subject';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps } from '@react-navigation/native';
@@ -8,7 +9,9 @@ import type { ParentScreenProps } from './parentStack';
 export type ChildTabParams = {
   Subjects: undefined;
   /** The parameters set the filters. */
-  Review: { subjectId?: string; materialId?: string; isFlagged?: boolean } | undefined;
+  Review:
+    | { subjectId?: string; materialId?: string; status?: QuestionStatus; isFlagged?: boolean }
+    | undefined;
   Progress: { subjectId?: string } | undefined;
   Devices: undefined;
 };

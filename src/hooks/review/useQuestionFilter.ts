@@ -6,9 +6,9 @@ import type { QuestionFilter } from '../../services/review/questionService';
 
 type ReviewParams = ChildTabParams['Review'];
 
-function toFilter({ isFlagged, subjectId, materialId }: ReviewParams = {}): QuestionFilter {
+function toFilter({ isFlagged, status, subjectId, materialId }: ReviewParams = {}): QuestionFilter {
   return {
-    list: isFlagged ? 'flagged' : 'pending',
+    list: isFlagged ? 'flagged' : (status ?? 'pending'),
     subjectId: subjectId ?? null,
     materialId: materialId ?? null,
   };
