@@ -34,6 +34,10 @@ export function findRuns(
   return runs;
 }
 
+export function sortRuns(runs: readonly PixelRun[]): PixelRun[] {
+  return runs.toSorted((first, second) => first.y - second.y || first.start - second.start);
+}
+
 /** Groups `runs`, which must be sorted by row and then by column, into 8-connected components. */
 export function connectRuns(runs: readonly PixelRun[]): Component[] {
   const parents = Int32Array.from(runs, (_, index) => index);

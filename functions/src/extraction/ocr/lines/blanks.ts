@@ -14,6 +14,8 @@ import { isPrintedGlyph, type Glyph, type LineMetrics } from './glyphs';
 import type { SeparatedInk } from './rules';
 
 const MIN_LEADER_DOT_COUNT = 5;
+/** In ascents. */
+const MIN_BOX_SPACING = 0.22;
 
 /** Tells an answer line from an underline or a divider, which has letters standing on it. */
 export function isAnswerLine(rule: Box, letters: readonly Box[], letterHeight: number): boolean {
@@ -81,6 +83,18 @@ export function findAnswerBoxes(
   });
 }
 
+/** A small "o" can be as square as a box, but it stands closer to the letters beside it. */
+function isInlineBox(glyph: Glyph, glyphs: readonly Glyph[], { ascent }: LineMetrics): boolean {
+  if (!isPrintedGlyph(glyph) || getHeight(glyph) < 0.6 * ascent || !isHollowBox(glyph))
+    return false;
+  return !glyphs.some(
+    (other) =>
+      other !== glyph &&
+      getHeight(other) > 0.6 * ascent &&
+      -getOverlapX(glyph, other) < MIN_BOX_SPACING * ascent,
+  );
+}
+
 function isOnBaseline(glyph: Box, { baseline, ascent }: LineMetrics): boolean {
   return glyph.top > baseline - 0.22 * ascent && getHeight(glyph) < 0.3 * ascent;
 }
@@ -103,7 +117,7 @@ export function extractBlanks(glyphs: readonly Glyph[], metrics: LineMetrics): G
     const isBlank = isOnBaseline(first, metrics)
       ? group.length >= MIN_LEADER_DOT_COUNT ||
         group.some((glyph) => getWidth(glyph) > 0.8 * metrics.ascent)
-      : isPrintedGlyph(first) && getHeight(first) > 0.6 * metrics.ascent && isHollowBox(first);
+      : isInlineBox(first, glyphs, metrics);
     return isBlank ? { ...mergeComponents(group), symbol: '____' as const } : group;
   });
 }

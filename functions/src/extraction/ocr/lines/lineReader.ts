@@ -1,6 +1,7 @@
 import { getHeight, getUnion, getWidth } from '../../geometry';
 import { getMedian, getQuantile, splitIntoRuns } from '../../sequences';
 import { getSum } from '../statistics';
+import { restoreAccents } from './accents';
 import { createWord, getMeanConfidence, type GlyphReader, type LineWord } from './glyphReader';
 import { getGaps, isPrintedGlyph, type LineMetrics, type TextLine } from './glyphs';
 
@@ -110,5 +111,5 @@ export async function readLine(
     line,
     readGlyphs,
   );
-  return attachPunctuation(words).map((word) => correctFullStop(word, line));
+  return attachPunctuation(words).map((word) => restoreAccents(correctFullStop(word, line), line));
 }

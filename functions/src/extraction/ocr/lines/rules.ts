@@ -1,10 +1,10 @@
 import { getHeight, getWidth } from '../../geometry';
-import { sortBy } from '../../sequences';
 import type { Box, PageGraphics } from '../../types';
 import {
   connectRuns,
   findComponents,
   getCoverage,
+  sortRuns,
   type Component,
   type PixelRun,
 } from '../image/components';
@@ -113,7 +113,11 @@ function separateComponent(component: Component, letterHeight: number): Partial<
 
   const isStraight = (run: PixelRun): boolean => getLength(run) >= MIN_STRAIGHT_RUN * letterHeight;
   const rowRuns = component.runs.filter(isStraight);
-  const columnRuns = transposeRuns(component.runs, component).filter(isStraight);
+  // A bracket that touches a table is straight too, but shorter than its rules.
+  const minColumnLength = Math.min(MIN_RULE_LENGTH * letterHeight, 0.6 * height);
+  const columnRuns = transposeRuns(component.runs, component).filter(
+    (run) => isStraight(run) && getLength(run) >= minColumnLength,
+  );
   if (getSum([...rowRuns, ...columnRuns].map(getLength)) < MIN_STRAIGHT_SHARE * component.area) {
     return height <= MAX_LETTER_HEIGHT * letterHeight ? { pieces: [component] } : {};
   }
@@ -125,9 +129,7 @@ function separateComponent(component: Component, letterHeight: number): Partial<
       getWidth(piece) >= 0.25 * letterHeight,
   );
   const connectRules = (runs: readonly PixelRun[]): Component[] =>
-    connectRuns(sortBy(runs, (run) => run.y * 2 ** 16 + run.start)).filter(
-      (rule) => getHeight(rule) < letterHeight,
-    );
+    connectRuns(sortRuns(runs)).filter((rule) => getHeight(rule) < letterHeight);
   if (columnRuns.length === 0) return { pieces, freeRules: connectRules(rowRuns) };
   const horizontalRules = connectRules(rowRuns);
   const verticalRules = connectRules(columnRuns).map(({ left, top, right, bottom }) => ({

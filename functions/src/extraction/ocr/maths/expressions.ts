@@ -51,7 +51,8 @@ function findExpressionWords(
     const innerGap = Math.max(0, ...getGaps(word.glyphs));
     const isMisaligned = neighbours.filter(isCore).some((other) => {
       const outerGap = -getOverlapX(word, other);
-      return outerGap < 0.2 * ascent || innerGap > 0.7 * outerGap;
+      const hasSpareGlyph = word.glyphs.length > word.text.length && innerGap > 0.15 * ascent;
+      return hasSpareGlyph || outerGap < 0.2 * ascent || innerGap > 0.7 * outerGap;
     });
     return isCore(word) || isVariable || isMisaligned;
   });

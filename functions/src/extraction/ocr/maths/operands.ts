@@ -1,4 +1,4 @@
-import { getHeight, getWidth } from '../../geometry';
+import { getHeight, getUnion, getWidth } from '../../geometry';
 import {
   createCertainWord,
   getMeanConfidence,
@@ -33,8 +33,10 @@ const WIDTH_SCALES = [1, 1.25, 0.85, 1.5];
 /** A glyph wider than this many ascents may be several characters that touch. */
 const MAX_DIGIT_WIDTH = 0.85;
 const MIN_JOINED_WIDTH = 0.95;
+const MAX_ONE_WIDTH = 0.8;
 /** What Tesseract makes of digits that it sees without context. */
 const DIGIT_LOOKALIKES = /^[\d.,OoIl|SsZzTBg]+$/;
+const SHORT_LETTERS = /^[aemnru]+$/;
 const OPERAND_PATTERN = /^[\p{L}\d.,:;!?()[\]{}/%£$€°'’‘"“”<>]+$/u;
 
 function getSeparatorText(separator: Glyph, { baseline, ascent }: LineMetrics): string {
@@ -63,7 +65,11 @@ function reconcileText(
   metrics: LineMetrics,
 ): string | undefined {
   if (!OPERAND_PATTERN.test(text)) return undefined;
-  if (!/\d/.test(text)) return text;
+  if (!/\d/.test(text)) {
+    // Digits that touch can read as a short letter, such as "111" as "m".
+    const isTall = metrics.baseline - getUnion(glyphs).top > 0.92 * metrics.ascent;
+    return isTall && SHORT_LETTERS.test(text) ? undefined : text;
+  }
   const characters = [...text.replace(/[.,]/g, '')];
   const characterGlyphs = glyphs.filter((glyph) => !separators.has(glyph));
   const readSeparatorCount = text.length - characters.length;
@@ -73,9 +79,11 @@ function reconcileText(
   );
   const isPlainNumber = /^[\d.,]+$/.test(text);
   if (isPlainNumber && characters.length === characterGlyphs.length) {
-    // A digit that floats is a small exponent. One that is too wide has a decimal point joined to it.
+    // A digit that floats is a small exponent. One that is too wide has a point or a second digit joined to it.
     const hasWideGlyph = characterGlyphs.some(
-      (glyph) => getWidth(glyph) > MIN_JOINED_WIDTH * metrics.ascent,
+      (glyph, index) =>
+        getWidth(glyph) >
+        (characters[index] === '1' ? MAX_ONE_WIDTH : MIN_JOINED_WIDTH) * metrics.ascent,
     );
     if (hasRaisedGlyph || (hasWideGlyph && readSeparatorCount <= separators.size)) return undefined;
   }

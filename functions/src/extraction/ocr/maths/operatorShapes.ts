@@ -1,6 +1,7 @@
 import { getCentreX, getCentreY, getHeight, getWidth } from '../../geometry';
 import { getMedian } from '../../sequences';
 import type { Box } from '../../types';
+import type { Point } from '../geometry/points';
 import { sampleImage, type RawGreyImage } from '../image/greyImage';
 import { findMinimum, getSum } from '../statistics';
 
@@ -34,8 +35,8 @@ function createSampler(ink: RawGreyImage, glyph: Box, centreX: number, centreY: 
   return (x, y) => sampleImage(ink, centreX + x * radius, centreY + y * radius);
 }
 
-/** Returns a sampler centred on the darkest row of `glyph` and on the darkest column beside that row. */
-function centreOnBar(ink: RawGreyImage, glyph: Box): Sampler {
+/** Returns the point where the darkest row of `glyph` meets the darkest column near its middle. */
+function findCrossing(ink: RawGreyImage, glyph: Box): Point {
   const rowY = findMinimum(getSteps(glyph.top, glyph.bottom, 33), (y) => {
     const sample = createSampler(ink, glyph, getCentreX(glyph), y);
     return -getSum([-0.7, -0.5, 0.5, 0.7].flatMap((x) => [sample(x, -0.08), sample(x, 0.08)]));
@@ -47,7 +48,7 @@ function centreOnBar(ink: RawGreyImage, glyph: Box): Sampler {
       return -getSum([-0.7, -0.5, 0.5, 0.7].flatMap((y) => [sample(-0.08, y), sample(0.08, y)]));
     },
   )!;
-  return createSampler(ink, glyph, columnX, rowY);
+  return { x: columnX, y: rowY };
 }
 
 function isEqualsSign(ink: RawGreyImage, glyph: Box): boolean {
@@ -84,7 +85,8 @@ function isMultiplicationSign(ink: RawGreyImage, glyph: Box): boolean {
 
 /** Tells "-", "+" and "÷" apart. It looks outside the box, since a faint dot may have been lost. */
 function classifyBar(ink: RawGreyImage, glyph: Box): OperatorShape | undefined {
-  const sample = centreOnBar(ink, glyph);
+  const centre = findCrossing(ink, glyph);
+  const sample = createSampler(ink, glyph, centre.x, centre.y);
   const barLevels = getSteps(-0.45, 0.45, 7).map((x) => sample(x, 0));
   const barLevel = getMedian(barLevels);
   if (Math.min(...barLevels) < 0.55 * barLevel) return undefined;
@@ -115,7 +117,12 @@ function classifyBar(ink: RawGreyImage, glyph: Box): OperatorShape | undefined {
       (distance) => sumArms((y, x) => sample(x, y), distance) / sumArms(sample, distance),
     ),
   );
-  if (stemRatio >= MIN_PLUS_STEM_RATIO) return '+';
+  if (stemRatio >= MIN_PLUS_STEM_RATIO) {
+    // A thin "4" is a cross as well, but its bar is low.
+    const isCentred =
+      Math.abs(centre.y - getCentreY(glyph)) <= Math.max(1, 0.09 * getHeight(glyph));
+    return isCentred ? '+' : undefined;
+  }
   return stemRatio <= MAX_DIVISION_STEM_RATIO ? '÷' : 'ambiguous';
 }
 

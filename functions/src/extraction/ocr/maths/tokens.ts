@@ -39,6 +39,12 @@ function isSpaceBefore(
   // A decimal point is centred between its digits; the point of "1. 5 + 3" is not.
   if (roles.get(glyphs[index - 1]!) === 'separator')
     return getGapBefore(index) > Math.max(0.3, getGapBefore(index - 1) + 0.22);
+  // A dash that is evenly spaced has a space on both sides or on neither.
+  const dashIndex = [index, index - 1].find((candidate) => roles.get(glyphs[candidate]!) === '-');
+  if (dashIndex !== undefined && dashIndex > 0 && dashIndex < glyphs.length - 1) {
+    const [before, after] = [getGapBefore(dashIndex), getGapBefore(dashIndex + 1)];
+    if (Math.abs(before - after) < 0.2) return (before + after) / 2 > 0.7 * MIN_SPACE_WIDTH;
+  }
   return getGapBefore(index) > MIN_SPACE_WIDTH;
 }
 

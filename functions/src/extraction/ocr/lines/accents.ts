@@ -1,0 +1,103 @@
+import { getCentreX, getCentreY, getHeight, getOverlapY, getWidth } from '../../geometry';
+import { sortBy } from '../../sequences';
+import {
+  connectRuns,
+  getCoverage,
+  mergeComponents,
+  sortRuns,
+  type Component,
+} from '../image/components';
+import { getSum } from '../statistics';
+import type { LineWord } from './glyphReader';
+import type { Glyph, LineMetrics } from './glyphs';
+
+const COMBINING_MARKS = {
+  acute: '\u0301',
+  grave: '\u0300',
+  circumflex: '\u0302',
+  tilde: '\u0303',
+  macron: '\u0304',
+  diaeresis: '\u0308',
+} as const;
+
+type Accent = keyof typeof COMBINING_MARKS;
+
+/** Lengths in ascents. Anything narrower is the dot of an "i" or a speck. */
+const MIN_ACCENT_WIDTH = 0.17;
+const MAX_ACCENT_HEIGHT = 0.36;
+/** The correlation of x and y over the pixels of an acute or grave accent. */
+const MIN_SLANT = 0.38;
+
+/** Returns the correlation of x and y over the pixels of `mark`: negative when it rises to the right. */
+function measureSlant({ runs, area }: Component): number {
+  const pixels = runs.flatMap(({ y, start, end }) =>
+    Array.from({ length: end - start }, (_, offset) => ({ x: start + offset, y })),
+  );
+  const [meanX, meanY] = [
+    getSum(pixels.map(({ x }) => x)) / area,
+    getSum(pixels.map(({ y }) => y)) / area,
+  ];
+  const covariance = getSum(pixels.map(({ x, y }) => (x - meanX) * (y - meanY)));
+  const variances =
+    getSum(pixels.map(({ x }) => (x - meanX) ** 2)) *
+    getSum(pixels.map(({ y }) => (y - meanY) ** 2));
+  return covariance / Math.sqrt(Math.max(1, variances));
+}
+
+function isCircumflex(mark: Component): boolean {
+  const quarter = getWidth(mark) / 4;
+  const upperHalf = { ...mark, bottom: getCentreY(mark) };
+  const sideCoverage = Math.max(
+    getCoverage(mark, { ...upperHalf, right: mark.left + quarter }),
+    getCoverage(mark, { ...upperHalf, left: mark.right - quarter }),
+  );
+  const underside = {
+    left: getCentreX(mark) - 1,
+    right: getCentreX(mark) + 1,
+    top: mark.bottom - 1,
+    bottom: mark.bottom,
+  };
+  return sideCoverage < 0.35 && getCoverage(mark, underside) < 0.5;
+}
+
+function findAccent(
+  letter: string,
+  glyph: Glyph,
+  { baseline, ascent }: LineMetrics,
+): Accent | undefined {
+  const parts = sortBy(connectRuns(sortRuns(glyph.runs)), ({ area }) => -area);
+  const body = parts[0]!;
+  const marks = parts.filter(
+    (part) =>
+      part.bottom <= body.top &&
+      getHeight(part) < MAX_ACCENT_HEIGHT * ascent &&
+      part.area >= 0.008 * ascent ** 2,
+  );
+  if (marks.length === 0 || baseline - body.top < 0.5 * ascent) return undefined;
+  const mark = mergeComponents(marks);
+  if (getWidth(mark) < MIN_ACCENT_WIDTH * ascent) return undefined;
+  if (letter === 'n') return getWidth(mark) > 0.6 * getWidth(body) ? 'tilde' : undefined;
+  if (marks.length > 1)
+    return marks.length === 2 && getOverlapY(marks[0]!, marks[1]!) > 0 ? 'diaeresis' : undefined;
+  if (getWidth(mark) > 2.4 * getHeight(mark) && getCoverage(mark) > 0.75) return 'macron';
+  const slant = measureSlant(mark);
+  if (Math.abs(slant) >= MIN_SLANT) return slant < 0 ? 'acute' : 'grave';
+  return isCircumflex(mark) ? 'circumflex' : undefined;
+}
+
+/**
+ * Adds the accents that stand above the letters of `word`. Tesseract's English model knows only "é".
+ * A word whose letters touch is returned as it is.
+ */
+export function restoreAccents(word: LineWord, metrics: LineMetrics): LineWord {
+  const characters = [...word.text];
+  if (characters.length !== word.glyphs.length) return word;
+  const accented = characters.map((character, index) => {
+    const letter = character.replace('é', 'e');
+    const accent = /[aeioun]/i.test(letter)
+      ? findAccent(letter.toLowerCase(), word.glyphs[index]!, metrics)
+      : undefined;
+    return accent ? (letter + COMBINING_MARKS[accent]).normalize('NFC') : character;
+  });
+  return { ...word, text: accented.join('') };
+}
