@@ -68,7 +68,10 @@ function findContinuation(word: WordDraft, glyph: Glyph): Script | null {
   // A bracket around a fraction is tall, and so is the exponent's position.
   const maxRise = isSmaller && /[)\]]/.test(base.text) ? 1.3 : 0.75;
   const isRaised = rise > (isSmaller ? 0.15 : 0.25) && rise < maxRise && sizeRatio < 1.05;
-  if (isRaised && (gap <= MAX_SCRIPT_GAP || /\d/.test(base.text))) return 'superscript';
+  const isAttached = isSmaller
+    ? gap <= MAX_SCRIPT_GAP || /\d/.test(base.text)
+    : gap <= MAX_TOUCHING_GAP;
+  if (isRaised && isAttached) return 'superscript';
   if (glyph.precedingSpace === 'explicit') return null;
   if (isSmaller && rise < -0.06 && rise > -0.4 && gap <= MAX_SCRIPT_GAP) return 'subscript';
   if (Math.abs(rise) > 0.25 || sizeRatio < 0.55) return null;

@@ -54,22 +54,26 @@ function isUnderline(rule: Box, wordsAbove: PositionedWord[], fontSize: number):
   return getWidth(rule) - getWidth(getUnion(wordsAbove)) < 2 * MAX_UNDERLINE_OVERHANG * fontSize;
 }
 
-/** Returns an answer word for each empty box that stands in a sum, as in "3 × ☐ = 12". */
+/** Returns an answer word for each empty box that stands in a sum, as in "3 × ☐ = 12" or "5 ☐ 8". */
 function findAnswerBoxes(
   words: readonly PositionedWord[],
   panels: readonly Box[],
 ): PositionedWord[] {
   const operators = words.filter((word) => isOperator(word.text) || word.text.endsWith('='));
+  const numbers = words.filter((word) => /^\d[\d,./]*$/.test(word.text));
   const answers: PositionedWord[] = [];
   for (const panel of panels) {
-    const operator = operators.find(
+    const isComparison =
+      numbers.filter((word) => isBeside(word, panel) && getOverlapY(word, panel) > 0).length === 2;
+    const operator = (isComparison ? numbers : operators).find(
       (word) =>
         isBeside(word, panel) &&
         getOverlapY(word, panel) > 0.6 * word.fontSize &&
         getHeight(panel) < MAX_ANSWER_BOX_HEIGHT * word.fontSize &&
         getWidth(panel) < MAX_ANSWER_BOX_WIDTH * word.fontSize,
     );
-    const holdsWord = (word: PositionedWord): boolean => containsCentre(panel, word);
+    const holdsWord = (word: PositionedWord): boolean =>
+      containsCentre(panel, word) || (word.text.includes(ANSWER_LINE) && touchesAny(word, [panel]));
     if (operator && !words.some(holdsWord) && !answers.some(holdsWord)) {
       answers.push(createAnswerWord(panel, operator));
     }

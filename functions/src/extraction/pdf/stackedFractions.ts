@@ -17,6 +17,7 @@ import type { Glyph } from './readGlyphs';
 /** Distances are multiples of the font size. */
 const MAX_BAR_WIDTH = 10;
 const MAX_BAR_OVERHANG = 1.6;
+const MAX_BLANK_OVERHANG = 3;
 const MAX_CENTRE_OFFSET = 0.4;
 /** The bar lies this far above the baseline of the surrounding text. */
 const BAR_HEIGHT = 0.28;
@@ -67,7 +68,7 @@ function isCentredTerm(term: Glyph[], bar: Box, nearbyGlyphs: Glyph[]): boolean 
   );
   return (
     !continuesPastBar &&
-    !/\p{L}{3}|^[+×x÷=].|=/u.test(text) &&
+    !/\p{L}{3}|^[+×÷].|^x\d{2}|=/u.test(text) &&
     /[\p{L}\p{N}?]/u.test(text) &&
     Math.abs(getCentreX(box) - getCentreX(bar)) <= MAX_CENTRE_OFFSET * first.fontSize
   );
@@ -78,16 +79,17 @@ function isColumnSumLine(numerator: Glyph[], bar: Box, nearbyGlyphs: Glyph[]): b
   const digitsAbove = selectTerm(nearbyGlyphs, bar, -2, -1.1).some((glyph) =>
     /\d/.test(glyph.text),
   );
-  const hasOperator = nearbyGlyphs.some(
-    (glyph) =>
-      /[+−–×x-]/.test(glyph.text) &&
-      Math.abs(glyph.baseline - (numerator[0]?.baseline ?? 0)) < 0.1 * glyph.fontSize,
+  const row = nearbyGlyphs.filter(
+    (glyph) => Math.abs(glyph.baseline - (numerator[0]?.baseline ?? 0)) < 0.1 * glyph.fontSize,
   );
-  return digitsAbove && hasOperator;
+  const text = sortBy(row, (glyph) => glyph.left)
+    .map((glyph) => glyph.text)
+    .join('');
+  return digitsAbove && /^[+−–×x-][\d,.]+$/.test(text);
 }
 
 /** Returns the glyphs above and below `bar` when it is a fraction bar. One side may be left blank. */
-function findTerms(bar: Box, nearbyGlyphs: Glyph[]): [Glyph[], Glyph[]] | null {
+function findTerms(bar: Box, nearbyGlyphs: Glyph[], isBorder: boolean): [Glyph[], Glyph[]] | null {
   const numerator = selectTerm(nearbyGlyphs, bar, -0.95, 0.05);
   const denominator = selectTerm(nearbyGlyphs, bar, 0.55, 1.5);
   const terms = [numerator, denominator].filter((term) => term.length > 0);
@@ -96,11 +98,16 @@ function findTerms(bar: Box, nearbyGlyphs: Glyph[]): [Glyph[], Glyph[]] | null {
   const glyphs = terms.flat();
   const overhang =
     (getWidth(bar) - getWidth(getUnion(glyphs))) / getMedian(glyphs.map((glyph) => glyph.fontSize));
-  if (overhang > MAX_BAR_OVERHANG || isColumnSumLine(numerator, bar, nearbyGlyphs)) return null;
+  if (terms.length === 2) {
+    const isFraction =
+      !isBorder && overhang <= MAX_BAR_OVERHANG && !isColumnSumLine(numerator, bar, nearbyGlyphs);
+    return isFraction ? [numerator, denominator] : null;
+  }
+  // The bar of a blank term may also be the border of its answer box.
   const isBesideEquals = nearbyGlyphs.some(
-    (glyph) => glyph.text === '=' && Math.abs(getDrop(glyph, bar) - BAR_HEIGHT) < 0.15,
+    (glyph) => glyph.text === '=' && Math.abs(getDrop(glyph, bar) - BAR_HEIGHT) < 0.35,
   );
-  return terms.length === 2 || isBesideEquals ? [numerator, denominator] : null;
+  return isBesideEquals && overhang <= MAX_BLANK_OVERHANG ? [numerator, denominator] : null;
 }
 
 function createFractionWord(
@@ -141,16 +148,18 @@ export function extractStackedFractions(glyphs: Glyph[], graphics: PageGraphics)
   const fractions: PositionedWord[] = [];
 
   for (const bar of sortBy(graphics.horizontalRules, getWidth)) {
-    if (getWidth(bar) > MAX_BAR_WIDTH * bodySize || touchesAny(bar, graphics.verticalRules))
-      continue;
+    if (getWidth(bar) > MAX_BAR_WIDTH * bodySize) continue;
+    const isBorder = touchesAny(bar, graphics.verticalRules);
     const nearbyGlyphs = glyphs.filter(
       (glyph) =>
         Math.abs(getDrop(glyph, bar)) < 2.4 &&
         getOverlapX(glyph, bar) > -1.5 * glyph.fontSize &&
         isUnused(glyph),
     );
-    const complexTerms = findComplexTerms(bar, nearbyGlyphs, fractions.filter(isUnused));
-    const terms = complexTerms.length > 0 ? null : findTerms(bar, nearbyGlyphs);
+    const complexTerms = isBorder
+      ? []
+      : findComplexTerms(bar, nearbyGlyphs, fractions.filter(isUnused));
+    const terms = complexTerms.length > 0 ? null : findTerms(bar, nearbyGlyphs, isBorder);
     const parts = terms?.flat() ?? complexTerms;
     if (parts.length === 0) continue;
     for (const part of [bar, ...parts]) usedParts.add(part);

@@ -46,6 +46,32 @@ describe('notation', () => {
     expect(text).toBe('1/2 = ____/8');
   });
 
+  it('reads an answer box above a denominator as one fraction', async () => {
+    const text = await extractText((canvas) => {
+      const x = canvas.write(' = ', drawFraction(canvas, 50, 500, '1', '2'), 500);
+      canvas.page.drawRectangle({ x, y: 503.4, width: 20, height: 15, borderWidth: 0.6 });
+      canvas.write('6', x + 7, 492);
+    });
+    expect(text).toBe('1/2 = ____/6');
+  });
+
+  it('reads an empty box between two fractions as a blank', async () => {
+    const text = await extractText((canvas) => {
+      drawFraction(canvas, 50, 500, '1', '2');
+      canvas.page.drawRectangle({ x: 62, y: 495, width: 20, height: 16, borderWidth: 0.6 });
+      drawFraction(canvas, 87, 500, '3', '4');
+    });
+    expect(text).toBe('1/2 ____ 3/4');
+  });
+
+  it('reads the letter x as a numerator below a line of digits', async () => {
+    const text = await extractText((canvas) => {
+      canvas.write('3 + 4 = 7', 50, 517);
+      canvas.write(' = 2', drawFraction(canvas, 50, 500, 'x', '5'), 500);
+    });
+    expect(text).toBe('3 + 4 = 7\nx/5 = 2');
+  });
+
   it('marks a fraction of fractions as unknown', async () => {
     const text = await extractText((canvas) => {
       canvas.write('Simplify', 50, 500);
