@@ -8,15 +8,12 @@ export const QUEUE_LIMITS = {
   maxItemCount: 1000,
   /** The rules allow 20 document lookups a batch, and each write needs one. */
   batchSize: 20,
-  /** An item is discarded when this many syncs have been refused it. */
-  maxRefusalCount: 10,
 } as const;
-
-const itemSchema = z.object({ id: z.string(), refusalCount: z.int() });
 
 /** A document that awaits the server's acknowledgement. Times are epoch milliseconds. */
 export const queueItemSchema = z.discriminatedUnion('type', [
-  itemSchema.extend({
+  z.object({
+    id: z.string(),
     type: z.literal('round'),
     fields: z.object({
       subjectId: z.string(),
@@ -27,7 +24,8 @@ export const queueItemSchema = z.discriminatedUnion('type', [
       flaggedQuestionIds: z.array(z.string()),
     }),
   }),
-  itemSchema.extend({
+  z.object({
+    id: z.string(),
     type: z.literal('attempt'),
     fields: z.object({
       subjectId: z.string(),
@@ -57,10 +55,7 @@ export function enqueueRound(queue: readonly QueueItem[], round: RoundState): Qu
     questionCount: round.plannedQuestionIds.length,
     flaggedQuestionIds,
   };
-  return [
-    ...queue.filter((item) => item.id !== id),
-    { type: 'round', id, refusalCount: 0, fields },
-  ];
+  return [...queue.filter((item) => item.id !== id), { type: 'round', id, fields }];
 }
 
 /** Returns `queue` with the answer to the last step of `round`. */
@@ -86,41 +81,25 @@ export function enqueueAttempt(
     isComeback: isComeback(step),
     reportedAt,
   };
-  return [...queue, { type: 'attempt', id, refusalCount: 0, fields }];
+  return [...queue, { type: 'attempt', id, fields }];
 }
 
 export type WriteResult = 'accepted' | 'refused';
 
 /**
- * Returns `queue` after the server's `result` for `sentItems`. Items are compared by identity, so a
- * round that changed while it was being sent stays queued.
- */
-export function applyWriteResult(
-  queue: readonly QueueItem[],
-  sentItems: readonly QueueItem[],
-  result: WriteResult,
-): QueueItem[] {
-  return queue.flatMap((item) => {
-    if (!sentItems.includes(item)) return item;
-    const refusalCount = item.refusalCount + 1;
-    const isSettled = result === 'accepted' || refusalCount >= QUEUE_LIMITS.maxRefusalCount;
-    return isSettled ? [] : { ...item, refusalCount };
-  });
-}
-
-/**
- * Writes `items` in batches, and a refused batch item by item. Rejects as soon as `writeBatch`
- * does, which means that the outcome of that batch is unknown.
+ * Writes `items` in batches, and a refused batch item by item, so that a refused item holds up no
+ * other. Rejects as soon as `writeBatch` does, which means that the batch's outcome is unknown.
  */
 export async function sendQueueItems(
   items: readonly QueueItem[],
   writeBatch: (batch: readonly QueueItem[]) => Promise<WriteResult>,
-  onResult: (batch: readonly QueueItem[], result: WriteResult) => void,
+  onAccepted: (batch: readonly QueueItem[]) => void,
 ): Promise<void> {
   for (let startIndex = 0; startIndex < items.length; startIndex += QUEUE_LIMITS.batchSize) {
     const batch = items.slice(startIndex, startIndex + QUEUE_LIMITS.batchSize);
-    const result = await writeBatch(batch);
-    if (result === 'accepted' || batch.length === 1) onResult(batch, result);
-    else for (const item of batch) onResult([item], await writeBatch([item]));
+    if ((await writeBatch(batch)) === 'accepted') onAccepted(batch);
+    else if (batch.length > 1) {
+      for (const item of batch) await sendQueueItems([item], writeBatch, onAccepted);
+    }
   }
 }

@@ -55,9 +55,8 @@ export function mergeHistory(
   const entries = new Map(Object.entries(history));
   for (const { questionId, lastSeenAt, wasLastAttemptCorrect } of summaries) {
     const localSeenAt = entries.get(questionId)?.[0] ?? -Infinity;
-    if (lastSeenAt === null) entries.delete(questionId);
-    else if (localSeenAt <= lastSeenAt || localSeenAt > syncedAt + CLOCK_TOLERANCE_MS) {
-      entries.set(questionId, [lastSeenAt, wasLastAttemptCorrect === true]);
+    if (localSeenAt <= lastSeenAt || localSeenAt > syncedAt + CLOCK_TOLERANCE_MS) {
+      entries.set(questionId, [lastSeenAt, wasLastAttemptCorrect]);
     }
   }
   const newestFirst = [...entries].sort((left, right) => right[1][0] - left[1][0]);

@@ -1,6 +1,6 @@
 import { formatQrPayload } from '@pagesprout/domain/device';
 import { revokeDevice } from '@pagesprout/functions/pairing/devices';
-import { test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { admin } from '../../dev/testing/admin';
 import { createTestOffer, createUnknownSecret, redeemTestCode } from '../../dev/testing/pairing';
@@ -77,8 +77,12 @@ test('pairing and playing', async ({ page, context }) => {
   await getByText(page, 'Code expired').waitFor();
   await captureScreen(page, 'childMode-pair-expired');
 
-  await context.route('**/pairing-syncDevice', (route) => route.abort());
+  const heldRoutes = [];
+  await context.route('**/pairing-syncDevice', (route) => heldRoutes.push(route));
   await typePairingCode(page, (await createTestOffer(child)).code);
+  await expect.poll(() => heldRoutes.length).toBe(1);
+  await captureScreen(page, 'childMode-home-loading');
+  await heldRoutes[0].abort();
   await getByText(page, "Your questions can't get through").waitFor();
   await captureScreen(page, 'childMode-home-error');
   await context.unrouteAll();

@@ -1,6 +1,8 @@
 import { getChildPath } from '@pagesprout/domain/paths';
 import { revokeDevice } from '@pagesprout/functions/pairing/devices';
 import { screen, waitFor, within } from '@testing-library/react-native';
+import { signInWithCustomToken } from 'firebase/auth';
+import { BackHandler } from 'react-native';
 
 import { admin } from '../../dev/testing/admin';
 import {
@@ -21,7 +23,7 @@ import {
   typeCode,
 } from './helpers/childMode';
 import { fillField, openChildTab, pressButton, pressTestId } from './helpers/interactions';
-import { launchParentPhone } from './helpers/testPhone';
+import { createTestPhone, launchParentPhone } from './helpers/testPhone';
 
 const MINUTE_MS = 60_000;
 
@@ -142,6 +144,16 @@ describe('Pair', () => {
 });
 
 describe('Leaving child mode', () => {
+  it('is not possible with the back button', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await launchChildPhone(await createChild());
+
+    const [, handleBackPress] = addListener.mock.lastCall;
+
+    expect(handleBackPress()).toBe(false);
+    expect(screen.getByText('Hi, Mia!')).toBeOnTheScreen();
+  });
+
   it('refuses a wrong password and offers a reset', async () => {
     await launchChildPhone(await createChild());
 
@@ -212,6 +224,20 @@ describe("The parent's phone", () => {
     await redeemTestCode({ code });
 
     expect(await screen.findByText('Test tablet is paired')).toBeOnTheScreen();
+  });
+
+  it.each(['devices-pair', 'play-here'])('asks for a missing password at %s', async (testId) => {
+    const { familyId } = await createChild();
+    const claims = { role: 'parent', familyId };
+    const phone = createTestPhone();
+    const { auth } = phone.services.getFirebaseClient('parent');
+    await signInWithCustomToken(auth, await admin.auth.createCustomToken(familyId, claims));
+    await phone.launch();
+    await openChildTab('Mia', 'devices');
+
+    await pressTestId(testId);
+
+    expect(await screen.findByTestId('set-password-sheet')).toBeOnTheScreen();
   });
 
   it('"Play here" signs the parent out, and the password restores the session', async () => {

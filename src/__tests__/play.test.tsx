@@ -112,6 +112,7 @@ describe('Round', () => {
 
     await phone.setOffline(false);
     await waitFor(async () => expect(await listChildEntities(child, 'attempts')).toHaveLength(6));
+    expect(screen.getByTestId('child-home-subject')).not.toHaveTextContent(/new question/);
     await phone.quit();
     await launchParentPhone(child);
     await openChildTab('Mia', 'progress');

@@ -96,16 +96,15 @@ export type SyncedSubject = z.infer<typeof syncedSubjectSchema>;
 
 export interface SyncedSummary {
   questionId: string;
-  /** Null when no attempt counts any longer. */
-  lastSeenAt: number | null;
-  wasLastAttemptCorrect: boolean | null;
+  lastSeenAt: number;
+  wasLastAttemptCorrect: boolean;
 }
 
 export interface DeviceSync {
   child: ChildProfile;
   timeZone: string;
   subjects: SyncedSubject[];
-  /** The question summaries that changed since the request's `cursor`. */
+  /** The summaries of seen questions that changed since the request's `cursor`. */
   summaries: SyncedSummary[];
   /** The recent days on which the child started a round, on any device. */
   playedDayKeys: string[];

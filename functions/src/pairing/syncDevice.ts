@@ -80,11 +80,12 @@ async function readChangedSummaries(
     .orderBy('updatedAt', 'desc')
     .limit(CACHE_LIMITS.maxHistoryCount)
     .get();
-  return readEntities<QuestionSummary>(snapshot).map((summary) => ({
-    questionId: summary.id,
-    lastSeenAt: summary.lastSeenAt?.getTime() ?? null,
-    wasLastAttemptCorrect: summary.wasLastAttemptCorrect,
-  }));
+  return readEntities<QuestionSummary>(snapshot).flatMap(
+    ({ id, lastSeenAt, wasLastAttemptCorrect }) =>
+      lastSeenAt === null || wasLastAttemptCorrect === null
+        ? []
+        : { questionId: id, lastSeenAt: lastSeenAt.getTime(), wasLastAttemptCorrect },
+  );
 }
 
 async function readPlayedDayKeys(

@@ -65,8 +65,15 @@ export function Keypad({ isDisabled, onDigit, onDelete }: KeypadProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  keypad: { flexGrow: 1, alignSelf: 'center', width: '100%', maxWidth: 340, gap: SPACING.sm },
-  row: { flexGrow: 1, flexDirection: 'row', minHeight: 46, maxHeight: 64, gap: SPACING.md },
+  keypad: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 340,
+    gap: SPACING.sm,
+  },
+  row: { flexGrow: 1, flexDirection: 'row', minHeight: 46, maxHeight: 68, gap: SPACING.md },
   cell: { flex: 1 },
   centered: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -3,15 +3,19 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CARD_GAP, MAX_CONTENT_WIDTH, SCREEN_PADDING } from '../../config/layout';
 
-const MIN_TILE_WIDTH = 140;
+const MIN_TILE_WIDTH = 160;
 const MAX_COLUMN_COUNT = 3;
 
-/** Lays out tiles in as many columns as the screen's width and the text size allow. */
-export function TileGrid({ children }: { children: ReactNode }): ReactElement {
+/** Returns as many columns as the screen's width and the text size allow. */
+export function useTileColumnCount(): number {
   const { width, fontScale } = useWindowDimensions();
   const contentWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * SCREEN_PADDING;
   const fittingCount = Math.floor(contentWidth / (MIN_TILE_WIDTH * fontScale));
-  const columnCount = Math.max(1, Math.min(MAX_COLUMN_COUNT, fittingCount));
+  return Math.max(1, Math.min(MAX_COLUMN_COUNT, fittingCount));
+}
+
+export function TileGrid({ children }: { children: ReactNode }): ReactElement {
+  const columnCount = useTileColumnCount();
   return (
     <View style={styles.grid}>
       {Children.map(children, (tile) => (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { BRAND_COLORS } from '../../config/colors';
@@ -25,6 +25,7 @@ interface AnswerOptionProps {
   isCompact: boolean;
   isDisabled: boolean;
   onPress: () => void;
+  onLayout?: ViewProps['onLayout'];
 }
 
 export function AnswerOption({
@@ -34,6 +35,7 @@ export function AnswerOption({
   isCompact,
   isDisabled,
   onPress,
+  onLayout,
 }: AnswerOptionProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
@@ -46,6 +48,7 @@ export function AnswerOption({
       aria-label={t(`play.round.option.${state}`, { letter, text })}
       disabled={isDisabled}
       onPress={onPress}
+      onLayout={onLayout}
       faceStyle={styles.face}
       testID="round-option"
     >

@@ -23,6 +23,8 @@ import { Icon, type IconName } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 
+const MAX_LARGE_TEXT_LENGTH = 160;
+
 function getPraise(round: RoundState, step: RoundStep, playStyle: PlayStyle): string {
   if (isComeback(step)) return i18n.t(`play.round.comebackPraise.${playStyle}`);
   const phrases = i18n.t(`play.round.praise.${playStyle}`, { returnObjects: true });
@@ -109,7 +111,11 @@ export function FeedbackPanel({
       {(!isRight || isFlagged) && (
         <ScrollView persistentScrollbar contentContainerStyle={styles.details}>
           {isFlagged && <Footnote icon="flag" text={t('play.round.flagged')} />}
-          {!isRight && <Text variant="bodyLarge">{explanation || answerText}</Text>}
+          {!isRight && (
+            <Text variant={explanation.length > MAX_LARGE_TEXT_LENGTH ? 'body' : 'bodyLarge'}>
+              {explanation || answerText}
+            </Text>
+          )}
           {getStepsWithComeback(round).includes(step) && (
             <Footnote icon="refresh" text={t('play.round.comebackPromise')} />
           )}
@@ -127,7 +133,7 @@ export function FeedbackPanel({
 
 const styles = StyleSheet.create({
   panel: {
-    maxHeight: '60%',
+    maxHeight: '58%',
     gap: SPACING.sm,
     paddingTop: SPACING.md,
     paddingHorizontal: SCREEN_PADDING,

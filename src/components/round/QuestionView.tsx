@@ -1,16 +1,17 @@
 import { isAnswered, type RoundStep } from '@pagesprout/domain/roundState';
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import Animated, { FadeInRight } from 'react-native-reanimated';
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import { type LayoutChangeEvent, ScrollView, StyleSheet } from 'react-native';
+import Animated, { FadeInRight, useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CARD_GAP, MOTION_DURATION_MS, SPACING } from '../../config/layout';
+import { CARD_GAP, MOTION_DURATION_MS, SCREEN_PADDING, SPACING } from '../../config/layout';
 import { useIsSettled } from '../../hooks/childMode/useIsSettled';
 import { getOptionLetter } from '../../hooks/childMode/useReadAloud';
 import { Text } from '../Text';
 import { AnswerOption, type OptionState } from './AnswerOption';
 
 /** Longer text is set in smaller type, so that the options stay in view. */
-const MAX_LARGE_STEM_LENGTH = 120;
+const MAX_LARGE_STEM_LENGTH = 140;
 const MAX_LARGE_OPTION_LENGTH = 50;
 
 function getOptionState(step: RoundStep, optionIndex: number): OptionState {
@@ -21,40 +22,69 @@ function getOptionState(step: RoundStep, optionIndex: number): OptionState {
 
 interface QuestionViewProps {
   step: RoundStep;
+  /** Above the stem. */
+  toolbar: ReactNode;
   /** Receives the index of the stored option. */
   onAnswer: (chosenIndex: number) => void;
 }
 
-export function QuestionView({ step, onAnswer }: QuestionViewProps): ReactElement {
+export function QuestionView({ step, toolbar, onAnswer }: QuestionViewProps): ReactElement {
   const isSettled = useIsSettled();
-  const { stem, options } = step.question;
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const correctOptionBottomRef = useRef(0);
+  const { stem, options, correctIndex } = step.question;
   const isCompact = options.some((option) => option.length > MAX_LARGE_OPTION_LENGTH);
+  const paddingBottom = SCREEN_PADDING + (isAnswered(step) ? 0 : insets.bottom);
+
+  function recordCorrectOption({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    correctOptionBottomRef.current = layout.y + layout.height;
+  }
+
+  /** The feedback panel shortens the view, which must not hide the right answer. */
+  function revealCorrectOption({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (!isAnswered(step)) return;
+    const y = Math.max(0, correctOptionBottomRef.current + SPACING.sm - layout.height);
+    scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
+  }
+
   return (
     <Animated.View entering={FadeInRight.duration(MOTION_DURATION_MS.medium)} style={styles.view}>
-      <Text
-        variant={stem.length > MAX_LARGE_STEM_LENGTH ? 'heading' : 'title'}
-        role="heading"
-        style={styles.stem}
-        testID="round-stem"
+      <ScrollView
+        ref={scrollViewRef}
+        onLayout={revealCorrectOption}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
       >
-        {stem}
-      </Text>
-      {step.optionOrder.map((optionIndex, displayIndex) => (
-        <AnswerOption
-          key={optionIndex}
-          letter={getOptionLetter(displayIndex)}
-          text={options[optionIndex] ?? ''}
-          state={getOptionState(step, optionIndex)}
-          isCompact={isCompact}
-          isDisabled={!isSettled || isAnswered(step)}
-          onPress={() => onAnswer(optionIndex)}
-        />
-      ))}
+        {toolbar}
+        <Text
+          variant={stem.length > MAX_LARGE_STEM_LENGTH ? 'subheading' : 'title'}
+          weight="bold"
+          role="heading"
+          style={styles.stem}
+          testID="round-stem"
+        >
+          {stem}
+        </Text>
+        {step.optionOrder.map((optionIndex, displayIndex) => (
+          <AnswerOption
+            key={optionIndex}
+            letter={getOptionLetter(displayIndex)}
+            text={options[optionIndex] ?? ''}
+            state={getOptionState(step, optionIndex)}
+            isCompact={isCompact}
+            isDisabled={!isSettled || isAnswered(step)}
+            onPress={() => onAnswer(optionIndex)}
+            onLayout={optionIndex === correctIndex ? recordCorrectOption : undefined}
+          />
+        ))}
+      </ScrollView>
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  view: { gap: CARD_GAP },
+  view: { flex: 1 },
+  content: { gap: CARD_GAP, paddingHorizontal: SCREEN_PADDING, paddingTop: SPACING.xs },
   stem: { marginBottom: SPACING.sm },
 });

@@ -1,9 +1,4 @@
-import {
-  getBaseSteps,
-  getStepsWithComeback,
-  isComeback,
-  type RoundState,
-} from '@pagesprout/domain/roundState';
+import { getStepsWithComeback, isComeback, type RoundState } from '@pagesprout/domain/roundState';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,14 +14,14 @@ interface RoundHeaderProps {
   onClose: () => void;
 }
 
-/** One segment for each base question, and then for each comeback. */
+/** One segment for each base question. The comebacks' segments are added when the first shows. */
 export function RoundHeader({ round, onClose }: RoundHeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const comebackPosition = round.steps.filter(isComeback).length;
-  const isInComebacks = comebackPosition > 0;
-  const position = isInComebacks ? comebackPosition : getBaseSteps(round).length;
-  const total = (isInComebacks ? getStepsWithComeback(round) : round.plannedQuestionIds).length;
+  const baseCount = round.plannedQuestionIds.length;
+  const comebackCount = round.steps.some(isComeback) ? getStepsWithComeback(round).length : 0;
+  const position = round.steps.length;
+  const total = baseCount + comebackCount;
 
   return (
     <View style={styles.header}>
@@ -43,7 +38,7 @@ export function RoundHeader({ round, onClose }: RoundHeaderProps): ReactElement 
             {index < position && (
               <Animated.View
                 entering={StretchInX.duration(MOTION_DURATION_MS.medium)}
-                style={[styles.fill, isInComebacks && styles.comebackFill]}
+                style={[styles.fill, index >= baseCount && styles.comebackFill]}
               />
             )}
           </View>

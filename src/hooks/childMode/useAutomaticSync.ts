@@ -7,10 +7,14 @@ import { useIsOffline } from '../useIsOffline';
 
 const RETRY_INTERVAL_MS = 60_000;
 
-/** Syncs at launch, on reconnecting, on entering or leaving the foreground, and after a failure. */
+/**
+ * Syncs at launch, on reconnecting, on entering or leaving the foreground, around a parent's visit,
+ * and periodically after a failure.
+ */
 export function useAutomaticSync({ store, actions }: ChildModeStore): void {
   const isLoaded = useStore(store, (state) => state.isLoaded);
   const hasFailed = useStore(store, ({ players }) => players.some((item) => item.syncErrorCode));
+  const isParentVisiting = useStore(store, (state) => state.isParentVisiting);
   const isOffline = useIsOffline();
 
   useEffect(() => {
@@ -20,7 +24,7 @@ export function useAutomaticSync({ store, actions }: ChildModeStore): void {
       if (appState !== 'inactive') void actions.syncAllPlayers();
     });
     return () => subscription.remove();
-  }, [actions, isLoaded, isOffline]);
+  }, [actions, isLoaded, isOffline, isParentVisiting]);
 
   useEffect(() => {
     if (!hasFailed || isOffline) return;

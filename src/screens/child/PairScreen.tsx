@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { SPACING } from '../../config/layout';
 import {
   useChildMode,
   useChildModeActions,
@@ -62,7 +64,7 @@ export function PairScreen(): ReactElement {
   );
   return (
     <Screen
-      header={navigation.canGoBack() && <ScreenHeader />}
+      header={navigation.canGoBack() ? <ScreenHeader /> : <View style={styles.topSpace} />}
       footer={footer}
       testID="pair-screen"
     >
@@ -70,3 +72,7 @@ export function PairScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  topSpace: { height: SPACING.xl },
+});

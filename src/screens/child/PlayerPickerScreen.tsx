@@ -5,20 +5,18 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { AnimatedMascot } from '../../components/childMode/AnimatedMascot';
-import { RaisedPressable } from '../../components/childMode/RaisedPressable';
-import { TileGrid } from '../../components/childMode/TileGrid';
+import { Tile } from '../../components/childMode/Tile';
+import { TileGrid, useTileColumnCount } from '../../components/childMode/TileGrid';
 import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
-import { RADII, SPACING } from '../../config/layout';
-import { applyOpacity, useColors } from '../../config/theme';
+import { SCREEN_PADDING, SPACING } from '../../config/layout';
 import { useChildMode, useChildModeActions } from '../../context/ChildModeContext';
 import type { ChildScreenProps } from '../../navigation/childStack';
 import { LeaveChildModeButton } from './LeaveChildModeButton';
 
 export function PlayerPickerScreen({ navigation }: ChildScreenProps<'PlayerPicker'>): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
+  const hasColumns = useTileColumnCount() > 1;
   const { selectPlayer } = useChildModeActions();
   const pairings = useChildMode((state) => state.players)
     .map((player) => player.pairing)
@@ -26,7 +24,11 @@ export function PlayerPickerScreen({ navigation }: ChildScreenProps<'PlayerPicke
 
   return (
     <Screen
-      header={<ScreenHeader leadingAction="none" trailing={<LeaveChildModeButton />} />}
+      header={
+        <View style={styles.header}>
+          <LeaveChildModeButton />
+        </View>
+      }
       hasOfflineBanner={false}
       footer={
         <Button
@@ -47,21 +49,18 @@ export function PlayerPickerScreen({ navigation }: ChildScreenProps<'PlayerPicke
       </View>
       <TileGrid>
         {pairings.map(({ deviceId, child }) => (
-          <RaisedPressable
+          <Tile
             key={deviceId}
-            faceColor={colors.card}
-            edgeColor={applyOpacity(colors.tones[child.colour].foreground, 0.28)}
-            radius={RADII.option}
-            aria-label={child.name}
+            tone={child.colour}
+            picture={<Avatar name={child.name} colour={child.colour} size={64} />}
+            isCentered
+            accessibilityLabel={child.name}
             onPress={() => selectPlayer(deviceId)}
-            style={styles.tile}
-            faceStyle={styles.face}
           >
-            <Avatar name={child.name} colour={child.colour} size={72} />
-            <Text variant="subheading" weight="bold" isCentered style={styles.name}>
+            <Text variant="bodyStrong" weight="bold" isCentered={hasColumns} style={styles.name}>
               {child.name}
             </Text>
-          </RaisedPressable>
+          </Tile>
         ))}
       </TileGrid>
     </Screen>
@@ -69,8 +68,7 @@ export function PlayerPickerScreen({ navigation }: ChildScreenProps<'PlayerPicke
 }
 
 const styles = StyleSheet.create({
+  header: { alignItems: 'flex-end', paddingTop: SPACING.sm, paddingHorizontal: SCREEN_PADDING },
   heading: { alignItems: 'center', gap: SPACING.sm, marginBottom: SPACING.md },
-  tile: { flexGrow: 1 },
-  face: { alignItems: 'center', gap: SPACING.md, padding: SPACING.lg },
   name: { maxWidth: '100%' },
 });

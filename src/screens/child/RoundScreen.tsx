@@ -8,8 +8,7 @@ import {
 } from '@pagesprout/domain/roundState';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { FeedbackPanel } from '../../components/round/FeedbackPanel';
@@ -17,7 +16,7 @@ import { QuestionView } from '../../components/round/QuestionView';
 import { ReadAloudSwitch } from '../../components/round/ReadAloudSwitch';
 import { RoundHeader } from '../../components/round/RoundHeader';
 import { Screen } from '../../components/Screen';
-import { CARD_GAP, SCREEN_PADDING, SPACING } from '../../config/layout';
+import { SPACING } from '../../config/layout';
 import { getSubjectAppearance } from '../../config/subjectAppearance';
 import { useChildModeActions, usePlayer } from '../../context/ChildModeContext';
 import { useServices } from '../../context/ServicesContext';
@@ -33,38 +32,32 @@ interface StepViewProps {
 
 function StepView({ round, step, onNext }: StepViewProps): ReactElement {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const { playHaptic } = useServices();
   const { pairing, progress } = usePlayer();
   const { answerQuestion, flagQuestion, setReadAloud } = useChildModeActions();
   const speakStep = useReadAloud(step, pairing.isReadAloudOn);
   const subjectName = progress.subjects.find(({ id }) => id === round.subjectId)?.name;
-  const bottomInset = isAnswered(step) ? 0 : insets.bottom;
   useAnnouncement(step.question.stem);
 
   useEffect(() => {
     if (isAnswered(step)) playHaptic(isCorrect(step) ? 'success' : 'warning');
   }, [step, playHaptic]);
 
+  const toolbar = (
+    <View style={styles.toolbar}>
+      <View style={styles.badges}>
+        {isComeback(step) ? (
+          <Badge label={t('play.round.comeback')} icon="refresh" tone="violet" />
+        ) : (
+          subjectName && <Badge label={subjectName} icon={getSubjectAppearance(subjectName).icon} />
+        )}
+      </View>
+      <ReadAloudSwitch isOn={pairing.isReadAloudOn} onChange={setReadAloud} />
+    </View>
+  );
   return (
     <>
-      <ScrollView
-        contentContainerStyle={[styles.content, { paddingBottom: bottomInset + SCREEN_PADDING }]}
-      >
-        <View style={styles.toolbar}>
-          <View style={styles.badges}>
-            {isComeback(step) ? (
-              <Badge label={t('play.round.comeback')} icon="refresh" tone="violet" />
-            ) : (
-              subjectName && (
-                <Badge label={subjectName} icon={getSubjectAppearance(subjectName).icon} />
-              )
-            )}
-          </View>
-          <ReadAloudSwitch isOn={pairing.isReadAloudOn} onChange={setReadAloud} />
-        </View>
-        <QuestionView step={step} onAnswer={answerQuestion} />
-      </ScrollView>
+      <QuestionView step={step} toolbar={toolbar} onAnswer={answerQuestion} />
       {isAnswered(step) && (
         <FeedbackPanel
           round={round}
@@ -109,7 +102,6 @@ export function RoundScreen({ navigation }: ChildScreenProps<'Round'>): ReactEle
 }
 
 const styles = StyleSheet.create({
-  content: { gap: CARD_GAP, paddingHorizontal: SCREEN_PADDING, paddingTop: SPACING.xs },
   toolbar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   badges: { flex: 1 },
 });

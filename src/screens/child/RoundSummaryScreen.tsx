@@ -67,7 +67,7 @@ export function RoundSummaryScreen({ navigation }: ChildScreenProps<'RoundSummar
 
 const styles = StyleSheet.create({
   celebration: {
-    height: 196,
+    paddingVertical: SPACING.xxl,
     alignItems: 'center',
     justifyContent: 'center',
     marginHorizontal: -SCREEN_PADDING,

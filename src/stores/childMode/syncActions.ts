@@ -1,5 +1,6 @@
-import { applyWriteResult, sendQueueItems } from '@pagesprout/domain/attemptQueue';
+import { sendQueueItems } from '@pagesprout/domain/attemptQueue';
 import type { DeviceSync, SyncedSubject } from '@pagesprout/domain/contracts/pairing';
+import type { ErrorCode } from '@pagesprout/domain/errors';
 import { getRecentDayKeys, mergeHistory, trimCachedSubjects } from '@pagesprout/domain/playCache';
 
 import { getErrorCode } from '../../lib/errors';
@@ -58,9 +59,10 @@ export function createSyncActions(context: ActionContext): SyncActions {
     await sendQueueItems(
       items,
       (batch) => gateway.writeItems(pairing, batch),
-      (batch, result) =>
+      // Items are compared by identity, so a round that has changed since stays queued.
+      (batch) =>
         updatePlayer(store, pairing.deviceId, ({ playLog }) => ({
-          playLog: { ...playLog, queue: applyWriteResult(playLog.queue, batch, result) },
+          playLog: { ...playLog, queue: playLog.queue.filter((item) => !batch.includes(item)) },
         })),
     );
   }
@@ -100,7 +102,13 @@ export function createSyncActions(context: ActionContext): SyncActions {
       return;
     }
 
-    const syncErrorCode = await exchangeData(player).then(() => null, getErrorCode);
+    let syncErrorCode: ErrorCode | null = null;
+    try {
+      await exchangeData(player);
+    } catch (error) {
+      syncErrorCode = getErrorCode(error);
+      if (syncErrorCode === 'unknown') reportError(error);
+    }
     if (syncErrorCode === 'device_revoked') removePlayer(deviceId);
     else updatePlayer(store, deviceId, () => ({ syncErrorCode }));
     await saveState();

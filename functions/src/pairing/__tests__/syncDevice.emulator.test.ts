@@ -64,7 +64,7 @@ function createAttemptItem({ id, subjectId, concept }, overrides = {}) {
     reportedAt: Date.now(),
     ...overrides,
   };
-  return { type: 'attempt', id: randomUUID(), refusalCount: 0, fields };
+  return { type: 'attempt', id: randomUUID(), fields };
 }
 
 async function waitForDerivedAttempts(child) {
@@ -231,15 +231,15 @@ describe("a device's reads and writes", () => {
   it('sends the rest of the queue when the rules refuse one item', async () => {
     const { child, questions, gateway, device } = await createPairedChild();
     const items = [0, 9, 1].map((chosenIndex) => createAttemptItem(questions[0], { chosenIndex }));
-    const results = [];
+    const acceptedItems = [];
 
     await sendQueueItems(
       items,
       (batch) => gateway.writeItems(device, batch),
-      (_batch, result) => results.push(result),
+      (batch) => acceptedItems.push(...batch),
     );
 
-    expect(results).toEqual(['accepted', 'refused', 'accepted']);
+    expect(acceptedItems).toEqual([items[0], items[2]]);
     expect(await listChildEntities(child, 'attempts')).toHaveLength(2);
   });
 });

@@ -43,7 +43,9 @@ export function DeviceRow({ device, childName }: DeviceRowProps): ReactElement {
   return (
     <Card isPadded={false} testID="devices-device">
       <ListRow
-        leading={<IconTile icon={isThisDevice ? 'phone-portrait' : 'tablet-portrait'} />}
+        leading={
+          <IconTile icon={isThisDevice ? 'phone-portrait-outline' : 'tablet-portrait-outline'} />
+        }
         title={label}
         subtitle={t('pairing.devices.lastSeen', { day: formatRelativeDay(device.lastSeenAt) })}
         trailing={
