@@ -12,14 +12,27 @@ import { isNarrative } from './stories/isNarrative';
 import { writeStoryCandidates } from './stories/writeStoryCandidates';
 import { writeWordListCandidates } from './wordLists/writeWordListCandidates';
 
+const HIGH_CONFIDENCE = 0.85;
+const MIN_LESSON_FACT_COUNT = 3;
+
+function writeProseCandidates(input: GenerationInput): Candidate[] {
+  if (isForeignLanguage(input.pages)) return [];
+  const expository = writeExpositoryCandidates(analyzeText(input));
+  const certainFactKeys = new Set(
+    expository
+      .filter(({ confidence }) => confidence >= HIGH_CONFIDENCE)
+      .map(({ factKey }) => factKey),
+  );
+  // A lesson can hold a story, but a story holds no facts to learn.
+  if (certainFactKeys.size >= MIN_LESSON_FACT_COUNT) return expository;
+  return [...writeStoryCandidates(input), ...(isNarrative(input.pages) ? [] : expository)];
+}
+
 function writeCandidates(input: GenerationInput): Candidate[] {
-  const isEnglish = !isForeignLanguage(input.pages);
-  const isExpository = isEnglish && !isNarrative(input.pages);
   return [
     ...writeMathsCandidates(input),
     ...writeWordListCandidates(input),
-    ...(isEnglish ? writeStoryCandidates(input) : []),
-    ...(isExpository ? writeExpositoryCandidates(analyzeText(input)) : []),
+    ...writeProseCandidates(input),
   ];
 }
 

@@ -111,7 +111,12 @@ export function deriveClauses(clause: Clause): Clause[] {
   const derived = [
     ...deriveSecondPredicate(clause),
     ...deriveReportedClause(clause),
-    ...deriveRelativeClause(clause.subject, clause.apposition),
+    ...deriveRelativeClause(
+      clause.subject.some((token) => isWord(token, 'of')) && clause.subject[0]?.tag !== 'proper'
+        ? []
+        : clause.subject,
+      clause.apposition,
+    ),
     ...deriveRelativeClause(readFinalPhrase(clause.complement), clause.tail),
     ...deriveDatedClause(clause),
   ];

@@ -16,6 +16,10 @@ export function isSubjectPlural({ subject, verbGroup }: ParsedClause): boolean {
   );
 }
 
+function toArticle(token: Token): Token {
+  return { ...token, text: 'the', lower: 'the', tag: 'determiner' };
+}
+
 function isTopic({ subject, sentence }: Clause): boolean {
   const heading = sentence.passage.headings.join(' ');
   return (
@@ -138,7 +142,15 @@ export function findAntecedent(
 ): { subject: Token[]; origin: Clause } | null {
   const { previous, subject } = clause;
   const [first] = subject;
-  if (!previous || !first) return null;
+  if (!first) return null;
+  if (
+    isWord(first, 'this', 'these') &&
+    subject.length > 2 &&
+    subject.slice(1).every(({ tag }) => tag === 'proper')
+  ) {
+    return { subject: [toArticle(first), ...subject.slice(1)], origin: clause };
+  }
+  if (!previous) return null;
   if (isWord(first, 'this', 'the')) {
     return subject.length <= 3 && repeatsName(clause, previous, names)
       ? { subject: previous.subject, origin: previous }
@@ -158,10 +170,7 @@ export function findAntecedent(
   // "Most Romans … They …" goes on about the Romans, not about most of them.
   const antecedent =
     isWord(origin.subject[0], 'most') && owner.tag === 'proper'
-      ? [
-          { ...first, text: 'the', lower: 'the', tag: 'determiner' as const },
-          ...origin.subject.slice(1),
-        ]
+      ? [toArticle(first), ...origin.subject.slice(1)]
       : origin.subject;
   if (!isPossessive) return { subject: antecedent, origin };
   const text = owner.text + (isPlural(owner.text) ? '’' : '’s');

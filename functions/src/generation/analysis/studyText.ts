@@ -19,6 +19,7 @@ export interface StudyText {
   /** The term keys of the bold phrases in running text. */
   boldKeys: ReadonlySet<string>;
   schoolYear: number | null;
+  subjectName: string | null;
 }
 
 const MAX_PHRASE_WORD_COUNT = 4;
@@ -38,7 +39,7 @@ function countPhrases(passages: readonly Passage[]): Map<string, number> {
   return counts;
 }
 
-export function analyzeText({ pages, schoolYear }: GenerationInput): StudyText {
+export function analyzeText({ pages, schoolYear, subjectName }: GenerationInput): StudyText {
   const passages = classifyBlocks(pages);
   const contentPassages = passages.filter(({ role }) => role !== 'administration');
   const properWords = findProperWords(contentPassages);
@@ -57,5 +58,6 @@ export function analyzeText({ pages, schoolYear }: GenerationInput): StudyText {
     phraseCounts: countPhrases(contentPassages),
     boldKeys: new Set(boldPhrases.map(getTermKey)),
     schoolYear,
+    subjectName,
   };
 }

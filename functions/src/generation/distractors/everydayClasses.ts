@@ -1,6 +1,11 @@
+import { CONTRAST_SETS } from '../lexicon/lexicon';
+import type { ContrastSet } from '../lexicon/types';
+import { isMentioned } from '../terms/lexiconMatches';
+import { couldBeSameName } from '../terms/names';
+import { toDistractor } from './lexiconDistractors';
 import { countMentions } from '../analysis/mentions';
 import type { StudyText } from '../analysis/studyText';
-import { getTermKey } from '../language/contentWords';
+import { countShared, getContentStems, getTermKey } from '../language/contentWords';
 import { isPlural, toPlural } from '../language/inflection';
 import { shuffleSeeded } from '../language/seededRandom';
 import { isKindOf } from '../terms/semanticClass';
@@ -22,6 +27,7 @@ export interface EverydayOptions {
   distractors: Distractor[];
 }
 
+const MIN_CONTEXT_WORD_COUNT = 4;
 const MADE_OF = /^(make|build|construct|carve|weave|craft) (of|from|out of|with)$|^write on$/;
 const EVERYDAY_CLASSES: EverydayClass[] = [
   {
@@ -150,5 +156,23 @@ export function findEverydayOptions(
 /** Returns well-known names of `kind` that the material does not mention. */
 export function findWellKnownNames(answer: string, kind: string, text: StudyText): Distractor[] {
   const members = NAMES_BY_KIND[kind];
-  return members ? selectUnmentioned(members, answer, text).map((name) => ({ text: name })) : [];
+  if (members) return selectUnmentioned(members, answer, text).map((name) => ({ text: name }));
+  const countContextWords = ({ contextWords }: ContrastSet): number =>
+    countShared(getContentStems(contextWords.join(' ')), text.stems);
+  const [set] = CONTRAST_SETS.filter(({ category, termType }) =>
+    kind === 'person'
+      ? termType === 'person' && !/god/.test(category)
+      : category === kind && termType !== 'noun',
+  )
+    .filter(
+      (other) =>
+        (kind !== 'person' && kind !== 'people') ||
+        countContextWords(other) >= MIN_CONTEXT_WORD_COUNT,
+    )
+    .sort((first, second) => countContextWords(second) - countContextWords(first));
+  return (set?.terms ?? [])
+    .filter((member) => !isMentioned(member, text) && !couldBeSameName(answer, member.term))
+    .flatMap((member) =>
+      set ? { ...toDistractor({ set, member }, answer, text), set: undefined } : [],
+    );
 }

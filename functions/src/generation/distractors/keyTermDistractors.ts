@@ -1,3 +1,4 @@
+import { couldBeSameName } from '../terms/names';
 import { createWordSet } from '../language/tokens';
 import { countShared, getContentStems, getTermKey } from '../language/contentWords';
 import { isPlural, toPlural, toSingular } from '../language/inflection';
@@ -68,7 +69,11 @@ export function findKeyTermDistractors(
     .filter((other) => other !== own && other.wordClass === own.wordClass)
     .filter((other) => isProper(other) === isProper(own) && isPerson(other) === isPerson(own))
     .filter((other) => getTermKey(other.text) !== own.genus && other.genus !== getTermKey(own.text))
-    .filter((other) => !areRelated(own.text, other.text))
+    .filter(
+      (other) =>
+        !areRelated(own.text, other.text) &&
+        !(isProper(own) && couldBeSameName(own.text.split(' ')[0] ?? '', other.text)),
+    )
     .filter((other) => !isProper(own) || getSimilarity(own, other) >= SAME_GENUS_SIMILARITY)
     .map((other) => {
       const singular = toSingular(other.text);

@@ -1,9 +1,10 @@
-import { getGenus } from '../facts/meanings';
+import { getHead } from '../language/phrases';
+import { getGenus, isDistinctive } from '../facts/meanings';
 import type { Definition } from '../facts/types';
-import { getContentStems, getOverlap, getTermKey } from '../language/contentWords';
+import { getTermKey } from '../language/contentWords';
 import { isPlural } from '../language/inflection';
 import { getSeededFraction } from '../language/seededRandom';
-import { joinTokens } from '../language/tokens';
+import { joinTokens, type Token } from '../language/tokens';
 import { areSynonyms } from '../language/wordNet';
 import type { Knowledge } from '../terms/keyTerms';
 import type { LexiconEntry } from '../terms/lexiconMatches';
@@ -13,9 +14,15 @@ import type { TermOptions } from './termDistractors';
 import type { Distractor } from './types';
 
 export const MAX_MEANING_LENGTH = 110;
+/** With more definitions than this, the neighbouring pages hold enough distractors. */
+const MANY_DEFINITIONS = 60;
 
 export function isName({ term }: Definition): boolean {
   return /^\p{Lu}\p{Ll}/u.test(term);
+}
+
+function isMeaningPlural({ meaning }: Definition): boolean {
+  return isPlural(getHead(meaning)?.text ?? '');
 }
 
 function getKind({ meaning }: Definition): string | null {
@@ -26,7 +33,7 @@ function getKind({ meaning }: Definition): string | null {
 function isConfusable(
   { term, meaning }: Definition,
   otherTerm: string,
-  otherMeaning: string,
+  otherMeaning: readonly Token[],
 ): boolean {
   return (
     getTermKey(otherTerm) === getTermKey(term) ||
@@ -34,7 +41,7 @@ function isConfusable(
     isKindOf(term, otherTerm) ||
     isKindOf(otherTerm, term) ||
     getGenus(meaning)?.lemma === getTermKey(otherTerm) ||
-    getOverlap(getContentStems(otherMeaning), getContentStems(term)) === 1
+    getGenus(otherMeaning)?.lemma === getTermKey(term)
   );
 }
 
@@ -45,6 +52,7 @@ function findStatedMeanings(
   { definitions }: Knowledge,
 ): Definition[] {
   const length = joinTokens(definition.meaning).length;
+  const maxPageDistance = definitions.length > MANY_DEFINITIONS ? 1 : Infinity;
   const rivalKeys = options?.distractors.map((rival) => getTermKey(rival.text)) ?? [];
   const isRival = (other: Definition): boolean => rivalKeys.includes(getTermKey(other.term));
   const needsRival =
@@ -53,16 +61,25 @@ function findStatedMeanings(
     Math.abs(joinTokens(other.meaning).length - length) / MAX_MEANING_LENGTH +
     getSeededFraction(definition.term + other.term) / 4 -
     Number(isRival(other)) * 2 -
+    Number(isMeaningPlural(other) === isMeaningPlural(definition)) * 2 -
     Number(getKind(other) === getKind(definition));
   return definitions
+    .filter(
+      ({ passage }) =>
+        Math.abs(passage.pageNumber - definition.passage.pageNumber) <= maxPageDistance,
+    )
     .filter(({ form, wordClass }) => form === definition.form && wordClass === definition.wordClass)
+    .filter((other) => (needsRival ? isRival(other) : !isName(other)))
     .filter(
       (other) =>
-        isPlural(other.term) === isPlural(definition.term) &&
-        (needsRival ? isRival(other) : !isName(other)),
+        other.evidence !== 'outline' ||
+        (isDistinctive(other.meaning) &&
+          getGenus(other.meaning)?.lemma !== getGenus(definition.meaning)?.lemma),
     )
-    .filter((other) => !isConfusable(definition, other.term, joinTokens(other.meaning)))
-    .sort((first, second) => getOrder(first) - getOrder(second))
+    .filter((other) => !isConfusable(definition, other.term, other.meaning))
+    .map((other) => ({ other, order: getOrder(other) }))
+    .sort((first, second) => first.order - second.order)
+    .map(({ other }) => other)
     .filter(
       ({ term }, index, all) =>
         all.findIndex((other) => getTermKey(other.term) === getTermKey(term)) === index,
@@ -82,8 +99,15 @@ export function findMeaningDistractors(
   const stated = findStatedMeanings(definition, options, knowledge).filter(
     ({ meaning }) => joinTokens(meaning).length <= MAX_MEANING_LENGTH,
   );
-  const takesGlosses =
-    definition.form === 'noun_phrase' && !isPlural(getGenus(definition.meaning)?.text ?? '');
+  // A plural term gives away the only option that is plural too.
+  if (
+    isPlural(definition.term) &&
+    stated.length > 0 &&
+    !stated.some(isMeaningPlural) &&
+    isMeaningPlural(definition)
+  )
+    return [];
+  const takesGlosses = definition.form === 'noun_phrase' && !isMeaningPlural(definition);
   const match = takesGlosses ? options?.match : undefined;
   const rivals = match
     ? findRivalMembers(match, joinTokens(definition.meaning), knowledge.text).map((member) => ({

@@ -1,3 +1,4 @@
+import { memoize } from '../language/memoize';
 import type { DatedEvent, HistoricalDate } from '../facts/dates';
 import type { Quantity } from '../facts/quantities';
 import { formatLargeNumber } from '../language/numbers';
@@ -5,6 +6,7 @@ import { getSeededIndex } from '../language/seededRandom';
 import type { Distractor } from './types';
 
 const DISTRACTOR_COUNT = 3;
+const NEAREST_EVENT_COUNT = 12;
 const LATEST_YEAR = 2024;
 export const MAX_SMALL_COUNT = 12;
 
@@ -62,6 +64,8 @@ export function findQuantityDistractors(quantity: Quantity): Distractor[] {
   return findOtherValues(quantity).map((value) => ({ text: writeQuantity(value, quantity.unit) }));
 }
 
+const getShape = memoize((dateText) => dateText.replace(/[\d,]+/g, '#'));
+
 function shiftDate({ text, year }: HistoricalDate, offset: number): string {
   const step = year < 0 ? -offset : offset;
   return text.replace(/\d[\d,]*/g, (digits) => {
@@ -87,16 +91,17 @@ export function findDateDistractors(
 ): Distractor[] {
   const { date } = event;
   const step = getYearStep(date);
-  const getShape = ({ text }: HistoricalDate): string => text.replace(/[\d,]+/g, '#');
+
   const getDistance = (other: DatedEvent): number => Math.abs(other.date.year - date.year);
   const stated = events
     .filter(
       (other) =>
-        getShape(other.date) === getShape(date) &&
+        getShape(other.date.text) === getShape(date.text) &&
         getDistance(other) >= (date.precision === 'year' ? 1 : step),
     )
     .filter((other) => other.passage !== event.passage || other.source.end !== event.source.end)
     .sort((first, second) => getDistance(first) - getDistance(second))
+    .slice(0, NEAREST_EVENT_COUNT)
     .filter(
       (other, index, all) =>
         all.findIndex(({ date: { year } }) => year === other.date.year) === index,

@@ -1,8 +1,10 @@
+import type { Sentence } from '../analysis/sentences';
+import { joinTokens } from '../language/tokens';
 import type { Passage } from '../blocks/classifyBlocks';
 import { countShared, getContentStems, getOverlap, getTermKey } from '../language/contentWords';
 import { findKeyTerm, type Knowledge } from '../terms/keyTerms';
 import { findLexiconMatches, type LexiconMatch } from '../terms/lexiconMatches';
-import { couldBeSamePerson, findName, type Name } from '../terms/names';
+import { couldBeSameName, findName, type Name } from '../terms/names';
 import { findWellKnownNames } from './everydayClasses';
 import {
   findGenusDistractors,
@@ -26,6 +28,8 @@ export interface TermOptions {
   distractors: Distractor[];
   match?: LexiconMatch;
   name?: Name;
+  /** True when the distractors are only broadly like the answer, so that only a definition tells them apart. */
+  isLoose: boolean;
 }
 
 const ENOUGH_DISTRACTORS = 2;
@@ -36,36 +40,19 @@ function containsKey(textKey: string, key: string): boolean {
   return ` ${textKey} `.includes(` ${key} `);
 }
 
-/** Returns whether the material says of the rival much what the claim says of the answer. */
+/** Returns whether a sentence like the claim is about the rival, alone or listed beside the term. */
 function isClaimedOf(
   rivalKey: string,
-  { term, claim }: TermQuery,
-  { text, definitions }: Knowledge,
+  termKey: string,
+  similarSentences: readonly Sentence[],
 ): boolean {
-  const claimStems = getContentStems(claim);
-  const termKey = getTermKey(term);
-  const isDefined = (key: string): boolean =>
-    definitions.some((definition) => getTermKey(definition.term) === key);
-  if (
-    isDefined(rivalKey) &&
-    definitions.some(
-      ({ meaning, term: defined }) =>
-        getTermKey(defined) === termKey && claim.startsWith(meaning[0]?.text ?? ''),
-    )
-  )
-    return false;
-  return text.sentences.some(({ key, stems }) => {
-    if (
-      !key.includes(rivalKey) ||
-      !containsKey(key, rivalKey) ||
-      countShared(claimStems, stems) < claimStems.size * MAX_CLAIM_COVERAGE
-    )
-      return false;
-    const isListedTogether = new RegExp(
-      `(${termKey}) (and |or )?${rivalKey}|${rivalKey} (and |or )?(${termKey})`,
-    ).test(key);
-    return !containsKey(key, termKey) || isListedTogether;
-  });
+  const listPattern = new RegExp(
+    `${termKey} (and |or )?${rivalKey}|${rivalKey} (and |or )?${termKey}`,
+  );
+  return similarSentences.some(
+    ({ key }) =>
+      containsKey(key, rivalKey) && (!containsKey(key, termKey) || listPattern.test(key)),
+  );
 }
 
 function selectUsable(
@@ -75,12 +62,26 @@ function selectUsable(
 ): Distractor[] {
   const termStems = getContentStems(query.term);
   const claimKey = getTermKey(query.claim);
+  const claimStems = getContentStems(query.claim);
+  const termKey = getTermKey(query.term);
+  const similarSentences =
+    pool.length === 0
+      ? []
+      : knowledge.text.sentences.filter(
+          ({ stems }) => countShared(claimStems, stems) >= claimStems.size * MAX_CLAIM_COVERAGE,
+        );
+  // Definitions of rival terms are alike on purpose, as those of melting and freezing are.
+  const isDefinition = knowledge.definitions.some(
+    ({ term, meaning }) => term === query.term && joinTokens(meaning) === query.claim,
+  );
+  const isDefinedApart = (key: string): boolean =>
+    isDefinition && knowledge.definitions.some(({ term }) => getTermKey(term) === key);
   const keys = pool.map(({ text }) => getTermKey(text));
   return pool.filter(({ text }, index) => {
     const key = getTermKey(text);
     const isNegation = /\bnon\b/.test(key) !== /\bnon\b/.test(query.term);
     const isVariant =
-      key === getTermKey(query.term) ||
+      key === termKey ||
       (getOverlap(termStems, getContentStems(text)) === 1 &&
         !isNegation &&
         !/\b[A-Z]\b/.test(text));
@@ -88,31 +89,39 @@ function selectUsable(
       keys.indexOf(key) === index &&
       !isVariant &&
       !containsKey(claimKey, key) &&
-      !isClaimedOf(key, query, knowledge)
+      (isDefinedApart(key) || !isClaimedOf(key, termKey, similarSentences))
     );
   });
 }
 
 /** Returns the material's other names of the same kind, nearest in length first. */
 function findOtherNames(name: Name, { passage }: TermQuery, { text }: Knowledge): Distractor[] {
-  const isPlace = name.kind !== 'person' && name.kind !== 'god' && name.kind !== 'people';
   const passageKey = getTermKey(passage.block.text);
   const isNearby = ({ keys }: Name): boolean => keys.some((key) => containsKey(passageKey, key));
+  const isCollective = (other: Name): boolean =>
+    /(Acts|Wars|Rivers|Islands)$/.test(other.text) ||
+    (other.kind === 'mountain' && other.text.endsWith('s'));
   const getLengthGap = (other: Name): number => Math.abs(other.text.length - name.text.length);
   return text.names
     .filter(
       (other) =>
         other !== name &&
         other.kind === name.kind &&
-        !(isPlace && /^(country|city)$/.test(name.kind) && isNearby(other)),
+        !(/^(country|city)$/.test(name.kind) && isNearby(other)),
     )
-    .filter((other) =>
-      isPlace
-        ? /s$/.test(name.text) || !/\b(Acts|Wars|Rivers|Islands)$/.test(other.text)
-        : !couldBeSamePerson(name.text, other.text),
+    .filter(
+      (other) =>
+        !couldBeSameName(name.text, other.text) && isCollective(other) === isCollective(name),
     )
     .sort((first, second) => getLengthGap(first) - getLengthGap(second))
     .map((other) => ({ text: other.text }));
+}
+
+function findSiblings(term: string, { siblingGroups }: Knowledge): Distractor[] {
+  const group = siblingGroups.find((terms) =>
+    terms.some((other) => getTermKey(other) === getTermKey(term)),
+  );
+  return (group ?? []).map((text) => ({ text }));
 }
 
 function withOwnContrast(distractor: Distractor, knowledge: Knowledge): Distractor {
@@ -128,7 +137,7 @@ export function findTermOptions(query: TermQuery, knowledge: Knowledge): TermOpt
   const { text } = knowledge;
   const name = findName(term, text.names);
   const matches = findLexiconMatches(
-    name?.text.replace(/^(the|Sir|Dr\.?) /, '') ?? term,
+    name?.text.replace(/^(the|Sir|Dr\.?) /, '').replace(/^Mt\.? /, 'Mount ') ?? term,
     claim,
     passage,
     text,
@@ -154,7 +163,8 @@ export function findTermOptions(query: TermQuery, knowledge: Knowledge): TermOpt
             (set.category === match?.set.category && score >= match.score - 1),
         )
         .flatMap((other) => findLexiconDistractors(term, other, claim, text)),
-    () => (name ? findOtherNames(name, query, knowledge) : findSimilarTerms(SAME_GENUS_SIMILARITY)),
+    () => (name ? findOtherNames(name, query, knowledge) : findSiblings(term, knowledge)),
+    () => findSimilarTerms(SAME_GENUS_SIMILARITY),
     () =>
       name
         ? findWellKnownNames(name.text, name.kind, text)
@@ -164,7 +174,9 @@ export function findTermOptions(query: TermQuery, knowledge: Knowledge): TermOpt
     () => findSimilarTerms(SAME_KIND_SIMILARITY).slice(0, match ? 1 : ENOUGH_DISTRACTORS + 1),
   ];
   let distractors: Distractor[] = [];
+  let strictCount = 0;
   for (const findMore of sources) {
+    strictCount = distractors.length;
     if (distractors.length < ENOUGH_DISTRACTORS)
       distractors = selectUsable(
         [...distractors, ...findMore().slice(0, MAX_POOL_SIZE)],
@@ -178,5 +190,6 @@ export function findTermOptions(query: TermQuery, knowledge: Knowledge): TermOpt
     distractors: distractors.map((rival) => withOwnContrast(rival, knowledge)),
     match,
     name,
+    isLoose: distractors.length > strictCount,
   };
 }

@@ -1,9 +1,10 @@
+import { countDictionaryOverlap } from '../terms/semanticClass';
 import { isBold, type Sentence } from '../analysis/sentences';
 import type { StudyText } from '../analysis/studyText';
 import { findMainVerbIndex, findNounPhraseEnd, removeArticle } from '../language/phrases';
 import { isSelfContained } from '../language/selfContainment';
 import { findTokenIndex, isWord, joinTokens, type Token } from '../language/tokens';
-import { findLexiconMatches } from '../terms/lexiconMatches';
+import { findLexiconMatches, isTechnicalTerm } from '../terms/lexiconMatches';
 import { findName, findNameEnd, isKindOfName } from '../terms/names';
 import {
   getGenus,
@@ -86,7 +87,13 @@ function getEvidence(
   )
     return null;
   const [match] = findLexiconMatches(phrase, joinTokens(meaning), sentence.passage, text);
-  return isBold(removeArticle(term), sentence) || (match?.glossOverlapCount ?? 0) >= 2
+  const isConfirmed =
+    isTechnicalTerm(phrase) &&
+    !/\p{Lu}/u.test(phrase) &&
+    (countDictionaryOverlap(phrase, joinTokens(meaning)) ?? 0) >= 2;
+  return isBold(removeArticle(term), sentence) ||
+    (match?.glossOverlapCount ?? 0) >= 2 ||
+    isConfirmed
     ? 'naming'
     : null;
 }

@@ -2,7 +2,14 @@ import { type Clause, getClauseTokens } from '../analysis/clauses';
 import { getContentStems } from '../language/contentWords';
 import { getMainVerb, getPredicate } from '../language/parseClauses';
 import { findMainVerbIndex, isComplete } from '../language/phrases';
-import { createWordSet, findTokenIndex, isWord, joinTokens, type Token } from '../language/tokens';
+import {
+  createWordSet,
+  findTokenIndex,
+  isWord,
+  joinTokens,
+  type Token,
+  trimPunctuation,
+} from '../language/tokens';
 import type { Statement } from './types';
 
 /** A statement with the reason or the purpose that the material gives for it. */
@@ -41,7 +48,7 @@ function findReason(statement: Statement): Cause[] {
     isWord(tokens[0], 'because') && findMainVerbIndex(tokens.slice(1)) < tokens.length - 1;
   if (isFullReason(lead)) return createCause(statement, 'reason', { ...clause, lead: [] }, lead);
   const index = findTokenIndex(complement, (token) => isWord(token, 'because'));
-  const before = complement.slice(0, index);
+  const before = trimPunctuation(complement.slice(0, index));
   const isEmbedded = before.some(({ tag }) => tag === 'relative' || tag === 'subordinator');
   if (isEmbedded || !isFullReason(complement.slice(index)) || clause.tail.length > 0) return [];
   const effect = {

@@ -1,5 +1,5 @@
 import { type Clause, writeStatement } from '../analysis/clauses';
-import { createBlockSpan, createSpan } from '../analysis/sentences';
+import { createBlockSpan, createSpan, type Sentence } from '../analysis/sentences';
 import type { StudyText } from '../analysis/studyText';
 import type { Passage } from '../blocks/classifyBlocks';
 import { splitWords } from '../language/contentWords';
@@ -38,6 +38,8 @@ export interface DatedEvent extends Fact {
   clause: ParsedClause | null;
   /** The wording of a timeline entry; null for an event from running text. */
   entry: string | null;
+  /** Present when the date belongs to a named period and not to a clause. */
+  name?: string;
 }
 
 const MONTH =
@@ -53,6 +55,9 @@ const DATE_PHRASE = new RegExp(
   'u',
 );
 const TIMELINE_LABEL = new RegExp(String.raw`^${DATE}(?: ?[:|–—-] | (?=\p{Lu}))`, 'u');
+const BARE_DATE = new RegExp(`^${DATE}$`, 'u');
+const PERIOD_NOUN =
+  /^(ages?|period|era|dynasty|wars?|revolution|kingdom|crusade|battle|rebellion)$/;
 const MAX_DATE_TOKEN_COUNT = 9;
 
 function toDate({ groups = {} }: RegExpExecArray): HistoricalDate {
@@ -138,8 +143,46 @@ function readTimelineEntry(passage: Passage, text: StudyText): DatedEvent[] {
   ];
 }
 
+/** Finds a named period or event with its dates in brackets: "the Iron Age (800–43 BC)". */
+function findBracketedDates({ tokens, passage, source, isStatement }: Sentence): DatedEvent[] {
+  return tokens.flatMap((token, index) => {
+    const end = findTokenIndex(tokens, (other) => isWord(other, ')'), index);
+    const match =
+      isStatement && isWord(token, '(')
+        ? BARE_DATE.exec(joinTokens(tokens.slice(index + 1, end)))
+        : null;
+    const words = tokens.slice(
+      tokens.slice(0, index).findLastIndex((other) => isWord(other, 'the')),
+      index,
+    );
+    const isPeriod =
+      words.length >= 3 &&
+      words.length <= 6 &&
+      words[1]?.tag === 'proper' &&
+      words.slice(1, -1).every((word) => word.tag === 'proper' || isWord(word, 'of'));
+    if (!match || !isPeriod || !words.some(({ lemma }) => PERIOD_NOUN.test(lemma))) return [];
+    const date = toDate(match);
+    const name = joinTokens(words);
+    return [
+      {
+        name,
+        date,
+        clause: null,
+        entry: null,
+        passage,
+        source,
+        statement: `${capitalize(name)}: ${date.text}.`,
+      },
+    ];
+  });
+}
+
 /** Returns the events that the material dates, in running text or on a timeline. */
 export function findDatedEvents(text: StudyText, statements: readonly Statement[]): DatedEvent[] {
   const entries = text.passages.flatMap((passage) => readTimelineEntry(passage, text));
-  return [...(entries.length >= 2 ? entries : []), ...statements.flatMap(toEvent)];
+  return [
+    ...(entries.length >= 2 ? entries : []),
+    ...statements.flatMap(toEvent),
+    ...text.sentences.flatMap(findBracketedDates),
+  ];
 }

@@ -8,7 +8,7 @@ import type { Passage } from '../blocks/classifyBlocks';
 import { splitLabel, type WordClass } from '../blocks/labels';
 import { getContentStems, getTermKey, splitWords } from '../language/contentWords';
 import { capitalize } from '../language/inflection';
-import { removeAsides } from '../language/parseClauses';
+import { parseClauses, removeAsides } from '../language/parseClauses';
 import { isSelfContained } from '../language/selfContainment';
 import { splitSentences } from '../language/splitSentences';
 import { tagWords } from '../language/tagWords';
@@ -22,7 +22,7 @@ import {
 } from '../language/tokens';
 import { getFrequency } from '../language/wordNet';
 import { getLexiconEntries } from '../terms/lexiconMatches';
-import { getMeaningForm } from './meanings';
+import { getMeaningForm, type MeaningForm } from './meanings';
 import { findTables, type TableRow } from './tables';
 import type { Definition } from './types';
 
@@ -153,6 +153,22 @@ function isDescriptive(meaning: readonly Token[]): boolean {
   );
 }
 
+/** A dictionary entry is a meaning whatever its form; a full sentence is one if it is all that the label has. */
+function getFallbackForm(
+  { wordClass, isInline, passage, body }: Entry,
+  meaning: readonly Token[],
+): MeaningForm | null {
+  if (!isComplete(meaning)) return null;
+  if (wordClass) return 'gloss';
+  const isOnlySentence =
+    splitSentences(passage.block.text.slice(body.start, body.end)).length === 1;
+  const isStatement =
+    parseClauses(meaning).length > 0 &&
+    !isWord(meaning[0], 'you', 'some', 'there') &&
+    meaning.length >= 6;
+  return isInline && isOnlySentence && isStatement ? 'sentence' : null;
+}
+
 function hasMainVerb(sentence: string): boolean {
   const tokens = tagWords(sentence);
   return findMainVerbIndex(tokens) < tokens.length;
@@ -168,19 +184,25 @@ function toDefinition(entry: Entry, text: StudyText): Definition[] {
     /^(?:(an?|the) )?(.*?)(?: \(.*\))?:?$/i.exec(entry.headword) ?? [];
   const term = restoreCase(headword, text);
   const wordClass = entry.wordClass ?? guessWordClass(term, meaning);
-  const parsedForm =
-    getMeaningForm(meaning) ?? (entry.wordClass && isComplete(meaning) ? 'gloss' : null);
-  const form = parsedForm && wordClass !== 'noun' ? 'gloss' : parsedForm;
+  const parsedForm = getMeaningForm(meaning) ?? getFallbackForm(entry, meaning);
+  const form =
+    parsedForm && parsedForm !== 'sentence' && wordClass !== 'noun' ? 'gloss' : parsedForm;
   const isSubstantial = entry.wordClass !== undefined || isDescriptive(meaning);
   const isTaught =
     entry.isInline ||
     (!getTermKey(joinTokens(meaning)).includes(getTermKey(term)) &&
       !hasMainVerb(bodyText) &&
       (countMentions(term, text) > 1 || getLexiconEntries(term).length > 0));
-  if (!form || !isSubstantial || !isTaught || !isSelfContained(meaning, tagWords(term))) return [];
+  if (
+    !form ||
+    !isSubstantial ||
+    !isTaught ||
+    !isSelfContained(meaning, form === 'sentence' ? [] : tagWords(term))
+  )
+    return [];
   const isPast = meaning.some(({ verbForm }) => verbForm === 'past');
   const statement =
-    form === 'predicate'
+    form === 'predicate' || form === 'sentence'
       ? `${capitalize(term)}: ${joinTokens(meaning)}.`
       : `“${capitalize(term)}” means ${joinTokens(meaning)}.`;
   const source = createSpan(passage, { start: 0, end: body.start + sentence.end });
@@ -192,7 +214,7 @@ function toDefinition(entry: Entry, text: StudyText): Definition[] {
       meaning,
       form,
       isPast,
-      evidence: 'naming',
+      evidence: form === 'sentence' ? 'description' : 'naming',
       passage,
       source,
       statement,

@@ -7,6 +7,8 @@ import { writeGlossSentence } from '../distractors/lexiconDistractors';
 import {
   findLexiconMatches,
   getLexiconEntries,
+  isMentioned,
+  isTechnicalTerm,
   type LexiconEntry,
   type LexiconMatch,
 } from '../terms/lexiconMatches';
@@ -58,8 +60,12 @@ function findInSentence(sentence: Sentence, text: StudyText): GlossedMention[] {
     if (!getLexiconEntries(term).some(isCovered) || countMentions(term, text) < 2) return [];
     const match = findLexiconMatches(term, sentence.text, passage, text).find(isCovered);
     const isGlossNegated = /\b(not?|never|without|cannot)\b/.test(match?.member.gloss ?? '');
+    const isTaught =
+      match &&
+      (isTechnicalTerm(term) ||
+        match.set.terms.filter((member) => isMentioned(member, text)).length >= 3);
     if (
-      !match ||
+      !isTaught ||
       match.glossOverlapCount < MIN_SHARED_STEM_COUNT ||
       isNegated(sentence.tokens) !== isGlossNegated
     )

@@ -4,7 +4,7 @@ import { findMainVerbIndex, findNounPhraseEnd, getHead, isComplete } from '../la
 import { createWordSet, isWord, joinTokens, type Token } from '../language/tokens';
 
 /** How a meaning is worded, which decides the questions that it fits. */
-export type MeaningForm = 'noun_phrase' | 'condition' | 'predicate' | 'gloss';
+export type MeaningForm = 'noun_phrase' | 'condition' | 'predicate' | 'gloss' | 'sentence';
 
 const EMPTY_HEADS = createWordSet('type kind sort form piece one');
 const OPINION_WORDS = createWordSet(`important amazing interesting useful good bad great wonderful

@@ -1,4 +1,6 @@
-import { getFirstComplement, readFinalPhrase } from '../analysis/derivedClauses';
+import { isPlural } from '../language/inflection';
+import { countDictionaryOverlap } from '../terms/semanticClass';
+import { getFirstComplement } from '../analysis/derivedClauses';
 import { type Clause, writeStatement } from '../analysis/clauses';
 import { countMentions } from '../analysis/mentions';
 import { isBold } from '../analysis/sentences';
@@ -11,7 +13,12 @@ import {
   isPastTense,
   type ParsedClause,
 } from '../language/parseClauses';
-import { findExtendedPhraseEnd, findNounPhraseEnd, removeArticle } from '../language/phrases';
+import {
+  findExtendedPhraseEnd,
+  findNounPhraseEnd,
+  getHead,
+  removeArticle,
+} from '../language/phrases';
 import { isSelfContained } from '../language/selfContainment';
 import { isNoun, isWord, joinTokens, type Token } from '../language/tokens';
 import { findLexiconMatches, getLexiconEntries, isTechnicalTerm } from '../terms/lexiconMatches';
@@ -116,7 +123,7 @@ function findCalledDefinition(clause: Clause): Definition[] {
     : [];
 }
 
-function isTermTaught(
+function findEvidence(
   term: Token[],
   meaning: Token[],
   clause: Clause,
@@ -135,18 +142,28 @@ function isTermTaught(
       ? 'description'
       : null;
   if (!isDistinctive(meaning)) return null;
-  const isMarked = isBold(words, clause.sentence) || text.boldKeys.has(getTermKey(phrase));
   const [match] = findLexiconMatches(phrase, joinTokens(meaning), clause.sentence.passage, text);
-  const glossOverlapCount = match?.glossOverlapCount ?? 0;
-  if (isBold(words, clause.sentence) || glossOverlapCount >= 2) return 'naming';
-  const isHeading = clause.sentence.passage.headings.some((heading) =>
-    getTermKey(heading).includes(getTermKey(phrase)),
-  );
-  const isGeneric = !isWord(term[0], 'the') || match !== undefined;
-  const isRepeated = countMentions(phrase, text) >= 3 && isGeneric;
-  const isDetailed = getContentStems(joinTokens(meaning)).size >= 3 && (hasClause || isUnique);
-  const isTechnical = isGeneric && hasClause && isTechnicalTerm(phrase) && !isPastTense(clause);
-  return (isMarked || isHeading || isRepeated || isTechnical || match) && isDetailed
+  const dictionaryCount = countDictionaryOverlap(phrase, joinTokens(meaning));
+  const agreementCount = Math.max(match?.glossOverlapCount ?? 0, (dictionaryCount ?? 0) - 1, 0);
+  const stemCount = getContentStems(joinTokens(meaning)).size;
+  const isMarked = isBold(words, clause.sentence);
+  if (agreementCount >= 2 && (match || !isWord(term[0], 'the') || isMarked)) return 'naming';
+  // A known term whose description shares nothing with its known meaning is being discussed, not defined.
+  const isKnown = match !== undefined || dictionaryCount !== null;
+  if (
+    isKnown &&
+    agreementCount === 0 &&
+    !(isMarked && (isUnique || stemCount >= 5 || (!match && stemCount >= 4)))
+  )
+    return null;
+  if (isMarked) return 'naming';
+  const isProminent =
+    text.boldKeys.has(getTermKey(phrase)) ||
+    countMentions(phrase, text) >= 2 ||
+    isTechnicalTerm(phrase);
+  const isGeneric =
+    !isWord(term[0], 'the') || match !== undefined || text.boldKeys.has(getTermKey(phrase));
+  return isProminent && isGeneric && stemCount >= 3 && (hasClause || isUnique)
     ? 'description'
     : null;
 }
@@ -174,13 +191,15 @@ function findStatedDefinition(clause: Clause, text: StudyText): Definition[] {
   );
   if (
     meaning.length === 0 ||
-    isWord(meaning[0], 'that') ||
+    isWord(meaning[0], 'that', 'another') ||
+    meaning.some((token) => isWord(token, 'also')) ||
     (isOneOfMany(meaning) && !meaning.some(({ tag }) => tag === 'relative')) ||
     isOpinion(meaning)
   )
     return [];
   if (isNoun(continuation[0]) || meaning.some((token) => isWord(token, 'because', 'called')))
     return [];
+  if (meaning.length < complement.length && !isDistinctive(meaning)) return [];
   if (defined && getMainVerb(clause)?.lemma !== 'describe')
     return isDistinctive(meaning) || isWord(meaning[0], 'when')
       ? createDefinition(clause, term, meaning, 'naming')
@@ -190,7 +209,7 @@ function findStatedDefinition(clause: Clause, text: StudyText): Definition[] {
       !meaning.some((token) => isWord(token, 'than')) &&
       meaning[0]?.tag !== 'adverb') ||
     isWord(meaning[0], 'how', 'where');
-  const evidence = isDefining ? isTermTaught(term, meaning, clause, text) : null;
+  const evidence = isDefining ? findEvidence(term, meaning, clause, text) : null;
   return evidence ? createDefinition(clause, term, meaning, evidence) : [];
 }
 
@@ -221,26 +240,48 @@ function findInvertedDefinition(clause: Clause, text: StudyText): Definition[] {
 }
 
 /** Finds "… an enzyme called amylase that breaks down starch", whatever the rest of the clause says. */
-function findRelativeDefinition(clause: Clause): Definition[] {
-  const tokens = [...clause.complement, ...(isWord(clause.tail[0], 'which') ? clause.tail : [])];
-  const index = tokens.findIndex((token) => isWord(token, 'called'));
-  const phrase = readFinalPhrase(tokens.slice(0, Math.max(0, index)));
-  const term = readTerm(tokens.slice(index + 1));
-  const relative = tokens.slice(index + 1 + term.length);
-  const isIndefinite =
-    phrase.length > 0 && (isWord(phrase[0], 'a', 'an') || phrase[0]?.tag !== 'determiner');
-  if (
-    !isIndefinite ||
-    term.length === 0 ||
-    !isWord(relative[0], 'that', 'which', 'where') ||
-    relative.some((token) => isWord(token, 'called', ','))
-  )
-    return [];
-  const meaning = [...phrase, ...relative];
-  return createDefinition(clause, term, meaning, 'naming').map((definition) => ({
-    ...definition,
-    statement: writeDefinitionStatement(term, meaning, isPastTense(clause)),
-  }));
+function findEmbeddedDefinition(clause: Clause): Definition[] {
+  const isContinued = isWord(clause.tail[0], 'which', 'called', 'known');
+  const parts = [
+    [...clause.subject, ...clause.apposition],
+    [...clause.complement, ...(isContinued ? clause.tail : [])],
+  ];
+  return parts.map(removeQuotes).flatMap((tokens) => {
+    const index = tokens.findIndex(
+      (token, tokenIndex) =>
+        isWord(token, 'called') || (isWord(token, 'known') && isWord(tokens[tokenIndex + 1], 'as')),
+    );
+    const start = tokens.findIndex(
+      (_, tokenIndex) => tokenIndex < index && findExtendedPhraseEnd(tokens, tokenIndex) === index,
+    );
+    const termStart = index + (isWord(tokens[index], 'known') ? 2 : 1);
+    const term = readTerm(tokens.slice(termStart));
+    if (start < 0 || !isNoun(term.at(-1)) || term.at(-1)?.tag === 'proper') return [];
+    const phrase = tokens.slice(start, index);
+    const rest = tokens.slice(termStart + term.length);
+    const relative =
+      isWord(rest[0], 'that', 'which', 'where') &&
+      !rest.some((token) => isWord(token, 'called', ','))
+        ? rest
+        : [];
+    const meaning = [...phrase, ...relative];
+    const isIndefinite =
+      isWord(phrase[0], 'a', 'an') ||
+      !['determiner', 'number', 'possessive'].includes(phrase[0]?.tag ?? '');
+    const agrees = isPlural(getHead(phrase)?.text ?? '') === isPlural(joinTokens(term));
+    if (
+      !isIndefinite ||
+      !agrees ||
+      isOpinion(phrase) ||
+      isWord(rest[0], 'and', 'or', 'of') ||
+      getContentStems(joinTokens(meaning)).size < 3
+    )
+      return [];
+    const statement = writeDefinitionStatement(term, meaning, isPastTense(clause));
+    return createDefinition(clause, term, meaning, relative.length > 0 ? 'naming' : 'outline').map(
+      (definition) => ({ ...definition, statement }),
+    );
+  });
 }
 
 /** Returns the definitions that running text states. */
@@ -251,7 +292,7 @@ export function findProseDefinitions(text: StudyText): Definition[] {
       ...findCalledDefinition(clause),
       ...findStatedDefinition(clause, text),
       ...findInvertedDefinition(clause, text),
-      ...findRelativeDefinition(clause),
+      ...findEmbeddedDefinition(clause),
     ];
     return definitions.slice(0, 1);
   });

@@ -22,8 +22,11 @@ export interface Definition extends Fact {
   meaning: Token[];
   form: MeaningForm;
   isPast: boolean;
-  /** "naming": the material presents the term as the word for the meaning, by layout or wording. */
-  evidence: 'naming' | 'description';
+  /**
+   * "naming": the material presents the term as the word for the meaning, by layout or wording.
+   * "description": the meaning fits the term alone. "outline": it may fit other things too.
+   */
+  evidence: 'naming' | 'description' | 'outline';
 }
 
 /** A sentence that describes something and then names it: "Leaves hold a green pigment called …". */

@@ -34,7 +34,9 @@ export const getContentStems = memoize((text): ReadonlySet<string> => {
 });
 
 export function countShared(first: ReadonlySet<string>, second: ReadonlySet<string>): number {
-  return [...first].filter((stem) => second.has(stem)).length;
+  let count = 0;
+  for (const stem of first) if (second.has(stem)) count += 1;
+  return count;
 }
 
 /** Returns the share of the smaller of two stem sets that the other holds too. */

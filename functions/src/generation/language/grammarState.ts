@@ -19,6 +19,7 @@ export interface GrammarState {
   hasBoundary: boolean;
   /** True after a determiner and until its noun. */
   needsNoun: boolean;
+  isLastNounPlural: boolean;
   /** True when `previous` is a verb other than "be" that directly follows a noun. */
   isVerbAfterNoun: boolean;
 }
@@ -35,6 +36,7 @@ export const INITIAL_STATE: GrammarState = {
   lastFiniteVerb: null,
   hasBoundary: false,
   needsNoun: false,
+  isLastNounPlural: false,
   isVerbAfterNoun: false,
 };
 
@@ -55,7 +57,9 @@ function getFiniteVerbCost(state: GrammarState, verb: Reading): number {
   const isCoordinated = previous.tag === 'conjunction' || previous.lemma === ',';
   if (isCoordinated && lastFiniteVerb && (!clause || previous.tag === 'conjunction')) {
     if (verb.verbForm !== lastFiniteVerb.verbForm && verb.tag !== 'modal') return 3.5;
-    return verb.verbForm === 'third_person' && previous.tag === 'conjunction' ? 0.1 : 0.6;
+    if (verb.verbForm !== 'third_person' || previous.tag !== 'conjunction') return 0.6;
+    // "… stems and leaves" continues a list, where "… the Alps and flows" starts a predicate.
+    return state.isLastNounPlural ? 1.4 : -0.6;
   }
   if (previous.tag === 'conjunction') return UNGRAMMATICAL;
   const adjacencyCost = previous.tag === 'verb' || previous.tag === 'adjective' ? 2.5 : 0;
@@ -181,6 +185,7 @@ export function advanceState(state: GrammarState, reading: Reading): GrammarStat
     lastVerb: isVerb ? reading : state.lastVerb,
     lastFiniteVerb: reading.isFinite ? reading : state.lastFiniteVerb,
     hasBoundary: isBoundary || (state.hasBoundary && !isVerb),
+    isLastNounPlural: isNominal(reading) ? reading.isPlural === true : state.isLastNounPlural,
     isVerbAfterNoun: isVerb && reading.lemma !== 'be' && isNominal(state.previous),
     needsNoun:
       reading.tag === 'determiner' ||
@@ -192,6 +197,6 @@ export function advanceState(state: GrammarState, reading: Reading): GrammarStat
 /** Returns the cost of ending at `state`. A fragment, such as a heading, needs no main verb. */
 export function getFinalCost(state: GrammarState, isFragment: boolean): number {
   const missingVerbCount = Math.max(0, state.openClauses.length - (isFragment ? 1 : 0));
-  const fragmentVerbCost = isFragment && state.openClauses.length === 0 ? 1.5 : 0;
+  const fragmentVerbCost = isFragment && state.openClauses.length === 0 ? 2.7 : 0;
   return missingVerbCount * 5 + fragmentVerbCost + (state.needsNoun ? 4 : 0);
 }

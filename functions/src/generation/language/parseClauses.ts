@@ -21,7 +21,7 @@ export interface ParsedClause {
 const CONNECTIVE =
   /^(however|therefore|thus|also|so|but|and|yet|then|next|finally|first(ly)?|second(ly)?|lastly|eventually|later|meanwhile|instead|rather|still|indeed|moreover|furthermore|additionally|similarly|likewise|consequently|interestingly|amazingly|unfortunately|fortunately|actually|basically|while|whereas|in (fact|addition|contrast|general|short|turn|other words)|for (example|instance)|as a result|on the other hand|of course|(remember|recall|note) that|did you know( that)?)(?: ,|(?= ))/;
 const LINKING_ADVERBS = createWordSet(
-  'also then actually therefore thus even finally eventually later soon simply',
+  'also then actually therefore thus even finally eventually later lastly soon simply',
 );
 const DASH = /^([–—-]|--)$/;
 const CLAUSE_JOINERS = createWordSet('and but so while whereas yet');

@@ -54,6 +54,8 @@ function pointsOutside(token: Token, index: number, tokens: readonly Token[]): b
     return !(token.lower === 'too' && (next?.tag === 'adjective' || isWord(next, 'much', 'many')));
   }
   if (PAGE_WORDS.has(token.lemma) || isWord(token, 'shown', 'pictured')) return true;
+  if (isWord(token, 'described', 'mentioned', 'discussed', 'listed'))
+    return !isWord(next, 'as', 'by', 'using');
   if (AMBIGUOUS_PAGE_WORDS.has(token.lemma))
     return isWord(previous, 'the', 'next', 'in', 'see') && !isWord(next, 'of');
   if (
@@ -67,6 +69,7 @@ function pointsOutside(token: Token, index: number, tokens: readonly Token[]): b
       !isWord(next, 'of', 'who') &&
       !(token.lower === 'those' && tokens.slice(index).some(({ tag }) => tag === 'relative'))
     );
+  if (isWord(token, 'another') && isWord(previous, 'is', 'was')) return true;
   if (isWord(token, 'such')) return !isWord(next, 'as');
   if (isWord(token, 'there')) return next?.tag !== 'verb' && next?.tag !== 'modal';
   if (isWord(token, 'above', 'below')) return !next || next.tag === 'punctuation';

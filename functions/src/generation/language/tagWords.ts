@@ -41,7 +41,8 @@ export function isUsuallyCapitalized(word: string): boolean {
   if (getWordReadings(word.toLowerCase()).some(({ tag, cost }) => tag === 'verb' && cost < 1)) {
     return false;
   }
-  const hasCommonAdjective = getSenses(lemma, 'adjective').length > 4;
+  const hasCommonAdjective =
+    getSenses(lemma, 'adjective').length > 4 || getSenses(lemma, 'adverb').length > 0;
   return !hasCommonAdjective && !getNounSynset(sense.synsetOffset).words.includes(lemma);
 }
 

@@ -62,7 +62,7 @@ function findLineOffset(file: Buffer, prefix: string): number {
 
 const readSenses = memoize((lemma): Sense[] => {
   const file = readDatabaseFile('index.sense');
-  const prefix = `${lemma}%`;
+  const prefix = `${lemma.toLowerCase().normalize('NFD').replace(/\p{M}/gu, '').replaceAll(' ', '_')}%`;
   const senses: Sense[] = [];
   let offset = findLineOffset(file, prefix);
   while (offset < file.length) {
@@ -84,8 +84,7 @@ const readSenses = memoize((lemma): Sense[] => {
 
 /** Returns the senses of the uninflected `lemma`, most frequent first. */
 export function getSenses(lemma: string, partOfSpeech: PartOfSpeech): Sense[] {
-  const key = lemma.toLowerCase().normalize('NFD').replace(/\p{M}/gu, '').replaceAll(' ', '_');
-  return readSenses(key).filter((sense) => sense.partOfSpeech === partOfSpeech);
+  return readSenses(lemma).filter((sense) => sense.partOfSpeech === partOfSpeech);
 }
 
 /** Returns a smoothed corpus frequency of `lemma` as `partOfSpeech`; 0 when it never is one. */

@@ -18,14 +18,15 @@ export function writeCategoryDrafts(
     const { name, members, passage } = category;
     const list = joinList(members);
     const options = findTermOptions({ term: name, claim: list, passage }, knowledge);
-    if (!options || (options.match && !options.match.set.isClassification)) return [];
+    if (!options || options.isLoose || (options.match && !options.match.set.isClassification))
+      return [];
     const distractors = options.distractors.filter(
       ({ text }) => !members.some((member) => isKindOf(member.replace(/^(an?|the) /, ''), text)),
     );
     const verb = members.length > 1 || isPlural(list) ? 'are examples' : 'is an example';
     return {
       fact: category,
-      stem: `${list} ${verb} of ${getQuestionWords({ ...options, name: undefined }, false, '').replace(/^who$/, 'what')}?`,
+      stem: `${list} ${verb} of ${getQuestionWords({ ...options, name: undefined }, false, '').replace(/^who$|^which of these$/, 'what')}?`,
       answer: options.answer,
       distractors,
       factKey: `examples:${getTermKey(name)}`,

@@ -1,3 +1,4 @@
+import { isOpinion } from '../facts/meanings';
 import { getClauseTokens } from '../analysis/clauses';
 import { findOpposite, replaceWord } from '../distractors/opposites';
 import type { Distractor } from '../distractors/types';
@@ -9,13 +10,14 @@ import { isNoun, isWord, joinTokens } from '../language/tokens';
 import { type Draft, getFactKey } from './draft';
 import { writeInvertedQuestion } from './wording';
 
-const MAX_EXPLANATION_WORD_COUNT = 17;
+const MAX_EXPLANATION_WORD_COUNT = 15;
 
 /** Returns the explanation with one word replaced by its opposite, for each word that has one. */
 function findReversedExplanations({ explanation }: Cause): Distractor[] {
   return explanation.flatMap((_, index) => {
     const opposite = findOpposite(explanation, index);
-    return opposite ? [{ text: replaceWord(explanation, index, opposite) }] : [];
+    const isRepeated = explanation.some(({ lower }) => lower === opposite);
+    return opposite && !isRepeated ? [{ text: replaceWord(explanation, index, opposite) }] : [];
   });
 }
 
@@ -34,6 +36,11 @@ function findOtherExplanations(cause: Cause, causes: readonly Cause[]): Distract
         other.kind === cause.kind && countShared(getTopicStems(other), getTopicStems(cause)) === 0,
     )
     .filter((other) => countShared(getContentStems(joinTokens(other.explanation)), ownStems) === 0)
+    .filter(
+      (other) =>
+        other.explanation.length <= MAX_EXPLANATION_WORD_COUNT &&
+        isWord(other.explanation[1], 'of') === isWord(cause.explanation[1], 'of'),
+    )
     .filter((other) =>
       other.explanation.every(
         ({ tag, lower }, index) =>
@@ -62,6 +69,7 @@ export function writeCauseDrafts(causes: readonly Cause[]): Draft[] {
     const distractors = [...altered, ...findOtherExplanations(cause, causes)];
     if (
       !question ||
+      isOpinion(effect.complement) ||
       explanation.length > MAX_EXPLANATION_WORD_COUNT ||
       !isSelfContained(getClauseTokens(effect)) ||
       (altered.length === 0 && distractors.length < 2)

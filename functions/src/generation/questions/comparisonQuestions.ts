@@ -61,7 +61,7 @@ function writeContrast({ clause, wordIndex, opposite }: Comparison): Wording | n
     !isPlain ||
     clause.verbGroup.at(-1)?.verbForm === 'gerund' ||
     words.length > 4 ||
-    isWord(words.at(-1), 'away') ||
+    words.some(({ tag, lower }) => tag === 'preposition' || lower === 'away') ||
     !writeInvertedQuestion('how', clause, [])
   )
     return null;

@@ -1,3 +1,4 @@
+import { findLexiconMatches } from '../terms/lexiconMatches';
 import { isBold } from '../analysis/sentences';
 import { findTermOptions } from '../distractors/termDistractors';
 import { readTerm } from '../facts/proseDefinitions';
@@ -19,7 +20,9 @@ function findTermRanges(tokens: readonly Token[]): [start: number, end: number][
   return tokens.flatMap((token, index): [number, number][] => {
     const previous = tokens[index - 1];
     const isPhraseStart =
-      !previous || ['preposition', 'verb', 'relative', 'subordinator'].includes(previous.tag);
+      !previous ||
+      (['preposition', 'verb', 'relative', 'subordinator'].includes(previous.tag) &&
+        tokens[index - 2]?.tag !== 'determiner');
     const term = isPhraseStart && token.tag !== 'verb' ? readTerm(tokens.slice(index)) : [];
     const end = index + term.length;
     const isOpen =
@@ -48,19 +51,23 @@ export function writeCompletionDrafts(
         const words = clause[part].slice(start, end);
         const term = joinTokens(words);
         const claim = joinTokens(all.filter((token) => !words.includes(token)));
-        const options = findTermOptions({ term, claim, passage }, knowledge);
-        if (!options || getContentStems(claim).size < MIN_CLAIM_STEM_COUNT) return [];
+        const isCandidate =
+          isBold(words, clause.sentence) ||
+          findLexiconMatches(term, claim, passage, knowledge.text).some(
+            (match) => match.glossOverlapCount >= 2,
+          );
+        const options = isCandidate ? findTermOptions({ term, claim, passage }, knowledge) : null;
+        if (!options || options.isLoose || getContentStems(claim).size < MIN_CLAIM_STEM_COUNT)
+          return [];
         const overlapCount = options.match?.glossOverlapCount ?? 0;
         const isIntroduced =
           isBold(words, clause.sentence) && (part === 'complement' || overlapCount > 0);
-        if (!isIntroduced && (overlapCount < 2 || options.name)) return [];
-        const hasOwnArticle = /^the /.test(options.answer) || options.name !== undefined;
-        const blankStart =
-          hasOwnArticle && isWord(clause[part][start - 1], 'the') ? start - 1 : start;
+        if (options.name || /^the /.test(options.answer) || (!isIntroduced && overlapCount < 2))
+          return [];
         return {
           ...options,
           fact: statement,
-          stem: writeCompletion(clause, part, blankStart, end),
+          stem: writeCompletion(clause, part, start, end),
           factKey: isIntroduced ? `definition:${getTermKey(term)}` : getFactKey(statement),
           form: 'completion',
           confidence: overlapCount >= 2 ? 0.75 : 0.69,

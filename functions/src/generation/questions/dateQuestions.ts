@@ -1,3 +1,4 @@
+import { getBeForm, isPlural } from '../language/inflection';
 import { getMainVerb } from '../language/parseClauses';
 import { getFirstComplement } from '../analysis/derivedClauses';
 import { findDateDistractors } from '../distractors/numberDistractors';
@@ -17,7 +18,8 @@ const QUESTION_WORDS = {
 } as const;
 const MAX_EVENT_OPTION_LENGTH = 80;
 
-function writeDateStem({ clause, date, entry }: DatedEvent): string | null {
+function writeDateStem({ clause, date, entry, name }: DatedEvent): string | null {
+  if (name) return `When ${getBeForm(isPlural(name), true)} ${name}?`;
   const questionWords = QUESTION_WORDS[date.precision];
   const quoted = entry ? `${questionWords} did this happen: “${entry}”?` : null;
   if (!clause) return quoted;

@@ -1,3 +1,4 @@
+import { getSemanticClass } from '../terms/semanticClass';
 import { writeWithArticle } from '../distractors/lexiconDistractors';
 import {
   findMeaningDistractors,
@@ -7,10 +8,10 @@ import {
 import { findTermOptions, type TermOptions } from '../distractors/termDistractors';
 import { getGenus, hasSuperlative } from '../facts/meanings';
 import type { Definition } from '../facts/types';
-import { getTermKey } from '../language/contentWords';
-import { getBeForm, isPlural } from '../language/inflection';
+import { getContentStems, getTermKey } from '../language/contentWords';
+import { capitalize, getBeForm, isPlural } from '../language/inflection';
 import { getSeededFraction } from '../language/seededRandom';
-import { joinTokens } from '../language/tokens';
+import { isWord, joinTokens } from '../language/tokens';
 import type { Knowledge } from '../terms/keyTerms';
 import { isTechnicalTerm } from '../terms/lexiconMatches';
 import type { Draft } from './draft';
@@ -18,6 +19,7 @@ import { getQuestionWords, isPersonal } from './questionWords';
 
 const LAST_PRIMARY_YEAR = 6;
 const MEANING_QUESTION_SHARE = 0.3;
+const CONFIDENCES = { naming: 0.92, description: 0.8, outline: 0.78 } as const;
 
 function getBeVerb(definition: Definition): string {
   const { term, isPast, meaning } = definition;
@@ -36,6 +38,7 @@ function writeTermStem(
     (option) => !option.includes(' '),
   );
   const wordStem = `Which ${isPrimary && isSingleWord ? 'word' : 'term'} means “${meaning}”?`;
+  if (form === 'sentence') return `“${capitalize(meaning)}.” Which term does this describe?`;
   if (form === 'condition') return `What is it called ${meaning}?`;
   if (form === 'predicate')
     return `${getQuestionWords(options, isPlural(term), meaning)} ${meaning}?`;
@@ -75,15 +78,26 @@ export function writeDefinitionDrafts(knowledge: Knowledge): Draft[] {
       factKey: `definition:${getTermKey(term)}`,
       set: options?.match?.set,
     };
-    const confidence = evidence === 'naming' ? 0.92 : 0.8;
+    const confidence = CONFIDENCES[evidence];
     const drafts: Draft[] = [];
-    if (options) {
+    const isBare =
+      getContentStems(meaning).size <= 4 &&
+      isWord(definition.meaning[0], 'a', 'an') &&
+      definition.passage.role === 'exposition' &&
+      !options?.match?.glossOverlapCount &&
+      getSemanticClass(term) === 'substance';
+    if (
+      options &&
+      !isBare &&
+      evidence !== 'outline' &&
+      !(options.isLoose && evidence === 'description')
+    ) {
       drafts.push({
         ...shared,
         ...options,
         stem: writeTermStem(definition, options, knowledge.text.schoolYear),
         form: isName(definition) ? 'name_from_identity' : 'term_from_meaning',
-        confidence: confidence - (options.match || options.name ? 0 : 0.06),
+        confidence: confidence - (options.isLoose ? 0.12 : 0),
       });
     }
     const otherMeanings = findMeaningDistractors(definition, options, knowledge);
@@ -92,7 +106,12 @@ export function writeDefinitionDrafts(knowledge: Knowledge): Draft[] {
       !options &&
       !hasSuperlative(definition.meaning) &&
       !isTechnicalTerm(term);
-    if (!isOnlyDescribed && meaning.length <= MAX_MEANING_LENGTH && otherMeanings.length >= 2) {
+    if (
+      !isOnlyDescribed &&
+      definition.form !== 'sentence' &&
+      meaning.length <= MAX_MEANING_LENGTH &&
+      otherMeanings.length >= 2
+    ) {
       const isPreferred = getSeededFraction(`direction:${term}`) < MEANING_QUESTION_SHARE;
       drafts.push({
         ...shared,

@@ -16,7 +16,7 @@ export function writeNamingDrafts(namings: readonly Naming[], knowledge: Knowled
       stem: `${description} ${request}`,
       factKey: `definition:${getTermKey(term)}`,
       form: 'name_from_description',
-      confidence: options.match || options.name ? 0.85 : 0.75,
+      confidence: options.isLoose ? 0.68 : 0.85,
       set: options.match?.set,
     };
   });

@@ -12,7 +12,7 @@ import { getMainVerb, isCopular, isPastTense, type ParsedClause } from '../langu
 import { isSelfContained } from '../language/selfContainment';
 import { createWordSet, isWord, joinTokens, type Token } from '../language/tokens';
 import type { Knowledge } from '../terms/keyTerms';
-import { isTechnicalTerm } from '../terms/lexiconMatches';
+
 import { getSemanticClass } from '../terms/semanticClass';
 import { type Draft, getFactKey } from './draft';
 import { getQuestionWords } from './questionWords';
@@ -26,7 +26,7 @@ const OPEN_ENDED_VERBS = createWordSet(
 );
 /** Frames that take one place or partner, so that the material's is the only right one. */
 const EXCLUSIVE_FRAME =
-  /^(bear in|die in|live in|(come|originate) from|(originate|begin|start|rise|end|locate|situate|build|hold|sign|found|land|occur|happen|measure|store|produce|make) (in|at|on)|(flow|empty|drain|turn|change|convert) into|\w+ (by|using)|defeat|marry|succeed|discover|capture)$/;
+  /^(bear in|die in|live in|(come|originate) from|(originate|begin|start|rise|end|locate|situate|build|hold|sign|found|land|occur|happen|measure|store|produce|make) (in|at|on)|(flow|empty|drain|turn|change|convert) into|\w+ using|(lead|rule|found|build|write|invent|discover|defeat|conquer|kill|design|paint|produce|make|cause|measure|control) by|defeat|marry|succeed|discover|capture)$/;
 const PLACE_KIND = /^(body_part|location|city|country|continent|island|state)$/;
 const MAX_STEM_WORD_COUNT = 18;
 
@@ -64,7 +64,7 @@ function writeStem(clause: ParsedClause, slot: Slot, questionWords: string): str
   if (isAdverbial || preposition.length === 0)
     return writeInvertedQuestion(questionWords, clause, [...before, ...after]);
   if (after.length > 0 && after[0]?.tag === 'preposition') return null;
-  if (before.length > 0 && questionWords !== 'who') {
+  if (before.length > 0 && !/^(who|which people)$/.test(questionWords)) {
     return writeInvertedQuestion(`${joinTokens(preposition)} ${questionWords}`, clause, [
       ...before,
       ...after,
@@ -97,12 +97,7 @@ function getConfidence(
 
   if (slot.items.length >= 3 && options.match) return isOpenEnded && overlapCount === 0 ? 0 : 0.7;
   if (isOpenEnded) return 0;
-  if (overlapCount === 1)
-    return isExclusive || isTechnicalTerm(options.answer)
-      ? 0.76
-      : slot.preposition.length === 0
-        ? 0.66
-        : 0;
+  if (overlapCount === 1) return isExclusive ? 0.76 : slot.preposition.length === 0 ? 0.68 : 0;
   return isExclusive && options.match && getContentStems(claim).size >= 2 ? 0.7 : 0;
 }
 
@@ -114,7 +109,8 @@ function writeTermWording(
   knowledge: Knowledge,
 ): Wording | null {
   const options = findTermOptions({ term: getTerm(item), claim, passage }, knowledge);
-  if (!options || (isCopular(clause) && slot.preposition.length === 0)) return null;
+  if (!options || options.isLoose || (isCopular(clause) && slot.preposition.length === 0))
+    return null;
   const listedKeys = slot.items.map((other) => ` ${getTermKey(joinTokens(other))} `);
   const distractors = options.distractors.filter(
     ({ text }) => !listedKeys.some((key) => key.includes(` ${getTermKey(text)} `)),

@@ -11,7 +11,7 @@ import { getMainVerb, getPredicate, isCopular, isPastTense } from '../language/p
 import { findExtendedPhraseEnd, findNounPhraseEnd, getHead } from '../language/phrases';
 import { createWordSet, isWord, joinTokens } from '../language/tokens';
 import { type Draft, getFactKey } from './draft';
-import { writeCompletion, writeInvertedQuestion, writeQuestion } from './wording';
+import { writeInvertedQuestion, writeQuestion } from './wording';
 
 const DIMENSIONS = createWordSet('long high tall wide deep thick old');
 const STRUCTURE_VERBS = createWordSet('have contain consist divide make compose split');
@@ -21,6 +21,12 @@ const ORGANIZING_NOUNS = createWordSet(
 const MAX_LEAD_LENGTH = 4;
 /** A number with more significant digits is a detail that nobody is expected to learn. */
 const MAX_DIGIT_COUNT = 4;
+const DIMENSIONS_BY_NOUN = new Map([
+  ['depth', 'deep'],
+  ['height', 'high'],
+  ['length', 'long'],
+  ['speed', 'fast'],
+]);
 const MEASURES = createWordSet(
   'temperature speed height length depth distance diameter mass weight area point',
 );
@@ -73,6 +79,9 @@ function writeComplementStem(quantity: Quantity, about: string): string | null {
       ask('at what temperature', start - 1, end)?.replace(/bout at what/, 't about what') ?? null
     );
   if (isWord(preposition, 'for') && TIME_UNIT.test(unit)) return ask('how long', start - 1, end);
+  const measure = isWord(preposition, 'of') ? complement[start - 2]?.lemma : undefined;
+  const dimension = DIMENSIONS_BY_NOUN.get(measure ?? '');
+  if (dimension && start === 4 && end === complement.length) return ask(`how ${dimension}`, 0, end);
   const isDistance =
     start === 0 && isCopular(clause) && isWord(next, 'from', 'away') && !TIME_UNIT.test(unit);
   if (isDistance) return ask('how far', 0, isWord(next, 'away') ? end + 1 : end);
@@ -100,31 +109,26 @@ function isDefiningCount({ clause, part, end }: Quantity): boolean {
 /** Returns questions that ask how many, how much or how long. */
 export function writeQuantityDrafts(quantities: readonly Quantity[]): Draft[] {
   return quantities.flatMap((quantity) => {
-    const { clause, part, start, end, value, unit, isApproximate } = quantity;
+    const { clause, part, end, value, unit, isApproximate } = quantity;
     if (isNegated(getPredicate(clause))) return [];
     if (!unit && value <= MAX_SMALL_COUNT && !isDefiningCount(quantity)) return [];
     const about = isApproximate ? 'about ' : '';
     const question =
       part === 'subject' ? writeSubjectStem(quantity, about) : writeComplementStem(quantity, about);
-    const hasBound = /^(over|more|up|at|just)$/.test(clause[part][start]?.lower ?? '');
-    const blankStart = isApproximate && !hasBound ? start + 1 : start;
     const isDetail = clause.lead.length > MAX_LEAD_LENGTH || getDigitCount(value) > MAX_DIGIT_COUNT;
-    if (isDetail || (!question && (!unit || hasBound || isPastTense(clause)))) return [];
+    const isUnplaced =
+      isWord(clause.subject[0], 'there') &&
+      (isPastTense(clause) ||
+        !clause.complement.slice(end).some(({ tag }) => tag === 'preposition'));
+    if (!question || isDetail || isUnplaced) return [];
     return {
       fact: quantity,
-      stem:
-        question ??
-        writeCompletion(
-          { ...clause, complement: getFirstComplement(clause) },
-          part,
-          blankStart,
-          end,
-        ),
+      stem: question,
       answer: writeQuantity(value, unit),
       distractors: findQuantityDistractors(quantity),
       factKey: getFactKey(quantity),
       form: 'quantity',
-      confidence: question ? 0.77 : 0.7,
+      confidence: 0.77,
     };
   });
 }

@@ -1,3 +1,4 @@
+import { getSemanticClass } from '../terms/semanticClass';
 import { getFirstComplement } from '../analysis/derivedClauses';
 import { isSubjectPlural } from '../analysis/pronouns';
 import { findTermOptions, type TermOptions } from '../distractors/termDistractors';
@@ -5,7 +6,7 @@ import { hasSuperlative, isOneOfMany, isOpinion } from '../facts/meanings';
 import { readGivenName, readTerm } from '../facts/proseDefinitions';
 import { isNegated } from '../facts/statements';
 import type { Statement } from '../facts/types';
-import { getContentStems } from '../language/contentWords';
+import { getContentStems, getTermKey } from '../language/contentWords';
 import { getMainVerb, isCopular, isPastTense } from '../language/parseClauses';
 import { isComplete, removeArticle } from '../language/phrases';
 import { isSelfContained } from '../language/selfContainment';
@@ -20,6 +21,10 @@ import { writeQuestion } from './wording';
 const MINOR_VERBS = createWordSet(
   'say add explain note tell ask think believe know hope want feel include seem look',
 );
+const WIDELY_TRUE_VERBS = createWordSet(
+  'use find need require come play help affect give provide occur',
+);
+const CHARACTERISTIC_SENTENCE_COUNT = 2;
 const MAX_PREDICATE_LENGTH = 20;
 
 function getNameConfidence(
@@ -29,10 +34,11 @@ function getNameConfidence(
 ): number {
   const stemCount = getContentStems(joinTokens(claim)).size;
   const detailCount = claim.filter(
-    ({ tag }, index) =>
-      tag === 'number' || (tag === 'proper' && claim[index - 1]?.tag !== 'proper'),
+    ({ tag, text }, index) =>
+      /^\d{3,4}s?$/.test(text) || (tag === 'proper' && claim[index - 1]?.tag !== 'proper'),
   ).length;
-  const isUnique = hasSuperlative(claim) || detailCount >= 1;
+  const isUnique =
+    hasSuperlative(claim) || detailCount >= (isPersonal(options) || !isPastTense(clause) ? 1 : 2);
   const isPlace = /^(city|country|continent|state)$/.test(options.name?.kind ?? '');
   const isLargeFeature = !isPersonal(options) && !isPastTense(clause) && !hasSuperlative(claim);
   if (isLargeFeature && (detailCount === 0 || stemCount < 4)) return 0;
@@ -43,11 +49,29 @@ function getNameConfidence(
   if (isPersonal(options) && stemCount >= 3 && (options.match?.glossOverlapCount ?? 0) > 0)
     return 0.8;
   return stemCount >= 5 &&
-    !isPlace &&
-    options.name?.kind !== 'people' &&
-    options.match?.set.category !== 'people'
+    (isPersonal(options) || /^(act|treaty|battle)$/.test(options.name?.kind ?? ''))
     ? 0.68
     : 0;
+}
+
+/** Returns whether the statement is one of the first about its subject, which tend to set it apart. */
+function isCharacteristic({ clause }: Statement, { text }: Knowledge): boolean {
+  const key = getTermKey(joinTokens(clause.subject));
+  const sentences = new Set(
+    text.clauses
+      .filter(({ subject }) => getTermKey(joinTokens(subject)) === key)
+      .map(({ sentence }) => sentence),
+  );
+  const isEarly = [...sentences].indexOf(clause.sentence) < CHARACTERISTIC_SENTENCE_COUNT;
+  const isIncidental = clause.sentence.tokens.some((token) =>
+    isWord(token, 'also', 'often', 'even', 'some', 'can', 'like'),
+  );
+  return (
+    isEarly &&
+    !isIncidental &&
+    !isPastTense(clause) &&
+    !WIDELY_TRUE_VERBS.has(getMainVerb(clause)?.lemma ?? '')
+  );
 }
 
 function getConfidence(
@@ -60,25 +84,36 @@ function getConfidence(
   const { answer, match, name } = options;
   const stemCount = getContentStems(joinTokens(claim)).size;
   const overlapCount = match?.glossOverlapCount ?? 0;
-  if (overlapCount >= 2 && stemCount >= (/^(the )?\p{Lu}/u.test(answer) ? 3 : 2)) return 0.88;
+  if (
+    overlapCount >= 2 &&
+    stemCount >=
+      (/^(the )?\p{Lu}/u.test(answer) || WIDELY_TRUE_VERBS.has(getMainVerb(clause)?.lemma ?? '')
+        ? 3
+        : 2)
+  )
+    return 0.88;
   if (name || (match && match.set.termType !== 'noun' && match.set.termType !== 'adjective'))
     return getNameConfidence(statement, options, claim);
   const isLooseDescription =
     isCopular(clause) && !hasSuperlative(claim) && stemCount < (overlapCount > 0 ? 3 : 5);
   if (isLooseDescription) return 0;
+  // What is said of one material or chemical is too often true of another.
+  const isSubstance = getSemanticClass(answer) === 'substance' && !findKeyTerm(answer, knowledge);
   const isKeyTerm = findKeyTerm(answer, knowledge) !== undefined;
   const isParticular =
     isWord(clause.subject[0], 'the') &&
     !match?.member.takesDefiniteArticle &&
     !isKeyTerm &&
-    !isTechnicalTerm(answer);
+    !isTechnicalTerm(answer) &&
+    !knowledge.siblingGroups.flat().includes(answer);
   if (isParticular) return 0;
-  if (overlapCount === 1 && stemCount >= 2) return stemCount >= 3 ? 0.78 : 0.7;
-  return stemCount >= 4 &&
-    !isPastTense(clause) &&
-    (isKeyTerm || isTechnicalTerm(answer) || match?.member.takesDefiniteArticle)
-    ? 0.68
-    : 0;
+  if (
+    overlapCount === 1 &&
+    stemCount >= 2 &&
+    (!isSubstance || isCharacteristic(statement, knowledge))
+  )
+    return stemCount >= 3 ? 0.78 : 0.7;
+  return stemCount >= 3 && isCharacteristic(statement, knowledge) ? 0.7 : 0;
 }
 
 /** Returns the predicate without a reason, and without a second predicate if it is long. */
@@ -120,7 +155,7 @@ export function writeSubjectDrafts(
     if (!isAskable) return [];
     const term = joinTokens(removeArticle(subject));
     const options = findTermOptions({ term, claim: joinTokens(claim), passage }, knowledge);
-    if (!options) return [];
+    if (!options || options.isLoose) return [];
     const questionWords = getQuestionWords(options, isSubjectPlural(clause), joinTokens(claim));
     return {
       ...options,

@@ -35,6 +35,7 @@ const FACETS: Record<string, string> = {
   event: 'key dates',
 };
 const MAX_HEADING_WORD_COUNT = 10;
+const UNTITLED_TOPIC = 'Key facts';
 const TITLE_HEADING_COUNT = 4;
 const MAX_SINGLE_TOPIC_PAGE_COUNT = 3;
 
@@ -129,7 +130,7 @@ export function createTopicFinder(
   text: StudyText,
 ): (draft: Draft) => string[] {
   const title = findTitle(text);
-  const mainTopic = title ?? findMainTopic(drafts, text);
+  const mainTopic = title ?? findMainTopic(drafts, text) ?? text.subjectName ?? UNTITLED_TOPIC;
   const hasChapters =
     new Set(text.passages.map(({ pageNumber }) => pageNumber)).size > MAX_SINGLE_TOPIC_PAGE_COUNT;
   const findTopic = memoize((heading) => toTopic(heading, text));
@@ -144,20 +145,15 @@ export function createTopicFinder(
     const stems = getContentStems(`${stem} ${answer} ${passage.block.text} ${set?.concept ?? ''}`);
     const [chapter = null, ...sections] = passage.headings.map(findTopic);
     const isInMainTopic =
-      mainTopic &&
-      (!chapter ||
-        !hasChapters ||
-        chapter === title ||
-        isAbout(mainTopic, getPageStems(String(passage.pageNumber))));
-    const widest = isInMainTopic ? mainTopic : (chapter ?? set?.topic);
-    const facet = widest && FACETS[form] ? `${widest}: ${FACETS[form]}` : undefined;
+      !hasChapters || isAbout(mainTopic, getPageStems(String(passage.pageNumber)));
+    const widest = isInMainTopic ? mainTopic : (chapter ?? mainTopic);
+    const facet = FACETS[form] ? `${widest}: ${FACETS[form]}` : undefined;
     const topics: (string | null | undefined)[] = [
       isCurriculumSet(set) ? set.concept : undefined,
       ...[chapter, ...sections]
         .reverse()
         .filter(
-          (topic) =>
-            topic && getTermKey(topic) !== getTermKey(widest ?? '') && isAbout(topic, stems),
+          (topic) => topic && getTermKey(topic) !== getTermKey(widest) && isAbout(topic, stems),
         ),
       facet && facet.length <= QUESTION_LIMITS.maxConceptLength ? facet : undefined,
       widest,

@@ -1,27 +1,22 @@
-import { isTechnicalTerm } from './lexiconMatches';
-import { getSemanticClass } from './semanticClass';
-import { findName } from './names';
-import { countMentions } from '../analysis/mentions';
-import { isBold, type Sentence } from '../analysis/sentences';
+import { findSiblingGroups } from './siblingGroups';
 import type { StudyText } from '../analysis/studyText';
 import type { Passage } from '../blocks/classifyBlocks';
 import type { WordClass } from '../blocks/labels';
 import { getGenus } from '../facts/meanings';
 import type { Definition, Naming, Statement } from '../facts/types';
 import { getTermKey } from '../language/contentWords';
-import { isPlural, toSingular } from '../language/inflection';
-import { findNounPhraseEnd, removeArticle } from '../language/phrases';
-import { isNoun, joinTokens, type Token } from '../language/tokens';
-import { getSenses } from '../language/wordNet';
+import { isPlural } from '../language/inflection';
+import { joinTokens } from '../language/tokens';
+import { findName } from './names';
 
-/** A term that the material defines, names or prints in bold. */
+/** A term that the material defines or names. */
 export interface KeyTerm {
   text: string;
   wordClass: WordClass;
   /** The noun that the material classes the term under: "enzyme" for pepsin. */
   genus: string | null;
-  /** The material's own sentence about the term, if it has one. */
-  statement?: string;
+  /** The material's own sentence about the term. */
+  statement: string;
   isCountable: boolean;
   passage: Passage;
 }
@@ -31,80 +26,16 @@ export interface Knowledge {
   text: StudyText;
   definitions: Definition[];
   keyTerms: KeyTerm[];
+  siblingGroups: string[][];
   /** A short statement about each subject, by its term key. */
   statementsBySubject: ReadonlyMap<string, string>;
 }
 
-const MAX_BOLD_TERM_LENGTH = 3;
 const MAX_CONTRAST_LENGTH = 150;
-const CONCRETE_CLASS = /^(body_part|substance|organism|person|artefact)$/;
-
-/** Returns the runs of words in `sentence` that are bold and form a noun phrase. */
-function findBoldPhrases(sentence: Sentence): Token[][] {
-  const runs: Token[][] = [[]];
-  for (const token of sentence.tokens) {
-    if (token.tag !== 'punctuation' && isBold([token], sentence)) runs.at(-1)?.push(token);
-    else runs.push([]);
-  }
-  return runs.filter(
-    (run) =>
-      run.length <= MAX_BOLD_TERM_LENGTH &&
-      isNoun(run.at(-1)) &&
-      run[0]?.tag !== 'determiner' &&
-      findNounPhraseEnd(run, 0) === run.length,
-  );
-}
-
-function findBoldTerms(text: StudyText): KeyTerm[] {
-  return text.sentences
-    .filter(({ tokens }) => tokens.some(({ isFinite }) => isFinite))
-    .flatMap((sentence) =>
-      findBoldPhrases(sentence)
-        .map(joinTokens)
-        .filter(
-          (phrase) =>
-            countMentions(phrase, text) > 1 || (!phrase.includes(' ') && isTechnicalTerm(phrase)),
-        )
-        .map((phrase): KeyTerm => ({
-          text: phrase,
-          wordClass: 'noun',
-          genus: null,
-          isCountable: isPlural(phrase),
-          passage: sentence.passage,
-        })),
-    );
-}
-
-/** Returns the rare nouns of a concrete kind that the material makes a subject and mentions again. */
-function findTechnicalSubjects(text: StudyText, statements: readonly Statement[]): KeyTerm[] {
-  return statements.flatMap(({ clause, passage }) => {
-    const words = removeArticle(clause.subject);
-    const term = joinTokens(words);
-    const isListed = getSenses(toSingular(term), 'noun').length > 0;
-    const isTerm =
-      words.every(({ tag }) => tag === 'noun' || tag === 'adjective') &&
-      isListed &&
-      isTechnicalTerm(term) &&
-      CONCRETE_CLASS.test(getSemanticClass(term) ?? '');
-    return isTerm && countMentions(term, text) > 1
-      ? [
-          {
-            text: term,
-            wordClass: 'noun' as const,
-            genus: null,
-            isCountable: isPlural(term),
-            passage,
-          },
-        ]
-      : [];
-  });
-}
 
 function collectKeyTerms(
-  text: StudyText,
   definitions: readonly Definition[],
   namings: readonly Naming[],
-  statements: readonly Statement[],
 ): KeyTerm[] {
   const defined = definitions.map(
     ({ term, wordClass, meaning, statement, passage, article, form }) => ({
@@ -126,12 +57,7 @@ function collectKeyTerms(
       passage,
     };
   });
-  const terms = [
-    ...defined,
-    ...named,
-    ...findBoldTerms(text),
-    ...findTechnicalSubjects(text, statements),
-  ];
+  const terms = [...defined, ...named];
   const keys = terms.map((term) => getTermKey(term.text));
   return terms
     .filter((term, index) => keys.indexOf(getTermKey(term.text)) === index)
@@ -161,7 +87,8 @@ export function collectKnowledge(
   return {
     text,
     definitions,
-    keyTerms: collectKeyTerms(text, definitions, namings, statements),
+    keyTerms: collectKeyTerms(definitions, namings),
+    siblingGroups: findSiblingGroups(text),
     statementsBySubject: new Map(entries.reverse()),
   };
 }

@@ -120,7 +120,7 @@ function scoreEntry(
     isUnambiguous ||
     siblingCount >= 2 ||
     isSetComplete ||
-    glossCount + nearbyCount >= 3 ||
+    glossCount + nearbyCount + siblingCount >= 3 ||
     countTopicTerms(entry, text) >= 2;
   const isTooAdvanced = set.minSchoolYear > (text.schoolYear ?? Infinity) + 2;
   const score =

@@ -43,6 +43,7 @@ const KIND_ALIASES: Record<string, string> = {
 };
 const NAME_PARTICLES = createWordSet('of de da van von del bin ibn al');
 const PERSON_FILE = 18;
+const NAME_PREFIX_LENGTH = 5;
 
 function toKind(noun: string): string | null {
   const lemma = toSingular(noun.toLowerCase());
@@ -103,7 +104,14 @@ function findDescriptor(tokens: readonly Token[], start: number, end: number): s
   }
   if (!isWord(tokens[end], ',', 'was', 'is') || !isWord(tokens[end + 1], 'a', 'an', 'the'))
     return null;
-  if (before?.tag === 'preposition') return null;
+  // In "the king of Mali, a rich man" the description is of the king.
+  if (
+    before?.tag === 'preposition' &&
+    (!isWord(tokens[end], ',') ||
+      isWord(before, 'in', 'at') ||
+      getSemanticClass(tokens[start - 2]?.lemma ?? '') === 'person')
+  )
+    return null;
   const headIndex = findTokenIndex(
     tokens,
     ({ tag }, index) => tag === 'noun' && tokens[index + 1]?.tag !== 'noun',
@@ -133,10 +141,17 @@ function findKind(tokens: readonly Token[], start: number, end: number): string 
       toKind(findDescriptor(tokens, start, end) ?? '') ??
       findDictionaryKind(text, tokens[start - 1])
     );
+  if (
+    words.length > 1 &&
+    /^[IVX]{1,4}$/.test(words.at(-1)?.text ?? '') &&
+    !isDictionaryWord(first?.lower ?? '')
+  )
+    return 'person';
   if (TITLES.has(first?.lower ?? ''))
     return words.length > 1 && first?.lower !== 'st.' ? 'person' : null;
   const descriptor = findDescriptor(tokens, start, end) ?? '';
-  if (toKind(descriptor)) return toKind(descriptor);
+  if (toKind(descriptor) && !/^(war|age|act|period|state)$/.test(descriptor))
+    return toKind(descriptor);
   if (
     !hasArticle &&
     getSemanticClass(descriptor) === 'person' &&
@@ -201,11 +216,21 @@ export function isKindOfName(noun: string, { kind }: Name): boolean {
     : isPersonal === (getSemanticClass(noun) === 'person');
 }
 
-/** Returns whether two names share a word other than a title, as "Richard I" and "King Richard" do. */
-export function couldBeSamePerson(first: string, second: string): boolean {
-  const getWords = (name: string): string[] =>
+/** Returns whether two names could be one: "Richard I" and "King Richard", "Alps" and "Alpine Range". */
+export function couldBeSameName(first: string, second: string): boolean {
+  const getPrefixes = (name: string): string[] =>
     getTermKey(name)
       .split(' ')
-      .filter((word) => !TITLES.has(word) && !NAME_PARTICLES.has(word) && word !== 'the');
-  return getWords(first).some((word) => getWords(second).includes(word));
+      .filter(
+        (word) =>
+          word.length > 2 &&
+          !TITLES.has(word) &&
+          !NAME_PARTICLES.has(word) &&
+          word !== 'the' &&
+          !toKind(word),
+      )
+      .map((word) => word.slice(0, NAME_PREFIX_LENGTH));
+  return getPrefixes(first).some((prefix) =>
+    getPrefixes(second).some((other) => other.startsWith(prefix) || prefix.startsWith(other)),
+  );
 }

@@ -1,3 +1,4 @@
+import { countShared, getContentStems } from '../language/contentWords';
 import { toSingular } from '../language/inflection';
 import { memoize } from '../language/memoize';
 import { getAncestors, getNounSynset, getSenses, type Synset } from '../language/wordNet';
@@ -60,4 +61,21 @@ export const getSemanticClass = memoize((noun): string | null => {
 /** Returns whether a frequent sense of `specific` is a kind of, or the same as, `general`. */
 export function isKindOf(specific: string, general: string): boolean {
   return getCommonSynsets(general).some(({ offset }) => getAncestorOffsets(specific).has(offset));
+}
+
+/**
+ * Returns how many words of `description` the closest dictionary sense of `noun` uses too, or null
+ * when the dictionary lacks the noun.
+ */
+export function countDictionaryOverlap(noun: string, description: string): number | null {
+  const nounStems = getContentStems(noun);
+  const stems = new Set([...getContentStems(description)].filter((stem) => !nounStems.has(stem)));
+  const counts = getCommonSynsets(noun).map((synset) => {
+    const [definition = ''] = synset.gloss.split('; "');
+    const relatedWords = getAncestors(synset)
+      .slice(0, 2)
+      .flatMap(({ words }) => words);
+    return countShared(stems, getContentStems(`${definition} ${relatedWords.join(' ')}`));
+  });
+  return counts.length > 0 ? Math.max(...counts) : null;
 }
