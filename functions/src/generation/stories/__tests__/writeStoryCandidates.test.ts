@@ -79,6 +79,21 @@ describe('a story', () => {
     ).toEqual([]);
   });
 
+  it('does not take a working animal for the "he" of the next clause', () => {
+    const ending = 'The horse fell, and he sold the lantern to the miller.';
+    expect(JSON.stringify(writeForEnding(ending))).not.toMatch(
+      /horse (?:sell|sold)|"answer":"The horse"/,
+    );
+  });
+
+  it('does not give a verb to the subject of an earlier clause', () => {
+    const ending =
+      'Odile clapped, and two bakers, red in the face, sold the lantern to the miller.';
+    expect(JSON.stringify(writeForEnding(ending))).not.toMatch(
+      /Odile (?:sell|sold)|"answer":"Odile"/,
+    );
+  });
+
   it('does not offer a title as an option beside its holder’s name', () => {
     const ending =
       'Sultan Karim gave the miller a lantern. The king thanked Odile for the corn. The king smiled.';

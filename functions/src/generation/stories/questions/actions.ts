@@ -24,7 +24,8 @@ export function listActions(story: Story): Action[] {
     // "Told the king" leaves out what was told.
     const isBareSpeech =
       SPEECH_VERBS.has(getVerb(event)?.lemma ?? '') &&
-      findNounPhraseEnd(complement ?? [], 0) === complement?.length;
+      getVerb(event)?.lemma !== 'call' &&
+      !complement?.some((token) => isWord(token, 'to', 'about', 'for'));
     if (
       !isFactual(event, story) ||
       isBareSpeech ||

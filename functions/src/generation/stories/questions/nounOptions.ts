@@ -106,8 +106,20 @@ export function readNounChoice(
       : `${getIndefiniteArticle(noun)} ${noun}`;
   };
   const nouns = selectOtherNouns(lemma, set, event, story);
+  // "A drawing book" is not simply a book, and the verb gives away "wrote a book".
+  const isCompound = phrase.at(-2)?.tag === 'noun' || phrase.at(-2)?.verbForm === 'gerund';
+  const isGivenByVerb = /^(?:write|read|tell|sing|light|ring)$/.test(
+    tokens[start - 1]?.lemma ?? getVerb(event)?.lemma ?? '',
+  );
   const isBareCountNoun = determiner === '' && !head.isPlural && !set.isMass;
-  if (nouns.length < 2 || isBareCountNoun || /^(?:my|no)$/.test(determiner)) return null;
+  if (
+    nouns.length < 2 ||
+    (isCompound && set.kind !== 'place') ||
+    isGivenByVerb ||
+    isBareCountNoun ||
+    /^(?:my|no|its)$/.test(determiner)
+  )
+    return null;
   const distractors = nouns.map((noun) =>
     formatOption(head.isPlural && !set.isMass ? toPlural(noun) : noun),
   );

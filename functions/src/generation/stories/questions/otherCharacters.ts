@@ -43,9 +43,8 @@ function areDistinct(first: Character, second: Character, story: Story): boolean
     (character) => character.noun !== null && !isGeneral(character),
   );
   const isOwner = first.label.startsWith(second.label) || second.label.startsWith(first.label);
-  const areBothProminent = Math.min(first.mentionCount, second.mentionCount) > 1;
-  if (isOwner || (areSpecific && (isAnimal(first) || isAnimal(second) || areBothProminent)))
-    return true;
+  const haveTrades = [first, second].every(({ noun }) => findNounSet(noun ?? '')?.kind === 'role');
+  if (isOwner || (areSpecific && (isAnimal(first) || isAnimal(second) || haveTrades))) return true;
   return story.partners.get(first)?.has(second) ?? false;
 }
 

@@ -112,7 +112,7 @@ function askNextAction(action: Action, actions: readonly Action[], story: Story)
       kind: 'sequence',
       source: (previous && joinSpans(previous.source, event.source)) ?? event.source,
       key: getEventKey(event),
-      confidence: (time ? 0.66 : 0.62) + getSignificance(action, story) * 0.18,
+      confidence: (time ? 0.64 : 0.58) + getSignificance(action, story) * 0.18,
     },
   ];
 }
@@ -125,7 +125,7 @@ function askDeed(action: Action, actions: readonly Action[], story: Story): Stor
     !actor ||
     actor.mentionCount < 3 ||
     getQuestionVerbs(event)?.[0] !== 'did' ||
-    stems.size < 2 ||
+    stems.size < 3 ||
     !isDeed(event) ||
     story.isReport
   )
@@ -150,7 +150,7 @@ function askDeed(action: Action, actions: readonly Action[], story: Story): Stor
       kind: 'deed',
       source: event.source,
       key: getEventKey(event),
-      confidence: 0.6 + getSignificance(action, story) * 0.17 + (stems.size >= 3 ? 0.02 : 0),
+      confidence: 0.54 + getSignificance(action, story) * 0.17 + (stems.size >= 3 ? 0.03 : 0),
     },
   ];
 }

@@ -64,6 +64,7 @@ function findNumberGap(tokens: readonly Token[], start: number, story: Story): G
   )
     return null;
   const counted = tokens.slice(choice.end, choice.end + 3).find(isNoun);
+  if (counted?.lemma === 'minute' && !story.isReport) return null;
   if (!counted?.isPlural && !/[£$€%]/.test(choice.answer)) return null;
   // A figure in digits belongs to a report, where figures are the news.
   const isFigure = /\d/.test(tokens[start]?.text ?? '');

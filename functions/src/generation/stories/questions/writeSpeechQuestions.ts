@@ -18,7 +18,12 @@ const MAX_REPEATED_SHARE = 0.6;
 /** Returns the speech that `event` attributes to its actor. */
 export function listAttributedSpeech(event: StoryEvent, story: Story): Quotation[] {
   const { sentence } = event;
-  if (!SPEECH_VERBS.has(getVerb(event)?.lemma ?? '') || event.role === 'time' || isNegated(event))
+  if (
+    !SPEECH_VERBS.has(getVerb(event)?.lemma ?? '') ||
+    event.role === 'time' ||
+    isNegated(event) ||
+    event.verbs.some(({ tag }) => tag === 'modal')
+  )
     return [];
   const siblings = story.events.filter((other) => other.sentence === sentence);
   const { quotationBefore, quotationAfter, text } = sentence;

@@ -87,5 +87,5 @@ export function findObject(
   );
   const latest = others.at(-1);
   const isOnly = others.every(({ character }) => character === latest?.character);
-  return latest?.character && latest.gender === gender && isOnly ? latest : null;
+  return latest?.character?.noun === null && latest.gender === gender && isOnly ? latest : null;
 }

@@ -61,6 +61,10 @@ function getWordGender(tokens: readonly Token[]): Gender {
     : 'unknown';
 }
 
+export function isAnimalNoun(noun: string): boolean {
+  return getSenses(noun, 'noun')[0]?.fileNumber === FILE_NUMBERS.animal;
+}
+
 export function isAnimateNoun(noun: string): boolean {
   const lemma = noun.replace(/.*-/, '');
   if (

@@ -1,8 +1,10 @@
 import { joinSpans } from '../../analysis/clauses';
 import { isWord, type Token } from '../../language/tokens';
-import type { Mention, StoryClause, StoryEvent } from '../types';
+import type { Character, Mention, StoryClause, StoryEvent } from '../types';
 import { type Antecedent, findAntecedent, findObject } from './antecedents';
-import { getPronounGender, NARRATOR_LABEL } from './readReferences';
+import { getPronounGender, isAnimalNoun, NARRATOR_LABEL } from './readReferences';
+
+const MIN_ANIMAL_MENTION_COUNT = 5;
 
 function findSubjectMention(
   { sentence, subject, link, verbs }: StoryClause,
@@ -83,6 +85,13 @@ export function resolveActors(
       .filter(({ role }) => role === 'main' || role === 'result')
       .map((clause) => subjectMentions.get(clause)),
   );
+  const characters = [...new Set(mentions.flat().map(({ character }) => character))];
+  const [lead] = characters.toSorted((first, second) => second.mentionCount - first.mentionCount);
+  // After "the horse fell", "he" is its rider, unless the story is about the horse.
+  const isBackgroundAnimal = (character: Character): boolean =>
+    character.noun !== null &&
+    isAnimalNoun(character.noun) &&
+    character.mentionCount < Math.max(MIN_ANIMAL_MENTION_COUNT, (lead?.mentionCount ?? 0) / 2);
   let history: Antecedent[] = [];
   const remember = (antecedents: Antecedent[]): void => {
     history = [...history.slice(-40), ...antecedents].sort(
@@ -143,9 +152,14 @@ export function resolveActors(
           character === candidate?.character &&
           complement.some((token) => token === sentence.tokens[end - 1]),
       );
-      const antecedent = isObject ? null : candidate;
+      const antecedent =
+        isObject || (candidate?.character && isBackgroundAnimal(candidate.character))
+          ? null
+          : candidate;
       const source = antecedent && joinSpans(antecedent.namingSentence.source, sentence.source);
-      const actor = antecedent?.character ?? null;
+      // An actor named too far away to cite is trusted only when it is the main character.
+      const actor =
+        source || antecedent?.character === lead ? (antecedent?.character ?? null) : null;
       const label = antecedent?.label ?? '';
       event = {
         ...event,
@@ -190,7 +204,7 @@ export function resolveActors(
     events.set(clause, { ...event, complement: namedComplement });
   });
   // "The son" identifies nobody in a story with an eldest and a second son.
-  const characters = [...new Set(mentions.flat().map(({ character }) => character))];
+
   const isAmbiguous = ({ actor, actorLabel }: StoryEvent): boolean =>
     actorLabel === `the ${actor?.noun}` &&
     characters.some(

@@ -156,12 +156,15 @@ export function splitClauses(sentence: StorySentence): StoryClause[] {
       )
         pendingSubject = findSubject(tokens, tokens.length);
       else if (COORDINATORS.has(link) && clauses.length === 0) pendingSubject = [];
+      // In "and two pages, dressed in red, ran in" a new subject waits for its verb.
+      else if (COORDINATORS.has(link) && piece.mark !== '' && isNoun(tokens.at(-1)) && !inverted)
+        pendingSubject = findSubject(tokens, tokens.length);
       continue;
     }
     const previous = clauses.at(-1);
     const resumesSubject = continuesSubject && link === '' && pendingSubject.length > 0;
     const subject = resumesSubject ? pendingSubject : findSubject(tokens, verbIndex);
-    if (resumesSubject) pendingSubject = [];
+    if (resumesSubject || (subject.length > 0 && COORDINATORS.has(link))) pendingSubject = [];
     const role = resumesSubject ? 'main' : getRole(link, piece, previous, subject.length > 0);
     const verbsStart = tokens.slice(0, verbIndex).findLastIndex(({ tag }) => tag !== 'adverb') + 1;
     const verbsEnd = findVerbsEnd(tokens, verbIndex);
