@@ -10,11 +10,12 @@ import {
   BILLING_RECEIPTS_KEY,
   createFakeBilling,
 } from '../../dev/fakes/fakeBilling';
+import { buildSampleWorksheet } from '../../dev/fixtures/sampleWorksheet';
 import { admin } from '../../dev/testing/admin';
-import { createTestChild, createTestFamily } from '../../dev/testing/records';
+import { createTestChild, createTestFamily, createTestSubject } from '../../dev/testing/records';
 import { createUnavailableBilling } from '../services/accounts/billing';
 import { createMemoryStorage } from './helpers/createMemoryStorage';
-import { fillField, pressButton, pressTestId } from './helpers/interactions';
+import { fillField, pressButton, pressTestId, pressText } from './helpers/interactions';
 import { launchParentPhone } from './helpers/testPhone';
 
 function createBilling({ outcome = 'purchased', receipts = [] } = {}) {
@@ -64,6 +65,21 @@ describe('a limit', () => {
     await pressButton('Buy Family');
 
     expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Theo');
+  });
+
+  it('returns to the chosen file when the server refused the upload', async () => {
+    const uploadUsage = { lifetimeCount: 3, monthKey: '2020-01', monthCount: 3 };
+    const child = await createTestChild(await createTestFamily({ uploadUsage }));
+    const { services } = await launchParentPhone(await createTestSubject(child));
+    services.materialPicker.queuePick({ name: 'plants.pdf', bytes: await buildSampleWorksheet() });
+    await pressButton('Add schoolwork');
+    await pressText('Choose a PDF');
+    await pressButton('Make questions');
+    await screen.findByText("You've used your 3 free uploads");
+    await pressButton('Buy Study');
+
+    expect(await screen.findByText(/0 of 30 uploads used/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Make questions' })).toBeEnabled();
   });
 
   it('stays on Access after buying a plan that does not raise it', async () => {

@@ -1,10 +1,13 @@
 import { AppError } from '@pagesprout/domain/errors';
+import { init } from '@sentry/react-native';
 import { screen } from '@testing-library/react-native';
 
 import { parseEnvironment } from '../config/environment';
-import { scrubCrashReport } from '../services/accounts/scrubCrashReport';
+import { createSentryCrashReporter } from '../services/accounts/sentryCrashReporter';
 import { pressButton } from './helpers/interactions';
 import { createTestPhone } from './helpers/testPhone';
+
+jest.mock('@sentry/react-native', () => ({ init: jest.fn() }));
 
 const FRAME = { filename: 'app:///main.jsbundle', function: 'RoundScreen', lineno: 1, colno: 42 };
 const EVENT = {
@@ -34,13 +37,19 @@ const EVENT = {
   },
 };
 
+/** Returns `EVENT` as the reporter has Sentry send it. */
+function getSentEvent(originalException) {
+  createSentryCrashReporter('https://key@example.com/1');
+  return init.mock.lastCall[0].beforeSend(EVENT, { originalException });
+}
+
 describe('a crash report', () => {
   it('holds no personal data', () => {
-    expect(JSON.stringify(scrubCrashReport(EVENT, new TypeError()))).not.toContain('PRIVATE');
+    expect(JSON.stringify(getSentEvent(new TypeError()))).not.toContain('PRIVATE');
   });
 
   it('keeps what locates the fault', () => {
-    expect(scrubCrashReport(EVENT, new AppError('not_found', 'PRIVATE'))).toMatchObject({
+    expect(getSentEvent(new AppError('not_found', 'PRIVATE'))).toMatchObject({
       release: EVENT.release,
       exception: { values: [{ value: 'not_found', stacktrace: { frames: [FRAME] } }] },
     });

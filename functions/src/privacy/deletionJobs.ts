@@ -6,6 +6,7 @@ import * as logger from 'firebase-functions/logger';
 import type { Dependencies } from '../dependencies';
 import { readEntities } from '../lib/documents';
 import { iterateQuery } from '../lib/iterateQuery';
+import { FILE_REMOVALS } from '../media/fileRemovals';
 
 type DeletionDependencies = Pick<Dependencies, 'firestore' | 'auth' | 'mediaStore'>;
 
@@ -15,7 +16,7 @@ export const DELETION_JOBS_COLLECTION = 'deletionJobs';
 export const SETTLING_DURATION_MS = 60 * 60 * 1000;
 
 /** The documents of the last two describe pending removals, and delete themselves afterwards. */
-const UNSWEPT_COLLECTIONS = ['families', DELETION_JOBS_COLLECTION, 'mediaRemovals'];
+const UNSWEPT_COLLECTIONS = ['families', DELETION_JOBS_COLLECTION, FILE_REMOVALS];
 const PAGE_SIZE = 200;
 const MAX_UIDS_PER_REQUEST = 1000;
 

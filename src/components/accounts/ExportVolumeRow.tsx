@@ -6,9 +6,8 @@ import { ActivityIndicator } from 'react-native';
 import { Icon } from '../Icon';
 import { IconTile } from '../IconTile';
 import { ListRow } from '../ListRow';
+import { formatFileSize } from '../materials/formatting';
 import { useColors } from '../../config/theme';
-
-const MEGABYTE = 1024 * 1024;
 
 interface ExportVolumeRowProps {
   volume: ExportVolume;
@@ -25,11 +24,10 @@ export function ExportVolumeRow({
 }: ExportVolumeRowProps): ReactElement {
   const { t } = useTranslation();
   const { tones } = useColors();
-  const megabytes = Math.max(0.1, volume.sizeBytes / MEGABYTE).toFixed(1);
   return (
     <ListRow
       title={title}
-      subtitle={t('accounts.export.size', { megabytes })}
+      subtitle={formatFileSize(volume.sizeBytes)}
       leading={<IconTile icon="archive" />}
       trailing={
         isDownloading ? (

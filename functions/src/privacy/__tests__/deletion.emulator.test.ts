@@ -19,7 +19,7 @@ import { sendUpload } from '../../../../dev/testing/uploads';
 import { callFunction } from '../../../../src/lib/callFunction';
 import { readEntities } from '../../lib/documents';
 import { createPrivacyFunctions } from '../createPrivacyFunctions';
-import { runDeletionJob, SETTLING_DURATION_MS } from '../deletionJobs';
+import { resumeDeletionJobs, runDeletionJob, SETTLING_DURATION_MS } from '../deletionJobs';
 import { deleteFamily } from '../startDeletion';
 import { addPopulatedChild, createSubscribedFamily, listDocumentPaths } from './populateFamily';
 
@@ -129,7 +129,7 @@ describe('deleting a family', () => {
     expect(await readJobs(family)).toEqual([]);
   });
 
-  it('removes what an interrupted pass left below a deleted parent document', async () => {
+  it('resumes with what an interrupted pass left below a deleted parent document', async () => {
     const key = await createTestDevice(await createTestChild(await createTestFamily()));
     await deleteFamily(admin, key, null);
     await expect.poll(() => listFamilyRemains(key)).toEqual([]);
@@ -138,7 +138,7 @@ describe('deleting a family', () => {
     await mediaStore.put(orphanPath, Buffer.of(1), 'image/png');
     await auth.createUser({ uid: key.deviceId });
 
-    await runFinalPass((await readJobs(key))[0]);
+    await resumeDeletionJobs(admin);
 
     expect(await listFamilyRemains(key)).toEqual([]);
   });
