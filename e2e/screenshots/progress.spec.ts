@@ -11,7 +11,7 @@ import {
 } from '../../dev/testing/records';
 import { createTestRound } from '../../dev/testing/rounds';
 import { captureScreen } from '../helpers/capture';
-import { getByTestId, getByText, openChildTab, signInParent } from '../helpers/parent';
+import { getButton, getByTestId, getByText, openChildTab, signInParent } from '../helpers/parent';
 
 /** The first attempts of each concept, where 1 is a correct answer. */
 const RESULTS_BY_CONCEPT = {
@@ -26,7 +26,7 @@ const CIRCUIT_QUESTION = {
   options: ['Copper', 'Rubber', 'Wood'],
 };
 
-test('progress', async ({ page }) => {
+test('progress', async ({ page, context }) => {
   const child = await createTestChild(await createTestFamily());
   const subject = await createTestSubject(child);
   await createTestSubject(child, { name: 'Maths' });
@@ -67,4 +67,10 @@ test('progress', async ({ page }) => {
   await captureScreen(page, 'progress-concept');
   await getByTestId(page, 'concept-question').last().scrollIntoViewIfNeeded();
   await captureScreen(page, 'progress-concept-answers');
+
+  await getButton(page, 'Back').click();
+  await context.setOffline(true);
+  await page.getByRole('radio', { name: 'Maths' }).click();
+  await getByText(page, "We couldn't load this").waitFor();
+  await captureScreen(page, 'progress-offline');
 });

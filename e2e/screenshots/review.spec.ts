@@ -66,7 +66,11 @@ test('review', async ({ page, context }) => {
   await captureScreen(page, 'review-empty');
 
   const parent = await signInTestParent(child);
-  await uploadAndProcess(parent, { ...subject, files, title: 'The Water Cycle' });
+  const uploadedMaterial = await uploadAndProcess(parent, {
+    ...subject,
+    files,
+    title: 'The Water Cycle',
+  });
   await getByText(page, /The Water Cycle · page/)
     .first()
     .waitFor();
@@ -128,7 +132,7 @@ test('review', async ({ page, context }) => {
 
   const title = repeatText('Year 4 autumn term science homework booklet ', 60);
   const material = await createTestMaterial(subject, { title });
-  await createTestQuestions(material, [
+  const [longestQuestion] = await createTestQuestions(material, [
     LONGEST_QUESTION,
     { status: 'approved', flaggedAt: new Date() },
   ]);
@@ -147,6 +151,12 @@ test('review', async ({ page, context }) => {
   await getByTestId(page, 'review-edit').click();
   await getByTestId(page, 'editor-stem').waitFor();
   await captureScreen(page, 'review-editor-longest');
+  await admin.firestore
+    .doc(`${getChildCollectionPath(material, 'questions')}/${longestQuestion.id}`)
+    .update({ revision: 1 });
+  await getByTestId(page, 'editor-save').click();
+  await getButton(page, 'Load the latest version').waitFor();
+  await captureScreen(page, 'review-editor-stale');
   await getButton(page, 'Close').click();
 
   await getByTestId(page, 'review-flag-banner').click();
@@ -161,6 +171,7 @@ test('review', async ({ page, context }) => {
     .getByTestId('offline-banner')
     .waitFor({ state: 'hidden' });
 
+  await getByTestId(page, 'toast').waitFor({ state: 'hidden' });
   await getByTestId(page, 'tab-subjects').click();
   await getByTestId(page, 'subjects-subject-card').click();
   await getByText(page, 'The Water Cycle').click();
@@ -169,4 +180,12 @@ test('review', async ({ page, context }) => {
   await captureScreen(page, 'review-write-sentences');
   await getByTestId(page, 'write-sentence').nth(2).click();
   await captureScreen(page, 'review-write-form');
+  await getButton(page, 'Close').click();
+  await createTestQuestions(
+    { ...subject, materialId: uploadedMaterial.id },
+    Array(10).fill({ origin: 'parent' }),
+  );
+  await getByTestId(page, 'material-status-write').click();
+  await getByText(page, "That's the most you can add").waitFor();
+  await captureScreen(page, 'review-write-limit');
 });

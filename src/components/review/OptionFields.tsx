@@ -60,6 +60,7 @@ export function OptionFields(): ReactElement {
                 {...WRAPPING_FIELD_PROPS}
                 label={t('review.editor.option', { number })}
                 isLabelHidden
+                placeholder={t('review.editor.option', { number })}
                 value={option}
                 onChangeText={(text) => updateOptionText(index, text)}
                 isHighlighted={isCorrect}
