@@ -10,22 +10,6 @@ import { isNamedIn } from './otherCharacters';
 
 const DISTRACTOR_COUNT = 3;
 const MIN_SENTENCE_DISTANCE = 4;
-/** Wrong options for a story with too few actions of its own. */
-const STOCK_ACTIONS = [
-  'hid in a barn',
-  'lit a bonfire',
-  'built a raft',
-  'wrote a letter',
-  'dug a deep ditch',
-  'stole a purse of coins',
-  'borrowed a tall ladder',
-  'shouted for a doctor',
-  'sheltered in an empty cottage',
-  'bought some fish at the harbour',
-  'followed a trail of muddy footprints',
-  'rescued a kitten from a burning shed',
-  'buried a wooden chest behind the windmill',
-];
 export const INTENTION_VERBS = createWordSet(
   'want decide promise plan agree offer try refuse wish hope',
 );
@@ -77,25 +61,6 @@ export function selectOtherActions(
     if (isNew && chosen.length < DISTRACTOR_COUNT) chosen.push(other);
   }
   return chosen;
-}
-
-/** Returns the predicates of `others`, made up to three with actions that the story does not have. */
-export function listWrongActions(
-  others: readonly Action[],
-  { predicate }: Action,
-  story: Story,
-): string[] {
-  const invented = shuffleSeeded(
-    story.isPastTense && !story.isReport ? STOCK_ACTIONS : [],
-    predicate,
-  )
-    .filter((text) => [...getContentStems(text)].every((stem) => !story.stemCounts.has(stem)))
-    .sort(
-      (first, second) =>
-        Math.abs(first.length - predicate.length) - Math.abs(second.length - predicate.length),
-    );
-  const predicates = others.map((other) => other.predicate);
-  return [...predicates, ...invented].slice(0, Math.max(2, predicates.length));
 }
 
 /** Turns "quickly hid in a barn" into "hide in a barn". */

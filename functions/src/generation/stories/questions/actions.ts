@@ -22,9 +22,10 @@ export function listActions(story: Story): Action[] {
       ['begin', 'start'].includes(getVerb(event)?.lemma ?? '') &&
       complement?.slice(0, 2).some(({ tag }) => tag === 'verb');
     // "Told the king" leaves out what was told.
+    const verb = getVerb(event)?.lemma ?? '';
     const isBareSpeech =
-      SPEECH_VERBS.has(getVerb(event)?.lemma ?? '') &&
-      getVerb(event)?.lemma !== 'call' &&
+      (SPEECH_VERBS.has(verb) || verb === 'order') &&
+      verb !== 'call' &&
       !complement?.some((token) => isWord(token, 'to', 'about', 'for'));
     if (
       !isFactual(event, story) ||

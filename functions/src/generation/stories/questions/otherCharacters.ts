@@ -39,6 +39,14 @@ function areDistinct(first: Character, second: Character, story: Story): boolean
       (word) => word !== 'the' && splitWords(second.label).includes(word),
     );
   }
+  // "The old man" often turns out to be one of the others in disguise.
+  const isStranger = ({ noun }: Character): boolean =>
+    /^(?:man|woman|stranger|fellow)$/.test(noun ?? '');
+  if (
+    [first, second].some(isStranger) &&
+    [first, second].every((character) => character.noun !== null && !isAnimal(character))
+  )
+    return false;
   const areSpecific = [first, second].every(
     (character) => character.noun !== null && !isGeneral(character),
   );

@@ -8,7 +8,6 @@ import {
   getGender,
   INTENTION_VERBS,
   isDeed,
-  listWrongActions,
   selectOtherActions,
   toInfinitive,
 } from './actionOptions';
@@ -102,7 +101,7 @@ function askNextAction(action: Action, actions: readonly Action[], story: Story)
     (other) =>
       other.event.actor !== event.actor || other.event.sentence.index < event.sentence.index,
   );
-  const distractors = listWrongActions(others, action, story);
+  const distractors = others.map((other) => other.predicate);
   if (distractors.length < 2) return [];
   return [
     {
@@ -140,7 +139,7 @@ function askDeed(action: Action, actions: readonly Action[], story: Story): Stor
     story,
     '',
   );
-  const distractors = listWrongActions(others, action, story);
+  const distractors = others.map((other) => other.predicate);
   if (distractors.length < 2) return [];
   return [
     {
@@ -182,7 +181,7 @@ function askIntention(
     (other) => other.event.actor !== event.actor && countShared(other.stems, action.stems) === 0,
   );
   const others = selectOtherActions(action, byOthers, story, '');
-  const distractors = listWrongActions(others, action, story).map(toInfinitive);
+  const distractors = others.map((other) => toInfinitive(other.predicate));
   if (distractors.length < 2) return [];
   return [
     {

@@ -46,12 +46,14 @@ function findNounGap(
     tokens[start - 1]?.tag === 'verb' ||
     isWord(tokens[start - 1], 'me', 'up', 'out', 'off', 'for', 'with');
   const isScenery = choice.set.kind === 'place' || !isObject;
-  const isSetting = event.sentence.index < OPENING_SENTENCE_COUNT;
+  const isSetting =
+    event.sentence.index < OPENING_SENTENCE_COUNT &&
+    /^(?:live|be|stand)$/.test(event.verbs.at(-1)?.lemma ?? '');
   return {
     start,
     ...choice,
     confidence:
-      (isScenery && !isSetting ? 0.53 : 0.63) + getImportance([choice.head], story) * 0.13,
+      (isScenery && !isSetting ? 0.46 : 0.61) + getImportance([choice.head], story) * 0.13,
   };
 }
 
@@ -64,7 +66,8 @@ function findNumberGap(tokens: readonly Token[], start: number, story: Story): G
   )
     return null;
   const counted = tokens.slice(choice.end, choice.end + 3).find(isNoun);
-  if (counted?.lemma === 'minute' && !story.isReport) return null;
+  if (/^(?:minute|hour|day|week|month|year)$/.test(counted?.lemma ?? '') && !story.isReport)
+    return null;
   if (!counted?.isPlural && !/[£$€%]/.test(choice.answer)) return null;
   // A figure in digits belongs to a report, where figures are the news.
   const isFigure = /\d/.test(tokens[start]?.text ?? '');

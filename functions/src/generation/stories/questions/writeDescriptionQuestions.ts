@@ -198,6 +198,8 @@ function askTraits(story: Story): StoryQuestion[] {
       if (!TRAITS.flat().includes(lower) || character.mentionCount < 2) return [];
       // "The girl" and "the lazy girl" may be two people.
       if (isGeneral(character) && event.sentence.index > story.sentences.length / 4) return [];
+      // "The rich neighbour" has a poor one beside him, who shares his noun.
+      if (lower === 'rich' && character.noun !== null && story.stemCounts.has('poor')) return [];
       const distractors = shuffleSeeded(TRAITS, lower)
         .filter(
           (group) => !group.includes(lower) && !story.stemCounts.has(getWordStem(group[0] ?? '')),

@@ -179,6 +179,8 @@ function askObstacle(event: StoryEvent, story: Story): StoryQuestion[] {
 
 /** Asks why a character acted , only where the sentence itself says so. */
 export function writeMotiveQuestions(story: Story): StoryQuestion[] {
+  // The wrong motives are those of fiction, and read as invented beside real people.
+  if (story.isReport) return [];
   return story.events.flatMap((event) =>
     [askCause, askPurpose, askObstacle].flatMap((ask) => ask(event, story)),
   );

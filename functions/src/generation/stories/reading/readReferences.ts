@@ -1,3 +1,4 @@
+import { isNumberWord } from '../../language/numbers';
 import { findNounPhraseEnd } from '../../language/phrases';
 import { createWordSet, isNoun, isWord, joinTokens, type Token } from '../../language/tokens';
 import { getNounSynset, getSenses } from '../../language/wordNet';
@@ -109,7 +110,7 @@ function readReference(
     const label = article + removePossessive(joinTokens(name));
     const gender = article && head.lemma.endsWith('s') ? 'plural' : getWordGender(name.slice(0, 1));
     const isContraction = /^(?:I|He|She|Who|We|They|It|You|That|There)(?:['’]|$)/.test(head.text);
-    return TIME_NAMES.test(head.lemma) || isContraction
+    return TIME_NAMES.test(head.lemma) || isNumberWord(head.lower) || isContraction
       ? null
       : { ...position, key: label, label, noun: null, gender };
   }
