@@ -13,8 +13,10 @@ import {
   createTestChild,
   createTestFamily,
   createTestMaterial,
+  createTestQuestions,
   createTestSubject,
 } from '../../dev/testing/records';
+import { waitForTriggers } from '../../dev/testing/waitForTriggers';
 import {
   fillField,
   openChildTab,
@@ -269,6 +271,14 @@ describe('Material Status', () => {
     await openMaterial({ questionCount: 3, unreadablePageNumbers: [2, 4, 5] });
     expect(await screen.findByText(/couldn't read pages 2, 4 and 5/)).toBeOnTheScreen();
     expect(screen.getByText(/less than a full round/)).toBeOnTheScreen();
+  });
+
+  it('opens the approved questions when none is pending', async () => {
+    const material = await openMaterial();
+    const [question] = await createTestQuestions(material, [{ status: 'approved' }]);
+    await waitForTriggers(material);
+    await pressButton('See approved questions');
+    expect(await screen.findByText(question.stem)).toBeOnTheScreen();
   });
 
   it('offers Retake for an unreadable photo', async () => {

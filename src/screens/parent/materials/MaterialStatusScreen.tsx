@@ -12,6 +12,7 @@ import { useMaterialDetails } from '../../../hooks/materials/useMaterials';
 import type { ParentScreenProps } from '../../../navigation/parentStack';
 import { FailureActions } from './FailureActions';
 import { RenameMaterialSheet } from './RenameMaterialSheet';
+import { ReviewButton } from './ReviewButton';
 import { StatusSummary } from './StatusSummary';
 
 export function MaterialStatusScreen({
@@ -27,8 +28,7 @@ export function MaterialStatusScreen({
   }
 
   const { material, questions } = liveData.data;
-  const { title, status, subjectId } = material;
-  const pendingCount = questions.filter((question) => question.status === 'pending').length;
+  const { title, status } = material;
 
   const renameButton = (
     <IconButton
@@ -38,22 +38,6 @@ export function MaterialStatusScreen({
       testID="material-status-rename"
     />
   );
-  const readyButton =
-    pendingCount === 0 ? (
-      <Button label={t('common.done')} onPress={navigation.goBack} />
-    ) : (
-      <Button
-        label={t('materials.status.review', { count: pendingCount })}
-        onPress={() =>
-          navigation.popTo('ChildDetail', {
-            childId,
-            screen: 'Review',
-            params: { subjectId, materialId },
-          })
-        }
-        testID="material-status-review"
-      />
-    );
 
   return (
     <Screen
@@ -62,7 +46,7 @@ export function MaterialStatusScreen({
         status === 'failed' ? (
           <FailureActions material={material} />
         ) : (
-          status === 'review_ready' && readyButton
+          status === 'review_ready' && <ReviewButton material={material} questions={questions} />
         )
       }
       testID="material-status-screen"
