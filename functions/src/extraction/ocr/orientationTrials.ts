@@ -14,7 +14,7 @@ import {
   type ReadLine,
 } from './lines/glyphReader';
 import type { TextLine } from './lines/glyphs';
-import { getStandingWidth, selectPlausibleLines } from './lines/lineFilter';
+import { getStandingWidth, removeSmudges, selectPlausibleLines } from './lines/lineFilter';
 import { readLine } from './lines/lineReader';
 import { getPageGraphics, separateRules } from './lines/rules';
 import { findTextLines } from './lines/textLines';
@@ -103,8 +103,9 @@ async function startTrial(
   });
   const page = await straightenPage(ink, components, geometry);
   const separatedInk = separateRules(page.components, page.letterHeight);
+  const pieces = removeSmudges(separatedInk.pieces, page);
   const lines = sortBy(
-    selectPlausibleLines(findTextLines(separatedInk, page.letterHeight), page),
+    selectPlausibleLines(findTextLines({ ...separatedInk, pieces }, page.letterHeight), page),
     (line) => -getStandingWidth(line),
   );
 

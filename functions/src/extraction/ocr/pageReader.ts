@@ -1,5 +1,5 @@
 import { getOverlapX, getUnion, getWidth } from '../geometry';
-import { getMedian } from '../sequences';
+import { getMedian, getShare } from '../sequences';
 import type { PositionedPage, RotationDegrees } from '../types';
 import { mapBox } from './geometry/points';
 import { getUprightBounds } from './geometry/uprightBounds';
@@ -32,6 +32,7 @@ const MIN_LINE_CONFIDENCE = 55;
 const MIN_SHORT_LINE_CONFIDENCE = 70;
 const MAX_SHORT_LINE_LENGTH = 3;
 const MIN_WORD_CONFIDENCE = 20;
+const MIN_TEXTURE_LINE_COUNT = 30;
 /** In ascents. */
 const MAX_STRAY_DISTANCE = 4.5;
 
@@ -59,6 +60,19 @@ function removeStrayMarks(lines: readonly ReadLine[]): ReadLine[] {
   return lines.filter(
     (line) =>
       line.glyphs.length > MAX_SHORT_LINE_LENGTH || -getOverlapX(line, textArea) <= maxDistance,
+  );
+}
+
+/** On a page whose short lines are mostly illegible texture, the legible ones count only if they hold a word or a sum. */
+function removeTexture(lines: readonly ReadLine[]): ReadLine[] {
+  const otherLines = lines.filter((line) => !isLongTextLine(line));
+  const isTextured =
+    otherLines.length >= MIN_TEXTURE_LINE_COUNT && getShare(otherLines, isLegible) < 0.5;
+  const isMeaningful = (line: ReadLine): boolean =>
+    /\p{L}{3}|\d[.)+×÷=]/u.test(getPrintedText(line)) &&
+    getMeanConfidence(line.words) >= MIN_PAGE_CONFIDENCE;
+  return lines.filter(
+    (line) => isLongTextLine(line) || (isLegible(line) && (!isTextured || isMeaningful(line))),
   );
 }
 
@@ -92,9 +106,7 @@ export async function readPage(
   if (!trial) return { status: 'unreadable' };
 
   const allLines = [...trial.sampledLines, ...(await trial.readRemainingLines())];
-  const lines = removeStrayMarks(
-    allLines.filter((line) => isLegible(line) || isLongTextLine(line)),
-  );
+  const lines = removeStrayMarks(removeTexture(allLines));
   if (!isReadable(lines)) return { status: 'unreadable' };
 
   const { page, graphics, rotationDegrees } = trial;

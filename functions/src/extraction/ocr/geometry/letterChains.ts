@@ -20,7 +20,7 @@ function getLinkCost(band: Box, letter: Box, maxGapRatio: number): number {
   const gap = letter.left - band.right;
   if (overlap < 0.45 * smallerHeight || largerHeight > MAX_HEIGHT_RATIO * smallerHeight)
     return Infinity;
-  if (gap > maxGapRatio * largerHeight) return Infinity;
+  if (gap > maxGapRatio * Math.min(largerHeight, 1.5 * smallerHeight)) return Infinity;
   return Math.max(0, gap) + 3 * Math.abs(getCentreY(band) - getCentreY(letter));
 }
 

@@ -121,6 +121,9 @@ function mapInterior(banner: Component, { width, height }: RawGreyImage): RawGre
 export function invertReversedText(image: RawGreyImage): RawGreyImage {
   const blocks = averageBlocks(image);
   const paperLevel = getLevelQuantile(blocks, 0.95);
+  // A blackboard or a dark-mode screenshot: dark nearly everywhere, with a few bright strokes.
+  if (getLevelQuantile(blocks, 0.88) < 90 && getLevelQuantile(image, 0.999) > 190)
+    return invertImage(image);
   const minLightLevel = Math.round(MAX_PANEL_FRACTION * paperLevel);
   const panels = findComponents(invertImage(blocks), 256 - minLightLevel).filter((component) =>
     isSolidPanel(component, blocks),

@@ -1,4 +1,4 @@
-import { getCentreX, getCentreY, getHeight, getOverlapY, getWidth } from '../../geometry';
+import { getCentreX, getCentreY, getHeight, getOverlapY, getUnion, getWidth } from '../../geometry';
 import { sortBy } from '../../sequences';
 import {
   connectRuns,
@@ -8,7 +8,7 @@ import {
   type Component,
 } from '../image/components';
 import { getSum } from '../statistics';
-import type { LineWord } from './glyphReader';
+import type { GlyphReader, LineWord } from './glyphReader';
 import type { Glyph, LineMetrics } from './glyphs';
 
 const COMBINING_MARKS = {
@@ -24,6 +24,7 @@ type Accent = keyof typeof COMBINING_MARKS;
 
 /** Lengths in ascents. Anything narrower is the dot of an "i" or a speck. */
 const MIN_ACCENT_WIDTH = 0.17;
+const MIN_WIDE_ACCENT_WIDTH = 0.34;
 const MAX_ACCENT_HEIGHT = 0.36;
 /** The correlation of x and y over the pixels of an acute or grave accent. */
 const MIN_SLANT = 0.38;
@@ -60,11 +61,11 @@ function isCircumflex(mark: Component): boolean {
   return sideCoverage < 0.35 && getCoverage(mark, underside) < 0.5;
 }
 
-function findAccent(
-  letter: string,
+/** Splits `glyph` into a letter and the marks above it. Returns undefined when it has no mark wider than a dot. */
+function splitAccentedGlyph(
   glyph: Glyph,
   { baseline, ascent }: LineMetrics,
-): Accent | undefined {
+): { body: Component; marks: Component[] } | undefined {
   const parts = sortBy(connectRuns(sortRuns(glyph.runs)), ({ area }) => -area);
   const body = parts[0]!;
   const marks = parts.filter(
@@ -73,9 +74,18 @@ function findAccent(
       getHeight(part) < MAX_ACCENT_HEIGHT * ascent &&
       part.area >= 0.008 * ascent ** 2,
   );
-  if (marks.length === 0 || baseline - body.top < 0.5 * ascent) return undefined;
+  const isAccented =
+    marks.length > 0 &&
+    baseline - body.top >= 0.5 * ascent &&
+    getWidth(getUnion(marks)) >= MIN_ACCENT_WIDTH * ascent;
+  return isAccented ? { body, marks } : undefined;
+}
+
+function findAccent(letter: string, glyph: Glyph, metrics: LineMetrics): Accent | undefined {
+  const parts = splitAccentedGlyph(glyph, metrics);
+  if (!parts) return undefined;
+  const { body, marks } = parts;
   const mark = mergeComponents(marks);
-  if (getWidth(mark) < MIN_ACCENT_WIDTH * ascent) return undefined;
   if (letter === 'n') return getWidth(mark) > 0.6 * getWidth(body) ? 'tilde' : undefined;
   if (marks.length > 1)
     return marks.length === 2 && getOverlapY(marks[0]!, marks[1]!) > 0 ? 'diaeresis' : undefined;
@@ -85,12 +95,34 @@ function findAccent(
   return isCircumflex(mark) ? 'circumflex' : undefined;
 }
 
+/** Reads `word` again without its wide accents, since "ñ" reads as "fi" and "ü" as "ti". */
+async function readBaseLetters(
+  word: LineWord,
+  metrics: LineMetrics,
+  readGlyphs: GlyphReader,
+): Promise<string> {
+  if (word.text.length <= word.glyphs.length) return word.text;
+  const baseGlyphs = word.glyphs.map((glyph) => {
+    const parts = splitAccentedGlyph(glyph, metrics);
+    return parts && getWidth(getUnion(parts.marks)) > MIN_WIDE_ACCENT_WIDTH * metrics.ascent
+      ? parts.body
+      : glyph;
+  });
+  if (baseGlyphs.every((glyph, index) => glyph === word.glyphs[index])) return word.text;
+  const text = (await readGlyphs(baseGlyphs, metrics)).map((part) => part.text).join('');
+  return text.length === word.glyphs.length ? text : word.text;
+}
+
 /**
  * Adds the accents that stand above the letters of `word`. Tesseract's English model knows only "é".
  * A word whose letters touch is returned as it is.
  */
-export function restoreAccents(word: LineWord, metrics: LineMetrics): LineWord {
-  const characters = [...word.text];
+export async function restoreAccents(
+  word: LineWord,
+  metrics: LineMetrics,
+  readGlyphs: GlyphReader,
+): Promise<LineWord> {
+  const characters = [...(await readBaseLetters(word, metrics, readGlyphs))];
   if (characters.length !== word.glyphs.length) return word;
   const accented = characters.map((character, index) => {
     const letter = character.replace('é', 'e');

@@ -53,10 +53,10 @@ export function createGlyphReader(
   signal: AbortSignal,
 ): GlyphReader {
   return async (glyphs, metrics, { widthScale = 1, allowedCharacters } = {}) => {
-    signal.throwIfAborted();
     if (glyphs.length === 0) return [];
     const image = await renderLineImage(ink, glyphs, metrics, widthScale);
     const words = await pool.recognizeLine(image, allowedCharacters);
+    signal.throwIfAborted();
     const groups = alignWords(
       words.map(({ text }) => text),
       glyphs,

@@ -1,13 +1,14 @@
 import { getHeight, getOverlapX, getOverlapY, getUnion, getWidth } from '../../geometry';
-import { getQuantile } from '../../sequences';
+import { getQuantile, getShare } from '../../sequences';
 import type { StraightPage } from '../geometry/straightenPage';
-import { getPeakLevel } from '../image/components';
+import { getPeakLevel, type Component } from '../image/components';
 import { getSum } from '../statistics';
 import { isPrintedGlyph, type TextLine } from './glyphs';
 
 /** The least darkness of a line as a fraction of the body text's, within and outside the text area. */
 const MIN_CONTRAST = 0.38;
 const MIN_OUTLYING_CONTRAST = 0.72;
+const MAX_SMUDGE_CONTRAST = 0.6;
 /** In letter heights. */
 const TEXT_AREA_MARGIN = 3;
 /** In ascents. */
@@ -41,12 +42,26 @@ function hasLetterShape({ glyphs, ascent }: TextLine): boolean {
   );
 }
 
+/** Most letters of a text line end exactly on its baseline. The speckles of a worktop do not. */
+function isRegular({ glyphs, baseline, ascent }: TextLine): boolean {
+  const letters = glyphs.filter(
+    (glyph) =>
+      isPrintedGlyph(glyph) &&
+      getHeight(glyph) > 0.6 * ascent &&
+      getWidth(glyph) > 0.4 * getHeight(glyph),
+  );
+  return (
+    letters.length < 4 ||
+    getShare(letters, (letter) => Math.abs(letter.bottom - baseline) <= 0.13 * ascent) >= 0.45
+  );
+}
+
 /** Leaves out the `lines` that are not worth reading: show-through, and the grain of the table. */
 export function selectPlausibleLines(
   lines: readonly TextLine[],
   { ink, letterHeight }: StraightPage,
 ): TextLine[] {
-  const shaped = lines.filter(hasLetterShape);
+  const shaped = lines.filter((line) => hasLetterShape(line) && isRegular(line));
   const levels = new Map(
     shaped.map((line) => [
       line,
@@ -71,5 +86,25 @@ export function selectPlausibleLines(
       getOverlapY(line, textArea) > -2 * TEXT_AREA_MARGIN * letterHeight;
     const isSurelyText = isInTextArea || (isLongTextLine(line) && getContrast(line) > 0.5);
     return getContrast(line) >= (isSurelyText ? MIN_CONTRAST : MIN_OUTLYING_CONTRAST);
+  });
+}
+
+/** Leaves out the wide, faint `pieces` that wood grain and creases leave, before they can join a line. */
+export function removeSmudges(
+  pieces: readonly Component[],
+  { ink, letterHeight }: StraightPage,
+): Component[] {
+  const letters = pieces.filter(
+    (piece) => Math.abs(getHeight(piece) - letterHeight) < 0.5 * letterHeight,
+  );
+  const textLevel = getQuantile(
+    letters.map((letter) => getPeakLevel(ink, letter)),
+    0.8,
+  );
+  return pieces.filter((piece) => {
+    const isWide =
+      getHeight(piece) > 0.6 * letterHeight &&
+      getWidth(piece) > Math.max(2.5 * letterHeight, 1.5 * getHeight(piece));
+    return !isWide || getPeakLevel(ink, piece) > MAX_SMUDGE_CONTRAST * textLevel;
   });
 }

@@ -111,5 +111,9 @@ export async function readLine(
     line,
     readGlyphs,
   );
-  return attachPunctuation(words).map((word) => restoreAccents(correctFullStop(word, line), line));
+  return Promise.all(
+    attachPunctuation(words).map((word) =>
+      restoreAccents(correctFullStop(word, line), line, readGlyphs),
+    ),
+  );
 }

@@ -54,7 +54,11 @@ function findExpressionWords(
       const hasSpareGlyph = word.glyphs.length > word.text.length && innerGap > 0.15 * ascent;
       return hasSpareGlyph || outerGap < 0.2 * ascent || innerGap > 0.7 * outerGap;
     });
-    return isCore(word) || isVariable || isMisaligned;
+    const isUnknownOperator =
+      word.glyphs.length === 1 &&
+      !/^[aAI&]$/.test(word.text) &&
+      neighbours.filter(isCore).length === 2;
+    return isCore(word) || isVariable || isMisaligned || isUnknownOperator;
   });
 }
 

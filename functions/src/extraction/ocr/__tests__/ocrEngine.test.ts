@@ -1,0 +1,234 @@
+import sharp from 'sharp';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+
+import { countWordErrors, getWordErrorRate } from '../../../../../dev/evaluation/wordErrorRate';
+import { createPagePhoto, renderPage } from '../../../../../dev/fixtures/photoPage';
+import {
+  createProseLines,
+  createRandom,
+  createSumLines,
+  getPlainText,
+} from '../../../../../dev/fixtures/photoText';
+import { sortBy, splitIntoRuns } from '../../sequences';
+import { toSharp } from '../image/greyImage';
+import { createOcrEngine, type OcrEngine } from '../ocrEngine';
+
+const INTRODUCTION = 'Work out each answer and write it down.';
+const LARGE_PRINT = { fontSizePt: 18 };
+const SMALL_PHOTO = { longSide: 1600 };
+
+let engine: OcrEngine;
+
+beforeAll(async () => {
+  engine = await createOcrEngine();
+}, 60_000);
+
+afterAll(() => engine.close());
+
+async function recognize(image) {
+  const result = await engine.recognizePage(image);
+  if (result.status !== 'read') throw new Error(`status is ${result.status}, expected read`);
+  const { words } = result.page;
+  const rows = splitIntoRuns(
+    sortBy(words, (word) => word.baseline),
+    (word, [first]) => word.baseline - first.baseline > word.fontSize / 2,
+  );
+  const lines = rows.map((row) =>
+    sortBy(row, (word) => word.left)
+      .map((word) => word.text)
+      .join(' '),
+  );
+  return { ...result, words, lines };
+}
+
+async function recognizeScan(lines, svg = '') {
+  return recognize(await renderPage(lines, { ...LARGE_PRINT, svg }, 1500));
+}
+
+function measureErrorRate(expectedLines, actualLines) {
+  return getWordErrorRate([countWordErrors(getPlainText(expectedLines), actualLines.join(' '))]);
+}
+
+describe('photos', () => {
+  const prose = createProseLines(createRandom(1), 2, 52);
+
+  it('reads a skewed page in perspective and shadow on a dark table', async () => {
+    const conditions = {
+      ...SMALL_PHOTO,
+      rotationDegrees: 7,
+      perspective: 0.2,
+      shadow: 0.55,
+      tableLevel: 35,
+    };
+    const { lines } = await recognize(await createPagePhoto(prose, LARGE_PRINT, conditions));
+    expect(measureErrorRate(prose, lines)).toBeLessThanOrEqual(0.02);
+  });
+
+  it('straightens the lines of a curved page', async () => {
+    const style = { ...LARGE_PRINT, fontFamily: 'Liberation Serif' };
+    const { lines } = await recognize(
+      await createPagePhoto(prose, style, { ...SMALL_PHOTO, curvature: 0.12 }),
+    );
+    expect(lines).toHaveLength(prose.length);
+    expect(measureErrorRate(prose, lines)).toBeLessThanOrEqual(0.08);
+  });
+
+  it.each([90, 180, 270])(
+    'locates words on the upright image of a page turned by %i degrees',
+    async (degrees) => {
+      const page = await renderPage([INTRODUCTION], LARGE_PRINT, 1500);
+      const { words, rotationDegrees } = await recognize(
+        await toSharp(page).rotate(degrees).png().toBuffer(),
+      );
+      expect(rotationDegrees).toBe(360 - degrees);
+      expect(words.find((word) => word.text === 'Work')?.imageBounds).toMatchObject({
+        x: expect.closeTo(56 / 595, 2),
+        y: expect.closeTo(69 / 842, 2),
+      });
+    },
+  );
+
+  it('applies the EXIF orientation before it reports a rotation', async () => {
+    const page = await renderPage([INTRODUCTION], LARGE_PRINT, 1500);
+    const jpeg = await toSharp(page).rotate(270).withMetadata({ orientation: 6 }).jpeg().toBuffer();
+    expect(await recognize(jpeg)).toMatchObject({ rotationDegrees: 0, lines: [INTRODUCTION] });
+  });
+
+  it('reads an upside-down page that holds only sums', async () => {
+    const sums = createSumLines(createRandom(2), 8);
+    const photo = await createPagePhoto(
+      sums,
+      { fontSizePt: 22 },
+      { ...SMALL_PHOTO, rotationDegrees: 183 },
+    );
+    expect((await recognize(photo)).lines).toEqual(sums);
+  });
+});
+
+describe('sums', () => {
+  it.each(['Liberation Serif', 'DejaVu Sans'])(
+    'reads operators, decimal points and exponents in %s',
+    async (fontFamily) => {
+      const lines = [INTRODUCTION, ...createSumLines(createRandom(3), 8)];
+      const photo = await createPagePhoto(
+        lines,
+        { ...LARGE_PRINT, fontFamily },
+        { ...SMALL_PHOTO, rotationDegrees: -3 },
+      );
+      expect((await recognize(photo)).lines).toEqual(lines);
+    },
+  );
+
+  it('tells exponents from degree and percent signs', async () => {
+    const lines = [
+      INTRODUCTION,
+      '5 × 10⁻³ = 0.005',
+      'It covers 24 cm² at 100°C.',
+      '2.5% + 10⁰ = ____',
+    ];
+    expect((await recognizeScan(lines)).lines).toEqual(lines);
+  });
+
+  it('keeps a question number apart from a decimal', async () => {
+    const lines = [INTRODUCTION, '1. 5 + 3 = 8', '1.5 + 3 = 4.5'];
+    expect((await recognizeScan(lines)).lines).toEqual(lines);
+  });
+
+  it('reads a stacked fraction', async () => {
+    const svg = `<g font-size="18"><text x="66" y="150">3</text><rect x="60" y="154" width="22" height="1.2"/>
+      <text x="61" y="172">10</text><text x="90" y="160">of 40 = 12</text></g>`;
+    expect((await recognizeScan([INTRODUCTION], svg)).lines[1]).toBe('3/10 of 40 = 12');
+  });
+
+  it('writes an empty answer box as a blank', async () => {
+    const svg = `<g font-size="18"><text x="56" y="160">7 ×</text><text x="128" y="160">= 21</text></g>
+      <rect x="90" y="140" width="30" height="28" fill="none" stroke="black"/>`;
+    expect((await recognizeScan([INTRODUCTION], svg)).lines[1]).toBe('7 × ____ = 21');
+  });
+
+  it('marks a sum with a blotted operator as unreadable', async () => {
+    const blot = '<circle cx="86" cy="104" r="5.5"/>';
+    const { lines } = await recognizeScan([INTRODUCTION, '48 ÷ 6 = 8 is the first answer'], blot);
+    expect(lines[1]).toBe('\uFFFD is the first answer');
+  });
+
+  it('marks a sum with a raised dot as unreadable', async () => {
+    const { lines } = await recognizeScan([INTRODUCTION, 'Check that 3·5 + 1 = 4·5 is correct']);
+    expect(lines[1]).toBe('Check that \uFFFD is correct');
+  });
+});
+
+describe('typography', () => {
+  it('marks bold terms and no other word', async () => {
+    const { words } = await recognizeScan([
+      'Melted rock is called **magma** until it',
+      'reaches the surface through a **vent** above.',
+    ]);
+    expect(
+      words
+        .filter((word) => word.isBold)
+        .map((word) => word.text)
+        .sort(),
+    ).toEqual(['magma', 'vent']);
+  });
+
+  it('keeps accents', async () => {
+    const lines = [INTRODUCTION, 'una montaña, la canción, mère, über'];
+    expect((await recognizeScan(lines)).lines).toEqual(lines);
+  });
+
+  it('keeps bullets', async () => {
+    const lines = [INTRODUCTION, '• Copper is a metal', '• Rubber is not'];
+    expect((await recognizeScan(lines)).lines).toEqual(lines);
+  });
+
+  it('reads light text on a dark banner', async () => {
+    const svg = `<rect x="50" y="120" width="220" height="44" fill="#333"/>
+      <text x="64" y="150" font-size="22" font-weight="bold" fill="white">Key vocabulary</text>`;
+    expect((await recognizeScan([INTRODUCTION], svg)).lines).toEqual([
+      INTRODUCTION,
+      'Key vocabulary',
+    ]);
+  });
+
+  it('reports the rules of a table apart from its text', async () => {
+    const svg = `<path d="M56 120H356V160H56ZM206 120V160" fill="none" stroke="black"/>
+      <g font-size="18"><text x="64" y="146">Tendon</text><text x="214" y="146">A tough cord</text></g>`;
+    const { lines, page } = await recognizeScan([INTRODUCTION], svg);
+    expect(lines[1]).toBe('Tendon A tough cord');
+    expect(page.graphics?.verticalRules).toHaveLength(3);
+  });
+});
+
+describe('pages without legible text', () => {
+  it('reports an empty page as blank', async () => {
+    expect(await engine.recognizePage(await renderPage([], {}, 1000))).toEqual({ status: 'blank' });
+  });
+
+  it('reports a defocused photo as unreadable', async () => {
+    const photo = await createPagePhoto(
+      createProseLines(createRandom(4), 2),
+      {},
+      { longSide: 1200, blur: 2.5 },
+    );
+    expect(await engine.recognizePage(photo)).toEqual({ status: 'unreadable' });
+  });
+
+  it('reports a black photo as unreadable', async () => {
+    const photo = await sharp({
+      create: { width: 800, height: 1000, channels: 3, background: '#050505' },
+    })
+      .jpeg()
+      .toBuffer();
+    expect(await engine.recognizePage(photo)).toEqual({ status: 'unreadable' });
+  });
+
+  it('reports a page that exceeds its timeout as unreadable', async () => {
+    const zeroTimeoutEngine = await createOcrEngine(0);
+    const result = await zeroTimeoutEngine.recognizePage(
+      await renderPage([INTRODUCTION], LARGE_PRINT, 1500),
+    );
+    await zeroTimeoutEngine.close();
+    expect(result).toEqual({ status: 'unreadable' });
+  });
+});
