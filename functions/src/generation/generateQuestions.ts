@@ -5,7 +5,7 @@ import { writeMathsCandidates } from './maths/writeMathsCandidates';
 import { writeExpositoryCandidates } from './questions/writeExpositoryCandidates';
 import { groupConcepts } from './selection/groupConcepts';
 import { getFailCode, isAdministrativePage, isForeignLanguage } from './selection/refusals';
-import { selectCandidates } from './selection/selectCandidates';
+import { MIN_CONFIDENCE, selectCandidates } from './selection/selectCandidates';
 import { getExcerpt, validateCandidate } from './selection/validateCandidate';
 import type { Candidate, GeneratedQuestion, GenerationInput, GenerationResult } from './types';
 import { isNarrative } from './stories/isNarrative';
@@ -13,27 +13,31 @@ import { writeStoryCandidates } from './stories/writeStoryCandidates';
 import { writeWordListCandidates } from './wordLists/writeWordListCandidates';
 
 const HIGH_CONFIDENCE = 0.85;
-const MIN_LESSON_FACT_COUNT = 3;
+const MIN_PRACTICE_COUNT = 3;
+const MIN_LESSON_FACT_COUNT = 4;
 
 function writeProseCandidates(input: GenerationInput): Candidate[] {
   if (isForeignLanguage(input.pages)) return [];
   const expository = writeExpositoryCandidates(analyzeText(input));
-  const certainFactKeys = new Set(
-    expository
-      .filter(({ confidence }) => confidence >= HIGH_CONFIDENCE)
-      .map(({ factKey }) => factKey),
+  // A lesson can hold a story, so narrative text counts as a lesson if it has enough sure facts.
+  const isStory = isNarrative(input.pages);
+  const facts = expository.filter(
+    ({ confidence }) => confidence >= (isStory ? HIGH_CONFIDENCE : MIN_CONFIDENCE),
   );
-  // A lesson can hold a story, but a story holds no facts to learn.
-  if (certainFactKeys.size >= MIN_LESSON_FACT_COUNT) return expository;
-  return [...writeStoryCandidates(input), ...(isNarrative(input.pages) ? [] : expository)];
+  const isLesson = new Set(facts.map(({ factKey }) => factKey)).size >= MIN_LESSON_FACT_COUNT;
+  if (isLesson) return expository;
+  return [...writeStoryCandidates(input), ...(isStory ? [] : expository)];
 }
 
 function writeCandidates(input: GenerationInput): Candidate[] {
-  return [
-    ...writeMathsCandidates(input),
-    ...writeWordListCandidates(input),
-    ...writeProseCandidates(input),
-  ];
+  const practice = [...writeMathsCandidates(input), ...writeWordListCandidates(input)];
+  // The sentences and tables on a page of sums or words belong to its problems, not to a lesson.
+  const isOnPracticePage = ({ source: { pageNumber } }: Candidate): boolean =>
+    practice.filter(({ source }) => source.pageNumber === pageNumber).length >= MIN_PRACTICE_COUNT;
+  const prose = writeProseCandidates(input).filter(
+    (candidate) => candidate.confidence >= HIGH_CONFIDENCE || !isOnPracticePage(candidate),
+  );
+  return [...practice, ...prose];
 }
 
 function toQuestion(

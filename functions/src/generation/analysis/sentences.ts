@@ -45,6 +45,13 @@ export function findProperWords(passages: readonly Passage[]): Set<string> {
   return new Set([...balances].filter(([, balance]) => balance > 0).map(([word]) => word));
 }
 
+function isInQuotation(precedingText: string): boolean {
+  return (
+    precedingText.lastIndexOf('“') > precedingText.lastIndexOf('”') ||
+    precedingText.split('"').length % 2 === 0
+  );
+}
+
 function isStatement(text: string, passage: Passage, next: Passage | undefined): boolean {
   const isListItem = passage.block.type === 'list_item';
   if (hasAnswerSpace(text) || /^["“‘]/.test(text) || /\?\W*$/.test(text)) return false;
@@ -75,7 +82,9 @@ export function readSentences(
           stems: getContentStems(text),
           passage,
           source: createSpan(passage, range),
-          isStatement: isStatement(text, passage, passages[index + 1]),
+          isStatement:
+            isStatement(text, passage, passages[index + 1]) &&
+            !isInQuotation(passage.block.text.slice(0, range.start)),
         };
       });
   });

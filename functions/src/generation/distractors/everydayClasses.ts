@@ -115,7 +115,6 @@ const EVERYDAY_CLASSES: EverydayClass[] = [
 const NAMES_BY_KIND: Record<string, string> = {
   country:
     'France, Spain, Italy, Japan, Canada, Brazil, India, Norway, Kenya, Mexico, Poland, Australia',
-  city: 'Paris, Madrid, Rome, Berlin, Cairo, Tokyo, Lisbon, Vienna, Sydney, Dublin',
 };
 
 function selectUnmentioned(members: string, answer: string, text: StudyText): string[] {

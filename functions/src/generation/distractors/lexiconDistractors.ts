@@ -52,6 +52,7 @@ export function findRivalMembers(
   match: LexiconMatch,
   claim: string,
   text: StudyText,
+  isDefinition = false,
 ): LexiconTerm[] {
   const claimStems = getContentStems(claim);
   const ownStems = getContentStems(match.member.gloss);
@@ -61,7 +62,11 @@ export function findRivalMembers(
       const distinctCount = glossStems.filter(
         (stem) => claimStems.has(stem) && !ownStems.has(stem),
       ).length;
+      const sharedCount = glossStems.filter((stem) => claimStems.has(stem)).length;
+      const fitsEqually =
+        !isDefinition && sharedCount > 0 && sharedCount >= countShared(claimStems, ownStems);
       return (
+        !fitsEqually &&
         member !== match.member &&
         (distinctCount === 0 || distinctCount < countShared(claimStems, ownStems))
       );
@@ -75,9 +80,10 @@ export function findLexiconDistractors(
   match: LexiconMatch,
   claim: string,
   text: StudyText,
+  isDefinition = false,
 ): Distractor[] {
   const { set, suffix } = match;
-  return findRivalMembers(match, claim, text).map((member) => {
+  return findRivalMembers(match, claim, text, isDefinition).map((member) => {
     const distractor = toDistractor({ set, member }, suffix ? '' : answer, text);
     return suffix ? { ...distractor, text: `${distractor.text} ${suffix}` } : distractor;
   });

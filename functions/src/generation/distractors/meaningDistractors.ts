@@ -69,6 +69,9 @@ function findStatedMeanings(
         Math.abs(passage.pageNumber - definition.passage.pageNumber) <= maxPageDistance,
     )
     .filter(({ form, wordClass }) => form === definition.form && wordClass === definition.wordClass)
+    .filter(
+      ({ form, term }) => form !== 'predicate' || isPlural(term) === isPlural(definition.term),
+    )
     .filter((other) => (needsRival ? isRival(other) : !isName(other)))
     .filter(
       (other) =>
@@ -110,10 +113,12 @@ export function findMeaningDistractors(
   const takesGlosses = definition.form === 'noun_phrase' && !isMeaningPlural(definition);
   const match = takesGlosses ? options?.match : undefined;
   const rivals = match
-    ? findRivalMembers(match, joinTokens(definition.meaning), knowledge.text).map((member) => ({
-        set: match.set,
-        member,
-      }))
+    ? findRivalMembers(match, joinTokens(definition.meaning), knowledge.text, true).map(
+        (member) => ({
+          set: match.set,
+          member,
+        }),
+      )
     : [];
   return [
     ...stated.map((other) => ({ text: joinTokens(other.meaning), contrast: other.statement })),

@@ -7,6 +7,7 @@ import type { Distractor } from './types';
 
 const DISTRACTOR_COUNT = 3;
 const NEAREST_EVENT_COUNT = 12;
+const MAX_YEAR_DISTANCE = 200;
 const LATEST_YEAR = 2024;
 export const MAX_SMALL_COUNT = 12;
 
@@ -97,6 +98,7 @@ export function findDateDistractors(
     .filter(
       (other) =>
         getShape(other.date.text) === getShape(date.text) &&
+        getDistance(other) <= Math.max(MAX_YEAR_DISTANCE, step * 4) &&
         getDistance(other) >= (date.precision === 'year' ? 1 : step),
     )
     .filter((other) => other.passage !== event.passage || other.source.end !== event.source.end)

@@ -1,5 +1,4 @@
 import type { Sentence } from '../analysis/sentences';
-import { joinTokens } from '../language/tokens';
 import type { Passage } from '../blocks/classifyBlocks';
 import { countShared, getContentStems, getOverlap, getTermKey } from '../language/contentWords';
 import { findKeyTerm, type Knowledge } from '../terms/keyTerms';
@@ -21,6 +20,8 @@ export interface TermQuery {
   /** What the stem says of the term. */
   claim: string;
   passage: Passage;
+  /** True when the claim defines the term. Definitions of rivals are alike on purpose. */
+  isDefinition?: boolean;
 }
 
 export interface TermOptions {
@@ -33,6 +34,8 @@ export interface TermOptions {
 }
 
 const ENOUGH_DISTRACTORS = 2;
+/** These include many other peoples, so they are often true along with the answer. */
+const BROAD_PEOPLES = /^the (Europeans|Africans|Asians|Indians|Americans|Christians|Muslims)$/;
 const MAX_POOL_SIZE = 8;
 const MAX_CLAIM_COVERAGE = 0.7;
 
@@ -70,15 +73,14 @@ function selectUsable(
       : knowledge.text.sentences.filter(
           ({ stems }) => countShared(claimStems, stems) >= claimStems.size * MAX_CLAIM_COVERAGE,
         );
-  // Definitions of rival terms are alike on purpose, as those of melting and freezing are.
-  const isDefinition = knowledge.definitions.some(
-    ({ term, meaning }) => term === query.term && joinTokens(meaning) === query.claim,
-  );
   const isDefinedApart = (key: string): boolean =>
-    isDefinition && knowledge.definitions.some(({ term }) => getTermKey(term) === key);
+    query.isDefinition === true &&
+    knowledge.definitions.some(({ term }) => getTermKey(term) === key);
   const keys = pool.map(({ text }) => getTermKey(text));
   return pool.filter(({ text }, index) => {
     const key = getTermKey(text);
+    const isInClaim =
+      countShared(getContentStems(text), claimStems) >= Math.max(1, getContentStems(text).size);
     const isNegation = /\bnon\b/.test(key) !== /\bnon\b/.test(query.term);
     const isVariant =
       key === termKey ||
@@ -89,6 +91,7 @@ function selectUsable(
       keys.indexOf(key) === index &&
       !isVariant &&
       !containsKey(claimKey, key) &&
+      (query.isDefinition || !isInClaim) &&
       (isDefinedApart(key) || !isClaimedOf(key, termKey, similarSentences))
     );
   });
@@ -109,6 +112,7 @@ function findOtherNames(name: Name, { passage }: TermQuery, { text }: Knowledge)
         other.kind === name.kind &&
         !(/^(country|city)$/.test(name.kind) && isNearby(other)),
     )
+    .filter((other) => !BROAD_PEOPLES.test(other.text))
     .filter(
       (other) =>
         !couldBeSameName(name.text, other.text) && isCollective(other) === isCollective(name),
@@ -162,14 +166,14 @@ export function findTermOptions(query: TermQuery, knowledge: Knowledge): TermOpt
             set === match?.set ||
             (set.category === match?.set.category && score >= match.score - 1),
         )
-        .flatMap((other) => findLexiconDistractors(term, other, claim, text)),
+        .flatMap((other) => findLexiconDistractors(term, other, claim, text, query.isDefinition)),
     () => (name ? findOtherNames(name, query, knowledge) : findSiblings(term, knowledge)),
     () => findSimilarTerms(SAME_GENUS_SIMILARITY),
     () =>
       name
         ? findWellKnownNames(name.text, name.kind, text)
         : own
-          ? findGenusDistractors(own, claim, knowledge)
+          ? findGenusDistractors({ ...own, text: answer }, claim, knowledge)
           : [],
     () => findSimilarTerms(SAME_KIND_SIMILARITY).slice(0, match ? 1 : ENOUGH_DISTRACTORS + 1),
   ];

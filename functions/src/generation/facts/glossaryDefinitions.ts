@@ -7,7 +7,7 @@ import type { StudyText } from '../analysis/studyText';
 import type { Passage } from '../blocks/classifyBlocks';
 import { splitLabel, type WordClass } from '../blocks/labels';
 import { getContentStems, getTermKey, splitWords } from '../language/contentWords';
-import { capitalize } from '../language/inflection';
+import { capitalize, isPlural } from '../language/inflection';
 import { parseClauses, removeAsides } from '../language/parseClauses';
 import { isSelfContained } from '../language/selfContainment';
 import { splitSentences } from '../language/splitSentences';
@@ -153,6 +153,15 @@ function isDescriptive(meaning: readonly Token[]): boolean {
   );
 }
 
+/** Also reads "release energy" after a plural term as a predicate, though "release" can be a noun. */
+function getEntryForm(term: string, meaning: readonly Token[]): MeaningForm | null {
+  const form = getMeaningForm(meaning);
+  const first = meaning[0]?.lower ?? '';
+  const isVerb =
+    getFrequency(first, 'verb') > getFrequency(first, 'noun') + getFrequency(first, 'adjective');
+  return form && isPlural(term) && isVerb && meaning[1]?.tag !== 'preposition' ? 'predicate' : form;
+}
+
 /** A dictionary entry is a meaning whatever its form; a full sentence is one if it is all that the label has. */
 function getFallbackForm(
   { wordClass, isInline, passage, body }: Entry,
@@ -184,7 +193,7 @@ function toDefinition(entry: Entry, text: StudyText): Definition[] {
     /^(?:(an?|the) )?(.*?)(?: \(.*\))?:?$/i.exec(entry.headword) ?? [];
   const term = restoreCase(headword, text);
   const wordClass = entry.wordClass ?? guessWordClass(term, meaning);
-  const parsedForm = getMeaningForm(meaning) ?? getFallbackForm(entry, meaning);
+  const parsedForm = getEntryForm(term, meaning) ?? getFallbackForm(entry, meaning);
   const form =
     parsedForm && parsedForm !== 'sentence' && wordClass !== 'noun' ? 'gloss' : parsedForm;
   const isSubstantial = entry.wordClass !== undefined || isDescriptive(meaning);

@@ -22,7 +22,7 @@ export interface GlossedMention extends Fact {
 }
 
 const MAX_TERM_LENGTH = 3;
-const MIN_GLOSS_COVERAGE = 0.6;
+const MIN_GLOSS_COVERAGE = 0.65;
 const MIN_SHARED_STEM_COUNT = 2;
 
 /** Returns the lexicon terms in `sentence`, leaving out those inside a longer one. */

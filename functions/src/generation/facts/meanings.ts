@@ -18,7 +18,9 @@ export function getMeaningForm(tokens: readonly Token[]): MeaningForm | null {
   if (isWord(first, 'when'))
     return findMainVerbIndex(tokens) === tokens.length ? 'condition' : null;
   const isThirdPerson = getVerbReadings(first.lower).some(({ form }) => form === 'third_person');
-  const startsObject = second?.tag === 'determiner' || second?.tag === 'noun';
+  const startsObject =
+    ['determiner', 'noun', 'adjective', 'proper', 'number'].includes(second?.tag ?? '') ||
+    isWord(second, 'what', 'how');
   if (first.isFinite || (isThirdPerson && startsObject)) return 'predicate';
   if (findMainVerbIndex(tokens) < tokens.length && !hasContactClause(tokens)) return null;
   const isPhrase = findNounPhraseEnd(tokens, 0) > 0 && first.tag !== 'verb';

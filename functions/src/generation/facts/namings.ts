@@ -1,3 +1,4 @@
+import { getSemanticClass } from '../terms/semanticClass';
 import { isBold } from '../analysis/sentences';
 import { type Clause, getClauseTokens, joinSpans, writeStatement } from '../analysis/clauses';
 import type { StudyText } from '../analysis/studyText';
@@ -8,6 +9,7 @@ import {
   getMainVerb,
   isCopular,
   isPastTense,
+  parsePredicate,
   removeAsides,
 } from '../language/parseClauses';
 import { findExtendedPhraseEnd, getHead, isComplete, removeArticle } from '../language/phrases';
@@ -21,7 +23,7 @@ import {
   trimPunctuation,
 } from '../language/tokens';
 import { getGenus } from './meanings';
-import { readGivenName, readTerm, removeQuotes } from './proseDefinitions';
+import { readGivenName, readTerm, removeQuotes } from './termPhrases';
 import type { Naming } from './types';
 
 const MIN_DESCRIPTION_STEM_COUNT = 3;
@@ -174,7 +176,33 @@ function findEmbeddedName(clause: Clause): Naming[] {
   ];
 }
 
+/** Finds "Leaves lose water, which is called transpiration". */
+function findProcessName(clause: Clause): Naming[] {
+  if (!isWord(clause.tail[0], 'which')) return [];
+  const term = joinTokens(
+    removeArticle(readGivenName({ ...clause, ...parsePredicate(clause.tail.slice(1)) })),
+  );
+  if (getSemanticClass(term) !== 'process' || !isDescription(getClauseTokens(clause))) return [];
+  const description = writeStatement(clause);
+  const { sentence, source } = clause;
+  return [
+    {
+      term,
+      description,
+      request: 'What is this called?',
+      genus: 'process',
+      passage: sentence.passage,
+      source,
+      statement: `${description} This is called ${term}.`,
+    },
+  ];
+}
+
 /** Returns the things that the material describes first and then names. */
 export function findNamings({ clauses }: StudyText): Naming[] {
-  return clauses.flatMap((clause) => [...findBackReference(clause), ...findEmbeddedName(clause)]);
+  return clauses.flatMap((clause) => [
+    ...findBackReference(clause),
+    ...findEmbeddedName(clause),
+    ...findProcessName(clause),
+  ]);
 }

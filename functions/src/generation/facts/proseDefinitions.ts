@@ -1,3 +1,4 @@
+import { readAfterVerb, readGivenName, readTerm, removeQuotes } from './termPhrases';
 import { isPlural } from '../language/inflection';
 import { countDictionaryOverlap } from '../terms/semanticClass';
 import { getFirstComplement } from '../analysis/derivedClauses';
@@ -6,23 +7,12 @@ import { countMentions } from '../analysis/mentions';
 import { isBold } from '../analysis/sentences';
 import type { StudyText } from '../analysis/studyText';
 import { getContentStems, getTermKey } from '../language/contentWords';
-import {
-  getMainVerb,
-  getPredicate,
-  isCopular,
-  isPastTense,
-  type ParsedClause,
-} from '../language/parseClauses';
-import {
-  findExtendedPhraseEnd,
-  findNounPhraseEnd,
-  getHead,
-  removeArticle,
-} from '../language/phrases';
+import { getMainVerb, isCopular, isPastTense } from '../language/parseClauses';
+import { findExtendedPhraseEnd, getHead, removeArticle } from '../language/phrases';
 import { isSelfContained } from '../language/selfContainment';
 import { isNoun, isWord, joinTokens, type Token } from '../language/tokens';
-import { findLexiconMatches, getLexiconEntries, isTechnicalTerm } from '../terms/lexiconMatches';
-import { findName, findNameEnd } from '../terms/names';
+import { findLexiconMatches, isTechnicalTerm } from '../terms/lexiconMatches';
+import { findName } from '../terms/names';
 import {
   getMeaningForm,
   hasSuperlative,
@@ -33,52 +23,8 @@ import {
 } from './meanings';
 import type { Definition } from './types';
 
-const NAMING_VERB =
-  /^(is|are|was|were|became) (often |sometimes |usually |commonly |simply )?(called|known as|termed|named|referred to as) /;
 const DEFINING_VERB =
   /^(means|refers? to|describes?(?= (the|an?|how) )|(is|are|can be) defined as|(is|are) (the|a) (name|word|term) (for|given to|used for|used to describe)|(occurs|happens|takes place)(?= when)) /;
-
-export function removeQuotes(tokens: readonly Token[]): Token[] {
-  return tokens.filter(({ text }) => !/^["“”‘’']$/.test(text));
-}
-
-/** Returns the term that starts `tokens`, with its article, or [] if they start with none. */
-export function readTerm(tokens: readonly Token[]): Token[] {
-  const start = isWord(tokens[0], 'a', 'an', 'the', 'its', 'their') ? 1 : 0;
-  const extendedEnd = findExtendedPhraseEnd(tokens, start);
-  const isListed = getLexiconEntries(joinTokens(tokens.slice(start, extendedEnd))).length > 0;
-  const isLoneWord =
-    tokens.length === start + 1 && ['verb', 'adjective'].includes(tokens[start]?.tag ?? '');
-  const end = isListed
-    ? extendedEnd
-    : Math.max(findNounPhraseEnd(tokens, start), findNameEnd(tokens, start));
-  const words = tokens.slice(start, isLoneWord ? start + 1 : end);
-  const isPlain = words.every(
-    ({ tag }, index) => index > 0 || !['determiner', 'pronoun', 'number', 'adverb'].includes(tag),
-  );
-  return words.length > 0 && words.length <= 5 && isPlain
-    ? tokens.slice(0, start + words.length)
-    : [];
-}
-
-/** Returns the words after the verb phrase that `pattern` matches, or null if it does not match. */
-function readAfterVerb(clause: ParsedClause, pattern: RegExp): Token[] | null {
-  const predicate = getPredicate(clause);
-  const match = pattern.exec(`${predicate.map(({ lower }) => lower).join(' ')} `);
-  return match ? predicate.slice(match[0].trim().split(' ').length) : null;
-}
-
-/** Returns the term that `clause` gives as a name: "… is called a delta". */
-export function readGivenName(clause: ParsedClause): Token[] {
-  const words = removeQuotes(readAfterVerb(clause, NAMING_VERB) ?? []);
-  const term = readTerm(words);
-  const next = words[term.length];
-  return !next ||
-    isWord(next, 'or', 'because') ||
-    (isWord(next, 'and') && words[term.length + 1]?.isFinite)
-    ? term
-    : [];
-}
 
 function createDefinition(
   clause: Clause,
@@ -150,11 +96,7 @@ function findEvidence(
   if (agreementCount >= 2 && (match || !isWord(term[0], 'the') || isMarked)) return 'naming';
   // A known term whose description shares nothing with its known meaning is being discussed, not defined.
   const isKnown = match !== undefined || dictionaryCount !== null;
-  if (
-    isKnown &&
-    agreementCount === 0 &&
-    !(isMarked && (isUnique || stemCount >= 5 || (!match && stemCount >= 4)))
-  )
+  if (isKnown && agreementCount === 0 && !(isMarked && (isUnique || stemCount >= (match ? 5 : 3))))
     return null;
   if (isMarked) return 'naming';
   const isProminent =
@@ -200,6 +142,12 @@ function findStatedDefinition(clause: Clause, text: StudyText): Definition[] {
   if (isNoun(continuation[0]) || meaning.some((token) => isWord(token, 'because', 'called')))
     return [];
   if (meaning.length < complement.length && !isDistinctive(meaning)) return [];
+  if (
+    defined &&
+    meaning[0]?.verbForm === 'gerund' &&
+    countDictionaryOverlap(joinTokens(removeArticle(term)), joinTokens(meaning)) === 0
+  )
+    return [];
   if (defined && getMainVerb(clause)?.lemma !== 'describe')
     return isDistinctive(meaning) || isWord(meaning[0], 'when')
       ? createDefinition(clause, term, meaning, 'naming')

@@ -1,7 +1,7 @@
 import { getMainVerb, type ParsedClause } from '../language/parseClauses';
 import { findExtendedPhraseEnd, readList } from '../language/phrases';
 import { createWordSet, isWord, joinTokens, type Token } from '../language/tokens';
-import { readTerm } from './proseDefinitions';
+import { readTerm } from './termPhrases';
 
 /** A part of the complement that a question word can replace: a term or a list of terms. */
 export interface Slot {

@@ -20,7 +20,7 @@ const UNIQUE_NOUNS = createWordSet(`world body air ground sea soil sky weather e
   heat wind rain water past government army church people public law throne`);
 const VAGUE_NOUNS =
   createWordSet(`process system structure region area realm cycle continent country
-  city empire kingdom site period rest`);
+  city empire kingdom site period rest war treaty battle act`);
 const MAX_CLAUSE_LENGTH = 30;
 const MAX_LEAD_LENGTH = 11;
 
@@ -54,8 +54,15 @@ function isSubjectKnown(
   const { subject } = clause;
   const [first] = subject;
   if (isWord(first, 'there')) return true;
-  if (isWord(first, 'most', 'all') && isWord(subject[1], 'of'))
-    return isSubjectKnown({ ...clause, subject: subject.slice(2) }, text, definedKeys);
+  if (
+    isWord(first, 'a', 'an') &&
+    isWord(subject[1], 'second', 'third', 'fourth', 'further', 'similar')
+  )
+    return false;
+  const ofIndex = subject.findIndex((token) => isWord(token, 'of'));
+  const isShare = ofIndex > 0 && /^(most|all|percent|.*%)$/.test(subject[ofIndex - 1]?.lower ?? '');
+  if (isShare)
+    return isSubjectKnown({ ...clause, subject: subject.slice(ofIndex + 1) }, text, definedKeys);
   if (!isNoun(getHead(subject)) || UNSPECIFIC_DETERMINERS.has(first?.lower ?? '')) return false;
   if (subject.some(({ text: word }) => /^\p{Lu}/u.test(word))) return true;
   const phrases = subject.flatMap((_, index) =>

@@ -1,6 +1,7 @@
+import { createWordSet } from '../language/tokens';
 import type { StudyText } from '../analysis/studyText';
 import type { Passage } from '../blocks/classifyBlocks';
-import { splitWords } from '../language/contentWords';
+import { getTermKey, splitWords } from '../language/contentWords';
 
 export interface TableRow {
   passage: Passage;
@@ -13,18 +14,28 @@ export interface Table {
 }
 
 const MAX_HEADER_WORD_COUNT = 5;
+/** Words that mark a row as a header where no bold type does, as in a photo. */
+const COLUMN_NAMES = createWordSet(`word term vocabulary keyword name meaning definition description
+  function role job purpose example type feature property use source symbol unit formula capital
+  location habitat diet date event year number size height length distance mass temperature
+  population language advantage disadvantage cause effect`);
 /** Numbers on one side and letters on the other mark a matching exercise, whose rows are shuffled. */
 const ITEM_MARKER = /^(_+ ?)?\(?(\d{1,2}|[a-z])[.)](\s|$)/i;
 
 function isHeader(first: TableRow, rest: readonly TableRow[]): boolean {
-  const getLength = ({ cells }: TableRow): number => splitWords(cells.slice(1).join(' ')).length;
   const isShort = first.cells.every(
     (cell) => splitWords(cell).length <= MAX_HEADER_WORD_COUNT && !/^\d|\.$|^an? /.test(cell),
   );
   const lastCellStart = first.passage.block.table?.cells.at(-1)?.start ?? 0;
   const isBold = first.passage.block.boldRanges.some(({ end }) => end > lastCellStart);
-  const hasNumbersBelow = rest.every(({ cells }) => cells.some((cell) => /\d/.test(cell)));
-  return isShort && (isBold || hasNumbersBelow || getLength(first) <= 2 * (first.cells.length - 1));
+  const isBodyBold = rest.every(({ passage }) =>
+    passage.block.boldRanges.some(({ end }) => end === passage.block.text.length),
+  );
+  const hasColumnName = first.cells.some((cell) =>
+    splitWords(getTermKey(cell)).some((word) => COLUMN_NAMES.has(word)),
+  );
+  const isTitled = first.cells.slice(1).every((cell) => /^\p{Lu}/u.test(cell));
+  return isShort && isTitled && ((isBold && !isBodyBold) || hasColumnName);
 }
 
 /** Returns the tables that teach, each with the rows that have the usual number of cells. */

@@ -194,9 +194,9 @@ export function advanceState(state: GrammarState, reading: Reading): GrammarStat
   };
 }
 
-/** Returns the cost of ending at `state`. A fragment, such as a heading, needs no main verb. */
-export function getFinalCost(state: GrammarState, isFragment: boolean): number {
-  const missingVerbCount = Math.max(0, state.openClauses.length - (isFragment ? 1 : 0));
-  const fragmentVerbCost = isFragment && state.openClauses.length === 0 ? 2.7 : 0;
-  return missingVerbCount * 5 + fragmentVerbCost + (state.needsNoun ? 4 : 0);
+/** Returns the cost of ending at `state`. A null `mainVerbCost` means that a main verb is required. */
+export function getFinalCost(state: GrammarState, mainVerbCost: number | null): number {
+  const missingVerbCount = Math.max(0, state.openClauses.length - (mainVerbCost === null ? 0 : 1));
+  const verbCost = state.openClauses.length === 0 ? (mainVerbCost ?? 0) : 0;
+  return missingVerbCount * 5 + verbCost + (state.needsNoun ? 4 : 0);
 }

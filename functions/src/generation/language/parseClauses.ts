@@ -90,7 +90,17 @@ function findLeadEnd(tokens: readonly Token[]): number {
     isWord(tokens[commaIndex - 1], 'ago', 'later', 'earlier') ||
     isWord(first, 'according') ||
     (first?.tag === 'verb' && !first.isFinite && commaIndex < findMainVerbIndex(tokens));
-  if (!isFronted) return 0;
+  if (
+    !isFronted ||
+    (isWord(first, 'about', 'around', 'over') &&
+      /%|percent/.test(
+        tokens
+          .slice(1, 3)
+          .map(({ lower }) => lower)
+          .join(),
+      ))
+  )
+    return 0;
   const leadEnd = findTokenIndex(tokens, ({ text }, index) => {
     const before = tokens.slice(0, index);
     const rest = tokens.slice(index + 1);
@@ -195,7 +205,11 @@ function parseClause(segment: readonly Token[]): ParsedClause | null {
   if (finiteIndex === body.length || !subjectParts || !isComplete(subjectParts.subject))
     return null;
   const { subject } = subjectParts;
-  if (findNounPhraseEnd(subject, 0) === 0 && subject[0]?.verbForm !== 'gerund') return null;
+  if (
+    findNounPhraseEnd(subject, subject[1]?.tag === 'number' ? 1 : 0) === 0 &&
+    subject[0]?.verbForm !== 'gerund'
+  )
+    return null;
   return {
     lead: tokens.slice(0, leadEnd),
     ...subjectParts,

@@ -82,9 +82,12 @@ export function isComplete(tokens: readonly Token[]): boolean {
     ({ tag }) => tag === 'relative' || tag === 'subordinator',
   );
   const quoteCount = tokens.filter((token) => /^["“”]$/.test(token.text)).length;
+  const needsTense =
+    tokens[lastOpenerIndex]?.tag === 'relative' &&
+    tokens[lastOpenerIndex + 1]?.tag === 'infinitive';
   const hasVerb = tokens
     .slice(lastOpenerIndex)
-    .some(({ tag }) => tag === 'verb' || tag === 'modal');
+    .some(({ tag, isFinite }) => isFinite || (tag === 'verb' && !needsTense));
   return quoteCount % 2 === 0 && (lastOpenerIndex < 0 || hasVerb);
 }
 

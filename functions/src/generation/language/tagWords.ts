@@ -104,8 +104,10 @@ export function tagWords(sentence: string, options: TagOptions = {}): Token[] {
       .slice(0, BEAM_WIDTH);
   }
 
+  // A fragment needs no main verb, and one that starts with "a" seldom has any.
+  const fragmentVerbCost = /^an?$/.test(words[0]?.lower ?? '') ? 2.7 : 1.5;
   const getTotalCost = ({ cost, state }: Hypothesis): number =>
-    cost + getFinalCost(state, options.isFragment ?? false);
+    cost + getFinalCost(state, options.isFragment ? fragmentVerbCost : null);
   let hypothesis = beam.sort((first, second) => getTotalCost(first) - getTotalCost(second))[0];
   const tokens: Token[] = [];
   for (let index = words.length - 1; hypothesis?.reading; index -= 1) {

@@ -2,7 +2,7 @@ import { getBeForm, toSingular } from '../language/inflection';
 import { getFirstComplement } from '../analysis/derivedClauses';
 import { isSubjectPlural } from '../analysis/pronouns';
 import { findLexiconDistractors } from '../distractors/lexiconDistractors';
-import { readGivenName, readTerm } from '../facts/proseDefinitions';
+import { readGivenName, readTerm } from '../facts/termPhrases';
 import { isNegated } from '../facts/statements';
 import type { Statement } from '../facts/types';
 import { getTermKey } from '../language/contentWords';

@@ -1,7 +1,7 @@
 import { findLexiconMatches } from '../terms/lexiconMatches';
 import { isBold } from '../analysis/sentences';
 import { findTermOptions } from '../distractors/termDistractors';
-import { readTerm } from '../facts/proseDefinitions';
+import { readTerm } from '../facts/termPhrases';
 import { isNegated } from '../facts/statements';
 import type { Statement } from '../facts/types';
 import { getContentStems, getTermKey } from '../language/contentWords';
@@ -60,9 +60,8 @@ export function writeCompletionDrafts(
         if (!options || options.isLoose || getContentStems(claim).size < MIN_CLAIM_STEM_COUNT)
           return [];
         const overlapCount = options.match?.glossOverlapCount ?? 0;
-        const isIntroduced =
-          isBold(words, clause.sentence) && (part === 'complement' || overlapCount > 0);
-        if (options.name || /^the /.test(options.answer) || (!isIntroduced && overlapCount < 2))
+        const isIntroduced = isBold(words, clause.sentence);
+        if (options.name || /^the /.test(options.answer) || overlapCount < (isIntroduced ? 1 : 2))
           return [];
         return {
           ...options,

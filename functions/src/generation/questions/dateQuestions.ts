@@ -33,7 +33,10 @@ function writeDateStem({ clause, date, entry, name }: DatedEvent): string | null
     clause.subject[0]?.tag !== 'determiner' &&
     clause.subject.at(-1)?.tag !== 'proper';
   const verb = getMainVerb(clause);
-  const isState = verb?.lemma === 'be' || verb?.lemma === 'have' || verb?.verbForm === 'gerund';
+  const isState =
+    verb?.lemma === 'be' ||
+    clause.verbGroup.some(({ lemma }) => lemma === 'have') ||
+    verb?.verbForm === 'gerund';
   if (
     !isSpecific ||
     isState ||

@@ -1,4 +1,4 @@
-import { getSemanticClass } from '../terms/semanticClass';
+import { countDictionaryOverlap } from '../terms/semanticClass';
 import { writeWithArticle } from '../distractors/lexiconDistractors';
 import {
   findMeaningDistractors,
@@ -18,6 +18,7 @@ import type { Draft } from './draft';
 import { getQuestionWords, isPersonal } from './questionWords';
 
 const LAST_PRIMARY_YEAR = 6;
+const MAX_ENTRY_REMAINDER_LENGTH = 80;
 const MEANING_QUESTION_SHARE = 0.3;
 const CONFIDENCES = { naming: 0.92, description: 0.8, outline: 0.78 } as const;
 
@@ -67,12 +68,38 @@ function writeMeaningStem(definition: Definition, options: TermOptions | null): 
   return canAskDirectly ? `What ${getBeVerb(definition)} ${subject}?` : `What does “${term}” mean?`;
 }
 
+/** Returns whether the meaning opens a longer account and says nothing that sets the term apart. */
+function isPassingRemark(
+  { term, meaning, passage, source }: Definition,
+  options: TermOptions | null,
+): boolean {
+  const isPartOfBlock =
+    passage.block.text.length - (source.end - source.start) > MAX_ENTRY_REMAINDER_LENGTH;
+  if (
+    !isPartOfBlock ||
+    !isWord(meaning[0], 'a', 'an') ||
+    options?.name ||
+    options?.match?.glossOverlapCount
+  )
+    return false;
+  const dictionaryCount = countDictionaryOverlap(term, joinTokens(meaning));
+  return (
+    (options?.match !== undefined || dictionaryCount !== null) &&
+    (dictionaryCount ?? 0) < 2 &&
+    getContentStems(joinTokens(meaning)).size <= 5
+  );
+}
+
 /** Returns, for each definition, a question that asks for the term and one that asks for the meaning. */
 export function writeDefinitionDrafts(knowledge: Knowledge): Draft[] {
   return knowledge.definitions.flatMap((definition) => {
     const { term, passage, evidence } = definition;
     const meaning = joinTokens(definition.meaning);
-    const options = findTermOptions({ term, claim: meaning, passage }, knowledge);
+    const options = findTermOptions(
+      { term, claim: meaning, passage, isDefinition: true },
+      knowledge,
+    );
+    if (isPassingRemark(definition, options)) return [];
     const shared = {
       fact: definition,
       factKey: `definition:${getTermKey(term)}`,
@@ -80,18 +107,7 @@ export function writeDefinitionDrafts(knowledge: Knowledge): Draft[] {
     };
     const confidence = CONFIDENCES[evidence];
     const drafts: Draft[] = [];
-    const isBare =
-      getContentStems(meaning).size <= 4 &&
-      isWord(definition.meaning[0], 'a', 'an') &&
-      definition.passage.role === 'exposition' &&
-      !options?.match?.glossOverlapCount &&
-      getSemanticClass(term) === 'substance';
-    if (
-      options &&
-      !isBare &&
-      evidence !== 'outline' &&
-      !(options.isLoose && evidence === 'description')
-    ) {
+    if (options && evidence !== 'outline' && !(options.isLoose && evidence === 'description')) {
       drafts.push({
         ...shared,
         ...options,

@@ -8,7 +8,10 @@ import type { Draft } from './draft';
 export function writeNamingDrafts(namings: readonly Naming[], knowledge: Knowledge): Draft[] {
   return namings.flatMap((naming) => {
     const { term, description, request, passage } = naming;
-    const options = findTermOptions({ term, claim: description, passage }, knowledge);
+    const options = findTermOptions(
+      { term, claim: description, passage, isDefinition: true },
+      knowledge,
+    );
     if (!options) return [];
     return {
       ...options,

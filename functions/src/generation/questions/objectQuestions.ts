@@ -2,7 +2,7 @@ import { isSubjectPlural } from '../analysis/pronouns';
 import { getFirstComplement } from '../analysis/derivedClauses';
 import { findEverydayOptions } from '../distractors/everydayClasses';
 import { findTermOptions, type TermOptions } from '../distractors/termDistractors';
-import { readGivenName } from '../facts/proseDefinitions';
+import { readGivenName } from '../facts/termPhrases';
 import { findSlots, type Slot } from '../facts/slots';
 import { isNegated } from '../facts/statements';
 import type { Statement } from '../facts/types';
@@ -12,7 +12,6 @@ import { getMainVerb, isCopular, isPastTense, type ParsedClause } from '../langu
 import { isSelfContained } from '../language/selfContainment';
 import { createWordSet, isWord, joinTokens, type Token } from '../language/tokens';
 import type { Knowledge } from '../terms/keyTerms';
-
 import { getSemanticClass } from '../terms/semanticClass';
 import { type Draft, getFactKey } from './draft';
 import { getQuestionWords } from './questionWords';

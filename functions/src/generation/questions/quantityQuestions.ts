@@ -16,7 +16,7 @@ import { writeInvertedQuestion, writeQuestion } from './wording';
 const DIMENSIONS = createWordSet('long high tall wide deep thick old');
 const STRUCTURE_VERBS = createWordSet('have contain consist divide make compose split');
 const ORGANIZING_NOUNS = createWordSet(
-  'factor area group way class reason thing category name point kind type',
+  'factor component area group way class reason thing category name point kind type',
 );
 const MAX_LEAD_LENGTH = 4;
 /** A number with more significant digits is a detail that nobody is expected to learn. */
@@ -28,7 +28,7 @@ const DIMENSIONS_BY_NOUN = new Map([
   ['speed', 'fast'],
 ]);
 const MEASURES = createWordSet(
-  'temperature speed height length depth distance diameter mass weight area point',
+  'age temperature speed height length depth distance diameter mass weight area point',
 );
 const TIME_UNIT = /(second|minute|hour|day|week|month|year|centurie)s?$/;
 const PERCENTAGE = /%|cent$/;
@@ -70,6 +70,7 @@ function writeComplementStem(quantity: Quantity, about: string): string | null {
   if (
     start === 0 &&
     isCopular(clause) &&
+    !MEASURES.has(getHead(clause.subject)?.lemma ?? '') &&
     DIMENSIONS.has(next?.lower ?? '') &&
     end + 1 === complement.length
   )

@@ -3,7 +3,7 @@ import { getFirstComplement } from '../analysis/derivedClauses';
 import { isSubjectPlural } from '../analysis/pronouns';
 import { findTermOptions, type TermOptions } from '../distractors/termDistractors';
 import { hasSuperlative, isOneOfMany, isOpinion } from '../facts/meanings';
-import { readGivenName, readTerm } from '../facts/proseDefinitions';
+import { readGivenName, readTerm } from '../facts/termPhrases';
 import { isNegated } from '../facts/statements';
 import type { Statement } from '../facts/types';
 import { getContentStems, getTermKey } from '../language/contentWords';
@@ -42,9 +42,8 @@ function getNameConfidence(
   const isPlace = /^(city|country|continent|state)$/.test(options.name?.kind ?? '');
   const isLargeFeature = !isPersonal(options) && !isPastTense(clause) && !hasSuperlative(claim);
   if (isLargeFeature && (detailCount === 0 || stemCount < 4)) return 0;
-  if (isPlace && isPastTense(clause) && !hasSuperlative(claim) && clause.verbGroup.length === 1)
-    return 0;
-  if (isPlace && !(hasSuperlative(claim) && isCopular(clause)) && detailCount < 2) return 0;
+  if (isPlace && !(hasSuperlative(claim) && isCopular(clause))) return 0;
+  if (options.name?.kind === 'person' && !isPastTense(clause) && !isCopular(clause)) return 0;
   if (isUnique && stemCount >= 3) return isPersonal(options) ? 0.78 : 0.74;
   if (isPersonal(options) && stemCount >= 3 && (options.match?.glossOverlapCount ?? 0) > 0)
     return 0.8;
@@ -107,13 +106,20 @@ function getConfidence(
     !isTechnicalTerm(answer) &&
     !knowledge.siblingGroups.flat().includes(answer);
   if (isParticular) return 0;
+  const isWidelyTrue = WIDELY_TRUE_VERBS.has(getMainVerb(clause)?.lemma ?? '');
   if (
     overlapCount === 1 &&
+    !isWidelyTrue &&
+    !isPastTense(clause) &&
     stemCount >= 2 &&
     (!isSubstance || isCharacteristic(statement, knowledge))
   )
     return stemCount >= 3 ? 0.78 : 0.7;
-  return stemCount >= 3 && isCharacteristic(statement, knowledge) ? 0.7 : 0;
+  return stemCount >= 3 &&
+    isCharacteristic(statement, knowledge) &&
+    !claim.some((token) => isWord(token, 'familiar', 'several', 'many', 'various', 'different'))
+    ? 0.7
+    : 0;
 }
 
 /** Returns the predicate without a reason, and without a second predicate if it is long. */

@@ -50,6 +50,7 @@ function isNounPhrase(label: string): boolean {
   return (
     tokens.length <= 5 &&
     getFrequency(tokens.at(-1)?.lemma ?? '', 'noun') > 0 &&
+    tokens.at(-1)?.tag !== 'preposition' &&
     tokens.every(
       ({ isFinite, tag }) =>
         !isFinite && !['relative', 'subordinator', 'pronoun', 'punctuation'].includes(tag),

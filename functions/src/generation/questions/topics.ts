@@ -1,8 +1,8 @@
+import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
+
 import type { Name } from '../terms/names';
 import { memoize } from '../language/memoize';
 import type { ContrastSet } from '../lexicon/types';
-import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
-
 import { countMentions } from '../analysis/mentions';
 import type { StudyText } from '../analysis/studyText';
 import { isAdministrationHeading, isExerciseHeading, isTask } from '../blocks/blockCues';
@@ -130,7 +130,11 @@ export function createTopicFinder(
   text: StudyText,
 ): (draft: Draft) => string[] {
   const title = findTitle(text);
-  const mainTopic = title ?? findMainTopic(drafts, text) ?? text.subjectName ?? UNTITLED_TOPIC;
+  const curriculumName = drafts.find(
+    ({ set }) => title && set && getTermKey(set.topic) === getTermKey(title),
+  )?.set?.topic;
+  const mainTopic =
+    curriculumName ?? title ?? findMainTopic(drafts, text) ?? text.subjectName ?? UNTITLED_TOPIC;
   const hasChapters =
     new Set(text.passages.map(({ pageNumber }) => pageNumber)).size > MAX_SINGLE_TOPIC_PAGE_COUNT;
   const findTopic = memoize((heading) => toTopic(heading, text));

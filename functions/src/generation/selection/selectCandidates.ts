@@ -4,13 +4,14 @@ import { getComparisonKey } from '@pagesprout/domain/text';
 import { countShared, getContentStems, getTermKey } from '../language/contentWords';
 import type { Candidate } from '../types';
 
-const MIN_CONFIDENCE = 0.6;
+export const MIN_CONFIDENCE = 0.6;
 
 /** What one more question costs for each chosen question that it resembles in this way. */
 const REPETITION_COSTS = { block: 0.02, page: 0.1, form: 0.008, answer: 0.08 } as const;
 const LONGEST_ANSWER_COST = 0.12;
 const MAX_SAME_ANSWER_COUNT = 2;
-const MAX_WORDING_OVERLAP = 0.75;
+const MAX_SAME_ANSWER_OVERLAP = 0.5;
+const MAX_WORDING_OVERLAP = 0.7;
 
 function isAnswerLongest({ answer, distractors }: Candidate): boolean {
   return distractors.every(({ length }) => length < answer.length);
@@ -38,12 +39,14 @@ function isDuplicate(first: Candidate, second: Candidate): boolean {
   const overlap =
     countShared(firstStems, secondStems) / Math.min(firstStems.size, secondStems.size);
   const isSameAnswer = getTermKey(first.answer) === getTermKey(second.answer);
-  const isCrossed =
-    getTermKey(first.stem).includes(getTermKey(second.answer)) &&
-    getTermKey(second.stem).includes(getTermKey(first.answer));
+  const revealsAnswer = (one: Candidate, other: Candidate): boolean =>
+    countShared(getContentStems(one.answer), getContentStems(other.stem)) > 0;
+  const isCrossed = revealsAnswer(first, second) && revealsAnswer(second, first);
+  const isSameSentence = isSameBlock(first, second) && first.source.end === second.source.end;
   return (
     isSameStem ||
-    ((isSameAnswer || isCrossed) && overlap >= (isSameAnswer ? 0.5 : MAX_WORDING_OVERLAP))
+    (isSameAnswer && overlap >= MAX_SAME_ANSWER_OVERLAP) ||
+    (isCrossed && isSameSentence && overlap >= MAX_WORDING_OVERLAP)
   );
 }
 

@@ -1,6 +1,6 @@
-import { isUsuallyCapitalized } from '../language/tagWords';
 import nlp from 'compromise/two';
 
+import { isUsuallyCapitalized } from '../language/tagWords';
 import type { Sentence } from '../analysis/sentences';
 import { getTermKey } from '../language/contentWords';
 import { isPlural, toSingular } from '../language/inflection';
@@ -198,7 +198,12 @@ export function findNames(sentences: readonly Sentence[]): Name[] {
   )) {
     const fullForms = names.filter((name) => isShortForm(mention, name));
     if (fullForms.length === 1) fullForms[0]?.keys.push(...mention.keys);
-    if (fullForms.length === 0 && mention.kind) names.push(mention);
+    const isGroup =
+      mention.kind === 'person' &&
+      !mention.text.includes(' ') &&
+      (getSenses(mention.text, 'adjective').length > 0 ||
+        (isPlural(mention.text) && getSenses(mention.text, 'noun').length === 0));
+    if (fullForms.length === 0 && mention.kind && !isGroup) names.push(mention);
   }
   return names;
 }

@@ -16,16 +16,22 @@ function listDistractors(term: string, claim: string, ...blocks: string[]) {
 
 describe('findTermOptions', () => {
   it('takes the other members of the contrast set', () => {
-    expect(listDistractors('herbivore', 'eats only plants', 'A herbivore is an animal.')).toEqual([
+    expect(listDistractors('herbivore', 'grazes all day', 'A herbivore is an animal.')).toEqual([
       'carnivore',
       'omnivore',
     ]);
   });
 
   it('matches the number of the answer', () => {
-    expect(listDistractors('herbivores', 'eat only plants', 'Herbivores are animals.')).toEqual([
+    expect(listDistractors('herbivores', 'graze all day', 'Herbivores are animals.')).toEqual([
       'carnivores',
       'omnivores',
+    ]);
+  });
+
+  it('leaves out a rival whose gloss fits a statement as well as the answer’s', () => {
+    expect(listDistractors('herbivores', 'eat plants', 'Herbivores are animals.')).toEqual([
+      'carnivores',
     ]);
   });
 

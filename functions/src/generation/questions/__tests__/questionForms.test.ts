@@ -85,7 +85,7 @@ describe('question forms', () => {
   it('asks about a term that the text explains loosely, in the words of the lexicon', () => {
     expect(
       listQuestions(
-        '# The heart and lungs',
+        '# The heart, lungs and brain',
         'With a hand on your chest you will feel your heart as it pumps your blood.',
       ),
     ).toEqual(['What do we call the organ that pumps blood? -> Heart']);
