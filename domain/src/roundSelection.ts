@@ -38,32 +38,52 @@ function createConceptMatcher(
   const conceptKeys = new Set(concepts.map(getComparisonKey));
   const results = new Map<string, boolean>();
   return ({ concept }) => {
-    const isMatch = results.get(concept) ?? conceptKeys.has(getComparisonKey(concept));
+    const knownResult = results.get(concept);
+    if (knownResult !== undefined) return knownResult;
+    const isMatch = conceptKeys.has(getComparisonKey(concept));
     results.set(concept, isMatch);
     return isMatch;
   };
 }
 
-interface SeenQuestion {
+interface Candidate {
   question: PlayableQuestion;
-  lastSeenAt: number;
-  wasCorrect: boolean;
+  /** A lower rank is selected first. */
+  rank: number;
 }
 
-/** Returns the seen questions, least recent first, and the unseen ones in random order. */
-function partitionQuestions({ questions, history, random }: RoundContext): {
-  seen: SeenQuestion[];
-  unseen: PlayableQuestion[];
-} {
-  const seen: SeenQuestion[] = [];
-  const unseen: PlayableQuestion[] = [];
+/** Returns the `count` questions of lowest rank in one pass, which is faster than sorting. */
+function selectLowestRanked(candidates: readonly Candidate[], count: number): PlayableQuestion[] {
+  const selected: Candidate[] = [];
+  let maxRank = Infinity;
+  for (const candidate of candidates) {
+    if (candidate.rank >= maxRank) continue;
+    const index = selected.findIndex(({ rank }) => rank > candidate.rank);
+    selected.splice(index === -1 ? selected.length : index, 0, candidate);
+    if (selected.length > count) selected.pop();
+    maxRank = selected[count - 1]?.rank ?? Infinity;
+  }
+  return selected.map(({ question }) => question);
+}
+
+type CandidateGroups = Record<'unseen' | 'seen' | 'missed' | 'stale', Candidate[]>;
+
+/** Ranks seen questions least recent first, and unseen ones newest first with ties at random. */
+function groupCandidates({ questions, history, now, random }: RoundContext): CandidateGroups {
+  const groups: CandidateGroups = { unseen: [], seen: [], missed: [], stale: [] };
   for (const question of questions) {
     const entry = history[question.id];
-    if (entry) seen.push({ question, lastSeenAt: entry[0], wasCorrect: entry[1] });
-    else unseen.push(question);
+    if (!entry) {
+      groups.unseen.push({ question, rank: random() - question.createdAt });
+      continue;
+    }
+    const [lastSeenAt, wasCorrect] = entry;
+    const candidate = { question, rank: lastSeenAt };
+    groups.seen.push(candidate);
+    if (!wasCorrect) groups.missed.push(candidate);
+    else if (isStale(lastSeenAt, now)) groups.stale.push(candidate);
   }
-  seen.sort((left, right) => left.lastSeenAt - right.lastSeenAt);
-  return { seen, unseen: shuffleItems(unseen, random) };
+  return groups;
 }
 
 /**
@@ -72,20 +92,18 @@ function partitionQuestions({ questions, history, random }: RoundContext): {
  */
 export function selectBaseQuestions(context: RoundContext): PlayableQuestion[] {
   const { baseQuestionCount } = ROUND_LIMITS;
-  const { seen, unseen } = partitionQuestions(context);
-  const missed = seen.filter((item) => !item.wasCorrect);
-  const stale = seen.filter((item) => item.wasCorrect && isStale(item.lastSeenAt, context.now));
-  unseen.sort((left, right) => right.createdAt - left.createdAt);
+  const { unseen, seen, missed, stale } = groupCandidates(context);
   const needsPractice = createConceptMatcher(context.needsPracticeConcepts);
+  const unseenNeedingPractice = unseen.filter(({ question }) => needsPractice(question));
 
-  const candidates = new Set([
-    ...missed.slice(0, MAX_MISSED_COUNT).map((item) => item.question),
-    ...stale.slice(0, MAX_STALE_COUNT).map((item) => item.question),
-    ...unseen.filter(needsPractice).slice(0, baseQuestionCount),
-    ...unseen.slice(0, baseQuestionCount),
-    ...seen.slice(0, baseQuestionCount).map((item) => item.question),
+  const questions = new Set([
+    ...selectLowestRanked(missed, MAX_MISSED_COUNT),
+    ...selectLowestRanked(stale, MAX_STALE_COUNT),
+    ...selectLowestRanked(unseenNeedingPractice, baseQuestionCount),
+    ...selectLowestRanked(unseen, baseQuestionCount),
+    ...selectLowestRanked(seen, baseQuestionCount),
   ]);
-  return shuffleItems([...candidates].slice(0, baseQuestionCount), context.random);
+  return shuffleItems([...questions].slice(0, baseQuestionCount), context.random);
 }
 
 /**
@@ -97,6 +115,6 @@ export function selectConceptQuestion(
   concept: string,
 ): PlayableQuestion | undefined {
   const questions = context.questions.filter(createConceptMatcher([concept]));
-  const { seen, unseen } = partitionQuestions({ ...context, questions });
-  return seen[0]?.question ?? unseen[0];
+  const { seen, unseen } = groupCandidates({ ...context, questions });
+  return selectLowestRanked(seen.length > 0 ? seen : unseen, 1)[0];
 }

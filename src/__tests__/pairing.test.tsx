@@ -12,6 +12,7 @@ import {
   redeemTestCode,
 } from '../../dev/testing/pairing';
 import { createTestChild, createTestFamily } from '../../dev/testing/records';
+import { waitForTriggers } from '../../dev/testing/waitForTriggers';
 import {
   captureAppState,
   createChildWithQuestions,
@@ -115,6 +116,7 @@ describe('Pair', () => {
     const { phone, deviceId } = await launchChildPhone(child);
     await screen.findByText('Start round');
     await phone.quit();
+    await waitForTriggers(child);
 
     const parentPhone = await launchParentPhone(child);
     await openChildTab('Mia', 'devices');

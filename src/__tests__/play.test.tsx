@@ -5,6 +5,7 @@ import { TextInput } from 'react-native';
 
 import { admin } from '../../dev/testing/admin';
 import { listChildEntities } from '../../dev/testing/pairing';
+import { waitForTriggers } from '../../dev/testing/waitForTriggers';
 import {
   answerQuestion,
   captureAppState,
@@ -42,6 +43,7 @@ describe('Child Home', () => {
     const { phone } = await launchChildPhone(child);
     await screen.findByText('Ask a grown-up to add questions');
     await phone.quit();
+    await waitForTriggers(child);
 
     const parentPhone = await launchParentPhone(child);
     await openChildTab('Mia', 'review');
@@ -114,6 +116,7 @@ describe('Round', () => {
     await waitFor(async () => expect(await listChildEntities(child, 'attempts')).toHaveLength(6));
     expect(screen.getByTestId('child-home-subject')).not.toHaveTextContent(/new question/);
     await phone.quit();
+    await waitForTriggers(child);
     await launchParentPhone(child);
     await openChildTab('Mia', 'progress');
 
