@@ -54,7 +54,18 @@ const OWNER_READABLE_COLLECTIONS = [
   'dailyTotals',
 ];
 
-const SERVER_ONLY_COLLECTIONS = ['pairingCodes', 'rateLimits', 'media', 'deletionJobs'];
+const SERVER_ONLY_COLLECTIONS = [
+  'deletionJobs',
+  'mediaChunks',
+  'mediaFiles',
+  'mediaLinks',
+  'mediaRemovals',
+  'pairingCodes',
+  'processingJobs',
+  'rateLimits',
+  'subjectDeletions',
+  'subscriptions',
+];
 
 // Each case sends well-formed data, so only the caller's role decides. `allowed` lists the roles
 // that succeed; every other role and operation must be refused.
