@@ -71,6 +71,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '100%',
     maxWidth: 340,
+    maxHeight: 360,
     gap: SPACING.sm,
   },
   row: { flexGrow: 1, flexDirection: 'row', minHeight: 46, maxHeight: 68, gap: SPACING.md },
