@@ -21,8 +21,8 @@ export const SAME_GENUS_SIMILARITY = 3.1;
 
 /** How many key terms before and after a term are considered as its rivals. */
 const MAX_TERM_DISTANCE = 30;
-const BROAD_GENERA =
-  createWordSet(`process event term structure object substance system device material
+export const BROAD_GENERA =
+  createWordSet(`person people solid process event term structure object substance system device material
  part place group word period stage line action movement method model unit quantity property`);
 
 function getKinds({ text, genus }: KeyTerm): string[] {
@@ -124,7 +124,10 @@ export function findGenusDistractors(
     .filter(({ score }) => score >= 4)
     .sort((first, second) => second.score - first.score)
     .map((entry) => entry.set);
-  if (!set || isProper(own)) return [];
+  const isOtherKind =
+    set?.terms.every(({ term }) => getSemanticClass(term) !== getSemanticClass(own.text)) &&
+    getSemanticClass(own.text) !== null;
+  if (!set || set.isClassification || isProper(own) || isOtherKind) return [];
   for (const stem of getContentStems(own.genus ?? '')) claimStems.delete(stem);
   return set.terms
     .filter(

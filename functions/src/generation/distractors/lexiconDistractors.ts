@@ -18,7 +18,7 @@ import {
 import type { Distractor } from './types';
 
 /** Returns the spelling of `member` that the material uses, or else the lexicon's own. */
-function getSpelling(member: LexiconTerm, text: StudyText): string {
+export function getSpelling(member: LexiconTerm, text: StudyText): string {
   return getSpellings(member).find((spelling) => countMentions(spelling, text) > 0) ?? member.term;
 }
 

@@ -99,7 +99,7 @@ export function findDateDistractors(
       (other) =>
         getShape(other.date.text) === getShape(date.text) &&
         getDistance(other) <= Math.max(MAX_YEAR_DISTANCE, step * 4) &&
-        getDistance(other) >= (date.precision === 'year' ? 1 : step),
+        getDistance(other) >= (date.precision === 'year' ? 2 : step),
     )
     .filter((other) => other.passage !== event.passage || other.source.end !== event.source.end)
     .sort((first, second) => getDistance(first) - getDistance(second))

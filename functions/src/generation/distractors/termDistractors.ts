@@ -1,7 +1,6 @@
-import type { Sentence } from '../analysis/sentences';
-import type { Passage } from '../blocks/classifyBlocks';
-import { countShared, getContentStems, getOverlap, getTermKey } from '../language/contentWords';
-import { findKeyTerm, type Knowledge } from '../terms/keyTerms';
+import { findRelatedTerms } from './dictionaryDistractors';
+import { containsKey, getTermKey } from '../language/contentWords';
+import { findKeyTerm, type KeyTerm, type Knowledge } from '../terms/keyTerms';
 import { findLexiconMatches, type LexiconMatch } from '../terms/lexiconMatches';
 import { couldBeSameName, findName, type Name } from '../terms/names';
 import { findWellKnownNames } from './everydayClasses';
@@ -12,17 +11,8 @@ import {
   SAME_KIND_SIMILARITY,
 } from './keyTermDistractors';
 import { findLexiconDistractors, isSharedProperty } from './lexiconDistractors';
-import type { Distractor } from './types';
-
-/** A term that is to be the correct option. */
-export interface TermQuery {
-  term: string;
-  /** What the stem says of the term. */
-  claim: string;
-  passage: Passage;
-  /** True when the claim defines the term. Definitions of rivals are alike on purpose. */
-  isDefinition?: boolean;
-}
+import type { Distractor, TermQuery } from './types';
+import { selectUsable } from './usableDistractors';
 
 export interface TermOptions {
   answer: string;
@@ -33,69 +23,13 @@ export interface TermOptions {
   isLoose: boolean;
 }
 
+/** Sources are tried in turn, and only until there are enough distractors. */
+type DistractorSource = () => Distractor[];
+
 const ENOUGH_DISTRACTORS = 2;
 /** These include many other peoples, so they are often true along with the answer. */
 const BROAD_PEOPLES = /^the (Europeans|Africans|Asians|Indians|Americans|Christians|Muslims)$/;
 const MAX_POOL_SIZE = 8;
-const MAX_CLAIM_COVERAGE = 0.7;
-
-function containsKey(textKey: string, key: string): boolean {
-  return ` ${textKey} `.includes(` ${key} `);
-}
-
-/** Returns whether a sentence like the claim is about the rival, alone or listed beside the term. */
-function isClaimedOf(
-  rivalKey: string,
-  termKey: string,
-  similarSentences: readonly Sentence[],
-): boolean {
-  const listPattern = new RegExp(
-    `${termKey} (and |or )?${rivalKey}|${rivalKey} (and |or )?${termKey}`,
-  );
-  return similarSentences.some(
-    ({ key }) =>
-      containsKey(key, rivalKey) && (!containsKey(key, termKey) || listPattern.test(key)),
-  );
-}
-
-function selectUsable(
-  pool: readonly Distractor[],
-  query: TermQuery,
-  knowledge: Knowledge,
-): Distractor[] {
-  const termStems = getContentStems(query.term);
-  const claimKey = getTermKey(query.claim);
-  const claimStems = getContentStems(query.claim);
-  const termKey = getTermKey(query.term);
-  const similarSentences =
-    pool.length === 0
-      ? []
-      : knowledge.text.sentences.filter(
-          ({ stems }) => countShared(claimStems, stems) >= claimStems.size * MAX_CLAIM_COVERAGE,
-        );
-  const isDefinedApart = (key: string): boolean =>
-    query.isDefinition === true &&
-    knowledge.definitions.some(({ term }) => getTermKey(term) === key);
-  const keys = pool.map(({ text }) => getTermKey(text));
-  return pool.filter(({ text }, index) => {
-    const key = getTermKey(text);
-    const isInClaim =
-      countShared(getContentStems(text), claimStems) >= Math.max(1, getContentStems(text).size);
-    const isNegation = /\bnon\b/.test(key) !== /\bnon\b/.test(query.term);
-    const isVariant =
-      key === termKey ||
-      (getOverlap(termStems, getContentStems(text)) === 1 &&
-        !isNegation &&
-        !/\b[A-Z]\b/.test(text));
-    return (
-      keys.indexOf(key) === index &&
-      !isVariant &&
-      !containsKey(claimKey, key) &&
-      (query.isDefinition || !isInClaim) &&
-      (isDefinedApart(key) || !isClaimedOf(key, termKey, similarSentences))
-    );
-  });
-}
 
 /** Returns the material's other names of the same kind, nearest in length first. */
 function findOtherNames(name: Name, { passage }: TermQuery, { text }: Knowledge): Distractor[] {
@@ -135,65 +69,96 @@ function withOwnContrast(distractor: Distractor, knowledge: Knowledge): Distract
   return { ...distractor, contrast: distractor.contrast ?? stated };
 }
 
+function findSetRivals(
+  matches: readonly LexiconMatch[],
+  { term, claim, isDefinition }: TermQuery,
+  { text }: Knowledge,
+): Distractor[] {
+  const [best] = matches;
+  return matches
+    .filter(
+      ({ set, score }) => best && set.category === best.set.category && score >= best.score - 1,
+    )
+    .flatMap((match) => findLexiconDistractors(term, match, claim, text, isDefinition));
+}
+
+function findSimilarTerms(
+  own: KeyTerm,
+  answer: string,
+  minSimilarity: number,
+  knowledge: Knowledge,
+): Distractor[] {
+  return findKeyTermDistractors(own, answer, knowledge).filter(
+    ({ similarity }) => similarity >= minSimilarity,
+  );
+}
+
+function listNameSources(name: Name, query: TermQuery, knowledge: Knowledge): DistractorSource[] {
+  return [
+    () => findOtherNames(name, query, knowledge),
+    () => findWellKnownNames(name.text, name.kind, knowledge.text),
+  ];
+}
+
+function listTermSources(
+  own: KeyTerm | undefined,
+  { term, claim, isDefinition }: TermQuery,
+  knowledge: Knowledge,
+): DistractorSource[] {
+  const findListed: DistractorSource = () => findSiblings(term, knowledge);
+  if (!own) return [findListed];
+  const asAsked = { ...own, text: term };
+  const isCommonNoun = own.wordClass === 'noun' && !/^\p{Lu}/u.test(term);
+  return [
+    findListed,
+    () => findSimilarTerms(own, term, SAME_GENUS_SIMILARITY, knowledge),
+    () => findGenusDistractors(asAsked, claim, knowledge),
+    () => (isDefinition && isCommonNoun ? findRelatedTerms(asAsked, claim, knowledge.text) : []),
+  ];
+}
+
 /** Returns the options for a question whose answer is a term: the lexicon's, then the material's. */
 export function findTermOptions(query: TermQuery, knowledge: Knowledge): TermOptions | null {
   const { term, claim, passage } = query;
-  const { text } = knowledge;
-  const name = findName(term, text.names);
-  const matches = findLexiconMatches(
-    name?.text.replace(/^(the|Sir|Dr\.?) /, '').replace(/^Mt\.? /, 'Mount ') ?? term,
-    claim,
-    passage,
-    text,
-  );
+  const name = findName(term, knowledge.text.names);
+  const lexiconForm =
+    name?.text.replace(/^(the|Sir|Dr\.?) /, '').replace(/^Mt\.? /, 'Mount ') ?? term;
+  const matches = findLexiconMatches(lexiconForm, claim, passage, knowledge.text);
   const [match] = matches;
   if (match && isSharedProperty(claim, match)) return null;
+  const needsArticle =
+    match?.member.takesDefiniteArticle && /^\p{Lu}/u.test(term) && !name?.text.startsWith('the ');
+  const answer = needsArticle ? `the ${term}` : (name?.text ?? term);
   const own = name ? undefined : findKeyTerm(term, knowledge);
-  const isLexiconName = match?.member.takesDefiniteArticle && /^\p{Lu}/u.test(term);
-  const answer =
-    isLexiconName && !name?.text.startsWith('the ') ? `the ${term}` : (name?.text ?? term);
-  const findSimilarTerms = (minSimilarity: number): Distractor[] =>
-    own
-      ? findKeyTermDistractors(own, answer, knowledge).filter(
-          ({ similarity }) => similarity >= minSimilarity,
-        )
-      : [];
-  const sources: (() => Distractor[])[] = [
-    () =>
-      matches
-        .filter(
-          ({ set, score }) =>
-            set === match?.set ||
-            (set.category === match?.set.category && score >= match.score - 1),
-        )
-        .flatMap((other) => findLexiconDistractors(term, other, claim, text, query.isDefinition)),
-    () => (name ? findOtherNames(name, query, knowledge) : findSiblings(term, knowledge)),
-    () => findSimilarTerms(SAME_GENUS_SIMILARITY),
-    () =>
-      name
-        ? findWellKnownNames(name.text, name.kind, text)
-        : own
-          ? findGenusDistractors({ ...own, text: answer }, claim, knowledge)
-          : [],
-    () => findSimilarTerms(SAME_KIND_SIMILARITY).slice(0, match ? 1 : ENOUGH_DISTRACTORS + 1),
-  ];
+
   let distractors: Distractor[] = [];
-  let strictCount = 0;
-  for (const findMore of sources) {
-    strictCount = distractors.length;
-    if (distractors.length < ENOUGH_DISTRACTORS)
-      distractors = selectUsable(
-        [...distractors, ...findMore().slice(0, MAX_POOL_SIZE)],
-        query,
-        knowledge,
-      );
-  }
+  const addFrom = (findMore: DistractorSource): void => {
+    if (distractors.length >= ENOUGH_DISTRACTORS) return;
+    distractors = selectUsable(
+      [...distractors, ...findMore().slice(0, MAX_POOL_SIZE)],
+      query,
+      knowledge,
+    );
+  };
+  addFrom(() => findSetRivals(matches, query, knowledge));
+  (name ? listNameSources(name, query, knowledge) : listTermSources(own, query, knowledge)).forEach(
+    addFrom,
+  );
+  const closeCount = distractors.length;
+  if (own?.genus)
+    addFrom(() =>
+      findSimilarTerms(own, term, SAME_KIND_SIMILARITY, knowledge).slice(
+        0,
+        match ? 1 : ENOUGH_DISTRACTORS + 1,
+      ),
+    );
+
   if (distractors.length < ENOUGH_DISTRACTORS && !distractors[0]?.set) return null;
   return {
     answer,
     distractors: distractors.map((rival) => withOwnContrast(rival, knowledge)),
     match,
     name,
-    isLoose: distractors.length > strictCount,
+    isLoose: distractors.length > closeCount,
   };
 }

@@ -1,3 +1,4 @@
+import type { Passage } from '../blocks/classifyBlocks';
 import type { ContrastSet } from '../lexicon/types';
 
 export interface Distractor {
@@ -6,4 +7,14 @@ export interface Distractor {
   contrast?: string;
   /** The contrast set that the distractor comes from, if any. */
   set?: ContrastSet;
+}
+
+/** A term that is to be the correct option. */
+export interface TermQuery {
+  term: string;
+  /** What the stem says of the term. */
+  claim: string;
+  passage: Passage;
+  /** True when the claim defines the term. Definitions of rivals are alike on purpose. */
+  isDefinition?: boolean;
 }

@@ -104,7 +104,10 @@ function toEvent(statement: Statement): DatedEvent[] {
   const removeDate = (tokens: readonly Token[]): Token[] =>
     trimPunctuation([...tokens.slice(0, found.start), ...tokens.slice(found.end)]);
   const rest: Clause = inLead
-    ? { ...clause, lead: [] }
+    ? {
+        ...clause,
+        lead: found.start > 1 && found.end === clause.lead.length ? removeDate(clause.lead) : [],
+      }
     : { ...clause, complement: removeDate(clause.complement) };
   const before = inLead ? [] : clause.complement.slice(0, found.start);
   const isDangling =

@@ -3,7 +3,7 @@ import type { Sentence } from '../analysis/sentences';
 import type { StudyText } from '../analysis/studyText';
 import { countShared, getContentStems } from '../language/contentWords';
 import { joinTokens } from '../language/tokens';
-import { writeGlossSentence } from '../distractors/lexiconDistractors';
+import { getSpelling, writeGlossSentence } from '../distractors/lexiconDistractors';
 import {
   findLexiconMatches,
   getLexiconEntries,
@@ -70,7 +70,15 @@ function findInSentence(sentence: Sentence, text: StudyText): GlossedMention[] {
       isNegated(sentence.tokens) !== isGlossNegated
     )
       return [];
-    return [{ term, match, passage, source, statement: writeGlossSentence(match) }];
+    return [
+      {
+        term,
+        match,
+        passage,
+        source,
+        statement: writeGlossSentence(match, getSpelling(match.member, text)),
+      },
+    ];
   });
 }
 

@@ -94,6 +94,12 @@ function findEvidence(
   const stemCount = getContentStems(joinTokens(meaning)).size;
   const isMarked = isBold(words, clause.sentence);
   if (agreementCount >= 2 && (match || !isWord(term[0], 'the') || isMarked)) return 'naming';
+  const isClassicalForm =
+    isWord(term[0], 'a', 'an') &&
+    stemCount >= 3 &&
+    meaning.some(({ tag }) => tag === 'relative' || tag === 'subordinator');
+  if (isClassicalForm && (countMentions(phrase, text) >= 2 || isTechnicalTerm(phrase)))
+    return isMarked || agreementCount > 0 ? 'naming' : 'description';
   // A known term whose description shares nothing with its known meaning is being discussed, not defined.
   const isKnown = match !== undefined || dictionaryCount !== null;
   if (isKnown && agreementCount === 0 && !(isMarked && (isUnique || stemCount >= (match ? 5 : 3))))

@@ -49,3 +49,8 @@ export const getTermKey = memoize((term): string => {
   const words = splitWords(term.toLowerCase().replace(/^(an?|the|to) /, ''));
   return words.map((word) => toSingular(word)).join(' ');
 });
+
+/** Returns whether the term key `key` occurs as whole words in `textKey`. */
+export function containsKey(textKey: string, key: string): boolean {
+  return ` ${textKey} `.includes(` ${key} `);
+}

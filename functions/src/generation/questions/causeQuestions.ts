@@ -44,7 +44,7 @@ function findOtherExplanations(cause: Cause, causes: readonly Cause[]): Distract
     .filter((other) =>
       other.explanation.every(
         ({ tag, lower }, index) =>
-          !/^(its?|the(y|m|ir)|he|she|his|her|him)$/.test(lower) ||
+          !/^(its?|the(y|m|ir)?|he|she|his|her|him)$/.test(lower) ||
           (tag === 'pronoun' && lower === cause.explanation[index]?.lower),
       ),
     )

@@ -1,8 +1,9 @@
+import { formatLargeNumber } from '../language/numbers';
 import { getBeForm, isPlural } from '../language/inflection';
 import { getMainVerb } from '../language/parseClauses';
 import { getFirstComplement } from '../analysis/derivedClauses';
 import { findDateDistractors } from '../distractors/numberDistractors';
-import type { DatedEvent } from '../facts/dates';
+import type { DatedEvent, HistoricalDate } from '../facts/dates';
 import { isNegated } from '../facts/statements';
 import { getContentStems } from '../language/contentWords';
 import { isComplete } from '../language/phrases';
@@ -16,6 +17,7 @@ const QUESTION_WORDS = {
   approximate: 'about when',
   period: 'when',
 } as const;
+const ORDINAL_SUFFIXES: Record<string, string> = { one: 'st', two: 'nd', few: 'rd' };
 const MAX_EVENT_OPTION_LENGTH = 80;
 
 function writeDateStem({ clause, date, entry, name }: DatedEvent): string | null {
@@ -47,6 +49,14 @@ function writeDateStem({ clause, date, entry, name }: DatedEvent): string | null
   )
     return quoted;
   return writeInvertedQuestion(questionWords, clause, complement, true) ?? quoted;
+}
+
+function writeCenturyAid({ text, year, precision }: HistoricalDate): string | undefined {
+  if (precision === 'period') return undefined;
+  if (year < 0)
+    return `Years before year 1 count backwards, so ${text} was about ${formatLargeNumber(Math.round((2000 - year) / 100) * 100)} years ago.`;
+  const century = Math.ceil(year / 100);
+  return `That was in the ${century}${ORDINAL_SUFFIXES[new Intl.PluralRules('en', { type: 'ordinal' }).select(century)] ?? 'th'} century.`;
 }
 
 /** Returns "What happened in 1066?" with other entries of the timeline as distractors. */
@@ -97,6 +107,7 @@ export function writeDateDrafts(events: readonly DatedEvent[]): Draft[] {
         answer: date.text,
         distractors: findDateDistractors(event, events),
         form: 'date',
+        memoryAid: writeCenturyAid(date),
         confidence: 0.84,
       });
     if (eventDraft)

@@ -70,13 +70,15 @@ function writeMeaningStem(definition: Definition, options: TermOptions | null): 
 
 /** Returns whether the meaning opens a longer account and says nothing that sets the term apart. */
 function isPassingRemark(
-  { term, meaning, passage, source }: Definition,
+  { term, article, meaning, passage, source }: Definition,
   options: TermOptions | null,
 ): boolean {
   const isPartOfBlock =
     passage.block.text.length - (source.end - source.start) > MAX_ENTRY_REMAINDER_LENGTH;
   if (
     !isPartOfBlock ||
+    article === 'a' ||
+    article === 'an' ||
     !isWord(meaning[0], 'a', 'an') ||
     options?.name ||
     options?.match?.glossOverlapCount

@@ -12,6 +12,8 @@ export interface Draft {
   factKey: string;
   form: string;
   confidence: number;
+  /** A sentence that helps to remember the answer, for when nothing else adds to the fact. */
+  memoryAid?: string;
   /** True when the stem offers the options itself, so that repeating the answer reveals nothing. */
   namesOptions?: boolean;
   /** The contrast set that the question tests, if any. */

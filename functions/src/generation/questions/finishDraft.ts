@@ -1,3 +1,5 @@
+import type { StudyText } from '../analysis/studyText';
+import { writeExplanation } from './explanations';
 import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
 
 import type { Distractor } from '../distractors/types';
@@ -44,35 +46,25 @@ function givesAnswerAway(
   return echoCount === answerWords.size || rivalEchoCounts.every((count) => count < echoCount);
 }
 
-function writeExplanation({ fact }: Draft, distractors: readonly Distractor[]): string {
-  const contrasts = distractors
-    .flatMap(({ contrast }) => contrast ?? [])
-    .filter((sentence) => isSuitable(sentence));
-  const contrast = contrasts.find(
-    (sentence) =>
-      sentence !== fact.statement &&
-      fact.statement.length + sentence.length < QUESTION_LIMITS.maxExplanationLength,
-  );
-  return contrast ? `${fact.statement} ${contrast}` : fact.statement;
-}
-
 /** Returns `draft` as a candidate under `concepts` (narrowest first), or null if its wording fails. */
 export function finishDraft(
   draft: Draft,
   concepts: readonly string[],
-  schoolYear: number | null,
+  text: StudyText,
 ): Candidate | null {
   const distractors = chooseDistractors(draft);
   const maxStemLength =
-    (schoolYear ?? Infinity) <= LAST_LOWER_PRIMARY_YEAR ? MAX_PRIMARY_STEM_LENGTH : MAX_STEM_LENGTH;
+    (text.schoolYear ?? Infinity) <= LAST_LOWER_PRIMARY_YEAR
+      ? MAX_PRIMARY_STEM_LENGTH
+      : MAX_STEM_LENGTH;
   const [concept, ...broaderConcepts] = concepts;
   if (!concept || draft.stem.length > maxStemLength || givesAnswerAway(draft, distractors))
     return null;
   return {
     stem: capitalize(draft.stem),
     answer: capitalize(draft.answer),
-    distractors: distractors.map(({ text }) => capitalize(text)),
-    explanation: writeExplanation(draft, distractors),
+    distractors: distractors.map((distractor) => capitalize(distractor.text)),
+    explanation: writeExplanation(draft, distractors, text),
     concept,
     broaderConcepts,
     source: draft.fact.source,

@@ -106,6 +106,13 @@ function getConfidence(
     !isTechnicalTerm(answer) &&
     !knowledge.siblingGroups.flat().includes(answer);
   if (isParticular) return 0;
+  if (
+    match &&
+    getMainVerb(clause)?.lemma === 'cause' &&
+    clause.verbGroup.length === 1 &&
+    !isPastTense(clause)
+  )
+    return 0.7;
   const isWidelyTrue = WIDELY_TRUE_VERBS.has(getMainVerb(clause)?.lemma ?? '');
   if (
     overlapCount === 1 &&
@@ -167,7 +174,10 @@ export function writeSubjectDrafts(
       ...options,
       fact: statement,
       stem: writeQuestion(clause, `${questionWords} ${joinTokens(predicate)}`),
-      factKey: getFactKey(statement),
+      factKey:
+        isCopular(clause) && isWord(complement[0], 'a', 'an')
+          ? `definition:${getTermKey(term)}`
+          : getFactKey(statement),
       form: 'subject',
       confidence: getConfidence(statement, options, claim, knowledge),
       set: options.match?.set,

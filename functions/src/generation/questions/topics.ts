@@ -78,7 +78,9 @@ function findMostFrequent(values: readonly string[]): string | undefined {
 
 function findMainNoun(text: StudyText): string | undefined {
   const isTopicWord = ({ text: word, lemma }: Token): boolean =>
-    !STRUCTURE_WORDS.has(lemma) && !/^(BCE?|AD|CE)$/.test(word) && getContentStems(word).size > 0;
+    (!STRUCTURE_WORDS.has(lemma) || /(graphy|logy|istry)$/.test(lemma)) &&
+    !/^(BCE?|AD|CE)$/.test(word) &&
+    getContentStems(word).size > 0;
   const heads = text.sentences.flatMap(({ tokens }) =>
     tokens.filter(
       (token, index) => isNoun(token) && !isNoun(tokens[index + 1]) && isTopicWord(token),

@@ -62,7 +62,7 @@ function writeDrafts(text: StudyText): Draft[] {
 
 /** Returns every question that the facts of non-fiction material support. */
 export function writeExpositoryCandidates(text: StudyText): Candidate[] {
-  const drafts = writeDrafts(text);
+  const drafts = writeDrafts(text).filter(({ confidence }) => confidence > 0);
   const findTopics = createTopicFinder(drafts, text);
-  return drafts.flatMap((draft) => finishDraft(draft, findTopics(draft), text.schoolYear) ?? []);
+  return drafts.flatMap((draft) => finishDraft(draft, findTopics(draft), text) ?? []);
 }

@@ -63,19 +63,30 @@ export function isKindOf(specific: string, general: string): boolean {
   return getCommonSynsets(general).some(({ offset }) => getAncestorOffsets(specific).has(offset));
 }
 
-/**
- * Returns how many words of `description` the closest dictionary sense of `noun` uses too, or null
- * when the dictionary lacks the noun.
- */
-export function countDictionaryOverlap(noun: string, description: string): number | null {
+/** Returns the dictionary sense of `noun` that shares most words with `description`, and how many. */
+export function findClosestSense(
+  noun: string,
+  description: string,
+): { synset: Synset; overlapCount: number } | undefined {
   const nounStems = getContentStems(noun);
   const stems = new Set([...getContentStems(description)].filter((stem) => !nounStems.has(stem)));
-  const counts = getCommonSynsets(noun).map((synset) => {
+  const senses = getCommonSynsets(noun).map((synset) => {
     const [definition = ''] = synset.gloss.split('; "');
     const relatedWords = getAncestors(synset)
       .slice(0, 2)
       .flatMap(({ words }) => words);
-    return countShared(stems, getContentStems(`${definition} ${relatedWords.join(' ')}`));
+    return {
+      synset,
+      overlapCount: countShared(stems, getContentStems(`${definition} ${relatedWords.join(' ')}`)),
+    };
   });
-  return counts.length > 0 ? Math.max(...counts) : null;
+  const [closest] = senses.sort((first, second) => second.overlapCount - first.overlapCount);
+  return senses.length === 1 || closest?.overlapCount ? closest : undefined;
+}
+
+/** Returns how many words `description` shares with a sense of `noun`, or null for an unknown noun. */
+export function countDictionaryOverlap(noun: string, description: string): number | null {
+  return getCommonSynsets(noun).length > 0
+    ? (findClosestSense(noun, description)?.overlapCount ?? 0)
+    : null;
 }

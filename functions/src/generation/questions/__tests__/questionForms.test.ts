@@ -107,6 +107,45 @@ describe('question forms', () => {
     expect(questions).toHaveLength(3);
   });
 
+  it('uses terms that the material lists together and then discusses as a contrast set', () => {
+    const questions = generateFrom(
+      'Weavers know three cloths: tweed, denim and satin.',
+      'Tweed is woven from coarse wool yarn. Denim is woven from dyed cotton thread. Satin is woven from fine silk thread.',
+    );
+    expect(questions.find(({ answer }) => answer === 'Tweed')?.distractors.toSorted()).toEqual([
+      'Denim',
+      'Satin',
+    ]);
+  });
+
+  it('finds rivals for a lone definition among terms that are defined alike', () => {
+    const [question] = generateFrom(
+      '# Science of people',
+      '**Demography** is the study of how human populations change over time.',
+    );
+    expect(question?.distractors).toContain('Chemistry');
+  });
+
+  it('asks for the dates in brackets after a named period', () => {
+    expect(listQuestions('Hillforts date from the Iron Age (800–100 BC).')).toContain(
+      'When was the Iron Age? -> 800 to 100 BC',
+    );
+  });
+
+  it('adds the century when nothing else explains a date', () => {
+    expect(generateFrom('The Northern League was founded in 1215.')[0]?.explanation).toBe(
+      'The Northern League was founded in 1215. That was in the 13th century.',
+    );
+  });
+
+  it('asks once about a term that is defined twice', () => {
+    const blocks = [
+      'The **stomach** is a muscular bag that churns food with acid.',
+      'The stomach is a stretchy organ that mixes food and acid.',
+    ];
+    expect(generateFrom(...blocks)).toHaveLength(1);
+  });
+
   it('explains the fact and the likely mistake', () => {
     const [question] = generateFrom('**Evaporation** is the change from a liquid into a gas.');
     expect(question?.explanation).toMatch(
@@ -131,6 +170,14 @@ describe('questions that are not asked', () => {
     [
       'a class that does not exclude the others',
       ['# Properties of metals', 'Metals are malleable.'],
+    ],
+    [
+      'a grid of words with no header',
+      ['clam | trap | flag', 'drum | plum | snug', 'step | sled | fret'],
+    ],
+    [
+      'words inside a quotation',
+      ['Livy wrote, “Rome was small. The Romans founded Ostia in 620 BC. It grew.”'],
     ],
     [
       'a false statement in an exercise',

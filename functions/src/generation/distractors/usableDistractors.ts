@@ -1,0 +1,67 @@
+import type { Sentence } from '../analysis/sentences';
+import {
+  containsKey,
+  countShared,
+  getContentStems,
+  getOverlap,
+  getTermKey,
+} from '../language/contentWords';
+import type { Knowledge } from '../terms/keyTerms';
+import type { Distractor, TermQuery } from './types';
+
+const MAX_CLAIM_COVERAGE = 0.7;
+
+/** Returns whether a sentence like the claim is about the rival, alone or listed beside the term. */
+function isClaimedOf(
+  rivalKey: string,
+  termKey: string,
+  similarSentences: readonly Sentence[],
+): boolean {
+  const listPattern = new RegExp(
+    `${termKey} (and |or )?${rivalKey}|${rivalKey} (and |or )?${termKey}`,
+  );
+  return similarSentences.some(
+    ({ key }) =>
+      containsKey(key, rivalKey) && (!containsKey(key, termKey) || listPattern.test(key)),
+  );
+}
+
+/** Returns the distractors of `pool` that are distinct, absent from the claim and not also true. */
+export function selectUsable(
+  pool: readonly Distractor[],
+  query: TermQuery,
+  knowledge: Knowledge,
+): Distractor[] {
+  const termStems = getContentStems(query.term);
+  const claimKey = getTermKey(query.claim);
+  const claimStems = getContentStems(query.claim);
+  const termKey = getTermKey(query.term);
+  const similarSentences =
+    pool.length === 0
+      ? []
+      : knowledge.text.sentences.filter(
+          ({ stems }) => countShared(claimStems, stems) >= claimStems.size * MAX_CLAIM_COVERAGE,
+        );
+  const isDefinedApart = (key: string): boolean =>
+    query.isDefinition === true &&
+    knowledge.definitions.some(({ term }) => getTermKey(term) === key);
+  const keys = pool.map(({ text }) => getTermKey(text));
+  return pool.filter(({ text }, index) => {
+    const key = getTermKey(text);
+    const isInClaim =
+      countShared(getContentStems(text), claimStems) >= Math.max(1, getContentStems(text).size);
+    const isNegation = /\bnon\b/.test(key) !== /\bnon\b/.test(query.term);
+    const isVariant =
+      key === termKey ||
+      (getOverlap(termStems, getContentStems(text)) === 1 &&
+        !isNegation &&
+        !/\b[A-Z]\b/.test(text));
+    return (
+      keys.indexOf(key) === index &&
+      !isVariant &&
+      !containsKey(claimKey, key) &&
+      (query.isDefinition || !isInClaim) &&
+      (isDefinedApart(key) || !isClaimedOf(key, termKey, similarSentences))
+    );
+  });
+}

@@ -1,0 +1,107 @@
+import type { TextRange } from '../../extraction/types';
+import type { StudyText } from '../analysis/studyText';
+import type { Passage } from '../blocks/classifyBlocks';
+import { splitLabel, type WordClass } from '../blocks/labels';
+import { getTermKey, splitWords } from '../language/contentWords';
+import { createWordSet } from '../language/tokens';
+import { getLexiconEntries } from '../terms/lexiconMatches';
+import { findTables, type TableRow } from './tables';
+
+/** A headword and the range of the text beside it. */
+export interface Entry {
+  passage: Passage;
+  headword: string;
+  body: TextRange;
+  wordClass?: WordClass;
+  /** True when the headword is in the same block, so that the excerpt can include it. */
+  isInline: boolean;
+}
+
+/** Labels that organise a page rather than name something that it teaches. */
+const ORGANIZING_WORDS = createWordSet(`note example tip hint name date remember step source
+  objective aim goal answer question task activity material equipment method result conclusion
+  warning caution safety direction instruction summary topic title subject year unit lesson chapter
+  part section page fact focus challenge extension homework author credit definition meaning
+  vocabulary keyword word term key purpose location born died advantage disadvantage cause effect
+  important problem solution reason idea introduction overview review think explanation week day
+  height weight length size diet lifespan habitat capital population language currency area colour`);
+const TERM_HEADER = /\b(words?|terms?|vocabulary|keywords?|concepts?)\b/i;
+const MEANING_HEADER =
+  /\b(definitions?|meanings?|means|descriptions?|explanations?|functions?|roles?|jobs?|what (it|they))\b/i;
+
+function isHeadword({ headword, wordClass }: Entry): boolean {
+  const words = splitWords(headword.toLowerCase());
+  if (words.length > 5 || /\d{2}|\b\d\b|[?!_]/.test(headword) || headword.length < 2) return false;
+  if (wordClass) return true;
+  const keyWords = getTermKey(headword).split(' ');
+  if (keyWords.every((word) => ORGANIZING_WORDS.has(word) || /^(\d+|.)$/.test(word))) return false;
+  if (/\b(example|fact|tip|question|objective|credit)$/.test(keyWords.join(' '))) return false;
+  return !/^(how|what|why|when|where|who|did|for|in|by|on)$/.test(words[0] ?? '');
+}
+
+function findLabelledEntries({ passages }: StudyText): Entry[] {
+  const entries = passages.flatMap((passage) => {
+    const label = passage.role === 'glossary' ? splitLabel(passage.block) : null;
+    return label ? [{ passage, label }] : [];
+  });
+  return entries
+    .filter(({ passage, label }) => {
+      const neighbourCount = entries.filter(
+        (other) => other.passage.pageNumber === passage.pageNumber,
+      ).length;
+      return (
+        label.isBold ||
+        label.wordClass ||
+        neighbourCount >= 3 ||
+        getLexiconEntries(label.text).length > 0
+      );
+    })
+    .map(({ passage, label }) => ({
+      passage,
+      headword: label.text,
+      body: { start: label.bodyStart, end: passage.block.text.length },
+      wordClass: label.wordClass,
+      isInline: true,
+    }));
+}
+
+function findTableEntries(text: StudyText): Entry[] {
+  return findTables(text).flatMap(({ header, rows }) => {
+    const namedColumn =
+      header?.findIndex((cell, index) => index > 0 && MEANING_HEADER.test(cell)) ?? -1;
+    const isExplained = ({ cells: [term = '', meaning = ''] }: TableRow): boolean =>
+      meaning.length > term.length * 1.5;
+    const isWordList =
+      rows.every(({ cells }) => cells.length === 2) &&
+      rows.filter(isExplained).length >= rows.length * 0.7 &&
+      (!header || TERM_HEADER.test(header[0] ?? ''));
+    const column = namedColumn < 0 && isWordList ? 1 : namedColumn;
+    return rows.flatMap(({ passage, cells }) => {
+      const body = passage.block.table?.cells[column];
+      return body ? [{ passage, headword: cells[0] ?? '', body, isInline: true }] : [];
+    });
+  });
+}
+
+/** Finds a heading that is followed by one phrase, as on a flash card or a knowledge organiser. */
+function findHeadedEntries({ passages }: StudyText): Entry[] {
+  return passages.flatMap((passage, index) => {
+    const previous = passages[index - 1];
+    const isCard =
+      previous?.role === 'heading' &&
+      passage.role === 'exposition' &&
+      passage.block.type !== 'list_item';
+    if (!isCard || !/^(an?|the|when|to) \p{Ll}.*\.$/iu.test(passage.block.text)) return [];
+    const body = { start: 0, end: passage.block.text.length };
+    return [{ passage, headword: previous.block.text, body, isInline: false }];
+  });
+}
+
+/** Returns the headwords that the layout pairs with a text: glossary lines, word tables and cards. */
+export function findEntries(text: StudyText): Entry[] {
+  return [
+    ...findLabelledEntries(text),
+    ...findTableEntries(text),
+    ...findHeadedEntries(text),
+  ].filter(isHeadword);
+}
