@@ -5,7 +5,7 @@ import { PAIRING_LIMITS } from '@pagesprout/domain/limits';
 import { type ChildKey, getChildPath } from '@pagesprout/domain/paths';
 import type { CollectionReference, Firestore, Transaction } from 'firebase-admin/firestore';
 
-import { readEntities, readEntity } from '../lib/documents';
+import { readEntity, readOptionalEntity } from '../lib/documents';
 
 const SECRET_BYTE_COUNT = 16;
 
@@ -38,23 +38,41 @@ async function generateUnusedCode(
   }
 }
 
+// A query inside a transaction would lock a range that every family shares. So each query here
+// runs outside one, and the transaction reads the matching documents again by id.
+
+/** Deletes the child's unused codes except the newest, so that simultaneous requests leave one. */
+async function deleteSupersededCodes(firestore: Firestore, key: ChildKey): Promise<void> {
+  const { docs } = await getPairingCodes(firestore)
+    .where('familyId', '==', key.familyId)
+    .where('childId', '==', key.childId)
+    .get();
+  const [, ...olderCodes] = docs.sort(
+    (left, right) => right.createTime.toMillis() - left.createTime.toMillis(),
+  );
+  if (olderCodes.length === 0) return;
+
+  await firestore.runTransaction(async (transaction) => {
+    for (const snapshot of await transaction.getAll(...olderCodes.map(({ ref }) => ref))) {
+      const isUnused = snapshot.get('childId') === key.childId && snapshot.get('usedAt') === null;
+      if (isUnused) transaction.delete(snapshot.ref);
+    }
+  });
+}
+
 /** Creates a code and a secret for the child, and deletes the child's earlier unused code. */
-export function createPairingCode(
+export async function createPairingCode(
   firestore: Firestore,
   { familyId, childId }: ChildKey,
   now: Date,
 ): Promise<PairingOffer> {
   const pairingCodes = getPairingCodes(firestore);
-  const childCodes = pairingCodes.where('familyId', '==', familyId).where('childId', '==', childId);
   const secret = randomBytes(SECRET_BYTE_COUNT).toString('hex');
   const deviceId = randomUUID();
 
-  return firestore.runTransaction(async (transaction) => {
+  const offer = await firestore.runTransaction(async (transaction) => {
     readEntity(await transaction.get(firestore.doc(getChildPath({ familyId, childId }))));
-    const unusedCodes = await transaction.get(childCodes.where('usedAt', '==', null));
     const code = await generateUnusedCode(transaction, pairingCodes);
-
-    for (const unusedCode of unusedCodes.docs) transaction.delete(unusedCode.ref);
     transaction.create(pairingCodes.doc(code), {
       code,
       familyId,
@@ -66,17 +84,21 @@ export function createPairingCode(
     } satisfies Omit<PairingCode, 'id'>);
     return { code, secret, deviceId };
   });
+  await deleteSupersededCodes(firestore, { familyId, childId });
+  return offer;
 }
 
 export async function findPairingCode(
   firestore: Firestore,
   transaction: Transaction,
   credential: PairingCredential,
-): Promise<PairingCode | undefined> {
+): Promise<PairingCode | null> {
   const pairingCodes = getPairingCodes(firestore);
-  const matches =
-    'code' in credential
-      ? pairingCodes.where('code', '==', credential.code)
-      : pairingCodes.where('secretHash', '==', hashText(credential.secret));
-  return readEntities<PairingCode>(await transaction.get(matches))[0];
+  if ('code' in credential) {
+    return readOptionalEntity(await transaction.get(pairingCodes.doc(credential.code)));
+  }
+  const secretHash = hashText(credential.secret);
+  const [match] = (await pairingCodes.where('secretHash', '==', secretHash).get()).docs;
+  const pairingCode = match && readOptionalEntity<PairingCode>(await transaction.get(match.ref));
+  return pairingCode?.secretHash === secretHash ? pairingCode : null;
 }

@@ -123,6 +123,25 @@ describe('redeeming a code', () => {
     expect(await redeemTestCode({ secret })).toMatchObject({ errorCode: 'code_wrong' });
   });
 
+  it('leaves one live code after simultaneous requests for a child', async () => {
+    const child = await createChild();
+
+    await Promise.all([createTestOffer(child), createTestOffer(child), createTestOffer(child)]);
+
+    const codes = admin.firestore.collection('pairingCodes').where('childId', '==', child.childId);
+    expect((await codes.get()).size).toBe(1);
+  });
+
+  it('pairs the devices of 20 families at once', async () => {
+    const children = await Promise.all(Array.from({ length: 20 }, createChild));
+
+    const responses = await Promise.all(
+      children.map(async (child) => redeemTestCode({ code: (await createTestOffer(child)).code })),
+    );
+
+    expect(responses.map(({ key }) => key.childId)).toEqual(children.map(({ childId }) => childId));
+  });
+
   it('creates no device for a deleted child', async () => {
     const child = await createChild();
     const { secret } = await createTestOffer(child);
