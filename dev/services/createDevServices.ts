@@ -1,12 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
-import { randomUUID } from 'expo-crypto';
 import { browserLocalPersistence, getReactNativePersistence } from 'firebase/auth';
 import { Platform } from 'react-native';
 
-import { memoizeClients } from '../../src/lib/firebaseClient';
 import type { AppServices } from '../../src/services/appServices';
-import { createConnectivity } from '../../src/services/connectivity';
+import { createCoreServices } from '../../src/services/createCoreServices';
 import { getPorts, LOOPBACK_HOST } from '../environment';
 import { createDevAccountServices } from './createDevAccountServices';
 import { createDevChildModeServices } from './createDevChildModeServices';
@@ -27,10 +25,7 @@ export function createDevServices(): AppServices {
       : getReactNativePersistence(AsyncStorage),
   };
   return {
-    getFirebaseClient: memoizeClients((name) => createEmulatorClient(name, clientOptions)),
-    storage: AsyncStorage,
-    connectivity: createConnectivity(),
-    createId: randomUUID,
+    ...createCoreServices((name) => createEmulatorClient(name, clientOptions)),
     ...createDevAccountServices(),
     ...createDevChildModeServices(),
     ...createDevMaterialServices(),

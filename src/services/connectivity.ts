@@ -1,5 +1,8 @@
 import NetInfo from '@react-native-community/netinfo';
+import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { createStore, type StoreApi } from 'zustand';
+
+import type { FirebaseClient } from '../lib/firebaseClient';
 
 export type Connectivity = StoreApi<{ isOffline: boolean }>;
 
@@ -12,4 +15,19 @@ export function createConnectivity(): Connectivity {
     connectivity.setState({ isOffline: isConnected === false });
   });
   return connectivity;
+}
+
+/**
+ * Disconnects and reconnects the client's Firestore with the network, until the returned function
+ * is called. On a phone Firestore gets no network events, and would retry after up to a minute.
+ */
+export function followConnectivity(
+  { firestore }: FirebaseClient,
+  connectivity: Connectivity,
+): () => void {
+  if (connectivity.getState().isOffline) void disableNetwork(firestore);
+  return connectivity.subscribe(({ isOffline }, previous) => {
+    if (isOffline === previous.isOffline) return;
+    void (isOffline ? disableNetwork(firestore) : enableNetwork(firestore));
+  });
 }

@@ -1,14 +1,13 @@
 import { FUNCTIONS_REGION } from '@pagesprout/domain/contracts/callable';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { randomUUID } from 'expo-crypto';
 import { getReactNativePersistence } from 'firebase/auth';
 
 import type { Environment } from '../config/environment';
-import { createFirebaseClient, memoizeClients } from '../lib/firebaseClient';
+import { createFirebaseClient } from '../lib/firebaseClient';
 import { createAccountServices } from './accounts/createAccountServices';
 import type { AppServices } from './appServices';
 import { createChildModeServices } from './childMode/createChildModeServices';
-import { createConnectivity } from './connectivity';
+import { createCoreServices } from './createCoreServices';
 import { createMaterialServices } from './materials/createMaterialServices';
 
 /** Returns the production services. */
@@ -24,10 +23,7 @@ export function createAppServices(environment: Environment): AppServices {
     functionsUrl: `https://${FUNCTIONS_REGION}-${projectId}.cloudfunctions.net`,
   };
   return {
-    getFirebaseClient: memoizeClients((name) => createFirebaseClient(name, clientOptions)),
-    storage: AsyncStorage,
-    connectivity: createConnectivity(),
-    createId: randomUUID,
+    ...createCoreServices((name) => createFirebaseClient(name, clientOptions)),
     ...createAccountServices(environment),
     ...createChildModeServices(),
     ...createMaterialServices(),

@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { act, render } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 import { getReactNativePersistence, signInWithEmailAndPassword } from 'firebase/auth';
-import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { createStore } from 'zustand';
 
 import { getConfiguredPorts, LOOPBACK_HOST } from '../../../dev/environment';
@@ -12,6 +11,7 @@ import { admin } from '../../../dev/testing/admin';
 import { closeTestClients } from '../../../dev/testing/clients';
 import { App } from '../../App';
 import { memoizeClients } from '../../lib/firebaseClient';
+import { followConnectivity } from '../../services/connectivity';
 import { createMemoryStorage } from './createMemoryStorage';
 import { createTestAccountServices } from './createTestAccountServices';
 import { createTestChildModeServices } from './createTestChildModeServices';
@@ -36,8 +36,7 @@ export function createTestPhone(serviceOverrides = {}) {
       ports: getConfiguredPorts(),
       devicePersistence: getReactNativePersistence(storage),
     });
-    if (connectivity.getState().isOffline) disableNetwork(client.firestore);
-    clients.push(client);
+    clients.push({ client, stopFollowing: followConnectivity(client, connectivity) });
     return client;
   }
 
@@ -57,7 +56,10 @@ export function createTestPhone(serviceOverrides = {}) {
     async quit() {
       view?.unmount();
       view = undefined;
-      await Promise.all(clients.splice(0).map((client) => deleteApp(client.auth.app)));
+      for (const { client, stopFollowing } of clients.splice(0)) {
+        stopFollowing();
+        await deleteApp(client.auth.app);
+      }
       phone.services = { ...phone.services, getFirebaseClient: memoizeClients(createClient) };
     },
 
@@ -67,10 +69,8 @@ export function createTestPhone(serviceOverrides = {}) {
       return view;
     },
 
-    /** Sets what the operating system reports, and disconnects or reconnects Firestore. */
+    /** Sets the network state that the operating system reports. */
     async setOffline(isOffline) {
-      const setNetwork = isOffline ? disableNetwork : enableNetwork;
-      await Promise.all(clients.map((client) => setNetwork(client.firestore)));
       await act(async () => connectivity.setState({ isOffline }));
     },
   };
