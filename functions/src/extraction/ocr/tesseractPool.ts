@@ -39,6 +39,7 @@ async function createLineWorker(): Promise<Tesseract.Worker> {
     tessedit_pageseg_mode: Tesseract.PSM.RAW_LINE,
     tessedit_do_invert: '0',
     user_defined_dpi: '300',
+    debug_file: '/dev/null',
   });
   return worker;
 }

@@ -16,7 +16,9 @@ type Sampler = (x: number, y: number) => number;
 const SIDES = [-1, 1];
 /** The stem of "+" is as dark as its bar at the same distance. That of "÷" fades between bar and dot. */
 const MIN_PLUS_STEM_RATIO = 0.86;
-const MAX_DIVISION_STEM_RATIO = 0.75;
+const MAX_DIVISION_STEM_RATIO = 0.7;
+const MAX_PLUS_DIP = 0.18;
+const MIN_DIVISION_DIP = 0.25;
 /** Ink above and below the middle of a bar, as a fraction of the bar's level. */
 const MAX_MINUS_STEM_LEVEL = 0.2;
 const MIN_STEM_LEVEL = 0.3;
@@ -83,6 +85,53 @@ function isMultiplicationSign(ink: RawGreyImage, glyph: Box): boolean {
   );
 }
 
+/** Returns the least ratio of the stem's level to the bar's at the same distance from the centre. */
+function measureStemRatio(sample: Sampler): number {
+  const sumArms = (getLevel: Sampler, distance: number): number =>
+    getSum(
+      SIDES.flatMap((side) => [-0.12, 0, 0.12].map((across) => getLevel(side * distance, across))),
+    );
+  return Math.min(
+    ...getSteps(0.25, 0.65, 7).map(
+      (distance) => sumArms((y, x) => sample(x, y), distance) / sumArms(sample, distance),
+    ),
+  );
+}
+
+/** Returns the depth of the deepest dip along the stem, as a fraction of the lower peak beside it. */
+function measureStemDip(sample: Sampler): number {
+  const levels = getSteps(0.1, 0.95, 18).map((distance) =>
+    getMean(SIDES.map((side) => sample(0, side * distance))),
+  );
+  return Math.max(
+    ...levels.map(
+      (level, index) =>
+        1 -
+        level /
+          Math.max(
+            1,
+            Math.min(Math.max(...levels.slice(0, index + 1)), Math.max(...levels.slice(index))),
+          ),
+    ),
+  );
+}
+
+/** Tells "+" from "÷". A pale stem alone does not decide, since a condensed "+" has one too. */
+function classifyCross(sample: Sampler, glyph: Box, centre: Point): OperatorShape | undefined {
+  const [stemRatio, stemDip] = [measureStemRatio(sample), measureStemDip(sample)];
+  const aspectRatio = getHeight(glyph) / getWidth(glyph);
+  const isCondensedPlus = aspectRatio >= 1.1 && stemDip < MAX_PLUS_DIP && stemRatio > 0.66;
+  if (stemRatio >= MIN_PLUS_STEM_RATIO || isCondensedPlus) {
+    // A thin "4" is a cross as well, but its bar is low.
+    const isCentred =
+      Math.abs(centre.y - getCentreY(glyph)) <= Math.max(1, 0.09 * getHeight(glyph));
+    return isCentred ? '+' : undefined;
+  }
+  // Blur can fill the dips of a small "÷", which is then no taller than it is wide.
+  const hasDots = stemDip >= MIN_DIVISION_DIP || aspectRatio <= 1;
+  return hasDots && stemRatio <= MAX_DIVISION_STEM_RATIO ? '÷' : 'ambiguous';
+}
+
 /** Tells "-", "+" and "÷" apart. It looks outside the box, since a faint dot may have been lost. */
 function classifyBar(ink: RawGreyImage, glyph: Box): OperatorShape | undefined {
   const centre = findCrossing(ink, glyph);
@@ -108,22 +157,7 @@ function classifyBar(ink: RawGreyImage, glyph: Box): OperatorShape | undefined {
     return undefined;
   if (Math.min(...stemLevels) < MIN_STEM_LEVEL) return isFlat ? 'ambiguous' : undefined;
 
-  const sumArms = (getLevel: (along: number, across: number) => number, distance: number): number =>
-    getSum(
-      SIDES.flatMap((side) => [-0.12, 0, 0.12].map((across) => getLevel(side * distance, across))),
-    );
-  const stemRatio = Math.min(
-    ...getSteps(0.25, 0.65, 7).map(
-      (distance) => sumArms((y, x) => sample(x, y), distance) / sumArms(sample, distance),
-    ),
-  );
-  if (stemRatio >= MIN_PLUS_STEM_RATIO) {
-    // A thin "4" is a cross as well, but its bar is low.
-    const isCentred =
-      Math.abs(centre.y - getCentreY(glyph)) <= Math.max(1, 0.09 * getHeight(glyph));
-    return isCentred ? '+' : undefined;
-  }
-  return stemRatio <= MAX_DIVISION_STEM_RATIO ? '÷' : 'ambiguous';
+  return classifyCross(sample, glyph, centre);
 }
 
 /** Identifies an operator from its grey levels, which survive blur better than its outline does. */
