@@ -33,6 +33,8 @@ export function createAppConfig(rootDirectory: string): ExpoConfig {
       package: BUNDLE_ID,
       // A backup would copy sessions and pairings to another device.
       allowBackup: false,
+      // Expo's template asks for it, but the app draws over no other app.
+      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
       adaptiveIcon: {
         foregroundImage: getAssetPath('adaptive-icon.png'),
         backgroundColor: ICON_BACKGROUND,

@@ -1,4 +1,4 @@
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { BuildOptions } from 'esbuild';
@@ -6,6 +6,8 @@ import type { BuildOptions } from 'esbuild';
 import manifest from './package.json' with { type: 'json' };
 
 const { '@pagesprout/domain': _inlinedWorkspace, ...externalDependencies } = manifest.dependencies;
+
+export const WORKSPACE_LOCKFILE = path.join(import.meta.dirname, '../package-lock.json');
 
 /**
  * Returns the esbuild options that bundle `entryFile` and the processing worker, with the domain
@@ -28,6 +30,17 @@ export function getBundleOptions(entryFile: string, outputDirectory: string): Bu
   };
 }
 
+/** Returns the exact version of each external dependency that the workspace has installed. */
+async function readLockedVersions(): Promise<Record<string, string>> {
+  const { packages } = JSON.parse(await readFile(WORKSPACE_LOCKFILE, 'utf8'));
+  return Object.fromEntries(
+    Object.keys(externalDependencies).map((name) => [
+      name,
+      (packages[`functions/node_modules/${name}`] ?? packages[`node_modules/${name}`]).version,
+    ]),
+  );
+}
+
 /** Writes the package.json that makes `outputDirectory` a Cloud Functions source directory. */
 export async function writeBundleManifest(
   outputDirectory: string,
@@ -39,7 +52,7 @@ export async function writeBundleManifest(
     type: 'module',
     main: 'index.js',
     engines: { node: nodeVersion },
-    dependencies: externalDependencies,
+    dependencies: await readLockedVersions(),
   };
   await mkdir(outputDirectory, { recursive: true });
   await writeFile(

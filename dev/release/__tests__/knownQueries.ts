@@ -54,6 +54,10 @@ export const KNOWN_QUERIES = {
     clauseCount: 2,
     queries: [['questionSummaries', 'conceptId ==', 'lastAttemptKey desc']],
   },
+  'functions/src/progress/recountRounds.ts': {
+    clauseCount: 1,
+    queries: [['rounds', 'playedAt desc']],
+  },
   'functions/src/review/writtenQuestions.ts': {
     clauseCount: 3,
     queries: [
