@@ -8,7 +8,7 @@ import { defineCallable } from './callable';
 export type MaterialErrorCode =
   FileRefusalCode | 'upload_limit_reached' | 'retry_limit_reached' | 'upload_failed';
 
-const materialInputSchema = z.object({ childId: idSchema, materialId: idSchema });
+export const materialInputSchema = z.object({ childId: idSchema, materialId: idSchema });
 
 /** The client chooses `materialId`, so that repeating an upload creates one material. */
 export const uploadMetadataSchema = materialInputSchema.extend({

@@ -5,10 +5,9 @@ import { QUESTION_LIMITS } from '../limits';
 import { questionContentSchema } from '../questionContent';
 import { createTextSchema } from '../text';
 import { defineCallable } from './callable';
+import { materialInputSchema } from './materials';
 
 export type ReviewErrorCode = 'question_changed' | 'excerpt_not_on_page' | 'written_limit_reached';
-
-const materialInputSchema = z.object({ childId: idSchema, materialId: idSchema });
 
 const citationSchema = z.object({
   sourcePage: z.int().min(1),

@@ -1,9 +1,11 @@
-import { createHash, createPublicKey } from 'node:crypto';
+import { createPublicKey } from 'node:crypto';
 
 import { AppError } from '@pagesprout/domain/errors';
 import { X509Certificate } from '@peculiar/x509';
 import { decodeJwt, decodeProtectedHeader, jwtVerify } from 'jose';
 import { z } from 'zod';
+
+import { getSha256 } from '../lib/hash';
 
 // Apple issues other certificates under the same root, so these extensions identify the App Store's.
 export const RECEIPT_SIGNING_OID = '1.2.840.113635.100.6.11.1';
@@ -30,7 +32,7 @@ export function decodeTransaction(token: string): SignedTransaction {
 async function assertSignature(token: string, rootFingerprint: string, date: Date): Promise<void> {
   const [leaf, intermediate, root] = chainSchema.parse(decodeProtectedHeader(token).x5c);
   const isTrusted =
-    createHash('sha256').update(Buffer.from(root.rawData)).digest('hex') === rootFingerprint &&
+    getSha256(Buffer.from(root.rawData)) === rootFingerprint &&
     intermediate.getExtension(INTERMEDIATE_AUTHORITY_OID) !== null &&
     leaf.getExtension(RECEIPT_SIGNING_OID) !== null &&
     (await intermediate.verify({ publicKey: root.publicKey, date })) &&

@@ -1,7 +1,6 @@
-import { createHash } from 'node:crypto';
-
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 
+import { getSha256 } from '../lib/hash';
 import type { SubscriptionKey } from './receiptVerifier';
 
 const HOUR_MS = 60 * 60 * 1000;
@@ -12,7 +11,7 @@ const BILLING_RETRY_MS = 60 * DAY_MS;
 /** How long a tier outlasts its entitlement, so that the hourly refresh sees a renewal first. */
 export const RENEWAL_LEEWAY_MS = 2 * HOUR_MS;
 
-export const SUBSCRIPTIONS_COLLECTION = 'subscriptions';
+export const SUBSCRIPTIONS = 'subscriptions';
 
 /** Binds a store subscription to one family. Its id is also the id of the Entitlement. */
 export interface SubscriptionRecord extends SubscriptionKey {
@@ -28,8 +27,8 @@ export function getSubscriptionReference(
   firestore: Firestore,
   { source, storeTransactionId }: SubscriptionKey,
 ): DocumentReference {
-  const id = createHash('sha256').update(`${source}:${storeTransactionId}`).digest('hex');
-  return firestore.collection(SUBSCRIPTIONS_COLLECTION).doc(id);
+  const id = getSha256(`${source}:${storeTransactionId}`);
+  return firestore.collection(SUBSCRIPTIONS).doc(id);
 }
 
 /** Returns the next refresh: at once within a day of `expiresAt`, and otherwise a day later. */

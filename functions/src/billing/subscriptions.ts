@@ -2,22 +2,19 @@ import type { Receipt } from '@pagesprout/domain/entitlement';
 import { AppError } from '@pagesprout/domain/errors';
 import type { Family, Tier } from '@pagesprout/domain/family';
 import { type FamilyKey, getFamilyPath } from '@pagesprout/domain/paths';
-import * as logger from 'firebase-functions/logger';
 
 import type { Dependencies } from '../dependencies';
-import { readEntities, readEntity } from '../lib/documents';
-import { iterateQuery } from '../lib/iterateQuery';
+import { readEntity } from '../lib/documents';
+import { sweepQuery } from '../lib/sweepQuery';
 import { retireSubscription, saveEntitlement } from './entitlements';
 import type { StoreSubscription } from './receiptVerifier';
 import {
   getSubscriptionReference,
   type SubscriptionRecord,
-  SUBSCRIPTIONS_COLLECTION,
+  SUBSCRIPTIONS,
 } from './subscriptionRecord';
 
 type BillingDependencies = Pick<Dependencies, 'firestore' | 'receiptVerifier'>;
-
-const CONCURRENT_REFRESH_COUNT = 20;
 
 /** Records the store's state of `subscription`. Returns whether it is active. */
 async function applySubscription(
@@ -32,8 +29,10 @@ async function applySubscription(
   if (replacedTransactionId !== null) {
     await retireSubscription(firestore, { source, storeTransactionId: replacedTransactionId }, key);
   }
-  if (needsAcknowledgement)
-    await (await receiptVerifier.getStore(source)).acknowledge(subscription);
+  if (needsAcknowledgement) {
+    const store = await receiptVerifier.getStore(source);
+    await store.acknowledge(subscription);
+  }
   return true;
 }
 
@@ -72,15 +71,7 @@ export async function refreshSubscription(
 /** Refreshes each subscription that is due. One that fails stays due and keeps its last state. */
 export async function refreshDueSubscriptions(dependencies: BillingDependencies): Promise<void> {
   const dueRecords = dependencies.firestore
-    .collection(SUBSCRIPTIONS_COLLECTION)
+    .collection(SUBSCRIPTIONS)
     .where('refreshAt', '<', new Date());
-  for await (const page of iterateQuery(dueRecords, CONCURRENT_REFRESH_COUNT)) {
-    await Promise.all(
-      readEntities<SubscriptionRecord>(page).map((record) =>
-        refreshSubscription(dependencies, record).catch((error: unknown) =>
-          logger.error(`Failed to refresh a subscription of family ${record.familyId}`, error),
-        ),
-      ),
-    );
-  }
+  await sweepQuery(dueRecords, (record) => refreshSubscription(dependencies, readEntity(record)));
 }

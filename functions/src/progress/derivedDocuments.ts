@@ -1,5 +1,3 @@
-import { createHash } from 'node:crypto';
-
 import { assessConcept } from '@pagesprout/domain/progress';
 import type {
   AttemptRecord,
@@ -15,6 +13,8 @@ import {
 } from '@pagesprout/domain/questionHistory';
 import { getComparisonKey } from '@pagesprout/domain/text';
 
+import { getSha256 } from '../lib/hash';
+
 export type SummaryFields = Omit<QuestionSummary, 'id' | 'updatedAt'>;
 export type ConceptFigures = Omit<
   ConceptMastery,
@@ -23,7 +23,7 @@ export type ConceptFigures = Omit<
 
 /** Tags that differ only in case or spacing share an id. Hashing keeps the tag out of the path. */
 export function getConceptId(subjectId: string, concept: string): string {
-  const digest = createHash('sha256').update(getComparisonKey(concept)).digest('hex');
+  const digest = getSha256(getComparisonKey(concept));
   return `${subjectId}_${digest.slice(0, 32)}`;
 }
 

@@ -1,20 +1,21 @@
 import type { Citation, MaterialSentences } from '@pagesprout/domain/contracts/review';
 import { AppError } from '@pagesprout/domain/errors';
 import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
-import type { Material, MaterialPage } from '@pagesprout/domain/material';
-import { type ChildKey, getChildCollectionPath, getChildPath } from '@pagesprout/domain/paths';
+import {
+  getMaterialPagesPath,
+  getMaterialPath,
+  type Material,
+  type MaterialKey,
+  type MaterialPage,
+} from '@pagesprout/domain/material';
+import { getChildCollectionPath, getChildPath } from '@pagesprout/domain/paths';
 import {
   INITIAL_REVIEW_STATE,
   type Question,
   type QuestionContent,
 } from '@pagesprout/domain/question';
 import { normalizeText } from '@pagesprout/domain/text';
-import {
-  type DocumentReference,
-  FieldValue,
-  type Firestore,
-  type Query,
-} from 'firebase-admin/firestore';
+import { FieldValue, type Firestore, type Query } from 'firebase-admin/firestore';
 
 import { splitSentences } from '../generation/language/splitSentences';
 import { readEntities, readEntity, readOptionalEntity } from '../lib/documents';
@@ -25,21 +26,13 @@ const { maxExcerptLength, maxGeneratedCountPerMaterial, maxParentWrittenCountPer
 /** Extraction writes this character in place of text that it could not read. */
 const REPLACEMENT_CHARACTER = '\uFFFD';
 
-interface MaterialKey extends ChildKey {
-  materialId: string;
-}
-
 interface WrittenQuestion extends MaterialKey {
   questionId: string;
   citation: Citation;
   content: QuestionContent;
 }
 
-function getMaterialReference(firestore: Firestore, key: MaterialKey): DocumentReference {
-  return firestore.collection(getChildCollectionPath(key, 'materials')).doc(key.materialId);
-}
-
-function selectWrittenQuestions(firestore: Firestore, key: MaterialKey): Query {
+function queryWrittenQuestions(firestore: Firestore, key: MaterialKey): Query {
   return firestore
     .collection(getChildCollectionPath(key, 'questions'))
     .where('materialId', '==', key.materialId)
@@ -70,11 +63,10 @@ export async function listSentences(
   firestore: Firestore,
   key: MaterialKey,
 ): Promise<MaterialSentences> {
-  const materialReference = getMaterialReference(firestore, key);
   const [material, pages, writtenQuestions] = await Promise.all([
-    materialReference.get(),
-    materialReference.collection('pages').orderBy('pageNumber').get(),
-    selectWrittenQuestions(firestore, key).get(),
+    firestore.doc(getMaterialPath(key)).get(),
+    firestore.collection(getMaterialPagesPath(key)).orderBy('pageNumber').get(),
+    queryWrittenQuestions(firestore, key).get(),
   ]);
   readEntity(material);
   return {
@@ -86,8 +78,10 @@ export async function listSentences(
 /** Creates a pending question that cites a sentence of the material. */
 export async function writeQuestion(firestore: Firestore, input: WrittenQuestion): Promise<void> {
   const { childId, materialId, questionId, citation, content } = input;
-  const materialReference = getMaterialReference(firestore, input);
-  const pageReference = materialReference.collection('pages').doc(`${citation.sourcePage}`);
+  const materialReference = firestore.doc(getMaterialPath(input));
+  const pageReference = firestore
+    .collection(getMaterialPagesPath(input))
+    .doc(`${citation.sourcePage}`);
   const reference = firestore.doc(`${getChildCollectionPath(input, 'questions')}/${questionId}`);
 
   await firestore.runTransaction(async (transaction) => {
@@ -105,7 +99,7 @@ export async function writeQuestion(firestore: Firestore, input: WrittenQuestion
     }
 
     const writtenQuestions = readEntities<Question>(
-      await transaction.get(selectWrittenQuestions(firestore, input)),
+      await transaction.get(queryWrittenQuestions(firestore, input)),
     );
     const updatedAt = FieldValue.serverTimestamp();
     const existingQuestion = writtenQuestions.find((question) => question.id === questionId);
