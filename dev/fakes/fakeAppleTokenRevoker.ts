@@ -2,5 +2,9 @@ import type { AppleTokenRevoker } from '@pagesprout/functions/privacy/appleToken
 
 /** Returns a revoker for the fake sign-in, which has no Apple token to revoke. */
 export function createFakeAppleTokenRevoker(): AppleTokenRevoker {
-  return { secrets: [], revoke: async () => undefined };
+  return {
+    secrets: [],
+    exchangeCode: async () => 'fake-refresh-token',
+    revoke: async () => undefined,
+  };
 }

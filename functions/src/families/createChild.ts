@@ -6,6 +6,7 @@ import { canAddChild } from '@pagesprout/domain/plans';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { readEntity } from '../lib/documents';
+import { getDeletionJobReference } from '../privacy/deletionJobs';
 
 /** Creates a child within the tier's limit. A repeated request updates the same child. */
 export async function createChild(
@@ -21,6 +22,10 @@ export async function createChild(
     if ((await transaction.get(childReference)).exists) {
       transaction.update(childReference, profile);
       return;
+    }
+    // The job would delete the new document without lowering `childCount`.
+    if ((await transaction.get(getDeletionJobReference(firestore, key))).exists) {
+      throw new AppError('not_found', `Child ${key.childId} has been deleted`);
     }
 
     const now = new Date();

@@ -1,12 +1,14 @@
-import { randomUUID } from 'node:crypto';
-
 import { getMonthKey } from '@pagesprout/domain/calendar';
 import { AppError } from '@pagesprout/domain/errors';
 import type { Family, ParentClaims } from '@pagesprout/domain/family';
 import { getFamilyPath } from '@pagesprout/domain/paths';
 import type { DecodedIdToken } from 'firebase-admin/auth';
+import { v5 as createNameBasedUuid } from 'uuid';
 
 import type { Dependencies } from '../dependencies';
+import { isUserNotFound } from '../lib/authAccounts';
+
+const FAMILY_ID_NAMESPACE = '7c1e5b0a-93d4-4f6e-8a27-d05b6c3f41e9';
 
 /** Creates the account's family unless it has one, and sets the account's parent claims. */
 export async function createFamily(
@@ -18,19 +20,18 @@ export async function createFamily(
     throw new AppError('permission_denied', 'A token with role device cannot create a family');
   }
   // An ID token outlives its account, and a family is created once for each account.
-  const account = await auth.getUser(token.uid).catch((error: { code?: string }) => {
-    if (error.code !== 'auth/user-not-found') throw error;
+  const account = await auth.getUser(token.uid).catch((error: unknown) => {
+    if (!isUserNotFound(error)) throw error;
     throw new AppError('unauthenticated', `Account ${token.uid} does not exist`);
   });
   if (account.customClaims?.familyId) return { familyId: account.customClaims.familyId };
 
-  const familyId = await firestore.runTransaction(async (transaction) => {
-    const ownedFamilies = firestore.collection('families').where('ownerUid', '==', token.uid);
-    const [existingFamily] = (await transaction.get(ownedFamilies)).docs;
-    if (existingFamily) return existingFamily.id;
-
+  // Concurrent requests of one account share an id, and lock no document of another account.
+  const familyId = createNameBasedUuid(token.uid, FAMILY_ID_NAMESPACE);
+  const reference = firestore.doc(getFamilyPath({ familyId }));
+  await firestore.runTransaction(async (transaction) => {
+    if ((await transaction.get(reference)).exists) return;
     const now = new Date();
-    const reference = firestore.doc(getFamilyPath({ familyId: randomUUID() }));
     transaction.create(reference, {
       ownerUid: token.uid,
       tier: 'none',
@@ -41,7 +42,6 @@ export async function createFamily(
       consentedAt: now,
       createdAt: now,
     } satisfies Omit<Family, 'id'>);
-    return reference.id;
   });
   await auth.setCustomUserClaims(token.uid, { role: 'parent', familyId } satisfies ParentClaims);
   return { familyId };

@@ -7,23 +7,12 @@ import type { DocumentReference } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
 import type { Dependencies } from '../dependencies';
-import { readOptionalEntity } from '../lib/documents';
 import { notifyParent } from '../notifications/notifier';
 import { listExportEntries } from './exportEntries';
-import { updateExportJob } from './exportJobs';
+import { claimExportJob, updateExportJob } from './exportJobs';
 import { packZipVolumes } from './zipVolumes';
 
 type ExportDependencies = Pick<Dependencies, 'firestore' | 'auth' | 'mediaStore' | 'notifier'>;
-
-/** Returns the job unless it is gone or an earlier delivery of the same event has started it. */
-function claimJob(reference: DocumentReference): Promise<ExportJob | null> {
-  return reference.firestore.runTransaction(async (transaction) => {
-    const job = readOptionalEntity<ExportJob>(await transaction.get(reference));
-    if (job?.status !== 'queued' || job.startedAt !== null) return null;
-    transaction.update(reference, { startedAt: new Date() });
-    return job;
-  });
-}
 
 function getFileName(job: ExportJob, volumeIndex: number, volumeCount: number): string {
   const day = job.createdAt.toISOString().slice(0, 'yyyy-MM-dd'.length);
@@ -59,7 +48,7 @@ export async function buildExport(
   dependencies: ExportDependencies,
   reference: DocumentReference,
 ): Promise<void> {
-  const job = await claimJob(reference);
+  const job = await claimExportJob(reference);
   if (!job) return;
 
   const outcome = await storeVolumes(dependencies, job).then(

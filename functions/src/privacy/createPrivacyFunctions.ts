@@ -15,7 +15,7 @@ import { type ParentCaller, requireParent } from '../lib/callers';
 import { readEntity } from '../lib/documents';
 import type { FunctionGroup } from '../lib/functionGroup';
 import {
-  DELETION_JOBS_COLLECTION,
+  DELETION_JOBS,
   type DeletionJob,
   resumeDeletionJobs,
   runDeletionJob,
@@ -37,6 +37,10 @@ function requireRecentSignIn(request: CallableRequest<unknown>): ParentCaller {
 
 export function createPrivacyFunctions(dependencies: Dependencies): FunctionGroup {
   const { firestore, appleTokenRevoker } = dependencies;
+  const deletionOptions = {
+    timeoutSeconds: JOB_TIMEOUT_SECONDS,
+    secrets: appleTokenRevoker.secrets,
+  };
   return {
     requestExport: createCallable(requestExportContract, requireRecentSignIn, (parent) =>
       requestExport(firestore, parent),
@@ -47,6 +51,7 @@ export function createPrivacyFunctions(dependencies: Dependencies): FunctionGrou
         timeoutSeconds: JOB_TIMEOUT_SECONDS,
         memory: '1GiB',
         concurrency: 1,
+        retry: true,
       },
       async (event) => {
         const { buildExport } = await import('./buildExport');
@@ -60,19 +65,15 @@ export function createPrivacyFunctions(dependencies: Dependencies): FunctionGrou
     deleteChild: createParentCallable(deleteChildContract, ({ familyId }, { childId }) =>
       deleteChild(firestore, { familyId, childId }),
     ),
-    deleteFamily: createCallable(
-      deleteFamilyContract,
-      requireRecentSignIn,
-      (parent, input) => deleteFamily(dependencies, parent, input.appleAuthorizationCode),
-      { secrets: appleTokenRevoker.secrets },
+    deleteFamily: createCallable(deleteFamilyContract, requireRecentSignIn, (parent, input) =>
+      deleteFamily(dependencies, parent, input.appleAuthorizationCode),
     ),
     runDeletionJob: onDocumentCreated(
-      { document: `${DELETION_JOBS_COLLECTION}/{jobId}`, timeoutSeconds: JOB_TIMEOUT_SECONDS },
+      { ...deletionOptions, document: `${DELETION_JOBS}/{jobId}`, retry: true },
       ({ data }) => data && runDeletionJob(dependencies, readEntity<DeletionJob>(data), new Date()),
     ),
-    resumeDeletionJobs: onSchedule(
-      { schedule: 'every 30 minutes', timeoutSeconds: JOB_TIMEOUT_SECONDS },
-      () => resumeDeletionJobs(dependencies),
+    resumeDeletionJobs: onSchedule({ ...deletionOptions, schedule: 'every 30 minutes' }, () =>
+      resumeDeletionJobs(dependencies),
     ),
   };
 }

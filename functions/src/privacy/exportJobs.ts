@@ -6,16 +6,19 @@ import { type FamilyKey, getFamilyCollectionPath, getFamilyPath } from '@pagespr
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 
 import type { Dependencies } from '../dependencies';
-import { readEntities, readEntity } from '../lib/documents';
-import { iterateQuery } from '../lib/iterateQuery';
+import { readEntities, readEntity, readOptionalEntity } from '../lib/documents';
+import { sweepQuery } from '../lib/sweepQuery';
 
 /** Longer than the timeout of the function that builds an export. */
 const QUEUED_DEADLINE_MS = 12 * 60 * 1000;
 /** How long an expired job remains, without files, for the app to report. */
 const RECORD_RETENTION_MS = 7 * EXPORT_LIFETIME_MS;
-const PAGE_SIZE = 100;
 
 export const MAX_LIVE_EXPORT_COUNT = 3;
+
+function getDeadline(now: Date): Date {
+  return new Date(now.getTime() + QUEUED_DEADLINE_MS);
+}
 
 /** Queues an export, or returns the one that is already queued. */
 export async function requestExport(
@@ -41,10 +44,21 @@ export async function requestExport(
       fileRef: reference.path,
       volumes: [],
       startedAt: null,
-      expiresAt: new Date(now.getTime() + QUEUED_DEADLINE_MS),
+      expiresAt: getDeadline(now),
       createdAt: now,
     } satisfies Omit<ExportJob, 'id'>);
     return { exportJobId: reference.id };
+  });
+}
+
+/** Starts the job and renews its deadline. Returns null when it is gone, overdue or started. */
+export function claimExportJob(reference: DocumentReference): Promise<ExportJob | null> {
+  return reference.firestore.runTransaction(async (transaction) => {
+    const now = new Date();
+    const job = readOptionalEntity<ExportJob>(await transaction.get(reference));
+    if (!job || getExportState(job, now) !== 'queued' || job.startedAt !== null) return null;
+    transaction.update(reference, { startedAt: now, expiresAt: getDeadline(now) });
+    return job;
   });
 }
 
@@ -54,18 +68,16 @@ export async function removeExpiredExports(
   now: Date,
 ): Promise<void> {
   const expiredJobs = firestore.collectionGroup('exportJobs').where('expiresAt', '<=', now);
-  for await (const page of iterateQuery(expiredJobs, PAGE_SIZE)) {
-    for (const document of page.docs) {
-      const { fileRef, status, expiresAt } = readEntity<ExportJob>(document);
-      if (fileRef !== null) {
-        await mediaStore.remove(fileRef);
-        const finalStatus = status === 'ready' ? status : 'failed';
-        await updateExportJob(document.ref, { status: finalStatus, fileRef: null, volumes: [] });
-      } else if (now.getTime() - expiresAt.getTime() > RECORD_RETENTION_MS) {
-        await document.ref.delete();
-      }
+  await sweepQuery(expiredJobs, async (document) => {
+    const { fileRef, status, expiresAt } = readEntity<ExportJob>(document);
+    if (fileRef !== null) {
+      await mediaStore.remove(fileRef);
+      const finalStatus = status === 'ready' ? status : 'failed';
+      await updateExportJob(document.ref, { status: finalStatus, fileRef: null, volumes: [] });
+    } else if (now.getTime() - expiresAt.getTime() > RECORD_RETENTION_MS) {
+      await document.ref.delete();
     }
-  }
+  });
 }
 
 /** Applies `fields`. Returns false, and writes nothing, when the job has been deleted. */

@@ -15,8 +15,9 @@ import {
 import * as logger from 'firebase-functions/logger';
 
 import type { Dependencies } from '../dependencies';
+import { deleteAuthAccount } from '../lib/authAccounts';
 import type { ParentCaller } from '../lib/callers';
-import { deleteAuthAccounts, DELETION_JOBS_COLLECTION, type DeletionJob } from './deletionJobs';
+import { type DeletionJob, getDeletionJobReference } from './deletionJobs';
 
 async function readDevices(
   firestore: Firestore,
@@ -30,15 +31,16 @@ async function readDevices(
 function queueJob(
   firestore: Firestore,
   transaction: Transaction,
-  job: Pick<DeletionJob, 'familyId' | 'childId' | 'uids'>,
+  job: Pick<DeletionJob, 'familyId' | 'childId' | 'uids' | 'appleAuthorizationCode'>,
   devices: QueryDocumentSnapshot[],
 ): void {
   for (const device of devices) {
     transaction.update(device.ref, { revoked: true } satisfies Partial<Device>);
   }
-  transaction.set(firestore.collection(DELETION_JOBS_COLLECTION).doc(), {
+  transaction.set(getDeletionJobReference(firestore, job), {
     ...job,
     uids: [...job.uids, ...devices.map((device) => device.id)],
+    appleRefreshToken: null,
     createdAt: new Date(),
   } satisfies Omit<DeletionJob, 'id'>);
 }
@@ -50,7 +52,7 @@ export async function deleteChild(firestore: Firestore, key: ChildKey): Promise<
     if (!child.exists) return;
     const devices = await readDevices(firestore, transaction, key);
 
-    queueJob(firestore, transaction, { ...key, uids: [] }, devices);
+    queueJob(firestore, transaction, { ...key, uids: [], appleAuthorizationCode: null }, devices);
     transaction.delete(child.ref);
     transaction.update(firestore.doc(getFamilyPath(key)), { childCount: FieldValue.increment(-1) });
   });
@@ -58,7 +60,7 @@ export async function deleteChild(firestore: Firestore, key: ChildKey): Promise<
 
 /** Deletes the family, its children and the parent's account, and queues the rest. */
 export async function deleteFamily(
-  { firestore, auth, appleTokenRevoker }: Dependencies,
+  { firestore, auth }: Dependencies,
   { familyId, uid }: ParentCaller,
   appleAuthorizationCode: string | null,
 ): Promise<void> {
@@ -71,16 +73,13 @@ export async function deleteFamily(
       children.map(({ id }) => readDevices(firestore, transaction, { familyId, childId: id })),
     );
 
-    queueJob(firestore, transaction, { familyId, childId: null, uids: [uid] }, devices.flat());
+    const job = { familyId, childId: null, uids: [uid], appleAuthorizationCode };
+    queueJob(firestore, transaction, job, devices.flat());
     for (const document of [family, ...children]) transaction.delete(document.ref);
   });
 
-  // The deletion is committed, so neither step may fail the request. The job repeats the first.
-  const results = await Promise.allSettled([
-    deleteAuthAccounts(auth, [uid]),
-    appleAuthorizationCode !== null && appleTokenRevoker.revoke(appleAuthorizationCode),
-  ]);
-  for (const result of results.filter((item) => item.status === 'rejected')) {
-    logger.error(`Failed to close the account of family ${familyId}`, result.reason);
-  }
+  // The deletion is committed, so this step must not fail the request. The job repeats it.
+  await deleteAuthAccount(auth, uid).catch((error: unknown) =>
+    logger.warn(`The account of family ${familyId} is left to its deletion job`, error),
+  );
 }
