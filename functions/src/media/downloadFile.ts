@@ -17,7 +17,8 @@ export function getDownloadUrl(token: string): string {
 export function createDownloadFunction(mediaStore: FirestoreMediaStore): HttpsFunction {
   return createRequestFunction(
     'GET',
-    { memory: '1GiB', concurrency: 8 },
+    // The default of 60 s would cut off a 30 MB export on a connection below 4 Mbit/s.
+    { memory: '1GiB', concurrency: 8, timeoutSeconds: 600 },
     async (request, response) => {
       const { fileRef, contentType, bytes } = await mediaStore.readLinkedFile(
         String(request.query.token),

@@ -1,9 +1,12 @@
-import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 
 import { AppError } from '@pagesprout/domain/errors';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 
+import { deleteDocuments, deleteQueryResults } from '../lib/bulkDeletion';
 import { readEntity, readOptionalEntity } from '../lib/documents';
+import { getSha256 } from '../lib/hash';
+import { settleAll } from '../lib/settleAll';
 import type { MediaStore } from './mediaStore';
 
 /** A Firestore document holds at most 1 MiB. */
@@ -53,26 +56,22 @@ export function createFirestoreMediaStore(
 ): FirestoreMediaStore {
   /** Hashing makes any `key` a valid id, and keeps link tokens out of the database. */
   function getKeyedDocument(collection: string, key: string): DocumentReference {
-    return firestore.collection(collection).doc(createHash('sha256').update(key).digest('hex'));
+    return firestore.collection(collection).doc(getSha256(key));
   }
 
   function getChunkDocument(chunkId: string): DocumentReference {
     return firestore.collection(CHUNKS).doc(chunkId);
   }
 
-  async function deleteDocuments(references: DocumentReference[]): Promise<void> {
-    const writer = firestore.bulkWriter();
-    await Promise.all([...references.map((reference) => writer.delete(reference)), writer.close()]);
-  }
-
-  async function findDocuments(collection: string, path: string): Promise<DocumentReference[]> {
-    const documents = firestore.collection(collection).select();
-    const results = await Promise.all([
-      documents.where('fileRef', '==', path).get(),
+  async function deleteByPath(collection: string, path: string): Promise<void> {
+    const documents = firestore.collection(collection);
+    await Promise.all([
+      deleteQueryResults(documents.where('fileRef', '==', path)),
       // "0" is the character that follows "/".
-      documents.where('fileRef', '>=', `${path}/`).where('fileRef', '<', `${path}0`).get(),
+      deleteQueryResults(
+        documents.where('fileRef', '>=', `${path}/`).where('fileRef', '<', `${path}0`),
+      ),
     ]);
-    return results.flatMap(({ docs }) => docs.map(({ ref }) => ref));
   }
 
   async function readFile(fileRef: string): Promise<StoredFile> {
@@ -94,7 +93,8 @@ export function createFirestoreMediaStore(
     async put(fileRef, bytes, contentType) {
       const chunks = splitIntoChunks(bytes);
       for (let start = 0; start < chunks.length; start += CONCURRENT_WRITE_COUNT) {
-        await Promise.all(
+        // A chunk written after the caller's cleanup would be an orphan.
+        await settleAll(
           chunks
             .slice(start, start + CONCURRENT_WRITE_COUNT)
             .map((chunk) => getChunkDocument(chunk.id).create({ fileRef, bytes: chunk.bytes })),
@@ -105,7 +105,7 @@ export function createFirestoreMediaStore(
       const replacedManifest = readOptionalEntity<Manifest>(await reference.get());
       const chunkIds = chunks.map(({ id }) => id);
       await reference.set({ fileRef, contentType, chunkIds } satisfies Manifest);
-      await deleteDocuments(replacedManifest?.chunkIds.map(getChunkDocument) ?? []);
+      await deleteDocuments(firestore, replacedManifest?.chunkIds.map(getChunkDocument) ?? []);
     },
 
     get: async (fileRef) => (await readFile(fileRef)).bytes,
@@ -117,9 +117,7 @@ export function createFirestoreMediaStore(
     },
 
     async remove(path) {
-      for (const collection of [LINKS, MANIFESTS, CHUNKS]) {
-        await deleteDocuments(await findDocuments(collection, path));
-      }
+      for (const collection of [LINKS, MANIFESTS, CHUNKS]) await deleteByPath(collection, path);
     },
 
     async readLinkedFile(token) {

@@ -1,5 +1,6 @@
 import { AppError } from '@pagesprout/domain/errors';
 
+import { settleAll } from '../lib/settleAll';
 import type { MediaStore } from './mediaStore';
 
 export interface NewFile {
@@ -10,11 +11,11 @@ export interface NewFile {
 
 /** Stores `files` concurrently. It settles only when no put is in flight, so cleanup is safe. */
 export async function putFiles(mediaStore: MediaStore, files: NewFile[]): Promise<void> {
-  const outcomes = await Promise.allSettled(
-    files.map(({ fileRef, bytes, contentType }) => mediaStore.put(fileRef, bytes, contentType)),
-  );
-  const failure = outcomes.find((outcome) => outcome.status === 'rejected');
-  if (failure) {
-    throw new AppError('upload_failed', 'MediaStore.put failed', { cause: failure.reason });
+  try {
+    await settleAll(
+      files.map(({ fileRef, bytes, contentType }) => mediaStore.put(fileRef, bytes, contentType)),
+    );
+  } catch (cause) {
+    throw new AppError('upload_failed', 'MediaStore.put failed', { cause });
   }
 }

@@ -2,7 +2,8 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 
 import express from 'express';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { DocumentReference } from 'firebase-admin/firestore';
+import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 
 import { LOOPBACK_HOST } from '../../../../dev/environment';
 import { admin } from '../../../../dev/testing/admin';
@@ -110,6 +111,23 @@ describe('the Firestore store', () => {
     await firestoreStore.put(fileRef, randomBytes(MEGABYTE), 'image/png');
     await firestoreStore.put(fileRef, BYTES, 'image/png');
     expect(await countDocuments('mediaChunks', fileRef)).toBe(1);
+  });
+
+  it('rejects a failed put only when its other chunks have been written', async () => {
+    const fileRef = createPath();
+    const { create } = DocumentReference.prototype;
+    let writtenCount = 0;
+    vi.spyOn(DocumentReference.prototype, 'create')
+      .mockRejectedValueOnce(new Error('Unreachable'))
+      .mockImplementationOnce(async function (fields) {
+        await create.call(this, fields);
+        writtenCount++;
+      });
+
+    const request = firestoreStore.put(fileRef, randomBytes(MEGABYTE), 'image/png');
+
+    await expect(request).rejects.toThrow('Unreachable');
+    expect(writtenCount).toBe(1);
   });
 
   it('leaves no manifest, chunk or link after a removal', async () => {
