@@ -8,11 +8,12 @@ import {
 import type { Firestore, Query } from 'firebase-admin/firestore';
 
 import type { Dependencies } from '../dependencies';
+import { deleteQueryResults } from '../lib/bulkDeletion';
+import { recountRounds } from '../progress/recountRounds';
 import { deleteMaterial } from './deleteMaterial';
 
 export const SUBJECT_DELETIONS = 'subjectDeletions';
 
-const BATCH_SIZE = 400;
 const RETRY_DELAY_MS = 2 * 60 * 1000;
 
 /** Sources come before what is derived from them. */
@@ -40,15 +41,6 @@ function queryBySubject(firestore: Firestore, key: SubjectKey, name: ChildCollec
   return collection.where('subjectId', '==', key.subjectId).select();
 }
 
-async function deleteQueryResults(query: Query): Promise<void> {
-  const { docs } = await query.limit(BATCH_SIZE).get();
-  if (docs.length === 0) return;
-  const batch = query.firestore.batch();
-  for (const { ref } of docs) batch.delete(ref);
-  await batch.commit();
-  await deleteQueryResults(query);
-}
-
 export async function runSubjectDeletion(
   dependencies: Dependencies,
   deletion: SubjectDeletion,
@@ -61,6 +53,7 @@ export async function runSubjectDeletion(
   for (const name of SUBJECT_COLLECTIONS) {
     await deleteQueryResults(queryBySubject(firestore, deletion, name));
   }
+  await recountRounds(firestore, deletion);
   await firestore.collection(SUBJECT_DELETIONS).doc(deletion.id).delete();
 }
 

@@ -43,7 +43,6 @@ export async function processMaterial(
   dependencies: Dependencies,
   runPipeline: PipelineRunner,
   job: ProcessingJob,
-  timeoutMs: number = MATERIAL_LIMITS.processingTimeoutMs,
 ): Promise<void> {
   const { firestore } = dependencies;
   const material = await claimJob(firestore, job);
@@ -54,8 +53,10 @@ export async function processMaterial(
   }
 
   const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), timeoutMs);
-  const reporter = startProgressReporter(firestore, job, () => controller.abort());
+  const abortPipeline = (): void => controller.abort();
+  const timeout = AbortSignal.timeout(MATERIAL_LIMITS.processingTimeoutMs);
+  timeout.addEventListener('abort', abortPipeline);
+  const reporter = startProgressReporter(firestore, job, abortPipeline);
   try {
     const input = await loadPipelineInput(dependencies, job, material);
     const result = await runPipeline(input, {
@@ -70,7 +71,7 @@ export async function processMaterial(
     if (!isAborted) logger.error(`Job ${job.id} failed`, error);
     await failJob(dependencies, job, isAborted ? 'timeout' : 'processing_error');
   } finally {
-    clearTimeout(timer);
+    timeout.removeEventListener('abort', abortPipeline);
     reporter.stop();
   }
 }

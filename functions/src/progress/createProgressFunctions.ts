@@ -1,4 +1,6 @@
+import { type ChildKey, getChildPath } from '@pagesprout/domain/paths';
 import type { Question } from '@pagesprout/domain/question';
+import AsyncLock from 'async-lock';
 import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/firestore';
 
 import type { Dependencies } from '../dependencies';
@@ -11,26 +13,39 @@ import { isRoundRecorded, recordRound, type StoredRound } from './recordRound';
 const CHILD_PATTERN = 'families/{familyId}/children/{childId}';
 
 /** Each handler is idempotent, so a failed event is delivered again. */
+const TRIGGER_OPTIONS = { retry: true, timeoutSeconds: 300 } as const;
+
 export function createProgressFunctions({ firestore }: Dependencies): FunctionGroup {
+  const childLock = new AsyncLock();
+
+  /**
+   * An upload, a bulk approval or a sync sends an instance many events for the same concepts. Run
+   * together, their transactions would abort each other and wait out a backoff.
+   */
+  function runSerially(key: ChildKey, record: () => Promise<void>): Promise<void> {
+    return childLock.acquire(getChildPath(key), record);
+  }
+
   return {
     recordQuestion: onDocumentWritten(
-      { document: `${CHILD_PATTERN}/questions/{questionId}`, retry: true },
+      { ...TRIGGER_OPTIONS, document: `${CHILD_PATTERN}/questions/{questionId}` },
       async ({ params, data }) => {
         if (!data) return;
         const question = readEntity<Question>(data.after.exists ? data.after : data.before);
-        await recordQuestion(firestore, params, question);
+        await runSerially(params, () => recordQuestion(firestore, params, question));
       },
     ),
     recordAttempt: onDocumentCreated(
-      { document: `${CHILD_PATTERN}/attempts/{attemptId}`, retry: true },
-      ({ params }) => recordAttempt(firestore, params, params.attemptId),
+      { ...TRIGGER_OPTIONS, document: `${CHILD_PATTERN}/attempts/{attemptId}` },
+      ({ params }) => runSerially(params, () => recordAttempt(firestore, params, params.attemptId)),
     ),
     recordRound: onDocumentWritten(
-      { document: `${CHILD_PATTERN}/rounds/{roundId}`, retry: true },
+      { ...TRIGGER_OPTIONS, document: `${CHILD_PATTERN}/rounds/{roundId}` },
       async ({ params, data }) => {
         const round = data && readOptionalEntity<StoredRound>(data.after);
         // The handler's own write to the round ends here, with no read.
-        if (round && !isRoundRecorded(round)) await recordRound(firestore, params, round.id);
+        if (!round || isRoundRecorded(round)) return;
+        await runSerially(params, () => recordRound(firestore, params, round.id));
       },
     ),
   };
