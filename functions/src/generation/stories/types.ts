@@ -67,8 +67,16 @@ export interface StoryEvent extends StoryClause {
   isActorCited: boolean;
 }
 
+/** A whole sentence as printed, with any speech in it. */
+export interface StoryLine {
+  text: string;
+  source: SourceSpan;
+}
+
 export interface Story {
   title: string | null;
+  schoolYear: number | null;
+  lines: StoryLine[];
   /** True for a news article or a biography. */
   isReport: boolean;
   sentences: StorySentence[];
@@ -101,7 +109,8 @@ export interface StoryQuestion {
     | 'identity'
     | 'deed'
     | 'order'
-    | 'completion';
+    | 'completion'
+    | 'vocabulary';
   source: SourceSpan;
   /** Questions about the same clause or quotation share a key. */
   key: string;

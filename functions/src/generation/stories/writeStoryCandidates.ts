@@ -9,15 +9,34 @@ import { writeCompletionQuestions } from './questions/writeCompletionQuestions';
 import { writeDescriptionQuestions } from './questions/writeDescriptionQuestions';
 import { writeDetailQuestions } from './questions/writeDetailQuestions';
 import { writeFeelingQuestions } from './questions/writeFeelingQuestions';
+import { writeHandlingQuestions } from './questions/writeHandlingQuestions';
+import { writeIntroductionQuestions } from './questions/writeIntroductionQuestions';
 import { writeMotiveQuestions } from './questions/writeMotiveQuestions';
+import { writeObjectQuestions } from './questions/writeObjectQuestions';
 import { writeOrderQuestions } from './questions/writeOrderQuestions';
+import { writeRequestQuestions } from './questions/writeRequestQuestions';
+import { writeSimileQuestions } from './questions/writeSimileQuestions';
 import { writeSpeechQuestions } from './questions/writeSpeechQuestions';
+import { writeVocabularyQuestions } from './questions/writeVocabularyQuestions';
 import { readStory } from './reading/readStory';
 import type { StoryQuestion } from './types';
 
 /** Below this, a question is usually about a passing detail. */
 const MIN_CONFIDENCE = 0.7;
-const MAX_COUNT_PER_KIND = 5;
+const MAX_COUNTS: Record<StoryQuestion['kind'], number> = {
+  speech: 4,
+  actor: 3,
+  detail: 5,
+  reason: 4,
+  feeling: 3,
+  sequence: 2,
+  identity: 5,
+  deed: 3,
+  order: 3,
+  completion: 2,
+  vocabulary: 3,
+};
+const MIN_DISTRACTOR_COUNT = 2;
 const MAX_COUNT_PER_ANSWER = 3;
 const MAX_WORDING_OVERLAP = 0.8;
 
@@ -32,6 +51,10 @@ function isGivenAway(
     [...getContentStems(answer)].filter((stem) => !distractorStems.has(stem)),
   );
   return countShared(ownStems, getContentStems(`${title} ${question}`)) >= ownStems.size;
+}
+
+function collapseSpaces(text: string): string {
+  return text.replace(/ {2,}/g, ' ');
 }
 
 function getLastWord(text: string): string {
@@ -55,37 +78,44 @@ function rankQuestions(questions: readonly StoryQuestion[]): StoryQuestion[] {
         getOverlap(stems, getStems(other)) >= MAX_WORDING_OVERLAP);
     const countAlike = (field: 'kind' | 'answer'): number =>
       ranked.filter((other) => getLastWord(other[field]) === getLastWord(question[field])).length;
-    const maxAnswerCount = ['speech', 'actor'].includes(question.kind) ? MAX_COUNT_PER_ANSWER : 1;
+    const isNamed = ['speech', 'actor', 'order'].includes(question.kind);
+    const maxAnswerCount = isNamed ? MAX_COUNT_PER_ANSWER : 1;
     const isNeeded =
-      countAlike('kind') < MAX_COUNT_PER_KIND && countAlike('answer') < maxAnswerCount;
+      countAlike('kind') < MAX_COUNTS[question.kind] && countAlike('answer') < maxAnswerCount;
     if (isNeeded && !ranked.some(isRepeated)) ranked.push(question);
   }
   return ranked;
 }
 
 /** Writes comprehension questions for a story, a news article or a biography. */
-export function writeStoryCandidates({ pages }: GenerationInput): Candidate[] {
-  const genre = classifyGenre(pages);
+export function writeStoryCandidates(input: GenerationInput): Candidate[] {
+  const genre = classifyGenre(input.pages);
   if (genre === 'other') return [];
-  const story = readStory(pages, genre === 'report');
+  const story = readStory(input, genre === 'report');
   const { title } = story;
   const opening = title ? `In “${title}”` : `In the ${story.isReport ? 'article' : 'story'}`;
   const topic = title ?? 'Reading comprehension';
   const questions = [
     writeSpeechQuestions,
     writeActionQuestions,
+    writeObjectQuestions,
+    writeRequestQuestions,
     writeDetailQuestions,
     writeMotiveQuestions,
     writeFeelingQuestions,
     writeOrderQuestions,
     writeDescriptionQuestions,
+    writeIntroductionQuestions,
+    writeHandlingQuestions,
     writeCompletionQuestions,
+    writeVocabularyQuestions,
+    writeSimileQuestions,
   ]
     .flatMap((write) => write(story))
     .filter(
       (question) =>
         question.confidence >= MIN_CONFIDENCE &&
-        question.distractors.length > 0 &&
+        question.distractors.length >= MIN_DISTRACTOR_COUNT &&
         !isGivenAway(question, title ?? ''),
     );
 
@@ -93,7 +123,10 @@ export function writeStoryCandidates({ pages }: GenerationInput): Candidate[] {
     const concept = `${topic}: ${['speech', 'actor', 'identity'].includes(kind) ? 'characters' : 'plot'}`;
     return {
       ...fields,
-      stem: `${opening}, ${question}`,
+      stem: collapseSpaces(`${opening}, ${question}`),
+      answer: collapseSpaces(fields.answer),
+      distractors: fields.distractors.map(collapseSpaces),
+      explanation: collapseSpaces(fields.explanation),
       concept: concept.length <= QUESTION_LIMITS.maxConceptLength ? concept : topic,
       broaderConcepts: [topic],
       factKey: `story:${key}`,

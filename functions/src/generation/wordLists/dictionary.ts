@@ -18,9 +18,16 @@ function createWordSet(keys: readonly string[]): ReadonlySet<string> {
 }
 
 const ALL_WORDS = createWordSet(DIALECTS);
-const COMMON_WORDS = createWordSet(
-  DIALECTS.flatMap((dialect) => COMMON_LEVELS.map((level) => `${dialect}/${level}`)),
-);
+
+const WORDS_BY_LEVEL = COMMON_LEVELS.map((level) => ({
+  level,
+  words: createWordSet(DIALECTS.map((dialect) => `${dialect}/${level}`)),
+}));
+
+/** Returns the SCOWL size at which `word` is first listed: 10 for the commonest words. */
+export function getFrequencyLevel(word: string): number {
+  return WORDS_BY_LEVEL.find(({ words }) => words.has(word))?.level ?? Infinity;
+}
 
 function isInWordNet(word: string): boolean {
   return (['noun', 'verb', 'adjective', 'adverb'] as const).some(
@@ -37,7 +44,8 @@ export function isRealWord(word: string): boolean {
 export function isEnglishWord(word: string): boolean {
   const lower = word.toLowerCase().replace(/['’](?:s|m|re|ve|ll|d)$|n['’]t$/, '');
   if (/[^a-z]/.test(lower)) return false;
-  if (COMMON_WORDS.has(lower) || ['i', 'a', 'ca', 'wo', 'tv', 'ok'].includes(lower)) return true;
+  if (getFrequencyLevel(lower) < Infinity || ['i', 'a', 'ca', 'wo', 'tv', 'ok'].includes(lower))
+    return true;
   return lower.length >= MIN_TECHNICAL_WORD_LENGTH && isRealWord(lower);
 }
 

@@ -85,10 +85,14 @@ export function listSiblings(
 }
 
 /** Returns the content stems of the narration and speech around `event`. */
-export function getNearbyStems({ sentence }: StoryEvent, story: Story): ReadonlySet<string> {
+export function getNearbyStems(
+  { sentence }: StoryEvent,
+  story: Story,
+  distance = NEARBY_DISTANCE,
+): ReadonlySet<string> {
   const nearby = story.sentences.slice(
-    Math.max(0, sentence.index - NEARBY_DISTANCE),
-    sentence.index + NEARBY_DISTANCE + 1,
+    Math.max(0, sentence.index - distance),
+    sentence.index + distance + 1,
   );
   return new Set(
     nearby.flatMap((other) =>

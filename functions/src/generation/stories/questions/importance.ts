@@ -4,12 +4,13 @@ import type { Story, StoryEvent } from '../types';
 import { getVerb } from './events';
 
 const PLOT_VERBS =
-  createWordSet(`steal kill save give marry rescue trick catch escape hide find lose build buy
-  sell promise break win help eat cut send invite discover throw chase attack bring offer demand order
-  free burn bake pick plant sew share make meet lend borrow pay warn teach defeat fight bury swallow
-  bite shoot tie lock drop fetch gather collect feed choose write paint draw dig cook mend fix destroy
-  forget refuse receive capture release hang fill live invent create hatch lay trap follow carry put
-  take snatch grab seize strike kiss change organise organize plan visit tell show drink chop divide apologise apologize accept thank leave join cross swim climb prepare`);
+  createWordSet(`steal kill save give marry rescue trick catch escape hide find lose
+  build buy sell promise break win help eat send invite discover chase attack offer demand order free
+  burn bake plant sew share meet lend loan borrow pay warn teach defeat fight bury swallow bite shoot
+  lock collect feed choose write paint cook mend fix destroy forget refuse receive capture release
+  invent create hatch trap follow snatch seize organise organize visit divide apologise apologize
+  accept thank forgive punish reward betray scold challenge beat adopt cure heal frighten scare sting
+  banish outwit persuade suggest solve spill smash rob flee bring`);
 const BACKGROUND_NOUNS =
   createWordSet(`head hand arm leg foot eye face mouth back way time day night morning
   evening moment minute side corner room door floor ground place thing end top bottom lot bit while home

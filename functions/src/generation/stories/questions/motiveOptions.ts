@@ -1,7 +1,8 @@
 import { countShared, getContentStems, getWordStem } from '../../language/contentWords';
+import { getVerbReadings } from '../../language/inflection';
 import { shuffleSeeded } from '../../language/seededRandom';
 import type { Story, StoryEvent } from '../types';
-import { getNearbyStems } from './events';
+import { getNearbyStems, isPast } from './events';
 import { isNamedIn, selectOtherCharacters } from './otherCharacters';
 import { getPronoun } from './phrasing';
 
@@ -32,10 +33,13 @@ export const PURPOSES = [
   'to look for food',
   'to shelter from the rain',
   'to ask for help',
+  'to meet a friend',
+  'to get a drink of water',
+  'to get away from the noise',
   'to give # a present',
   'to play a trick on #',
   'to find the way home',
-  'to warn everyone about a storm',
+
   'to look for something that was lost',
 ];
 export const REASONS = [
@@ -45,15 +49,36 @@ export const REASONS = [
   '@ had lost the way',
   '@ was angry with #',
   '@ wanted to please #',
+  '@ was very hungry',
+  '@ was tired of waiting',
+  '@ could not find anything to eat',
+  '@ did not want to be late',
   'it was getting dark',
   'it had started to rain',
   '@ had heard a strange noise',
   '@ had made a promise to #',
   '@ wanted to play a trick on #',
   '@ thought that somebody was watching',
-  '# had warned everyone about a coming storm',
+
   '@ did not want # to find out the truth',
 ];
+
+const PRESENT_FORMS: Record<string, string> = {
+  was: 'is',
+  were: 'are',
+  had: 'has',
+  wanted: 'wants',
+  thought: 'thinks',
+  did: 'does',
+};
+
+function toPresentTense(text: string): string {
+  const present = text.replace(/\w+/g, (word) => PRESENT_FORMS[word] ?? word);
+  return present.replace(
+    /^they (has|does|wants|thinks)/,
+    (_, verb: string) => `they ${getVerbReadings(verb)[0]?.lemma}`,
+  );
+}
 
 /** Fills `templates` and returns those nearest in length to `answer` that nothing near `event` supports. */
 export function selectMotives(
@@ -93,6 +118,7 @@ export function selectMotives(
         .replace('@', actor)
         .replace(/^they was/, 'they were'),
     )
+    .map((text) => (isPast(event) ? text : toPresentTense(text)))
     .sort((first, second) => getLengthGap(first) - getLengthGap(second))
     .slice(0, DISTRACTOR_COUNT);
 }

@@ -32,7 +32,8 @@ export function getState(event: StoryEvent): Token | undefined {
   );
   const words = [...event.verbs.slice(1), ...event.complement].filter(
     ({ tag, lower }) =>
-      tag !== 'adverb' && !['so', 'most', 'much', 'a', 'little', 'bit', 'too'].includes(lower),
+      tag !== 'adverb' &&
+      !['so', 'sore', 'most', 'much', 'a', 'little', 'bit', 'too'].includes(lower),
   );
   const [word] = words;
   const isAdjective = word?.tag === 'adjective' || FEELINGS.flat().includes(word?.lower ?? '');

@@ -11,8 +11,12 @@ const GENERAL_NOUNS =
   createWordSet(`man woman boy girl child fellow lady lad youth maiden stranger friend
   visitor guest son daughter brother sister wife husband bride lass lassie maid creature mother father master bird animal beast narrator`);
 
+export function isGeneralNoun(noun: string): boolean {
+  return GENERAL_NOUNS.has(noun);
+}
+
 export function isGeneral({ noun }: Character): boolean {
-  return noun !== null && GENERAL_NOUNS.has(noun);
+  return isGeneralNoun(noun ?? '');
 }
 
 export function isAnimal({ noun, label }: Character): boolean {
@@ -56,18 +60,36 @@ function areDistinct(first: Character, second: Character, story: Story): boolean
   return story.partners.get(first)?.has(second) ?? false;
 }
 
+/** True for "the old man" in a story that names a man who could be him. */
+function isPossibleAlias(character: Character, story: Story): boolean {
+  return (
+    /^(?:man|woman|boy|girl|lad|lassie|lady|fellow|youth|maiden|child)$/.test(
+      character.noun ?? '',
+    ) &&
+    story.characters.some(
+      (other) =>
+        other.noun === null &&
+        other.mentionCount > character.mentionCount &&
+        other.gender === character.gender &&
+        !story.partners.get(character)?.has(other),
+    )
+  );
+}
+
 /** Returns the most prominent characters who pass `isEligible` and differ from `character` and each other. */
 export function selectOtherCharacters(
   character: Character,
   story: Story,
   isEligible: (other: Character) => boolean,
 ): Character[] {
+  if (isPossibleAlias(character, story)) return [];
   const actors = new Set(story.events.map(({ actor }) => actor));
   const chosen: Character[] = [];
   const ranked = story.characters
     .filter(
       (other) =>
         actors.has(other) &&
+        !isPossibleAlias(other, story) &&
         (other.noun === null || other.mentionCount > 1) &&
         (other.gender === 'plural') === (character.gender === 'plural'),
     )

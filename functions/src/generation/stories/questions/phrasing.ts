@@ -1,7 +1,7 @@
 import { findNounPhraseEnd, isComplete } from '../../language/phrases';
 import { createWordSet, isNoun, isWord, joinTokens, type Token } from '../../language/tokens';
 import { getPronounGender, NARRATOR_LABEL } from '../reading/readReferences';
-import type { Character, Story, StoryEvent } from '../types';
+import type { Character, Story, StoryEvent, StorySentence } from '../types';
 import { getQuestionVerbs, getVerb, isFactual, isLightVerb, listSiblings } from './events';
 import { getImportance, isPlotVerb } from './importance';
 
@@ -94,7 +94,10 @@ export function getClearComplement(event: StoryEvent): Token[] | null {
 /** Returns the verbs and the complement as printed, or null when they are unclear alone. */
 export function getPredicate(event: StoryEvent): string | null {
   const complement = getClearComplement(event);
-  const verbs = event.verbs.filter(({ lower }) => !FILLER_ADVERBS.has(lower));
+  const verbs = event.verbs.filter(
+    ({ lower }) =>
+      !FILLER_ADVERBS.has(lower) && !/^very$|^(?!fly|reply|hardly|nearly)\w{4,}ly$/.test(lower),
+  );
   return complement && joinTokens([...verbs, ...complement]);
 }
 
@@ -173,6 +176,14 @@ export function findPreviousAction(event: StoryEvent, story: Story): StoryEvent 
     : null;
 }
 
+export function explainSentence({ text }: StorySentence): string {
+  const quoted =
+    text.length > MAX_QUOTED_LENGTH
+      ? text.slice(0, text.lastIndexOf(' ', MAX_QUOTED_LENGTH))
+      : text;
+  return `The text says: “${quoted.replace(/[,;:]$/, '')}${/[.!?]$/.test(quoted) ? '' : '…'}”`;
+}
+
 /** Quotes the sentence of `event`, and says who its pronoun is. */
 export function explainEvent(event: StoryEvent, lastEvent = event): string {
   const { sentence, actorLabel } = event;
@@ -184,7 +195,10 @@ export function explainEvent(event: StoryEvent, lastEvent = event): string {
       ? sentence.text
       : `…${sentence.text.slice(start, end)}…`;
   const pronounNote =
-    getPronounGender(subject) && event.subject.length <= 1 && subject?.tag === 'pronoun'
+    actorLabel &&
+    getPronounGender(subject) &&
+    event.subject.length <= 1 &&
+    subject?.tag === 'pronoun'
       ? ` Here “${subject.lower}” is ${actorLabel}.`
       : '';
   return `The text says: “${quoted}”${pronounNote}`;

@@ -2,7 +2,7 @@ import { joinSpans } from '../../analysis/clauses';
 import { countShared, getContentStems } from '../../language/contentWords';
 import { capitalize } from '../../language/inflection';
 import { findNounPhraseEnd } from '../../language/phrases';
-import { createWordSet, isNoun, isWord, joinTokens } from '../../language/tokens';
+import { isNoun, isWord, joinTokens } from '../../language/tokens';
 import type { Story, StoryEvent, StoryQuestion } from '../types';
 import {
   getGender,
@@ -13,7 +13,7 @@ import {
 } from './actionOptions';
 import { type Action, getSignificance, listActions } from './actions';
 import { getEventKey, getQuestionVerbs, getVerb, isFactual } from './events';
-import { getImportance } from './importance';
+import { getImportance, isPlotVerb } from './importance';
 import { capitalizeOptions } from './nounOptions';
 import { isNamedIn, selectOtherCharacters } from './otherCharacters';
 import {
@@ -28,12 +28,18 @@ import {
 } from './phrasing';
 
 const MAX_ACTION_COUNT = 60;
-const MOTION_VERBS = createWordSet('go come walk run return reach arrive hurry set leave pass');
 
 function askActor(action: Action, story: Story): StoryQuestion[] {
-  const { event, complement, predicate, stems } = action;
+  const { event, predicate, stems } = action;
   const { actor } = event;
-  if (!actor || isNamedIn(actor, predicate)) return [];
+  if (
+    !actor ||
+    isNamedIn(actor, predicate) ||
+    !isPlotVerb(event) ||
+    /\b(?:sight of|a glimpse|his way|her way)\b/.test(predicate) ||
+    !event.isActorCited
+  )
+    return [];
   // Anyone in a sentence with most of the same words may have done the same.
   const similarSentences = story.sentences.filter(
     (sentence) => countShared(stems, sentence.stems) >= Math.max(2, stems.size * 0.6),
@@ -60,9 +66,7 @@ function askActor(action: Action, story: Story): StoryQuestion[] {
       (!gender || [gender, 'unknown'].includes(other.gender)) &&
       !similarEvents.some((similar) => similar.actor === other),
   );
-  if (others.length === 0) return [];
-  const isPlainMotion =
-    MOTION_VERBS.has(getVerb(event)?.lemma ?? '') && complement.filter(isNoun).length < 2;
+  if (others.length < 2) return [];
   const isLead = story.characters.every(({ mentionCount }) => mentionCount <= actor.mentionCount);
   return [
     {
@@ -76,13 +80,10 @@ function askActor(action: Action, story: Story): StoryQuestion[] {
       source: event.source,
       key: getEventKey(event),
       confidence:
-        0.6 +
+        0.57 +
         getSignificance(action, story) * 0.24 +
         (stems.size >= 3 ? 0.02 : -0.04) -
-        (isPlainMotion ? 0.15 : 0) -
-        (isLead ? 0.05 : 0) -
-        (others.length === 1 ? 0.04 : 0) -
-        (event.isActorCited ? 0 : 0.15),
+        (isLead ? 0.05 : 0),
     },
   ];
 }
@@ -111,7 +112,7 @@ function askNextAction(action: Action, actions: readonly Action[], story: Story)
       kind: 'sequence',
       source: (previous && joinSpans(previous.source, event.source)) ?? event.source,
       key: getEventKey(event),
-      confidence: (time ? 0.64 : 0.58) + getSignificance(action, story) * 0.18,
+      confidence: (time ? 0.6 : 0.54) + getSignificance(action, story) * 0.18,
     },
   ];
 }
@@ -192,7 +193,7 @@ function askIntention(
       kind: 'detail',
       source: event.source,
       key: getEventKey(event),
-      confidence: (verb === 'try' ? 0.6 : 0.72) + getImportance(complement, story) * 0.1,
+      confidence: (verb === 'try' ? 0.55 : 0.7) + getImportance(complement, story) * 0.1,
     },
   ];
 }

@@ -9,7 +9,7 @@ import { readNounChoice } from './nounOptions';
 import { readNumberChoice } from './numberOptions';
 import { explainEvent } from './phrasing';
 import { readStatement } from './readStatement';
-import { citeSpeech, listAttributedSpeech, listLines } from './writeSpeechQuestions';
+import { INTENT, listSpokenLines, quoteLine, type SpokenLine } from './speech';
 
 const MIN_STEM_COUNT = 3;
 const OPENING_SENTENCE_COUNT = 3;
@@ -52,8 +52,7 @@ function findNounGap(
   return {
     start,
     ...choice,
-    confidence:
-      (isScenery && !isSetting ? 0.46 : 0.61) + getImportance([choice.head], story) * 0.13,
+    confidence: (isScenery && !isSetting ? 0.4 : 0.5) + getImportance([choice.head], story) * 0.16,
   };
 }
 
@@ -74,7 +73,7 @@ function findNumberGap(tokens: readonly Token[], start: number, story: Story): G
   return {
     start,
     ...choice,
-    confidence: (isFigure ? 0.72 : 0.63) + getImportance(counted ? [counted] : [], story) * 0.1,
+    confidence: (isFigure ? 0.72 : 0.58) + getImportance(counted ? [counted] : [], story) * 0.1,
   };
 }
 
@@ -88,25 +87,20 @@ function formatGapped(
   ).replace(/\bi\b/g, 'I');
 }
 
-function completeSpeech(event: StoryEvent, story: Story): StoryQuestion[] {
-  return (event.actor ? listAttributedSpeech(event, story) : []).flatMap((quotation) =>
-    listLines(quotation).flatMap((line) => {
-      const tokens = tagWords(line);
-      const source = citeSpeech(quotation, event);
-      const gaps = tokens.flatMap((_, start) => findNounGap(tokens, start, event, story) ?? []);
-      if (!source || getContentStems(line).size <= MIN_STEM_COUNT) return [];
-      return gaps.map(({ answer, distractors, confidence, ...range }): StoryQuestion => ({
-        question: `what is missing from ${event.actorLabel}’s words? “${formatGapped(tokens, range)}${/[!?]$/.test(line) ? '' : '.'}”`,
-        answer,
-        distractors,
-        explanation: `The whole sentence that ${event.actorLabel} says is: “${line}”.`,
-        kind: 'completion',
-        source,
-        key: `speech:${line}`,
-        confidence: confidence + 0.02,
-      }));
-    }),
-  );
+function completeSpeech({ text, stems, event, source }: SpokenLine, story: Story): StoryQuestion[] {
+  const tokens = stems.size > MIN_STEM_COUNT && INTENT.test(text) ? tagWords(text) : [];
+  return tokens
+    .flatMap((_, start) => findNounGap(tokens, start, event, story) ?? [])
+    .map(({ answer, distractors, confidence, ...range }) => ({
+      question: `what is missing from ${event.actorLabel}’s words? ${quoteLine(formatGapped(tokens, range))}`,
+      answer,
+      distractors,
+      explanation: `The whole sentence that ${event.actorLabel} says is: ${quoteLine(text)}`,
+      kind: 'completion',
+      source,
+      key: `speech:${text}`,
+      confidence: confidence + 0.09,
+    }));
 }
 
 function completeNarration(story: Story): StoryQuestion[] {
@@ -140,8 +134,8 @@ function completeNarration(story: Story): StoryQuestion[] {
           key: getEventKey(owner ?? event),
           confidence:
             confidence +
-            (isOpening ? 0.06 : 0) +
-            (owner && isPlotVerb(owner) ? 0.05 : 0) +
+            (isOpening ? 0.08 : 0) +
+            (owner && isPlotVerb(owner) ? 0.07 : 0) +
             getImportance(rest, story) * 0.02,
         },
       ];
@@ -153,6 +147,6 @@ function completeNarration(story: Story): StoryQuestion[] {
 export function writeCompletionQuestions(story: Story): StoryQuestion[] {
   return [
     ...completeNarration(story),
-    ...story.events.flatMap((event) => completeSpeech(event, story)),
+    ...listSpokenLines(story).flatMap((line) => completeSpeech(line, story)),
   ];
 }

@@ -82,7 +82,7 @@ function askCast(story: Story): StoryQuestion[] {
   return story.characters.flatMap((character): StoryQuestion[] => {
     const { noun, gender, mentionCount } = character;
     const set =
-      noun !== null && gender !== 'plural' && mentionCount > 1 ? findNounSet(noun) : undefined;
+      noun !== null && gender !== 'plural' && mentionCount > 2 ? findNounSet(noun) : undefined;
     const event = story.events.find(
       ({ actor, isActorCited }) => actor === character && isActorCited,
     );
@@ -145,7 +145,7 @@ function askRoles(story: Story): StoryQuestion[] {
               (other) => other.noun === null && speakers.has(other) && !isNamedIn(other, text),
             )
           : [];
-      if (others.length === 0) return [];
+      if (others.length < 2) return [];
       const description =
         isWord(role[0], 'a', 'an', 'the') || role[0]?.tag === 'possessive' ? text : `the ${text}`;
       return [
@@ -195,7 +195,8 @@ function askTraits(story: Story): StoryQuestion[] {
   return story.events.flatMap((event) =>
     listDescriptions(event, story).flatMap(([character, { lower }]): StoryQuestion[] => {
       const label = character.label.replace(`${lower} `, '');
-      if (!TRAITS.flat().includes(lower) || character.mentionCount < 2) return [];
+      if (!TRAITS.flat().includes(lower) || character.mentionCount < 3) return [];
+      if (lower === 'handsome' || lower === 'pretty' || lower === 'lovely') return [];
       // "The girl" and "the lazy girl" may be two people.
       if (isGeneral(character) && event.sentence.index > story.sentences.length / 4) return [];
       // "The rich neighbour" has a poor one beside him, who shares his noun.

@@ -1,28 +1,22 @@
 import { findNounPhraseEnd } from '../../language/phrases';
 import { createWordSet, isNoun, isWord, joinTokens, type Token } from '../../language/tokens';
 import type { Story, StoryEvent, StoryQuestion } from '../types';
-import { getEventKey, getQuestionVerbs, isFactual, isLightVerb, listSiblings } from './events';
+import { getEventKey, getQuestionVerbs, isFactual } from './events';
 import { getImportance, isPlotVerb } from './importance';
 import { capitalizeOptions, readNounChoice } from './nounOptions';
 import { readNumberChoice } from './numberOptions';
-import { describeClause, describeTime, explainEvent, getClearComplement } from './phrasing';
+import { explainEvent, getClearComplement } from './phrasing';
+import { readPlaceName } from './placeNames';
 
 const PARTICLES = createWordSet('up down out off back away over straight right');
 const PLACE_PREPOSITIONS = createWordSet(
   'to into in inside under underneath beneath behind on onto upon at near beside through',
 );
-/** Verbs that identify an event without further context. */
-const SPECIFIC_VERBS = createWordSet(
-  'eat drink buy sell bake cook build steal catch wear plant lose break borrow win dig paint draw pick live hide sleep',
-);
-const PHRASAL_VERBS = createWordSet(
-  'pick-up take-off take-out put-on hang-up dig-up cut-down chop-down pull-out pull-off bring-out bring-back eat-up gobble-up give-away throw-away knock-over',
-);
-const PLACING_VERBS = createWordSet(
-  'find put hide leave keep place drop throw take carry bring bury meet lose hang lay see plant build lock',
-);
+/** Verbs whose place matters to a plot, with an object and without one. */
+const PLACING_VERBS = createWordSet('find hide keep bury meet lose plant build lock');
+const STAYING_VERBS = createWordSet('hide sleep work');
 const MOTION_VERBS = createWordSet(
-  'go run walk hurry rush crawl fly swim climb jump dive ride drive sail travel flee creep squeeze slip fall live hide sleep wait sit lie land hop wander race dash come move',
+  'go run walk hurry rush fly swim ride drive sail travel flee come',
 );
 
 type Detail = Pick<StoryQuestion, 'question' | 'answer' | 'distractors' | 'confidence'>;
@@ -34,20 +28,6 @@ interface Context {
   /** "did Pip find", ready to follow a question word. */
   opening: string;
   verb: string;
-  /** A clause that says when the event happened, or an empty string. */
-  occasion: string;
-}
-
-function getOccasion(event: StoryEvent, story: Story): string {
-  const { before } = listSiblings(event, story);
-  const followsOwnAction =
-    before?.actor === event.actor &&
-    isFactual(before, story) &&
-    !isLightVerb(before) &&
-    event.link === 'and' &&
-    getImportance(before.complement, story) > 0.3;
-  const previous = followsOwnAction ? describeClause(before, event.actor) : null;
-  return describeTime(event, story) || (previous ? ` after ${previous}` : '');
 }
 
 function joinWords(...parts: (string | readonly Token[])[]): string {
@@ -63,72 +43,36 @@ function skipListItems(tokens: readonly Token[], end: number): Token[] {
   return isWord(rest[0], 'and', 'or', 'of') ? [] : rest;
 }
 
-function askObject({ event, story, complement, opening, verb, occasion }: Context): Detail | null {
-  const start = PHRASAL_VERBS.has(`${verb}-${complement[0]?.lower}`) ? 1 : 0;
-  const choice =
-    isLightVerb(event) || MOTION_VERBS.has(verb)
-      ? null
-      : readNounChoice(complement, start, event, story);
-  if (!choice || findNounPhraseEnd(complement, choice.end) > choice.end) return null;
-  const rest = skipListItems(complement, choice.end);
-  if (isWord(rest[0], 'with') && !isWord(rest[1], 'his', 'her')) return null;
-  const context = rest.some(isNoun) ? '' : occasion;
-  const isIdentified = rest.some(isNoun) || context !== '' || SPECIFIC_VERBS.has(verb) || start > 0;
-  const isCharacter = story.characters.some(
-    ({ noun, mentionCount }) => noun === choice.head.lemma && mentionCount > 1,
-  );
-  if (!isIdentified || (rest[0]?.tag === 'verb' && rest[0].verbForm !== 'gerund')) return null;
-  const questionWord = choice.set.kind === 'animal' && isCharacter ? 'which animal' : 'what';
-  return {
-    question: `${joinWords(questionWord, opening, complement.slice(0, start), rest, context)}?`,
-    ...capitalizeOptions(choice.answer, choice.distractors),
-    confidence:
-      (rest.some(isNoun) ? 0.7 : 0.66) +
-      (isPlotVerb(event) ? 0.05 : 0) +
-      getImportance([choice.head], story) * 0.12 +
-      getImportance(rest, story) * 0.05,
-  };
-}
-
-function askPlace({ event, story, complement, opening, verb, occasion }: Context): Detail | null {
-  const objectEnd = PLACING_VERBS.has(verb)
-    ? complement.findIndex(
-        (token, index) => PLACE_PREPOSITIONS.has(token.lower) && isNoun(complement[index - 1]),
-      )
-    : 0;
-  if (objectEnd < 0 || (objectEnd === 0 && !MOTION_VERBS.has(verb))) return null;
+function askPlace({ event, story, complement, opening, verb }: Context): Detail | null {
+  const objectEnd =
+    PLACING_VERBS.has(verb) && findNounPhraseEnd(complement, 0) > 0
+      ? complement.findIndex(
+          (token, index) => PLACE_PREPOSITIONS.has(token.lower) && isNoun(complement[index - 1]),
+        )
+      : 0;
+  if (objectEnd < 0 || (objectEnd === 0 && !MOTION_VERBS.has(verb) && !STAYING_VERBS.has(verb)))
+    return null;
   const index = complement.findIndex(
     (token, position) =>
       position >= objectEnd && !PARTICLES.has(token.lower) && token.tag !== 'adverb',
   );
   const preposition = complement[index];
-  const choice =
-    preposition && PLACE_PREPOSITIONS.has(preposition.lower)
-      ? readNounChoice(complement, index + 1, event, story)
-      : null;
-  if (!preposition || choice?.set.kind !== 'place' || isWord(complement[choice.end], 'of'))
-    return null;
+  if (!preposition || !PLACE_PREPOSITIONS.has(preposition.lower)) return null;
+  const noun = readNounChoice(complement, index + 1, event, story);
+  const choice = noun?.set.kind === 'place' ? noun : readPlaceName(complement, index + 1, story);
+  if (!choice) return null;
   const rest = skipListItems(complement, choice.end);
   const purpose = rest[0]?.tag === 'infinitive' && rest.some(isNoun) ? rest : [];
-  const context = objectEnd > 0 || purpose.length > 0 ? '' : occasion;
-  if (
-    objectEnd === 0 &&
-    purpose.length === 0 &&
-    context === '' &&
-    !SPECIFIC_VERBS.has(verb) &&
-    ['go', 'come', 'walk', 'sit', 'move', 'lie'].includes(verb)
-  )
-    return null;
-  const isVague =
-    objectEnd === 0 && purpose.length === 0 && context === '' && !SPECIFIC_VERBS.has(verb);
+  if (MOTION_VERBS.has(verb) && purpose.length === 0) return null;
   return {
-    question: `${joinWords('where', opening.replace(/ come$/, ' go'), complement.slice(0, objectEnd), purpose, context)}?`,
+    question: `${joinWords('where', opening.replace(/ come$/, ' go'), complement.slice(0, objectEnd), purpose)}?`,
     ...capitalizeOptions(choice.answer, choice.distractors, preposition.lower),
-    confidence: (isVague ? 0.52 : 0.7) + getImportance([choice.head], story) * 0.14,
+    confidence: 0.67 + getImportance(complement, story) * 0.16,
   };
 }
 
-function askCount({ story, complement, opening }: Context): Detail | null {
+function askCount({ event, story, complement, opening, verb }: Context): Detail | null {
+  if (verb !== 'have' && !isPlotVerb(event)) return null;
   const choice = readNumberChoice(complement, 0);
   const end = findNounPhraseEnd(complement, 0);
   const head = complement[end - 1];
@@ -147,7 +91,7 @@ function askCount({ story, complement, opening }: Context): Detail | null {
   };
 }
 
-/** Asks for the thing, the place or the number in an event. */
+/** Asks for the place or the number in an event. */
 export function writeDetailQuestions(story: Story): StoryQuestion[] {
   return story.events.flatMap((event) => {
     const complement = getClearComplement(event);
@@ -161,23 +105,20 @@ export function writeDetailQuestions(story: Story): StoryQuestion[] {
       complement,
       opening,
       verb,
-      occasion: getOccasion(event, story),
     };
-    return [askObject(context), askPlace(context), askCount(context)].flatMap(
-      (detail): StoryQuestion[] => {
-        if (!detail) return [];
-        const confidence = detail.confidence - (event.isActorCited ? 0 : 0.05);
-        return [
-          {
-            ...detail,
-            explanation: explainEvent(event),
-            kind: 'detail',
-            source: event.source,
-            key: getEventKey(event),
-            confidence,
-          },
-        ];
-      },
-    );
+    return [askPlace(context), askCount(context)].flatMap((detail): StoryQuestion[] => {
+      if (!detail) return [];
+      const confidence = detail.confidence - (event.isActorCited ? 0 : 0.05);
+      return [
+        {
+          ...detail,
+          explanation: explainEvent(event),
+          kind: 'detail',
+          source: event.source,
+          key: getEventKey(event),
+          confidence,
+        },
+      ];
+    });
   });
 }

@@ -3,6 +3,7 @@ import type { Story, StoryEvent, StoryQuestion } from '../types';
 import {
   getQuestionVerbs,
   getVerb,
+  isAsserted,
   isFactual,
   isLightVerb,
   isNegated,
@@ -13,7 +14,8 @@ import { getImportance } from './importance';
 import { PURPOSES, REASONS, selectAdjectives, selectMotives, STATES } from './motiveOptions';
 import { createQuestion, getState } from './motives';
 import { capitalizeOptions } from './nounOptions';
-import { describeClause, explainEvent, getClearComplement, getPronoun, isClear } from './phrasing';
+import { explainEvent, getClearComplement, getPronoun, isClear } from './phrasing';
+import { quoteClause } from './quoteClause';
 
 const PURPOSE_VERBS = createWordSet(
   'go come run walk hurry rush climb fly swim dive ride travel sail stop return set crawl jump creep hang use take put buy build bring open leave stay dig pick',
@@ -60,7 +62,7 @@ function askCause(event: StoryEvent, story: Story): StoryQuestion[] {
         ? before
         : undefined;
   const question = askWhy(event, story);
-  if (!cause || !question || !isPast(event)) return [];
+  if (!cause || !question) return [];
   const isDegreeResult = cause === before && event.link === 'that';
   const state = cause.actor === event.actor && isDegreeResult ? getState(cause) : undefined;
   const subject = getPronoun(event.actor) ?? event.actorLabel;
@@ -79,15 +81,10 @@ function askCause(event: StoryEvent, story: Story): StoryQuestion[] {
       explanation,
     }));
   }
-  const isContinued =
-    cause === after &&
-    listSiblings(cause, story).after?.role === 'other' &&
-    listSiblings(cause, story).after?.link !== 'and';
-  const reason =
-    isDegreeResult || isContinued || cause.complement.length === 0
-      ? null
-      : describeClause(cause, event.actor);
-  if (!reason) return [];
+  const reason = isDegreeResult
+    ? null
+    : quoteClause(cause.subject[0], event, story, [...event.subject, ...event.complement]);
+  if (!reason || !isAsserted(cause === before ? cause : event)) return [];
   const options = capitalizeOptions(
     reason,
     selectMotives(REASONS, reason, event, story),
@@ -148,7 +145,9 @@ function askPurpose(event: StoryEvent, story: Story): StoryQuestion[] {
 
 /** Asks about "was too tired to climb the hill". */
 function askObstacle(event: StoryEvent, story: Story): StoryQuestion[] {
-  const [too, state, to, ...action] = event.complement;
+  const [too, state, to, ...action] = event.complement.filter(
+    (token) => !isWord(token, 'still', 'just', 'far', 'much'),
+  );
   const end = action.findIndex(
     (token, index) => token.tag === 'preposition' && !isClear(action.slice(index), event.actor),
   );
@@ -177,7 +176,7 @@ function askObstacle(event: StoryEvent, story: Story): StoryQuestion[] {
   );
 }
 
-/** Asks why a character acted , only where the sentence itself says so. */
+/** Asks why a character acted, only where the sentence itself says so. */
 export function writeMotiveQuestions(story: Story): StoryQuestion[] {
   // The wrong motives are those of fiction, and read as invented beside real people.
   if (story.isReport) return [];

@@ -1,63 +1,51 @@
 import { countShared } from '../../language/contentWords';
 import type { Story, StoryQuestion } from '../types';
-import { type Action, getSignificance, listActions } from './actions';
-import { getQuestionVerbs, getVerb } from './events';
 import { capitalizeOptions } from './nounOptions';
+import { listPlotPoints, type PlotPoint } from './plotPoints';
 
 const OPTION_COUNT = 3;
-const MIN_SCORE = 0.6;
-const MAX_PREDICATE_LENGTH = 60;
+const MIN_SCORE = 0.45;
 /** The options lie at least this share of the story apart. */
-const MIN_GAP_SHARE = 1 / 6;
-const CONFIDENCES = { first: 0.82, last: 0.76 };
+const MIN_GAP_SHARE = 1 / 8;
+const CONFIDENCES = { first: 0.82, last: 0.8, after: 0.75 };
 
-/** True for a simple action that its actor does only once, so that it has one place in the plot. */
-function happensOnce({ event }: Action, story: Story): boolean {
-  const verb = getVerb(event)?.lemma;
-  const isSimple =
-    event.role === 'main' &&
-    verb !== 'live' &&
-    getQuestionVerbs(event)?.[0].startsWith('d') === true;
-  return (
-    isSimple &&
-    story.events.every(
-      (other) => other === event || getVerb(other)?.lemma !== verb || other.actor !== event.actor,
-    )
-  );
-}
-
-/** Returns the first actions of `ranked` that are far apart and unalike, in story order. */
-function selectSpreadActions(ranked: readonly Action[], story: Story): Action[] {
+/** Returns the first `count` of `ranked` that are far apart and unalike, in story order, or none. */
+function selectSpread(ranked: readonly PlotPoint[], count: number, story: Story): PlotPoint[] {
   const minGap = Math.max(2, story.sentences.length * MIN_GAP_SHARE);
-  const chosen: Action[] = [];
-  for (const action of ranked) {
+  const chosen: PlotPoint[] = [];
+  for (const point of ranked) {
     const isApart = chosen.every(
       ({ event, stems }) =>
-        Math.abs(event.sentence.index - action.event.sentence.index) >= minGap &&
-        countShared(stems, action.stems) < 2,
+        Math.abs(event.sentence.index - point.event.sentence.index) >= minGap &&
+        countShared(stems, point.stems) < 2,
     );
-    if (isApart && chosen.length < OPTION_COUNT) chosen.push(action);
+    if (isApart && chosen.length < count) chosen.push(point);
   }
-  return chosen.sort((first, second) => first.event.sentence.index - second.event.sentence.index);
+  return chosen.length < count
+    ? []
+    : chosen.sort((first, second) => first.event.sentence.index - second.event.sentence.index);
 }
 
 function askPosition(
-  actions: readonly Action[],
-  position: 'first' | 'last',
+  points: readonly PlotPoint[],
+  position: keyof typeof CONFIDENCES,
   story: Story,
 ): StoryQuestion[] {
-  const target = actions.at(position === 'first' ? 0 : -1);
-  if (!target || actions.length < OPTION_COUNT) return [];
-  const describe = ({ event, predicate }: Action): string => `${event.actorLabel} ${predicate}`;
-  const [early, middle, late] = actions.map(describe);
+  const target = points.at(position === 'first' ? 0 : -1);
+  if (!target) return [];
+  const anchor = position === 'after' ? points.at(-2) : undefined;
+  const [early, middle, late] = points.slice(-OPTION_COUNT).map(({ text }) => text);
+  const others = points.filter((point) => point !== target && point !== anchor);
   return [
     {
-      question: `which of these ${story.isPastTense ? 'happened' : 'happens'} ${position}?`,
+      question: `which of these ${story.isPastTense ? 'happened' : 'happens'} ${anchor ? `after ${anchor.text}` : position}?`,
       ...capitalizeOptions(
-        describe(target),
-        actions.filter((action) => action !== target).map(describe),
+        target.text,
+        others.map(({ text }) => text),
       ),
-      explanation: `First, ${early}. Later, ${middle}. After that, ${late}.`,
+      explanation: anchor
+        ? `The other two events come earlier in the story. Then ${middle}, and after that ${late}.`
+        : `First, ${early}. Later, ${middle}. After that, ${late}.`,
       kind: 'order',
       source: target.event.source,
       key: `order:${position}`,
@@ -66,22 +54,22 @@ function askPosition(
   ];
 }
 
-/** Asks which of three prominent actions comes first, and which of three others comes last. */
+/** Asks which of three prominent events comes first, comes last, or follows a fourth. */
 export function writeOrderQuestions(story: Story): StoryQuestion[] {
-  const getScore = (action: Action): number =>
-    getSignificance(action, story) + Math.min(action.stems.size, 4) * 0.05;
-  const ranked = listActions(story)
-    .filter(
-      (action) =>
-        action.predicate.length <= MAX_PREDICATE_LENGTH &&
-        getScore(action) >= MIN_SCORE &&
-        happensOnce(action, story),
-    )
-    .sort((first, second) => getScore(second) - getScore(first));
-  const firstActions = selectSpreadActions(ranked, story);
-  const lastActions = selectSpreadActions(
-    ranked.filter((action) => !firstActions.includes(action)),
+  // A report tells its news first, not in the order of time.
+  if (story.isReport) return [];
+  const ranked = listPlotPoints(story).filter(({ score }) => score >= MIN_SCORE);
+  const firstPoints = selectSpread(ranked, OPTION_COUNT, story);
+  // Only the last of the first three may return, as the answer or beside it.
+  const lastPoints = selectSpread(
+    ranked.filter((point) => !firstPoints.slice(0, -1).includes(point)),
+    OPTION_COUNT,
     story,
   );
-  return [...askPosition(firstActions, 'first', story), ...askPosition(lastActions, 'last', story)];
+  const unused = ranked.filter((point) => point !== firstPoints[0] && !lastPoints.includes(point));
+  return [
+    ...askPosition(firstPoints, 'first', story),
+    ...askPosition(lastPoints, 'last', story),
+    ...askPosition(selectSpread(unused, OPTION_COUNT + 1, story), 'after', story),
+  ];
 }

@@ -1,153 +1,138 @@
-import { joinSpans } from '../../analysis/clauses';
-import { countShared, getContentStems, splitWords } from '../../language/contentWords';
-import { splitSentences } from '../../language/splitSentences';
-import type { SourceSpan } from '../../types';
-import { SPEECH_VERBS } from '../reading/splitClauses';
-import type { Quotation, Story, StoryEvent, StoryQuestion } from '../types';
-import { getVerb, isNegated, isPast } from './events';
+import { countShared, getContentStems } from '../../language/contentWords';
+import type { Story, StoryQuestion } from '../types';
+import { getVerb, isPast } from './events';
 import { capitalizeOptions } from './nounOptions';
 import { isAnimal, isNamedIn, selectOtherCharacters } from './otherCharacters';
+import { INTENT, listSpokenLines, quoteLine, type SpokenLine } from './speech';
 
-const WORD_COUNTS = { min: 6, max: 22 };
+const DISTRACTOR_COUNT = 3;
 const MIN_STEM_COUNT = 3;
-/** Wishes, promises, requests and reasons carry a plot; remarks seldom do. */
-const INTENT =
-  /\b(?:will|shall|must|want|need|wish|promise|give|please|because|if|help|let)\b|['’]ll\b/i;
 const MAX_REPEATED_SHARE = 0.6;
+const MAX_OPTION_LENGTH = 90;
+const MAX_SCORE = 5;
 
-/** Returns the speech that `event` attributes to its actor. */
-export function listAttributedSpeech(event: StoryEvent, story: Story): Quotation[] {
-  const { sentence } = event;
-  if (
-    !SPEECH_VERBS.has(getVerb(event)?.lemma ?? '') ||
-    event.role === 'time' ||
-    isNegated(event) ||
-    event.verbs.some(({ tag }) => tag === 'modal')
-  )
-    return [];
-  const siblings = story.events.filter((other) => other.sentence === sentence);
-  const { quotationBefore, quotationAfter, text } = sentence;
-  const isOpenEnded = /^\p{Ll}/u.test(text) || /,\W*$/.test(quotationBefore?.text ?? '');
-  const isShortTag =
-    /[!?]\W*$/.test(quotationBefore?.text ?? '') &&
-    event.complement.length <= 1 &&
-    text.endsWith('.');
-  const followsSpeech = siblings[0] === event && (isOpenEnded || isShortTag);
-  // After a tag with a full stop, the speaker goes on only in a paragraph that the speech opened.
-  const continuesSpeech =
-    followsSpeech &&
-    siblings.length === 1 &&
-    (!text.endsWith('.') || quotationBefore?.source.start === 0);
-  const precedesSpeech = (siblings.at(-1) === event && /[,:]$/.test(text)) || continuesSpeech;
-  return [followsSpeech ? quotationBefore : null, precedesSpeech ? quotationAfter : null].filter(
-    (quotation) => quotation !== null,
+/** A line that only one character says, with how much it tells of the plot. */
+type ScoredLine = SpokenLine & { score: number };
+
+function getSpeechVerb({ event }: SpokenLine): string {
+  const isThought = ['think', 'wonder'].includes(getVerb(event)?.lemma ?? '');
+  const [present, past] = isThought ? ['thinks', 'thought'] : ['says', 'said'];
+  return isPast(event) ? past : present;
+}
+
+function getConfidence({ score, event, speaker }: ScoredLine): number {
+  const isMinor = speaker.noun !== null && speaker.mentionCount === 1;
+  return (
+    0.63 +
+    Math.min(score, MAX_SCORE) * 0.04 -
+    (event.isActorCited ? 0 : 0.15) -
+    (isMinor ? 0.08 : 0)
   );
 }
 
-/** Returns the sentences of a speech that can be quoted alone, without their final punctuation. */
-export function listLines({ text }: Quotation): string[] {
-  const speech = text.replace(/^["“‘']\s*|\s*["”’']$/g, '');
-  return splitSentences(speech)
-    .map(({ start, end }) => speech.slice(start, end))
-    .filter(
-      (line) =>
-        /^\p{Lu}.*[.,!?;]$/u.test(line) &&
-        !/["“”]|^(?:And|But|So|Then|It|They|That|This|He|She|Besides)\b/.test(line),
-    )
-    .filter((line) => !/^(?:When|If|As|Because|While)\b[^,]*,$/.test(line) && !line.includes('_'))
-    .map((line) => line.replace(/[,;.]$/, ''))
-    .filter(
-      (line) =>
-        splitWords(line).length >= WORD_COUNTS.min && splitWords(line).length <= WORD_COUNTS.max,
-    );
-}
-
-/** Returns the span of a speech with its tag, or null when that is too long to cite. */
-export function citeSpeech(quotation: Quotation, { source }: StoryEvent): SourceSpan | null {
-  const start = Math.min(source.start, quotation.source.start);
-  return joinSpans(
-    { ...source, start },
-    { ...source, end: Math.max(source.end, quotation.source.end) },
-  );
-}
-
-/** Asks who said the most telling sentence of each attributed speech. */
-export function writeSpeechQuestions(story: Story): StoryQuestion[] {
+/** Returns the distinctive lines, most telling first. */
+function rankLines(lines: readonly SpokenLine[], story: Story): ScoredLine[] {
+  const speakers = new Map(lines.map(({ quotation, speaker }) => [quotation.text, speaker]));
   const allSpeech = story.sentences
     .flatMap(({ quotationBefore, quotationAfter }) => [quotationBefore, quotationAfter])
     .filter((quotation) => quotation !== null);
-  const speakers = new Map(
-    story.events.flatMap((event) =>
-      listAttributedSpeech(event, story).map(({ text }) => [text, event.actor] as const),
-    ),
-  );
-  const speakingCharacters = new Set(speakers.values());
   const nameStems = getContentStems(story.characters.map(({ label }) => label).join(' '));
-  const recurringStems = new Set(
-    [...story.stemCounts]
-      .filter(([stem, count]) => count > 1 && !nameStems.has(stem))
-      .map(([stem]) => stem),
-  );
-
-  return story.events.flatMap((event): StoryQuestion[] => {
-    const { actor, actorLabel } = event;
-    if (!actor) return [];
-    const lines = listAttributedSpeech(event, story).flatMap((quotation) =>
-      listLines(quotation).map((line) => ({ line, quotation, stems: getContentStems(line) })),
-    );
-    const isSaidByOthers = (stems: ReadonlySet<string>): boolean =>
-      allSpeech.some(
-        (other) =>
-          speakers.get(other.text) !== actor &&
-          countShared(stems, other.stems) > stems.size * MAX_REPEATED_SHARE,
-      );
-    const [best] = lines
-      .filter(
-        ({ line, stems }) =>
-          stems.size >= MIN_STEM_COUNT && !isNamedIn(actor, line) && !isSaidByOthers(stems),
-      )
-      .map((entry) => ({
-        ...entry,
-        score:
-          countShared(entry.stems, recurringStems) +
-          Number(INTENT.test(entry.line)) +
-          Number(entry.stems.size >= 5),
-      }))
-      .sort((first, second) => second.score - first.score);
-    if (!best) return [];
-    const source = citeSpeech(best.quotation, event);
-    const others = selectOtherCharacters(
-      actor,
-      story,
+  const isRecurring = (stem: string): boolean =>
+    (story.stemCounts.get(stem) ?? 0) > 1 && !nameStems.has(stem);
+  const isSaidByOthers = ({ stems, speaker }: SpokenLine): boolean =>
+    allSpeech.some(
       (other) =>
-        !isNamedIn(other, best.line) &&
-        (speakingCharacters.has(other) ||
-          (other.mentionCount > 2 && (other.noun === null || !isAnimal(other)))),
+        speakers.get(other.text) !== speaker &&
+        countShared(stems, other.stems) > stems.size * MAX_REPEATED_SHARE,
     );
-    if (!source || others.length === 0) return [];
+  return lines
+    .filter(
+      (line) =>
+        line.stems.size >= MIN_STEM_COUNT &&
+        !isNamedIn(line.speaker, line.text) &&
+        !isSaidByOthers(line),
+    )
+    .map((line) => ({
+      ...line,
+      score:
+        [...line.stems].filter(isRecurring).length +
+        Number(INTENT.test(line.text)) +
+        Number(line.stems.size >= 5),
+    }))
+    .sort((first, second) => second.score - first.score);
+}
 
-    const isThought = ['think', 'wonder'].includes(getVerb(event)?.lemma ?? '');
-    const [present, past] = isThought ? ['thinks', 'thought'] : ['says', 'said'];
-    const verb = isPast(event) ? past : present;
-    const line = /[!?]$/.test(best.line) ? best.line : `${best.line}.`;
-    return [
-      {
-        question: `who ${verb} this? “${line}”`,
-        ...capitalizeOptions(
-          actorLabel,
-          others.map(({ label }) => label),
-        ),
-        explanation: `It is ${actorLabel}, not ${others[0]?.label}. The words beside the speech show who is speaking: “${event.sentence.text.replace(/[,:.]$/, '').slice(-200)}”.`,
-        kind: 'speech',
-        source,
-        key: `speech:${best.line}`,
-        confidence:
-          0.61 +
-          Math.min(best.score, 5) * 0.045 -
-          (others.length === 1 ? 0.05 : 0) -
-          (event.isActorCited ? 0 : 0.15) -
-          (actor.noun !== null && actor.mentionCount === 1 ? 0.08 : 0),
-      },
-    ];
-  });
+function askSpeaker(
+  line: ScoredLine,
+  lines: readonly SpokenLine[],
+  story: Story,
+): StoryQuestion | null {
+  const { speaker, event, text, source } = line;
+  const others = selectOtherCharacters(
+    speaker,
+    story,
+    (other) =>
+      !isNamedIn(other, text) &&
+      (lines.some((spoken) => spoken.speaker === other) ||
+        (other.noun === null && !story.isReport) ||
+        (other.mentionCount > 2 && !isAnimal(other) && !story.isReport)),
+  );
+  if (others.length < 2) return null;
+  const tag = event.sentence.text.replace(/[,:.]$/, '').slice(-200);
+  return {
+    question: `who ${getSpeechVerb(line)} this? ${quoteLine(text)}`,
+    ...capitalizeOptions(
+      event.actorLabel,
+      others.map(({ label }) => label),
+    ),
+    explanation: `It is ${event.actorLabel}, not ${others[0]?.label}. The words beside the speech show who is speaking: “${tag}”.`,
+    kind: 'speech',
+    source,
+    key: `speech:${text}`,
+    confidence: getConfidence(line),
+  };
+}
+
+/** Asks which line is the speaker's, which needs only one other character. */
+function askLine(
+  line: ScoredLine,
+  ranked: readonly ScoredLine[],
+  story: Story,
+): StoryQuestion | null {
+  const { speaker, event, text, source } = line;
+  const others = selectOtherCharacters(speaker, story, () => true);
+  const getLengthGap = (other: SpokenLine): number => Math.abs(other.text.length - text.length);
+  const rivals = ranked
+    .filter(
+      (other) =>
+        others.includes(other.speaker) &&
+        other.event.isActorCited &&
+        other.text.length <= MAX_OPTION_LENGTH &&
+        !isNamedIn(speaker, other.text),
+    )
+    .sort((first, second) => getLengthGap(first) - getLengthGap(second))
+    .slice(0, DISTRACTOR_COUNT);
+  // A line that addresses the other speaker by name gives its own speaker away.
+  if (others.some((other) => isNamedIn(other, text))) return null;
+  if (text.length > MAX_OPTION_LENGTH || !getSpeechVerb(line).startsWith('sa')) return null;
+  const rivalLabels = [...new Set(rivals.map((other) => other.speaker.label))];
+  return {
+    question: `which of these ${isPast(event) ? 'did' : 'does'} ${event.actorLabel} say?`,
+    answer: quoteLine(text),
+    distractors: rivals.map((other) => quoteLine(other.text)),
+    explanation: `${quoteLine(text)} These are ${event.actorLabel}’s words. The other lines belong to ${new Intl.ListFormat('en-GB').format(rivalLabels)}.`,
+    kind: 'speech',
+    source,
+    key: `speech:${text}`,
+    confidence: getConfidence(line) - 0.02,
+  };
+}
+
+/** Asks about the most telling sentence of each attributed speech. */
+export function writeSpeechQuestions(story: Story): StoryQuestion[] {
+  const lines = listSpokenLines(story);
+  const ranked = rankLines(lines, story);
+  return ranked
+    .filter((line) => ranked.find(({ event }) => event === line.event) === line)
+    .flatMap((line) => askSpeaker(line, lines, story) ?? askLine(line, ranked, story) ?? []);
 }

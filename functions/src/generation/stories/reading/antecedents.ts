@@ -1,7 +1,5 @@
-import { joinSpans } from '../../analysis/clauses';
-import type { Token } from '../../language/tokens';
-import type { Character, Gender, StoryEvent, StorySentence } from '../types';
-import { getPronounGender, NARRATOR_LABEL } from './readReferences';
+import type { Character, Gender, StorySentence } from '../types';
+import { isAnimalNoun, NARRATOR_LABEL } from './readReferences';
 
 /** A character, or an unidentified "he" or "she", that a later pronoun may refer to. */
 export interface Antecedent {
@@ -11,81 +9,77 @@ export interface Antecedent {
   sentence: StorySentence;
   /** Offset in the sentence. */
   offset: number;
-  isSubject: boolean;
+  role: keyof typeof ROLE_WEIGHTS;
   /** The sentence that last named the character. */
   namingSentence: StorySentence;
 }
 
-const MAX_SENTENCE_DISTANCE = 2;
-const RIVAL_DISTANCE = 6;
-const SPEECH_TAG_DISTANCE = 4;
-
-function canReferTo(gender: Gender, antecedent: Antecedent): boolean {
-  const isCompatible = antecedent.gender === gender || antecedent.gender === 'unknown';
-  return isCompatible && antecedent.character?.label !== NARRATOR_LABEL;
+export interface PronounQuery {
+  gender: Gender;
+  sentence: StorySentence;
+  offset: number;
+  /** The other participants of the pronoun's clause. */
+  excluded: readonly (Character | null)[];
+  /** True in the tag of a speech that opens a paragraph, where the speaker usually changes. */
+  isNewTurn: boolean;
 }
 
-/** Returns the one character of `gender` that the story has had in view for a long stretch. */
-function findSoleCandidate(gender: Gender, history: readonly Antecedent[]): Antecedent | null {
-  const named = history.filter(
-    (other) =>
-      other.character !== null &&
-      other.namingSentence === other.sentence &&
-      canReferTo(gender, other),
+const ROLE_WEIGHTS = { subject: 1, subordinate: 0.75, object: 0.55, other: 0.3, owner: 0.2 };
+const SENTENCE_DECAY = 0.45;
+const MAX_SENTENCE_DISTANCE = 6;
+const TURN_DISTANCE = 3;
+const UNKNOWN_GENDER_WEIGHT = 0.6;
+const MINOR_ANIMAL_WEIGHT = 0.3;
+const MIN_ANIMAL_MENTION_COUNT = 5;
+const MIN_SALIENCE_RATIO = 2;
+
+/** True for an animal that is seldom mentioned. After "the horse fell", "he" is its rider. */
+function isMinorAnimal(character: Character | null): boolean {
+  return (
+    character?.noun != null &&
+    isAnimalNoun(character.noun) &&
+    character.mentionCount < MIN_ANIMAL_MENTION_COUNT
   );
-  const latest = named.findLast((other) => other.gender === gender);
-  const rivals = named.filter(
-    (other) =>
-      other.character !== latest?.character &&
-      other.sentence.index >= (latest?.sentence.index ?? 0) - RIVAL_DISTANCE &&
-      (other.gender === gender || other.isSubject),
-  );
-  return latest && rivals.length === 0 ? latest : null;
 }
 
-/** Returns the antecedent of `pronoun` only when no other character could be meant. */
+function getSalience(antecedent: Antecedent, { sentence }: PronounQuery): number {
+  return (
+    ROLE_WEIGHTS[antecedent.role] *
+    SENTENCE_DECAY ** (sentence.index - antecedent.sentence.index) *
+    (antecedent.gender === 'unknown' ? UNKNOWN_GENDER_WEIGHT : 1) *
+    (isMinorAnimal(antecedent.character) ? MINOR_ANIMAL_WEIGHT : 1)
+  );
+}
+
+/**
+ * Returns the latest mention of the most salient character that fits `query`, or null unless that
+ * character is `MIN_SALIENCE_RATIO` times as salient as any other.
+ */
 export function findAntecedent(
-  pronoun: Token,
-  sentence: StorySentence,
+  query: PronounQuery,
   history: readonly Antecedent[],
 ): Antecedent | null {
-  const gender = getPronounGender(pronoun) ?? 'unknown';
-  const earlier = history.filter(
-    (other) => other.sentence !== sentence || other.offset < pronoun.start,
+  const getDistance = (other: Antecedent): number => query.sentence.index - other.sentence.index;
+  const candidates = history
+    .filter(
+      (other) =>
+        [query.gender, 'unknown'].includes(other.gender) &&
+        other.character?.label !== NARRATOR_LABEL &&
+        (other.character === null || !query.excluded.includes(other.character)) &&
+        getDistance(other) <= MAX_SENTENCE_DISTANCE &&
+        (getDistance(other) > 0 || other.offset < query.offset),
+    )
+    .sort((first, second) => getSalience(second, query) - getSalience(first, query));
+  const [best] = candidates;
+  if (!best?.character || isMinorAnimal(best.character)) return null;
+  const isRival = (other: Antecedent): boolean =>
+    other.character !== best.character &&
+    (getSalience(other, query) * MIN_SALIENCE_RATIO > getSalience(best, query) ||
+      (query.isNewTurn && getDistance(other) <= TURN_DISTANCE));
+  const isWeak = best.gender === 'unknown' && (best.role !== 'subject' || getDistance(best) > 1);
+  if (candidates.some(isRival) || (isWeak && getDistance(best) > 0)) return null;
+  return (
+    history.findLast((other) => other.character === best.character && candidates.includes(other)) ??
+    null
   );
-  const maxDistance = sentence.quotationBefore ? SPEECH_TAG_DISTANCE : MAX_SENTENCE_DISTANCE;
-  const recent = earlier.filter(
-    (other) => canReferTo(gender, other) && sentence.index - other.sentence.index <= maxDistance,
-  );
-  const latest = recent.at(-1);
-  if (!latest?.character) return findSoleCandidate(gender, earlier);
-  const hasRival = recent.some(({ character }) => character !== latest.character);
-  // A new paragraph of dialogue usually changes the speaker.
-  const startsTurn =
-    sentence.quotationBefore !== null &&
-    joinSpans(latest.sentence.source, sentence.source) === null;
-  if (latest.isSubject && !startsTurn) return latest;
-  return hasRival ||
-    (latest.gender === 'unknown' && !latest.isSubject && latest.sentence !== sentence)
-    ? findSoleCandidate(gender, earlier)
-    : latest;
-}
-
-/** Returns the only character in view, other than the actor, who could be the object of `event`. */
-export function findObject(
-  gender: Gender,
-  { actor, sentence, verbs }: StoryEvent,
-  history: readonly Antecedent[],
-): Antecedent | null {
-  const others = history.filter(
-    (other) =>
-      other.character !== actor &&
-      canReferTo(gender, other) &&
-      (other.sentence === sentence
-        ? other.offset < (verbs[0]?.start ?? 0)
-        : sentence.index - other.sentence.index <= MAX_SENTENCE_DISTANCE),
-  );
-  const latest = others.at(-1);
-  const isOnly = others.every(({ character }) => character === latest?.character);
-  return latest?.character?.noun === null && latest.gender === gender && isOnly ? latest : null;
 }

@@ -1,6 +1,7 @@
 import { isWord } from '../../language/tokens';
 import { getSenses } from '../../language/wordNet';
 import type { Character, Gender, Mention, StoryClause, StorySentence } from '../types';
+import { groupReferences } from './groupReferences';
 import {
   FILE_NUMBERS,
   findPersonifiedNouns,
@@ -12,53 +13,8 @@ import {
 } from './readReferences';
 import { SPEECH_VERBS } from './splitClauses';
 
-/** Gives "the cat" of "Pip the cat" and "Pip, a grey cat," the key of the name, everywhere. */
-function mergeAppositions(
-  references: readonly Reference[],
-  sentences: readonly StorySentence[],
-): Reference[] {
-  const namesByKey = new Map<string, string>();
-  references.forEach((reference, index) => {
-    const name = references[index - 1];
-    const tokens = sentences[reference.sentenceIndex]?.tokens ?? [];
-    if (
-      name?.noun !== null ||
-      name.sentenceIndex !== reference.sentenceIndex ||
-      reference.noun === null
-    )
-      return;
-    const isSetOff =
-      reference.start === name.end + 1 &&
-      isWord(tokens[name.end], ',') &&
-      isWord(tokens[reference.end], ',', '.');
-    const isAttached =
-      reference.start === name.end &&
-      isWord(tokens[name.end], 'the') &&
-      !tokens[name.start - 1]?.isFinite;
-    if ((isSetOff || isAttached) && reference.gender !== 'plural')
-      namesByKey.set(reference.key, name.key);
-  });
-  return references.map((reference) => ({
-    ...reference,
-    key: namesByKey.get(reference.key) ?? reference.key,
-  }));
-}
-
-/** Gives "Alfred", "King Alfred" and "the king" the key of the one full name that contains them. */
-function mergeAliases(references: readonly Reference[]): Reference[] {
-  const names = [...new Set(references.filter(({ noun }) => noun === null).map(({ key }) => key))];
-  return references.map((reference) => {
-    const words = (reference.noun ?? reference.key.replace(/^the /, '')).toLowerCase();
-    const fullNames = names.filter(
-      (name) => name !== reference.key && ` ${name.toLowerCase()} `.includes(` ${words} `),
-    );
-    const [fullName] = fullNames;
-    const isAlias =
-      fullNames.length === 1 &&
-      (reference.noun === null || (reference.gender !== 'plural' && reference.key.startsWith(' ')));
-    return fullName && isAlias ? { ...reference, key: fullName } : reference;
-  });
-}
+const OPENING_CLAUSE_COUNT = 20;
+const MIN_NARRATOR_SHARE = 0.15;
 
 function getMostFrequent<Value>(values: readonly Value[]): Value | undefined {
   const counts = new Map<Value, number>();
@@ -84,29 +40,26 @@ function inferGender(
   all: readonly Reference[],
   sentences: readonly StorySentence[],
 ): Gender {
-  const votes = group.flatMap((reference) => {
-    const { sentenceIndex, end } = reference;
-    const isAlone = all.every(
-      (other) =>
-        other.sentenceIndex !== sentenceIndex ||
-        other.key === reference.key ||
-        other.gender === 'plural',
+  const votes = group.flatMap(({ key, sentenceIndex, end }) => {
+    const tokens = sentences[sentenceIndex]?.tokens ?? [];
+    const following = all.filter(
+      (other) => other.sentenceIndex === sentenceIndex && other.gender !== 'plural',
     );
-    const next = sentences[sentenceIndex + 1]?.tokens.slice(0, 2) ?? [];
-    const tokens = [...(sentences[sentenceIndex]?.tokens.slice(end) ?? []), ...next];
-    const pronoun = tokens.find(
+    const rival = following.find((other) => other.key !== key && other.start >= end);
+    const isAlone = following.every((other) => other.key === key);
+    const next = isAlone ? (sentences[sentenceIndex + 1]?.tokens.slice(0, 2) ?? []) : [];
+    const pronoun = [...tokens.slice(end, rival?.end), ...next].find(
       (token) =>
-        getPronounGender(token) &&
-        !isWord(token, 'him') &&
-        !(isWord(token, 'her') && token.tag === 'pronoun'),
+        getPronounGender(token) && !(isWord(token, 'him', 'her') && token.tag === 'pronoun'),
     );
-    const isSubject = sentences[sentenceIndex]?.tokens
-      .slice(end, end + 3)
-      .some(({ isFinite }) => isFinite);
-    return isAlone && isSubject ? (getPronounGender(pronoun) ?? []) : [];
+    const isSubject =
+      following[0]?.key === key &&
+      (tokens.slice(end, end + 3).some(({ isFinite }) => isFinite) ||
+        SPEECH_VERBS.has(tokens[0]?.lemma ?? ''));
+    return isSubject ? (getPronounGender(pronoun) ?? []) : [];
   });
   const gender = getMostFrequent(votes);
-  return gender && votes.filter((vote) => vote === gender).length >= votes.length * 0.75
+  return gender && votes.filter((vote) => vote === gender).length >= votes.length * 0.7
     ? gender
     : 'unknown';
 }
@@ -137,6 +90,17 @@ function isPlaceName(label: string): boolean {
   );
 }
 
+/** True when "I" takes part in the story, and is not only the author or speech without marks. */
+function hasNarrator(clauses: readonly StoryClause[]): boolean {
+  const opening = clauses
+    .filter(({ subject }) => subject.length > 0)
+    .slice(0, OPENING_CLAUSE_COUNT);
+  return (
+    opening.filter(({ subject }) => isWord(subject[0], 'i', 'my', 'we')).length >=
+    opening.length * MIN_NARRATOR_SHARE
+  );
+}
+
 /** Finds the people and animals of a story, and the phrases of each sentence that refer to them. */
 export function findCharacters(
   sentences: readonly StorySentence[],
@@ -144,7 +108,7 @@ export function findCharacters(
 ): { characters: Character[]; mentions: Mention[][] } {
   const personifiedNouns = findPersonifiedNouns(clauses);
   const phrases = sentences.flatMap((sentence) => readReferences(sentence, personifiedNouns));
-  const allReferences = mergeAliases(mergeAppositions(phrases, sentences));
+  const allReferences = groupReferences(phrases, sentences);
   const subjectVerbs = new Map(
     clauses.flatMap(({ subject, verbs }) =>
       subject.map((token) => [token, verbs.at(-1)?.lemma ?? ''] as const),
@@ -170,10 +134,12 @@ export function findCharacters(
     return speechCount > 0 || (verbs.length > 0 && !isMostlyLocation(key) && !isThingName(key));
   };
   const isCharacter = ({ key, noun, gender }: Reference): boolean =>
-    (noun !== null && !hasCommonerObjectSense(noun)) ||
-    gender === 'male' ||
-    gender === 'female' ||
-    isActingName(key);
+    key === NARRATOR_LABEL
+      ? hasNarrator(clauses)
+      : (noun !== null && !hasCommonerObjectSense(noun)) ||
+        gender === 'male' ||
+        gender === 'female' ||
+        isActingName(key);
   const keys = new Set(
     [...new Map(allReferences.map((reference) => [reference.key, reference])).values()]
       .filter(isCharacter)
@@ -191,7 +157,7 @@ export function findCharacters(
     const labels = (isNamed ? named : group.filter(({ noun }) => noun !== null)).map(
       ({ label }) => label,
     );
-    const owned = labels.find((label) => /['’]s /.test(label));
+    const owned = isNamed ? undefined : labels.find((label) => /['’]s /.test(label));
     const character: Character = {
       label: owned ?? selectLabel(labels, isNamed),
       noun: isNamed ? null : (group.find(({ noun }) => noun !== null)?.noun ?? null),

@@ -8,11 +8,13 @@ import { SPEECH_VERBS } from './splitClauses';
 const MALE_WORDS =
   createWordSet(`mr. mr sir lord king prince emperor man boy father dad daddy papa son
   brother uncle grandfather grandpa grandad husband nephew lad fellow gentleman master landlord
-  wizard monk raja sultan boyfriend parson duke rooster cock bull fisherman huntsman policeman postman headmaster`);
+  wizard monk raja sultan boyfriend parson duke rooster cock bull fisherman huntsman policeman postman headmaster
+  appa abba abbu baba dada ajja thatha bhaiya stepfather grandson`);
 const FEMALE_WORDS =
   createWordSet(`mrs. mrs miss ms lady queen princess empress woman girl mother mum
   mom mummy mama daughter sister aunt auntie grandmother grandma granny wife niece lass lassie girlfriend maiden maid witch
-  widow stepmother godmother bride hen duchess mistress landlady`);
+  widow stepmother godmother bride hen duchess mistress landlady amma ammi ma aunty nani dadi ajji didi gogo rani
+  goddess granddaughter`);
 /** Modifiers that tell two characters with the same noun apart. */
 const ORDINALS = createWordSet(
   'first second third fourth eldest oldest elder older youngest younger middle other',
@@ -32,6 +34,7 @@ const TIME_NAMES =
 export const FILE_NUMBERS = {
   animal: 5,
   artifact: 6,
+  food: 13,
   group: 14,
   location: 15,
   object: 17,
@@ -108,7 +111,7 @@ function readReference(
   if (name.length > 0 && !(hasDeterminer && isAnimateNoun(head.lemma))) {
     const article = isWord(phrase[0], 'the') && nameStart === 1 ? 'the ' : '';
     const label = article + removePossessive(joinTokens(name));
-    const gender = article && head.lemma.endsWith('s') ? 'plural' : getWordGender(name.slice(0, 1));
+    const gender = article && head.lemma.endsWith('s') ? 'plural' : getWordGender(name);
     const isContraction = /^(?:I|He|She|Who|We|They|It|You|That|There)(?:['’]|$)/.test(head.text);
     return TIME_NAMES.test(head.lemma) || isNumberWord(head.lower) || isContraction
       ? null

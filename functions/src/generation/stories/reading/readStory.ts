@@ -5,7 +5,9 @@ import { getContentStems, splitWords } from '../../language/contentWords';
 import { capitalize } from '../../language/inflection';
 import { splitSentences } from '../../language/splitSentences';
 import { isFunctionWord } from '../../language/wordReadings';
-import type { Story } from '../types';
+import { isEnglishWord } from '../../wordLists/dictionary';
+import type { GenerationInput } from '../../types';
+import type { Story, StoryLine } from '../types';
 import { findCharacters } from './findCharacters';
 import { findPartners } from './findPartners';
 import { readStorySentences } from './readStorySentences';
@@ -17,6 +19,9 @@ const MIN_PAST_SHARE = 0.7;
 const MAX_TITLE_LENGTH = 50;
 const NOT_A_TITLE =
   /^(?:chapter|part|lesson|unit|week|year|name|date|by|written|illustrated)\b|comprehension|worksheet|reading|homework/i;
+
+const BACK_MATTER =
+  /^(?:you(?:['’]ll| will)? need:?$|find out more|try this|did you know\??$|make your own|(?:new|difficult) words|words used in|glossary$|about the author)/i;
 
 function isTitleCase(text: string): boolean {
   const isLowerCase = (word: string): boolean => /^\p{Ll}/u.test(word) && !isFunctionWord(word);
@@ -39,6 +44,7 @@ export function selectStoryPassages(pages: readonly ExtractedPage[]): Passage[] 
         (isTask(block.text) &&
           /\b(?:questions|sentences|in order|blanks?|gaps)\b/i.test(block.text)));
     if (block.type === 'heading') isInExercise = isExerciseHeading(block.text);
+    if (isShort && BACK_MATTER.test(block.text)) isInExercise = true;
     if (announcesQuestions && !/^read\b/i.test(block.text)) isInExercise = true;
     const isProse =
       block.type === 'paragraph' &&
@@ -74,19 +80,38 @@ function findTitle(pages: readonly ExtractedPage[]): string | null {
   return null;
 }
 
-function countStems(passages: readonly Passage[]): Map<string, number> {
+/** Rejoins words printed as "wom-an", and pads with spaces so that later offsets stay the same. */
+function joinSyllables(passage: Passage): Passage {
+  const text = passage.block.text.replace(/\p{L}+(?:-\p{Ll}+)+\S*/gu, (printed) => {
+    const word = /^[\p{L}-]+/u.exec(printed)?.[0] ?? '';
+    const isBroken =
+      isEnglishWord(word.replaceAll('-', '')) &&
+      word.split('-').some((part) => part.length < 4 || !isEnglishWord(part));
+    return isBroken ? printed.replaceAll('-', '').padEnd(printed.length) : printed;
+  });
+  return { ...passage, block: { ...passage.block, text } };
+}
+
+function readLines(passages: readonly Passage[]): StoryLine[] {
+  return passages.flatMap(({ block, pageNumber, blockIndex }) =>
+    splitSentences(block.text).map(({ start, end }) => ({
+      text: block.text.slice(start, end),
+      source: { pageNumber, blockIndex, start, end },
+    })),
+  );
+}
+
+function countStems(lines: readonly StoryLine[]): Map<string, number> {
   const counts = new Map<string, number>();
-  for (const { block } of passages) {
-    for (const { start, end } of splitSentences(block.text)) {
-      for (const stem of getContentStems(block.text.slice(start, end)))
-        counts.set(stem, (counts.get(stem) ?? 0) + 1);
-    }
+  for (const stem of lines.flatMap(({ text }) => [...getContentStems(text)])) {
+    counts.set(stem, (counts.get(stem) ?? 0) + 1);
   }
   return counts;
 }
 
-export function readStory(pages: readonly ExtractedPage[], isReport: boolean): Story {
-  const passages = selectStoryPassages(pages);
+export function readStory({ pages, schoolYear }: GenerationInput, isReport: boolean): Story {
+  const passages = selectStoryPassages(pages).map(joinSyllables);
+  const lines = readLines(passages);
   const sentences = readStorySentences(passages);
   const clauses = sentences.flatMap(splitClauses);
   const { characters, mentions } = findCharacters(sentences, clauses);
@@ -96,13 +121,15 @@ export function readStory(pages: readonly ExtractedPage[], isReport: boolean): S
   ).length;
   return {
     title: findTitle(pages),
+    schoolYear,
+    lines,
     isReport,
     sentences,
     mentions,
     characters,
     events,
     partners: findPartners(events, mentions),
-    stemCounts: countStems(passages),
+    stemCounts: countStems(lines),
     isPastTense: pastCount >= events.length * MIN_PAST_SHARE,
   };
 }

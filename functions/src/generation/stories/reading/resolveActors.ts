@@ -1,10 +1,17 @@
 import { joinSpans } from '../../analysis/clauses';
 import { isWord, type Token } from '../../language/tokens';
-import type { Character, Mention, StoryClause, StoryEvent } from '../types';
-import { type Antecedent, findAntecedent, findObject } from './antecedents';
-import { getPronounGender, isAnimalNoun, NARRATOR_LABEL } from './readReferences';
+import type { Character, Mention, StoryClause, StoryEvent, StorySentence } from '../types';
+import { type Antecedent, findAntecedent } from './antecedents';
+import { getPronounGender, NARRATOR_LABEL } from './readReferences';
+import { resolveThing } from './resolveThings';
 
-const MIN_ANIMAL_MENTION_COUNT = 5;
+const HISTORY_LENGTH = 40;
+/** A pronoun at a smaller offset after a speech belongs to the speech tag. */
+const SPEECH_TAG_LENGTH = 12;
+const MAX_NAMESAKE_RATIO = 4;
+const REFLEXIVE_PREPOSITIONS = 'with around round about behind before beside near'.split(' ');
+
+type Actor = Pick<StoryEvent, 'actor' | 'actorLabel' | 'source' | 'isActorCited'>;
 
 function findSubjectMention(
   { sentence, subject, link, verbs }: StoryClause,
@@ -37,7 +44,7 @@ function resolveGroup(
   { subject, sentence }: StoryClause,
   mentions: readonly Mention[],
   earlier: readonly StoryEvent[],
-): Pick<StoryEvent, 'actor' | 'actorLabel' | 'source'> | null {
+): Actor | null {
   const members = mentions.filter(({ end }) =>
     subject.some((token) => token === sentence.tokens[end - 1]),
   );
@@ -53,7 +60,7 @@ function resolveGroup(
       gender: 'plural',
       mentionCount: 1,
     };
-    return { actor, actorLabel: label, source: sentence.source };
+    return { actor, actorLabel: label, source: sentence.source, isActorCited: true };
   }
   const previous = earlier.at(-1);
   if (subject.length !== 1 || !isWord(subject[0], 'they') || previous?.actor?.gender !== 'plural')
@@ -63,158 +70,156 @@ function resolveGroup(
     ({ tag, isPlural }) => tag === 'proper' || isPlural === true,
   );
   return source && !hasRival && sentence.index - previous.sentence.index <= 1
-    ? { actor: previous.actor, actorLabel: previous.actorLabel, source }
+    ? { actor: previous.actor, actorLabel: previous.actorLabel, source, isActorCited: true }
     : null;
+}
+
+function isIn(tokens: readonly Token[], { end }: Mention, { sentence }: StoryClause): boolean {
+  return tokens.some((token) => token === sentence.tokens[end - 1]);
+}
+
+function getSubjectRole({ role }: StoryClause): Antecedent['role'] {
+  return role === 'main' || role === 'result' ? 'subject' : 'subordinate';
+}
+
+/** Returns the mentions of one sentence as antecedents. `clauses` are those of the sentence. */
+function listAntecedents(
+  sentence: StorySentence,
+  clauses: readonly StoryClause[],
+  mentions: readonly Mention[],
+): Antecedent[] {
+  const { tokens } = sentence;
+  const getRole = (mention: Mention): Antecedent['role'] => {
+    const clause = clauses.find((other) => findSubjectMention(other, mentions) === mention);
+    if (tokens[mention.end - 1]?.tag === 'possessive') return 'owner';
+    if (clause) return getSubjectRole(clause);
+    // "There lived a king" and "her name was Mina" introduce the topic of the next sentence.
+    const before = tokens.slice(Math.max(0, mention.start - 3), mention.start);
+    if (before.some((token) => isWord(token, 'there', 'name', 'named'))) return 'subject';
+    return before.at(-1)?.tag === 'verb' || isWord(before.at(-1), 'to') ? 'object' : 'other';
+  };
+  return mentions.map((mention) => ({
+    character: mention.character,
+    label: mention.label,
+    gender: mention.character.gender,
+    sentence,
+    offset: tokens[mention.end - 1]?.start ?? 0,
+    role: getRole(mention),
+    namingSentence: sentence,
+  }));
+}
+
+/** Resolves the pronoun `token` of `clause`, and appends the result to `history`. */
+function resolvePronoun(
+  token: Token,
+  clause: StoryClause,
+  excluded: readonly (Character | null)[],
+  history: Antecedent[],
+): Antecedent | null {
+  const { sentence, subject } = clause;
+  const gender = getPronounGender(token) ?? 'unknown';
+  const isSubject = subject.includes(token);
+  const isNewTurn = sentence.quotationBefore?.source.start === 0 && token.start < SPEECH_TAG_LENGTH;
+  const query = { gender, sentence, offset: token.start, excluded, isNewTurn };
+  const antecedent = findAntecedent(query, history);
+  history.push({
+    ...(antecedent ?? { character: null, label: '', namingSentence: sentence }),
+    gender,
+    sentence,
+    offset: token.start,
+    role: isSubject ? getSubjectRole(clause) : 'object',
+  });
+  return antecedent;
+}
+
+function resolveSubject(
+  clause: StoryClause,
+  nextClause: StoryClause | undefined,
+  mentions: readonly Mention[],
+  history: Antecedent[],
+): Actor {
+  const { sentence, subject, complement } = clause;
+  const [first] = subject;
+  const gender = subject.length === 1 ? getPronounGender(first) : null;
+  // In "When she woke, Mina ran" the pronoun points forwards.
+  const isFronted = clause.role === 'time' && sentence.tokens.indexOf(first as Token) <= 3;
+  const mention = findSubjectMention(
+    gender && isFronted ? (nextClause ?? clause) : clause,
+    mentions,
+  );
+  const named = {
+    actor: mention?.character ?? null,
+    actorLabel: mention?.label ?? '',
+    source: sentence.source,
+    isActorCited: true,
+  };
+  if (!first || !gender || mention?.character.gender === gender) return named;
+  const objects = mentions
+    .filter((other) => isIn(complement, other, clause))
+    .map(({ character }) => character);
+  const antecedent = resolvePronoun(first, clause, objects, history);
+  const source = antecedent && joinSpans(antecedent.namingSentence.source, sentence.source);
+  return {
+    actor: antecedent?.character ?? null,
+    actorLabel: antecedent?.label ?? '',
+    source: source ?? sentence.source,
+    isActorCited: source !== null,
+  };
+}
+
+/** Returns the complement with "him" or "her" replaced by the character's label, where known. */
+function resolveObjects(event: StoryEvent, history: Antecedent[]): Token[] {
+  return event.complement.map((token, index): Token => {
+    if (token.tag !== 'pronoun' || !isWord(token, 'him', 'her')) return token;
+    // In "she took the key with her" the pronoun is the actor.
+    if (isWord(event.complement[index - 1], ...REFLEXIVE_PREPOSITIONS)) return token;
+    const object = resolvePronoun(token, event, [event.actor], history);
+    return event.actor && object?.gender === getPronounGender(token)
+      ? { ...token, tag: 'proper', text: object.label, lower: object.label.toLowerCase() }
+      : token;
+  });
+}
+
+/** True for a label such as "the son" in a story with an eldest and a second son. */
+function isAmbiguous({ actor, actorLabel }: StoryEvent, characters: readonly Character[]): boolean {
+  return (
+    actorLabel === `the ${actor?.noun}` &&
+    actor?.gender !== 'plural' &&
+    characters.some(
+      (other) =>
+        other !== actor &&
+        other.noun === actor?.noun &&
+        other.gender !== 'plural' &&
+        other.mentionCount * MAX_NAMESAKE_RATIO > actor.mentionCount,
+    )
+  );
 }
 
 /** Gives each clause the character who is its subject, resolving "he" and "she" where that is safe. */
 export function resolveActors(
   clauses: readonly StoryClause[],
-  mentions: readonly Mention[][],
+  allMentions: readonly Mention[][],
 ): StoryEvent[] {
   const events = new Map<StoryClause, StoryEvent>();
-  const subjectMentions = new Map(
-    clauses.map((clause) => [
-      clause,
-      findSubjectMention(clause, mentions[clause.sentence.index] ?? []),
-    ]),
-  );
-  // The subject of "when the baker had helped" need not be the "he" of the main clause.
-  const subjects = new Set(
-    clauses
-      .filter(({ role }) => role === 'main' || role === 'result')
-      .map((clause) => subjectMentions.get(clause)),
-  );
-  const characters = [...new Set(mentions.flat().map(({ character }) => character))];
-  const [lead] = characters.toSorted((first, second) => second.mentionCount - first.mentionCount);
-  // After "the horse fell", "he" is its rider, unless the story is about the horse.
-  const isBackgroundAnimal = (character: Character): boolean =>
-    character.noun !== null &&
-    isAnimalNoun(character.noun) &&
-    character.mentionCount < Math.max(MIN_ANIMAL_MENTION_COUNT, (lead?.mentionCount ?? 0) / 2);
   let history: Antecedent[] = [];
-  const remember = (antecedents: Antecedent[]): void => {
-    history = [...history.slice(-40), ...antecedents].sort(
-      (a, b) => a.sentence.index - b.sentence.index || a.offset - b.offset,
-    );
-  };
-
-  clauses.forEach((clause, index) => {
-    const { sentence, subject, subjectClause, complement } = clause;
-    if (clauses[index - 1]?.sentence !== sentence) {
-      remember(
-        (mentions[sentence.index] ?? []).map((mention) => ({
-          character: mention.character,
-          label: mention.label,
-          gender: mention.character.gender,
-          sentence,
-          offset: sentence.tokens[mention.end - 1]?.start ?? 0,
-          isSubject: subjects.has(mention) || isWord(sentence.tokens[mention.start - 2], 'name'),
-          namingSentence: sentence,
-        })),
-      );
-    }
-    const [first] = subject;
-    const gender = subject.length === 1 ? getPronounGender(first) : null;
-    const shared = subjectClause && events.get(subjectClause);
-    let event: StoryEvent = {
-      ...clause,
-      actor: subjectMentions.get(clause)?.character ?? null,
-      actorLabel: subjectMentions.get(clause)?.label ?? '',
-      source: sentence.source,
-      isActorCited: true,
-    };
-    if (shared)
-      event = {
-        ...event,
-        actor: shared.actor,
-        actorLabel: shared.actorLabel,
-        source: shared.source,
-        isActorCited: shared.isActorCited,
-      };
-    const group = shared
-      ? null
-      : resolveGroup(clause, mentions[sentence.index] ?? [], [...events.values()]);
-    if (group) event = { ...event, ...group };
-    if (first && gender) {
-      // In "When she woke, Mina ran" the pronoun may point forwards.
-      const following =
-        clause.role === 'time' && clauses[index - 1]?.sentence !== sentence
-          ? subjectMentions.get(clauses[index + 1] ?? clause)
-          : undefined;
-      const candidate =
-        following && [gender, 'unknown'].includes(following.character.gender)
-          ? null
-          : findAntecedent(first, sentence, history);
-      // In "she chased the spider", the pronoun is not the spider.
-      const isObject = mentions[sentence.index]?.some(
-        ({ character, end }) =>
-          character === candidate?.character &&
-          complement.some((token) => token === sentence.tokens[end - 1]),
-      );
-      const antecedent =
-        isObject || (candidate?.character && isBackgroundAnimal(candidate.character))
-          ? null
-          : candidate;
-      const source = antecedent && joinSpans(antecedent.namingSentence.source, sentence.source);
-      // An actor named too far away to cite is trusted only when it is the main character.
-      const actor =
-        source || antecedent?.character === lead ? (antecedent?.character ?? null) : null;
-      const label = antecedent?.label ?? '';
-      event = {
-        ...event,
-        actor,
-        actorLabel: label,
-        source: source ?? sentence.source,
-        isActorCited: Boolean(source),
-      };
-      remember([
-        {
-          character: actor,
-          label,
-          gender,
-          sentence,
-          offset: first.start,
-          isSubject: true,
-          namingSentence: antecedent?.namingSentence ?? sentence,
-        },
-      ]);
-    }
-    // "Him" or "her" as a direct object is someone other than the subject, who becomes a rival.
-    const namedComplement = complement.map((token, position): Token => {
-      const objectGender =
-        token.tag === 'pronoun' && isWord(token, 'him', 'her') ? getPronounGender(token) : null;
-      if (!objectGender) return token;
-      const object =
-        event.actor && position === 0 ? findObject(objectGender, event, history) : null;
-      const unknown = { character: null, label: '', namingSentence: sentence };
-      remember([
-        {
-          ...(object ?? unknown),
-          gender: objectGender,
-          sentence,
-          offset: token.start,
-          isSubject: false,
-        },
-      ]);
-      return object
-        ? { ...token, tag: 'proper', text: object.label, lower: object.label.toLowerCase() }
-        : token;
+  let previous: StoryEvent | undefined;
+  for (const sentence of new Set(clauses.map((clause) => clause.sentence))) {
+    const mentions = allMentions[sentence.index] ?? [];
+    const siblings = clauses.filter((clause) => clause.sentence === sentence);
+    history = [...history.slice(-HISTORY_LENGTH), ...listAntecedents(sentence, siblings, mentions)];
+    siblings.forEach((clause, index) => {
+      const shared = clause.subjectClause && events.get(clause.subjectClause);
+      const group = shared ? null : resolveGroup(clause, mentions, [...events.values()]);
+      const { actor, actorLabel, source, isActorCited } =
+        shared ?? group ?? resolveSubject(clause, siblings[index + 1], mentions, history);
+      const event = { ...clause, actor, actorLabel, source, isActorCited };
+      event.complement = resolveThing(event, previous);
+      previous = { ...event, complement: resolveObjects(event, history) };
+      events.set(clause, previous);
     });
-    events.set(clause, { ...event, complement: namedComplement });
-  });
-  // "The son" identifies nobody in a story with an eldest and a second son.
-
-  const isAmbiguous = ({ actor, actorLabel }: StoryEvent): boolean =>
-    actorLabel === `the ${actor?.noun}` &&
-    characters.some(
-      (character) =>
-        character !== actor &&
-        character.noun === actor?.noun &&
-        character.gender !== 'plural' &&
-        actor.gender !== 'plural',
-    );
+  }
+  const characters = [...new Set(allMentions.flat().map(({ character }) => character))];
   return [...events.values()].map((event) =>
-    isAmbiguous(event) ? { ...event, actor: null, actorLabel: '' } : event,
+    isAmbiguous(event, characters) ? { ...event, actor: null, actorLabel: '' } : event,
   );
 }

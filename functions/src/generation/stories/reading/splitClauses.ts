@@ -15,7 +15,10 @@ import {
 
 export const SPEECH_VERBS = createWordSet(`say ask reply answer cry shout call yell whisper exclaim
   scream beg plead explain add mutter sigh roar growl squeak declare announce warn insist suggest
-  snap grumble moan gasp sob laugh promise tell think wonder interrupt continue boast hiss croak`);
+  snap grumble moan gasp sob laugh promise tell think wonder interrupt continue boast hiss croak
+  beam retort rejoin whine request order command inquire enquire remark respond agree scold wail chuckle
+  murmur bellow protest urge advise admit complain giggle screech shriek groan question purr chirp
+  squawk bark howl snarl sneer tease stammer mumble repeat offer`);
 const COORDINATORS = createWordSet('and but then yet');
 /** What someone knows or notices is true. */
 const FACTIVE_VERBS = createWordSet('know realise realize notice discover');

@@ -1,0 +1,161 @@
+import { countShared, getContentStems } from '../../language/contentWords';
+import { getVerbReadings } from '../../language/inflection';
+import { shuffleSeeded } from '../../language/seededRandom';
+import { tagWords } from '../../language/tagWords';
+import { createWordSet, isNoun, joinTokens } from '../../language/tokens';
+import type { Character, Story, StoryQuestion } from '../types';
+import { toInfinitive } from './actionOptions';
+import { listActions } from './actions';
+import { getNearbyStems, getVerb, isPast } from './events';
+import { isPlotVerb } from './importance';
+import { capitalizeOptions } from './nounOptions';
+import { isNamedIn } from './otherCharacters';
+import { getPronoun, isClear } from './phrasing';
+import { listSpokenLines, quoteLine, type SpokenLine } from './speech';
+
+const DISTRACTOR_COUNT = 3;
+const MIN_SENTENCE_DISTANCE = 5;
+const WISH =
+  /(?:^|, |\b(?:but|and|now) )I(?: (?:really|only|just|too|also))?(?: want| wish| would like|['’]d like| would love) to ([^,;:!?–—]+)/;
+const PLAN =
+  /(?:^|, |\b(?:then|now|so) )I(?: will| shall|['’]ll| am going to|['’]m going to) ([^,;:!?–—]+)/i;
+const REQUEST =
+  /^(?:\p{Lu}\p{Ll}+, )?(?:(?:please|now|first|just),? |(?:will|could|can|would) you (?:please )?|you (?:must|should|will have to|have to) )*(?:go and )?([^,;:!?–—]+)/iu;
+const REQUEST_VERBS =
+  createWordSet(`give bring fetch find make build help carry take watch open close
+  cook bake wash clean cut climb plant feed catch buy sell send keep guard lend show teach fill run go`);
+/** Deeds that anyone in a story might plan or be asked to do. Model-written. */
+const STOCK_DEEDS = [
+  'light a fire',
+  'sweep the floor',
+  'cook some supper',
+  'fetch some water',
+  'mend the roof',
+  'sing a song',
+  'look after the baby',
+  'carry a heavy basket',
+  'go to the market',
+  'climb to the top of the hill',
+  'collect firewood in the forest',
+  'take a message to the next village',
+  'wait by the gate until the evening',
+  'catch some fish and cook them for dinner',
+];
+
+/** Returns the verb phrase `text` as the narrator would report it, or null when it is unclear. */
+function reportDeed(text: string, speaker: Character): string | null {
+  const pronouns = { male: ['him', 'his'], female: ['her', 'her'], plural: [], unknown: [] }[
+    speaker.gender
+  ];
+  const clause = text.replace(
+    / (?:if|because|when|while|so|for (?=I )|and (?=I |you |then )|but|until|till|before)\b.*| please$/,
+    '',
+  );
+  const tokens = tagWords(
+    `They will ${clause.replace(/\b(?:this|these|those)(?= \w)/g, 'the')}`,
+  ).slice(2);
+  const rest = tokens.slice(1).filter(({ lower }) => lower !== 'me' && lower !== 'my');
+  const [verb] = tokens;
+  const isVerb =
+    verb && verb.lower !== 'be' && getVerbReadings(verb.lower).some(({ form }) => form === 'base');
+  if (!isVerb || !rest.some(isNoun) || !isClear(rest, null)) return null;
+  if (tokens.length - rest.length > 1 && pronouns.length === 0) return null;
+  return joinTokens(tokens)
+    .replace(/^\w/, (letter) => letter.toLowerCase())
+    .replace(/\bme\b/g, pronouns[0] ?? '')
+    .replace(/\bmy\b/g, pronouns[1] ?? '');
+}
+
+/** Returns the character whom the speech tag or the speech names, or else the one who replies. */
+function findListener(
+  { event, speaker, quotation }: SpokenLine,
+  story: Story,
+): Character | undefined {
+  const { sentence } = event;
+  const named = story.mentions[sentence.index]?.find(
+    ({ character, end }) =>
+      character !== speaker &&
+      event.complement
+        .slice(0, 4)
+        .some((token) => token === sentence.tokens[end - 1] && isNoun(token)),
+  );
+  const addressed = story.characters.find(
+    ({ label, noun }) =>
+      noun === null &&
+      [`${label},`, `${label}!`].some((call) => quotation.text.slice(1).startsWith(call)),
+  );
+  const reply = story.events.find(
+    (other) =>
+      other.sentence.index === sentence.index + 1 &&
+      /^(?:reply|answer|say)$/.test(getVerb(other)?.lemma ?? ''),
+  );
+  return [named?.character, addressed, reply?.actor ?? undefined].find(
+    (other) => other && other !== speaker,
+  );
+}
+
+function selectOtherDeeds(
+  deed: string,
+  doer: Character,
+  { event }: SpokenLine,
+  story: Story,
+): string[] {
+  const usedStems = new Set([...getNearbyStems(event, story), ...getContentStems(deed)]);
+  const storyDeeds = listActions(story)
+    .filter(
+      (action) =>
+        isPlotVerb(action.event) &&
+        ![doer, event.actor].includes(action.event.actor) &&
+        action.event.verbs.length === 1 &&
+        Math.abs(action.event.sentence.index - event.sentence.index) >= MIN_SENTENCE_DISTANCE &&
+        !isNamedIn(doer, action.predicate) &&
+        !/\b(?:his|her|their)\b/.test(action.predicate),
+    )
+    .map(({ predicate }) => toInfinitive(predicate));
+  const stockDeeds = STOCK_DEEDS.filter(
+    (text) => [...getContentStems(text)].filter((stem) => story.stemCounts.has(stem)).length < 2,
+  );
+  const getLengthGap = (text: string): number =>
+    Math.floor(Math.abs(text.length - deed.length) / 12);
+  return [...storyDeeds.slice(0, 1), ...shuffleSeeded(stockDeeds, deed)]
+    .filter((text) => countShared(getContentStems(text), usedStems) === 0)
+    .sort((first, second) => getLengthGap(first) - getLengthGap(second))
+    .slice(0, DISTRACTOR_COUNT);
+}
+
+function askDeed(line: SpokenLine, story: Story): StoryQuestion[] {
+  const { text, speaker, event, source } = line;
+  const [wish, plan, request] = [WISH, PLAN, REQUEST].map((pattern) => pattern.exec(text)?.[1]);
+  const isRequest =
+    !wish && !plan && REQUEST_VERBS.has(request?.split(' ')[0]?.toLowerCase() ?? '');
+  const phrase = wish ?? plan ?? (isRequest ? request : undefined);
+  const deed = phrase && reportDeed(phrase, speaker);
+  const doer = isRequest ? findListener(line, story) : speaker;
+  if (!deed || !doer || (!isRequest && text.endsWith('?')) || (isRequest && isNamedIn(doer, deed)))
+    return [];
+  const recurringCount = [...getContentStems(deed)].filter(
+    (stem) => (story.stemCounts.get(stem) ?? 0) > 1,
+  ).length;
+  const opening = `what ${isPast(event) ? 'did' : 'does'} ${event.actorLabel}`;
+  const question = isRequest
+    ? `${opening} ${/please|\?$/i.test(text) ? 'ask' : 'tell'} ${doer.label} to do?`
+    : wish
+      ? `${opening} want to do?`
+      : `${opening} say ${getPronoun(speaker) ?? 'they'} ${isPast(event) ? 'would' : 'will'} do?`;
+  return [
+    {
+      question,
+      ...capitalizeOptions(deed, selectOtherDeeds(deed, doer, line, story)),
+      explanation: `The text gives ${event.actorLabel}’s own words: ${quoteLine(text)}`,
+      kind: 'detail',
+      source,
+      key: `speech:${text}`,
+      confidence: 0.72 + Math.min(recurringCount, 2) * 0.06 - (event.isActorCited ? 0 : 0.1),
+    },
+  ];
+}
+
+/** Asks what a character, in speech, wants to do, plans to do or asks another to do. */
+export function writeRequestQuestions(story: Story): StoryQuestion[] {
+  return story.isReport ? [] : listSpokenLines(story).flatMap((line) => askDeed(line, story));
+}
