@@ -13,8 +13,9 @@ import { writeStoryCandidates } from './stories/writeStoryCandidates';
 import { writeWordListCandidates } from './wordLists/writeWordListCandidates';
 
 const HIGH_CONFIDENCE = 0.85;
+const ERA_DATE = /\d ?(BCE?|CE)\b|\bAD ?\d/;
 const MIN_PRACTICE_COUNT = 3;
-const MIN_LESSON_FACT_COUNT = 4;
+const MIN_LESSON_FACT_COUNTS = { story: 4, other: 2 } as const;
 
 function writeProseCandidates(input: GenerationInput): Candidate[] {
   if (isForeignLanguage(input.pages)) return [];
@@ -24,8 +25,12 @@ function writeProseCandidates(input: GenerationInput): Candidate[] {
   const facts = expository.filter(
     ({ confidence }) => confidence >= (isStory ? HIGH_CONFIDENCE : MIN_CONFIDENCE),
   );
-  const isLesson = new Set(facts.map(({ factKey }) => factKey)).size >= MIN_LESSON_FACT_COUNT;
-  if (isLesson) return expository;
+  const isLesson =
+    new Set(facts.map(({ factKey }) => factKey)).size >=
+    MIN_LESSON_FACT_COUNTS[isStory ? 'story' : 'other'];
+  const isHistory =
+    !isStory && input.pages.some(({ blocks }) => blocks.some(({ text }) => ERA_DATE.test(text)));
+  if (isLesson || isHistory) return expository;
   return [...writeStoryCandidates(input), ...(isStory ? [] : expository)];
 }
 

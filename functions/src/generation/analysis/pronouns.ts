@@ -1,4 +1,4 @@
-import { getTermKey } from '../language/contentWords';
+import { containsKey, getTermKey } from '../language/contentWords';
 import { isPlural } from '../language/inflection';
 import { getMainVerb, isCopular, type ParsedClause } from '../language/parseClauses';
 import { findNounPhraseEnd, getHead, removeArticle } from '../language/phrases';
@@ -29,13 +29,26 @@ function isTopic({ subject, sentence }: Clause): boolean {
 }
 
 function findPeople({ tokens }: Sentence, names: readonly Name[]): Name[] {
+  const people = names.filter(({ kind }) => kind === 'person' || kind === 'god');
   return tokens.flatMap((token, index) => {
-    const isStart = token.tag === 'proper' && tokens[index - 1]?.tag !== 'proper';
-    const name = isStart
-      ? findName(joinTokens(tokens.slice(index, findNameEnd(tokens, index))), names)
-      : undefined;
-    return name?.kind === 'person' || name?.kind === 'god' ? [name] : [];
+    if (token.tag !== 'proper' || tokens[index - 1]?.tag === 'proper') return [];
+    const phrase = joinTokens(tokens.slice(index, findNameEnd(tokens, index)));
+    // A lone first name can also be a place, so it is matched against the full names.
+    return (
+      findName(phrase, people) ??
+      people.filter(({ text }) => containsKey(getTermKey(text), getTermKey(phrase)))
+    );
   });
+}
+
+/** Returns whether the clause has a "him" or "her" that cannot be its own subject. */
+function hasPersonalObject({ complement }: Clause): boolean {
+  return complement.some(
+    (token, index) =>
+      isWord(token, 'him') ||
+      (isWord(token, 'her') &&
+        (token.tag === 'pronoun' || complement[index + 1]?.tag === 'determiner')),
+  );
 }
 
 /** Returns the clause that last named the only person of the paragraph so far as its subject. */
@@ -52,7 +65,9 @@ function findOnlyPerson(clause: Clause, names: readonly Name[]): Clause | null {
         tag === 'noun' && !isMany && getSemanticClass(lemma) === 'person',
     ),
   );
-  return named && people.size === 1 && !hasUnnamedPerson ? named : null;
+  return named && people.size === 1 && !hasUnnamedPerson && !earlier.some(hasPersonalObject)
+    ? named
+    : null;
 }
 
 /** Returns whether `previous` mentions no person but its subject, and that one by name. */
@@ -63,13 +78,17 @@ function isAboutOnePerson(previous: Clause, names: readonly Name[]): boolean {
   const objects = isCopular(previous) ? [] : previous.complement;
   const hasOtherPerson = objects.some(
     (token) =>
-      (token.tag === 'pronoun' && isWord(token, 'him', 'her')) ||
-      (token.tag === 'noun' &&
-        !token.isPlural &&
-        getSemanticClass(token.lemma) === 'person' &&
-        !previous.isResolved),
+      token.tag === 'noun' &&
+      !token.isPlural &&
+      getSemanticClass(token.lemma) === 'person' &&
+      !previous.isResolved,
   );
-  return (person?.kind === 'person' || person?.kind === 'god') && !hasOtherName && !hasOtherPerson;
+  return (
+    (person?.kind === 'person' || person?.kind === 'god') &&
+    !hasOtherName &&
+    !hasOtherPerson &&
+    !hasPersonalObject(previous)
+  );
 }
 
 /** Returns whether "it" stands for nothing, as in "it is hard to see" and "it takes a year". */

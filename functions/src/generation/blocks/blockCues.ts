@@ -9,7 +9,7 @@ const TASK_VERBS = createWordSet(`answer arrange ask calculate choose circle cla
 
 /** Announces statements that may be false, shuffled or incomplete on purpose. */
 const UNRELIABLE_TEXT_CUE =
-  /\b(true\s*(or|\/|and|,)\s*false|t\s*\/\s*f|fact or (fiction|opinion|myth|bluff)|agree or disagree|(write|if it is|are|is) (true|false|incorrect)|(spot|find|correct|fix|underline) (the|all the|any|each|\w+) (mistakes?|errors?)|odd one out|unscramble|jumbled|mixed up|misconceptions?|myths? (or|about)|(right|correct) order|draw (a )?lines?)\b|^(\w+ ?\w*[:.] )?match(ing)?\b/i;
+  /\b(true\s*(or|\/|and|,)\s*false|t\s*\/\s*f|fact or (fiction|opinion|myth|bluff)|agree or disagree|(write|if it is|are|is) (true|false|incorrect)|(spot|find|correct|fix|underline) (the|all the|any|each|\w+) (mistakes?|errors?)|odd one out|unscramble|jumbled|mixed up|misconceptions?|myths? (or|about)|(right|correct) order|draw (a )?lines?)\b|^(\w{1,12}( \w{1,3})?[:.] )?match(ing)?\b/i;
 const EXERCISE_HEADING =
   /^(?:[\dA-Z][.)\d]* )?(activit(y|ies)|tasks?|exercises?|(\w+ ){0,2}questions|question \d|quiz|test|assessment|practi[cs]e|homework|worksheet|challenge|check your|self[- ]check|try (it|this)|your turn|multiple choice|investigation|experiment|method|procedure|materials needed|instructions|answer key|answers|what i (know|can do|have learned)|what['’]s more)\b/i;
 const ADMINISTRATION_HEADING =
@@ -20,8 +20,8 @@ const CAPTION =
   /^\[?((fig(ure|\.)?|table|diagram|map|image|plate) ?\d|(photo|illustration|image|picture|source|credit)( credit)?s?:)/i;
 const WORKED_EXAMPLE = /^(worked example|example \d|solution\b|sample problem)/i;
 const ANSWER_SPACE = /_{3,}|\.{5,}|…{2,}|[☐□]/;
-const PRINTED_OPTION = /^\(?[a-dA-D][.)]\s|\b[aA][.)] .+ [bB][.)] /;
-const CHOICE = /\p{L}{3,} ?\/ ?\p{L}{3,}/u;
+const PRINTED_OPTION = /^\(?[a-dA-D][.)]\s|\b[aA][.)] .{1,120} [bB][.)] /;
+const CHOICE = /\p{L}{3} ?\/ ?\p{L}{3}/u;
 const WRITTEN_ANSWER = /^(my )?(answer|ans|a)\s*[:=]/i;
 
 export function isTask(text: string): boolean {
@@ -78,8 +78,7 @@ export function hasAnswerSpace(text: string): boolean {
 /** Returns whether `text` is by its own form a question, a printed option or a written answer. */
 export function isExerciseItem(text: string): boolean {
   if (PRINTED_OPTION.test(text) || WRITTEN_ANSWER.test(text)) return true;
-  if (/\b(true|false|T|F)\W*$/.test(text) || /\b(True|False|TRUE|FALSE)\W*$/.test(text))
-    return true;
+  if (/\b(true|false|True|False|TRUE|FALSE|T|F)\W{0,5}$/.test(text)) return true;
   if (isNumbered(text)) return text.includes('?') || CHOICE.test(text) || hasAnswerSpace(text);
   return hasAnswerSpace(text) && text.split(/[.!] /).length < 3;
 }

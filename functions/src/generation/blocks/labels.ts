@@ -46,7 +46,14 @@ export function splitLabel(block: Block): Label | null {
   }
   if (!bold || block.table) return null;
   const boldText = block.text.slice(start, bold.end).replace(/\.$/, '');
-  const body = /^\.? (?=(\p{Lu}\p{Ll}*|an?|the) [\p{Ll}\d])/u.exec(block.text.slice(bold.end));
+  const rest = block.text.slice(bold.end);
+  const isUnpunctuated =
+    /^\p{Ll}/u.test(boldText) &&
+    !/[.!?:]$/.test(rest) &&
+    !/^ (is|are|was|were|and|or|of|in|which|that)\b/.test(rest);
+  const body = (
+    isUnpunctuated ? /^ (?=\p{L})/u : /^\.? (?=\p{Lu}\p{Ll}* [\p{Ll}\d]|(an?|the) [\p{L}\d])/u
+  ).exec(rest);
   if (!body || !isLabelText(boldText)) return null;
   return { text: boldText, bodyStart: bold.end + body[0].length, isBold };
 }

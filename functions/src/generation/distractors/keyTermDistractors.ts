@@ -5,7 +5,7 @@ import { isPlural, toPlural, toSingular } from '../language/inflection';
 import { CONTRAST_SETS } from '../lexicon/lexicon';
 import { memoize } from '../language/memoize';
 import type { KeyTerm, Knowledge } from '../terms/keyTerms';
-import { isMentioned } from '../terms/lexiconMatches';
+import { getLexiconEntries, isMentioned } from '../terms/lexiconMatches';
 import { getSemanticClass, isKindOf } from '../terms/semanticClass';
 import { toDistractor } from './lexiconDistractors';
 import type { Distractor } from './types';
@@ -67,19 +67,36 @@ export function findKeyTermDistractors(
   return keyTerms
     .slice(Math.max(0, ownIndex - MAX_TERM_DISTANCE), ownIndex + MAX_TERM_DISTANCE)
     .filter((other) => other !== own && other.wordClass === own.wordClass)
-    .filter((other) => isProper(other) === isProper(own) && isPerson(other) === isPerson(own))
+    .filter(
+      (other) =>
+        [own, other].every(
+          ({ text, passage }) =>
+            passage.role === 'glossary' &&
+            getSemanticClass(text) === null &&
+            getLexiconEntries(text).length === 0,
+        ) ||
+        (isProper(other) === isProper(own) && isPerson(other) === isPerson(own)),
+    )
     .filter((other) => getTermKey(other.text) !== own.genus && other.genus !== getTermKey(own.text))
     .filter(
       (other) =>
         !areRelated(own.text, other.text) &&
         !(isProper(own) && couldBeSameName(own.text.split(' ')[0] ?? '', other.text)),
     )
-    .filter((other) => !isProper(own) || getSimilarity(own, other) >= SAME_GENUS_SIMILARITY)
+    .filter(
+      (other) =>
+        !isProper(own) ||
+        other.passage.role === 'glossary' ||
+        getSimilarity(own, other) >= SAME_GENUS_SIMILARITY,
+    )
     .map((other) => {
       const singular = toSingular(other.text);
       const inflected = isPlural(answer) && other.isCountable ? toPlural(singular) : singular;
       const isFixed =
-        isProper(other) || other.wordClass !== 'noun' || isPlural(other.text) === isPlural(answer);
+        isProper(other) ||
+        getSemanticClass(singular.split(' ').at(-1) ?? '') === null ||
+        other.wordClass !== 'noun' ||
+        isPlural(other.text) === isPlural(answer);
       return {
         text: isFixed ? other.text : inflected,
         contrast: other.statement,

@@ -1,3 +1,5 @@
+import { CONTRAST_SETS } from '../lexicon/lexicon';
+import { getSemanticClass, isKindOf } from '../terms/semanticClass';
 import { countMentions } from '../analysis/mentions';
 import type { StudyText } from '../analysis/studyText';
 import { countShared, getContentStems } from '../language/contentWords';
@@ -106,4 +108,39 @@ export function toDistractor(
     contrast: writeGlossSentence({ set, member }, spelling),
     set,
   };
+}
+
+/** Returns terms from the other sets of the match's concept, to make a third option for a pair. */
+export function findNeighbourRivals(
+  answer: string,
+  match: LexiconMatch,
+  claim: string,
+  text: StudyText,
+): Distractor[] {
+  const knownStems = getContentStems(
+    `${claim} ${match.set.terms.map(({ term }) => term).join(' ')}`,
+  );
+  const headWord = match.member.term.includes(' ')
+    ? match.member.term.split(' ').at(-1)
+    : undefined;
+  const isAlike = ({ set, member }: LexiconEntry): boolean =>
+    set.category === match.set.category ||
+    (getSemanticClass(member.term) ?? '') === getSemanticClass(match.member.term);
+  if (match.suffix) return [];
+  return CONTRAST_SETS.filter(
+    (set) =>
+      set !== match.set && set.concept === match.set.concept && set.termType === match.set.termType,
+  )
+    .flatMap((set) => set.terms.map((member) => ({ set, member })))
+    .filter(({ member }) =>
+      match.set.terms.every(
+        ({ term }) => !isKindOf(member.term, term) && !isKindOf(term, member.term),
+      ),
+    )
+    .filter((entry) => isAlike(entry) && !(headWord && entry.member.term.endsWith(headWord)))
+    .filter(
+      ({ member }) =>
+        countShared(getContentStems(`${member.term} ${member.gloss}`), knownStems) <= 1,
+    )
+    .map((entry) => toDistractor(entry, answer, text));
 }

@@ -1,7 +1,7 @@
 import { getHead } from '../language/phrases';
 import { getGenus, isDistinctive } from '../facts/meanings';
 import type { Definition } from '../facts/types';
-import { getTermKey } from '../language/contentWords';
+import { containsKey, getTermKey } from '../language/contentWords';
 import { isPlural } from '../language/inflection';
 import { getSeededFraction } from '../language/seededRandom';
 import { joinTokens, type Token } from '../language/tokens';
@@ -56,7 +56,8 @@ function findStatedMeanings(
   const rivalKeys = options?.distractors.map((rival) => getTermKey(rival.text)) ?? [];
   const isRival = (other: Definition): boolean => rivalKeys.includes(getTermKey(other.term));
   const needsRival =
-    isName(definition) || (options?.match !== undefined && options.distractors.length > 1);
+    (isName(definition) && definition.passage.role !== 'glossary') ||
+    (options?.match !== undefined && options.distractors.length > 1);
   const getOrder = (other: Definition): number =>
     Math.abs(joinTokens(other.meaning).length - length) / MAX_MEANING_LENGTH +
     getSeededFraction(definition.term + other.term) / 4 -
@@ -78,6 +79,10 @@ function findStatedMeanings(
         other.evidence !== 'outline' ||
         (isDistinctive(other.meaning) &&
           getGenus(other.meaning)?.lemma !== getGenus(definition.meaning)?.lemma),
+    )
+    .filter((other) => (getKind(other) === 'person') === (getKind(definition) === 'person'))
+    .filter(
+      (other) => !containsKey(getTermKey(joinTokens(other.meaning)), getTermKey(definition.term)),
     )
     .filter((other) => !isConfusable(definition, other.term, other.meaning))
     .map((other) => ({ other, order: getOrder(other) }))

@@ -1,7 +1,8 @@
+import { getSemanticClass } from '../terms/semanticClass';
 import { findRelatedTerms } from './dictionaryDistractors';
 import { containsKey, getTermKey } from '../language/contentWords';
 import { findKeyTerm, type KeyTerm, type Knowledge } from '../terms/keyTerms';
-import { findLexiconMatches, type LexiconMatch } from '../terms/lexiconMatches';
+import { findLexiconMatches, getLexiconEntries, type LexiconMatch } from '../terms/lexiconMatches';
 import { couldBeSameName, findName, type Name } from '../terms/names';
 import { findWellKnownNames } from './everydayClasses';
 import {
@@ -10,7 +11,11 @@ import {
   SAME_GENUS_SIMILARITY,
   SAME_KIND_SIMILARITY,
 } from './keyTermDistractors';
-import { findLexiconDistractors, isSharedProperty } from './lexiconDistractors';
+import {
+  findLexiconDistractors,
+  findNeighbourRivals,
+  isSharedProperty,
+} from './lexiconDistractors';
 import type { Distractor, TermQuery } from './types';
 import { selectUsable } from './usableDistractors';
 
@@ -63,10 +68,10 @@ function findSiblings(term: string, { siblingGroups }: Knowledge): Distractor[] 
 }
 
 function withOwnContrast(distractor: Distractor, knowledge: Knowledge): Distractor {
-  const key = getTermKey(distractor.text);
-  const stated =
-    findKeyTerm(distractor.text, knowledge)?.statement ?? knowledge.statementsBySubject.get(key);
-  return { ...distractor, contrast: distractor.contrast ?? stated };
+  return {
+    ...distractor,
+    contrast: distractor.contrast ?? findKeyTerm(distractor.text, knowledge)?.statement,
+  };
 }
 
 function findSetRivals(
@@ -96,7 +101,12 @@ function findSimilarTerms(
 function listNameSources(name: Name, query: TermQuery, knowledge: Knowledge): DistractorSource[] {
   return [
     () => findOtherNames(name, query, knowledge),
-    () => findWellKnownNames(name.text, name.kind, knowledge.text),
+    () =>
+      findWellKnownNames(
+        name.text,
+        name.kind === 'mountain' && name.text.endsWith('s') ? 'mountain range' : name.kind,
+        knowledge.text,
+      ),
   ];
 }
 
@@ -113,7 +123,10 @@ function listTermSources(
     findListed,
     () => findSimilarTerms(own, term, SAME_GENUS_SIMILARITY, knowledge),
     () => findGenusDistractors(asAsked, claim, knowledge),
-    () => (isDefinition && isCommonNoun ? findRelatedTerms(asAsked, claim, knowledge.text) : []),
+    () =>
+      isDefinition && isCommonNoun && getLexiconEntries(term).length === 0
+        ? findRelatedTerms(asAsked, claim, knowledge.text)
+        : [],
   ];
 }
 
@@ -144,6 +157,8 @@ export function findTermOptions(query: TermQuery, knowledge: Knowledge): TermOpt
   (name ? listNameSources(name, query, knowledge) : listTermSources(own, query, knowledge)).forEach(
     addFrom,
   );
+  if (match && query.isDefinition && distractors.length === 1)
+    addFrom(() => findNeighbourRivals(term, match, claim, knowledge.text).slice(0, 1));
   const closeCount = distractors.length;
   if (own?.genus)
     addFrom(() =>
@@ -152,6 +167,13 @@ export function findTermOptions(query: TermQuery, knowledge: Knowledge): TermOpt
         match ? 1 : ENOUGH_DISTRACTORS + 1,
       ),
     );
+  // Between the entries of one glossary, or words that nobody knows, any other entry is a fair guess.
+  const isOpen =
+    own?.passage.role === 'glossary' ||
+    own?.passage.role === 'table' ||
+    getSemanticClass(term) === null;
+  if (own && query.isDefinition && isOpen)
+    addFrom(() => findSimilarTerms(own, term, 0, knowledge).slice(0, ENOUGH_DISTRACTORS + 1));
 
   if (distractors.length < ENOUGH_DISTRACTORS && !distractors[0]?.set) return null;
   return {

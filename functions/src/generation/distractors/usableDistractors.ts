@@ -1,3 +1,5 @@
+import { getGenus } from '../facts/meanings';
+import { tagWords } from '../language/tagWords';
 import type { Sentence } from '../analysis/sentences';
 import {
   containsKey,
@@ -26,14 +28,17 @@ function isClaimedOf(
   );
 }
 
-/** Returns the distractors of `pool` that are distinct, absent from the claim and not also true. */
+/** Returns the distractors of `pool` that are distinct and not also true; those that the claim names come last. */
 export function selectUsable(
   pool: readonly Distractor[],
   query: TermQuery,
   knowledge: Knowledge,
 ): Distractor[] {
   const termStems = getContentStems(query.term);
-  const claimKey = getTermKey(query.claim);
+  const genus =
+    query.isDefinition && pool.length > 0
+      ? getGenus(tagWords(query.claim, { isFragment: true }))?.lemma
+      : undefined;
   const claimStems = getContentStems(query.claim);
   const termKey = getTermKey(query.term);
   const similarSentences =
@@ -46,7 +51,7 @@ export function selectUsable(
     query.isDefinition === true &&
     knowledge.definitions.some(({ term }) => getTermKey(term) === key);
   const keys = pool.map(({ text }) => getTermKey(text));
-  return pool.filter(({ text }, index) => {
+  const usable = pool.filter(({ text }, index) => {
     const key = getTermKey(text);
     const isInClaim =
       countShared(getContentStems(text), claimStems) >= Math.max(1, getContentStems(text).size);
@@ -59,9 +64,11 @@ export function selectUsable(
     return (
       keys.indexOf(key) === index &&
       !isVariant &&
-      !containsKey(claimKey, key) &&
-      (query.isDefinition || !isInClaim) &&
+      (query.isDefinition ? key !== genus : !isInClaim) &&
       (isDefinedApart(key) || !isClaimedOf(key, termKey, similarSentences))
     );
   });
+  const isNamedInClaim = ({ text }: Distractor): number =>
+    Number(containsKey(getTermKey(query.claim), getTermKey(text)));
+  return usable.sort((first, second) => isNamedInClaim(first) - isNamedInClaim(second));
 }

@@ -1,10 +1,8 @@
-import type { StudyText } from '../analysis/studyText';
-import { isSelfContained } from '../language/selfContainment';
 import { findOpposite } from '../distractors/opposites';
 import { getMainVerb, isPastTense } from '../language/parseClauses';
-import { findTokenIndex, isWord, type Token } from '../language/tokens';
+import { findTokenIndex, isWord } from '../language/tokens';
 import { isNegated } from './statements';
-import type { Fact, Statement } from './types';
+import type { Statement } from './types';
 
 /** A statement that compares two things with "than", or says which way an amount changes. */
 export interface Comparison extends Statement {
@@ -50,31 +48,4 @@ function toComparison(statement: Statement): Comparison[] {
 
 export function findComparisons(statements: readonly Statement[]): Comparison[] {
   return statements.flatMap(toComparison);
-}
-
-/** A sentence of the form "The more …, the greater …". */
-export interface Correlation extends Fact {
-  tokens: Token[];
-  /** The index of the second comparative. */
-  wordIndex: number;
-  opposite: string;
-}
-
-export function findCorrelations({ sentences }: StudyText): Correlation[] {
-  return sentences.flatMap(({ tokens, text, passage, source, isStatement }) => {
-    const isComparative = (index: number): boolean =>
-      isWord(tokens[index - 1], 'the') && /er$|^more$|^less$/.test(tokens[index]?.lower ?? '');
-    const wordIndex = tokens.findIndex(
-      (_, index) => isWord(tokens[index - 2], ',') && isComparative(index),
-    );
-    const opposite = findOpposite(tokens, wordIndex);
-    const isCorrelation =
-      isStatement &&
-      isComparative(1) &&
-      findOpposite(tokens, 1) !== null &&
-      isSelfContained(tokens);
-    return isCorrelation && opposite
-      ? [{ tokens, wordIndex, opposite, passage, source, statement: text }]
-      : [];
-  });
 }

@@ -58,6 +58,8 @@ const TIMELINE_LABEL = new RegExp(String.raw`^${DATE}(?: ?[:|–—-] | (?=\p{Lu
 const BARE_DATE = new RegExp(`^${DATE}$`, 'u');
 const PERIOD_NOUN =
   /^(ages?|period|era|dynasty|wars?|revolution|kingdom|crusade|battle|rebellion)$/;
+const MIN_ANCIENT_DATE_COUNT = 3;
+const FIRST_MODERN_YEAR = 1950;
 const MAX_DATE_TOKEN_COUNT = 9;
 
 function toDate({ groups = {} }: RegExpExecArray): HistoricalDate {
@@ -113,7 +115,13 @@ function toEvent(statement: Statement): DatedEvent[] {
   const isDangling =
     (before.at(-1)?.tag === 'preposition' && before.length > 1) ||
     before.some((token) => isWord(token, 'until', 'since', 'before', 'after', 'following', 'from'));
-  return isDangling ? [] : [{ ...statement, date: found.date, clause: rest, entry: null }];
+  const isStranded =
+    !inLead &&
+    (isWord(before.at(-1), 'later', 'early', 'as') ||
+      clause.complement[found.end]?.verbForm === 'gerund');
+  return isDangling || isStranded
+    ? []
+    : [{ ...statement, date: found.date, clause: rest, entry: null }];
 }
 
 function readTimelineEntry(passage: Passage, text: StudyText): DatedEvent[] {
@@ -183,9 +191,13 @@ function findBracketedDates({ tokens, passage, source, isStatement }: Sentence):
 /** Returns the events that the material dates, in running text or on a timeline. */
 export function findDatedEvents(text: StudyText, statements: readonly Statement[]): DatedEvent[] {
   const entries = text.passages.flatMap((passage) => readTimelineEntry(passage, text));
+  const stated = [...statements.flatMap(toEvent), ...text.sentences.flatMap(findBracketedDates)];
+  // In a lesson on the ancient world, a modern year dates an excavation and not the history.
+  const isAncient =
+    text.sentences.filter((sentence) => /\d ?BC/.test(sentence.text)).length >=
+    MIN_ANCIENT_DATE_COUNT;
   return [
     ...(entries.length >= 2 ? entries : []),
-    ...statements.flatMap(toEvent),
-    ...text.sentences.flatMap(findBracketedDates),
+    ...stated.filter(({ date }) => !isAncient || date.year < FIRST_MODERN_YEAR),
   ];
 }

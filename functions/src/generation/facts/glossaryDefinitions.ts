@@ -23,10 +23,28 @@ import { getMeaningForm, type MeaningForm } from './meanings';
 import { type Entry, findEntries } from './glossaryEntries';
 import type { Definition } from './types';
 
+const MAX_FULL_MEANING_LENGTH = 110;
+const MIN_SHORTENED_LENGTH = 6;
+
 function guessWordClass(term: string, meaning: readonly Token[]): WordClass {
   if (meaning[0]?.tag === 'infinitive') return 'verb';
   const isAdjective = getFrequency(term, 'adjective') > getFrequency(term, 'noun');
   return isAdjective && !isWord(meaning[0], 'a', 'an', 'the') ? 'adjective' : 'noun';
+}
+
+/** Returns a long meaning without a final ", consisting of …" or ", with …". */
+function shortenMeaning(meaning: Token[]): Token[] {
+  const end = meaning.findIndex(
+    (token, index) =>
+      isWord(token, ',') &&
+      index >= MIN_SHORTENED_LENGTH &&
+      (meaning[index + 1]?.verbForm === 'gerund' ||
+        meaning[index + 1]?.verbForm === 'participle' ||
+        isWord(meaning[index + 1], 'with', 'such', 'which')),
+  );
+  return end > 0 && joinTokens(meaning).length > MAX_FULL_MEANING_LENGTH
+    ? meaning.slice(0, end)
+    : meaning;
 }
 
 function readMeaning(sentence: string, text: StudyText): Token[] {
@@ -45,7 +63,9 @@ function readMeaning(sentence: string, text: StudyText): Token[] {
     isWord(tokens[1], 'is', 'are', 'was', 'were', 'means');
   const hasPronounSubject =
     isWord(tokens[0], 'it', 'they', 'he', 'she', 'this', 'these') && tokens[1]?.isFinite;
-  return trimPunctuation(tokens.slice(isIntroduced ? 2 : hasPronounSubject ? 1 : 0, end));
+  return shortenMeaning(
+    trimPunctuation(tokens.slice(isIntroduced ? 2 : hasPronounSubject ? 1 : 0, end)),
+  );
 }
 
 /** Returns whether `meaning` describes something, as a bare value, name or list does not. */
@@ -97,7 +117,7 @@ function writeEntryStatement(term: string, meaning: string, form: MeaningForm): 
   return isMeaning ? `“${capitalize(term)}” means ${meaning}.` : `${capitalize(term)}: ${meaning}.`;
 }
 
-function toDefinition(entry: Entry, text: StudyText): Definition[] {
+function toDefinition(entry: Entry, text: StudyText, isCaseMeant: boolean): Definition[] {
   const { passage, body } = entry;
   const bodyText = passage.block.text.slice(body.start, body.end);
   const [sentence] = splitSentences(bodyText);
@@ -105,7 +125,7 @@ function toDefinition(entry: Entry, text: StudyText): Definition[] {
   const meaning = readMeaning(bodyText.slice(sentence.start, sentence.end), text);
   const [, article, headword = ''] =
     /^(?:(an?|the) )?(.*?)(?: \(.*\))?:?$/i.exec(entry.headword) ?? [];
-  const term = restoreCase(headword, text);
+  const term = isCaseMeant ? headword : restoreCase(headword, text);
   const wordClass = entry.wordClass ?? guessWordClass(term, meaning);
   const parsedForm = getEntryForm(term, meaning) ?? getFallbackForm(entry, meaning);
   const form =
@@ -144,5 +164,9 @@ function toDefinition(entry: Entry, text: StudyText): Definition[] {
 
 /** Returns the definitions that the layout marks: glossary lines, word tables and cards. */
 export function findGlossaryDefinitions(text: StudyText): Definition[] {
-  return findEntries(text).flatMap((entry) => toDefinition(entry, text));
+  const entries = findEntries(text);
+  // Where most headwords are in lower case, a capital marks a name.
+  const isCaseMeant =
+    entries.filter(({ headword }) => /^\p{Ll}/u.test(headword)).length * 2 > entries.length;
+  return entries.flatMap((entry) => toDefinition(entry, text, isCaseMeant));
 }

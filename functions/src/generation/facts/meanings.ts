@@ -9,7 +9,7 @@ export type MeaningForm = 'noun_phrase' | 'condition' | 'predicate' | 'gloss' | 
 const EMPTY_HEADS = createWordSet('type kind sort form piece one');
 const OPINION_WORDS = createWordSet(`important amazing interesting useful good bad great wonderful
   beautiful fascinating essential vital easy difficult unusual special fun incredible remarkable
-  popular key crucial example problem reason idea best better worse excellent favourite favorite bit lot`);
+  popular valuable key crucial example problem reason idea best better worse excellent favourite favorite bit lot`);
 
 /** Returns the form of `tokens` as the meaning of a term, or null if they are no single phrase. */
 export function getMeaningForm(tokens: readonly Token[]): MeaningForm | null {
@@ -23,7 +23,8 @@ export function getMeaningForm(tokens: readonly Token[]): MeaningForm | null {
     isWord(second, 'what', 'how');
   if (first.isFinite || (isThirdPerson && startsObject)) return 'predicate';
   if (findMainVerbIndex(tokens) < tokens.length && !hasContactClause(tokens)) return null;
-  const isPhrase = findNounPhraseEnd(tokens, 0) > 0 && first.tag !== 'verb';
+  const isPhrase =
+    findNounPhraseEnd(tokens, 0) > 0 && (first.tag !== 'verb' || second?.tag === 'proper');
   return isPhrase ? 'noun_phrase' : 'gloss';
 }
 
@@ -47,7 +48,7 @@ export function getGenus(tokens: readonly Token[]): Token | undefined {
 }
 
 export function isOpinion(tokens: readonly Token[]): boolean {
-  const phrase = tokens.slice(0, Math.max(2, findNounPhraseEnd(tokens, 0)));
+  const phrase = tokens.slice(0, Math.max(3, findNounPhraseEnd(tokens, 0)));
   return phrase.some(({ lower, tag }) => OPINION_WORDS.has(lower) && tag !== 'proper');
 }
 

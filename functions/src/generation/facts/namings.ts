@@ -106,14 +106,15 @@ function findBackReference(clause: Clause): Naming[] {
 
 /** Finds "Leaves have tiny holes called stomata". */
 function findEmbeddedName(clause: Clause): Naming[] {
-  const isTailName = isWord(clause.tail[0], 'called', 'known');
+  const tail = clause.tail.slice(/^which (they|we) call/.test(joinTokens(clause.tail)) ? 2 : 0);
+  const isTailName = isWord(tail[0], 'called', 'known');
   const apposition = isWord(clause.apposition[0], 'called', 'known') ? clause.apposition : [];
   const parts = [
     clause.subject,
     apposition,
     clause.verbGroup,
     clause.complement,
-    isTailName ? clause.tail : [],
+    isTailName ? tail : [],
   ];
   const tokens = removeQuotes(parts.flat()).map((token, index) =>
     index === 0 && isWord(token, 'another')

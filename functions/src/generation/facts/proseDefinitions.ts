@@ -24,7 +24,7 @@ import {
 import type { Definition } from './types';
 
 const DEFINING_VERB =
-  /^(means|refers? to|describes?(?= (the|an?|how) )|(is|are|can be) defined as|(is|are) (the|a) (name|word|term) (for|given to|used for|used to describe)|(occurs|happens|takes place)(?= when)) /;
+  /^(means|refers? to|describes?(?= (the|an?|how) )|(is|are|can be) defined as|(is|are) (the|a) (name|word|term) (for|given to|(usually |often )?used (for|to describe|to define))|(occurs|happens|takes place)(?= when)) /;
 
 function createDefinition(
   clause: Clause,
@@ -58,10 +58,17 @@ function createDefinition(
 }
 
 function findCalledDefinition(clause: Clause): Definition[] {
-  const term = readGivenName(clause);
-  const { subject, lead } = clause;
+  const { subject, lead, complement } = clause;
+  const isCalledThis =
+    isWord(subject[0], 'we') &&
+    getMainVerb(clause)?.lemma === 'call' &&
+    isWord(complement[0], 'this', 'it');
+  const term = isCalledThis ? readTerm(complement.slice(1)) : readGivenName(clause);
   if (term.length === 0) return [];
-  if (isWord(subject[0], 'it', 'this') && isWord(lead[0], 'when')) {
+  const isAboutLead =
+    isWord(subject[0], 'it', 'this', 'we') ||
+    (subject.length === 2 && isWord(subject[1], 'process', 'change'));
+  if (isAboutLead && isWord(lead[0], 'when')) {
     return createDefinition(clause, term, lead, 'naming');
   }
   return isDistinctive(subject) && !clause.isResolved && !isWord(subject[0], 'each', 'some')

@@ -157,12 +157,23 @@ function isAssertion(clause: Clause): boolean {
   const isInterrupted = clause.tail.some(
     (token, index) => isWord(token, ',') && clause.tail[index + 1]?.tag === 'infinitive',
   );
+  // "Ann Lee, celebrated painter" is a caption, though "celebrated" can be a verb.
+  const [object] = clause.complement;
+  const isTitle =
+    isPastTense(clause) &&
+    clause.verbGroup.length === 1 &&
+    object?.tag === 'noun' &&
+    !object.isPlural &&
+    getSemanticClass(object.lemma) === 'person' &&
+    !isNoun(clause.complement[1]) &&
+    !['be', 'become'].includes(getMainVerb(clause)?.lemma ?? '');
   const isIntroduction =
     clause.sentence.text.endsWith(':') ||
     (clause.complement.length === 0 && clause.tail.length > 0);
   return (
     getMainVerb(clause)?.tag === 'verb' &&
     !isIntroduction &&
+    !isTitle &&
     !isInterrupted &&
     !(isPastTense(clause) && tokens.some((token) => isWord(token, 'you'))) &&
     clause.lead.length <= MAX_LEAD_LENGTH &&

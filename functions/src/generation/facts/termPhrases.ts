@@ -42,8 +42,15 @@ export function readGivenName(clause: ParsedClause): Token[] {
   const words = removeQuotes(readAfterVerb(clause, NAMING_VERB) ?? []);
   const term = readTerm(words);
   const next = words[term.length];
+  // "The path of the Earth is called the orbit of the Earth".
+  const isOwnerRepeated =
+    isWord(next, 'of') &&
+    isWord(term[0], 'the') &&
+    term.at(-1)?.tag === 'noun' &&
+    clause.subject.some(({ lemma }) => lemma === words.at(-1)?.lemma);
   return !next ||
     isWord(next, 'or', 'because') ||
+    isOwnerRepeated ||
     (isWord(next, 'and') && words[term.length + 1]?.isFinite)
     ? term
     : [];

@@ -159,7 +159,7 @@ export const isPlural = memoize((phrase): boolean => {
 export function getIndefiniteArticle(phrase: string): 'a' | 'an' {
   if (/^(hour|hono|hones|heir|x-|8|11\b|18\b)/i.test(phrase)) return 'an';
   if (/^[AEFHILMNORSX][A-Z]{1,2}\b/.test(phrase)) return 'an';
-  if (/^(eu|uni|us[eu]|ut[ei]|ur[aei]|one\b|U[A-Z])/i.test(phrase)) return 'a';
+  if (/^(eu|uni|us[eu]|ut[ei]|ur[aei]|one\b)/i.test(phrase) || /^U[A-Z]/.test(phrase)) return 'a';
   return /^[aeiou]/i.test(phrase) ? 'an' : 'a';
 }
 

@@ -28,7 +28,10 @@ const CLAUSE_JOINERS = createWordSet('and but so while whereas yet');
 
 function removeBrackets(tokens: readonly Token[]): Token[] {
   let depth = 0;
-  return tokens.filter(({ text }) => {
+  return tokens.filter(({ text }, index) => {
+    // "(called a delta)" is kept without its brackets.
+    if (text === '(' && isWord(tokens[index + 1], 'called', 'known')) return false;
+    if (text === ')' && depth === 0) return false;
     if (text === '(' || text === '[') depth += 1;
     const isInside = depth > 0;
     if (text === ')' || text === ']') depth = Math.max(0, depth - 1);

@@ -1,3 +1,4 @@
+import type { TextRange } from '../../extraction/types';
 import {
   advanceState,
   getFinalCost,
@@ -7,7 +8,7 @@ import {
 } from './grammarState';
 import { toSingular } from './inflection';
 import { splitTokens, type Token } from './tokens';
-import { getNounSynset, getSenses } from './wordNet';
+import { getFrequency, getNounSynset, getSenses } from './wordNet';
 import {
   getWordReadings,
   isDictionaryWord,
@@ -67,6 +68,22 @@ function isProperWord(
   return !stem.includes('-');
 }
 
+/** Repairs "Amixture": tight kerning after a capital A often loses the space in a PDF. */
+function splitJoinedArticle(sentence: string, { start, end }: TextRange): TextRange[] {
+  const word = sentence.slice(start, end);
+  const isJoined =
+    start === 0 &&
+    /^A[b-df-hj-np-tv-z]\p{Ll}{2,}$/u.test(word) &&
+    !isDictionaryWord(word.toLowerCase()) &&
+    getFrequency(word.slice(1), 'noun') > 1;
+  return isJoined
+    ? [
+        { start, end: start + 1 },
+        { start: start + 1, end },
+      ]
+    : [{ start, end }];
+}
+
 function getProperReading(lower: string): WeightedReading {
   const isPossessive = /('s|s')$/.test(lower);
   const lemma = lower.replace(/'s?$/, '');
@@ -78,7 +95,7 @@ function getProperReading(lower: string): WeightedReading {
  * word's dictionary frequencies against agreement and the rule of one finite verb a clause.
  */
 export function tagWords(sentence: string, options: TagOptions = {}): Token[] {
-  const ranges = splitTokens(sentence);
+  const ranges = splitTokens(sentence).flatMap((range) => splitJoinedArticle(sentence, range));
   const texts = ranges.map(({ start, end }) => sentence.slice(start, end));
   const firstWordIndex = texts.findIndex((text) => /[\p{L}\d]/u.test(text));
   const words = texts.map((text, index) => {

@@ -20,9 +20,11 @@ export function writeCategoryDrafts(
     const options = findTermOptions({ term: name, claim: list, passage }, knowledge);
     if (!options || options.isLoose || (options.match && !options.match.set.isClassification))
       return [];
-    const distractors = options.distractors.filter(
-      ({ text }) => !members.some((member) => isKindOf(member.replace(/^(an?|the) /, ''), text)),
-    );
+    const distractors = options.distractors
+      .filter(({ set }) => set === options.match?.set)
+      .filter(
+        ({ text }) => !members.some((member) => isKindOf(member.replace(/^(an?|the) /, ''), text)),
+      );
     const verb = members.length > 1 || isPlural(list) ? 'are examples' : 'is an example';
     return {
       fact: category,
@@ -49,6 +51,7 @@ export function writeSequenceDrafts(sequences: readonly Sequence[]): Draft[] {
       distractors: steps
         .filter((_, index) => index !== answerIndex && index !== excludedIndex)
         .map((text) => ({ text })),
+      memoryAid: `So “${steps[answerIndex]}” is step ${answerIndex + 1} of ${steps.length}.`,
       factKey: `sequence:${name}:${answerIndex}`,
       form: 'sequence',
       confidence: 0.8,

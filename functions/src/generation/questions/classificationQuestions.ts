@@ -71,7 +71,7 @@ export function writeClassificationDrafts(
     const match = findLexiconMatches(answer, subject, passage, text, MIN_MATCH_SCORE).find(
       ({ set }) => set.isClassification,
     );
-    if (!match) return [];
+    if (!match || match.set.category === 'word class') return [];
     const sentenceKey = ` ${getTermKey(joinTokens([...clause.subject, ...clause.complement]))} `;
     const distractors = findLexiconDistractors(answer, match, '', text).filter(
       (rival) =>

@@ -1,14 +1,15 @@
-import { capitalize } from '../language/inflection';
-import { isSubjectPlural } from '../analysis/pronouns';
 import { replaceWord } from '../distractors/opposites';
-import type { Comparison, Correlation } from '../facts/comparisons';
+import { isPlural } from '../language/inflection';
+import { getLexiconEntries } from '../terms/lexiconMatches';
+import { isSubjectPlural } from '../analysis/pronouns';
+import type { Comparison } from '../facts/comparisons';
 import { getMainVerb, isCopular } from '../language/parseClauses';
 import { findExtendedPhraseEnd } from '../language/phrases';
 import { isWord, joinTokens } from '../language/tokens';
 import { type Draft, getFactKey } from './draft';
-import { BLANK, writeCompletion, writeInvertedQuestion, writeQuestion } from './wording';
+import { writeQuestion } from './wording';
 
-type Wording = Pick<Draft, 'stem' | 'answer' | 'distractors'>;
+type Wording = Pick<Draft, 'stem' | 'answer' | 'distractors' | 'memoryAid'>;
 
 function writeChange({ clause, opposite }: Comparison): Wording {
   const isMany = isSubjectPlural(clause);
@@ -20,6 +21,9 @@ function writeChange({ clause, opposite }: Comparison): Wording {
       `what happens to ${joinTokens([...clause.subject, ...clause.complement])}`,
     ),
     answer: `${pronoun} ${getMainVerb(clause)?.text}`,
+    memoryAid: /^(expand|contract)/.test(opposite)
+      ? 'To expand is to get bigger, and to contract is to get smaller.'
+      : 'To increase is to go up, and to decrease is to go down.',
     distractors: [{ text: `${pronoun} ${opposite}` }, { text: `${pronoun} ${unchanged} the same` }],
   };
 }
@@ -35,9 +39,14 @@ function writeContrast({ clause, wordIndex, opposite }: Comparison): Wording | n
         ({ tag, lower }) =>
           tag === 'pronoun' || lower === 'other' || lower === 'ones' || lower === 'any',
       );
+  const other = joinTokens(complement.slice(thanIndex + 1));
   const degree = complement.slice(wordIndex, thanIndex);
+  const isAboutPeople = subject.every(
+    ({ tag, lower }) => tag === 'proper' && getLexiconEntries(lower).length === 0,
+  );
   if (
     isPlain &&
+    !isAboutPeople &&
     isCopular(clause) &&
     wordIndex <= 1 &&
     degree.length <= 2 &&
@@ -49,27 +58,11 @@ function writeContrast({ clause, wordIndex, opposite }: Comparison): Wording | n
         `which is ${joinTokens(degree)}: ${[subject, complement.slice(thanIndex + 1)].map(joinTokens).sort().join(' or ')}`,
       ),
       answer: joinTokens(subject),
-      distractors: [
-        { text: joinTokens(complement.slice(thanIndex + 1)) },
-        { text: 'They are the same' },
-      ],
+      memoryAid: `Put the other way round, ${other} ${isPlural(other) ? 'are' : 'is'} ${replaceWord(degree, 0, opposite)}.`,
+      distractors: [{ text: other }, { text: 'They are the same' }],
     };
   }
-  const start = isWord(complement[wordIndex - 1], 'a', 'an') ? wordIndex - 1 : wordIndex;
-  const words = complement.slice(start, thanIndex);
-  if (
-    !isPlain ||
-    clause.verbGroup.at(-1)?.verbForm === 'gerund' ||
-    words.length > 4 ||
-    words.some(({ tag, lower }) => tag === 'preposition' || lower === 'away') ||
-    !writeInvertedQuestion('how', clause, [])
-  )
-    return null;
-  return {
-    stem: writeCompletion(clause, 'complement', start, thanIndex),
-    answer: joinTokens(words),
-    distractors: [{ text: replaceWord(words, wordIndex - start, opposite) }],
-  };
+  return null;
 }
 
 /** Returns questions that ask which of two things is greater, or which way an amount changes. */
@@ -88,22 +81,5 @@ export function writeComparisonDrafts(comparisons: readonly Comparison[]): Draft
           },
         ]
       : [];
-  });
-}
-
-/** Returns sentences of the form "The more …, the ____ …" to complete. */
-export function writeCorrelationDrafts(correlations: readonly Correlation[]): Draft[] {
-  return correlations.map((correlation) => {
-    const { tokens, wordIndex, opposite, statement } = correlation;
-    return {
-      fact: correlation,
-      stem: `Complete the sentence: ${capitalize(replaceWord(tokens, wordIndex, BLANK))}`,
-      answer: tokens[wordIndex]?.text ?? '',
-      distractors: [{ text: opposite }],
-      namesOptions: true,
-      factKey: `correlation:${statement}`,
-      form: 'comparison',
-      confidence: 0.8,
-    };
   });
 }

@@ -5,7 +5,7 @@ import { readTerm } from '../facts/termPhrases';
 import { isNegated } from '../facts/statements';
 import type { Statement } from '../facts/types';
 import { getContentStems, getTermKey } from '../language/contentWords';
-import { getPredicate } from '../language/parseClauses';
+import { getPredicate, isCopular } from '../language/parseClauses';
 import { removeArticle } from '../language/phrases';
 import { isNoun, isWord, joinTokens, type Token } from '../language/tokens';
 import type { Knowledge } from '../terms/keyTerms';
@@ -32,6 +32,25 @@ function findTermRanges(tokens: readonly Token[]): [start: number, end: number][
   });
 }
 
+/** Returns whether another statement's subject differs only in `words`: "the particles in gases". */
+function hasParallel(
+  { clause }: Statement,
+  words: readonly Token[],
+  statements: readonly Statement[],
+): boolean {
+  const frame = joinTokens(clause.subject.filter((token) => !words.includes(token)));
+  const subject = joinTokens(clause.subject);
+  const parallels = statements
+    .map((other) => joinTokens(other.clause.subject))
+    .filter((other) => other !== subject && other.startsWith(`${frame} `));
+  return (
+    words.at(-1) === clause.subject.at(-1) &&
+    new Set(parallels).size >= 2 &&
+    clause.tail.length === 0 &&
+    !clause.sentence.tokens.some((token) => isWord(token, 'also', 'but'))
+  );
+}
+
 /** Returns sentences to complete, for key terms that no wh-question can reach. */
 export function writeCompletionDrafts(
   statements: readonly Statement[],
@@ -51,7 +70,10 @@ export function writeCompletionDrafts(
         const words = clause[part].slice(start, end);
         const term = joinTokens(words);
         const claim = joinTokens(all.filter((token) => !words.includes(token)));
+        const isContrasted =
+          part === 'subject' && start > 1 && hasParallel(statement, words, statements);
         const isCandidate =
+          isContrasted ||
           isBold(words, clause.sentence) ||
           findLexiconMatches(term, claim, passage, knowledge.text).some(
             (match) => match.glossOverlapCount >= 2,
@@ -61,13 +83,20 @@ export function writeCompletionDrafts(
           return [];
         const overlapCount = options.match?.glossOverlapCount ?? 0;
         const isIntroduced = isBold(words, clause.sentence);
-        if (options.name || /^the /.test(options.answer) || overlapCount < (isIntroduced ? 1 : 2))
+        if (
+          options.name ||
+          /^the /.test(options.answer) ||
+          (overlapCount < (isIntroduced ? 1 : 2) && !(isContrasted && options.match))
+        )
           return [];
         return {
           ...options,
           fact: statement,
           stem: writeCompletion(clause, part, start, end),
-          factKey: isIntroduced ? `definition:${getTermKey(term)}` : getFactKey(statement),
+          factKey:
+            isIntroduced || (part === 'subject' && start <= 1 && isCopular(clause))
+              ? `definition:${getTermKey(term)}`
+              : getFactKey(statement),
           form: 'completion',
           confidence: overlapCount >= 2 ? 0.75 : 0.69,
           set: options.match?.set,

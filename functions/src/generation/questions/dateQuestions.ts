@@ -52,7 +52,13 @@ function writeDateStem({ clause, date, entry, name }: DatedEvent): string | null
 }
 
 function writeCenturyAid({ text, year, precision }: HistoricalDate): string | undefined {
-  if (precision === 'period') return undefined;
+  if (precision === 'period') {
+    const [first, last] = text.match(/\d+/g)?.map(Number) ?? [];
+    const isOneEra = new Set(text.match(/BC|CE|AD/g)).size <= 1 && !text.includes(',');
+    return first && last && isOneEra
+      ? `That is a span of about ${Math.abs(last - first)} years.`
+      : undefined;
+  }
   if (year < 0)
     return `Years before year 1 count backwards, so ${text} was about ${formatLargeNumber(Math.round((2000 - year) / 100) * 100)} years ago.`;
   const century = Math.ceil(year / 100);

@@ -43,7 +43,8 @@ function writeTermStem(
   if (form === 'condition') return `What is it called ${meaning}?`;
   if (form === 'predicate')
     return `${getQuestionWords(options, isPlural(term), meaning)} ${meaning}?`;
-  if (form === 'gloss') return wordStem;
+  if (form === 'gloss')
+    return meaning.startsWith('where ') ? `What do we call a place ${meaning}?` : wordStem;
   if (isPersonal(options)) return `Who ${getBeVerb(definition)} ${meaning}?`;
   if (evidence === 'description' || isName(definition))
     return `Which of these ${getBeVerb(definition)} ${meaning}?`;
@@ -92,6 +93,25 @@ function isPassingRemark(
   );
 }
 
+/** Returns whether the term or its description only makes sense beside the page, or fits rivals too. */
+function isUnanchored(
+  { term, meaning, evidence }: Definition,
+  options: TermOptions | null,
+): boolean {
+  if (/^(type|group|class|zone|stage) \w$/i.test(term)) return true;
+  if (evidence !== 'description' || !options) return false;
+  const isPlaced = meaning.some(({ text }) => /^[\p{Lu}\d]/u.test(text));
+  if (options.name?.kind === 'person') return !isPlaced;
+  const isIndefinite = isWord(meaning[0], 'a', 'an');
+  return (
+    isIndefinite &&
+    (options.name?.kind === 'people' ||
+      (options.match !== undefined &&
+        options.match.glossOverlapCount < 2 &&
+        getContentStems(joinTokens(meaning)).size < 5))
+  );
+}
+
 /** Returns, for each definition, a question that asks for the term and one that asks for the meaning. */
 export function writeDefinitionDrafts(knowledge: Knowledge): Draft[] {
   return knowledge.definitions.flatMap((definition) => {
@@ -101,7 +121,7 @@ export function writeDefinitionDrafts(knowledge: Knowledge): Draft[] {
       { term, claim: meaning, passage, isDefinition: true },
       knowledge,
     );
-    if (isPassingRemark(definition, options)) return [];
+    if (isPassingRemark(definition, options) || isUnanchored(definition, options)) return [];
     const shared = {
       fact: definition,
       factKey: `definition:${getTermKey(term)}`,
@@ -115,7 +135,7 @@ export function writeDefinitionDrafts(knowledge: Knowledge): Draft[] {
         ...options,
         stem: writeTermStem(definition, options, knowledge.text.schoolYear),
         form: isName(definition) ? 'name_from_identity' : 'term_from_meaning',
-        confidence: confidence - (options.isLoose ? 0.12 : 0),
+        confidence: confidence - (options.isLoose ? 0.15 : 0),
       });
     }
     const otherMeanings = findMeaningDistractors(definition, options, knowledge);

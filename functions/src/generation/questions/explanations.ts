@@ -1,10 +1,13 @@
 import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
 
+import { getSpelling, writeGlossSentence } from '../distractors/lexiconDistractors';
+import { removeArticle } from '../language/phrases';
+import { findLexiconMatches, getLexiconEntries } from '../terms/lexiconMatches';
 import type { Sentence } from '../analysis/sentences';
 import type { StudyText } from '../analysis/studyText';
 import type { Distractor } from '../distractors/types';
-import type { Fact } from '../facts/types';
-import { countShared } from '../language/contentWords';
+import type { Fact, Statement } from '../facts/types';
+import { countShared, getContentStems } from '../language/contentWords';
 import { capitalize } from '../language/inflection';
 import { removeAsides } from '../language/parseClauses';
 import { isSelfContained } from '../language/selfContainment';
@@ -12,58 +15,83 @@ import { isWord, joinTokens, trimPunctuation } from '../language/tokens';
 import { isSuitable } from '../selection/suitability';
 import type { Draft } from './draft';
 
-const MAX_CONTEXT_LENGTH = 200;
+const MAX_CONTEXT_LENGTH = 300;
+const MIN_ADDED_STEM_COUNT = 2;
 
 function writeSentence({ tokens }: Sentence): string {
   return `${capitalize(joinTokens(trimPunctuation(removeAsides(tokens))))}.`;
 }
 
-/** Returns the fact's whole sentence with the next one, if that goes on about the same thing. */
-function findContext({ passage, source }: Fact, { sentences }: StudyText): string | null {
+/** Returns the fact's whole sentence, alone and with each neighbour that is about the same thing. */
+function findContexts({ passage, source }: Fact, { sentences }: StudyText): string[] {
   const index = sentences.findIndex(
-    (other) =>
-      other.passage === passage &&
-      other.source.start === source.start &&
-      other.source.end === source.end,
+    (other) => other.passage === passage && other.source.end === source.end,
   );
-  const [sentence, next] = [sentences[index], sentences[index + 1]];
-  if (
-    !sentence ||
-    next?.passage !== passage ||
-    !next.isStatement ||
-    next.text.length > MAX_CONTEXT_LENGTH
-  )
-    return null;
-  const isLinked =
-    countShared(sentence.stems, next.stems) > 0 ||
-    isWord(next.tokens[0], 'it', 'they', 'he', 'she');
-  const isClear =
-    isSelfContained(sentence.tokens) &&
-    isSelfContained(next.tokens, sentence.tokens) &&
-    sentence.tokens[0]?.tag !== 'conjunction';
-  return isLinked && isClear ? `${writeSentence(sentence)} ${writeSentence(next)}` : null;
+  const [previous, sentence, next] = [sentences[index - 1], sentences[index], sentences[index + 1]];
+  const joinLinked = (first?: Sentence, second?: Sentence): string[] => {
+    if (!first?.isStatement || !second?.isStatement || first.passage !== second.passage) return [];
+    const isLinked =
+      countShared(first.stems, second.stems) > 0 ||
+      isWord(second.tokens[0], 'it', 'they', 'he', 'she');
+    const isClear = opensClearly(first) && isSelfContained(second.tokens, first.tokens);
+    return isLinked && isClear && first.text.length + second.text.length <= MAX_CONTEXT_LENGTH
+      ? [`${writeSentence(first)} ${writeSentence(second)}`]
+      : [];
+  };
+  return [
+    ...joinLinked(sentence, next),
+    ...(sentence && opensClearly(sentence) ? [writeSentence(sentence)] : []),
+    ...joinLinked(previous, sentence),
+  ];
+}
+
+function opensClearly({ tokens }: Sentence): boolean {
+  return (
+    isSelfContained(tokens) &&
+    tokens[0]?.tag !== 'conjunction' &&
+    !isWord(tokens[0], 'so', 'then', 'instead', 'meanwhile')
+  );
+}
+
+/** Returns the lexicon's gloss of `answer`, if the lexicon knows it in only one sense. */
+function findAnswerGloss(answer: string, text: StudyText): string | undefined {
+  const [entry, ...others] = getLexiconEntries(answer);
+  return entry && others.length === 0
+    ? writeGlossSentence(entry, getSpelling(entry.member, text))
+    : undefined;
+}
+
+/** Returns the lexicon's gloss of the statement's subject, if it has one. */
+function findSubjectGloss(fact: Fact | Statement, text: StudyText): string | undefined {
+  if (!('clause' in fact) || !fact.clause) return undefined;
+  const subject = joinTokens(removeArticle(fact.clause.subject));
+  const [match] = findLexiconMatches(subject, fact.statement, fact.passage, text);
+  return match && writeGlossSentence(match, getSpelling(match.member, text));
 }
 
 /**
  * Returns the fact followed by what the likeliest mistake really is. Where no distractor has a
- * meaning of its own, the material's next sentence or the draft's memory aid follows instead.
+ * meaning of its own, the material's context, a memory aid or a gloss follows instead. Returns null
+ * when nothing can be added, as a bare repetition of the answer helps no child.
  */
 export function writeExplanation(
-  { fact, memoryAid }: Draft,
+  { fact, answer, memoryAid }: Draft,
   distractors: readonly Distractor[],
   text: StudyText,
-): string {
+): string | null {
   const contrasts = distractors
     .flatMap(({ contrast }) => contrast ?? [])
     .filter((contrast) => isSuitable(contrast) && contrast !== fact.statement);
-  const explanations = [
-    ...contrasts.map((contrast) => `${fact.statement} ${contrast}`),
-    findContext(fact, text),
-    memoryAid && `${fact.statement} ${memoryAid}`,
-  ];
-  return (
-    explanations.find(
-      (explanation) => explanation && explanation.length <= QUESTION_LIMITS.maxExplanationLength,
-    ) ?? fact.statement
+  const additions = [
+    memoryAid,
+    findSubjectGloss(fact, text),
+    findAnswerGloss(answer, text),
+  ].flatMap((addition) => addition ?? []);
+  const follow = (sentence: string): string => `${fact.statement} ${sentence}`;
+  const minStemCount = getContentStems(fact.statement).size + MIN_ADDED_STEM_COUNT;
+  const contexts = findContexts(fact, text).filter(
+    (context) => getContentStems(context).size >= minStemCount,
   );
+  const explanations = [...contrasts.map(follow), ...contexts, ...additions.map(follow)];
+  return explanations.find(({ length }) => length <= QUESTION_LIMITS.maxExplanationLength) ?? null;
 }

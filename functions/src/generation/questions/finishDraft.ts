@@ -1,9 +1,10 @@
-import type { StudyText } from '../analysis/studyText';
-import { writeExplanation } from './explanations';
 import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
 
+import { countMentions } from '../analysis/mentions';
+import type { StudyText } from '../analysis/studyText';
+import { writeExplanation } from './explanations';
 import type { Distractor } from '../distractors/types';
-import { countShared, getContentStems } from '../language/contentWords';
+import { countShared, getContentStems, getTermKey } from '../language/contentWords';
 import { capitalize } from '../language/inflection';
 import { isSuitable } from '../selection/suitability';
 import type { Candidate } from '../types';
@@ -15,7 +16,8 @@ const MAX_PRIMARY_STEM_LENGTH = 170;
 const LAST_LOWER_PRIMARY_YEAR = 4;
 const MAX_LENGTH_RATIO = 1.3;
 const LENGTH_TOLERANCE = 12;
-const TWO_OPTION_PENALTY = 0.12;
+const MIN_DISTRACTOR_COUNT = 2;
+const TWO_OPTION_PENALTY = 0.2;
 
 /** Returns the best distractors, with a longer one swapped in if the answer would be the longest. */
 function chooseDistractors({ answer, distractors }: Draft): Distractor[] {
@@ -58,18 +60,28 @@ export function finishDraft(
       ? MAX_PRIMARY_STEM_LENGTH
       : MAX_STEM_LENGTH;
   const [concept, ...broaderConcepts] = concepts;
+  const explanation = writeExplanation(draft, distractors, text);
+  // Two options are enough only for the definition of a term that has just one opposite.
+  const isPair = draft.set?.terms.length === 2 && draft.factKey.startsWith('definition:');
+  const isAnswerTheTopic =
+    /^(the )?\p{Lu}\p{Ll}/u.test(draft.answer) &&
+    getTermKey(draft.answer) === getTermKey(concepts.at(-1) ?? '') &&
+    countMentions(draft.answer, text) > 2;
+  if (!explanation || isAnswerTheTopic || distractors.length < (isPair ? 1 : MIN_DISTRACTOR_COUNT))
+    return null;
   if (!concept || draft.stem.length > maxStemLength || givesAnswerAway(draft, distractors))
     return null;
   return {
     stem: capitalize(draft.stem),
     answer: capitalize(draft.answer),
     distractors: distractors.map((distractor) => capitalize(distractor.text)),
-    explanation: writeExplanation(draft, distractors, text),
+    explanation,
     concept,
     broaderConcepts,
     source: draft.fact.source,
     factKey: draft.factKey,
     form: draft.form,
-    confidence: draft.confidence - (distractors.length === 1 ? TWO_OPTION_PENALTY : 0),
+    confidence:
+      draft.confidence - (distractors.length < MIN_DISTRACTOR_COUNT ? TWO_OPTION_PENALTY : 0),
   };
 }

@@ -167,6 +167,7 @@ export function writeObjectDrafts(statements: readonly Statement[], knowledge: K
     const complement = getFirstComplement(clause);
     const main = [...clause.subject, ...clause.verbGroup];
     if (
+      isWord(clause.verbGroup[0], 'had') ||
       isNegated([...main, ...complement]) ||
       readGivenName(clause).length > 0 ||
       isWord(main[0], 'there')

@@ -1,3 +1,4 @@
+import { writeConversion } from './conversions';
 import { getFirstComplement } from '../analysis/derivedClauses';
 import {
   findQuantityDistractors,
@@ -129,6 +130,7 @@ export function writeQuantityDrafts(quantities: readonly Quantity[]): Draft[] {
       distractors: findQuantityDistractors(quantity),
       factKey: getFactKey(quantity),
       form: 'quantity',
+      memoryAid: writeConversion(value, unit),
       confidence: 0.77,
     };
   });

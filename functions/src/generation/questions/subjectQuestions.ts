@@ -1,3 +1,4 @@
+import { isSuitable } from '../selection/suitability';
 import { getSemanticClass } from '../terms/semanticClass';
 import { getFirstComplement } from '../analysis/derivedClauses';
 import { isSubjectPlural } from '../analysis/pronouns';
@@ -37,6 +38,9 @@ function getNameConfidence(
     ({ tag, text }, index) =>
       /^\d{3,4}s?$/.test(text) || (tag === 'proper' && claim[index - 1]?.tag !== 'proper'),
   ).length;
+  const isBackground = clause.verbGroup.length > 1 && isWord(clause.verbGroup[0], 'had');
+  const isAboutThought = claim.some((token) => isWord(token, 'what', 'how'));
+  if (isBackground || isAboutThought || !isSuitable(clause.sentence.passage.block.text)) return 0;
   const isUnique =
     hasSuperlative(claim) || detailCount >= (isPersonal(options) || !isPastTense(clause) ? 1 : 2);
   const isPlace = /^(city|country|continent|state)$/.test(options.name?.kind ?? '');
@@ -47,10 +51,7 @@ function getNameConfidence(
   if (isUnique && stemCount >= 3) return isPersonal(options) ? 0.78 : 0.74;
   if (isPersonal(options) && stemCount >= 3 && (options.match?.glossOverlapCount ?? 0) > 0)
     return 0.8;
-  return stemCount >= 5 &&
-    (isPersonal(options) || /^(act|treaty|battle)$/.test(options.name?.kind ?? ''))
-    ? 0.68
-    : 0;
+  return stemCount >= 5 && /^(act|treaty|battle)$/.test(options.name?.kind ?? '') ? 0.68 : 0;
 }
 
 /** Returns whether the statement is one of the first about its subject, which tend to set it apart. */
@@ -65,9 +66,11 @@ function isCharacteristic({ clause }: Statement, { text }: Knowledge): boolean {
   const isIncidental = clause.sentence.tokens.some((token) =>
     isWord(token, 'also', 'often', 'even', 'some', 'can', 'like'),
   );
+  const isPerfect = clause.verbGroup.length > 1 && clause.verbGroup[0]?.lemma === 'have';
   return (
     isEarly &&
     !isIncidental &&
+    !isPerfect &&
     !isPastTense(clause) &&
     !WIDELY_TRUE_VERBS.has(getMainVerb(clause)?.lemma ?? '')
   );
@@ -97,7 +100,10 @@ function getConfidence(
     isCopular(clause) && !hasSuperlative(claim) && stemCount < (overlapCount > 0 ? 3 : 5);
   if (isLooseDescription) return 0;
   // What is said of one material or chemical is too often true of another.
-  const isSubstance = getSemanticClass(answer) === 'substance' && !findKeyTerm(answer, knowledge);
+  const isSubstance =
+    getSemanticClass(answer) === 'substance' &&
+    !findKeyTerm(answer, knowledge) &&
+    !knowledge.siblingGroups.flat().includes(answer);
   const isKeyTerm = findKeyTerm(answer, knowledge) !== undefined;
   const isParticular =
     isWord(clause.subject[0], 'the') &&
@@ -123,6 +129,7 @@ function getConfidence(
   )
     return stemCount >= 3 ? 0.78 : 0.7;
   return stemCount >= 3 &&
+    !isSubstance &&
     isCharacteristic(statement, knowledge) &&
     !claim.some((token) => isWord(token, 'familiar', 'several', 'many', 'various', 'different'))
     ? 0.7

@@ -4,7 +4,7 @@ import { capitalize } from '../language/inflection';
 import { getFiniteVerb, type ParsedClause } from '../language/parseClauses';
 import { createWordSet, isWord, joinTokens, type Token } from '../language/tokens';
 
-export const BLANK = '____';
+const BLANK = '____';
 const QUALIFYING_ADVERBS = createWordSet(
   'only mainly mostly sometime around about just primarily largely',
 );

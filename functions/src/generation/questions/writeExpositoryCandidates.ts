@@ -1,3 +1,5 @@
+import { findAbbreviations } from '../facts/abbreviations';
+import { writeAbbreviationDrafts } from './abbreviationQuestions';
 import { findGlossedMentions } from '../facts/glossedMentions';
 import { writeGlossDrafts } from './glossQuestions';
 import { writeClassificationDrafts } from './classificationQuestions';
@@ -7,7 +9,7 @@ import { collectKnowledge } from '../terms/keyTerms';
 import { findAppositionDefinitions } from '../facts/appositions';
 import { findCategories } from '../facts/categories';
 import { findCauses } from '../facts/causes';
-import { findComparisons, findCorrelations } from '../facts/comparisons';
+import { findComparisons } from '../facts/comparisons';
 import { findDatedEvents } from '../facts/dates';
 import { findGlossaryDefinitions } from '../facts/glossaryDefinitions';
 import { findNamings } from '../facts/namings';
@@ -19,7 +21,7 @@ import { findTables } from '../facts/tables';
 import type { Candidate } from '../types';
 import { writeCategoryDrafts, writeSequenceDrafts } from './categoryQuestions';
 import { writeCauseDrafts } from './causeQuestions';
-import { writeComparisonDrafts, writeCorrelationDrafts } from './comparisonQuestions';
+import { writeComparisonDrafts } from './comparisonQuestions';
 import { writeDateDrafts } from './dateQuestions';
 import { writeDefinitionDrafts } from './definitionQuestions';
 import type { Draft } from './draft';
@@ -40,7 +42,7 @@ function writeDrafts(text: StudyText): Draft[] {
   const namings = findNamings(text);
   const explainedStatements = findStatements(text, definitions);
   const statements = explainedStatements.map(removeReasonLead);
-  const knowledge = collectKnowledge(text, definitions, namings, statements);
+  const knowledge = collectKnowledge(text, definitions, namings);
   return [
     ...writeDefinitionDrafts(knowledge),
     ...writeNamingDrafts(namings, knowledge),
@@ -53,7 +55,7 @@ function writeDrafts(text: StudyText): Draft[] {
     ...writeQuantityDrafts(findQuantities(statements)),
     ...writeCauseDrafts(findCauses(explainedStatements)),
     ...writeComparisonDrafts(findComparisons(statements)),
-    ...writeCorrelationDrafts(findCorrelations(text)),
+    ...writeAbbreviationDrafts(findAbbreviations(text)),
     ...writeCategoryDrafts(findCategories(text), knowledge),
     ...writeSequenceDrafts(findSequences(text)),
     ...writeTableDrafts(findTables(text), text),

@@ -3,11 +3,9 @@ import type { StudyText } from '../analysis/studyText';
 import type { Passage } from '../blocks/classifyBlocks';
 import type { WordClass } from '../blocks/labels';
 import { getGenus } from '../facts/meanings';
-import type { Definition, Naming, Statement } from '../facts/types';
+import type { Definition, Naming } from '../facts/types';
 import { getTermKey } from '../language/contentWords';
 import { isPlural } from '../language/inflection';
-import { joinTokens } from '../language/tokens';
-import { findName } from './names';
 
 /** A term that the material defines or names. */
 export interface KeyTerm {
@@ -27,11 +25,7 @@ export interface Knowledge {
   definitions: Definition[];
   keyTerms: KeyTerm[];
   siblingGroups: string[][];
-  /** A short statement about each subject, by its term key. */
-  statementsBySubject: ReadonlyMap<string, string>;
 }
-
-const MAX_CONTRAST_LENGTH = 150;
 
 function collectKeyTerms(
   definitions: readonly Definition[],
@@ -73,22 +67,11 @@ export function collectKnowledge(
   text: StudyText,
   definitions: Definition[],
   namings: readonly Naming[],
-  statements: readonly Statement[],
 ): Knowledge {
-  const entries = statements
-    .filter(
-      ({ statement, clause }) =>
-        statement.length <= MAX_CONTRAST_LENGTH && clause.complement.length >= 3,
-    )
-    .map(({ clause, statement }) => {
-      const subject = joinTokens(clause.subject);
-      return [getTermKey(findName(subject, text.names)?.text ?? subject), statement] as const;
-    });
   return {
     text,
     definitions,
     keyTerms: collectKeyTerms(definitions, namings),
     siblingGroups: findSiblingGroups(text),
-    statementsBySubject: new Map(entries.reverse()),
   };
 }

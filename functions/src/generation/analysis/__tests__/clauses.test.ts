@@ -32,6 +32,20 @@ describe('pronoun resolution', () => {
     );
   });
 
+  it('leaves "she" after a sentence that has another "her"', () => {
+    expect(listStatements('Queen Anne gave her a medal. She died in 1750.')).toContain(
+      'She died in 1750.',
+    );
+  });
+
+  it('counts a lone first name as a second person', () => {
+    const blocks = [
+      'People admired Florence Bell.',
+      'Sir John Hunt asked Florence to sail. She left in 1850.',
+    ];
+    expect(listStatements(...blocks)).toContain('She left in 1850.');
+  });
+
   it('leaves "they" when the previous sentence has two plural nouns', () => {
     expect(listStatements('Bees visit flowers. They contain nectar.')).toContain(
       'They contain nectar.',

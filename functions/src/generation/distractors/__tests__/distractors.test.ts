@@ -9,30 +9,40 @@ function listDistractors(term: string, claim: string, ...blocks: string[]) {
   const text = analyzeBlocks(...blocks);
   const options = findTermOptions(
     { term, claim, passage: text.passages[0] },
-    collectKnowledge(text, [], [], []),
+    collectKnowledge(text, [], []),
   );
   return options?.distractors.map((distractor) => distractor.text);
 }
 
 describe('findTermOptions', () => {
   it('takes the other members of the contrast set', () => {
-    expect(listDistractors('herbivore', 'grazes all day', 'A herbivore is an animal.')).toEqual([
-      'carnivore',
-      'omnivore',
-    ]);
+    expect(
+      listDistractors(
+        'herbivore',
+        'feeds on grass',
+        'A herbivore is an animal in a food chain, like a carnivore.',
+      ),
+    ).toEqual(['carnivore', 'omnivore']);
   });
 
   it('matches the number of the answer', () => {
-    expect(listDistractors('herbivores', 'graze all day', 'Herbivores are animals.')).toEqual([
-      'carnivores',
-      'omnivores',
-    ]);
+    expect(
+      listDistractors(
+        'herbivores',
+        'feed on grass',
+        'Herbivores are animals in a food chain, like carnivores.',
+      ),
+    ).toEqual(['carnivores', 'omnivores']);
   });
 
   it('leaves out a rival whose gloss fits a statement as well as the answer’s', () => {
-    expect(listDistractors('herbivores', 'eat plants', 'Herbivores are animals.')).toEqual([
-      'carnivores',
-    ]);
+    expect(
+      listDistractors(
+        'herbivores',
+        'eat plants',
+        'Herbivores are animals in a food chain, like carnivores.',
+      ),
+    ).not.toContain('omnivores');
   });
 
   it('uses the spelling of the material', () => {

@@ -45,6 +45,7 @@ describe('getIndefiniteArticle', () => {
     ['atom', 'an'],
     ['hour', 'an'],
     ['unit', 'a'],
+    ['umbrella', 'an'],
   ])('chooses by the first sound of "%s"', (word, article) => {
     expect(getIndefiniteArticle(word)).toBe(article);
   });

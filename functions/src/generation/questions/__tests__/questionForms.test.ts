@@ -44,8 +44,18 @@ describe('question forms', () => {
     ],
     [
       'a reason',
-      ['# Cork', 'Cork floats because it is lighter than water.'],
-      'Why does cork float? -> Because it is lighter than water',
+      [
+        '# Cork',
+        'Cork floats because it has a low density and small air pockets. Cork is cut from the bark of oak trees.',
+      ],
+      'Why does cork float? -> Because it has a low density and small air pockets',
+    ],
+    [
+      'an abbreviation',
+      [
+        'A phone finds its position with the global positioning system (GPS). GPS needs satellites.',
+      ],
+      'What does GPS stand for? -> Global positioning system',
     ],
     [
       'a comparison',
@@ -95,6 +105,22 @@ describe('question forms', () => {
     expect(
       listQuestions('1588: The Armada sails from Spain', '1603: Queen Elizabeth dies'),
     ).toContain('In which year did Queen Elizabeth die? -> 1603');
+  });
+
+  it('reads a glossary whose only separator is bold type', () => {
+    const entries = [
+      '**ger** a round felt tent of the steppe',
+      '**airag** a drink made from mare’s milk',
+      '**yam** a relay post for Mongol messengers',
+      '**deel** a long coat tied with a sash',
+    ];
+    expect(generateFrom('# The Mongols', '## Glossary', ...entries)).toHaveLength(4);
+  });
+
+  it('does not take a grid of words for a table of facts', () => {
+    expect(
+      writeCandidatesFrom('clam | trap | flag', 'drum | plum | snug', 'step | sled | fret'),
+    ).toEqual([]);
   });
 
   it('asks about terms that no contrast set holds', () => {
@@ -171,9 +197,10 @@ describe('questions that are not asked', () => {
       'a class that does not exclude the others',
       ['# Properties of metals', 'Metals are malleable.'],
     ],
+    ['an example sentence that compares two people', ['Jorge is taller than Steven.']],
     [
-      'a grid of words with no header',
-      ['clam | trap | flag', 'drum | plum | snug', 'step | sled | fret'],
+      'a choice between only two options',
+      ['# Cork', 'Cork floats because it is lighter than water.'],
     ],
     [
       'words inside a quotation',
