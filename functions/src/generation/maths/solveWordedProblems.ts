@@ -8,6 +8,9 @@ import type { Problem, SheetItem } from './types';
 const FIRST = `(?<a>[£$€]?${DECIMAL})`;
 const SECOND = `(?<b>[£$€]?${DECIMAL})`;
 
+const SIGNED_FIRST = `(?<a>[£$€−]?${DECIMAL})`;
+const SIGNED_SECOND = `(?<b>[£$€−]?${DECIMAL})`;
+
 function compileTemplates(
   templates: readonly (readonly [string, ...string[]])[],
 ): [RegExp, ...string[]][] {
@@ -16,16 +19,18 @@ function compileTemplates(
 
 /** A phrase, its calculation and its wording in the stem, with `A` and `B` for its numbers. */
 const PHRASES = compileTemplates([
-  [`(?:the )?(?:sum|total) of ${FIRST} and ${SECOND}`, 'A + B', 'the sum of A and B'],
+  [`(?:the )?total of ${FIRST} and ${SECOND}`, 'A + B', 'the total of A and B'],
   [`add ${FIRST} (?:and|to) ${SECOND}`, 'A + B', 'A + B'],
-  [`(?:the )?product of ${FIRST} and ${SECOND}`, 'A × B', 'the product of A and B'],
+  [`(?:the )?product of ${SIGNED_FIRST} and ${SIGNED_SECOND}`, 'A × B', 'the product of A and B'],
   [`multiply ${FIRST} (?:by|and) ${SECOND}`, 'A × B', 'A × B'],
   [`divide ${FIRST} by ${SECOND}`, 'A ÷ B', 'A ÷ B'],
+  [`(?:the )?sum of ${SIGNED_FIRST} and ${SIGNED_SECOND}`, 'A + B', 'the sum of A and B'],
+  [`${SIGNED_FIRST} added to ${SIGNED_SECOND}`, 'B + A', 'A added to B'],
   [`(?:subtract|take) ${FIRST} (?:away )?from ${SECOND}`, 'B − A', 'B − A'],
   [`(?:the )?difference between ${FIRST} and ${SECOND}`, 'A − B', 'the difference between A and B'],
   [`(?:the )?difference between ${FIRST} and ${SECOND}`, 'B − A', 'the difference between A and B'],
-  [`${FIRST} more than ${SECOND}`, 'B + A', 'A more than B'],
-  [`${FIRST} (?:less|fewer) than ${SECOND}`, 'B − A', 'A less than B'],
+  [`${FIRST} more than ${SIGNED_SECOND}`, 'B + A', 'A more than B'],
+  [`${FIRST} (?:less|fewer) than ${SIGNED_SECOND}`, 'B − A', 'A less than B'],
   [`(?:the )?quotient of ${FIRST} and ${SECOND}`, 'A ÷ B', 'A ÷ B'],
   [`(?:double|twice) ${FIRST}`, 'A + A', 'double A'],
   [`(?:half of|halve) ${FIRST}`, '1/2 of A', 'half of A'],
@@ -91,14 +96,16 @@ function solveTemplate(
   groups: Record<string, string>,
   schoolYear: number | null,
 ): Problem | null {
-  const expression = parseExpression(tokenize(fillTemplate(calculation, groups), 'units'));
+  const text = fillTemplate(calculation, groups).replace(/ (−[\d,.]+)/, ' ($1)');
+  const expression = parseExpression(tokenize(text, 'units'));
   const problem = expression && solveCalculation(expression, schoolYear);
-  return problem && !problem.answer.startsWith('−') ? problem : null;
+  const isSigned = Object.values(groups).some((value) => value?.startsWith('−'));
+  return problem && (isSigned || !problem.answer.startsWith('−')) ? problem : null;
 }
 
 /** Solves a calculation in words, such as "10 more than 45" or "Find the product of 6 and 7". */
 export function solvePhrase(
-  { text, instruction }: SheetItem,
+  { text, instruction, title }: SheetItem,
   schoolYear: number | null,
 ): Problem[] {
   const phrase = removeAnswer(text.replace(/^(?:what is|find|work out|calculate) /i, '')).replace(
@@ -109,7 +116,14 @@ export function solvePhrase(
     /^(?:double|halve)(?= (?:these|each|the))(?!.*\b(?:and|or) (?:double|halve))/i.exec(
       instruction,
     ) ?? [];
-  const fullPhrase = verb && /^\d/.test(phrase) ? `${verb} ${phrase}` : phrase;
+  // Under "Divide", "56/7" is a division and not a fraction.
+  const isDivision = /\bdivide\b/i.test(instruction) && !/fraction/i.test(instruction + title);
+  const fullPhrase =
+    verb && /^\d/.test(phrase)
+      ? `${verb} ${phrase}`
+      : phrase.replace(/^(\d+) ?\/ ?(\d+)$/, (text, a: string, b: string) =>
+          isDivision && Number(a) % Number(b) === 0 ? `divide ${a} by ${b}` : text,
+        );
   return PHRASES.flatMap(([pattern, calculation = '', wording = '']) => {
     const groups = pattern.exec(fullPhrase)?.groups;
     const problem = groups && solveTemplate(calculation, groups, schoolYear);

@@ -2,6 +2,7 @@ import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
 
 import type { Candidate, GenerationInput, SourceSpan } from '../types';
 import { solveAlgebraTasks } from './algebra/solveAlgebraTasks';
+import { readDecimalCommas, usesDecimalComma, writeDecimalCommas } from './decimalComma';
 import { solveFractionForms } from './numberTasks/solveFractionForms';
 import {
   solveAverages,
@@ -78,7 +79,8 @@ function hasScatteredFractions(items: readonly SheetItem[]): boolean {
 
 /** Gives "3 × 4" and "4 × 3" one key, since they test one fact. */
 function getFactKey({ stem }: Problem): string {
-  const [, left, operator, right] = /^What is ([\d,.]+) ([+×]) ([\d,.]+)\?$/.exec(stem) ?? [];
+  const [, left, operator, right] =
+    /^What is ([\d,./ ]+) ([+×]) ([\d,./ ]+?)(?: in its simplest form)?\?$/.exec(stem) ?? [];
   return `maths:${operator ? [left, right].sort().join(operator) : stem}`;
 }
 
@@ -95,7 +97,9 @@ function selectConcept(problem: Problem, problems: readonly Problem[]): string {
 
 /** Writes a question for each problem on a maths sheet that can be solved exactly. */
 export function writeMathsCandidates({ pages, schoolYear }: GenerationInput): Candidate[] {
-  const allItems = readSheetItems(pages);
+  const printedItems = readSheetItems(pages);
+  const hasCommas = usesDecimalComma(printedItems);
+  const allItems = hasCommas ? printedItems.flatMap(readDecimalCommas) : printedItems;
   if (hasScatteredFractions(allItems)) return [];
   const items = allItems.filter(({ text }) => /[\d²³]|\b[a-z] [+−×]|^[MDCLXVI]+\b/.test(text));
   const stride = Math.ceil(items.length / MAX_ITEM_COUNT);
@@ -104,7 +108,8 @@ export function writeMathsCandidates({ pages, schoolYear }: GenerationInput): Ca
     .filter((_, index) => index % stride === 0)
     .flatMap((item) => solveItem(item, schoolYear))) {
     const factKey = getFactKey(problem);
-    if (fitsEditor(problem) && !problemsByKey.has(factKey)) problemsByKey.set(factKey, problem);
+    if (fitsEditor(problem) && !problemsByKey.has(factKey))
+      problemsByKey.set(factKey, hasCommas ? writeDecimalCommas(problem) : problem);
   }
   const problems = [...problemsByKey.values()];
   const clearCount = problems.filter(({ isAmbiguous }) => !isAmbiguous).length;

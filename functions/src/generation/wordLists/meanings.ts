@@ -36,6 +36,7 @@ const SYNONYM_SETS = [
   'hot warm',
   'cold cool chilly',
   'town city',
+  'war battle fight',
   'evening night',
   'sea ocean',
   'man husband',

@@ -28,6 +28,7 @@ const MIN_FOREIGN_SHARE = 0.55;
 const MAX_WORD_COUNT = 8;
 const HEADER =
   /^(?:english|anglais|ingl[eé]s|englisch|inglese|saesneg|meaning|translation|definition)$/i;
+const STRESS_MARK = /(?<=\p{L})[´′ˈ](?=\p{L})/gu;
 const CROSS_REFERENCE = /^(?:see|cf|p\.p|pres|pret|pl|past|plural|dim|abbr)\b\.? /i;
 
 function isTranslation(foreign: string, english: string): boolean {
@@ -73,10 +74,13 @@ function createTranslation(pair: Pair, foreign: string, english: string): Transl
     senses.includes(',') === foreign.includes(',');
   const getFirst = (text: string): string =>
     (text.split(isSentence ? /;| \/ / : /[,;]| ?\/ ?/)[0] ?? '').trim();
-  const [term, meaning] = [getFirst(removeAsides(foreign)), getFirst(senses)];
+  const [term, meaning] = [
+    getFirst(removeAsides(foreign).replace(STRESS_MARK, '')),
+    getFirst(senses),
+  ];
   const isWellFormed = (text: string): boolean =>
     /^[¿¡]?\p{L}[\p{L}\p{M}'’ ,.…?!-]*$/u.test(text) &&
-    !/--|(?:^| )\p{Ll} \p{Ll} /u.test(text) &&
+    !/--|[?!] \p{Ll}|(?:^| )\p{Ll} \p{Ll} /u.test(text) &&
     splitWords(text).length <= MAX_WORD_COUNT;
   const isHeader =
     HEADER.test(meaning) &&
@@ -125,8 +129,10 @@ export function readTranslations(pairs: readonly Pair[]): Translation[] {
           : createTranslation(pair, right, left);
       // A foreign word that is also an English one, such as "chat", follows the rest of its list.
       const [foreign, english] = forward.length > backward.length ? [left, right] : [right, left];
+      // Without a grammar label, English words around a comma are wrapped prose.
       const isPlainEntry =
         isOneWay &&
+        (layout !== 'comma' || pair.label !== '') &&
         splitWords(foreign).length <= 2 &&
         splitWords(english.replace(/;.*/, '')).length <= 3 &&
         !/^\p{Lu}.*:/u.test(left);

@@ -1,7 +1,7 @@
 import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
 
 import { splitWords } from '../language/contentWords';
-import { capitalize } from '../language/inflection';
+import { capitalize, isPlural, toSingular } from '../language/inflection';
 import { getSenses } from '../language/wordNet';
 import type { Candidate } from '../types';
 import { findLanguageNames, identifyLanguage } from './identifyLanguage';
@@ -12,9 +12,16 @@ import { selectNeighbours } from './selectNeighbours';
 
 const MIN_CONCEPT_SIZE = 5;
 const MAX_ENTRY_COUNT = 120;
+/** WordNet's lexicographer file for people. */
+const PERSON_DOMAIN = 18;
 /** Without a language, a few unknown words are more likely a glossary of technical terms. */
 const MIN_UNIDENTIFIED_COUNT = 10;
-const CONFIDENCE = { firstDirection: 0.93, secondDirection: 0.8, giveawayPenalty: 0.15 };
+const CONFIDENCE = {
+  firstDirection: 0.93,
+  secondDirection: 0.8,
+  giveawayPenalty: 0.15,
+  mismatchPenalty: 0.35,
+};
 
 function getLetters(text: string): string {
   return (splitWords(text).at(-1) ?? '').normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
@@ -33,6 +40,7 @@ function getDistance(
   const getArticle = ({ meaning }: Translation): string =>
     /^(?:the|an?|to|my) /i.exec(meaning)?.[0].toLowerCase().replace('an', 'a') ?? '';
   const countWords = ({ term }: Translation): number => Math.min(3, term.split(' ').length);
+  const areNouns = entry.wordClass === 'noun' && other.wordClass === 'noun';
   const differences: [boolean, number][] = [
     [entry.wordClass !== other.wordClass, 8],
     [getArticle(entry) !== getArticle(other), 6],
@@ -40,7 +48,11 @@ function getDistance(
     [entry.meaning.endsWith('?') !== other.meaning.endsWith('?'), 3],
     [entry.heading !== other.heading, 3],
     [countWords(entry) !== countWords(other), 2],
-    [entry.meaning.endsWith('s') !== other.meaning.endsWith('s'), 1],
+    [areNouns && isPlural(entry.meaning) !== isPlural(other.meaning), 6],
+    [
+      areNouns && (domains.get(entry) === PERSON_DOMAIN) !== (domains.get(other) === PERSON_DOMAIN),
+      5,
+    ],
     [domains.get(entry) !== domains.get(other), 1],
   ];
   return differences.reduce((sum, [differs, weight]) => sum + (differs ? weight : 0), 0);
@@ -77,7 +89,7 @@ function writeBothDirections(
   language: string | null,
 ): Pick<Candidate, 'stem' | 'answer' | 'distractors' | 'explanation'>[] {
   const { term, meaning, wordClass } = entry;
-  const kind = wordClass === 'phrase' || term.split(' ').length > 2 ? 'phrase' : 'word';
+  const kind = term.split(' ').length > (wordClass === 'phrase' ? 1 : 2) ? 'phrase' : 'word';
   const contrasts = others.map((other) => `“${other.term}” means “${other.meaning}”`);
   const fact = `${language ? `In ${language}, ` : ''}“${term}” means “${meaning}”`;
   const explanation = [3, 2, 1]
@@ -118,7 +130,10 @@ export function writeTranslationCandidates(pairs: readonly Pair[], titles: strin
   ).length;
   if (!language && shortCount < Math.max(MIN_UNIDENTIFIED_COUNT, entries.length * 0.7)) return [];
   const domains = new Map(
-    entries.map((entry) => [entry, getSenses(getLetters(entry.meaning), 'noun')[0]?.fileNumber]),
+    entries.map((entry) => [
+      entry,
+      getSenses(toSingular(getLetters(entry.meaning)), 'noun')[0]?.fileNumber,
+    ]),
   );
 
   return entries.flatMap((entry, index) => {
@@ -139,11 +154,11 @@ export function writeTranslationCandidates(pairs: readonly Pair[], titles: strin
         ),
     );
     if (neighbours.length < 2) return [];
-    const isMismatched = neighbours.some((other) => getDistance(entry, other, domains) >= 6);
+    const isMismatched = neighbours.every((other) => getDistance(entry, other, domains) >= 6);
     const penalty =
       (isCognate(entry) ? CONFIDENCE.giveawayPenalty : 0) +
-      (isMismatched ? CONFIDENCE.giveawayPenalty : 0);
-    const key = entry.meaning.toLowerCase().replace(/^(?:the|an?) /, '');
+      (isMismatched ? CONFIDENCE.mismatchPenalty : 0);
+    const key = toSingular(entry.meaning.toLowerCase().replace(/^(?:the|an?) /, ''));
     return writeBothDirections(entry, neighbours, language).map((question, direction) => ({
       ...question,
       concept: selectConcept(entry, entries, language),

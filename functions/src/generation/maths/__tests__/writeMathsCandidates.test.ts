@@ -22,6 +22,8 @@ describe('a self-contained item', () => {
     ['£2.80 + £1.70 =', '£4.50'],
     ['6² + 2³', '44'],
     ['√144', '12'],
+    ['The sum of −16 and 7', '−9'],
+    ['4 more than −9', '−5'],
     ['□ − 16 = 9', '25'],
     ['8 +      = 15', '7'],
     ['2/3 = □/15', '10'],
@@ -151,6 +153,29 @@ describe('a sheet', () => {
 
   it('offers the result of subtracting the smaller digit from the larger', () => {
     expect(solveSheet(['72 − 38 ='])[0]?.distractors).toContain('46');
+  });
+
+  it('asks a product of fractions once, in either order', () => {
+    expect(listAnswers(['2/7 × 1/5', '1/5 × 2/7'])).toEqual(['2/35']);
+  });
+
+  it('reads a slash as a division under an instruction to divide', () => {
+    expect(solveSheet(['Divide.', '1. 42/6'])[0]?.stem).toBe('What is 42 ÷ 6?');
+  });
+
+  it('keeps the decimal comma of a sheet that uses one', () => {
+    const input = createInput(['a. 0,6 + 0,3', 'b. 1,25 + 0,9', 'c. 4 − 0,02 =', 'd. 1,500 + 2']);
+    const answers = writeMathsCandidates(input).map(({ answer }) => answer);
+    expect(answers).toEqual(['0,9', '2,15', '3,98']);
+  });
+
+  it('shows how a negated letter with a negative value becomes positive', () => {
+    const [candidate] = solveSheet(['Evaluate −n + 2 when n = −5']);
+    expect(candidate?.explanation).toContain('−(−5) = 5, then 5 + 2 = 7');
+  });
+
+  it('offers the result of dropping the sign of a substituted value', () => {
+    expect(solveSheet(['Evaluate −n + 2 when n = −5'])[0]?.distractors).toContain('−3');
   });
 
   it('shows the working', () => {

@@ -175,13 +175,18 @@ function substituteValues(expression: Expression, assignments: RegExpExecArray[]
   const given = [...values]
     .filter(([name]) => text.includes(name))
     .map(([name, value]) => `${name} = ${formatValue(value)}`);
+  const hasNegatives = [...values.values()].some((value) => value.lt(0));
+  const unsignedValues = new Map([...values].map(([name, value]) => [name, value.abs()]));
+  const signSlips = [evaluateExpression(expression, unsignedValues), result.neg()];
+  const misreadValues = listMisreadValues(expression, values);
   return {
     stem: `What is the value of ${text} when ${given.join(' and ')}?`,
     answer,
     distractors: selectDistractors(
       result,
-      listMisreadValues(expression, values),
+      hasNegatives ? [...signSlips, ...misreadValues] : misreadValues,
       isInteger(result) ? formatInteger : formatDecimal,
+      hasNegatives || result.lt(0),
     ),
     explanation: `Put each number in place of its letter: ${listSteps(expression, formatValue, values).join(', then ')}.`,
     concept: 'Substitution',

@@ -37,6 +37,8 @@ export function listSteps(
   if (!('operand' in node)) return [];
   const steps = listSteps(node.operand, format, values);
   const operand = formatPart(node.operand).replace(/^[\d ]+\/\d+$/, '($&)');
+  if (node.kind === 'negation' && operand.includes('−'))
+    steps.push(`−${operand} = ${format(result)}`);
   if (node.kind === 'power')
     steps.push(`${operand}${formatSuperscript(node.exponent)} = ${format(result)}`);
   if (node.kind === 'root')

@@ -1,6 +1,8 @@
 import Fraction from 'fraction.js';
 
 import { formatFraction, formatValue } from '../formatNumber';
+import type { NumberLiteral } from '../types';
+import { getFractionMethod } from './fractionMethods';
 import type { Method, Operation } from './types';
 
 const MAX_SMALL_RESULT = 50;
@@ -41,11 +43,19 @@ export function getSignedNumberMethod({ operator, left, right, result }: Operati
     left.notation === 'integer' &&
     right.notation === 'integer' &&
     result.abs().lte(MAX_SMALL_RESULT);
+  const removeSign = (literal: NumberLiteral): NumberLiteral => ({
+    ...literal,
+    value: literal.value.abs(),
+    text: literal.text.replace('−', ''),
+  });
+  const fractionWorking = usesFractions
+    ? `${getFractionMethod({ operator: operator === '÷' ? '÷' : '×', left: removeSign(left), right: removeSign(right), result: result.abs() }).working} `
+    : '';
   const wrongSize = usesFractions ? result.mul(2) : result.mul(10);
   return {
     working: result.equals(0)
       ? 'Zero lots of any number, or zero shared out, is zero.'
-      : `Without the signs, ${left.text.replace('−', '')} ${operator} ${rightText} = ${(usesFractions ? formatFraction : formatValue)(result.abs())}. ${rule}.`,
+      : `Without the signs, ${left.text.replace('−', '')} ${operator} ${rightText} = ${(usesFractions ? formatFraction : formatValue)(result.abs())}. ${fractionWorking}${rule}.`,
     mistakes: [result.neg(), ...(isTableFact ? [sum, sum.neg()] : [wrongSize, wrongSize.neg()])],
     concept: 'Multiplying and dividing negative numbers',
     topic: TOPIC,

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { createInput } from '../../segments/__tests__/createInput';
+import { MIN_CONFIDENCE } from '../../selection/selectCandidates';
 import { isRealWord } from '../dictionary';
 import { misspell } from '../misspell';
 import { writeWordListCandidates } from '../writeWordListCandidates';
@@ -103,6 +104,23 @@ describe('a foreign-language list', () => {
     const verbs = ['manger | to eat', 'boire | to drink', 'dormir | to sleep', 'nager | to swim'];
     const distractors = findCandidate([...frenchRows, ...verbs], '“manger”')?.distractors;
     expect(distractors?.toSorted()).toEqual(['to drink', 'to sleep', 'to swim']);
+  });
+
+  it('does not take English words around a comma for an entry', () => {
+    const blocks = [
+      '# Latin',
+      'aqua, water',
+      'silva, forest',
+      'nauta, sailor',
+      'porta, gate',
+      'walks, and',
+    ];
+    expect(JSON.stringify(writeCandidates(blocks))).not.toContain('walks');
+  });
+
+  it('ranks the only plural entry below the selection threshold', () => {
+    const candidate = findCandidate([...frenchRows, 'les canards | the ducks'], '“les canards”');
+    expect(candidate?.confidence).toBeLessThan(MIN_CONFIDENCE);
   });
 
   it('never offers a synonym', () => {

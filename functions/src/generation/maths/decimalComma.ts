@@ -1,0 +1,40 @@
+import type { Problem, SheetItem } from './types';
+
+const MIN_CALCULATION_COUNT = 3;
+const COMMA_CALCULATION = /(?<![\d,])\d+,\d\d? [+−×÷] \d|\d [+−×÷] \d+,\d\d?(?![\d,])/;
+const COMMA_DECIMAL = /(?<![\d,])(\d+),(\d+)(?!,?\d)/g;
+
+/** True for a sheet that writes "0,75" for three quarters, and never "0.75" in a calculation. */
+export function usesDecimalComma(items: readonly SheetItem[]): boolean {
+  return (
+    items.filter(({ text }) => COMMA_CALCULATION.test(text)).length >= MIN_CALCULATION_COUNT &&
+    !items.some(({ text }) => /\d\.\d+ [+−×÷]|[+−×÷] \d+\.\d/.test(text))
+  );
+}
+
+/**
+ * Rewrites the decimal commas of `item` as points. An item with three digits after a comma is
+ * dropped, because normalization gives "12 500" the same form.
+ */
+export function readDecimalCommas(item: SheetItem): SheetItem[] {
+  if (/(?<!\d)[1-9]\d{0,2},\d{3}(?!\d)/.test(item.text)) return [];
+  return [{ ...item, text: item.text.replace(COMMA_DECIMAL, '$1.$2') }];
+}
+
+function formatText(text: string): string {
+  return text
+    .replace(/(?<=\d),(?=\d{3})/g, ' ')
+    .replace(/(?<=\d)\.(?=\d)/g, ',')
+    .replaceAll('decimal point', 'decimal comma');
+}
+
+/** Returns `problem` with decimal commas, and spaces between thousands. */
+export function writeDecimalCommas<Solved extends Problem>(problem: Solved): Solved {
+  return {
+    ...problem,
+    stem: formatText(problem.stem),
+    answer: formatText(problem.answer),
+    distractors: problem.distractors.map(formatText),
+    explanation: formatText(problem.explanation),
+  };
+}
