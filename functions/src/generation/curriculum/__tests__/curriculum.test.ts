@@ -1,0 +1,104 @@
+import { getComparisonKey } from '@pagesprout/domain/text';
+import { describe, expect, it } from 'vitest';
+
+import { analyzeBlocks } from '../../__tests__/studyMaterial';
+import { curriculumTopicSchema } from '../curriculumSchema';
+import { CURRICULUM_TOPICS } from '../curriculumTopics';
+import { createSearchableText, findPhrase } from '../phraseSearch';
+import { findStatedFacts } from '../statedFacts';
+import { writeLessonCandidates } from '../writeLessonCandidates';
+
+const NECTAR_FACT = {
+  stem: 'What do bees collect from flowers?',
+  answer: 'Nectar',
+  distractors: ['Sap', 'Dew'],
+  explanation: 'Bees turn this sweet liquid into honey.',
+  evidence: ['nectar', 'bee|honeybee', 'collect|gather'],
+};
+const TOPICS = [{ concept: 'Bees', minSchoolYear: 2, contextWords: ['bee'], facts: [NECTAR_FACT] }];
+const INTRODUCTION = 'A bee is busy all summer. Each bee lives in a hive.';
+
+function findExcerpts(...blocks) {
+  const text = analyzeBlocks(...blocks);
+  return findStatedFacts(text, TOPICS).map(({ excerpt: { source } }) =>
+    text.passages[source.blockIndex].block.text.slice(source.start, source.end),
+  );
+}
+
+describe('findPhrase', () => {
+  it.each([
+    ['The leaves gave off gas.', 'give off'],
+    ['The leaves fell.', 'leaf'],
+    ['A CO-OPERATIVE farm', 'co operative'],
+    ['They built Tenochtitlán.', 'Tenochtitlan'],
+    ['It is 2,900 km thick.', '2900'],
+  ])('finds in "%s" the phrase "%s"', (text, phrase) => {
+    expect(findPhrase(createSearchableText(text), phrase)).toHaveLength(1);
+  });
+
+  it('does not match part of a word', () => {
+    expect(findPhrase(createSearchableText('A beetle'), 'bee')).toEqual([]);
+  });
+});
+
+describe('findStatedFacts', () => {
+  it('cites the sentence that states the fact', () => {
+    const sentence = 'Bees gather nectar from flowers.';
+
+    expect(findExcerpts(`${INTRODUCTION} ${sentence}`)).toEqual([sentence]);
+  });
+
+  it('cites two sentences when the second refers back to the first', () => {
+    const sentences = 'Bees visit many flowers. They collect nectar there.';
+
+    expect(findExcerpts(INTRODUCTION, sentences)).toEqual([sentences]);
+  });
+
+  it('ignores evidence that is spread over unconnected sentences', () => {
+    expect(findExcerpts(`${INTRODUCTION} Flowers make nectar. Children collect shells.`)).toEqual(
+      [],
+    );
+  });
+
+  it('ignores a true-or-false item', () => {
+    const exercise = ['Are these true or false?', '1. Bees collect nectar from flowers.'];
+
+    expect(findExcerpts(INTRODUCTION, ...exercise)).toEqual([]);
+  });
+
+  it('ignores a topic that the material mentions once', () => {
+    expect(findExcerpts('Bees gather nectar from flowers.')).toEqual([]);
+  });
+});
+
+it('writes no second question about a stated fact', () => {
+  const text = analyzeBlocks(
+    INTRODUCTION,
+    '**Nectar** is a sweet liquid that bees collect from flowers.',
+    '**Pollen** is a fine powder that flowers make.',
+    '**Wax** is a soft solid that forms the honeycomb.',
+  );
+
+  const stems = writeLessonCandidates(text, TOPICS)
+    .filter(({ source }) => source.blockIndex === 1)
+    .map(({ stem }) => stem);
+
+  expect(stems).toEqual([NECTAR_FACT.stem]);
+});
+
+describe('the curriculum data', () => {
+  const facts = CURRICULUM_TOPICS.flatMap((topic) => topic.facts);
+
+  it('matches its schema', () => {
+    expect(curriculumTopicSchema.array().safeParse(CURRICULUM_TOPICS).error).toBeUndefined();
+  });
+
+  it('repeats no option within a question', () => {
+    const invalidFacts = facts.filter(({ answer, distractors }) => {
+      const keys = [answer, ...distractors].map(getComparisonKey);
+      return new Set(keys).size < keys.length;
+    });
+
+    expect(invalidFacts).toEqual([]);
+  });
+});

@@ -1,0 +1,67 @@
+import type { StudyText } from '../analysis/studyText';
+import { countShared, getContentStems } from '../language/contentWords';
+import type { CurriculumFact, CurriculumTopic } from './curriculumSchema';
+import { CURRICULUM_TOPICS } from './curriculumTopics';
+import { containsEvidence, statesEvidence } from './evidence';
+import { type Excerpt, listExcerpts } from './excerpts';
+import { createSearchableText, findPhrase, type SearchableText } from './phraseSearch';
+
+const MIN_SUPPORT = 0.4;
+/** The support that a fact needs when the material states no other fact of its topic. */
+const MIN_LONE_SUPPORT = 0.65;
+const MIN_CONTEXT_OCCURRENCE_COUNT = 2;
+/** Of two excerpts with equal support, the shorter is cited. */
+const WORD_COST = 0.004;
+
+export interface StatedFact {
+  topic: CurriculumTopic;
+  fact: CurriculumFact;
+  excerpt: Excerpt;
+  /** The share, from 0 to 1, of the question's and answer's content words that the excerpt has. */
+  support: number;
+}
+
+function findBestStatement(
+  topic: CurriculumTopic,
+  fact: CurriculumFact,
+  excerpts: readonly Excerpt[],
+): StatedFact | undefined {
+  const stems = getContentStems(`${fact.stem} ${fact.answer}`);
+  const getRank = ({ support, excerpt }: StatedFact): number =>
+    support - WORD_COST * excerpt.text.wordCount;
+  return excerpts
+    .filter(({ text }) => statesEvidence(text, fact.evidence))
+    .map((excerpt) => ({
+      topic,
+      fact,
+      excerpt,
+      support: countShared(stems, excerpt.stems) / stems.size,
+    }))
+    .filter(({ support }) => support >= MIN_SUPPORT)
+    .sort((left, right) => getRank(right) - getRank(left))[0];
+}
+
+function findTopicFacts(
+  topic: CurriculumTopic,
+  material: SearchableText,
+  excerpts: readonly Excerpt[],
+): StatedFact[] {
+  const contextOccurrences = topic.contextWords.flatMap((word) => findPhrase(material, word));
+  if (contextOccurrences.length < MIN_CONTEXT_OCCURRENCE_COUNT) return [];
+  const statedFacts = topic.facts
+    .filter(({ evidence }) => containsEvidence(material, evidence))
+    .flatMap((fact) => findBestStatement(topic, fact, excerpts) ?? []);
+  return statedFacts.filter(({ support }) => statedFacts.length > 1 || support >= MIN_LONE_SUPPORT);
+}
+
+/** Returns each curriculum fact that the material itself states, best supported first. */
+export function findStatedFacts(
+  text: StudyText,
+  topics: readonly CurriculumTopic[] = CURRICULUM_TOPICS,
+): StatedFact[] {
+  const material = createSearchableText(text.passages.map(({ block }) => block.text).join('\n'));
+  const excerpts = listExcerpts(text);
+  return topics
+    .flatMap((topic) => findTopicFacts(topic, material, excerpts))
+    .sort((left, right) => right.support - left.support);
+}

@@ -1,0 +1,84 @@
+import type { StudyText } from '../analysis/studyText';
+import { countShared, getContentStems } from '../language/contentWords';
+import { findMostFrequent } from '../questions/topics';
+import { writeExpositoryCandidates } from '../questions/writeExpositoryCandidates';
+import type { Candidate, SourceSpan } from '../types';
+import type { CurriculumTopic } from './curriculumSchema';
+import { containsEvidence } from './evidence';
+import { createSearchableText } from './phraseSearch';
+import { findStatedFacts, type StatedFact } from './statedFacts';
+
+const BASE_CONFIDENCE = 0.85;
+const SUPPORT_CONFIDENCE = 0.15;
+
+function toCandidate(
+  { topic, fact, excerpt, support }: StatedFact,
+  mainConcept: string,
+): Candidate {
+  const { stem, answer, distractors, explanation } = fact;
+  const isMainTopic = countShared(getContentStems(topic.concept), getContentStems(mainConcept)) > 0;
+  return {
+    stem,
+    answer,
+    distractors,
+    explanation,
+    concept: isMainTopic ? mainConcept : topic.concept,
+    broaderConcepts: isMainTopic ? [] : [mainConcept],
+    source: excerpt.source,
+    factKey: `curriculum:${stem}`,
+    confidence: BASE_CONFIDENCE + SUPPORT_CONFIDENCE * support,
+    form: 'curriculum',
+  };
+}
+
+function isOverlapping(first: SourceSpan, second: SourceSpan): boolean {
+  const isSameBlock =
+    first.pageNumber === second.pageNumber && first.blockIndex === second.blockIndex;
+  return isSameBlock && first.start < second.end && second.start < first.end;
+}
+
+/** Returns whether `question` states one of `facts`, or has its answer and cites the same text. */
+function repeatsFact(
+  question: Pick<Candidate, 'stem' | 'answer' | 'source'>,
+  facts: readonly StatedFact[],
+): boolean {
+  const wording = createSearchableText(`${question.stem} ${question.answer}`);
+  const answer = createSearchableText(question.answer);
+  return facts.some(
+    ({ fact: { evidence }, excerpt }) =>
+      containsEvidence(wording, evidence) ||
+      (isOverlapping(question.source, excerpt.source) &&
+        containsEvidence(answer, evidence.slice(0, 1))),
+  );
+}
+
+/** Two topics can hold the same fact in different words. */
+function removeRepeatedFacts(statedFacts: readonly StatedFact[]): StatedFact[] {
+  const distinctFacts: StatedFact[] = [];
+  for (const statedFact of statedFacts) {
+    const question = { ...statedFact.fact, source: statedFact.excerpt.source };
+    const otherTopicFacts = distinctFacts.filter(({ topic }) => topic !== statedFact.topic);
+    if (!repeatsFact(question, otherTopicFacts)) distinctFacts.push(statedFact);
+  }
+  return distinctFacts;
+}
+
+/**
+ * Returns the question of each curriculum fact that the material states, and the questions written
+ * from its own sentences about anything else.
+ */
+export function writeLessonCandidates(
+  text: StudyText,
+  topics?: readonly CurriculumTopic[],
+): Candidate[] {
+  const expository = writeExpositoryCandidates(text);
+  const facts = removeRepeatedFacts(findStatedFacts(text, topics));
+  const mainConcept =
+    findMostFrequent(expository.map((item) => item.broaderConcepts?.at(-1) ?? item.concept)) ??
+    findMostFrequent(facts.map(({ topic }) => topic.concept));
+  if (mainConcept === undefined) return [];
+  return [
+    ...facts.map((fact) => toCandidate(fact, mainConcept)),
+    ...expository.filter((candidate) => !repeatsFact(candidate, facts)),
+  ];
+}
