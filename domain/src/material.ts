@@ -1,3 +1,4 @@
+import type { Bounds } from './bounds';
 import { MATERIAL_LIMITS } from './limits';
 import type { FailCode } from './materialFailure';
 import { type ChildKey, getChildCollectionPath } from './paths';
@@ -45,6 +46,12 @@ export interface Material {
   createdAt: Date;
 }
 
+export interface LocatedSentence {
+  text: string;
+  /** One rectangle for each printed line. */
+  bounds: Bounds[];
+}
+
 /** A document of a material's `pages` collection, whose id is its `pageNumber`. */
 export interface MaterialPage {
   id: string;
@@ -52,7 +59,7 @@ export interface MaterialPage {
   /** In reading order, one block a line. */
   text: string;
   /** Present when a generated question cites the page. */
-  image: { fileRef: string; width: number; height: number } | null;
+  image: { fileRef: string; width: number; height: number; sentences: LocatedSentence[] } | null;
 }
 
 export interface MaterialKey extends ChildKey {

@@ -7,11 +7,16 @@ export function readOptionalEntity<Entity>(snapshot: DocumentSnapshot): Entity |
   return fields ? toEntity<Entity>(snapshot.id, fields) : null;
 }
 
+/** Throws a `not_found` AppError when the document of `snapshot` does not exist. */
+export function assertExists(snapshot: DocumentSnapshot): void {
+  if (snapshot.exists) return;
+  throw new AppError('not_found', `Document ${snapshot.ref.path} does not exist`);
+}
+
 /** Returns the entity in `snapshot`. Throws a `not_found` AppError when it does not exist. */
 export function readEntity<Entity>(snapshot: DocumentSnapshot): Entity {
-  const entity = readOptionalEntity<Entity>(snapshot);
-  if (!entity) throw new AppError('not_found', `Document ${snapshot.ref.path} does not exist`);
-  return entity;
+  assertExists(snapshot);
+  return readOptionalEntity<Entity>(snapshot) as Entity;
 }
 
 export function readEntities<Entity>(snapshot: QuerySnapshot): Entity[] {

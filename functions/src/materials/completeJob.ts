@@ -45,7 +45,9 @@ function createPageFields(
   return {
     pageNumber,
     text: text.slice(0, MAX_PAGE_TEXT_LENGTH),
-    image: image ? { fileRef, width: image.width, height: image.height } : null,
+    image: image
+      ? { fileRef, width: image.width, height: image.height, sentences: image.sentences }
+      : null,
   };
 }
 

@@ -3,8 +3,19 @@ import { getPageText } from '../extraction/pageText';
 import type { ExtractedPage } from '../extraction/types';
 import { generateQuestions } from '../generation/generateQuestions';
 import type { GeneratedQuestion } from '../generation/types';
+import { locateSentences } from './locateSentences';
 import { getSourceBounds } from './sourceBounds';
-import type { PipelineInput, PipelineProgress, PipelineQuestion, PipelineResult } from './types';
+import type {
+  PipelineInput,
+  PipelinePage,
+  PipelineProgress,
+  PipelineQuestion,
+  PipelineResult,
+} from './types';
+
+function toTextPage(page: ExtractedPage): PipelinePage {
+  return { pageNumber: page.pageNumber, text: getPageText(page) };
+}
 
 function locateQuestion(
   { source, ...question }: GeneratedQuestion,
@@ -26,10 +37,7 @@ export async function runPipeline(
     onProgress?.({ stage: 'reading', completedPageCount }),
   );
   const { unreadablePageNumbers } = extraction;
-  const pages = extraction.pages.map((page) => ({
-    pageNumber: page.pageNumber,
-    text: getPageText(page),
-  }));
+  const pages = extraction.pages.map(toTextPage);
 
   const hasText = pages.some((page) => page.text !== '');
   const usedOcr = extraction.pages.some((page) => page.source === 'ocr');
@@ -52,11 +60,12 @@ export async function runPipeline(
   );
   const citedPageNumbers = new Set(questions.map((question) => question.sourcePage));
   const pagesWithImages = await Promise.all(
-    pages.map(async (page) =>
-      citedPageNumbers.has(page.pageNumber)
-        ? { ...page, image: await extraction.renderPageImage(page.pageNumber) }
-        : page,
-    ),
+    extraction.pages.map(async (page) => {
+      const textPage = toTextPage(page);
+      if (!citedPageNumbers.has(page.pageNumber)) return textPage;
+      const image = await extraction.renderPageImage(page.pageNumber);
+      return { ...textPage, image: { ...image, sentences: locateSentences(page) } };
+    }),
   );
   return { status: 'review_ready', questions, pages: pagesWithImages, unreadablePageNumbers };
 }

@@ -1,4 +1,5 @@
 import type { Bounds } from '@pagesprout/domain/bounds';
+import type { LocatedSentence } from '@pagesprout/domain/material';
 import type { FailCode } from '@pagesprout/domain/materialFailure';
 
 import type { GeneratedQuestion } from '../generation/types';
@@ -23,7 +24,7 @@ export interface PipelinePage {
   pageNumber: number;
   text: string;
   /** An upright JPEG, present when a question cites the page. */
-  image?: { bytes: Uint8Array; width: number; height: number };
+  image?: { bytes: Uint8Array; width: number; height: number; sentences: LocatedSentence[] };
 }
 
 export type PipelineResult = {

@@ -13,12 +13,13 @@ import {
   INITIAL_REVIEW_STATE,
   type Question,
   type QuestionContent,
+  type QuestionSource,
 } from '@pagesprout/domain/question';
 import { normalizeText } from '@pagesprout/domain/text';
 import { FieldValue, type Firestore, type Query } from 'firebase-admin/firestore';
 
 import { splitSentences } from '../generation/language/splitSentences';
-import { readEntities, readEntity, readOptionalEntity } from '../lib/documents';
+import { assertExists, readEntities, readEntity, readOptionalEntity } from '../lib/documents';
 
 const { maxExcerptLength, maxGeneratedCountPerMaterial, maxParentWrittenCountPerMaterial } =
   QUESTION_LIMITS;
@@ -68,7 +69,7 @@ export async function listSentences(
     firestore.collection(getMaterialPagesPath(key)).orderBy('pageNumber').get(),
     queryWrittenQuestions(firestore, key).get(),
   ]);
-  readEntity(material);
+  assertExists(material);
   return {
     citations: readEntities<MaterialPage>(pages).flatMap(getCitations),
     remainingCount: maxParentWrittenCountPerMaterial - writtenQuestions.size,
@@ -85,10 +86,10 @@ export async function writeQuestion(firestore: Firestore, input: WrittenQuestion
   const reference = firestore.doc(`${getChildCollectionPath(input, 'questions')}/${questionId}`);
 
   await firestore.runTransaction(async (transaction) => {
-    readEntity(await transaction.get(firestore.doc(getChildPath(input))));
+    assertExists(await transaction.get(firestore.doc(getChildPath(input))));
     const { subjectId } = readEntity<Material>(await transaction.get(materialReference));
     const subjects = firestore.collection(getChildCollectionPath(input, 'subjects'));
-    readEntity(await transaction.get(subjects.doc(subjectId)));
+    assertExists(await transaction.get(subjects.doc(subjectId)));
 
     const page = readOptionalEntity<MaterialPage>(await transaction.get(pageReference));
     if (!page || !normalizeText(page.text).includes(citation.sourceExcerpt)) {
@@ -97,6 +98,9 @@ export async function writeQuestion(firestore: Firestore, input: WrittenQuestion
         `sourceExcerpt is not on sourcePage ${citation.sourcePage}`,
       );
     }
+
+    const sentence = page.image?.sentences.find(({ text }) => text === citation.sourceExcerpt);
+    const source: QuestionSource = { ...citation, sourceBounds: sentence?.bounds ?? [] };
 
     const writtenQuestions = readEntities<Question>(
       await transaction.get(queryWrittenQuestions(firestore, input)),
@@ -109,7 +113,7 @@ export async function writeQuestion(firestore: Firestore, input: WrittenQuestion
         throw new AppError('question_changed', `Question ${questionId} has since been changed`);
       }
       const revision = existingQuestion.revision + 1;
-      transaction.update(reference, { ...content, ...citation, revision, updatedAt });
+      transaction.update(reference, { ...content, ...source, revision, updatedAt });
       return;
     }
     if (writtenQuestions.length >= maxParentWrittenCountPerMaterial) {
@@ -122,8 +126,7 @@ export async function writeQuestion(firestore: Firestore, input: WrittenQuestion
     const fields: Omit<Question, 'id' | 'updatedAt'> = {
       ...INITIAL_REVIEW_STATE,
       ...content,
-      ...citation,
-      sourceBounds: [],
+      ...source,
       childId,
       subjectId,
       materialId,

@@ -75,7 +75,11 @@ describe('a successful job', () => {
 
     expect(readEntities(await firestore.collection(getMaterialPagesPath(job)).get())).toMatchObject(
       [
-        { pageNumber: 1, text: 'Ice is solid.', image: { width: 7, height: 9 } },
+        {
+          pageNumber: 1,
+          text: 'Ice is solid.',
+          image: { width: 7, height: 9, sentences: [{ text: 'Ice is solid.' }] },
+        },
         { pageNumber: 2, text: 'Steam is a gas.', image: null },
       ],
     );

@@ -55,7 +55,16 @@ export const READY_RESULT = {
   status: 'review_ready',
   unreadablePageNumbers: [3],
   pages: [
-    { pageNumber: 1, text: 'Ice is solid.', image: { bytes: Buffer.of(1), width: 7, height: 9 } },
+    {
+      pageNumber: 1,
+      text: 'Ice is solid.',
+      image: {
+        bytes: Buffer.of(1),
+        width: 7,
+        height: 9,
+        sentences: [{ text: 'Ice is solid.', bounds: [] }],
+      },
+    },
     { pageNumber: 2, text: 'Steam is a gas.' },
     { pageNumber: 3, text: '' },
   ],

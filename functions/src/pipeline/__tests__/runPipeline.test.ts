@@ -28,6 +28,13 @@ describe('runPipeline', () => {
     expect(first[0].y + first[0].height).toBeLessThan(second[0].y);
   });
 
+  it('locates each sentence of a cited page', async () => {
+    const { pages } = await runPipeline({ files: [pdf], ...OPTIONS });
+    expect(pages[1].image.sentences).toEqual(
+      SUMS.map((sum) => ({ text: expect.stringContaining(sum), bounds: [expect.any(Object)] })),
+    );
+  });
+
   it('reports each page, then the writing stage', async () => {
     const events = [];
     await runPipeline({ files: [pdf], ...OPTIONS }, (progress) => events.push(progress));

@@ -22,6 +22,10 @@ import { callFunction } from '../../../../src/lib/callFunction';
 import { readEntities } from '../../lib/documents';
 
 const PAGE_TEXT = 'Ice\nIce is frozen water. It melts when warmed.\n____\n3 \uFFFD 4';
+const SENTENCE = {
+  text: 'Ice is frozen water.',
+  bounds: [{ x: 0.1, y: 0.2, width: 0.3, height: 0.02 }],
+};
 const CONTENT = {
   stem: 'What is frozen water called?',
   options: ['Ice', 'Steam'],
@@ -39,7 +43,7 @@ beforeEach(async () => {
   parent = await signInTestParent(material);
   await admin.firestore
     .doc(`${getChildCollectionPath(material, 'materials')}/${material.materialId}/pages/1`)
-    .set({ pageNumber: 1, text: PAGE_TEXT, image: null });
+    .set({ pageNumber: 1, text: PAGE_TEXT, image: { sentences: [SENTENCE] } });
 });
 
 function writeQuestion(overrides = {}, client = parent) {
@@ -87,6 +91,12 @@ describe('listSentences', () => {
 });
 
 describe('writeQuestion', () => {
+  it("takes the cited sentence's bounds from the page image", async () => {
+    await writeQuestion();
+
+    expect(await readQuestions()).toMatchObject([{ sourceBounds: SENTENCE.bounds }]);
+  });
+
   it('creates a pending question that cites the sentence', async () => {
     await writeQuestion();
 
