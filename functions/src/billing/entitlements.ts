@@ -8,7 +8,7 @@ import type { Family } from '@pagesprout/domain/family';
 import { type FamilyKey, getFamilyCollectionPath, getFamilyPath } from '@pagesprout/domain/paths';
 import type { CollectionReference, Firestore, Transaction } from 'firebase-admin/firestore';
 
-import { readEntities, readEntity, readOptionalEntity } from '../lib/documents';
+import { assertExists, readEntities, readOptionalEntity } from '../lib/documents';
 import type { StoreSubscription, SubscriptionKey } from './receiptVerifier';
 import {
   getRefreshTime,
@@ -68,7 +68,7 @@ export async function saveEntitlement(
   await firestore.runTransaction(async (transaction) => {
     const now = new Date();
     const record = readOptionalEntity<SubscriptionRecord>(await transaction.get(recordReference));
-    readEntity(await transaction.get(familyReference));
+    assertExists(await transaction.get(familyReference));
     const others = await readOtherEntitlements(transaction, collection, id);
     const isNewToFamily = record?.familyId !== familyId;
     if (record?.isRetired || (isNewToFamily && expiresAt <= now)) {

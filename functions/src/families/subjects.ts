@@ -5,7 +5,7 @@ import { EMPTY_SUBJECT_TOTALS, type Subject } from '@pagesprout/domain/subject';
 import { getComparisonKey } from '@pagesprout/domain/text';
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { readEntities, readEntity } from '../lib/documents';
+import { assertExists, readEntities } from '../lib/documents';
 
 interface SubjectInput extends ChildKey {
   subjectId: string;
@@ -28,7 +28,7 @@ export async function createSubject(firestore: Firestore, input: SubjectInput): 
   const reference = collection.doc(input.subjectId);
 
   await firestore.runTransaction(async (transaction) => {
-    readEntity(await transaction.get(firestore.doc(getChildPath(input))));
+    assertExists(await transaction.get(firestore.doc(getChildPath(input))));
     const subjects = readEntities<Subject>(await transaction.get(collection));
     assertNameIsUnique(subjects, input);
 
@@ -53,7 +53,7 @@ export async function renameSubject(firestore: Firestore, input: SubjectInput): 
   const reference = collection.doc(input.subjectId);
 
   await firestore.runTransaction(async (transaction) => {
-    readEntity(await transaction.get(reference));
+    assertExists(await transaction.get(reference));
     assertNameIsUnique(readEntities<Subject>(await transaction.get(collection)), input);
     transaction.update(reference, { name: input.name });
   });

@@ -10,7 +10,7 @@ import {
 import type { Firestore } from 'firebase-admin/firestore';
 
 import type { Dependencies } from '../dependencies';
-import { readEntity } from '../lib/documents';
+import { assertExists, readEntity } from '../lib/documents';
 import { enqueueJob } from './processingJobs';
 
 const PAGE_LINK_LIFETIME_MS = 60 * 60 * 1000;
@@ -38,7 +38,7 @@ export async function renameMaterial(
 ): Promise<void> {
   const reference = firestore.doc(getMaterialPath(key));
   await firestore.runTransaction(async (transaction) => {
-    readEntity(await transaction.get(reference));
+    assertExists(await transaction.get(reference));
     transaction.update(reference, {
       title,
       hasProvisionalTitle: false,

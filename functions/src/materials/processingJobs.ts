@@ -7,7 +7,7 @@ import { releaseUpload, reserveUpload } from '@pagesprout/domain/materialQuota';
 import { getChildPath, getFamilyPath } from '@pagesprout/domain/paths';
 import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 
-import { readEntity, readOptionalEntity } from '../lib/documents';
+import { assertExists, readEntity, readOptionalEntity } from '../lib/documents';
 
 export const PROCESSING_JOBS = 'processingJobs';
 
@@ -45,7 +45,7 @@ export async function enqueueJob(
 ): Promise<QueuedFields> {
   const familyReference = firestore.doc(getFamilyPath({ familyId }));
   const family = readEntity<Family>(await transaction.get(familyReference));
-  readEntity(await transaction.get(firestore.doc(getChildPath({ familyId, childId }))));
+  assertExists(await transaction.get(firestore.doc(getChildPath({ familyId, childId }))));
 
   const uploadUsage = reserveUpload(family, new Date());
   const jobId = randomUUID();

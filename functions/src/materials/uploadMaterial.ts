@@ -5,7 +5,7 @@ import { getChildCollectionPath } from '@pagesprout/domain/paths';
 
 import type { Dependencies } from '../dependencies';
 import type { FileInspection } from '../extraction/inspectFiles';
-import { readEntity } from '../lib/documents';
+import { assertExists } from '../lib/documents';
 import { stageFiles } from '../media/fileRemovals';
 import { putFiles } from '../media/putFiles';
 import { enqueueJob } from './processingJobs';
@@ -44,7 +44,7 @@ export async function uploadMaterial(dependencies: Dependencies, upload: Upload)
 
     await firestore.runTransaction(async (transaction) => {
       if ((await transaction.get(materialReference)).exists) return;
-      readEntity(await transaction.get(subjectReference));
+      assertExists(await transaction.get(subjectReference));
       transaction.create(materialReference, {
         ...(await enqueueJob(firestore, transaction, upload)),
         childId: upload.childId,

@@ -7,9 +7,10 @@ import type { Auth, DecodedIdToken } from 'firebase-admin/auth';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 
 import type { Dependencies } from '../dependencies';
+import { deleteAuthAccount } from '../lib/authAccounts';
 import { requireToken } from '../lib/callers';
-import { readEntity, readOptionalEntity } from '../lib/documents';
-import { hashText } from './pairingCodes';
+import { assertExists, readOptionalEntity } from '../lib/documents';
+import { getSha256 } from '../lib/hash';
 
 export function getDeviceReference(firestore: Firestore, key: DeviceKey): DocumentReference {
   return firestore.doc(`${getChildCollectionPath(key, 'devices')}/${key.deviceId}`);
@@ -38,7 +39,7 @@ export function createDeviceCustomToken(
 
 /** Whether `device` is still paired and was paired with `deviceToken`. */
 export function isDeviceTokenValid(device: Device | null, deviceToken: string): boolean {
-  return device?.revoked === false && device.deviceTokenHash === hashText(deviceToken);
+  return device?.revoked === false && device.deviceTokenHash === getSha256(deviceToken);
 }
 
 /** Signs a device in again after it has lost its Auth session. */
@@ -63,9 +64,8 @@ export async function revokeDevice(
 ): Promise<void> {
   const reference = getDeviceReference(firestore, key);
   await firestore.runTransaction(async (transaction) => {
-    readEntity(await transaction.get(reference));
+    assertExists(await transaction.get(reference));
     transaction.update(reference, { revoked: true });
   });
-  // Unlike deleteUser, deleteUsers accepts an account that does not exist.
-  await auth.deleteUsers([key.deviceId]);
+  await deleteAuthAccount(auth, key.deviceId);
 }

@@ -1,11 +1,12 @@
-import { createHash, randomBytes, randomInt, randomUUID } from 'node:crypto';
+import { randomBytes, randomInt, randomUUID } from 'node:crypto';
 
 import type { PairingCredential, PairingOffer } from '@pagesprout/domain/contracts/pairing';
 import { PAIRING_LIMITS } from '@pagesprout/domain/limits';
 import { type ChildKey, getChildPath } from '@pagesprout/domain/paths';
 import type { CollectionReference, Firestore, Transaction } from 'firebase-admin/firestore';
 
-import { readEntity, readOptionalEntity } from '../lib/documents';
+import { assertExists, readOptionalEntity } from '../lib/documents';
+import { getSha256 } from '../lib/hash';
 
 const SECRET_BYTE_COUNT = 16;
 
@@ -17,10 +18,6 @@ export interface PairingCode extends ChildKey {
   deviceId: string;
   expiresAt: Date;
   usedAt: Date | null;
-}
-
-export function hashText(text: string): string {
-  return createHash('sha256').update(text).digest('hex');
 }
 
 export function getPairingCodes(firestore: Firestore): CollectionReference {
@@ -71,14 +68,14 @@ export async function createPairingCode(
   const deviceId = randomUUID();
 
   const offer = await firestore.runTransaction(async (transaction) => {
-    readEntity(await transaction.get(firestore.doc(getChildPath({ familyId, childId }))));
+    assertExists(await transaction.get(firestore.doc(getChildPath({ familyId, childId }))));
     const code = await generateUnusedCode(transaction, pairingCodes);
     transaction.create(pairingCodes.doc(code), {
       code,
       familyId,
       childId,
       deviceId,
-      secretHash: hashText(secret),
+      secretHash: getSha256(secret),
       expiresAt: new Date(now.getTime() + PAIRING_LIMITS.codeLifetimeMs),
       usedAt: null,
     } satisfies Omit<PairingCode, 'id'>);
@@ -97,7 +94,7 @@ export async function findPairingCode(
   if ('code' in credential) {
     return readOptionalEntity(await transaction.get(pairingCodes.doc(credential.code)));
   }
-  const secretHash = hashText(credential.secret);
+  const secretHash = getSha256(credential.secret);
   const [match] = (await pairingCodes.where('secretHash', '==', secretHash).get()).docs;
   const pairingCode = match && readOptionalEntity<PairingCode>(await transaction.get(match.ref));
   return pairingCode?.secretHash === secretHash ? pairingCode : null;

@@ -13,10 +13,12 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import type { Dependencies } from '../dependencies';
 import { readOptionalEntity } from '../lib/documents';
+import { getSha256 } from '../lib/hash';
+import { readRateCounter } from '../lib/rateLimits';
 import { notifyParent } from '../notifications/notifier';
 import { createDeviceCustomToken, getDeviceReference, isDeviceTokenValid } from './devices';
-import { getInstallationLimit, getSharedLimits, readMissCounter } from './missCounters';
-import { findPairingCode, getPairingCodes, hashText } from './pairingCodes';
+import { getInstallationLimit, getSharedLimits } from './missLimits';
+import { findPairingCode, getPairingCodes } from './pairingCodes';
 
 export interface RedemptionCaller {
   /** The caller's IP address. */
@@ -62,10 +64,10 @@ async function consumeCode(
   if (isDeviceTokenValid(device, deviceToken)) return { ...redemption, isRetry: true };
   if (pairingCode.usedAt !== null) return createRefusal('code_used');
   if (pairingCode.expiresAt <= now) return createRefusal('code_expired');
-  if (pairedChildren.some((held) => held.familyId !== familyId)) {
+  if (pairedChildren.some((pairedChild) => pairedChild.familyId !== familyId)) {
     return createRefusal('other_family');
   }
-  if (pairedChildren.some((held) => held.childId === childId)) {
+  if (pairedChildren.some((pairedChild) => pairedChild.childId === childId)) {
     return createRefusal('already_paired');
   }
 
@@ -73,7 +75,7 @@ async function consumeCode(
   transaction.create(deviceReference, {
     childId,
     label,
-    deviceTokenHash: hashText(deviceToken),
+    deviceTokenHash: getSha256(deviceToken),
     pairedAt: now,
     lastSeenAt: now,
     revoked: false,
@@ -89,7 +91,7 @@ async function consumeCodeWithinLimits(
   { address, now }: RedemptionCaller,
 ): Promise<Redemption | RedemptionRefusal> {
   const installationLimit = getInstallationLimit(request.installationId);
-  const installation = await readMissCounter(firestore, transaction, installationLimit, now);
+  const installation = await readRateCounter(firestore, transaction, installationLimit, now);
   if (installation.blockRemainingMs > 0) {
     return createRefusal('pairing_locked', installation.blockRemainingMs);
   }
@@ -97,7 +99,7 @@ async function consumeCodeWithinLimits(
   // A secret cannot be guessed, so the shared limits apply only to typed codes.
   const sharedLimits = 'code' in request.credential ? getSharedLimits(address, now) : [];
   const sharedCounters = await Promise.all(
-    sharedLimits.map((limit) => readMissCounter(firestore, transaction, limit, now)),
+    sharedLimits.map((limit) => readRateCounter(firestore, transaction, limit, now)),
   );
   if (sharedCounters.some((counter) => counter.blockRemainingMs > 0)) {
     return createRefusal('typed_codes_paused');
@@ -106,8 +108,8 @@ async function consumeCodeWithinLimits(
   const outcome = await consumeCode(firestore, transaction, request, now);
   if (outcome.status === 'paired') installation.reset();
   if (outcome.status === 'paired' || !MISS_CODES.includes(outcome.errorCode)) return outcome;
-  for (const counter of sharedCounters) counter.recordMiss();
-  return createRefusal(outcome.errorCode, installation.recordMiss());
+  for (const counter of sharedCounters) counter.increment();
+  return createRefusal(outcome.errorCode, installation.increment());
 }
 
 /** Exchanges a code or a secret for a device's custom token. */

@@ -6,7 +6,7 @@ import { type FamilyKey, getFamilyCollectionPath, getFamilyPath } from '@pagespr
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 
 import type { Dependencies } from '../dependencies';
-import { readEntities, readEntity, readOptionalEntity } from '../lib/documents';
+import { assertExists, readEntities, readEntity, readOptionalEntity } from '../lib/documents';
 import { sweepQuery } from '../lib/sweepQuery';
 
 /** Longer than the timeout of the function that builds an export. */
@@ -28,7 +28,7 @@ export async function requestExport(
   const collection = firestore.collection(getFamilyCollectionPath({ familyId }, 'exportJobs'));
   return firestore.runTransaction(async (transaction) => {
     const now = new Date();
-    readEntity(await transaction.get(firestore.doc(getFamilyPath({ familyId }))));
+    assertExists(await transaction.get(firestore.doc(getFamilyPath({ familyId }))));
     const jobs = readEntities<ExportJob>(await transaction.get(collection));
     const queuedJob = jobs.find((job) => getExportState(job, now) === 'queued');
     if (queuedJob) return { exportJobId: queuedJob.id };

@@ -14,7 +14,7 @@ import {
   createTestSubject,
 } from '../../../../dev/testing/records';
 import { sendUpload, uploadAndProcess, waitForVerdict } from '../../../../dev/testing/uploads';
-import { getUploadRatePath, UPLOAD_RATE_LIMIT } from '../uploadRateLimit';
+import { getUploadLimit } from '../uploadRateLimit';
 import { createInspector } from './inspection';
 
 const { readUsedCount, readCollection, listFiles } = createInspector(admin);
@@ -135,10 +135,9 @@ describe('uploadMaterial', () => {
 
   it('counts refused files towards the rate limit', async () => {
     const { client, upload } = await createUpload();
-    await admin.firestore.doc(getUploadRatePath(upload)).set({
-      requestCount: UPLOAD_RATE_LIMIT.maxRequestCount - 1,
-      expiresAt: new Date(Date.now() + UPLOAD_RATE_LIMIT.windowMs),
-    });
+    const { id, maxCount, windowMs } = getUploadLimit(upload);
+    const expiresAt = new Date(Date.now() + windowMs);
+    await admin.firestore.doc(`rateLimits/${id}`).set({ count: maxCount - 1, expiresAt });
     await expect(sendUpload(client, { ...upload, files: [Buffer.of()] })).rejects.toThrow();
 
     await expect(sendUpload(client, upload)).rejects.toMatchObject({ code: 'rate_limited' });
@@ -146,9 +145,8 @@ describe('uploadMaterial', () => {
 
   it('accepts uploads again when the rate window has expired', async () => {
     const { client, upload } = await createUpload();
-    await admin.firestore
-      .doc(getUploadRatePath(upload))
-      .set({ requestCount: UPLOAD_RATE_LIMIT.maxRequestCount, expiresAt: new Date(0) });
+    const { id, maxCount } = getUploadLimit(upload);
+    await admin.firestore.doc(`rateLimits/${id}`).set({ count: maxCount, expiresAt: new Date(0) });
 
     await expect(sendUpload(client, upload)).resolves.toHaveProperty('materialId');
   });

@@ -23,6 +23,7 @@ import {
 import { callFunction } from '../../../../src/lib/callFunction';
 import { memoizeClients } from '../../../../src/lib/firebaseClient';
 import { createDeviceGateway } from '../../../../src/services/childMode/deviceGateway';
+import { revokeDevice } from '../devices';
 
 const REVOKED = { details: { code: 'device_revoked' } };
 const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
@@ -153,6 +154,18 @@ describe('revokeDevice', () => {
     await expect(gateway.sync(device, null)).rejects.toMatchObject(REVOKED);
     await expect(gateway.downloadQuestions(device, child.subjectId)).rejects.toThrow();
     expect(await gateway.writeItems(device, [createAttemptItem(questions[0])])).toBe('refused');
+  });
+
+  it('deletes the account while the bulk Auth API, limited to 1 request a second, refuses', async () => {
+    const { device } = await createPairedChild();
+    const deleteUsers = () => Promise.reject(new Error('Quota exceeded'));
+    const auth = Object.create(admin.auth, { deleteUsers: { value: deleteUsers } });
+
+    await revokeDevice({ ...admin, auth }, device);
+
+    await expect(admin.auth.getUser(device.deviceId)).rejects.toMatchObject({
+      code: 'auth/user-not-found',
+    });
   });
 
   it("refuses another family's parent", async () => {
