@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { SyncedSummary } from './contracts/pairing';
-import { playableQuestionSchema, type QuestionHistory } from './playableQuestion';
+import { playableQuestionSchema, type PlayHistory } from './playableQuestion';
 
 /** Bounds for one child, chosen so that five children fit Android's 6 MB of AsyncStorage. */
 export const CACHE_LIMITS = {
@@ -48,10 +48,10 @@ export function trimCachedSubjects(subjects: readonly CachedSubject[]): CachedSu
  * server may not have counted it yet, unless a wrong clock dated it after `syncedAt`.
  */
 export function mergeHistory(
-  history: QuestionHistory,
+  history: PlayHistory,
   summaries: readonly SyncedSummary[],
   syncedAt: number,
-): QuestionHistory {
+): PlayHistory {
   const entries = new Map(Object.entries(history));
   for (const { questionId, lastSeenAt, wasLastAttemptCorrect } of summaries) {
     const localSeenAt = entries.get(questionId)?.[0] ?? -Infinity;

@@ -4,7 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 import type { ChildProfile } from './child';
-import type { PlayableQuestion, QuestionHistory } from './playableQuestion';
+import type { PlayableQuestion, PlayHistory } from './playableQuestion';
 import { isStale } from './roundSelection';
 
 const FIRST_SECONDARY_SCHOOL_YEAR = 7;
@@ -41,7 +41,7 @@ export type SubjectHint =
 /** Returns the best reason to play a subject now. */
 export function getSubjectHint(
   { questions, masteredCount }: { questions: readonly PlayableQuestion[]; masteredCount: number },
-  history: QuestionHistory,
+  history: PlayHistory,
   now: number,
 ): SubjectHint {
   const seenTimes = questions.flatMap(({ id }) => history[id]?.[0] ?? []);

@@ -22,6 +22,6 @@ export function toPlayableQuestion(question: Question): PlayableQuestion {
 }
 
 /** The child's latest answer to each question, by question id. Tuples keep the stored form small. */
-export const questionHistorySchema = z.record(z.string(), z.tuple([z.number(), z.boolean()]));
+export const playHistorySchema = z.record(z.string(), z.tuple([z.number(), z.boolean()]));
 
-export type QuestionHistory = Record<string, [lastSeenAt: number, wasCorrect: boolean]>;
+export type PlayHistory = Record<string, [lastSeenAt: number, wasCorrect: boolean]>;

@@ -1,5 +1,5 @@
 import { ROUND_LIMITS } from './limits';
-import type { PlayableQuestion, QuestionHistory } from './playableQuestion';
+import type { PlayableQuestion, PlayHistory } from './playableQuestion';
 import { getComparisonKey } from './text';
 
 const MAX_MISSED_COUNT = 3;
@@ -9,7 +9,7 @@ const STALE_AGE_MS = 7 * 24 * 60 * 60 * 1000;
 /** What a round of one subject draws on. */
 export interface RoundContext {
   questions: readonly PlayableQuestion[];
-  history: QuestionHistory;
+  history: PlayHistory;
   needsPracticeConcepts: readonly string[];
   now: number;
   /** Returns a number from 0 up to, but excluding, 1. */

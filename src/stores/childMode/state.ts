@@ -2,7 +2,7 @@ import { queueItemSchema } from '@pagesprout/domain/attemptQueue';
 import { childProfileSchema } from '@pagesprout/domain/child';
 import { deviceKeySchema, syncedSubjectSchema } from '@pagesprout/domain/contracts/pairing';
 import type { ErrorCode } from '@pagesprout/domain/errors';
-import { questionHistorySchema } from '@pagesprout/domain/playableQuestion';
+import { playHistorySchema } from '@pagesprout/domain/playableQuestion';
 import type { CachedSubject } from '@pagesprout/domain/playCache';
 import { roundStateSchema } from '@pagesprout/domain/roundState';
 import { z } from 'zod';
@@ -45,7 +45,7 @@ export const progressSchema = z.object({
   syncedAt: z.number().nullable(),
   timeZone: z.string(),
   subjects: z.array(syncedSubjectSchema),
-  history: questionHistorySchema,
+  history: playHistorySchema,
   playedDayKeys: z.array(z.string()),
 });
 
