@@ -42,6 +42,8 @@ const CLEAN_PAGE_CONFIDENCE = 95.5;
 /** The sample is the longest lines, until they add up to this many ascents. */
 const SAMPLE_WIDTH = 70;
 const MAX_SAMPLE_LINE_COUNT = 10;
+/** Enough to keep the workers busy while another page is straightened. */
+const MAX_PENDING_LINE_COUNT = 24;
 /** An orientation whose sample holds this many words at this confidence is accepted at once. */
 const CONVINCING_CONFIDENCE = 80;
 const CONVINCING_WORD_COUNT = 4;
@@ -111,7 +113,7 @@ async function startTrial(
 
   const readGlyphs = createGlyphReader(pool, page.ink, signal);
   const readLines = (selected: readonly TextLine[], widthScale: number): Promise<ReadLine[]> =>
-    mapConcurrently(selected, pool.workerCount + 1, (line) =>
+    mapConcurrently(selected, MAX_PENDING_LINE_COUNT, (line) =>
       readTextLine(line, page.ink, readGlyphs, widthScale),
     );
   const sampledLines = await readLines(

@@ -5,6 +5,7 @@ import path from 'node:path';
 import Tesseract from 'tesseract.js';
 
 import type { RawGreyImage } from './image/greyImage';
+import { findMinimum } from './statistics';
 
 export interface TesseractWord {
   text: string;
@@ -61,8 +62,9 @@ function parseWords(tsv: string): TesseractWord[] {
 export async function createTesseractPool(): Promise<TesseractPool> {
   const workerCount = Math.min(MAX_WORKER_COUNT, availableParallelism());
   const workers = await Promise.all(Array.from({ length: workerCount }, createLineWorker));
-  const scheduler = Tesseract.createScheduler();
-  for (const worker of workers) scheduler.addWorker(worker);
+  // Jobs wait in the workers' own message queues. The scheduler of tesseract.js dispatches from this
+  // thread, so the workers would idle whenever it prepares the next page.
+  const queues = workers.map((worker) => ({ worker, pendingColumnCount: 0 }));
   return {
     workerCount,
     async recognizeLine(image, allowedCharacters) {
@@ -70,14 +72,20 @@ export async function createTesseractPool(): Promise<TesseractPool> {
       const options: object = allowedCharacters
         ? { tessedit_char_whitelist: allowedCharacters }
         : {};
-      const { data } = await scheduler.addJob('recognize', encodePgm(image), options, {
-        text: false,
-        tsv: true,
-      });
-      return parseWords(data.tsv ?? '');
+      const queue = findMinimum(queues, ({ pendingColumnCount }) => pendingColumnCount)!;
+      queue.pendingColumnCount += image.width;
+      try {
+        const { data } = await queue.worker.recognize(encodePgm(image), options, {
+          text: false,
+          tsv: true,
+        });
+        return parseWords(data.tsv ?? '');
+      } finally {
+        queue.pendingColumnCount -= image.width;
+      }
     },
     async close() {
-      await scheduler.terminate();
+      await Promise.all(workers.map((worker) => worker.terminate()));
     },
   };
 }
