@@ -1,9 +1,18 @@
 import { defineConfig } from 'vitest/config';
 
 const EMULATOR_TESTS = '**/*.emulator.test.ts';
+const FAULT_TESTS = `dev/faults/${EMULATOR_TESTS}`;
+
+const EMULATOR_OPTIONS = {
+  testTimeout: 120_000,
+  hookTimeout: 120_000,
+  setupFiles: ['dev/testing/vitestSetup.ts'],
+  expect: { poll: { timeout: 60_000, interval: 100 } },
+};
 
 export default defineConfig({
   test: {
+    silent: 'passed-only',
     projects: [
       {
         test: {
@@ -15,14 +24,14 @@ export default defineConfig({
       },
       {
         test: {
+          ...EMULATOR_OPTIONS,
           name: 'emulator',
           include: [`{functions,dev,rules}/${EMULATOR_TESTS}`],
-          testTimeout: 120_000,
-          hookTimeout: 120_000,
-          setupFiles: ['dev/testing/vitestSetup.ts'],
-          expect: { poll: { timeout: 60_000, interval: 100 } },
+          exclude: [FAULT_TESTS],
         },
       },
+      // These fill the emulator's trigger queue, which would delay any test running beside them.
+      { test: { ...EMULATOR_OPTIONS, name: 'faults', include: [FAULT_TESTS] } },
     ],
   },
 });

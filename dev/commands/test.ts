@@ -9,6 +9,7 @@ import { runProcess } from '../launcher/processes';
 const SUITES = {
   unit: ['vitest', 'run', '--project', 'unit'],
   emulator: ['vitest', 'run', '--project', 'emulator'],
+  faults: ['vitest', 'run', '--project', 'faults', '--no-file-parallelism'],
   app: ['jest'],
   e2e: ['playwright', 'test', '--project', 'journeys'],
 } as const;
