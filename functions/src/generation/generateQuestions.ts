@@ -1,8 +1,8 @@
 import type { ExtractedPage } from '../extraction/types';
 import { analyzeText } from './analysis/studyText';
+import { writeLessonCandidates } from './curriculum/writeLessonCandidates';
 import { getSeededIndex } from './language/seededRandom';
 import { writeMathsCandidates } from './maths/writeMathsCandidates';
-import { writeExpositoryCandidates } from './questions/writeExpositoryCandidates';
 import { groupConcepts } from './selection/groupConcepts';
 import { getFailCode, isAdministrativePage, isForeignLanguage } from './selection/refusals';
 import { MIN_CONFIDENCE, selectCandidates } from './selection/selectCandidates';
@@ -14,12 +14,13 @@ import { writeWordListCandidates } from './wordLists/writeWordListCandidates';
 
 const HIGH_CONFIDENCE = 0.85;
 const ERA_DATE = /\d ?(BCE?|CE)\b|\bAD ?\d/;
+const MIN_ERA_DATE_COUNT = 2;
 const MIN_PRACTICE_COUNT = 3;
 const MIN_LESSON_FACT_COUNTS = { story: 4, other: 2 } as const;
 
 function writeProseCandidates(input: GenerationInput): Candidate[] {
   if (isForeignLanguage(input.pages)) return [];
-  const expository = writeExpositoryCandidates(analyzeText(input));
+  const expository = writeLessonCandidates(analyzeText(input));
   // A lesson can hold a story, so narrative text counts as a lesson if it has enough sure facts.
   const isStory = isNarrative(input.pages);
   const facts = expository.filter(
@@ -29,7 +30,8 @@ function writeProseCandidates(input: GenerationInput): Candidate[] {
     new Set(facts.map(({ factKey }) => factKey)).size >=
     MIN_LESSON_FACT_COUNTS[isStory ? 'story' : 'other'];
   const isHistory =
-    !isStory && input.pages.some(({ blocks }) => blocks.some(({ text }) => ERA_DATE.test(text)));
+    input.pages.flatMap(({ blocks }) => blocks).filter(({ text }) => ERA_DATE.test(text)).length >=
+    MIN_ERA_DATE_COUNT;
   if (isLesson || isHistory) return expository;
   return [...writeStoryCandidates(input), ...(isStory ? [] : expository)];
 }

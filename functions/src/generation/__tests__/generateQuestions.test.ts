@@ -2,7 +2,9 @@ import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
+import { analyzeText } from '../analysis/studyText';
 import { generateQuestions } from '../generateQuestions';
+import { writeExpositoryCandidates } from '../questions/writeExpositoryCandidates';
 import { createInput, createPage, generateFrom } from './studyMaterial';
 
 const DEFINITIONS = [
@@ -54,10 +56,12 @@ describe('generateQuestions', () => {
 
   it('words a definition question for the school year', () => {
     const getStem = (schoolYear: number) => {
-      const result = generateQuestions(
-        createInput(['**Friction** is the force that slows two rubbing surfaces.'], { schoolYear }),
-      );
-      return result.status === 'review_ready' && result.questions[0]?.stem;
+      const input = createInput(['**Friction** is the force that slows two rubbing surfaces.'], {
+        schoolYear,
+      });
+      return writeExpositoryCandidates(analyzeText(input)).find(
+        ({ answer }) => answer === 'Friction',
+      )?.stem;
     };
     expect([getStem(4), getStem(9)]).toEqual([
       'What do we call the force that slows two rubbing surfaces?',

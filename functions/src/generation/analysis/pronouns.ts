@@ -41,13 +41,18 @@ function findPeople({ tokens }: Sentence, names: readonly Name[]): Name[] {
   });
 }
 
-/** Returns whether the clause has a "him" or "her" that cannot be its own subject. */
+/** Returns whether the clause has a person as its object: "thanked her", "asked Ann to sail". */
 function hasPersonalObject({ complement }: Clause): boolean {
-  return complement.some(
-    (token, index) =>
-      isWord(token, 'him') ||
-      (isWord(token, 'her') &&
-        (token.tag === 'pronoun' || complement[index + 1]?.tag === 'determiner')),
+  const isAskedToAct =
+    complement[0]?.tag === 'proper' && complement[findNameEnd(complement, 0)]?.tag === 'infinitive';
+  return (
+    isAskedToAct ||
+    complement.some(
+      (token, index) =>
+        isWord(token, 'him') ||
+        (isWord(token, 'her') &&
+          (token.tag === 'pronoun' || complement[index + 1]?.tag === 'determiner')),
+    )
   );
 }
 

@@ -22,7 +22,7 @@ export const SAME_GENUS_SIMILARITY = 3.1;
 /** How many key terms before and after a term are considered as its rivals. */
 const MAX_TERM_DISTANCE = 30;
 export const BROAD_GENERA =
-  createWordSet(`person people solid process event term structure object substance system device material
+  createWordSet(`person people solid building process event term structure object substance system device material
  part place group word period stage line action movement method model unit quantity property`);
 
 function getKinds({ text, genus }: KeyTerm): string[] {

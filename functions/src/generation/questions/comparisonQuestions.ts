@@ -47,6 +47,7 @@ function writeContrast({ clause, wordIndex, opposite }: Comparison): Wording | n
   if (
     isPlain &&
     !isAboutPeople &&
+    !clause.lead.some(({ tag }) => tag === 'number') &&
     isCopular(clause) &&
     wordIndex <= 1 &&
     degree.length <= 2 &&

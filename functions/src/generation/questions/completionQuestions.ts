@@ -25,7 +25,11 @@ function findTermRanges(tokens: readonly Token[]): [start: number, end: number][
         tokens[index - 2]?.tag !== 'determiner');
     const term = isPhraseStart && token.tag !== 'verb' ? readTerm(tokens.slice(index)) : [];
     const end = index + term.length;
+    const isInsideSubject =
+      tokens[end]?.tag === 'preposition' &&
+      tokens.slice(0, index).some(({ verbForm }) => verbForm === 'participle');
     const isOpen =
+      isInsideSubject ||
       (isWord(previous, 'as', 'like', 'including') && !isWord(tokens[index - 2], 'known')) ||
       isWord(tokens[end], ',', 'and', 'or');
     return isNoun(term.at(-1)) && !isOpen ? [[end - removeArticle(term).length, end]] : [];
@@ -74,7 +78,6 @@ export function writeCompletionDrafts(
           part === 'subject' && start > 1 && hasParallel(statement, words, statements);
         const isCandidate =
           isContrasted ||
-          isBold(words, clause.sentence) ||
           findLexiconMatches(term, claim, passage, knowledge.text).some(
             (match) => match.glossOverlapCount >= 2,
           );
@@ -86,7 +89,7 @@ export function writeCompletionDrafts(
         if (
           options.name ||
           /^the /.test(options.answer) ||
-          (overlapCount < (isIntroduced ? 1 : 2) && !(isContrasted && options.match))
+          (overlapCount < 2 && !(isContrasted && options.match))
         )
           return [];
         return {
@@ -98,7 +101,7 @@ export function writeCompletionDrafts(
               ? `definition:${getTermKey(term)}`
               : getFactKey(statement),
           form: 'completion',
-          confidence: overlapCount >= 2 ? 0.75 : 0.69,
+          confidence: 0.72,
           set: options.match?.set,
         };
       }),

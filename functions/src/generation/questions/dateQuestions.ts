@@ -8,7 +8,7 @@ import { isNegated } from '../facts/statements';
 import { getContentStems } from '../language/contentWords';
 import { isComplete } from '../language/phrases';
 import { getSeededFraction } from '../language/seededRandom';
-import { joinTokens } from '../language/tokens';
+import { isWord, joinTokens } from '../language/tokens';
 import type { Draft } from './draft';
 import { writeInvertedQuestion } from './wording';
 
@@ -35,7 +35,11 @@ function writeDateStem({ clause, date, entry, name }: DatedEvent): string | null
     clause.subject[0]?.tag !== 'determiner' &&
     clause.subject.at(-1)?.tag !== 'proper';
   const verb = getMainVerb(clause);
+  const isVague =
+    isWord(clause.subject[0], 'a', 'an') &&
+    ['occur', 'arise', 'happen', 'come'].includes(verb?.lemma ?? '');
   const isState =
+    isVague ||
     verb?.lemma === 'be' ||
     clause.verbGroup.some(({ lemma }) => lemma === 'have') ||
     verb?.verbForm === 'gerund';

@@ -100,6 +100,8 @@ function isUnanchored(
 ): boolean {
   if (/^(type|group|class|zone|stage) \w$/i.test(term)) return true;
   if (evidence !== 'description' || !options) return false;
+  const isPlace = /^(city|country|continent|state)$/.test(options.name?.kind ?? '');
+  if (isPlace && !hasSuperlative(meaning) && !options.match?.glossOverlapCount) return true;
   const isPlaced = meaning.some(({ text }) => /^[\p{Lu}\d]/u.test(text));
   if (options.name?.kind === 'person') return !isPlaced;
   const isIndefinite = isWord(meaning[0], 'a', 'an');
@@ -129,7 +131,7 @@ export function writeDefinitionDrafts(knowledge: Knowledge): Draft[] {
     };
     const confidence = CONFIDENCES[evidence];
     const drafts: Draft[] = [];
-    if (options && evidence !== 'outline' && !(options.isLoose && evidence === 'description')) {
+    if (options && evidence !== 'outline' && !(options.isLoose && passage.role === 'exposition')) {
       drafts.push({
         ...shared,
         ...options,

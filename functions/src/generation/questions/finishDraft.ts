@@ -17,7 +17,7 @@ const LAST_LOWER_PRIMARY_YEAR = 4;
 const MAX_LENGTH_RATIO = 1.3;
 const LENGTH_TOLERANCE = 12;
 const MIN_DISTRACTOR_COUNT = 2;
-const TWO_OPTION_PENALTY = 0.2;
+const TWO_OPTION_PENALTY = 0.3;
 
 /** Returns the best distractors, with a longer one swapped in if the answer would be the longest. */
 function chooseDistractors({ answer, distractors }: Draft): Distractor[] {

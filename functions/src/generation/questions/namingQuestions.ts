@@ -12,14 +12,14 @@ export function writeNamingDrafts(namings: readonly Naming[], knowledge: Knowled
       { term, claim: description, passage, isDefinition: true },
       knowledge,
     );
-    if (!options) return [];
+    if (!options || options.isLoose) return [];
     return {
       ...options,
       fact: naming,
       stem: `${description} ${request}`,
       factKey: `definition:${getTermKey(term)}`,
       form: 'name_from_description',
-      confidence: options.isLoose ? 0.68 : 0.85,
+      confidence: 0.85,
       set: options.match?.set,
     };
   });

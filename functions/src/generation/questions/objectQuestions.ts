@@ -87,7 +87,7 @@ function getConfidence(
     slot.before.length > 0 &&
     !isWord(slot.preposition[0], 'through', 'by', 'using', 'into', 'in', 'during');
   const isPlaceInPlace = options.name && slot.before.some((token) => isWord(token, 'in', 'at'));
-  if (isStranded || isPlaceInPlace) return 0;
+  if (isStranded || isPlaceInPlace || slot.items.length === 2) return 0;
   if (overlapCount >= 2) return 0.85;
   if (options.name) {
     const isSpecific = clause.subject.some(({ tag }) => tag === 'proper') || !isPastTense(clause);
@@ -96,7 +96,7 @@ function getConfidence(
 
   if (slot.items.length >= 3 && options.match) return isOpenEnded && overlapCount === 0 ? 0 : 0.7;
   if (isOpenEnded) return 0;
-  if (overlapCount === 1) return isExclusive ? 0.76 : slot.preposition.length === 0 ? 0.68 : 0;
+  if (overlapCount === 1) return isExclusive ? 0.76 : 0;
   return isExclusive && options.match && getContentStems(claim).size >= 2 ? 0.7 : 0;
 }
 

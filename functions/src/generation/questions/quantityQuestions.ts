@@ -17,7 +17,7 @@ import { writeInvertedQuestion, writeQuestion } from './wording';
 const DIMENSIONS = createWordSet('long high tall wide deep thick old');
 const STRUCTURE_VERBS = createWordSet('have contain consist divide make compose split');
 const ORGANIZING_NOUNS = createWordSet(
-  'factor component area group way class reason thing category name point kind type',
+  'factor function component area group way class reason thing category name point kind type',
 );
 const MAX_LEAD_LENGTH = 4;
 /** A number with more significant digits is a detail that nobody is expected to learn. */

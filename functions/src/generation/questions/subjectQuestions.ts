@@ -39,7 +39,9 @@ function getNameConfidence(
       /^\d{3,4}s?$/.test(text) || (tag === 'proper' && claim[index - 1]?.tag !== 'proper'),
   ).length;
   const isBackground = clause.verbGroup.length > 1 && isWord(clause.verbGroup[0], 'had');
-  const isAboutThought = claim.some((token) => isWord(token, 'what', 'how'));
+  const isAboutThought =
+    claim.some((token) => isWord(token, 'what', 'how')) ||
+    ['start', 'begin', 'continue'].includes(getMainVerb(clause)?.lemma ?? '');
   if (isBackground || isAboutThought || !isSuitable(clause.sentence.passage.block.text)) return 0;
   const isUnique =
     hasSuperlative(claim) || detailCount >= (isPersonal(options) || !isPastTense(clause) ? 1 : 2);
@@ -64,7 +66,7 @@ function isCharacteristic({ clause }: Statement, { text }: Knowledge): boolean {
   );
   const isEarly = [...sentences].indexOf(clause.sentence) < CHARACTERISTIC_SENTENCE_COUNT;
   const isIncidental = clause.sentence.tokens.some((token) =>
-    isWord(token, 'also', 'often', 'even', 'some', 'can', 'like'),
+    isWord(token, 'also', 'often', 'even', 'some', 'can', 'like', 'more', 'than'),
   );
   const isPerfect = clause.verbGroup.length > 1 && clause.verbGroup[0]?.lemma === 'have';
   return (
@@ -88,6 +90,7 @@ function getConfidence(
   const overlapCount = match?.glossOverlapCount ?? 0;
   if (
     overlapCount >= 2 &&
+    options.name?.kind !== 'people' &&
     stemCount >=
       (/^(the )?\p{Lu}/u.test(answer) || WIDELY_TRUE_VERBS.has(getMainVerb(clause)?.lemma ?? '')
         ? 3
@@ -96,21 +99,18 @@ function getConfidence(
     return 0.88;
   if (name || (match && match.set.termType !== 'noun' && match.set.termType !== 'adjective'))
     return getNameConfidence(statement, options, claim);
+  const isTaught =
+    findKeyTerm(answer, knowledge) !== undefined || knowledge.siblingGroups.flat().includes(answer);
   const isLooseDescription =
     isCopular(clause) && !hasSuperlative(claim) && stemCount < (overlapCount > 0 ? 3 : 5);
   if (isLooseDescription) return 0;
   // What is said of one material or chemical is too often true of another.
-  const isSubstance =
-    getSemanticClass(answer) === 'substance' &&
-    !findKeyTerm(answer, knowledge) &&
-    !knowledge.siblingGroups.flat().includes(answer);
-  const isKeyTerm = findKeyTerm(answer, knowledge) !== undefined;
+  const isSubstance = getSemanticClass(answer) === 'substance' && !isTaught;
   const isParticular =
     isWord(clause.subject[0], 'the') &&
     !match?.member.takesDefiniteArticle &&
-    !isKeyTerm &&
-    !isTechnicalTerm(answer) &&
-    !knowledge.siblingGroups.flat().includes(answer);
+    !isTaught &&
+    !isTechnicalTerm(answer);
   if (isParticular) return 0;
   if (
     match &&
@@ -120,16 +120,10 @@ function getConfidence(
   )
     return 0.7;
   const isWidelyTrue = WIDELY_TRUE_VERBS.has(getMainVerb(clause)?.lemma ?? '');
-  if (
-    overlapCount === 1 &&
-    !isWidelyTrue &&
-    !isPastTense(clause) &&
-    stemCount >= 2 &&
-    (!isSubstance || isCharacteristic(statement, knowledge))
-  )
-    return stemCount >= 3 ? 0.78 : 0.7;
-  return stemCount >= 3 &&
-    !isSubstance &&
+  if (overlapCount === 1 && !isWidelyTrue && !isPastTense(clause) && stemCount >= 2 && !isSubstance)
+    return stemCount >= 3 ? 0.78 : 0;
+  return stemCount >= 4 &&
+    isTaught &&
     isCharacteristic(statement, knowledge) &&
     !claim.some((token) => isWord(token, 'familiar', 'several', 'many', 'various', 'different'))
     ? 0.7

@@ -70,7 +70,7 @@ function toTopic(heading: string, text: StudyText): string | null {
   return topic ? capitalize(topic) : null;
 }
 
-function findMostFrequent(values: readonly string[]): string | undefined {
+export function findMostFrequent(values: readonly string[]): string | undefined {
   const counts = new Map<string, number>();
   for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
   return [...counts].sort((first, second) => second[1] - first[1])[0]?.[0];
@@ -152,7 +152,10 @@ export function createTopicFinder(
     const [chapter = null, ...sections] = passage.headings.map(findTopic);
     const isInMainTopic =
       !hasChapters || isAbout(mainTopic, getPageStems(String(passage.pageNumber)));
-    const widest = isInMainTopic ? mainTopic : (chapter ?? mainTopic);
+    // A main topic that is only guessed does not cover a question from another curriculum topic.
+    const isOtherTopic =
+      !title && isCurriculumSet(set) && set.topic !== mainTopic && !isAbout(mainTopic, stems);
+    const widest = isOtherTopic ? set.topic : isInMainTopic ? mainTopic : (chapter ?? mainTopic);
     const facet = FACETS[form] ? `${widest}: ${FACETS[form]}` : undefined;
     const topics: (string | null | undefined)[] = [
       isCurriculumSet(set) ? set.concept : undefined,

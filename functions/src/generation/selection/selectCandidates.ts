@@ -1,8 +1,7 @@
 import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
-import { getComparisonKey } from '@pagesprout/domain/text';
 
-import { countShared, getContentStems, getTermKey } from '../language/contentWords';
 import type { Candidate } from '../types';
+import { hasSameTermAnswer, isDuplicate, isSameBlock } from './duplicates';
 
 export const MIN_CONFIDENCE = 0.6;
 
@@ -10,44 +9,9 @@ export const MIN_CONFIDENCE = 0.6;
 const REPETITION_COSTS = { block: 0.02, page: 0.1, form: 0.008, answer: 0.08 } as const;
 const LONGEST_ANSWER_COST = 0.12;
 const MAX_SAME_ANSWER_COUNT = 2;
-const MAX_SAME_ANSWER_OVERLAP = 0.5;
-const MAX_WORDING_OVERLAP = 0.7;
 
 function isAnswerLongest({ answer, distractors }: Candidate): boolean {
   return distractors.every(({ length }) => length < answer.length);
-}
-
-function isSameBlock({ source: first }: Candidate, { source: second }: Candidate): boolean {
-  return first.pageNumber === second.pageNumber && first.blockIndex === second.blockIndex;
-}
-
-function hasSameTermAnswer(first: Candidate, second: Candidate): boolean {
-  return (
-    Boolean(first.form && second.form) &&
-    getTermKey(first.answer) === getTermKey(second.answer) &&
-    !/^\d/.test(first.answer)
-  );
-}
-
-/** Returns whether two questions test the same knowledge. Only expository ones have a `form`. */
-function isDuplicate(first: Candidate, second: Candidate): boolean {
-  if (first.factKey === second.factKey) return true;
-  const isSameStem = getComparisonKey(first.stem) === getComparisonKey(second.stem);
-  if (!first.form || !second.form) return isSameStem && first.answer === second.answer;
-  const firstStems = getContentStems(`${first.stem} ${first.answer}`);
-  const secondStems = getContentStems(`${second.stem} ${second.answer}`);
-  const overlap =
-    countShared(firstStems, secondStems) / Math.min(firstStems.size, secondStems.size);
-  const isSameAnswer = getTermKey(first.answer) === getTermKey(second.answer);
-  const revealsAnswer = (one: Candidate, other: Candidate): boolean =>
-    countShared(getContentStems(one.answer), getContentStems(other.stem)) > 0;
-  const isCrossed = revealsAnswer(first, second) && revealsAnswer(second, first);
-  const isSameSentence = isSameBlock(first, second) && first.source.end === second.source.end;
-  return (
-    isSameStem ||
-    (isSameAnswer && overlap >= MAX_SAME_ANSWER_OVERLAP) ||
-    (isCrossed && isSameSentence && overlap >= MAX_WORDING_OVERLAP)
-  );
 }
 
 function getScore(candidate: Candidate, chosen: readonly Candidate[], pageCount: number): number {

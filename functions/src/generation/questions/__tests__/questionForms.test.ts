@@ -173,7 +173,9 @@ describe('question forms', () => {
   });
 
   it('explains the fact and the likely mistake', () => {
-    const [question] = generateFrom('**Evaporation** is the change from a liquid into a gas.');
+    const [question] = writeCandidatesFrom(
+      '**Evaporation** is the change from a liquid into a gas.',
+    );
     expect(question?.explanation).toMatch(
       /^Evaporation is the change from a liquid into a gas\. (Melting|Freezing|Condensation) is /,
     );

@@ -65,6 +65,19 @@ describe('selectCandidates', () => {
     ).toHaveLength(1);
   });
 
+  it('drops the same definition asked in the other direction', () => {
+    const forward = createCandidate({
+      stem: 'What is a young owl called?',
+      answer: 'An owlet',
+      form: 'curriculum',
+    });
+    const backward = createCandidate(
+      { stem: 'What is an owlet?', answer: 'A chick', form: 'meaning_from_term' },
+      1,
+    );
+    expect(selectCandidates([forward, backward])).toHaveLength(1);
+  });
+
   it('does not pad with doubtful candidates', () => {
     expect(selectCandidates([createCandidate({ confidence: 0.5 })])).toEqual([]);
   });
