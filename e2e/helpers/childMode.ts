@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { getByTestId } from './parent';
 
-/** Opens "Pair a device" from the Devices tab and returns the code on it. */
+/** Presses "Pair a device" and returns the code on it. */
 export async function readPairingCode(parentPage) {
   await getByTestId(parentPage, 'devices-pair').click();
   return getByTestId(parentPage, 'pair-device-code').textContent();

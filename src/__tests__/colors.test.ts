@@ -53,12 +53,11 @@ describe.each([
 });
 
 it('holds the text contrast on the hero and the toast', () => {
-  const { onHero, onHeroSecondary, heroGradient, heroButtonText, toast, toastAction } =
-    BRAND_COLORS;
+  const { onHero, onHeroSecondary, heroGradient, heroButtonText, toastAction } = BRAND_COLORS;
 
   expect([
     ...findLowContrastPairs([onHero, onHeroSecondary], heroGradient),
     ...findLowContrastPairs([heroButtonText], [onHero]),
-    ...findLowContrastPairs([onHero, toastAction], [toast]),
+    ...findLowContrastPairs([onHero, toastAction], [LIGHT_COLORS.toast, DARK_COLORS.toast]),
   ]).toEqual([]);
 });

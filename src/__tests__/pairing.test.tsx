@@ -76,7 +76,7 @@ describe('Pair', () => {
     await phone.launch();
     await pressTestId('welcome-child-device');
 
-    expect(await screen.findByText(/try again in 1[45]:/)).toBeOnTheScreen();
+    expect(await screen.findByText(/try again in 15 minutes/)).toBeOnTheScreen();
     expect(screen.queryByTestId('pair-key-1')).toBeNull();
     expect(screen.queryByText('Scan the QR code')).toBeNull();
   });
@@ -161,7 +161,7 @@ describe('Leaving child mode', () => {
 
     await enterParentPassword('not the password');
     await screen.findByText("That password isn't right.");
-    await pressButton('Forgot password');
+    await pressButton('Forgotten your password?');
 
     expect(await screen.findByText(/emailed you a link/)).toBeOnTheScreen();
     expect(screen.queryByTestId('home-screen')).toBeNull();

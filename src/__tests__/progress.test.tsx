@@ -77,7 +77,7 @@ describe('Progress', () => {
     await openProgress([1, 0]);
 
     expect(await screen.findByText('1 of 2 right')).toBeOnTheScreen();
-    expect(screen.getByText(/Kitchen tablet last synced/)).toBeOnTheScreen();
+    expect(screen.getByText(/Kitchen tablet last connected/)).toBeOnTheScreen();
   });
 });
 

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
 
+import type { Tone } from '../config/colors';
 import { MIN_TOUCH_SIZE, RADII, SCREEN_PADDING, SPACING } from '../config/layout';
 import { createThemedStyles } from '../config/theme';
 import { Icon, type IconName } from './Icon';
@@ -12,11 +13,13 @@ interface ChipProps {
   onPress: () => void;
   isSelected?: boolean;
   icon?: IconName;
+  iconTone?: Tone;
   /** True for a chip that opens a list of choices; false for one that is itself a choice. */
   isMenu?: boolean;
   /** `button` for a chip that acts and is never selected. */
   role?: 'radio' | 'button';
   accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
   testID?: string;
 }
 
@@ -25,9 +28,11 @@ export function Chip({
   onPress,
   isSelected = false,
   icon,
+  iconTone,
   isMenu = false,
   role = isMenu ? 'button' : 'radio',
   accessibilityLabel = label,
+  style,
   testID,
 }: ChipProps): ReactElement {
   const styles = useStyles();
@@ -39,9 +44,9 @@ export function Chip({
       aria-label={accessibilityLabel}
       aria-checked={role === 'radio' ? isSelected : undefined}
       testID={testID}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, isSelected && styles.selected, style]}
     >
-      {icon && <Icon name={icon} size={16} color={color} />}
+      {icon && <Icon name={icon} size={16} color={iconTone ?? color} />}
       <Text variant="label" weight="medium" color={color} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
@@ -79,7 +84,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     gap: SPACING.xs,
     minWidth: MIN_TOUCH_SIZE,
-    maxWidth: 260,
+    maxWidth: 288,
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: SPACING.md + 2,
     borderRadius: RADII.pill,

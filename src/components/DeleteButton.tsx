@@ -48,7 +48,7 @@ export function DeleteButton({
       <Button
         label={label}
         variant="text"
-        tone="destructive"
+        tone="neutral"
         size="compact"
         icon="trash-outline"
         onPress={() => setIsDialogOpen(true)}

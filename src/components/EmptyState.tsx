@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { RADII, SPACING } from '../config/layout';
-import { createThemedStyles } from '../config/theme';
-import { Mascot, type MascotMood } from './Mascot';
+import { SPACING } from '../config/layout';
+import type { MascotMood } from './Mascot';
+import { MascotHalo } from './MascotHalo';
 import { Text } from './Text';
 
 interface EmptyStateProps {
@@ -23,12 +23,9 @@ export function EmptyState({
   children,
   testID,
 }: EmptyStateProps): ReactElement {
-  const styles = useStyles();
   return (
     <View style={styles.container} testID={testID}>
-      <View style={styles.illustration}>
-        <Mascot mood={mood} size={104} />
-      </View>
+      <MascotHalo mood={mood} />
       <Text variant="heading" role="heading" isCentered>
         {title}
       </Text>
@@ -42,23 +39,14 @@ export function EmptyState({
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    padding: SPACING.lg,
-  },
-  illustration: {
-    width: 140,
-    height: 140,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginBottom: SPACING.sm,
-    borderRadius: RADII.pill,
-    backgroundColor: colors.tones.primary.tint,
+    paddingHorizontal: SPACING.sm,
   },
   message: { maxWidth: 340 },
-  actions: { minWidth: 200, gap: SPACING.sm, marginTop: SPACING.md },
-}));
+  actions: { minWidth: 220, maxWidth: '100%', gap: SPACING.sm, marginTop: SPACING.md },
+});

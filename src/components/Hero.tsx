@@ -4,6 +4,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { BRAND_COLORS } from '../config/colors';
 import { RADII, SPACING } from '../config/layout';
+import { useWindowTraits } from '../config/windowTraits';
 import { Mascot, type MascotMood } from './Mascot';
 import { Text } from './Text';
 
@@ -35,6 +36,7 @@ interface HeroProps {
 }
 
 export function Hero({ overline, title, mood, children }: HeroProps): ReactElement {
+  const { isShort, isLargeText } = useWindowTraits();
   return (
     <HeroSurface style={styles.hero}>
       <View style={styles.content}>
@@ -46,7 +48,7 @@ export function Hero({ overline, title, mood, children }: HeroProps): ReactEleme
         </Text>
         {children}
       </View>
-      <Mascot mood={mood} size={96} />
+      {!isLargeText && <Mascot mood={mood} size={isShort ? 68 : 96} />}
     </HeroSurface>
   );
 }

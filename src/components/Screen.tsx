@@ -1,4 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactElement, type ReactNode, use } from 'react';
 import {
   KeyboardAvoidingView,
@@ -10,7 +11,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CARD_GAP, MAX_CONTENT_WIDTH, SCREEN_PADDING, SPACING } from '../config/layout';
-import { useColors } from '../config/theme';
+import { applyOpacity, useColors } from '../config/theme';
 import { OfflineBanner } from './OfflineBanner';
 import { ToastHost } from './ToastHost';
 
@@ -78,9 +79,24 @@ export function Screen({
           ) : (
             children
           )}
+          {footer && (
+            <LinearGradient
+              colors={[applyOpacity(colors[surface], 0), colors[surface]]}
+              style={styles.footerFade}
+            />
+          )}
           <ToastHost />
         </View>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            style={styles.footer}
+            contentContainerStyle={styles.footerContent}
+          >
+            {footer}
+          </ScrollView>
+        )}
       </KeyboardAvoidingView>
     </View>
   );
@@ -90,7 +106,17 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   scrollContent: { flexGrow: 1, gap: CARD_GAP, padding: SCREEN_PADDING, paddingTop: SPACING.sm },
-  footer: {
+  // As tall as the content's padding, so it covers only content that scrolls under the footer.
+  footerFade: {
+    position: 'absolute',
+    bottom: 0,
+    width: '100%',
+    height: SCREEN_PADDING,
+    pointerEvents: 'none',
+  },
+  // With large text on a small phone, an error and two buttons could otherwise fill the screen.
+  footer: { flexGrow: 0, maxHeight: '60%' },
+  footerContent: {
     gap: SPACING.sm,
     paddingHorizontal: SCREEN_PADDING,
     paddingTop: SPACING.sm,

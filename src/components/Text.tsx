@@ -6,6 +6,7 @@ import { useColors } from '../config/theme';
 import {
   FONT_FAMILIES,
   type FontWeight,
+  getMaxFontScale,
   TEXT_STYLES,
   type TextVariant,
 } from '../config/typography';
@@ -28,8 +29,6 @@ export function getContentColor(colors: ThemeColors, color: ContentColor): strin
   }
 }
 
-const MAX_FONT_SCALE = 2;
-
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ContentColor;
@@ -48,7 +47,7 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...textProps}
       style={[
         TEXT_STYLES[variant],

@@ -3,7 +3,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { RADII, SPACING } from '../config/layout';
 import { createThemedStyles, useColors } from '../config/theme';
-import { TEXT_STYLES } from '../config/typography';
+import { getMaxFontScale, TEXT_STYLES } from '../config/typography';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Text } from './Text';
 
@@ -79,7 +79,7 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={colors.secondaryText}
           selectionColor={colors.tones.primary.foreground}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={getMaxFontScale('body')}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);

@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { BRAND_COLORS } from '../config/colors';
@@ -11,6 +10,7 @@ import {
   SCREEN_PADDING,
   SPACING,
 } from '../config/layout';
+import { createThemedStyles } from '../config/theme';
 import { useToast, useVisibleToast } from '../context/ToastContext';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -18,6 +18,7 @@ import { Touchable } from './Touchable';
 
 /** Shows the current toast at the foot of the focused screen's content. */
 export function ToastHost(): ReactElement | null {
+  const styles = useStyles();
   const toast = useVisibleToast();
   const { hideToast } = useToast();
   const isFocused = useIsFocused();
@@ -54,7 +55,7 @@ export function ToastHost(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   toast: {
     position: 'absolute',
     start: SCREEN_PADDING,
@@ -68,11 +69,11 @@ const styles = StyleSheet.create({
     borderRadius: RADII.button,
     borderWidth: 1,
     borderColor: BRAND_COLORS.heroOverlay,
-    backgroundColor: BRAND_COLORS.toast,
+    backgroundColor: colors.toast,
   },
   successIcon: { color: BRAND_COLORS.paleGreen },
   errorIcon: { color: BRAND_COLORS.blush },
   message: { flex: 1, paddingVertical: SPACING.md + 2 },
   action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: SPACING.sm },
   actionLabel: { color: BRAND_COLORS.toastAction },
-});
+}));

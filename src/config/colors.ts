@@ -30,6 +30,7 @@ export interface ThemeColors {
   /** Text and icons on a fill of any tone's `foreground`. */
   onTone: string;
   highlight: string;
+  toast: string;
   backdrop: string;
   cardShadow: string;
   tones: Record<Tone, ToneColors>;
@@ -45,6 +46,7 @@ export const LIGHT_COLORS: ThemeColors = {
   inputBorder: '#CBD5E1',
   onTone: '#FFFFFF',
   highlight: '#FEF08A',
+  toast: '#172036',
   backdrop: 'rgba(2, 6, 23, 0.5)',
   cardShadow: '0 1px 3px rgba(15, 23, 42, 0.07)',
   tones: {
@@ -55,7 +57,7 @@ export const LIGHT_COLORS: ThemeColors = {
     destructive: { foreground: '#B91C1C', tint: '#FEF2F2' },
     neutral: { foreground: '#475569', tint: '#E9EDF4' },
     violet: { foreground: '#6D28D9', tint: '#F1EBFD' },
-    teal: { foreground: '#0F766E', tint: '#E3F4F2' },
+    teal: { foreground: '#0E7490', tint: '#E4F4F8' },
     blue: { foreground: '#1D4ED8', tint: '#E7EEFD' },
     pink: { foreground: '#BE185D', tint: '#FCE9F1' },
     orange: { foreground: '#AB4A07', tint: '#FBEEE4' },
@@ -72,18 +74,19 @@ export const DARK_COLORS: ThemeColors = {
   border: '#334155',
   inputBorder: '#475569',
   onTone: '#0F172A',
-  highlight: '#713F12',
+  highlight: '#6B5511',
+  toast: '#3B4A63',
   backdrop: 'rgba(0, 0, 0, 0.7)',
   cardShadow: '0 1px 3px rgba(0, 0, 0, 0.4)',
   tones: {
     primary: { foreground: '#60A5FA', tint: '#0F2447' },
     round: { foreground: '#93C5FD', tint: '#172554' },
     correct: { foreground: '#6EE7B7', tint: '#064E3B' },
-    attention: { foreground: '#FCD34D', tint: '#451A03' },
+    attention: { foreground: '#FCD34D', tint: '#45350F' },
     destructive: { foreground: '#FCA5A5', tint: '#450A0A' },
     neutral: { foreground: '#CBD5E1', tint: '#2B384E' },
     violet: { foreground: '#C4B5FD', tint: '#35266B' },
-    teal: { foreground: '#5EEAD4', tint: '#12444A' },
+    teal: { foreground: '#67E8F9', tint: '#124252' },
     blue: { foreground: '#93C5FD', tint: '#1B356E' },
     pink: { foreground: '#F9A8D4', tint: '#571A3C' },
     orange: { foreground: '#FDBA74', tint: '#4F2A14' },
@@ -91,15 +94,15 @@ export const DARK_COLORS: ThemeColors = {
   },
 };
 
-/** Colours that are the same in both themes: the hero, the toast and illustrations. */
+/** Colours that are the same in both themes: the hero and illustrations. */
 export const BRAND_COLORS = {
   heroGradient: ['#1E3063', '#004A9A', '#1E54B8'],
   onHero: '#FFFFFF',
   onHeroSecondary: '#D6E4FA',
   heroOverlay: 'rgba(255, 255, 255, 0.16)',
   heroButtonText: '#005AB4',
-  toast: '#172036',
-  toastAction: '#93C5FD',
+  ink: '#172036',
+  toastAction: '#BFDBFE',
   navy: '#1E3063',
   paper: '#FFFFFF',
   green: '#10B981',

@@ -21,12 +21,15 @@ export const FONT_FAMILIES = {
 
 export type FontWeight = keyof typeof FONT_FAMILIES;
 
-function createTextStyle(fontSize: number, lineHeight: number, weight: FontWeight): TextStyle {
+type SizedTextStyle = TextStyle & { fontSize: number; lineHeight: number };
+
+function createTextStyle(fontSize: number, lineHeight: number, weight: FontWeight): SizedTextStyle {
   return { fontSize, lineHeight, fontFamily: FONT_FAMILIES[weight] };
 }
 
 export const TEXT_STYLES = {
   display: createTextStyle(40, 48, 'bold'),
+  titleLarge: createTextStyle(32, 42, 'bold'),
   title: createTextStyle(24, 32, 'bold'),
   headline: createTextStyle(22, 28, 'bold'),
   heading: createTextStyle(20, 26, 'bold'),
@@ -42,3 +45,12 @@ export const TEXT_STYLES = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+const MAX_FONT_SCALE = 2;
+const MAX_SCALED_FONT_SIZE = 36;
+
+/** Returns how far the phone's text size may enlarge `variant`. Headings grow less than body text. */
+export function getMaxFontScale(variant: TextVariant): number {
+  const { fontSize } = TEXT_STYLES[variant];
+  return Math.max(1, Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / fontSize));
+}

@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../components/Icon';
@@ -25,6 +26,7 @@ import type { ParentScreenProps } from './parentStack';
 const Tabs = createBottomTabNavigator<ChildTabParams>();
 
 const TAB_BAR_HEIGHT = 60;
+const LABEL_STYLE = TEXT_STYLES.captionStrong;
 const MAX_BADGE_COUNT = 99;
 const TAB_ICONS = {
   Subjects: 'library',
@@ -43,6 +45,7 @@ export function ChildDetailNavigator({ route }: ParentScreenProps<'ChildDetail'>
   const colors = useColors();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const { childId } = route.params;
   const details = combineLiveData({ child: useChild(childId), subjects: useSubjects(childId) });
 
@@ -74,8 +77,16 @@ export function ChildDetailNavigator({ route }: ParentScreenProps<'ChildDetail'>
         tabBarActiveTintColor: colors.tones.primary.foreground,
         tabBarInactiveTintColor: colors.secondaryText,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: TEXT_STYLES.captionStrong,
-        tabBarBadgeStyle: styles.badge,
+        tabBarLabelStyle: LABEL_STYLE,
+        // The bar's height is fixed. The badge has no such option, so its size cancels the scale.
+        tabBarAllowFontScaling: false,
+        tabBarBadgeStyle: [
+          styles.badge,
+          {
+            fontSize: LABEL_STYLE.fontSize / fontScale,
+            lineHeight: LABEL_STYLE.lineHeight / fontScale,
+          },
+        ],
         tabBarStyle: [styles.tabBar, { height: TAB_BAR_HEIGHT + insets.bottom }],
       }}
     >
@@ -105,8 +116,7 @@ export function ChildDetailNavigator({ route }: ParentScreenProps<'ChildDetail'>
 const useStyles = createThemedStyles((colors) => ({
   tabBar: { paddingTop: SPACING.xs / 2, borderTopColor: colors.border },
   badge: {
-    fontFamily: TEXT_STYLES.captionStrong.fontFamily,
-    fontSize: TEXT_STYLES.captionStrong.fontSize,
+    fontFamily: LABEL_STYLE.fontFamily,
     color: colors.onTone,
     backgroundColor: colors.tones.destructive.foreground,
     end: -SPACING.md,

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../config/layout';
+import { useWindowTraits } from '../../config/windowTraits';
 import { HeroSurface } from '../Hero';
 import { Text } from '../Text';
 import { AnimatedMascot } from './AnimatedMascot';
@@ -19,18 +20,20 @@ interface ChildHeroProps {
 export function ChildHero({ child, weekDays, canPlay }: ChildHeroProps): ReactElement {
   const { t } = useTranslation();
   const playStyle = getPlayStyle(child);
+  const { isTablet, isLargeText } = useWindowTraits();
+  const hasMascot = playStyle === 'playful' && canPlay && !isLargeText;
   return (
-    <HeroSurface style={styles.hero}>
+    <HeroSurface style={[styles.hero, isTablet && styles.tabletHero]}>
       <View style={styles.greeting}>
         <View style={styles.text}>
-          <Text variant="title" color="onHero" role="heading">
+          <Text variant={isTablet ? 'titleLarge' : 'title'} color="onHero" role="heading">
             {t('play.home.greeting', { name: child.name })}
           </Text>
-          <Text color="onHeroSecondary">
+          <Text variant={isTablet ? 'bodyLarge' : 'body'} color="onHeroSecondary">
             {t(canPlay ? `play.home.prompt.${playStyle}` : 'play.home.welcome')}
           </Text>
         </View>
-        {playStyle === 'playful' && canPlay && <AnimatedMascot mood="cheer" size={84} />}
+        {hasMascot && <AnimatedMascot mood="cheer" size={isTablet ? 132 : 84} />}
       </View>
       <WeekStrip days={weekDays} />
     </HeroSurface>
@@ -39,6 +42,7 @@ export function ChildHero({ child, weekDays, canPlay }: ChildHeroProps): ReactEl
 
 const styles = StyleSheet.create({
   hero: { gap: SPACING.md },
+  tabletHero: { padding: SPACING.xxl },
   greeting: { flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1, gap: 2 },
 });

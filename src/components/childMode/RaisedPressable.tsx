@@ -64,6 +64,6 @@ export function RaisedPressable({
 const styles = StyleSheet.create({
   pressable: { paddingBottom: EDGE_HEIGHT },
   edge: { ...StyleSheet.absoluteFill, top: EDGE_HEIGHT },
-  shade: { backgroundColor: applyOpacity(BRAND_COLORS.toast, 0.45) },
+  shade: { backgroundColor: applyOpacity(BRAND_COLORS.ink, 0.45) },
   face: { flexGrow: 1, borderWidth: 2 },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CARD_GAP, MAX_CONTENT_WIDTH, SCREEN_PADDING } from '../../config/layout';
 
 const MIN_TILE_WIDTH = 160;
-const MAX_COLUMN_COUNT = 3;
+const MAX_COLUMN_COUNT = 2;
 
 /** Returns as many columns as the screen's width and the text size allow. */
 export function useTileColumnCount(): number {
@@ -15,7 +15,7 @@ export function useTileColumnCount(): number {
 }
 
 export function TileGrid({ children }: { children: ReactNode }): ReactElement {
-  const columnCount = useTileColumnCount();
+  const columnCount = Math.min(useTileColumnCount(), Children.count(children));
   return (
     <View style={styles.grid}>
       {Children.map(children, (tile) => (

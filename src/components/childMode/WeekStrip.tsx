@@ -34,7 +34,7 @@ export function WeekStrip({ days }: { days: WeekDay[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.xs },
+  strip: { maxWidth: 340, flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.xs },
   day: {
     flex: 1,
     maxWidth: 38,

@@ -1,3 +1,4 @@
+import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,12 +7,19 @@ import { BRAND_COLORS } from '../../config/colors';
 import { RADII, SPACING } from '../../config/layout';
 import { createThemedStyles } from '../../config/theme';
 import type { SelectedFile } from '../../stores/materials/selectionStore';
+import { Badge } from '../Badge';
 import { Card } from '../Card';
+import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { formatFileSize } from './formatting';
 
 const LINE_WIDTHS = ['100%', '90%', '100%', '60%', '100%', '85%', '45%'] as const;
+const NEXT_STEPS = [
+  { key: 'read', icon: 'reader' },
+  { key: 'write', icon: 'create' },
+  { key: 'review', icon: 'shield-checkmark' },
+] as const;
 
 interface PdfPreviewProps {
   file: SelectedFile;
@@ -31,6 +39,9 @@ export function PdfPreview({ file, isDisabled, onRemove }: PdfPreviewProps): Rea
           {LINE_WIDTHS.map((width, index) => (
             <View key={index} style={[styles.line, { width }]} />
           ))}
+        </View>
+        <View style={styles.badge}>
+          <Badge tone="correct" icon="checkmark" label={t('materials.upload.pdfReady')} />
         </View>
       </View>
       <View style={styles.details}>
@@ -52,6 +63,18 @@ export function PdfPreview({ file, isDisabled, onRemove }: PdfPreviewProps): Rea
           testID="upload-remove"
         />
       </View>
+      <View style={styles.steps}>
+        {NEXT_STEPS.map(({ key, icon }) => (
+          <View key={key} style={styles.step}>
+            <Icon name={icon} size={18} color="correct" />
+            <Text variant="secondary" color="secondary" style={styles.stepText}>
+              {t(`materials.upload.pdfSteps.${key}`, {
+                count: QUESTION_LIMITS.maxGeneratedCountPerMaterial,
+              })}
+            </Text>
+          </View>
+        ))}
+      </View>
     </Card>
   );
 }
@@ -59,25 +82,35 @@ export function PdfPreview({ file, isDisabled, onRemove }: PdfPreviewProps): Rea
 const useStyles = createThemedStyles((colors) => ({
   card: { padding: SPACING.md },
   illustration: {
-    height: 200,
+    height: 168,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.input,
     backgroundColor: colors.tones.primary.tint,
   },
   sheet: {
-    width: 116,
-    height: 152,
-    gap: SPACING.sm,
-    padding: SPACING.lg,
+    width: 100,
+    height: 128,
+    gap: 7,
+    padding: SPACING.md,
     borderRadius: SPACING.sm,
     backgroundColor: BRAND_COLORS.paper,
     boxShadow: colors.cardShadow,
   },
+  badge: { position: 'absolute', top: SPACING.sm, end: SPACING.sm },
   backSheet: { position: 'absolute', opacity: 0.6, transform: [{ rotate: '8deg' }] },
   titleLine: { width: '65%', height: 10, borderRadius: 5, backgroundColor: BRAND_COLORS.navy },
   line: { height: 6, borderRadius: 3, backgroundColor: BRAND_COLORS.paleBlue },
   details: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   name: { flex: 1, paddingStart: SPACING.xs },
+  steps: {
+    gap: SPACING.sm,
+    padding: SPACING.xs,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  step: { flexDirection: 'row', gap: SPACING.sm },
+  stepText: { flex: 1 },
   remove: { borderRadius: RADII.input, backgroundColor: colors.inset },
 }));

@@ -17,10 +17,6 @@ const RING_SIZE = 24;
 
 type StepState = 'done' | 'active' | 'waiting';
 
-function getActiveIndex({ status, progress }: Material): number {
-  return status === 'review_ready' ? STEPS.length : STEPS.indexOf(progress?.stage ?? 'reading');
-}
-
 function getStepState(index: number, activeIndex: number): StepState {
   if (index === activeIndex) return 'active';
   return index < activeIndex ? 'done' : 'waiting';
@@ -40,11 +36,11 @@ function StepMarker({ state, fraction }: { state: StepState; fraction: number })
   return <ProgressRing fraction={fraction} size={RING_SIZE} strokeWidth={3.5} tone="primary" />;
 }
 
-/** The steps from upload to review of a material that has not failed. */
+/** The steps from upload to review of a material that is being processed. */
 export function StepChecklist({ material }: { material: Material }): ReactElement {
   const { t } = useTranslation();
   const { progress, pages: pageCount } = material;
-  const activeIndex = getActiveIndex(material);
+  const activeIndex = STEPS.indexOf(progress?.stage ?? 'reading');
   const completedPageCount = progress?.stage === 'reading' ? progress.completedPageCount : 0;
   const readingDetail = progress
     ? t('materials.upload.pagePosition', {

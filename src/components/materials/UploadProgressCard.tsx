@@ -53,7 +53,12 @@ export function UploadProgressCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.md },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingVertical: SPACING.md,
+  },
   indicator: { width: RING_SIZE },
-  text: { flex: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

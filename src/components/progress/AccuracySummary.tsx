@@ -3,17 +3,24 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { Tone } from '../../config/colors';
 import { SPACING } from '../../config/layout';
 import { ProgressRing } from '../ProgressRing';
 import { Text } from '../Text';
 
-export function AccuracySummary({ counts }: { counts: FirstAttemptCounts }): ReactElement {
+interface AccuracySummaryProps {
+  counts: FirstAttemptCounts;
+  /** The ring is brand green when absent. */
+  tone?: Tone;
+}
+
+export function AccuracySummary({ counts, tone }: AccuracySummaryProps): ReactElement {
   const { t } = useTranslation();
   const { firstAttemptCorrect, firstAttemptTotal } = counts;
   const percent = getAccuracyPercent(counts);
   return (
     <View accessible style={styles.summary} testID="progress-accuracy">
-      <ProgressRing fraction={(percent ?? 0) / 100} size={72}>
+      <ProgressRing fraction={(percent ?? 0) / 100} size={72} tone={tone}>
         <Text variant="subheading" weight="bold" allowFontScaling={false}>
           {percent === null
             ? t('family.subjects.noFigure')

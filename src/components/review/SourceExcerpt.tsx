@@ -41,7 +41,7 @@ export function SourceExcerpt({
             : t('review.card.page', { page: pageNumber })}
         </Text>
         {action && (
-          <Touchable onPress={action.onPress} style={styles.action}>
+          <Touchable onPress={action.onPress} style={styles.action} testID="source-excerpt-action">
             <Text variant="captionStrong" color="primary">
               {action.label}
             </Text>

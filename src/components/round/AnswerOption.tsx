@@ -6,6 +6,7 @@ import Animated, { ZoomIn } from 'react-native-reanimated';
 import { BRAND_COLORS } from '../../config/colors';
 import { MOTION_DURATION_MS, RADII, SPACING } from '../../config/layout';
 import { useColors } from '../../config/theme';
+import { useWindowTraits } from '../../config/windowTraits';
 import { RaisedPressable } from '../childMode/RaisedPressable';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -15,6 +16,11 @@ export type OptionState = 'open' | 'dimmed' | 'correct' | 'mistake';
 const MARKS = {
   correct: { tone: 'correct', icon: 'checkmark', edgeColor: BRAND_COLORS.darkGreen },
   mistake: { tone: 'attention', icon: 'close', edgeColor: BRAND_COLORS.amber },
+} as const;
+
+const TEXT_VARIANTS = {
+  phone: { compact: 'bodyStrong', regular: 'subheading' },
+  tablet: { compact: 'heading', regular: 'title' },
 } as const;
 
 interface AnswerOptionProps {
@@ -39,6 +45,7 @@ export function AnswerOption({
 }: AnswerOptionProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const { isTablet } = useWindowTraits();
   const mark = state === 'correct' || state === 'mistake' ? MARKS[state] : null;
   return (
     <RaisedPressable
@@ -49,7 +56,7 @@ export function AnswerOption({
       disabled={isDisabled}
       onPress={onPress}
       onLayout={onLayout}
-      faceStyle={styles.face}
+      faceStyle={[styles.face, isTablet && styles.tabletFace]}
       testID="round-option"
     >
       {mark ? (
@@ -67,7 +74,8 @@ export function AnswerOption({
         </View>
       )}
       <Text
-        variant={isCompact ? 'bodyStrong' : 'subheading'}
+        variant={TEXT_VARIANTS[isTablet ? 'tablet' : 'phone'][isCompact ? 'compact' : 'regular']}
+        weight="semibold"
         color={mark?.tone ?? (state === 'open' ? 'text' : 'secondary')}
         style={styles.text}
         testID="round-option-text"
@@ -87,6 +95,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     paddingHorizontal: SPACING.lg,
   },
+  tabletFace: { gap: SPACING.lg, minHeight: 92, paddingHorizontal: SPACING.xxl },
   marker: {
     width: 34,
     height: 34,

@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MOTION_DURATION_MS, RADII, SCREEN_PADDING, SPACING } from '../../config/layout';
 import { useColors } from '../../config/theme';
+import { useWindowTraits } from '../../config/windowTraits';
 import { useIsSettled } from '../../hooks/childMode/useIsSettled';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { i18n } from '../../i18n';
@@ -64,6 +65,7 @@ export function FeedbackPanel({
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const { isTablet } = useWindowTraits();
   const isSettled = useIsSettled();
   const { id, options, correctIndex, explanation } = step.question;
   const isRight = isCorrect(step);
@@ -71,6 +73,7 @@ export function FeedbackPanel({
   const tone = isRight ? 'correct' : 'attention';
   const title = isRight ? getPraise(round, step, playStyle) : t('play.round.mistake');
   const answerText = t('play.round.answerIs', { answer: options[correctIndex] });
+  const phoneVariant = explanation.length > MAX_LARGE_TEXT_LENGTH ? 'body' : 'bodyLarge';
   useAnnouncement(isRight ? title : `${title}. ${answerText} ${explanation}`);
   useAnnouncement(isFlagged ? t('play.round.flagged') : null);
 
@@ -85,11 +88,16 @@ export function FeedbackPanel({
     >
       <View style={styles.heading}>
         {playStyle === 'playful' ? (
-          <AnimatedMascot mood={isRight ? 'cheer' : 'think'} size={60} />
+          <AnimatedMascot mood={isRight ? 'cheer' : 'think'} size={isTablet ? 104 : 60} />
         ) : (
           <Icon name={isRight ? 'checkmark-circle' : 'bulb'} size={28} color={tone} />
         )}
-        <Text variant="headline" color={tone} maxFontSizeMultiplier={1.3} style={styles.title}>
+        <Text
+          variant={isTablet ? 'titleLarge' : 'headline'}
+          color={tone}
+          maxFontSizeMultiplier={1.3}
+          style={styles.title}
+        >
           {title}
         </Text>
         {!isRight && (
@@ -112,7 +120,7 @@ export function FeedbackPanel({
         <ScrollView persistentScrollbar contentContainerStyle={styles.details}>
           {isFlagged && <Footnote icon="flag" text={t('play.round.flagged')} />}
           {!isRight && (
-            <Text variant={explanation.length > MAX_LARGE_TEXT_LENGTH ? 'body' : 'bodyLarge'}>
+            <Text variant={isTablet ? 'title' : phoneVariant} weight="regular">
               {explanation || answerText}
             </Text>
           )}

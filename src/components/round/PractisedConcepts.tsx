@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../config/layout';
+import { useWindowTraits } from '../../config/windowTraits';
 import { Card } from '../Card';
 import { IconTile } from '../IconTile';
 import { Text } from '../Text';
@@ -17,17 +18,20 @@ const GRADE_APPEARANCES = {
 
 export function PractisedConcepts({ concepts }: Pick<RoundResult, 'concepts'>): ReactElement {
   const { t } = useTranslation();
+  const { isLargeText } = useWindowTraits();
   return (
     <Card>
       {concepts.map(({ concept, ...counts }) => (
         <View key={concept} accessible style={styles.row}>
           <IconTile {...GRADE_APPEARANCES[getRoundGrade(counts)]} />
-          <Text variant="bodyStrong" style={styles.concept}>
-            {concept}
-          </Text>
-          <Text variant="secondary" color="secondary">
-            {t('play.summary.conceptScore', counts)}
-          </Text>
+          <View style={[styles.text, !isLargeText && styles.row]}>
+            <Text variant="bodyStrong" style={!isLargeText && styles.text}>
+              {concept}
+            </Text>
+            <Text variant="secondary" color="secondary">
+              {t('play.summary.conceptScore', counts)}
+            </Text>
+          </View>
         </View>
       ))}
     </Card>
@@ -36,5 +40,5 @@ export function PractisedConcepts({ concepts }: Pick<RoundResult, 'concepts'>): 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  concept: { flex: 1 },
+  text: { flex: 1 },
 });

@@ -5,6 +5,7 @@ import Animated, { FadeInRight, useReducedMotion } from 'react-native-reanimated
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CARD_GAP, MOTION_DURATION_MS, SCREEN_PADDING, SPACING } from '../../config/layout';
+import { useWindowTraits } from '../../config/windowTraits';
 import { useIsSettled } from '../../hooks/childMode/useIsSettled';
 import { getOptionLetter } from '../../hooks/childMode/useReadAloud';
 import { Text } from '../Text';
@@ -13,6 +14,10 @@ import { AnswerOption, type OptionState } from './AnswerOption';
 /** Longer text is set in smaller type, so that the options stay in view. */
 const MAX_LARGE_STEM_LENGTH = 140;
 const MAX_LARGE_OPTION_LENGTH = 50;
+const STEM_VARIANTS = {
+  phone: { compact: 'subheading', regular: 'title' },
+  tablet: { compact: 'title', regular: 'titleLarge' },
+} as const;
 
 function getOptionState(step: RoundStep, optionIndex: number): OptionState {
   if (!isAnswered(step)) return 'open';
@@ -32,10 +37,12 @@ export function QuestionView({ step, toolbar, onAnswer }: QuestionViewProps): Re
   const isSettled = useIsSettled();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const { isTablet } = useWindowTraits();
   const scrollViewRef = useRef<ScrollView>(null);
   const correctOptionBottomRef = useRef(0);
   const { stem, options, correctIndex } = step.question;
   const isCompact = options.some((option) => option.length > MAX_LARGE_OPTION_LENGTH);
+  const stemVariants = STEM_VARIANTS[isTablet ? 'tablet' : 'phone'];
   const paddingBottom = SCREEN_PADDING + (isAnswered(step) ? 0 : insets.bottom);
 
   function recordCorrectOption({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -58,10 +65,12 @@ export function QuestionView({ step, toolbar, onAnswer }: QuestionViewProps): Re
       >
         {toolbar}
         <Text
-          variant={stem.length > MAX_LARGE_STEM_LENGTH ? 'subheading' : 'title'}
+          variant={
+            stem.length > MAX_LARGE_STEM_LENGTH ? stemVariants.compact : stemVariants.regular
+          }
           weight="bold"
           role="heading"
-          style={styles.stem}
+          style={isTablet ? styles.tabletStem : styles.stem}
           testID="round-stem"
         >
           {stem}
@@ -87,4 +96,5 @@ const styles = StyleSheet.create({
   view: { flex: 1 },
   content: { gap: CARD_GAP, paddingHorizontal: SCREEN_PADDING, paddingTop: SPACING.xs },
   stem: { marginBottom: SPACING.sm },
+  tabletStem: { marginVertical: SPACING.xxxl },
 });

@@ -84,7 +84,13 @@ export function ChildHomeScreen({ navigation }: ChildScreenProps<'ChildHome'>): 
       {canPlay ? (
         <TileGrid>
           {subjects.map(({ id, name, hint }) => (
-            <SubjectTile key={id} name={name} hint={hint} onPress={() => startRound(id)} />
+            <SubjectTile
+              key={id}
+              name={name}
+              hint={hint}
+              isOnlySubject={subjects.length === 1}
+              onPress={() => startRound(id)}
+            />
           ))}
         </TileGrid>
       ) : (

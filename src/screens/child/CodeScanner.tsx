@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     aspectRatio: 1,
     overflow: 'hidden',
     borderRadius: RADII.sheet,
-    backgroundColor: BRAND_COLORS.toast,
+    backgroundColor: BRAND_COLORS.ink,
   },
   frame: {
     ...StyleSheet.absoluteFill,

@@ -61,7 +61,7 @@ function LeaveChildModeSheet({ onClose }: { onClose: () => void }): ReactElement
         testID="leave-submit"
       />
       <Button
-        label={t('pairing.leave.forgot')}
+        label={t('accounts.auth.forgotPassword')}
         variant="text"
         isLoading={passwordReset.isRunning}
         isDisabled={isResetSent}

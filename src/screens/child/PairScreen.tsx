@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +14,6 @@ import {
   useChildModeActions,
   useChildModeStatus,
 } from '../../context/ChildModeContext';
-import { formatCountdown } from '../../hooks/childMode/useCountdown';
 import { usePairChildDevice, usePairingLockRemainingMs } from '../../hooks/childMode/usePairing';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { CodeEntry } from './CodeEntry';
@@ -38,7 +38,9 @@ export function PairScreen(): ReactElement {
 
   function renderContent(): ReactElement {
     if (isLocked) {
-      const message = t('pairing.pair.lockedMessage', { time: formatCountdown(lockRemainingMs) });
+      const message = t('pairing.pair.lockedMessage', {
+        count: Math.ceil(lockRemainingMs / millisecondsInMinute),
+      });
       return <EmptyState mood="think" title={t('pairing.pair.lockedTitle')} message={message} />;
     }
     if (isScanning) return <CodeScanner pairing={pairing} />;

@@ -15,6 +15,7 @@ import { Screen } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Text } from '../../components/Text';
 import { SCREEN_PADDING, SPACING } from '../../config/layout';
+import { useWindowTraits } from '../../config/windowTraits';
 import { usePlayer } from '../../context/ChildModeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ChildScreenProps } from '../../navigation/childStack';
@@ -22,6 +23,8 @@ import type { ChildScreenProps } from '../../navigation/childStack';
 function Summary({ round }: { round: RoundState }): ReactElement {
   const { t } = useTranslation();
   const { child } = usePlayer().pairing;
+  const { isTablet, isShort } = useWindowTraits();
+  const phoneMascotSize = isShort ? 96 : 152;
   const playStyle = getPlayStyle(child);
   const result = getRoundResult(round);
   const grade = getRoundGrade(result.base);
@@ -34,12 +37,20 @@ function Summary({ round }: { round: RoundState }): ReactElement {
       <View style={styles.celebration}>
         {hasConfetti && <Confetti />}
         {playStyle === 'playful' ? (
-          <AnimatedMascot mood={grade === 'effort' ? 'smile' : 'cheer'} size={152} />
+          <AnimatedMascot
+            mood={grade === 'effort' ? 'smile' : 'cheer'}
+            size={isTablet ? 240 : phoneMascotSize}
+          />
         ) : (
           <IconTile icon={grade === 'perfect' ? 'trophy' : 'checkmark-done'} size={88} isFilled />
         )}
       </View>
-      <Text variant="title" role="heading" isCentered style={styles.title}>
+      <Text
+        variant={isTablet ? 'titleLarge' : 'title'}
+        role="heading"
+        isCentered
+        style={styles.title}
+      >
         {title}
       </Text>
       <ScoreCard result={result} />

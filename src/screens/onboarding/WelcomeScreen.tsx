@@ -8,12 +8,14 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../config/layout';
+import { useWindowTraits } from '../../config/windowTraits';
 import { useSession } from '../../context/SessionContext';
 import type { OnboardingScreenProps } from '../../navigation/onboardingStack';
 
 export function WelcomeScreen({ navigation }: OnboardingScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation();
   const wasFamilyDeleted = useSession((state) => state.wasFamilyDeleted);
+  const { isTablet, isLargeText } = useWindowTraits();
   return (
     <Screen testID="welcome-screen">
       <Text variant="headline" color="round" isCentered style={styles.wordmark}>
@@ -30,12 +32,12 @@ export function WelcomeScreen({ navigation }: OnboardingScreenProps<'Welcome'>):
           isAlert
         />
       )}
-      <WelcomeIllustration />
-      <View style={styles.introduction}>
-        <Text variant="title" color="round" role="heading" isCentered>
+      {!isLargeText && <WelcomeIllustration />}
+      <View style={[styles.introduction, { maxWidth: isTablet ? 460 : 330 }]}>
+        <Text variant={isTablet ? 'titleLarge' : 'title'} color="round" role="heading" isCentered>
           {t('accounts.welcome.title')}
         </Text>
-        <Text color="secondary" isCentered>
+        <Text variant={isTablet ? 'bodyLarge' : 'body'} color="secondary" isCentered>
           {t('accounts.welcome.message')}
         </Text>
       </View>
@@ -61,7 +63,6 @@ const styles = StyleSheet.create({
   wordmark: { marginTop: SPACING.xs },
   introduction: {
     alignSelf: 'center',
-    maxWidth: 330,
     flexGrow: 1,
     justifyContent: 'center',
     gap: SPACING.sm,

@@ -43,7 +43,7 @@ export function HomeScreen({ navigation }: ParentScreenProps<'Home'>): ReactElem
       case 'awaitRound':
         return navigation.navigate('UploadMaterial', { childId });
       case 'pairDevice':
-        return navigation.navigate('ChildDetail', { childId, screen: 'Devices' });
+        return navigation.navigate('PairDevice', { childId });
       case 'viewProgress':
         return navigation.navigate('ChildDetail', { childId, screen: 'Progress' });
     }

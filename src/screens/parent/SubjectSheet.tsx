@@ -1,18 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { SUBJECT_LIMITS } from '@pagesprout/domain/limits';
 import { type Subject, subjectNameSchema } from '@pagesprout/domain/subject';
-import { getComparisonKey } from '@pagesprout/domain/text';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Button } from '../../components/Button';
-import { Chip, ChipRow } from '../../components/Chip';
+import { ChipRow } from '../../components/Chip';
+import { SubjectSuggestions } from '../../components/family/SubjectSuggestions';
 import { FormTextField } from '../../components/FormTextField';
 import { ErrorNotice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
-import { getSubjectAppearance } from '../../config/subjectAppearance';
 import { useSaveSubject } from '../../hooks/useSubjects';
 
 const subjectFormSchema = z.object({ name: subjectNameSchema });
@@ -39,10 +38,6 @@ export function SubjectSheet({
     resolver: zodResolver(subjectFormSchema),
     defaultValues: { name: subject?.name ?? '' },
   });
-  const usedNameKeys = subjects.map(({ name }) => getComparisonKey(name));
-  const suggestions = Object.values(
-    t('family.subjects.suggestions', { returnObjects: true }),
-  ).filter((name) => !usedNameKeys.includes(getComparisonKey(name)));
 
   const submitForm = handleSubmit(async ({ name }) => {
     const outcome = await saveSubject.run(name);
@@ -65,15 +60,10 @@ export function SubjectSheet({
       />
       {!subject && (
         <ChipRow isWrapping>
-          {suggestions.map((name) => (
-            <Chip
-              key={name}
-              role="button"
-              label={name}
-              icon={getSubjectAppearance(name).icon}
-              onPress={() => setValue('name', name, { shouldValidate: true })}
-            />
-          ))}
+          <SubjectSuggestions
+            subjects={subjects}
+            onPick={(name) => setValue('name', name, { shouldValidate: true })}
+          />
         </ChipRow>
       )}
       <ErrorNotice errorCode={saveSubject.errorCode} />

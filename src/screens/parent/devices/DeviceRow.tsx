@@ -9,6 +9,7 @@ import { Dialog } from '../../../components/Dialog';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
+import { useWindowTraits } from '../../../config/windowTraits';
 import { useChildMode } from '../../../context/ChildModeContext';
 import { useToast } from '../../../context/ToastContext';
 import { useRevokeDevice } from '../../../hooks/childMode/useDevices';
@@ -27,6 +28,7 @@ export function DeviceRow({ device, childName }: DeviceRowProps): ReactElement {
   const isThisDevice = useChildMode(({ players }) =>
     players.some(({ pairing }) => pairing.deviceId === device.id),
   );
+  const { isLargeText } = useWindowTraits();
   const { label } = device;
 
   function closeDialog(): void {
@@ -40,6 +42,18 @@ export function DeviceRow({ device, childName }: DeviceRowProps): ReactElement {
     showToast({ message: t('pairing.devices.revoked', { label }) });
   }
 
+  const revokeButton = (
+    <Button
+      label={t('pairing.devices.revoke')}
+      accessibilityLabel={t('pairing.devices.revokeNamed', { label })}
+      variant="text"
+      size="compact"
+      tone="destructive"
+      onPress={() => setIsDialogOpen(true)}
+      testID="devices-revoke"
+    />
+  );
+
   return (
     <Card isPadded={false} testID="devices-device">
       <ListRow
@@ -48,23 +62,14 @@ export function DeviceRow({ device, childName }: DeviceRowProps): ReactElement {
         }
         title={label}
         subtitle={t('pairing.devices.lastSeen', { day: formatRelativeDay(device.lastSeenAt) })}
-        trailing={
-          <Button
-            label={t('pairing.devices.revoke')}
-            accessibilityLabel={t('pairing.devices.revokeNamed', { label })}
-            variant="text"
-            size="compact"
-            tone="destructive"
-            onPress={() => setIsDialogOpen(true)}
-            testID="devices-revoke"
-          />
-        }
+        trailing={!isLargeText && revokeButton}
       >
         <Text variant="secondary" color="secondary">
           {t('pairing.devices.pairedOn', { date: formatDate(device.pairedAt) })}
         </Text>
         {isThisDevice && <Badge label={t('pairing.devices.thisDevice')} />}
       </ListRow>
+      {isLargeText && revokeButton}
       {isDialogOpen && (
         <Dialog
           icon="unlink"

@@ -2,7 +2,6 @@ import type { Device } from '@pagesprout/domain/device';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ChildTabScreen } from '../../../components/family/ChildTabScreen';
 import { LiveContent } from '../../../components/LiveContent';
@@ -11,9 +10,9 @@ import { SectionHeading } from '../../../components/SectionHeading';
 import { usePairedDevices } from '../../../hooks/childMode/useDevices';
 import type { ChildTabProps } from '../../../navigation/childTabs';
 import { DeviceRow } from './DeviceRow';
-import { PlayHereButton } from './PlayHereButton';
+import { PlayOptions } from './PlayOptions';
 
-export function DevicesTab({ child, navigation }: ChildTabProps<'Devices'>): ReactElement {
+export function DevicesTab({ child }: ChildTabProps<'Devices'>): ReactElement {
   const { t } = useTranslation();
   const pairedDevices = usePairedDevices(child.id);
 
@@ -34,19 +33,8 @@ export function DevicesTab({ child, navigation }: ChildTabProps<'Devices'>): Rea
     );
   }
 
-  const footer = (
-    <>
-      <Button
-        label={t('pairing.devices.pair')}
-        icon="qr-code"
-        onPress={() => navigation.navigate('PairDevice', { childId: child.id })}
-        testID="devices-pair"
-      />
-      <PlayHereButton child={child} variant="text" />
-    </>
-  );
   return (
-    <ChildTabScreen child={child} footer={footer} testID="devices-screen">
+    <ChildTabScreen child={child} footer={<PlayOptions child={child} />} testID="devices-screen">
       <LiveContent liveData={pairedDevices} skeletonHeights={[92, 92]}>
         {renderDevices}
       </LiveContent>

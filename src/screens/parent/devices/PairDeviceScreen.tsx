@@ -25,6 +25,7 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useChild } from '../../../hooks/useChildren';
 import type { ParentScreenProps } from '../../../navigation/parentStack';
 import { SetPasswordSheet } from '../account/SetPasswordSheet';
+import { PlayHereButton } from './PlayHereButton';
 
 const SKELETON_HEIGHTS = [420];
 
@@ -33,7 +34,8 @@ function PairDeviceHeader(): ReactElement {
   return <ScreenHeader title={t('pairing.devices.pair')} leadingAction="close" />;
 }
 
-function OpenOffer({ offer, name }: { offer: TimedPairingOffer; name: string }): ReactElement {
+function OpenOffer({ offer, child }: { offer: TimedPairingOffer; child: Child }): ReactElement {
+  const { name } = child;
   const { t } = useTranslation();
   const remainingMs = useCountdown(offer.expiresAt);
   useAnnouncement(remainingMs === 0 ? t('errors.code_expired') : null);
@@ -54,11 +56,13 @@ function OpenOffer({ offer, name }: { offer: TimedPairingOffer; name: string }):
           {t('pairing.offer.singleUse', { name })}
         </Text>
       </View>
+      <PlayHereButton child={child} variant="text" label={t('pairing.offer.playHere')} />
     </>
   );
 }
 
-function OfferScreen({ child: { id, name } }: { child: Child }): ReactElement {
+function OfferScreen({ child }: { child: Child }): ReactElement {
+  const { id, name } = child;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { offer, renewOffer } = usePairingOffer(id);
@@ -83,7 +87,7 @@ function OfferScreen({ child: { id, name } }: { child: Child }): ReactElement {
         />
       ) : (
         <LiveContent liveData={offer} skeletonHeights={SKELETON_HEIGHTS}>
-          {(timedOffer) => <OpenOffer offer={timedOffer} name={name} />}
+          {(timedOffer) => <OpenOffer offer={timedOffer} child={child} />}
         </LiveContent>
       )}
     </Screen>

@@ -15,16 +15,21 @@ interface PlayHereButtonProps {
   child: Child;
   /** `hero` is for a `HeroSurface`. */
   variant?: 'hero' | 'text';
+  label?: string;
 }
 
 /** Hands this phone to the child, after a confirmation or after setting the missing password. */
-export function PlayHereButton({ child, variant = 'hero' }: PlayHereButtonProps): ReactElement {
+export function PlayHereButton({
+  child,
+  variant = 'hero',
+  label,
+}: PlayHereButtonProps): ReactElement {
   const { t } = useTranslation();
   const hasPassword = useHasPassword();
   const playHere = usePlayHere(child.id);
   const [prompt, setPrompt] = useState<'password' | 'confirmation' | null>(null);
   const buttonProps = {
-    label: t('pairing.playHere.button'),
+    label: label ?? t('pairing.playHere.button'),
     icon: 'play',
     onPress: () => setPrompt(hasPassword ? 'confirmation' : 'password'),
     testID: 'play-here',

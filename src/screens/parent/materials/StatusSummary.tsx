@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../components/Card';
+import { ConceptsCard } from '../../../components/materials/ConceptsCard';
 import { Footnote } from '../../../components/materials/Footnote';
 import { formatPageNumbers } from '../../../components/materials/formatting';
 import { StatusHeading } from '../../../components/materials/StatusHeading';
@@ -24,10 +25,10 @@ function FailureSummary({ material }: { material: Material }): ReactElement {
         message={t(`materials.status.failures.${failCode}.advice`)}
       />
       <Card>
-        <Text variant="overline" color="secondary">
+        <Text weight="semibold" color="attention">
           {t('materials.status.reason')}
+          <Text>{FAIL_REASONS[failCode]}</Text>
         </Text>
-        <Notice message={FAIL_REASONS[failCode]} tone="attention" icon="alert-circle" />
       </Card>
       <Footnote icon="checkmark-circle" tone="correct" message={t('materials.status.notCharged')} />
     </>
@@ -72,15 +73,18 @@ export function StatusSummary(details: MaterialDetails): ReactElement {
             message={t('materials.status.readyDetail')}
           />
           <ResultNotices {...details} />
+          <ConceptsCard questions={details.questions} />
         </>
       ) : (
-        <StatusHeading
-          mood="think"
-          title={t(`materials.status.${material.progress?.stage ?? 'reading'}`, { name })}
-          message={t('materials.status.canLeave')}
-        />
+        <>
+          <StatusHeading
+            mood="think"
+            title={t(`materials.status.${material.progress?.stage ?? 'reading'}`, { name })}
+            message={t('materials.status.canLeave')}
+          />
+          <StepChecklist material={material} />
+        </>
       )}
-      <StepChecklist material={material} />
       <Footnote
         icon="shield-checkmark"
         tone="correct"

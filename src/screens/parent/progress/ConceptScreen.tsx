@@ -41,7 +41,7 @@ function ConceptOverview({ child, concept }: ConceptOverviewProps): ReactElement
         <Text variant="heading" role="heading">
           {concept.concept}
         </Text>
-        <AccuracySummary counts={concept} />
+        <AccuracySummary counts={concept} tone={CONCEPT_APPEARANCE[group].tone} />
         <Text variant="secondary" color="secondary">
           {t(`progress.rules.${group}`)}
         </Text>

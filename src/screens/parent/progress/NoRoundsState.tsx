@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import type { ChildTabProps } from '../../../navigation/childTabs';
+import { PlayOptions } from '../devices/PlayOptions';
 
 interface NoRoundsStateProps {
   child: Child;
@@ -39,8 +40,7 @@ export function NoRoundsState({
       return <Button label={t('family.subjects.addMaterial')} icon="camera" onPress={openUpload} />;
     }
     if (hasPairedDevice) return null;
-    const openDevices = (): void => navigation.navigate('Devices');
-    return <Button label={t('family.home.steps.pairDevice.action')} onPress={openDevices} />;
+    return <PlayOptions child={child} />;
   }
 
   return (

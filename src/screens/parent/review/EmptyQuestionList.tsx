@@ -7,8 +7,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { usePairedDevices } from '../../../hooks/childMode/useDevices';
 import type { ChildTabProps } from '../../../navigation/childTabs';
 import type { QuestionFilter } from '../../../services/review/questionService';
+import { PlayOptions } from '../devices/PlayOptions';
 
 interface EmptyQuestionListProps {
   child: Child;
@@ -28,9 +30,20 @@ export function EmptyQuestionList({
   const navigation = useNavigation<ChildTabProps<'Review'>['navigation']>();
   const { pendingCount, approvedCount } = sumSubjectTotals(subjects);
   const isNarrowed = filter.subjectId !== null || filter.materialId !== null;
-  const canPlay = subjects.some((subject) => getUnlockShortfall(subject.approvedCount) === 0);
+  const shortfall = getUnlockShortfall(Math.max(0, ...subjects.map((item) => item.approvedCount)));
+  const devices = usePairedDevices(child.id).data;
+  const needsDevice = shortfall === 0 && devices?.length === 0;
   const isUnused = filter.list === 'pending' && !isNarrowed && pendingCount + approvedCount === 0;
   const variant = isUnused ? 'start' : filter.list;
+
+  function getMessage(): string {
+    const { name } = child;
+    if (variant === 'pending' && pendingCount === 0) {
+      if (shortfall > 0) return t('review.empty.locked', { name, count: shortfall });
+      if (needsDevice) return t('review.empty.needsDevice', { name });
+    }
+    return t(`review.empty.${variant}.message`, { name });
+  }
 
   function renderAction(): ReactElement {
     if (filter.list !== 'pending' || (isNarrowed && pendingCount > 0)) {
@@ -42,14 +55,7 @@ export function EmptyQuestionList({
         />
       );
     }
-    if (canPlay && child.roundCount === 0) {
-      return (
-        <Button
-          label={t('review.empty.pairDevice', { name: child.name })}
-          onPress={() => navigation.navigate('Devices')}
-        />
-      );
-    }
+    if (needsDevice) return <PlayOptions child={child} />;
     const params = { childId: child.id, subjectId: filter.subjectId ?? undefined };
     return (
       <Button
@@ -64,7 +70,7 @@ export function EmptyQuestionList({
     <EmptyState
       mood={variant === 'pending' ? 'cheer' : 'smile'}
       title={t(`review.empty.${variant}.title`)}
-      message={t(`review.empty.${variant}.message`, { name: child.name })}
+      message={getMessage()}
       testID="review-empty"
     >
       {renderAction()}

@@ -1,15 +1,19 @@
 import type { Subject, SubjectTotals } from '@pagesprout/domain/subject';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Chip, ChipRow } from '../../../components/Chip';
 import { ChoiceSheet } from '../../../components/ChoiceSheet';
+import { MAX_CONTENT_WIDTH, SCREEN_PADDING, SPACING } from '../../../config/layout';
 import { useMaterial } from '../../../hooks/materials/useMaterials';
 import { getListTotal } from '../../../hooks/review/useQuestionFilter';
 import { useProcessedMaterials } from '../../../hooks/review/useSources';
 import type { QuestionFilter } from '../../../services/review/questionService';
 
 const LISTS = ['pending', 'flagged', 'approved', 'rejected'] as const;
+/** The chips shorten their labels to fit the screen. Below this width the row scrolls instead. */
+const MIN_ROW_WIDTH = 328;
 
 interface FilterProps {
   childId: string;
@@ -37,6 +41,7 @@ function FilterChip({ name, value, onPress }: FilterChipProps): ReactElement {
       })}
       isSelected={name === 'list'}
       onPress={onPress}
+      style={name !== 'list' && styles[name]}
       testID={`review-filter-${name}`}
     />
   );
@@ -89,6 +94,9 @@ export function ReviewFilters({
   const { t } = useTranslation();
   const [openSheet, setOpenSheet] = useState<FilterChipProps['name'] | null>(null);
   const { childId, filter, onChange } = filterProps;
+  const { width, fontScale } = useWindowDimensions();
+  const contentWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * SCREEN_PADDING;
+  const rowWidth = Math.max(contentWidth, MIN_ROW_WIDTH * fontScale);
   const subjectName = subjects.find(({ id }) => id === filter.subjectId)?.name;
   const openMaterialSheet = (): void => setOpenSheet('material');
   const closeSheet = (): void => setOpenSheet(null);
@@ -96,25 +104,23 @@ export function ReviewFilters({
   return (
     <>
       <ChipRow>
-        <FilterChip
-          name="list"
-          value={t(`review.filters.lists.${filter.list}`)}
-          onPress={() => setOpenSheet('list')}
-        />
-        <FilterChip name="subject" value={subjectName} onPress={() => setOpenSheet('subject')} />
-        {filter.materialId ? (
-          <ChosenMaterialChip
-            childId={childId}
-            materialId={filter.materialId}
-            onPress={openMaterialSheet}
-          />
-        ) : (
+        <View style={[styles.row, { width: rowWidth }]}>
           <FilterChip
-            name="material"
-
-            onPress={openMaterialSheet}
+            name="list"
+            value={t(`review.filters.lists.${filter.list}`)}
+            onPress={() => setOpenSheet('list')}
           />
-        )}
+          <FilterChip name="subject" value={subjectName} onPress={() => setOpenSheet('subject')} />
+          {filter.materialId ? (
+            <ChosenMaterialChip
+              childId={childId}
+              materialId={filter.materialId}
+              onPress={openMaterialSheet}
+            />
+          ) : (
+            <FilterChip name="material" onPress={openMaterialSheet} />
+          )}
+        </View>
       </ChipRow>
       {openSheet === 'list' && (
         <ChoiceSheet
@@ -149,3 +155,9 @@ export function ReviewFilters({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  subject: { maxWidth: '33%' },
+  material: { flexShrink: 1 },
+});

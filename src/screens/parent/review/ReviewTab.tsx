@@ -89,9 +89,10 @@ const styles = StyleSheet.create({
   toolbar: { paddingHorizontal: SCREEN_PADDING, paddingTop: SPACING.sm },
   summary: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: SPACING.sm,
+    columnGap: SPACING.sm,
   },
   filledSummary: { minHeight: MIN_TOUCH_SIZE },
   placeholder: { flexGrow: 1, gap: SPACING.md, padding: SCREEN_PADDING },
