@@ -10,6 +10,7 @@ const SCREENSHOT_VARIANTS = {
   dark: { viewport: PHONE, colorScheme: 'dark' },
   small: { viewport: { width: 320, height: 568 } },
   tablet: { viewport: { width: 820, height: 1180 } },
+  'large-text': { viewport: PHONE },
 } as const;
 
 export default defineConfig({
@@ -33,6 +34,9 @@ export default defineConfig({
     ...Object.entries(SCREENSHOT_VARIANTS).map(([name, use]) => ({
       name,
       testDir: 'e2e/screenshots',
+      // showcase.spec.ts writes the README's picture.
+      testIgnore: name === 'light' ? [] : 'showcase.spec.ts',
+      metadata: { fontScale: name === 'large-text' ? 2 : undefined },
       use: { ...use, contextOptions: { reducedMotion: 'reduce' as const } },
     })),
   ],

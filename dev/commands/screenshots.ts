@@ -5,7 +5,7 @@ import { startPreview } from '../launcher/expo';
 import { findChromium } from '../launcher/prerequisites';
 import { runProcess } from '../launcher/processes';
 
-// Usage: npm run screenshots [-- FILE_FILTER --project light|dark|small|tablet]
+// Usage: npm run screenshots [-- FILE_FILTER --project light|dark|small|tablet|large-text]
 runCommand(async () => {
   process.env.PAGESPROUT_BASE_PORT ??= `${DEFAULT_BASE_PORT + 40}`;
   findChromium();

@@ -83,7 +83,7 @@ test('pairing and playing', async ({ page, context }) => {
   await expect.poll(() => heldRoutes.length).toBe(1);
   await captureScreen(page, 'childMode-home-loading');
   await heldRoutes[0].abort();
-  await getByText(page, "Your questions can't get through").waitFor();
+  await getByText(page, "We can't get your questions").waitFor();
   await captureScreen(page, 'childMode-home-error');
   await context.unrouteAll();
   await getByTestId(page, 'child-home-refresh').click();
@@ -91,9 +91,12 @@ test('pairing and playing', async ({ page, context }) => {
   await captureScreen(page, 'childMode-home-empty');
 
   const questions = await addSubject(child, 'Science', SCIENCE_QUESTIONS);
+  await getByTestId(page, 'child-home-refresh').click();
+  await getByTestId(page, 'child-home-subject').waitFor();
+  await captureScreen(page, 'childMode-home-one-subject');
   await addSubject(child, 'Maths', Array(5).fill({}));
   await addSubject(child, 'French', Array(5).fill({}));
-  await getByTestId(page, 'child-home-refresh').click();
+  await page.reload();
   await getByTestId(page, 'child-home-subject').nth(2).waitFor();
   await captureScreen(page, 'childMode-home-filled');
 

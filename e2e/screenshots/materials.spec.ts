@@ -98,6 +98,8 @@ test('Upload Material at the limit, with no subject', async ({ page }) => {
   await createTestChild(family, { name: 'Maximiliana-Joséphine Fairweat' });
   await signInParent(page, family);
   await getButton(page, 'Add schoolwork').click();
+  await getButton(page, 'Maths').waitFor();
+  await captureScreen(page, 'materials-upload-first');
   const photo = await createPhoto(1, 1400);
   await pickFiles(page, 'upload-source-library', Array(10).fill(photo));
   await getButton(page, 'Make questions from 10 pages').waitFor();
@@ -118,6 +120,11 @@ test('Subject and Material Status', async ({ page }) => {
   await getByText(page, 'Science').click();
   await getByText(page, 'The Water Cycle').waitFor();
   await captureScreen(page, 'materials-subject-filled');
+  await getByTestId(page, 'subject-rename').click();
+  await getByTestId(page, 'subject-sheet-name').fill('Nature studies');
+  await captureScreen(page, 'materials-subject-rename');
+  await getByTestId(page, 'subject-sheet-save').click();
+  await page.getByRole('heading', { name: 'Nature studies' }).waitFor();
   await getByTestId(page, 'subject-delete').click();
   await captureScreen(page, 'materials-subject-delete');
   await getByTestId(page, 'dialog-cancel').click();
