@@ -11,7 +11,10 @@ const MIN_PERSONAL_RATE = 2.5;
 const MIN_SPEECH_TAG_RATE = 0.3;
 const MIN_PAST_RATE = 3;
 const MIN_PRESENT_PERSONAL_RATE = 4.5;
-const MAX_STORY_NUMERAL_RATE = 0.35;
+const MAX_NUMERAL_RATES = { withCue: 0.35, withoutCue: 1.5 };
+/** A year, a percentage, a measurement or a source, which fiction seldom gives. */
+const REPORT_CUE =
+  /\b(?:1\d|20)\d\d\b|\d ?(?:%|per ?cent|BCE?|AD|CE|km|(?:kilo)?met(?:re|er)s)|\b(?:according to|spokes\w+)\b/i;
 const PERSONAL_PRONOUN = /\b(?:[Hh]e|[Ss]he|[Hh]im|[Hh]is|[Hh]er|I|[Mm]y|me)\b/g;
 const SPEECH_TAG =
   /[,!?]["”’'] (?:\S+ ){0,3}(?:said|says|asked|asks|cried|cries|replied|shouted|shouts|whispered)\b|\b(?:said|says|asked|replied|cried)[,:] ["“‘']/g;
@@ -35,7 +38,10 @@ export function classifyGenre(pages: readonly ExtractedPage[]): Genre {
     getRate(PAST_VERB) >= MIN_PAST_RATE ? MIN_PERSONAL_RATE : MIN_PRESENT_PERSONAL_RATE;
   const hasDialogue = getRate(SPEECH_TAG) >= MIN_SPEECH_TAG_RATE;
   if (!hasDialogue && getRate(PERSONAL_PRONOUN) < minPersonalRate) return 'other';
-  return getRate(NUMERAL) <= MAX_STORY_NUMERAL_RATE ? 'story' : 'report';
+  const maxNumeralRate = REPORT_CUE.test(text)
+    ? MAX_NUMERAL_RATES.withCue
+    : MAX_NUMERAL_RATES.withoutCue;
+  return getRate(NUMERAL) <= maxNumeralRate ? 'story' : 'report';
 }
 
 /** True for a story, whose sentences are events and not facts to learn. */

@@ -110,6 +110,8 @@ export interface StoryQuestion {
     | 'deed'
     | 'order'
     | 'completion'
+    | 'overview'
+    | 'simile'
     | 'vocabulary';
   source: SourceSpan;
   /** Questions about the same clause or quotation share a key. */

@@ -10,13 +10,18 @@ import { writeDescriptionQuestions } from './questions/writeDescriptionQuestions
 import { writeDetailQuestions } from './questions/writeDetailQuestions';
 import { writeFeelingQuestions } from './questions/writeFeelingQuestions';
 import { writeHandlingQuestions } from './questions/writeHandlingQuestions';
+import { writeIntentionQuestions } from './questions/writeIntentionQuestions';
 import { writeIntroductionQuestions } from './questions/writeIntroductionQuestions';
 import { writeMotiveQuestions } from './questions/writeMotiveQuestions';
 import { writeObjectQuestions } from './questions/writeObjectQuestions';
 import { writeOrderQuestions } from './questions/writeOrderQuestions';
+import { writeOriginQuestions } from './questions/writeOriginQuestions';
+import { writeOverviewQuestions } from './questions/writeOverviewQuestions';
 import { writeRequestQuestions } from './questions/writeRequestQuestions';
+import { writeRoleQuestions } from './questions/writeRoleQuestions';
 import { writeSimileQuestions } from './questions/writeSimileQuestions';
 import { writeSpeechQuestions } from './questions/writeSpeechQuestions';
+import { writeVerbQuestions } from './questions/writeVerbQuestions';
 import { writeVocabularyQuestions } from './questions/writeVocabularyQuestions';
 import { readStory } from './reading/readStory';
 import type { StoryQuestion } from './types';
@@ -33,7 +38,9 @@ const MAX_COUNTS: Record<StoryQuestion['kind'], number> = {
   identity: 5,
   deed: 3,
   order: 3,
-  completion: 2,
+  completion: 3,
+  overview: 3,
+  simile: 1,
   vocabulary: 3,
 };
 const MIN_DISTRACTOR_COUNT = 2;
@@ -45,7 +52,7 @@ function isGivenAway(
   { question, answer, distractors, kind }: StoryQuestion,
   title: string,
 ): boolean {
-  if (!['detail', 'identity', 'completion'].includes(kind)) return false;
+  if (!['detail', 'identity', 'completion', 'overview'].includes(kind)) return false;
   const distractorStems = getContentStems(distractors.join(' '));
   const ownStems = new Set(
     [...getContentStems(answer)].filter((stem) => !distractorStems.has(stem)),
@@ -66,8 +73,11 @@ function rankQuestions(questions: readonly StoryQuestion[]): StoryQuestion[] {
   const getStems = ({ question, answer }: StoryQuestion): ReadonlySet<string> =>
     getContentStems(`${question} ${answer}`);
   const ranked: StoryQuestion[] = [];
+  // A question on a word quotes its sentence, so it yields to a question on that sentence's event.
+  const getPriority = ({ kind, confidence }: StoryQuestion): number =>
+    confidence - Number(kind === 'vocabulary');
   for (const question of questions.toSorted(
-    (first, second) => second.confidence - first.confidence,
+    (first, second) => getPriority(second) - getPriority(first),
   )) {
     const stems = getStems(question);
     const isRepeated = (other: StoryQuestion): boolean =>
@@ -100,12 +110,17 @@ export function writeStoryCandidates(input: GenerationInput): Candidate[] {
     writeActionQuestions,
     writeObjectQuestions,
     writeRequestQuestions,
+    writeIntentionQuestions,
+    writeVerbQuestions,
     writeDetailQuestions,
     writeMotiveQuestions,
     writeFeelingQuestions,
     writeOrderQuestions,
     writeDescriptionQuestions,
     writeIntroductionQuestions,
+    writeRoleQuestions,
+    writeOriginQuestions,
+    writeOverviewQuestions,
     writeHandlingQuestions,
     writeCompletionQuestions,
     writeVocabularyQuestions,

@@ -1,5 +1,5 @@
 import { getWordStem } from '../../language/contentWords';
-import { createWordSet, isNoun, type Token } from '../../language/tokens';
+import { createWordSet, isNoun, isWord, type Token } from '../../language/tokens';
 import type { Story, StoryEvent } from '../types';
 import { getVerb } from './events';
 
@@ -10,7 +10,10 @@ const PLOT_VERBS =
   lock collect feed choose write paint cook mend fix destroy forget refuse receive capture release
   invent create hatch trap follow snatch seize organise organize visit divide apologise apologize
   accept thank forgive punish reward betray scold challenge beat adopt cure heal frighten scare sting
-  banish outwit persuade suggest solve spill smash rob flee bring`);
+  banish outwit persuade suggest solve spill smash rob flee bring die hug
+  drown sink`);
+/** Objects that turn a plot verb into an idiom: "caught sight", "gave himself up". */
+const IDIOM_WORDS = createWordSet('sight glimpse way hold breath himself herself itself');
 const BACKGROUND_NOUNS =
   createWordSet(`head hand arm leg foot eye face mouth back way time day night morning
   evening moment minute side corner room door floor ground place thing end top bottom lot bit while home
@@ -26,5 +29,14 @@ export function getImportance(tokens: readonly Token[], story: Story): number {
 
 /** True for a verb that tends to move a plot on, unlike "walk" or "open". */
 export function isPlotVerb(event: StoryEvent): boolean {
-  return PLOT_VERBS.has(getVerb(event)?.lemma ?? '');
+  const isIdiom = event.complement.slice(0, 3).some(({ lower }) => IDIOM_WORDS.has(lower));
+  // "Gave a scream" is one verb in two words.
+  const object = event.complement.find(isNoun)?.lemma ?? '';
+  const isLightGiving =
+    getVerb(event)?.lemma === 'give' &&
+    isWord(event.complement[0], 'a', 'an') &&
+    /^(?:scream|cry|shout|sigh|laugh|smile|nod|look|start|jump|groan|roar|yell|shriek|gasp|push|pull|tug)$/.test(
+      object,
+    );
+  return !isIdiom && !isLightGiving && PLOT_VERBS.has(getVerb(event)?.lemma ?? '');
 }

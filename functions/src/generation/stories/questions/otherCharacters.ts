@@ -5,6 +5,7 @@ import type { Character, Story } from '../types';
 import { findNounSet } from './nounOptions';
 
 const DISTRACTOR_COUNT = 3;
+const MAX_NAME_LENGTH = 18;
 const RULERS = createWordSet('king raja sultan emperor tsar pharaoh chief ruler');
 /** Nouns by which a story may refer to any other character. */
 const GENERAL_NOUNS =
@@ -34,6 +35,8 @@ function sharesWord({ noun }: Character, { label }: Character): boolean {
 
 /** True only when the story shows that `first` and `second` are not one character under two names. */
 function areDistinct(first: Character, second: Character, story: Story): boolean {
+  const ages = [first, second].map(({ label }) => /\b(?:old|young)\b/.exec(label)?.[0]);
+  if (first.noun === second.noun && ages.includes('old') && ages.includes('young')) return true;
   if (first === second || (first.noun !== null && first.noun === second.noun)) return false;
   if (sharesWord(first, second) || sharesWord(second, first)) return false;
   const genders = [first.gender, second.gender];
@@ -90,7 +93,10 @@ export function selectOtherCharacters(
       (other) =>
         actors.has(other) &&
         !isPossibleAlias(other, story) &&
-        (other.noun === null || other.mentionCount > 1) &&
+        (other.mentionCount > 1 ||
+          (other.noun === null &&
+            story.partners.has(other) &&
+            other.label.length <= MAX_NAME_LENGTH)) &&
         (other.gender === 'plural') === (character.gender === 'plural'),
     )
     .filter((other) => other.label !== NARRATOR_LABEL || other.mentionCount > 5)

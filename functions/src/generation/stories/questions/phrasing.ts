@@ -87,7 +87,18 @@ export function getClearComplement(event: StoryEvent): Token[] | null {
   });
   // The last phrase is unfinished when a clause continues it: "asked the boy who found it".
   const ends = isRestricted ? boundaries : [...boundaries, tokens.length];
-  const end = ends.findLast((index) => isClear(tokens.slice(0, index), event.actor));
+  // "Put the crown" is unfinished without its place.
+  const needsPlace =
+    /^(?:put|place|lay)$/.test(getVerb(event)?.lemma ?? '') &&
+    tokens.some(({ tag }) => tag === 'preposition');
+  const end = ends.findLast(
+    (index) =>
+      isClear(tokens.slice(0, index), event.actor) &&
+      (!needsPlace ||
+        tokens
+          .slice(0, index)
+          .some(({ tag, lower }) => tag === 'preposition' || PARTICLES.has(lower))),
+  );
   return end === undefined ? null : tokens.slice(0, end);
 }
 
@@ -176,7 +187,8 @@ export function findPreviousAction(event: StoryEvent, story: Story): StoryEvent 
     : null;
 }
 
-export function explainSentence({ text }: StorySentence): string {
+export function explainSentence({ text: printed }: StorySentence): string {
+  const text = /^\p{Ll}/u.test(printed) ? `…${printed}` : printed;
   const quoted =
     text.length > MAX_QUOTED_LENGTH
       ? text.slice(0, text.lastIndexOf(' ', MAX_QUOTED_LENGTH))
@@ -188,7 +200,10 @@ export function explainSentence({ text }: StorySentence): string {
 export function explainEvent(event: StoryEvent, lastEvent = event): string {
   const { sentence, actorLabel } = event;
   const subject = event.subject[0] ?? event.subjectClause?.subject[0];
-  const start = (subject ?? event.verbs[0])?.start ?? 0;
+  const start = Math.min(
+    subject?.start ?? Infinity,
+    (event.subjectClause ?? event).verbs[0]?.start ?? 0,
+  );
   const end = (lastEvent.complement.at(-1) ?? lastEvent.verbs.at(-1))?.end ?? sentence.text.length;
   const quoted =
     sentence.text.length <= MAX_QUOTED_LENGTH && /^\p{Lu}.*[.!]$/u.test(sentence.text)

@@ -1,18 +1,10 @@
 import { joinSpans } from '../../analysis/clauses';
-import { countShared, getContentStems } from '../../language/contentWords';
-import { capitalize } from '../../language/inflection';
-import { findNounPhraseEnd } from '../../language/phrases';
-import { isNoun, isWord, joinTokens } from '../../language/tokens';
-import type { Story, StoryEvent, StoryQuestion } from '../types';
-import {
-  getGender,
-  INTENTION_VERBS,
-  isDeed,
-  selectOtherActions,
-  toInfinitive,
-} from './actionOptions';
+import { countShared } from '../../language/contentWords';
+import { isNoun } from '../../language/tokens';
+import type { Story, StoryQuestion } from '../types';
+import { getGender, isDeed, selectOtherActions } from './actionOptions';
 import { type Action, getSignificance, listActions } from './actions';
-import { getEventKey, getQuestionVerbs, getVerb, isFactual } from './events';
+import { getEventKey, getQuestionVerbs, getVerb } from './events';
 import { getImportance, isPlotVerb } from './importance';
 import { capitalizeOptions } from './nounOptions';
 import { isNamedIn, selectOtherCharacters } from './otherCharacters';
@@ -21,25 +13,21 @@ import {
   describeTime,
   explainEvent,
   findPreviousAction,
-  getClearComplement,
   getPronoun,
-  isClear,
-  REQUEST_VERBS,
 } from './phrasing';
 
 const MAX_ACTION_COUNT = 60;
+const MIN_IMPORTANCE = 0.3;
 
 function askActor(action: Action, story: Story): StoryQuestion[] {
   const { event, predicate, stems } = action;
   const { actor } = event;
-  if (
-    !actor ||
-    isNamedIn(actor, predicate) ||
-    !isPlotVerb(event) ||
-    /\b(?:sight of|a glimpse|his way|her way)\b/.test(predicate) ||
-    !event.isActorCited
-  )
-    return [];
+  if (!actor || isNamedIn(actor, predicate) || !isPlotVerb(event) || !event.isActorCited) return [];
+  // Who did it matters only when the story dwells on the thing, not just on the people.
+  const things = action.complement.filter(
+    ({ text }) => !story.characters.some((other) => isNamedIn(other, text)),
+  );
+  if (things.some(isNoun) && getImportance(things, story) < MIN_IMPORTANCE) return [];
   // Anyone in a sentence with most of the same words may have done the same.
   const similarSentences = story.sentences.filter(
     (sentence) => countShared(stems, sentence.stems) >= Math.max(2, stems.size * 0.6),
@@ -155,62 +143,16 @@ function askDeed(action: Action, actions: readonly Action[], story: Story): Stor
   ];
 }
 
-function askIntention(
-  event: StoryEvent,
-  actions: readonly Action[],
-  story: Story,
-): StoryQuestion[] {
-  const complement = getClearComplement(event) ?? [];
-  const [auxiliary, verb = ''] = getQuestionVerbs(event) ?? [];
-  const toIndex = REQUEST_VERBS.has(verb) ? findNounPhraseEnd(complement, 0) : 0;
-  const isIntention =
-    (INTENTION_VERBS.has(verb) || toIndex > 0) &&
-    isWord(complement[toIndex], 'to') &&
-    complement[toIndex + 1]?.tag === 'verb' &&
-    complement[toIndex + 1]?.lemma !== 'be';
-  if (
-    !isFactual(event, story) ||
-    !auxiliary?.startsWith('d') ||
-    !isIntention ||
-    !complement.slice(toIndex).some(isNoun) ||
-    !isClear(complement, event.actor)
-  )
-    return [];
-  const predicate = joinTokens(complement.slice(toIndex + 1));
-  const action = { event, complement, predicate, stems: getContentStems(predicate) };
-  const byOthers = actions.filter(
-    (other) => other.event.actor !== event.actor && countShared(other.stems, action.stems) === 0,
-  );
-  const others = selectOtherActions(action, byOthers, story, '');
-  const distractors = others.map((other) => toInfinitive(other.predicate));
-  if (distractors.length < 2) return [];
-  return [
-    {
-      question: `what ${auxiliary} ${event.actorLabel} ${verb} ${joinTokens(complement.slice(0, toIndex + 1))} do${describeTime(event, story)}?`,
-      answer: capitalize(predicate),
-      distractors: distractors.map(capitalize),
-      explanation: explainEvent(event),
-      kind: 'detail',
-      source: event.source,
-      key: getEventKey(event),
-      confidence: (verb === 'try' ? 0.55 : 0.7) + getImportance(complement, story) * 0.1,
-    },
-  ];
-}
-
-/** Asks who did an action, what a character did at a given moment, and what one meant to do. */
+/** Asks who did an action, and what a character did. */
 export function writeActionQuestions(story: Story): StoryQuestion[] {
   const actions = listActions(story);
   // Only the most significant actions can become questions, and each costs a pass over the story.
   const leadingActions = actions
     .toSorted((first, second) => getSignificance(second, story) - getSignificance(first, story))
     .slice(0, MAX_ACTION_COUNT);
-  return [
-    ...leadingActions.flatMap((action) => [
-      ...askActor(action, story),
-      ...askNextAction(action, actions, story),
-      ...askDeed(action, actions, story),
-    ]),
-    ...story.events.flatMap((event) => askIntention(event, actions, story)),
-  ];
+  return leadingActions.flatMap((action) => [
+    ...askActor(action, story),
+    ...askNextAction(action, actions, story),
+    ...askDeed(action, actions, story),
+  ]);
 }

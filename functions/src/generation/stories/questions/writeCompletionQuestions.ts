@@ -73,7 +73,9 @@ function findNumberGap(tokens: readonly Token[], start: number, story: Story): G
   return {
     start,
     ...choice,
-    confidence: (isFigure ? 0.72 : 0.58) + getImportance(counted ? [counted] : [], story) * 0.1,
+    confidence:
+      (isFigure && story.isReport ? 0.72 : 0.56) +
+      getImportance(counted ? [counted] : [], story) * 0.1,
   };
 }
 

@@ -1,22 +1,20 @@
 import { getWordStem } from '../../language/contentWords';
 import { capitalize, getIndefiniteArticle } from '../../language/inflection';
-import { findNounPhraseEnd, getHead } from '../../language/phrases';
+import { findNounPhraseEnd } from '../../language/phrases';
 import { shuffleSeeded } from '../../language/seededRandom';
-import { findTokenIndex, isWord, joinTokens, type Token } from '../../language/tokens';
-import { isAnimateNoun } from '../reading/readReferences';
-import { SPEECH_VERBS } from '../reading/splitClauses';
+import { isWord, type Token } from '../../language/tokens';
 import type { Character, Story, StoryEvent, StoryQuestion } from '../types';
-import { getVerb, isAsserted, isNegated } from './events';
+import { isAsserted, isNegated } from './events';
 import { capitalizeOptions, findNounSet, selectOtherNouns } from './nounOptions';
-import { isGeneral, isNamedIn, selectOtherCharacters } from './otherCharacters';
-import { explainEvent, isClear } from './phrasing';
+import { isGeneral } from './otherCharacters';
+import { explainEvent, explainSentence } from './phrasing';
 
 const DISTRACTOR_COUNT = 3;
 /** Traits in groups that could describe the same character. The first serves as a distractor. */
 const TRAITS = [
   'kind gentle generous kind-hearted friendly helpful caring loving polite honest faithful',
   'clever wise cunning sly crafty smart intelligent curious',
-  'foolish silly stupid simple careless forgetful',
+  'foolish silly stupid careless forgetful',
   'greedy selfish mean cruel wicked evil nasty rude naughty mischievous fierce grumpy bad-tempered',
   'lazy idle',
   'beautiful handsome pretty lovely',
@@ -24,6 +22,8 @@ const TRAITS = [
   'shy timid quiet lonely serious',
   'proud vain boastful stubborn',
   'rich wealthy',
+  'poor penniless',
+  'slow',
   'tidy careful hard-working',
   'cheerful merry jolly lively playful',
 ].map((group) => group.split(' '));
@@ -38,11 +38,14 @@ function askIdentities(story: Story): StoryQuestion[] {
     (story.mentions[sentence.index] ?? []).flatMap(({ character, start, end }): StoryQuestion[] => {
       const { tokens } = sentence;
       const event = story.events.find((other) => other.sentence === sentence);
-      const nounStart = isWord(tokens[end], ',') ? end + 1 : end;
+      const isCopular = isWord(tokens[end], 'is', 'was') && isWord(tokens[end + 1], 'a', 'an');
+      const nounStart = isWord(tokens[end], ',') || isCopular ? end + 1 : end;
       const nounEnd = findNounPhraseEnd(tokens, nounStart);
       const isApposition =
         isWord(tokens[nounStart], 'the', 'a', 'an') &&
-        (nounStart === end ? !tokens[start - 1]?.isFinite : isWord(tokens[nounEnd], ',', '.'));
+        (nounStart === end
+          ? !tokens[start - 1]?.isFinite
+          : isWord(tokens[nounEnd], ',', '.', 'who', 'and', 'in'));
       const isNaming =
         isWord(tokens[start - 1], 'called', 'named') && tokens[start - 2]?.tag === 'noun';
       const noun = isNaming ? tokens[start - 2] : isApposition ? tokens[nounEnd - 1] : undefined;
@@ -66,100 +69,11 @@ function askIdentities(story: Story): StoryQuestion[] {
             addArticle(noun.lemma),
             selectOtherNouns(noun.lemma, set, event, story).map(addArticle),
           ),
-          explanation: `${capitalize(character.label)} is ${addArticle(noun.lemma)}. ${explainEvent(event).replace(/ Here “.*$/, '')}`,
+          explanation: `${capitalize(character.label)} is ${addArticle(noun.lemma)}. ${explainSentence(sentence)}`,
           kind: 'identity',
           source: sentence.source,
           key: `identity:${character.label}`,
           confidence: character.mentionCount > 3 ? 0.9 : 0.76,
-        },
-      ];
-    }),
-  );
-}
-
-/** Asks which animal, and which kind of worker, has a part in the story. */
-function askCast(story: Story): StoryQuestion[] {
-  return story.characters.flatMap((character): StoryQuestion[] => {
-    const { noun, gender, mentionCount } = character;
-    const set =
-      noun !== null && gender !== 'plural' && mentionCount > 2 ? findNounSet(noun) : undefined;
-    const event = story.events.find(
-      ({ actor, isActorCited }) => actor === character && isActorCited,
-    );
-    if (
-      !noun ||
-      !event ||
-      !set?.groups.flat().includes(noun) ||
-      (set.kind !== 'animal' && set.kind !== 'role')
-    )
-      return [];
-    const absentNouns = shuffleSeeded(set.groups, noun)
-      .filter(
-        (group) =>
-          !group.some((other) => other === noun || story.stemCounts.has(getWordStem(other))),
-      )
-      .slice(0, DISTRACTOR_COUNT)
-      .map(([other = '']) => addArticle(other));
-    return [
-      {
-        question: `which of these ${set.kind === 'animal' ? 'animals' : 'people'} is one of the characters?`,
-        ...capitalizeOptions(addArticle(noun), absentNouns),
-        explanation: `${explainEvent(event)} The others are never mentioned.`,
-        kind: 'identity',
-        source: event.source,
-        key: `cast:${set.kind}`,
-        confidence: 0.72 + Math.min(mentionCount, 10) * 0.005,
-      },
-    ];
-  });
-}
-
-/** Asks who has the role in "Jo Park, a keeper at the zoo, said …". */
-function askRoles(story: Story): StoryQuestion[] {
-  const speakers = new Set(
-    story.events
-      .filter((event) => SPEECH_VERBS.has(getVerb(event)?.lemma ?? ''))
-      .map(({ actor }) => actor),
-  );
-  return story.sentences.flatMap(({ index, tokens, source }) =>
-    (story.mentions[index] ?? []).flatMap(({ character, end }): StoryQuestion[] => {
-      const role = tokens.slice(
-        end + 1,
-        findTokenIndex(tokens, ({ tag }) => tag === 'punctuation', end + 1),
-      );
-      const head = getHead(role);
-      const isRole =
-        isWord(tokens[end], ',') &&
-        head?.tag === 'noun' &&
-        !head.isPlural &&
-        isAnimateNoun(head.lemma) &&
-        findNounSet(head.lemma)?.kind !== 'animal' &&
-        role.length > 2 &&
-        isClear(role, null);
-      const text = joinTokens(role);
-      const others =
-        isRole && character.noun === null
-          ? selectOtherCharacters(
-              character,
-              story,
-              (other) => other.noun === null && speakers.has(other) && !isNamedIn(other, text),
-            )
-          : [];
-      if (others.length < 2) return [];
-      const description =
-        isWord(role[0], 'a', 'an', 'the') || role[0]?.tag === 'possessive' ? text : `the ${text}`;
-      return [
-        {
-          question: `who is ${description}?`,
-          ...capitalizeOptions(
-            character.label,
-            others.map(({ label }) => label),
-          ),
-          explanation: `The text introduces ${character.label}, not ${others[0]?.label}, as ${description}.`,
-          kind: 'actor',
-          source,
-          key: `identity:${character.label}`,
-          confidence: character.mentionCount > 1 ? 0.8 : 0.72,
         },
       ];
     }),
@@ -184,7 +98,9 @@ function listDescriptions(event: StoryEvent, story: Story): [Character, Token][]
     ({ tag, lower }) => tag !== 'adverb' && !['a', 'an', 'so', 'such', 'most'].includes(lower),
   );
   const isAttitude = complement.some(
-    (token, index) => token === first && isWord(complement[index + 1], 'of', 'to', 'about'),
+    (token, index) =>
+      token === first &&
+      isWord(complement[index + 1], 'of', 'to', 'about', 'not', 'with', 'enough'),
   );
   return character && isCopular && first && !isAttitude
     ? [...attributes, [character, first]]
@@ -196,7 +112,12 @@ function askTraits(story: Story): StoryQuestion[] {
     listDescriptions(event, story).flatMap(([character, { lower }]): StoryQuestion[] => {
       const label = character.label.replace(`${lower} `, '');
       if (!TRAITS.flat().includes(lower) || character.mentionCount < 3) return [];
-      if (lower === 'handsome' || lower === 'pretty' || lower === 'lovely') return [];
+      // Before a noun, these words show the narrator's sympathy and do not describe.
+      const isPredicate =
+        event.complement.some((token) => token.lower === lower) &&
+        event.actor === character &&
+        event.verbs.at(-1)?.lemma === 'be';
+      if (/^(?:handsome|pretty|lovely|poor)$/.test(lower) && !isPredicate) return [];
       // "The girl" and "the lazy girl" may be two people.
       if (isGeneral(character) && event.sentence.index > story.sentences.length / 4) return [];
       // "The rich neighbour" has a poor one beside him, who shares his noun.
@@ -224,8 +145,6 @@ function askTraits(story: Story): StoryQuestion[] {
 
 /** Asks what a character is, and how the story describes one. */
 export function writeDescriptionQuestions(story: Story): StoryQuestion[] {
-  const askers = story.isReport
-    ? [askIdentities, askRoles]
-    : [askIdentities, askRoles, askCast, askTraits];
+  const askers = story.isReport ? [askIdentities] : [askIdentities, askTraits];
   return askers.flatMap((ask) => ask(story));
 }

@@ -1,3 +1,4 @@
+import { joinSpans } from '../../analysis/clauses';
 import { createWordSet, isNoun, isWord, joinTokens, type Token } from '../../language/tokens';
 import type { Story, StoryEvent, StoryQuestion } from '../types';
 import {
@@ -49,27 +50,56 @@ function askWhy(
   return `why ${[auxiliary, event.actorLabel, verb, joinTokens(complement)].filter(Boolean).join(' ')}?`;
 }
 
-function askCause(event: StoryEvent, story: Story): StoryQuestion[] {
+/** Returns the state or need in the sentence before "So he …", when the actor is the same. */
+function findEarlierCause(event: StoryEvent, story: Story): StoryEvent | undefined {
+  const { sentence } = event;
+  const earlier = story.events.filter((other) => other.sentence.index === sentence.index - 1);
+  const [cause] = earlier;
+  if (
+    !cause ||
+    earlier.length > 1 ||
+    cause.actor !== event.actor ||
+    !/^So,? (?!then|one day)/.test(sentence.text)
+  )
+    return undefined;
+  const isNeed =
+    getState(cause) !== undefined ||
+    /^(?:want|need)$/.test(getVerb(cause)?.lemma ?? '') ||
+    isNegated(cause);
+  const isAdjacent =
+    !cause.sentence.quotationAfter && joinSpans(cause.source, event.source) !== null;
+  return isNeed && isAdjacent ? cause : undefined;
+}
+
+function findCause(event: StoryEvent, story: Story): StoryEvent | undefined {
   const { before, after } = listSiblings(event, story);
   const isExplainedByState =
     after?.link === 'as' &&
     after.actor === event.actor &&
     after.complement.some(({ lower }) => STATES.flat().includes(lower));
-  const cause =
-    after?.role === 'reason' || isExplainedByState
-      ? after
-      : event.role === 'result'
-        ? before
-        : undefined;
+  if (after?.role === 'reason' || isExplainedByState) return after;
+  const isFronted =
+    before?.link === 'because' && !listSiblings(before, story).before && event.role === 'main';
+  if (event.role === 'result' || isFronted) return before;
+  return before ? undefined : findEarlierCause(event, story);
+}
+
+function askCause(event: StoryEvent, story: Story): StoryQuestion[] {
+  const cause = findCause(event, story);
   const question = askWhy(event, story);
   if (!cause || !question) return [];
-  const isDegreeResult = cause === before && event.link === 'that';
+  const isDegreeResult =
+    event.role === 'result' && event.link === 'that' && cause.role !== 'reason';
+  const isEarlier = cause.sentence !== event.sentence;
   const state = cause.actor === event.actor && isDegreeResult ? getState(cause) : undefined;
   const subject = getPronoun(event.actor) ?? event.actorLabel;
-  const explanation =
-    event.role === 'result'
+  const followsCause = story.events.indexOf(cause) < story.events.indexOf(event);
+  const explanation = isEarlier
+    ? explainEvent(cause)
+    : followsCause
       ? explainEvent(cause.actor ? cause : event, event)
       : explainEvent(event, cause);
+  const source = (isEarlier && joinSpans(cause.source, event.source)) || event.source;
   if (state) {
     const options = capitalizeOptions(
       state.lower,
@@ -83,16 +113,23 @@ function askCause(event: StoryEvent, story: Story): StoryQuestion[] {
   }
   const reason = isDegreeResult
     ? null
-    : quoteClause(cause.subject[0], event, story, [...event.subject, ...event.complement]);
-  if (!reason || !isAsserted(cause === before ? cause : event)) return [];
+    : quoteClause(cause.subject[0], isEarlier ? cause : event, story, [
+        ...event.subject,
+        ...event.complement,
+      ]);
+  if (!reason || !isAsserted(followsCause && cause.role !== 'reason' ? cause : event)) return [];
+  const answer = reason.startsWith(`${event.actorLabel} `)
+    ? reason.replace(event.actorLabel, subject)
+    : reason;
   const options = capitalizeOptions(
-    reason,
-    selectMotives(REASONS, reason, event, story),
+    answer,
+    selectMotives(REASONS, answer, event, story),
     'because',
   );
   return createQuestion(event, question, options, 0.86).map((created) => ({
     ...created,
     explanation,
+    source,
   }));
 }
 
@@ -106,7 +143,9 @@ function askPurpose(event: StoryEvent, story: Story): StoryQuestion[] {
     complement.slice(index),
   ];
   const question =
-    index > 0 && PURPOSE_VERBS.has(getVerb(event)?.lemma ?? '') && action.some(isNoun)
+    index > 0 &&
+    PURPOSE_VERBS.has(getVerb(event)?.lemma ?? '') &&
+    action.some((token) => isNoun(token) || isWord(token, 'home', 'outside'))
       ? askWhy(event, story, action)
       : null;
   const isOwnPurpose = !action.some((token) =>

@@ -3,73 +3,103 @@ import type { Story, StoryQuestion } from '../types';
 import { capitalizeOptions } from './nounOptions';
 import { listPlotPoints, type PlotPoint } from './plotPoints';
 
-const OPTION_COUNT = 3;
-const MIN_SCORE = 0.45;
-/** The options lie at least this share of the story apart. */
-const MIN_GAP_SHARE = 1 / 8;
-const CONFIDENCES = { first: 0.82, last: 0.8, after: 0.75 };
+const DISTRACTOR_COUNT = 2;
+const MAX_POINT_COUNT = 30;
+const MIN_SCORES = { answer: 0.4, distractor: 0.3 };
+/** The answer lies at least this share of the story from each distractor. */
+const MIN_GAP_SHARE = 1 / 5;
+const MIN_GAP = 3;
+const CONFIDENCES = { first: 0.8, last: 0.78, after: 0.74 };
 
-/** Returns the first `count` of `ranked` that are far apart and unalike, in story order, or none. */
-function selectSpread(ranked: readonly PlotPoint[], count: number, story: Story): PlotPoint[] {
-  const minGap = Math.max(2, story.sentences.length * MIN_GAP_SHARE);
+type Position = keyof typeof CONFIDENCES;
+
+function getIndex({ event }: PlotPoint): number {
+  return event.sentence.index;
+}
+
+/** Returns the best unalike points far after `target` (`direction` 1) or far before it (-1). */
+function selectRivals(
+  target: PlotPoint,
+  ranked: readonly PlotPoint[],
+  direction: number,
+  story: Story,
+): PlotPoint[] {
+  const minGap = Math.max(MIN_GAP, story.sentences.length * MIN_GAP_SHARE);
   const chosen: PlotPoint[] = [];
   for (const point of ranked) {
-    const isApart = chosen.every(
-      ({ event, stems }) =>
-        Math.abs(event.sentence.index - point.event.sentence.index) >= minGap &&
-        countShared(stems, point.stems) < 2,
+    const isUnalike = [target, ...chosen].every(
+      (other) => getIndex(other) !== getIndex(point) && countShared(other.stems, point.stems) < 2,
     );
-    if (isApart && chosen.length < count) chosen.push(point);
+    const isApart = (getIndex(point) - getIndex(target)) * direction >= minGap;
+    if (isUnalike && isApart && chosen.length < DISTRACTOR_COUNT) chosen.push(point);
   }
-  return chosen.length < count
-    ? []
-    : chosen.sort((first, second) => first.event.sentence.index - second.event.sentence.index);
+  return chosen.sort((first, second) => getIndex(first) - getIndex(second));
+}
+
+/** Returns the point that best dates `target` after `rivals`, well apart from both. */
+function findAnchor(
+  target: PlotPoint,
+  rivals: readonly PlotPoint[],
+  ranked: readonly PlotPoint[],
+): PlotPoint | undefined {
+  return ranked.find(
+    (point) =>
+      point.score >= MIN_SCORES.answer &&
+      getIndex(point) <= getIndex(target) - MIN_GAP &&
+      countShared(point.stems, target.stems) < 2 &&
+      rivals.every((rival) => getIndex(point) >= getIndex(rival) + MIN_GAP),
+  );
 }
 
 function askPosition(
-  points: readonly PlotPoint[],
-  position: keyof typeof CONFIDENCES,
+  target: PlotPoint,
+  position: Position,
+  ranked: readonly PlotPoint[],
   story: Story,
-): StoryQuestion[] {
-  const target = points.at(position === 'first' ? 0 : -1);
-  if (!target) return [];
-  const anchor = position === 'after' ? points.at(-2) : undefined;
-  const [early, middle, late] = points.slice(-OPTION_COUNT).map(({ text }) => text);
-  const others = points.filter((point) => point !== target && point !== anchor);
-  return [
-    {
-      question: `which of these ${story.isPastTense ? 'happened' : 'happens'} ${anchor ? `after ${anchor.text}` : position}?`,
-      ...capitalizeOptions(
-        target.text,
-        others.map(({ text }) => text),
-      ),
-      explanation: anchor
-        ? `The other two events come earlier in the story. Then ${middle}, and after that ${late}.`
-        : `First, ${early}. Later, ${middle}. After that, ${late}.`,
-      kind: 'order',
-      source: target.event.source,
-      key: `order:${position}`,
-      confidence: CONFIDENCES[position],
-    },
-  ];
+): StoryQuestion | null {
+  const rivals = selectRivals(target, ranked, position === 'first' ? 1 : -1, story);
+  const anchor = position === 'after' ? findAnchor(target, rivals, ranked) : undefined;
+  if (
+    target.score < MIN_SCORES.answer ||
+    rivals.length < DISTRACTOR_COUNT ||
+    (position === 'after' && !anchor)
+  )
+    return null;
+  const [early, middle, late] = (
+    position === 'first' ? [target, ...rivals] : [...rivals, target]
+  ).map(({ text }) => text);
+  return {
+    // A story may be told out of order, so the stem asks for the place in the telling.
+    question: anchor
+      ? `which of these ${story.isPastTense ? 'happened' : 'happens'} after ${anchor.text}?`
+      : `which of these events comes ${position}?`,
+    ...capitalizeOptions(
+      target.text,
+      rivals.map(({ text }) => text),
+    ),
+    explanation: anchor
+      ? `The other two events come earlier in the story. Then ${anchor.text}, and after that ${late}.`
+      : `First, ${early}. Later, ${middle}. After that, ${late}.`,
+    kind: 'order',
+    source: target.event.source,
+    key: `order:${position}`,
+    confidence: CONFIDENCES[position],
+  };
 }
 
 /** Asks which of three prominent events comes first, comes last, or follows a fourth. */
 export function writeOrderQuestions(story: Story): StoryQuestion[] {
   // A report tells its news first, not in the order of time.
   if (story.isReport) return [];
-  const ranked = listPlotPoints(story).filter(({ score }) => score >= MIN_SCORE);
-  const firstPoints = selectSpread(ranked, OPTION_COUNT, story);
-  // Only the last of the first three may return, as the answer or beside it.
-  const lastPoints = selectSpread(
-    ranked.filter((point) => !firstPoints.slice(0, -1).includes(point)),
-    OPTION_COUNT,
-    story,
-  );
-  const unused = ranked.filter((point) => point !== firstPoints[0] && !lastPoints.includes(point));
-  return [
-    ...askPosition(firstPoints, 'first', story),
-    ...askPosition(lastPoints, 'last', story),
-    ...askPosition(selectSpread(unused, OPTION_COUNT + 1, story), 'after', story),
-  ];
+  let ranked = listPlotPoints(story)
+    .filter(({ score }) => score >= MIN_SCORES.distractor)
+    .slice(0, MAX_POINT_COUNT);
+  return (['first', 'last', 'after'] as const).flatMap((position) => {
+    const [question] = ranked.flatMap((point) => askPosition(point, position, ranked, story) ?? []);
+    if (!question) return [];
+    // A later question shares at most one option with this one, and never its answer.
+    const usedTexts = [question.answer, question.distractors[0]].map((text) => text?.toLowerCase());
+    ranked = ranked.filter(({ text }) => !usedTexts.includes(text.toLowerCase()));
+    return question;
+  });
 }

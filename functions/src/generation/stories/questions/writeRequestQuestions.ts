@@ -1,20 +1,16 @@
-import { countShared, getContentStems } from '../../language/contentWords';
+import { getContentStems } from '../../language/contentWords';
 import { getVerbReadings } from '../../language/inflection';
-import { shuffleSeeded } from '../../language/seededRandom';
 import { tagWords } from '../../language/tagWords';
 import { createWordSet, isNoun, joinTokens } from '../../language/tokens';
 import type { Character, Story, StoryQuestion } from '../types';
-import { toInfinitive } from './actionOptions';
-import { listActions } from './actions';
-import { getNearbyStems, getVerb, isPast } from './events';
-import { isPlotVerb } from './importance';
+import { type Action, listActions } from './actions';
+import { selectOtherDeeds } from './deedOptions';
+import { getVerb, isPast } from './events';
 import { capitalizeOptions } from './nounOptions';
 import { isNamedIn } from './otherCharacters';
 import { getPronoun, isClear } from './phrasing';
 import { listSpokenLines, quoteLine, type SpokenLine } from './speech';
 
-const DISTRACTOR_COUNT = 3;
-const MIN_SENTENCE_DISTANCE = 5;
 const WISH =
   /(?:^|, |\b(?:but|and|now) )I(?: (?:really|only|just|too|also))?(?: want| wish| would like|['’]d like| would love) to ([^,;:!?–—]+)/;
 const PLAN =
@@ -24,23 +20,6 @@ const REQUEST =
 const REQUEST_VERBS =
   createWordSet(`give bring fetch find make build help carry take watch open close
   cook bake wash clean cut climb plant feed catch buy sell send keep guard lend show teach fill run go`);
-/** Deeds that anyone in a story might plan or be asked to do. Model-written. */
-const STOCK_DEEDS = [
-  'light a fire',
-  'sweep the floor',
-  'cook some supper',
-  'fetch some water',
-  'mend the roof',
-  'sing a song',
-  'look after the baby',
-  'carry a heavy basket',
-  'go to the market',
-  'climb to the top of the hill',
-  'collect firewood in the forest',
-  'take a message to the next village',
-  'wait by the gate until the evening',
-  'catch some fish and cook them for dinner',
-];
 
 /** Returns the verb phrase `text` as the narrator would report it, or null when it is unclear. */
 function reportDeed(text: string, speaker: Character): string | null {
@@ -94,36 +73,14 @@ function findListener(
   );
 }
 
-function selectOtherDeeds(
-  deed: string,
-  doer: Character,
-  { event }: SpokenLine,
-  story: Story,
-): string[] {
-  const usedStems = new Set([...getNearbyStems(event, story), ...getContentStems(deed)]);
-  const storyDeeds = listActions(story)
-    .filter(
-      (action) =>
-        isPlotVerb(action.event) &&
-        ![doer, event.actor].includes(action.event.actor) &&
-        action.event.verbs.length === 1 &&
-        Math.abs(action.event.sentence.index - event.sentence.index) >= MIN_SENTENCE_DISTANCE &&
-        !isNamedIn(doer, action.predicate) &&
-        !/\b(?:his|her|their)\b/.test(action.predicate),
-    )
-    .map(({ predicate }) => toInfinitive(predicate));
-  const stockDeeds = STOCK_DEEDS.filter(
-    (text) => [...getContentStems(text)].filter((stem) => story.stemCounts.has(stem)).length < 2,
-  );
-  const getLengthGap = (text: string): number =>
-    Math.floor(Math.abs(text.length - deed.length) / 12);
-  return [...storyDeeds.slice(0, 1), ...shuffleSeeded(stockDeeds, deed)]
-    .filter((text) => countShared(getContentStems(text), usedStems) === 0)
-    .sort((first, second) => getLengthGap(first) - getLengthGap(second))
-    .slice(0, DISTRACTOR_COUNT);
+function describeListener({ label, noun }: Character, speaker: Character): string {
+  const possessive = { male: 'his', female: 'her', plural: 'their', unknown: 'the' }[
+    speaker.gender
+  ];
+  return noun === 'husband' || noun === 'wife' ? `${possessive} ${noun}` : label;
 }
 
-function askDeed(line: SpokenLine, story: Story): StoryQuestion[] {
+function askDeed(line: SpokenLine, actions: readonly Action[], story: Story): StoryQuestion[] {
   const { text, speaker, event, source } = line;
   const [wish, plan, request] = [WISH, PLAN, REQUEST].map((pattern) => pattern.exec(text)?.[1]);
   const isRequest =
@@ -138,24 +95,27 @@ function askDeed(line: SpokenLine, story: Story): StoryQuestion[] {
   ).length;
   const opening = `what ${isPast(event) ? 'did' : 'does'} ${event.actorLabel}`;
   const question = isRequest
-    ? `${opening} ${/please|\?$/i.test(text) ? 'ask' : 'tell'} ${doer.label} to do?`
+    ? `${opening} ${/please|\?$/i.test(text) ? 'ask' : 'tell'} ${describeListener(doer, speaker)} to do?`
     : wish
       ? `${opening} want to do?`
       : `${opening} say ${getPronoun(speaker) ?? 'they'} ${isPast(event) ? 'would' : 'will'} do?`;
   return [
     {
       question,
-      ...capitalizeOptions(deed, selectOtherDeeds(deed, doer, line, story)),
+      ...capitalizeOptions(deed, selectOtherDeeds(deed, doer, event, actions, story)),
       explanation: `The text gives ${event.actorLabel}’s own words: ${quoteLine(text)}`,
       kind: 'detail',
       source,
       key: `speech:${text}`,
-      confidence: 0.72 + Math.min(recurringCount, 2) * 0.06 - (event.isActorCited ? 0 : 0.1),
+      confidence: 0.66 + Math.min(recurringCount, 2) * 0.09 - (event.isActorCited ? 0 : 0.1),
     },
   ];
 }
 
 /** Asks what a character, in speech, wants to do, plans to do or asks another to do. */
 export function writeRequestQuestions(story: Story): StoryQuestion[] {
-  return story.isReport ? [] : listSpokenLines(story).flatMap((line) => askDeed(line, story));
+  const actions = listActions(story);
+  return story.isReport
+    ? []
+    : listSpokenLines(story).flatMap((line) => askDeed(line, actions, story));
 }

@@ -27,7 +27,7 @@ export function writeSimileQuestions(story: Story): StoryQuestion[] {
         answer: 'A simile',
         distractors: ['A metaphor', 'A rhyme', 'A proverb'],
         explanation: `A simile compares two things using “like” or “as”, as in “${match[0]}”. A metaphor says that one thing is another, without those words.`,
-        kind: 'vocabulary',
+        kind: 'simile',
         source: line.source,
         key: 'simile',
         confidence: 0.85,

@@ -8,7 +8,7 @@ import { INTENT, listSpokenLines, quoteLine, type SpokenLine } from './speech';
 const DISTRACTOR_COUNT = 3;
 const MIN_STEM_COUNT = 3;
 const MAX_REPEATED_SHARE = 0.6;
-const MAX_OPTION_LENGTH = 90;
+const MAX_OPTION_LENGTH = 110;
 const MAX_SCORE = 5;
 
 /** A line that only one character says, with how much it tells of the plot. */
@@ -32,7 +32,6 @@ function getConfidence({ score, event, speaker }: ScoredLine): number {
 
 /** Returns the distinctive lines, most telling first. */
 function rankLines(lines: readonly SpokenLine[], story: Story): ScoredLine[] {
-  const speakers = new Map(lines.map(({ quotation, speaker }) => [quotation.text, speaker]));
   const allSpeech = story.sentences
     .flatMap(({ quotationBefore, quotationAfter }) => [quotationBefore, quotationAfter])
     .filter((quotation) => quotation !== null);
@@ -42,8 +41,11 @@ function rankLines(lines: readonly SpokenLine[], story: Story): ScoredLine[] {
   const isSaidByOthers = ({ stems, speaker }: SpokenLine): boolean =>
     allSpeech.some(
       (other) =>
-        speakers.get(other.text) !== speaker &&
-        countShared(stems, other.stems) > stems.size * MAX_REPEATED_SHARE,
+        countShared(stems, other.stems) > stems.size * MAX_REPEATED_SHARE &&
+        !lines.some(
+          (line) =>
+            line.speaker === speaker && line.quotation.text.includes(other.text.slice(1, -1)),
+        ),
     );
   return lines
     .filter(

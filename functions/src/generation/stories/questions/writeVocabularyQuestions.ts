@@ -35,11 +35,19 @@ function findEntry(tokens: readonly Token[], index: number): Entry | undefined {
   const entry = ENTRIES_BY_WORD.get(token.lower) ?? ENTRIES_BY_WORD.get(token.lemma);
   const isParticiple = token.verbForm === 'participle' && entry?.word === token.lower;
   const isAttributive = previous?.tag === 'determiner' || previous?.tag === 'adjective';
+  // "On the sly" and "the ancient" use the adjective as a noun.
+  const isNominal =
+    isWord(previous, 'the') && !isNoun(next) && next?.tag !== 'adjective' && !isWord(next, ',');
   const fits: Record<string, boolean> = {
-    adjective: (token.tag === 'adjective' || isParticiple) && entry?.word === token.lower,
+    adjective:
+      (token.tag === 'adjective' || isParticiple) && entry?.word === token.lower && !isNominal,
     adverb: token.tag === 'adverb' && next?.tag !== 'adjective',
     noun: token.tag === 'noun' && !isNoun(next) && !isNoun(previous),
-    verb: token.tag === 'verb' && !isAttributive && !isWord(next, ...IDIOM_PARTICLES),
+    verb:
+      token.tag === 'verb' &&
+      !isAttributive &&
+      !(token.verbForm === 'participle' && isWord(next, 'with')) &&
+      !isWord(next, ...IDIOM_PARTICLES),
   };
   return fits[entry?.family.partOfSpeech ?? ''] ? entry : undefined;
 }
@@ -73,13 +81,14 @@ function askMeanings(line: StoryLine, story: Story): StoryQuestion[] {
     if (!entry || !context) return [];
     const { word, meaning, family } = entry;
     const distractors = selectMeanings(entry, line);
+    const rival = ENTRIES.find((other) => other.meaning === distractors[0]);
     const term = family.partOfSpeech === 'verb' ? `to ${word}` : word;
     return [
       {
         question: `what does “${term}” mean here? “${context}”`,
         answer: capitalize(meaning),
         distractors: distractors.map(capitalize),
-        explanation: `“${capitalize(term)}” means “${meaning}”. Read the sentence again with that meaning in mind: “${context}”`,
+        explanation: `“${capitalize(term)}” means “${meaning}”. The word for “${rival?.meaning}” would be “${rival?.word}”.`,
         kind: 'vocabulary',
         source: line.source,
         key: `meaning:${Object.keys(entry.group)[0]}`,

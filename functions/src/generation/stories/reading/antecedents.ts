@@ -28,7 +28,7 @@ const ROLE_WEIGHTS = { subject: 1, subordinate: 0.75, object: 0.55, other: 0.3, 
 const SENTENCE_DECAY = 0.45;
 const MAX_SENTENCE_DISTANCE = 6;
 const TURN_DISTANCE = 3;
-const UNKNOWN_GENDER_WEIGHT = 0.6;
+const UNKNOWN_GENDER_WEIGHTS = { name: 0.7, noun: 0.4 };
 const MINOR_ANIMAL_WEIGHT = 0.3;
 const MIN_ANIMAL_MENTION_COUNT = 5;
 const MIN_SALIENCE_RATIO = 2;
@@ -38,6 +38,7 @@ function isMinorAnimal(character: Character | null): boolean {
   return (
     character?.noun != null &&
     isAnimalNoun(character.noun) &&
+    character.gender === 'unknown' &&
     character.mentionCount < MIN_ANIMAL_MENTION_COUNT
   );
 }
@@ -46,7 +47,9 @@ function getSalience(antecedent: Antecedent, { sentence }: PronounQuery): number
   return (
     ROLE_WEIGHTS[antecedent.role] *
     SENTENCE_DECAY ** (sentence.index - antecedent.sentence.index) *
-    (antecedent.gender === 'unknown' ? UNKNOWN_GENDER_WEIGHT : 1) *
+    (antecedent.gender === 'unknown'
+      ? UNKNOWN_GENDER_WEIGHTS[antecedent.character?.noun ? 'noun' : 'name']
+      : 1) *
     (isMinorAnimal(antecedent.character) ? MINOR_ANIMAL_WEIGHT : 1)
   );
 }
@@ -60,10 +63,15 @@ export function findAntecedent(
   history: readonly Antecedent[],
 ): Antecedent | null {
   const getDistance = (other: Antecedent): number => query.sentence.index - other.sentence.index;
+  // A character whom an earlier pronoun gave the other gender is ruled out.
+  const ruledOut = history
+    .filter(({ gender }) => ![query.gender, 'unknown'].includes(gender))
+    .map(({ character }) => character);
   const candidates = history
     .filter(
       (other) =>
         [query.gender, 'unknown'].includes(other.gender) &&
+        (other.character === null || !ruledOut.includes(other.character)) &&
         other.character?.label !== NARRATOR_LABEL &&
         (other.character === null || !query.excluded.includes(other.character)) &&
         getDistance(other) <= MAX_SENTENCE_DISTANCE &&
@@ -75,7 +83,9 @@ export function findAntecedent(
   const isRival = (other: Antecedent): boolean =>
     other.character !== best.character &&
     (getSalience(other, query) * MIN_SALIENCE_RATIO > getSalience(best, query) ||
-      (query.isNewTurn && getDistance(other) <= TURN_DISTANCE));
+      (query.isNewTurn &&
+        getDistance(other) <= TURN_DISTANCE &&
+        (other.gender !== 'unknown' || other.role === 'subject')));
   const isWeak = best.gender === 'unknown' && (best.role !== 'subject' || getDistance(best) > 1);
   if (candidates.some(isRival) || (isWeak && getDistance(best) > 0)) return null;
   return (

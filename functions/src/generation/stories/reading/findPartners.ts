@@ -1,6 +1,9 @@
 import { isNoun, isWord, type Token } from '../../language/tokens';
 import type { Character, Mention, StoryEvent } from '../types';
+import { SPEECH_VERBS } from './splitClauses';
 
+const ALIAS_NOUN =
+  /^(?:man|woman|boy|girl|child|lad|lady|fellow|youth|maiden|son|daughter|friend|bird|animal|beast|rogue|master|guest|stranger)$/;
 const DESCRIBING_VERBS = ['be', 'become', 'call', 'name'];
 
 /** Returns the characters of one clause who cannot be the same: listed together, or actor and object. */
@@ -19,11 +22,26 @@ function listParticipants(
   return actor && isAction ? findIn(complement).map((object) => [actor, object]) : [];
 }
 
+/** Returns the pairs that one sentence mentions apart, by names or nouns too specific to be aliases. */
+function listCooccurrences(mentions: readonly Mention[]): [Character, Character][] {
+  const specific = mentions.filter(({ character }) => !ALIAS_NOUN.test(character.noun ?? ''));
+  return specific.flatMap((first) =>
+    specific
+      .filter(({ start }) => start > first.end + 2)
+      .map((second): [Character, Character] => [first.character, second.character]),
+  );
+}
+
 /** True when the two are subjects of one sentence, or `next` answers `event`. */
 function takeTurns(event: StoryEvent, next: StoryEvent): boolean {
+  const isSpeaking = ({ sentence, verbs }: StoryEvent): boolean =>
+    (sentence.quotationBefore ?? sentence.quotationAfter) !== null &&
+    SPEECH_VERBS.has(verbs.at(-1)?.lemma ?? '');
+  const isNextParagraph = next.sentence.source.blockIndex === event.sentence.source.blockIndex + 1;
   const isReply =
-    /^(?:answer|reply)$/.test(next.verbs.at(-1)?.lemma ?? '') &&
-    event.sentence.quotationAfter !== null;
+    isSpeaking(event) &&
+    isSpeaking(next) &&
+    (isNextParagraph || /^(?:answer|reply)$/.test(next.verbs.at(-1)?.lemma ?? ''));
   return (
     next.sentence === event.sentence ||
     (isReply && next.sentence.index === event.sentence.index + 1)
@@ -44,7 +62,11 @@ export function findPartners(
     listParticipants(event, mentions[event.sentence.index] ?? []),
   );
   const partners = new Map<Character, Set<Character>>();
-  for (const [first, second] of [...turns, ...participants]) {
+  for (const [first, second] of [
+    ...turns,
+    ...participants,
+    ...mentions.flatMap(listCooccurrences),
+  ]) {
     partners.set(first, (partners.get(first) ?? new Set<Character>()).add(second));
     partners.set(second, (partners.get(second) ?? new Set<Character>()).add(first));
   }

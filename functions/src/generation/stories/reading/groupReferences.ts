@@ -13,7 +13,8 @@ const NOUN_SYNONYMS: Record<string, string> = {
   dad: 'father',
   'step-mother': 'stepmother',
 };
-const AGE_WORD = /\b(?:old|young)\b/;
+/** An age or a named owner, which tells apart two people with one noun. */
+const QUALIFIER = /\b(?:old|young)\b|^\p{Lu}\S+(?=['’]s )/u;
 
 function joinLowerCase(tokens: readonly Token[]): string {
   return tokens.map(({ lower }) => lower).join(' ');
@@ -84,7 +85,7 @@ function splitNamesakes(
   references: readonly Reference[],
   sentences: readonly StorySentence[],
 ): Reference[] {
-  const peopleByKey = new Map<string, { key: string; age: string | undefined }[]>();
+  const peopleByKey = new Map<string, { key: string; qualifier: string | undefined }[]>();
   return references.map((reference) => {
     const { noun, label, gender, start, sentenceIndex } = reference;
     if (noun === null || gender === 'plural' || isAnimalNoun(noun) || !isAnimateNoun(noun))
@@ -92,17 +93,17 @@ function splitNamesakes(
     const sharedKey = reference.key.replace(noun, NOUN_SYNONYMS[noun] ?? noun);
     const people = peopleByKey.get(sharedKey) ?? [];
     const tokens = sentences[sentenceIndex]?.tokens ?? [];
-    const age = AGE_WORD.exec(label)?.[0];
+    const qualifier = QUALIFIER.exec(label)?.[0];
     const isPredicate =
       isWord(tokens[start - 1], 'like', 'as', 'such', 'what', ',') ||
       (tokens[start - 1]?.lemma === 'be' && !isWord(tokens[start - 2], 'there'));
     const isIntroduction = isWord(tokens[start], 'a', 'an') && !isPredicate;
     const known = isIntroduction
       ? undefined
-      : (people.findLast((person) => age !== undefined && person.age === age) ??
-        people.findLast((person) => age === undefined || person.age === undefined));
-    const person = known ?? { key: sharedKey + '+'.repeat(people.length), age };
-    person.age ??= age;
+      : (people.findLast((person) => qualifier !== undefined && person.qualifier === qualifier) ??
+        people.findLast((person) => qualifier === undefined || person.qualifier === undefined));
+    const person = known ?? { key: sharedKey + '+'.repeat(people.length), qualifier };
+    person.qualifier ??= qualifier;
     peopleByKey.set(sharedKey, known ? people : [...people, person]);
     return { ...reference, key: person.key };
   });

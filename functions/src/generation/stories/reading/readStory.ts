@@ -5,7 +5,7 @@ import { getContentStems, splitWords } from '../../language/contentWords';
 import { capitalize } from '../../language/inflection';
 import { splitSentences } from '../../language/splitSentences';
 import { isFunctionWord } from '../../language/wordReadings';
-import { isEnglishWord } from '../../wordLists/dictionary';
+import { isEnglishWord, isRealWord } from '../../wordLists/dictionary';
 import type { GenerationInput } from '../../types';
 import type { Story, StoryLine } from '../types';
 import { findCharacters } from './findCharacters';
@@ -84,9 +84,7 @@ function findTitle(pages: readonly ExtractedPage[]): string | null {
 function joinSyllables(passage: Passage): Passage {
   const text = passage.block.text.replace(/\p{L}+(?:-\p{Ll}+)+\S*/gu, (printed) => {
     const word = /^[\p{L}-]+/u.exec(printed)?.[0] ?? '';
-    const isBroken =
-      isEnglishWord(word.replaceAll('-', '')) &&
-      word.split('-').some((part) => part.length < 4 || !isEnglishWord(part));
+    const isBroken = isEnglishWord(word.replaceAll('-', '')) && !isRealWord(word);
     return isBroken ? printed.replaceAll('-', '').padEnd(printed.length) : printed;
   });
   return { ...passage, block: { ...passage.block, text } };

@@ -5,7 +5,7 @@ import { type Antecedent, findAntecedent } from './antecedents';
 import { getPronounGender, NARRATOR_LABEL } from './readReferences';
 import { resolveThing } from './resolveThings';
 
-const HISTORY_LENGTH = 40;
+const HISTORY_LENGTH = 60;
 /** A pronoun at a smaller offset after a speech belongs to the speech tag. */
 const SPEECH_TAG_LENGTH = 12;
 const MAX_NAMESAKE_RATIO = 4;
@@ -98,15 +98,22 @@ function listAntecedents(
     if (before.some((token) => isWord(token, 'there', 'name', 'named'))) return 'subject';
     return before.at(-1)?.tag === 'verb' || isWord(before.at(-1), 'to') ? 'object' : 'other';
   };
-  return mentions.map((mention) => ({
-    character: mention.character,
-    label: mention.label,
-    gender: mention.character.gender,
-    sentence,
-    offset: tokens[mention.end - 1]?.start ?? 0,
-    role: getRole(mention),
-    namingSentence: sentence,
-  }));
+  // "A kind man" in "he was a kind man" is nobody new.
+  const isPredicate = ({ start }: Mention): boolean =>
+    isWord(tokens[start], 'a', 'an') &&
+    (isWord(tokens[start - 1], 'like', 'as') ||
+      (tokens[start - 1]?.lemma === 'be' && !isWord(tokens[start - 2], 'there')));
+  return mentions
+    .filter((mention) => !isPredicate(mention))
+    .map((mention) => ({
+      character: mention.character,
+      label: mention.label,
+      gender: mention.character.gender,
+      sentence,
+      offset: tokens[mention.end - 1]?.start ?? 0,
+      role: getRole(mention),
+      namingSentence: sentence,
+    }));
 }
 
 /** Resolves the pronoun `token` of `clause`, and appends the result to `history`. */

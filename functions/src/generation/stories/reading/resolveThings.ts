@@ -21,7 +21,10 @@ export function resolveThing(event: StoryEvent, previous: StoryEvent | undefined
   );
   // In "found it hard to lift" the pronoun stands for the infinitive.
   const isDummy = rest[0]?.tag === 'adjective' || rest.some((token) => isWord(token, 'that'));
-  if (!head || nouns.length !== 1 || nouns[0] !== head || isDummy) return event.complement;
+  const isObject =
+    previous.complement[start]?.tag === 'determiner' && previous.verbs.at(-1)?.lemma !== 'be';
+  if (!head || !isObject || nouns.length !== 1 || nouns[0] !== head || isDummy)
+    return event.complement;
   const article: Token = { ...pronoun, tag: 'determiner', text: 'the', lower: 'the', lemma: 'the' };
   return [article, { ...head, start: pronoun.start, end: pronoun.end }, ...rest];
 }

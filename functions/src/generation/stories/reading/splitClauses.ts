@@ -19,6 +19,7 @@ export const SPEECH_VERBS = createWordSet(`say ask reply answer cry shout call y
   beam retort rejoin whine request order command inquire enquire remark respond agree scold wail chuckle
   murmur bellow protest urge advise admit complain giggle screech shriek groan question purr chirp
   squawk bark howl snarl sneer tease stammer mumble repeat offer`);
+const INVERTING_VERBS = createWordSet('go come live run fly jump pop');
 const COORDINATORS = createWordSet('and but then yet');
 /** What someone knows or notices is true. */
 const FACTIVE_VERBS = createWordSet('know realise realize notice discover');
@@ -117,6 +118,28 @@ function readInvertedTag(sentence: StorySentence, tokens: readonly Token[]): Sto
   };
 }
 
+/** Moves the subject of "off went the fox" and "there lived a fox" out of the complement. */
+function undoInversion(clause: StoryClause, opening: readonly Token[]): StoryClause {
+  const { verbs, complement, sentence } = clause;
+  const end = findNounPhraseEnd(complement, 0);
+  const isFronted =
+    isWord(opening.at(-1), 'there', 'off', 'away', 'out', 'down', 'up', 'along', 'in') ||
+    (verbs[0]?.lemma === 'live' &&
+      sentence.tokens[0]?.tag === 'preposition' &&
+      complement[0]?.tag !== 'preposition' &&
+      (clause.subject.length === 0 || clause.subject.some(({ tag }) => tag === 'preposition')));
+  const hasSubject = opening.some((token) => isWord(token, 'he', 'she', 'they', 'i', 'we'));
+  if (!isFronted || hasSubject || end === 0 || !INVERTING_VERBS.has(verbs.at(-1)?.lemma ?? ''))
+    return clause;
+  return {
+    ...clause,
+    subject: complement.slice(0, end),
+    verbs: verbs.slice(-1),
+    complement: complement.slice(end),
+    subjectClause: null,
+  };
+}
+
 /** Splits a sentence of narration into its finite clauses, in order. */
 export function splitClauses(sentence: StorySentence): StoryClause[] {
   const clauses: StoryClause[] = [];
@@ -177,15 +200,20 @@ export function splitClauses(sentence: StorySentence): StoryClause[] {
     );
     const sharesSubject =
       subject.length === 0 && !followsParticiple && !SUBORDINATORS.has(link) && link !== 'that';
-    clauses.push({
-      sentence,
-      role,
-      link,
-      subject,
-      verbs: tokens.slice(verbsStart, verbsEnd),
-      complement: tokens.slice(verbsEnd),
-      subjectClause: sharesSubject ? (previous ?? null) : null,
-    });
+    clauses.push(
+      undoInversion(
+        {
+          sentence,
+          role,
+          link,
+          subject,
+          verbs: tokens.slice(verbsStart, verbsEnd),
+          complement: tokens.slice(verbsEnd),
+          subjectClause: sharesSubject ? (previous ?? null) : null,
+        },
+        tokens.slice(0, verbIndex),
+      ),
+    );
   }
   return clauses;
 }

@@ -43,6 +43,7 @@ export function startsClause(tokens: readonly Token[], start: number): boolean {
 function startsPiece(tokens: readonly Token[], index: number, piece: readonly Token[]): boolean {
   const token = tokens[index];
   if (!token || piece.length === 0) return false;
+  if (isWord(token, 'while') && isWord(piece.at(-1), 'a', 'little', 'short', 'long')) return false;
   if (SUBORDINATORS.has(token.lower))
     return !piece.every(({ lower }) => OPTIONAL_LINKS.has(lower) || lower === 'just');
   const hasVerb = piece.some(isFiniteVerb);
