@@ -48,6 +48,17 @@ describe('generateQuestions', () => {
     );
   });
 
+  it('does not tag an unrelated section with the first heading', () => {
+    const questions = generateFrom(
+      ...DEFINITIONS,
+      '# Pottery',
+      '**Kiln**: an oven for baking clay',
+      '**Glaze**: a shiny coating for pottery',
+      '**Slip**: a runny paste that joins pieces',
+    );
+    expect(questions.at(-1)?.concept).toBe('Pottery');
+  });
+
   it('gives the same result for the same input', () => {
     expect(generateQuestions(createInput(MIXED_BLOCKS))).toEqual(
       generateQuestions(createInput(MIXED_BLOCKS)),

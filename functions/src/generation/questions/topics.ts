@@ -37,7 +37,6 @@ const FACETS: Record<string, string> = {
 const MAX_HEADING_WORD_COUNT = 10;
 const UNTITLED_TOPIC = 'Key facts';
 const TITLE_HEADING_COUNT = 4;
-const MAX_SINGLE_TOPIC_PAGE_COUNT = 3;
 
 function removeFraming(heading: string): string {
   return FRAMING.reduce((rest, pattern) => rest.replace(pattern, ''), heading);
@@ -126,6 +125,20 @@ function isAbout(topic: string, stems: ReadonlySet<string>): boolean {
   return countShared(getContentStems(topic), stems) * 2 >= getContentStems(topic).size;
 }
 
+/**
+ * Returns the topic of the outermost `heading` when its section is not about `mainTopic`, as in a
+ * revision sheet with one section for each subject. Returns null when the main topic covers it.
+ */
+export function findUnrelatedTopic(
+  heading: string,
+  mainTopic: string,
+  text: StudyText,
+): string | null {
+  const section = text.passages.filter(({ headings }) => headings[0] === heading);
+  const stems = getContentStems(section.map(({ block }) => block.text).join(' '));
+  return isAbout(mainTopic, stems) ? null : toTopic(heading, text);
+}
+
 /** Returns a function that gives the concept tags that fit a draft, narrowest first. */
 export function createTopicFinder(
   drafts: readonly Draft[],
@@ -137,25 +150,17 @@ export function createTopicFinder(
   )?.set?.topic;
   const mainTopic =
     curriculumName ?? title ?? findMainTopic(drafts, text) ?? text.subjectName ?? UNTITLED_TOPIC;
-  const hasChapters =
-    new Set(text.passages.map(({ pageNumber }) => pageNumber)).size > MAX_SINGLE_TOPIC_PAGE_COUNT;
+  const findOwnTopic = memoize((heading) => findUnrelatedTopic(heading, mainTopic, text));
   const findTopic = memoize((heading) => toTopic(heading, text));
-  const getPageStems = memoize((pageNumber) =>
-    getContentStems(
-      text.passages
-        .flatMap((passage) => (String(passage.pageNumber) === pageNumber ? passage.block.text : []))
-        .join(' '),
-    ),
-  );
   return ({ set, fact: { passage }, stem, answer, form }) => {
     const stems = getContentStems(`${stem} ${answer} ${passage.block.text} ${set?.concept ?? ''}`);
     const [chapter = null, ...sections] = passage.headings.map(findTopic);
-    const isInMainTopic =
-      !hasChapters || isAbout(mainTopic, getPageStems(String(passage.pageNumber)));
     // A main topic that is only guessed does not cover a question from another curriculum topic.
     const isOtherTopic =
       !title && isCurriculumSet(set) && set.topic !== mainTopic && !isAbout(mainTopic, stems);
-    const widest = isOtherTopic ? set.topic : isInMainTopic ? mainTopic : (chapter ?? mainTopic);
+    const widest = isOtherTopic
+      ? set.topic
+      : (findOwnTopic(passage.headings[0] ?? '') ?? mainTopic);
     const facet = FACETS[form] ? `${widest}: ${FACETS[form]}` : undefined;
     const topics: (string | null | undefined)[] = [
       isCurriculumSet(set) ? set.concept : undefined,
