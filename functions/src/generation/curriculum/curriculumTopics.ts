@@ -6,6 +6,7 @@ import english from '../data/facts/english.json';
 import geography from '../data/facts/geography.json';
 import history from '../data/facts/history.json';
 import physics from '../data/facts/physics.json';
+import primaryScience from '../data/facts/primaryScience.json';
 import type { CurriculumTopic } from './curriculumSchema';
 
 /** Commonly taught facts, each with a question. The data is model-written; a test validates it. */
@@ -18,4 +19,5 @@ export const CURRICULUM_TOPICS: readonly CurriculumTopic[] = [
   ...geography,
   ...history,
   ...physics,
+  ...primaryScience,
 ];

@@ -1,5 +1,6 @@
 import { createBlockSpan, type Sentence } from '../analysis/sentences';
 import type { StudyText } from '../analysis/studyText';
+import type { Passage } from '../blocks/classifyBlocks';
 import { getContentStems } from '../language/contentWords';
 import type { SourceSpan } from '../types';
 import { createSearchableText, type SearchableText } from './phraseSearch';
@@ -9,6 +10,7 @@ export interface Excerpt {
   text: SearchableText;
   stems: ReadonlySet<string>;
   source: SourceSpan;
+  passage: Passage;
 }
 
 const BACK_REFERENCE = /^(it|its|they|their|this|these|he|she|his|her)\b/i;
@@ -26,21 +28,37 @@ function continuesSentence(sentence: Sentence, previous: Sentence): boolean {
  * Returns each statement of the material, each pair of statements whose second refers back to the
  * first, and each glossary entry and table row.
  */
-export function listExcerpts({ sentences, passages }: StudyText): Excerpt[] {
+function listExcerpts({ sentences, passages }: StudyText): Excerpt[] {
   const statements = sentences.filter(({ isStatement }) => isStatement);
   const pairs = statements.flatMap((sentence, index) => {
     const previous = statements[index - 1];
     if (!previous || !continuesSentence(sentence, previous)) return [];
     const source = { ...previous.source, end: sentence.source.end };
-    return { text: `${previous.text} ${sentence.text}`, source };
+    return { text: `${previous.text} ${sentence.text}`, source, passage: sentence.passage };
   });
   const entries = passages
     .filter(({ role }) => role === 'glossary' || role === 'table')
     .filter(({ block }) => block.text.length <= MAX_ENTRY_LENGTH)
-    .map((passage) => ({ text: passage.block.text, source: createBlockSpan(passage) }));
-  return [...entries, ...statements, ...pairs].map(({ text, source }) => ({
+    .map((passage) => ({ text: passage.block.text, source: createBlockSpan(passage), passage }));
+  return [...entries, ...statements, ...pairs].map(({ text, source, passage }) => ({
     text: createSearchableText(text),
     stems: getContentStems(text),
     source,
+    passage,
   }));
+}
+
+/** The excerpts in which each lemma occurs. */
+export type ExcerptIndex = ReadonlyMap<string, Excerpt[]>;
+
+export function indexExcerpts(text: StudyText): ExcerptIndex {
+  const index = new Map<string, Excerpt[]>();
+  for (const excerpt of listExcerpts(text)) {
+    for (const lemma of excerpt.text.indexesByLemma.keys()) {
+      const excerpts = index.get(lemma);
+      if (excerpts) excerpts.push(excerpt);
+      else index.set(lemma, [excerpt]);
+    }
+  }
+  return index;
 }

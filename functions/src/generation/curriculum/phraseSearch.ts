@@ -14,21 +14,23 @@ export interface WordRange {
   end: number;
 }
 
-const splitPlainWords = (text: string): string[] =>
-  text
-    .normalize('NFKD')
-    .replace(/\p{M}/gu, '')
-    .toLowerCase()
-    .replace(/n['’]t\b/g, ' not')
-    .replace(/['’]s\b/g, '')
-    .replace(/(?<=\d)[, ](?=\d{3}\b)/g, '')
-    .match(/\p{L}+|\d+(?:\.\d+)?|%/gu) ?? [];
+/** Returns the words and numbers of `text`, in lower case and with no accents. */
+export function splitPlainWords(text: string): string[] {
+  return (
+    text
+      .normalize('NFKD')
+      .replace(/\p{M}/gu, '')
+      .toLowerCase()
+      .replace(/n['’]t\b/g, ' not')
+      .replace(/['’]s\b/g, '')
+      .replace(/(?<=\d)[, ](?=\d{3}\b)/g, '')
+      .match(/\p{L}+|\d+(?:\.\d+)?|%/gu) ?? []
+  );
+}
 
 const getLemmas = memoize((word): string[] => [
   ...new Set([word, toSingular(word), ...getVerbReadings(word).map(({ lemma }) => lemma)]),
 ]);
-
-const getPhraseWords = memoize(splitPlainWords);
 
 export function createSearchableText(text: string): SearchableText {
   const words = splitPlainWords(text);
@@ -43,9 +45,8 @@ export function createSearchableText(text: string): SearchableText {
   return { wordCount: words.length, indexesByLemma };
 }
 
-/** Returns each occurrence of `phrase` in `text`. A base form also matches its inflections. */
-export function findPhrase({ indexesByLemma }: SearchableText, phrase: string): WordRange[] {
-  const words = getPhraseWords(phrase);
+/** Returns each occurrence of the plain `words` in `text`. A base form matches its inflections. */
+export function findPhrase({ indexesByLemma }: SearchableText, words: string[]): WordRange[] {
   const starts = indexesByLemma.get(words[0] ?? '') ?? [];
   return starts
     .filter((start) =>

@@ -2,9 +2,14 @@ import type { StudyText } from '../analysis/studyText';
 import { countShared, getContentStems } from '../language/contentWords';
 import type { CurriculumFact, CurriculumTopic } from './curriculumSchema';
 import { CURRICULUM_TOPICS } from './curriculumTopics';
-import { containsEvidence, statesEvidence } from './evidence';
-import { type Excerpt, listExcerpts } from './excerpts';
-import { createSearchableText, findPhrase, type SearchableText } from './phraseSearch';
+import { listAnswerWords, statesEvidence } from './evidence';
+import { type Excerpt, type ExcerptIndex, indexExcerpts } from './excerpts';
+import {
+  createSearchableText,
+  findPhrase,
+  type SearchableText,
+  splitPlainWords,
+} from './phraseSearch';
 
 const MIN_SUPPORT = 0.4;
 /** The support that a fact needs when the material states no other fact of its topic. */
@@ -24,13 +29,16 @@ export interface StatedFact {
 function findBestStatement(
   topic: CurriculumTopic,
   fact: CurriculumFact,
-  excerpts: readonly Excerpt[],
+  excerptIndex: ExcerptIndex,
 ): StatedFact | undefined {
+  const mentions = listAnswerWords(fact.evidence).flatMap((word) => excerptIndex.get(word) ?? []);
+  const excerpts = [...new Set(mentions)].filter(({ text }) => statesEvidence(text, fact.evidence));
+  if (excerpts.length === 0) return undefined;
+
   const stems = getContentStems(`${fact.stem} ${fact.answer}`);
   const getRank = ({ support, excerpt }: StatedFact): number =>
     support - WORD_COST * excerpt.text.wordCount;
   return excerpts
-    .filter(({ text }) => statesEvidence(text, fact.evidence))
     .map((excerpt) => ({
       topic,
       fact,
@@ -44,13 +52,15 @@ function findBestStatement(
 function findTopicFacts(
   topic: CurriculumTopic,
   material: SearchableText,
-  excerpts: readonly Excerpt[],
+  excerptIndex: ExcerptIndex,
 ): StatedFact[] {
-  const contextOccurrences = topic.contextWords.flatMap((word) => findPhrase(material, word));
+  const contextOccurrences = topic.contextWords.flatMap((word) =>
+    findPhrase(material, splitPlainWords(word)),
+  );
   if (contextOccurrences.length < MIN_CONTEXT_OCCURRENCE_COUNT) return [];
-  const statedFacts = topic.facts
-    .filter(({ evidence }) => containsEvidence(material, evidence))
-    .flatMap((fact) => findBestStatement(topic, fact, excerpts) ?? []);
+  const statedFacts = topic.facts.flatMap(
+    (fact) => findBestStatement(topic, fact, excerptIndex) ?? [],
+  );
   return statedFacts.filter(({ support }) => statedFacts.length > 1 || support >= MIN_LONE_SUPPORT);
 }
 
@@ -60,8 +70,8 @@ export function findStatedFacts(
   topics: readonly CurriculumTopic[] = CURRICULUM_TOPICS,
 ): StatedFact[] {
   const material = createSearchableText(text.passages.map(({ block }) => block.text).join('\n'));
-  const excerpts = listExcerpts(text);
+  const excerptIndex = indexExcerpts(text);
   return topics
-    .flatMap((topic) => findTopicFacts(topic, material, excerpts))
+    .flatMap((topic) => findTopicFacts(topic, material, excerptIndex))
     .sort((left, right) => right.support - left.support);
 }

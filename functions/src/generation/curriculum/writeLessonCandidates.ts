@@ -1,10 +1,11 @@
 import type { StudyText } from '../analysis/studyText';
 import { countShared, getContentStems } from '../language/contentWords';
-import { findMostFrequent } from '../questions/topics';
+import { memoize } from '../language/memoize';
+import { findMostFrequent, findUnrelatedTopic } from '../questions/topics';
 import { writeExpositoryCandidates } from '../questions/writeExpositoryCandidates';
 import type { Candidate, SourceSpan } from '../types';
 import type { CurriculumTopic } from './curriculumSchema';
-import { containsEvidence } from './evidence';
+import { containsAnswer, containsEvidence } from './evidence';
 import { createSearchableText } from './phraseSearch';
 import { findStatedFacts, type StatedFact } from './statedFacts';
 
@@ -47,8 +48,7 @@ function repeatsFact(
   return facts.some(
     ({ fact: { evidence }, excerpt }) =>
       containsEvidence(wording, evidence) ||
-      (isOverlapping(question.source, excerpt.source) &&
-        containsEvidence(answer, evidence.slice(0, 1))),
+      (isOverlapping(question.source, excerpt.source) && containsAnswer(answer, evidence)),
   );
 }
 
@@ -77,8 +77,13 @@ export function writeLessonCandidates(
     findMostFrequent(expository.map((item) => item.broaderConcepts?.at(-1) ?? item.concept)) ??
     findMostFrequent(facts.map(({ topic }) => topic.concept));
   if (mainConcept === undefined) return [];
+  const findSectionConcept = memoize(
+    (heading) => findUnrelatedTopic(heading, mainConcept, text) ?? mainConcept,
+  );
   return [
-    ...facts.map((fact) => toCandidate(fact, mainConcept)),
+    ...facts.map((fact) =>
+      toCandidate(fact, findSectionConcept(fact.excerpt.passage.headings[0] ?? '')),
+    ),
     ...expository.filter((candidate) => !repeatsFact(candidate, facts)),
   ];
 }

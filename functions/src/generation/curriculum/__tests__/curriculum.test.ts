@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { analyzeBlocks } from '../../__tests__/studyMaterial';
 import { curriculumTopicSchema } from '../curriculumSchema';
 import { CURRICULUM_TOPICS } from '../curriculumTopics';
-import { createSearchableText, findPhrase } from '../phraseSearch';
+import { createSearchableText, findPhrase, splitPlainWords } from '../phraseSearch';
 import { findStatedFacts } from '../statedFacts';
 import { writeLessonCandidates } from '../writeLessonCandidates';
 
@@ -33,11 +33,11 @@ describe('findPhrase', () => {
     ['They built Tenochtitlán.', 'Tenochtitlan'],
     ['It is 2,900 km thick.', '2900'],
   ])('finds in "%s" the phrase "%s"', (text, phrase) => {
-    expect(findPhrase(createSearchableText(text), phrase)).toHaveLength(1);
+    expect(findPhrase(createSearchableText(text), splitPlainWords(phrase))).toHaveLength(1);
   });
 
   it('does not match part of a word', () => {
-    expect(findPhrase(createSearchableText('A beetle'), 'bee')).toEqual([]);
+    expect(findPhrase(createSearchableText('A beetle'), ['bee'])).toEqual([]);
   });
 });
 
