@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
-import { getMedian } from '@pagesprout/functions/extraction/sequences';
+import { getMedian, getSum } from '@pagesprout/functions/extraction/statistics';
 
 import type { DocumentEntry } from './manifest';
 import { processFile, type Verdict } from './processFile';
@@ -15,10 +15,6 @@ import { formatPercentage, printTable, timeOperation } from './report';
 import { estimateMasteredCount, SIMULATED_ACCURACY } from './simulateMastery';
 
 export type DocumentResult = DocumentEntry & Verdict & { seconds: number };
-
-function sumValues(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
 
 function printDocuments(results: DocumentResult[]): void {
   printTable(
@@ -47,7 +43,7 @@ function printGenres(results: DocumentResult[]): void {
         genre,
         counts.length,
         counts.filter((count) => count > 0).length,
-        sumValues(counts),
+        getSum(counts),
         getMedian(counts),
       ];
     }),
@@ -58,7 +54,7 @@ function printChecks(results: DocumentResult[]): void {
   const questions = results.flatMap((result) => result.questions);
   const conceptSizes = results.flatMap((result) => getConceptSizes(result.questions));
   const formatShare = (values: number[]): string =>
-    formatPercentage(sumValues(values) / questions.length);
+    formatPercentage(getSum(values) / questions.length);
   const groundedCounts = results.map(
     (result) =>
       result.questions.filter((question) => isExcerptOnPage(question, result.pages)).length,

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { extractPages } from '@pagesprout/functions/extraction/extractPages';
 import { createTesseractWorker } from '@pagesprout/functions/extraction/ocr/tesseractPool';
 import { getPageText } from '@pagesprout/functions/extraction/pageText';
+import { getSum } from '@pagesprout/functions/extraction/statistics';
 
 import type { PhotoEntry } from './manifest';
 import { formatPercentage, printTable, timeOperation } from './report';
@@ -43,7 +44,7 @@ async function measureRecognition(
 
 function formatRecognitions(recognitions: Recognition[]): string[] {
   const sumField = (field: Exclude<keyof Recognition, 'text'>): number =>
-    recognitions.reduce((sum, recognition) => sum + recognition[field], 0);
+    getSum(recognitions.map((recognition) => recognition[field]));
   return [
     formatPercentage(getWordErrorRate(recognitions)),
     sumField('expectedSumCount') > 0

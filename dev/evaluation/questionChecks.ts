@@ -1,4 +1,5 @@
 import { getComparisonKey, normalizeText } from '@pagesprout/domain/text';
+import { getSum } from '@pagesprout/functions/extraction/statistics';
 
 import type { ReportedQuestion, Verdict } from './processFile';
 
@@ -23,7 +24,7 @@ export function countCorrectIndex(
   const eligible = questions.filter((question) => index < question.options.length);
   return {
     actual: eligible.filter((question) => question.correctIndex === index).length,
-    expected: eligible.reduce((sum, question) => sum + 1 / question.options.length, 0),
+    expected: getSum(eligible.map((question) => 1 / question.options.length)),
   };
 }
 

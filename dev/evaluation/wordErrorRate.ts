@@ -1,3 +1,5 @@
+import { getSum } from '@pagesprout/functions/extraction/statistics';
+
 export interface WordErrors {
   errorCount: number;
   expectedWordCount: number;
@@ -33,6 +35,6 @@ export function countWordErrors(expected: string, actual: string): WordErrors {
 
 /** Returns the total errors of `samples` as a fraction of their expected words. */
 export function getWordErrorRate(samples: readonly WordErrors[]): number {
-  const errorCount = samples.reduce((sum, sample) => sum + sample.errorCount, 0);
-  return errorCount / samples.reduce((sum, sample) => sum + sample.expectedWordCount, 0);
+  const errorCount = getSum(samples.map((sample) => sample.errorCount));
+  return errorCount / getSum(samples.map((sample) => sample.expectedWordCount));
 }

@@ -2,7 +2,7 @@ import { OAuthProvider } from 'firebase/auth';
 
 import type { PlatformSignIn } from '../../src/services/accounts/platformSignIn';
 
-export const FAKE_APPLE_AUTHORIZATION_CODE = 'fake-apple-authorization-code';
+const FAKE_APPLE_AUTHORIZATION_CODE = 'fake-apple-authorization-code';
 
 /** Returns unsigned credentials for `getEmail(provider)`, which only the Auth emulator accepts. */
 export function createFakePlatformSignIn(getEmail: (provider: string) => string): PlatformSignIn {

@@ -18,12 +18,12 @@ async function runCleanupsAndExit(exitCode: number): Promise<never> {
   process.exit(exitCode);
 }
 
-export function exitCommand(exitCode: number): Promise<never> {
+function exitCommand(exitCode: number): Promise<never> {
   exitPromise ??= runCleanupsAndExit(exitCode);
   return exitPromise;
 }
 
-export function isExiting(): boolean {
+function isExiting(): boolean {
   return exitPromise !== undefined;
 }
 

@@ -8,9 +8,9 @@ export const emailSchema = z
   .overwrite((email) => email.replace(/\s/g, '').toLowerCase())
   .regex(z.regexes.email, 'email_format');
 
-export const existingPasswordSchema = z.string().min(1, 'password_required');
+const existingPasswordSchema = z.string().min(1, 'password_required');
 
-export const newPasswordSchema = z
+const newPasswordSchema = z
   .string()
   .min(MIN_PASSWORD_LENGTH, 'password_too_short')
   .max(MAX_PASSWORD_LENGTH, 'password_too_long');

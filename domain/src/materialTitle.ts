@@ -2,7 +2,7 @@ import { MATERIAL_LIMITS } from './limits';
 import { normalizeText } from './text';
 
 /** Returns `text` as a title within the length limit. The result is empty when `text` is blank. */
-export function toTitle(text: string): string {
+function toTitle(text: string): string {
   return normalizeText(text)
     .slice(0, MATERIAL_LIMITS.maxTitleLength)
     .replace(/[\uD800-\uDBFF]$/, '')

@@ -1,7 +1,7 @@
 import type { AttemptRecord, ConceptAssessment } from './progressEntities';
 
 export const MASTERY_RULE = { minAttemptCount: 5, minPercent: 80, streakLength: 3 } as const;
-export const PRACTICE_RULE = { minAttemptCount: 3, belowPercent: 60 } as const;
+const PRACTICE_RULE = { minAttemptCount: 3, belowPercent: 60 } as const;
 
 export interface FirstAttemptCounts {
   firstAttemptCorrect: number;

@@ -6,7 +6,7 @@ import { subDays } from 'date-fns/subDays';
 import { getAccuracyPercent } from './progress';
 import type { DailyTotal } from './progressEntities';
 
-export const CHART_DAY_COUNT = 14;
+const CHART_DAY_COUNT = 14;
 
 export interface ChartDay {
   dayKey: string;

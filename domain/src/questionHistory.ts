@@ -23,7 +23,7 @@ export function getAttemptKey({ answeredAt, reportedAt, id }: AttemptRecord): st
 }
 
 /** Returns the distinct members of `attempts`, newest first. */
-export function sortAttempts(attempts: readonly AttemptRecord[]): AttemptRecord[] {
+function sortAttempts(attempts: readonly AttemptRecord[]): AttemptRecord[] {
   const attemptsById = new Map(attempts.map((attempt) => [attempt.id, attempt]));
   return [...attemptsById.values()].sort((left, right) =>
     getAttemptKey(left) < getAttemptKey(right) ? 1 : -1,

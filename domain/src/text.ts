@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+/** Extraction writes U+FFFD for text that is on the page but cannot be read with certainty. */
+export const UNREADABLE_MARK = '\uFFFD';
+
 /** Returns `text` in Unicode NFC, trimmed, with each whitespace run collapsed to one space. */
 export function normalizeText(text: string): string {
   return text.normalize('NFC').replace(/\s+/g, ' ').trim();

@@ -1,4 +1,4 @@
-import type { Box } from './types';
+import type { Box, Point } from './types';
 
 export function getWidth(box: Box): number {
   return box.right - box.left;
@@ -49,6 +49,10 @@ export function getUnion(boxes: readonly Box[]): Box {
     union.bottom = Math.max(union.bottom, box.bottom);
   }
   return union;
+}
+
+export function getBoundingBox(points: readonly Point[]): Box {
+  return getUnion(points.map(({ x, y }) => ({ left: x, right: x, top: y, bottom: y })));
 }
 
 const TOUCH_TOLERANCE = 1.5;

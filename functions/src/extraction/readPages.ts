@@ -1,8 +1,8 @@
 import type { OcrEngine } from './ocr/ocrEngine';
 import type { PageSource } from './pageSource';
 import type { TextLayer } from './pdf/readTextLayer';
-import { getShare } from './sequences';
 import type { ExtractedPage, PositionedPage, RotationDegrees } from './types';
+import { getShare } from './statistics';
 
 /** OCR replaces a partial text layer only when it finds this many times as many words. */
 const MIN_OCR_WORD_RATIO = 2;

@@ -26,17 +26,3 @@ export function getAdjacentPairs<Item>(items: readonly Item[]): [Item, Item][] {
 export function sortBy<Item>(items: readonly Item[], getKey: (item: Item) => number): Item[] {
   return items.toSorted((first, second) => getKey(first) - getKey(second));
 }
-
-/** Returns the value at `quantile` (0 to 1) of `values`, or 0 when there are none. */
-export function getQuantile(values: readonly number[], quantile: number): number {
-  return Float64Array.from(values).sort()[Math.round((values.length - 1) * quantile)] ?? 0;
-}
-
-export function getMedian(values: readonly number[]): number {
-  return getQuantile(values, 0.5);
-}
-
-/** Returns the fraction of `items` that satisfy `predicate`, or 0 when there are none. */
-export function getShare<Item>(items: readonly Item[], predicate: (item: Item) => boolean): number {
-  return items.length === 0 ? 0 : items.filter(predicate).length / items.length;
-}

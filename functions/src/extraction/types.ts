@@ -52,6 +52,11 @@ export interface PositionedWord {
   imageBounds?: Bounds;
 }
 
+export interface Point {
+  x: number;
+  y: number;
+}
+
 /** A rectangle in page units from the top left. */
 export interface Box {
   left: number;

@@ -3,10 +3,7 @@ import type { Bounds } from '@pagesprout/domain/bounds';
 import { getUnion } from '../extraction/geometry';
 import { getLast, splitIntoRuns } from '../extraction/sequences';
 import type { Block, Box, TextRange } from '../extraction/types';
-
-function clampFraction(value: number): number {
-  return Math.min(1, Math.max(0, value));
-}
+import { clamp } from '../extraction/statistics';
 
 function roundFraction(value: number): number {
   return Math.round(value * 10_000) / 10_000;
@@ -14,10 +11,10 @@ function roundFraction(value: number): number {
 
 function toBox({ x, y, width, height }: Bounds): Box {
   return {
-    left: clampFraction(x),
-    right: clampFraction(x + width),
-    top: clampFraction(y),
-    bottom: clampFraction(y + height),
+    left: clamp(x, 0, 1),
+    right: clamp(x + width, 0, 1),
+    top: clamp(y, 0, 1),
+    bottom: clamp(y + height, 0, 1),
   };
 }
 

@@ -15,7 +15,7 @@ import {
   type QuestionContent,
   type QuestionSource,
 } from '@pagesprout/domain/question';
-import { normalizeText } from '@pagesprout/domain/text';
+import { normalizeText, UNREADABLE_MARK } from '@pagesprout/domain/text';
 import { FieldValue, type Firestore, type Query } from 'firebase-admin/firestore';
 
 import { splitSentences } from '../generation/language/splitSentences';
@@ -23,9 +23,6 @@ import { assertExists, readEntities, readEntity, readOptionalEntity } from '../l
 
 const { maxExcerptLength, maxGeneratedCountPerMaterial, maxParentWrittenCountPerMaterial } =
   QUESTION_LIMITS;
-
-/** Extraction writes this character in place of text that it could not read. */
-const REPLACEMENT_CHARACTER = '\uFFFD';
 
 interface WrittenQuestion extends MaterialKey {
   questionId: string;
@@ -44,7 +41,7 @@ function isCitable(sentence: string): boolean {
   return (
     sentence.length <= maxExcerptLength &&
     /[\p{L}\p{N}]/u.test(sentence) &&
-    !sentence.includes(REPLACEMENT_CHARACTER)
+    !sentence.includes(UNREADABLE_MARK)
   );
 }
 

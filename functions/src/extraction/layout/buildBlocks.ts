@@ -1,4 +1,3 @@
-import { getMedian } from '../sequences';
 import type { Block, PageGraphics, PositionedPage, PositionedWord } from '../types';
 import { arrangeBlocks, type BlockDraft } from './arrangeBlocks';
 import { buildLines } from './buildLines';
@@ -8,6 +7,7 @@ import { joinColumnSums, joinDropCapitals } from './joinWords';
 import { getBoldShare } from './line';
 import { segmentPage } from './segmentPage';
 import { smoothFontSizes } from './smoothFontSizes';
+import { getMedian } from '../statistics';
 
 export const NO_GRAPHICS: PageGraphics = {
   horizontalRules: [],

@@ -1,15 +1,9 @@
 import { containsCentre, getArea, getHeight, getOverlapX, getUnion } from '../geometry';
-import {
-  getAdjacentPairs,
-  getLast,
-  getMedian,
-  sortBy,
-  splitIntoRuns,
-  type NonEmptyArray,
-} from '../sequences';
+import { getAdjacentPairs, getLast, sortBy, splitIntoRuns, type NonEmptyArray } from '../sequences';
 import type { Box, PageGraphics, PositionedWord } from '../types';
 import { createLine, getAdvance, hasSameFontSize, type Line } from './line';
 import { ANSWER_LINE, isListMarker, isOperator } from './textPatterns';
+import { getMedian } from '../statistics';
 
 /** Distances are multiples of the font size. */
 const MAX_WORD_GAP = 3;

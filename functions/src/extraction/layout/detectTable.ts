@@ -1,10 +1,11 @@
 import { getCentreY, getOverlapX, getUnion } from '../geometry';
-import { getAdjacentPairs, getShare, sortBy } from '../sequences';
+import { getAdjacentPairs, sortBy } from '../sequences';
 import type { Box, PageGraphics } from '../types';
 import { getGutter, type Strip } from './gutters';
 import { countWords, getFontSize, hasEntryShape, type Line } from './line';
 import { continuesSentence, splitAtKeys, splitAtRules } from './tableRows';
 import { hasLetter, isEnumerator, startsListItem } from './textPatterns';
+import { getShare, getSum } from '../statistics';
 
 const MAX_KEY_LINE_COUNT = 4;
 
@@ -110,7 +111,7 @@ function isUnruledTable(keyColumn: Strip, column: Strip): boolean {
   const brokenShare = getShare(pairs.slice(1), ({ value }) =>
     value.some((line, index) => index === 0 && continuations.has(line)),
   );
-  const pairedLineCount = pairs.reduce((sum, { key, value }) => sum + key.length + value.length, 0);
+  const pairedLineCount = getSum(pairs.map(({ key, value }) => key.length + value.length));
 
   const keyWrapShare = findContinuations(keyColumn).size / keyColumn.lines.length;
   const isKeyWide = countWords(keyColumn.lines) >= MIN_WIDE_WORD_COUNT * keyColumn.lines.length;

@@ -1,10 +1,11 @@
 import { getOverlapX, getUnion } from '../geometry';
-import { getShare, sortBy, splitIntoRuns, type NonEmptyArray } from '../sequences';
+import { sortBy, splitIntoRuns, type NonEmptyArray } from '../sequences';
 import { areParallelLists, repeatsHeaders } from './detectTable';
 import { countWords, groupByBaseline, type Line } from './line';
 import type { Region } from './region';
 import type { Cell } from './ruledGrids';
 import { startsListItem } from './textPatterns';
+import { getShare } from '../statistics';
 
 /** Borders that are this close, in page units, are the same border. */
 const TOLERANCE = 4;

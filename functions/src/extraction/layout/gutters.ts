@@ -1,7 +1,8 @@
 import { getOverlapY, getUnion } from '../geometry';
-import { getAdjacentPairs, getMedian, sortBy } from '../sequences';
+import { getAdjacentPairs, sortBy } from '../sequences';
 import type { Box } from '../types';
 import { getFontSize, type Line } from './line';
+import { getMedian } from '../statistics';
 
 /** Distances are multiples of the font size. */
 const MIN_GUTTER_WIDTH = 0.3;

@@ -1,8 +1,9 @@
 import { getUnion, getWidth } from '../geometry';
-import { getMedian, getShare, sortBy, splitIntoRuns, type NonEmptyArray } from '../sequences';
+import { sortBy, splitIntoRuns, type NonEmptyArray } from '../sequences';
 import type { Box, PositionedWord } from '../types';
 import type { Region } from './region';
 import { hasLetter, isListMarker } from './textPatterns';
+import { getMedian, getShare, getSum } from '../statistics';
 
 /** Lines are boxed tightly around their capitals, so that neighbouring lines never overlap. */
 const CAP_HEIGHT = 0.68;
@@ -38,7 +39,7 @@ export function getFontSize(lines: readonly Line[]): number {
 }
 
 export function countWords(lines: readonly Line[]): number {
-  return lines.reduce((sum, line) => sum + line.words.length, 0);
+  return getSum(lines.map((line) => line.words.length));
 }
 
 export function joinLineText(lines: readonly Line[]): string {

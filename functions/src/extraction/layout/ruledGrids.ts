@@ -1,7 +1,8 @@
 import { containsCentre, getArea, getCentreX, getCentreY, getUnion, touchesAny } from '../geometry';
-import { getShare, sortBy } from '../sequences';
+import { sortBy } from '../sequences';
 import type { Box, PageGraphics } from '../types';
 import type { Line } from './line';
+import { getShare } from '../statistics';
 
 const MIN_CELL_COUNT = 3;
 const MIN_ENCLOSED_SHARE = 0.7;

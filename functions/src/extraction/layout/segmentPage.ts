@@ -1,5 +1,5 @@
 import { getOverlapX, getUnion } from '../geometry';
-import { getShare, sortBy, splitIntoRuns } from '../sequences';
+import { sortBy, splitIntoRuns } from '../sequences';
 import type { PageGraphics } from '../types';
 import { buildTableRows, continuesTable, repeatsHeaders } from './detectTable';
 import { segmentGrid } from './gridRegions';
@@ -7,6 +7,7 @@ import { findDividedSection, splitIntoBands, splitIntoColumns, type Strip } from
 import { getFontSize, groupByBaseline, type Line } from './line';
 import type { Region, TableRow } from './region';
 import { fillCells, findGrids } from './ruledGrids';
+import { getShare } from '../statistics';
 
 /** Bounds the work on a page of scattered labels. Deeper parts are read top to bottom. */
 const MAX_DEPTH = 40;

@@ -1,6 +1,7 @@
 import { getOverlapX, getWidth } from '../geometry';
 import { getLast, sortBy, type NonEmptyArray } from '../sequences';
 import { getAdvance, getFontSize, isBoldLine, type Line } from './line';
+import { getSum } from '../statistics';
 
 const MAX_ADVANCE = 1.8;
 const MAX_SIZE_RATIO = 1.35;
@@ -12,8 +13,7 @@ function getRatio(first: number, second: number): number {
 }
 
 function getLetterWidth({ words }: Line): number {
-  const width = words.reduce((sum, word) => sum + getWidth(word), 0);
-  return width / words.reduce((sum, word) => sum + word.text.length, 0);
+  return getSum(words.map(getWidth)) / getSum(words.map((word) => word.text.length));
 }
 
 function continuesStack(previous: Line, line: Line): boolean {

@@ -1,12 +1,5 @@
 import { getOverlapX, getUnion, getWidth } from '../geometry';
-import {
-  getAdjacentPairs,
-  getLast,
-  getQuantile,
-  getShare,
-  splitIntoRuns,
-  type NonEmptyArray,
-} from '../sequences';
+import { getAdjacentPairs, getLast, splitIntoRuns, type NonEmptyArray } from '../sequences';
 import {
   countWords,
   createLine,
@@ -27,6 +20,7 @@ import {
   startsListItem,
   startsLowerCase,
 } from './textPatterns';
+import { getQuantile, getShare } from '../statistics';
 
 /** Distances are multiples of the font size. */
 const MAX_ADVANCE = 2;

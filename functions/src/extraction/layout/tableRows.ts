@@ -1,16 +1,10 @@
 import { getCentreY, getUnion } from '../geometry';
-import {
-  getAdjacentPairs,
-  getLast,
-  getQuantile,
-  sortBy,
-  splitIntoRuns,
-  type NonEmptyArray,
-} from '../sequences';
+import { getAdjacentPairs, getLast, sortBy, splitIntoRuns, type NonEmptyArray } from '../sequences';
 import type { Box } from '../types';
 import { splitIntoBands, type Interval, type Strip } from './gutters';
 import { getAdvance, getFontSize, isBoldLine, isLineFull, type Line } from './line';
 import { endsMidPhrase, endsSentence, startsLowerCase } from './textPatterns';
+import { getQuantile } from '../statistics';
 
 /** Distances are multiples of the font size. */
 const ROW_GAP = 0.95;

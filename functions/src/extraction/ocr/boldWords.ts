@@ -1,7 +1,7 @@
-import { getQuantile, sortBy } from '../sequences';
+import { sortBy } from '../sequences';
 import type { RawGreyImage } from './image/greyImage';
 import type { LineWord, ReadLine } from './lines/glyphReader';
-import { clamp } from './statistics';
+import { clamp, getQuantile } from '../statistics';
 
 interface WeighedWord {
   word: LineWord;

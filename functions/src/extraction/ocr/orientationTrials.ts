@@ -1,3 +1,5 @@
+import { UNREADABLE_MARK } from '@pagesprout/domain/text';
+
 import { sortBy } from '../sequences';
 import type { PageGraphics, RotationDegrees } from '../types';
 import { fitPageGeometry, type TextChains } from './geometry/pageGeometry';
@@ -9,7 +11,6 @@ import {
   createGlyphReader,
   getMeanConfidence,
   getPrintedWords,
-  UNREADABLE_TEXT,
   type GlyphReader,
   type ReadLine,
 } from './lines/glyphReader';
@@ -21,8 +22,8 @@ import { findTextLines } from './lines/textLines';
 import { markMultiplications, verifyExpressions } from './maths/expressions';
 import { readFraction } from './maths/operands';
 import type { PageAnalysis } from './pageAnalysis';
-import { clamp } from './statistics';
 import type { TesseractPool } from './tesseractPool';
+import { clamp } from '../statistics';
 
 /** A page straightened in one orientation, of which only the longest lines have been read. */
 export interface Trial {
@@ -122,7 +123,7 @@ async function startTrial(
   );
   const confidence = getMeanConfidence(
     getPrintedWords(sampledLines).map((word) =>
-      word.text === UNREADABLE_TEXT ? { ...word, confidence: 0 } : word,
+      word.text === UNREADABLE_MARK ? { ...word, confidence: 0 } : word,
     ),
   );
   return {

@@ -1,22 +1,17 @@
+import { UNREADABLE_MARK } from '@pagesprout/domain/text';
+
 import { getOverlapX, getUnion, getWidth } from '../geometry';
-import { getMedian, getShare } from '../sequences';
 import type { PositionedPage, RotationDegrees } from '../types';
 import { mapBox } from './geometry/points';
 import { getUprightBounds } from './geometry/uprightBounds';
 import type { RawGreyImage } from './image/greyImage';
-import {
-  createWord,
-  getMeanConfidence,
-  getPrintedWords,
-  UNREADABLE_TEXT,
-  type ReadLine,
-} from './lines/glyphReader';
+import { createWord, getMeanConfidence, getPrintedWords, type ReadLine } from './lines/glyphReader';
 import { isLongTextLine } from './lines/lineFilter';
 import { findBestTrial } from './orientationTrials';
 import { analysePage } from './pageAnalysis';
 import { createPositionedWords } from './positionedWords';
-import { getSum } from './statistics';
 import type { TesseractPool } from './tesseractPool';
+import { getMedian, getShare, getSum } from '../statistics';
 
 export type OcrPageResult =
   | { status: 'read'; page: PositionedPage; rotationDegrees: RotationDegrees }
@@ -87,9 +82,9 @@ function isReadable(lines: readonly ReadLine[]): boolean {
 
 /** Marks what cannot be read, so that the text on either side of it is not spliced together. */
 function markIllegibleText(line: ReadLine): ReadLine {
-  if (!isLegible(line)) return { ...line, words: [createWord(UNREADABLE_TEXT, 0, line.glyphs)] };
+  if (!isLegible(line)) return { ...line, words: [createWord(UNREADABLE_MARK, 0, line.glyphs)] };
   const words = line.words.map((word) =>
-    word.confidence < MIN_WORD_CONFIDENCE ? { ...word, text: UNREADABLE_TEXT } : word,
+    word.confidence < MIN_WORD_CONFIDENCE ? { ...word, text: UNREADABLE_MARK } : word,
   );
   return { ...line, words };
 }

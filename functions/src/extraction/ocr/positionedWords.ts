@@ -1,10 +1,10 @@
 import type { Bounds } from '@pagesprout/domain/bounds';
 
-import { getMedian } from '../sequences';
 import type { Box, PositionedWord } from '../types';
 import { findBoldWords } from './boldWords';
 import type { RawGreyImage } from './image/greyImage';
 import type { ReadLine } from './lines/glyphReader';
+import { getMedian } from '../statistics';
 
 /** The heights of ascenders and of a lower-case "x" in common text faces, in ems. */
 const ASCENT_EM = 0.73;

@@ -5,7 +5,7 @@ import path from 'node:path';
 import Tesseract from 'tesseract.js';
 
 import type { RawGreyImage } from './image/greyImage';
-import { findMinimum } from './statistics';
+import { findMinimum } from '../statistics';
 
 export interface TesseractWord {
   text: string;

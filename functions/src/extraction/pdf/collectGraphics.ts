@@ -1,4 +1,4 @@
-import { getArea, getCentreY, getHeight, getUnion, getWidth } from '../geometry';
+import { getArea, getBoundingBox, getCentreY, getHeight, getWidth } from '../geometry';
 import { getAdjacentPairs, sortBy, splitIntoRuns } from '../sequences';
 import type { Box, PageGraphics } from '../types';
 import { getLuma, type PageObject, type PathObject, type Vertex } from './readPageObjects';
@@ -13,10 +13,6 @@ const MAX_PANEL_VERTEX_COUNT = 40;
 const WHITE_LUMA = 252;
 /** Layout compares every line with these, so only the largest of each kind are kept. */
 const MAX_SHAPE_COUNT = 600;
-
-function toBox({ x, y }: Vertex): Box {
-  return { left: x, right: x, top: y, bottom: y };
-}
 
 function getThickness(box: Box): number {
   return Math.min(getWidth(box), getHeight(box));
@@ -33,7 +29,7 @@ function selectLargest(boxes: Box[], getSize: (box: Box) => number): Box[] {
 function getStraightEdges(outline: Vertex[]): Box[] {
   return getAdjacentPairs(outline)
     .filter(([, end]) => end.segment === 'line')
-    .map((ends) => getUnion(ends.map(toBox)))
+    .map(getBoundingBox)
     .filter(
       (edge) => getThickness(edge) <= MAX_RULE_SLOPE_OFFSET && getWidth(edge) + getHeight(edge) > 1,
     );
@@ -66,7 +62,7 @@ function collectPath(path: PathObject, rules: Box[], panels: Box[]): void {
   const isVisible = path.isStroked || (path.fill !== null && getLuma(path.fill) < WHITE_LUMA);
   if (!isVisible && !path.fill) return;
   for (const outline of splitIntoRuns(path.vertices, (vertex) => vertex.segment === 'move')) {
-    const box = getUnion(outline.map(toBox));
+    const box = getBoundingBox(outline);
     if (getThickness(box) <= MAX_RULE_THICKNESS) {
       if (isVisible) rules.push(box);
     } else if (isVisible && outline.length <= MAX_PANEL_VERTEX_COUNT) {

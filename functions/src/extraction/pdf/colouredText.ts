@@ -1,6 +1,6 @@
-import { getShare } from '../sequences';
 import type { Glyph } from './readGlyphs';
 import type { PageObject } from './readPageObjects';
+import { getShare } from '../statistics';
 
 const MIN_CHROMA = 55;
 /** When more of a page is coloured, the colour is its style and marks no term. */

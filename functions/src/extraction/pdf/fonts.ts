@@ -1,10 +1,9 @@
+import { UNREADABLE_MARK } from '@pagesprout/domain/text';
+
 export interface Font {
   name: string;
   weight: number;
 }
-
-/** Stands for a glyph whose character is unknown. */
-export const REPLACEMENT_CHARACTER = '\uFFFD';
 
 const BOLD_NAME =
   /bold|black|heavy|demi|semibd|[-,_ ](bd|blk|b|bi|medi)(it|ital|cn)?$|cmbx|sfbx|-?[6-9]00$/i;
@@ -48,7 +47,7 @@ export function isBoldFont({ name, weight }: Font): boolean {
 
 function decodeSymbol(code: number): string {
   const character = String.fromCharCode(code);
-  return SYMBOL_ENCODING[code] ?? (/[ -?[\]_]/.test(character) ? character : REPLACEMENT_CHARACTER);
+  return SYMBOL_ENCODING[code] ?? (/[ -?[\]_]/.test(character) ? character : UNREADABLE_MARK);
 }
 
 /** Returns the text of one glyph: '' when it prints nothing, ' ' for any space. */
@@ -56,7 +55,7 @@ export function decodeCharacter(codePoint: number, font: Font, isUnmapped: boole
   if (codePoint > 0x20 && codePoint < 0x7f && !ORNAMENT_FONT.test(font.name)) {
     return String.fromCharCode(codePoint);
   }
-  if (codePoint > 0x10ffff) return REPLACEMENT_CHARACTER;
+  if (codePoint > 0x10ffff) return UNREADABLE_MARK;
   const character = String.fromCodePoint(codePoint);
   if (character === '\u00AD') return '-';
   if (/\p{Cf}/u.test(character)) return '';
@@ -65,7 +64,7 @@ export function decodeCharacter(codePoint: number, font: Font, isUnmapped: boole
   if (/\p{Co}/u.test(character) && /symbol/i.test(font.name)) {
     return decodeSymbol(codePoint - PRIVATE_USE_OFFSET);
   }
-  if (isUnmapped || /[\p{Co}\p{Cc}\p{Cn}\p{Cs}]/u.test(character)) return REPLACEMENT_CHARACTER;
+  if (isUnmapped || /[\p{Co}\p{Cc}\p{Cn}\p{Cs}]/u.test(character)) return UNREADABLE_MARK;
   // NFKC would also flatten exponents and fractions, so it is applied to chosen ranges alone.
   if (CIRCLED_MARKER.test(character)) return `${character.normalize('NFKC')})`;
   return LIGATURE_OR_MATHS_LETTER.test(character) ? character.normalize('NFKC') : character;

@@ -1,5 +1,6 @@
+import { UNREADABLE_MARK } from '@pagesprout/domain/text';
+
 import { isEnglishWord, toBareWord } from '../dictionary';
-import { REPLACEMENT_CHARACTER } from './fonts';
 
 const LIGATURES = ['fi', 'fl', 'ff', 'ffi', 'ffl', 'ti', 'tt', 'ft', 'tti', 'tf'];
 
@@ -18,12 +19,11 @@ export function repairLigatures(word: string): string {
     /(?<=\p{L})[ƟƩƫƞ]|(?<=\p{Ll}|^A)Ō|Ɵ(?=\p{Ll})/gu,
     (character) => MISMAPPED_LIGATURES[character] ?? character,
   );
-  if (!text.includes(REPLACEMENT_CHARACTER) || !/\p{L}{2}/u.test(text)) return text;
+  if (!text.includes(UNREADABLE_MARK) || !/\p{L}{2}/u.test(text)) return text;
   const [match, otherMatch] = LIGATURES.map((ligature) =>
-    text.replace(REPLACEMENT_CHARACTER, ligature),
+    text.replace(UNREADABLE_MARK, ligature),
   ).filter(
-    (candidate) =>
-      !candidate.includes(REPLACEMENT_CHARACTER) && isEnglishWord(toBareWord(candidate)),
+    (candidate) => !candidate.includes(UNREADABLE_MARK) && isEnglishWord(toBareWord(candidate)),
   );
   return match !== undefined && otherMatch === undefined ? match : text;
 }

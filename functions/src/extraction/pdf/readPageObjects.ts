@@ -1,5 +1,5 @@
 import { getUnion } from '../geometry';
-import type { Box } from '../types';
+import type { Box, Point } from '../types';
 import type { PdfPage } from './pdfFile';
 import {
   getOutputAddresses,
@@ -9,13 +9,7 @@ import {
   type Matrix,
   type Pdfium,
 } from './pdfium';
-import {
-  composeMatrices,
-  transformPoint,
-  transformRectangle,
-  type Point,
-  type Viewport,
-} from './viewport';
+import { composeMatrices, transformPoint, transformRectangle, type Viewport } from './viewport';
 
 const OBJECT_TYPES = { text: 1, path: 2, image: 3, shading: 4, form: 5 } as const;
 const SEGMENT_TYPES = { line: 0, curve: 1, move: 2 } as const;

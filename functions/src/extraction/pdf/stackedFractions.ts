@@ -1,3 +1,5 @@
+import { UNREADABLE_MARK } from '@pagesprout/domain/text';
+
 import {
   getCentreX,
   getCentreY,
@@ -8,11 +10,11 @@ import {
   touchesAny,
 } from '../geometry';
 import { ANSWER_LINE } from '../layout/textPatterns';
-import { getMedian, sortBy } from '../sequences';
+import { sortBy } from '../sequences';
 import type { Box, PageGraphics, PositionedWord } from '../types';
 import { buildWords } from './buildWords';
-import { REPLACEMENT_CHARACTER } from './fonts';
 import type { Glyph } from './readGlyphs';
+import { getMedian } from '../statistics';
 
 /** Distances are multiples of the font size. */
 const MAX_BAR_WIDTH = 10;
@@ -164,12 +166,7 @@ export function extractStackedFractions(glyphs: Glyph[], graphics: PageGraphics)
     if (parts.length === 0) continue;
     for (const part of [bar, ...parts]) usedParts.add(part);
     fractions.push(
-      createFractionWord(
-        terms?.map(formatTerm).join('/') ?? REPLACEMENT_CHARACTER,
-        bar,
-        parts,
-        bodySize,
-      ),
+      createFractionWord(terms?.map(formatTerm).join('/') ?? UNREADABLE_MARK, bar, parts, bodySize),
     );
   }
   return {

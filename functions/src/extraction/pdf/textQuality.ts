@@ -1,12 +1,13 @@
+import { UNREADABLE_MARK } from '@pagesprout/domain/text';
+
 import { containsCentre, getArea, getCentreY, getOverlapArea } from '../geometry';
-import { getShare } from '../sequences';
 import type { PositionedPage, PositionedWord } from '../types';
 import { isStrongColour } from './colouredText';
-import { REPLACEMENT_CHARACTER } from './fonts';
 import type { PdfPage } from './pdfFile';
 import type { PageObject } from './readPageObjects';
 import { renderPage } from './renderPage';
 import { createViewport } from './viewport';
+import { getShare, getSum } from '../statistics';
 
 const MAX_GARBLED_WORD_SHARE = 0.4;
 const MIN_SAMPLE_WORD_COUNT = 8;
@@ -30,7 +31,7 @@ export type TextQuality = 'complete' | 'partial' | 'missing' | 'garbled';
 function isGarbled({ text }: PositionedWord): boolean {
   const letters = text.normalize('NFD').replace(/\p{M}/gu, '');
   return (
-    text.includes(REPLACEMENT_CHARACTER) ||
+    text.includes(UNREADABLE_MARK) ||
     /[b-df-hj-np-tv-xz]{6}|^[b-df-hj-np-tv-xz]{3,}$/i.test(letters) ||
     /\p{L}[#$%&*@\\^`{|}~[\]]\p{L}|[!-&*-/:-@]{4}/u.test(letters) ||
     /[\u0080-\u024F]{4}/.test(text)
@@ -50,7 +51,7 @@ function getImageCoverage(
 ): number {
   const pageBox = { left: 0, top: 0, right: width, bottom: height };
   const images = objects.filter((object) => object.type === 'image');
-  return images.reduce((sum, image) => sum + getOverlapArea(image, pageBox), 0) / getArea(pageBox);
+  return getSum(images.map((image) => getOverlapArea(image, pageBox))) / getArea(pageBox);
 }
 
 function countCurveVertices(objects: readonly PageObject[]): number {

@@ -1,4 +1,4 @@
-import type { Box, RotationDegrees } from '../types';
+import type { Box, Point, RotationDegrees } from '../types';
 import type { PdfPage } from './pdfFile';
 import { getOutputAddresses, readIntegers, type Matrix, type Quadruple } from './pdfium';
 
@@ -9,11 +9,6 @@ const MAX_LONG_SIDE = 15_000;
 
 /** `FPDF_PageToDevice` returns integers, so it is sampled on a finer grid. */
 const SAMPLES_PER_UNIT = 100;
-
-export interface Point {
-  x: number;
-  y: number;
-}
 
 export interface Viewport {
   width: number;

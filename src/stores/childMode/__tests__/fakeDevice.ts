@@ -85,7 +85,7 @@ export function createFakeServer(questionCount = 10) {
  * network call fail: a `kill` stops the process before that call and `killAfter` just after it,
  * `lostRequest` fails a network call before it takes effect and `lostResponse` after.
  */
-export function createFakeDevice(server, storage = createMemoryStorage()) {
+function createFakeDevice(server, storage = createMemoryStorage()) {
   const connectivity = createStore(() => ({ isOffline: false }));
   let process = { isAlive: false, onKill: () => {} };
   let fault = null;

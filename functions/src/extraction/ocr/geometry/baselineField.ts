@@ -1,6 +1,6 @@
 import { getCentreX, getCentreY, getHeight } from '../../geometry';
 import type { Box } from '../../types';
-import { clamp } from '../statistics';
+import { clamp } from '../../statistics';
 
 /** Two letters of equal height in one line, which would be level on a flat page. */
 export interface LevelPair {

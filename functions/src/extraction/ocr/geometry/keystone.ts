@@ -1,4 +1,4 @@
-import type { Point } from './points';
+import type { Point } from '../../types';
 
 /** The perspective that remains once lines are level, about the origin: margins lean or converge. */
 export interface Keystone {

@@ -1,7 +1,7 @@
 import { getCentreY, getHeight, getOverlapY } from '../../geometry';
-import { getMedian, sortBy } from '../../sequences';
+import { sortBy } from '../../sequences';
 import type { Box } from '../../types';
-import { findMinimum } from '../statistics';
+import { findMinimum, getMedian } from '../../statistics';
 
 interface OpenChain<Letter> {
   letters: Letter[];

@@ -1,12 +1,12 @@
 import { getCentreX, getCentreY, getHeight, getUnion } from '../../geometry';
-import { getAdjacentPairs, getMedian } from '../../sequences';
-import type { Box } from '../../types';
+import { getAdjacentPairs } from '../../sequences';
+import type { Box, Point } from '../../types';
 import type { Component } from '../image/components';
-import { getSum } from '../statistics';
 import { findLevelPairs, findLineY, fitBaselineField } from './baselineField';
 import { applyKeystone, fitKeystone, NO_KEYSTONE, removeKeystone } from './keystone';
 import { chainLetters } from './letterChains';
-import { mapBox, rotatePoint, type Point } from './points';
+import { mapBox, rotatePoint } from './points';
+import { getMedian, getSum } from '../../statistics';
 
 /** Letters linked into pieces of text lines, in the frame that is turned by `radians`. */
 export interface TextChains {

@@ -1,17 +1,12 @@
-import { getUnion } from '../../geometry';
-import type { Box } from '../../types';
-
-export interface Point {
-  x: number;
-  y: number;
-}
+import { getBoundingBox } from '../../geometry';
+import type { Box, Point } from '../../types';
 
 /** Returns the bounding box of the corners of `box` after `mapPoint`. */
 export function mapBox(box: Box, mapPoint: (point: Point) => Point): Box {
   const corners = [box.left, box.right].flatMap((x) =>
     [box.top, box.bottom].map((y) => mapPoint({ x, y })),
   );
-  return getUnion(corners.map(({ x, y }) => ({ left: x, right: x, top: y, bottom: y })));
+  return getBoundingBox(corners);
 }
 
 /** Turns a point clockwise about the origin. */

@@ -3,7 +3,7 @@ import type { Component } from '../image/components';
 import { createGreyImage, sampleImage, type RawGreyImage } from '../image/greyImage';
 import { findInkComponents, measureEdgeWidth, sharpenInk, type InkMap } from '../image/inkMap';
 import type { PageGeometry } from './pageGeometry';
-import type { Point } from './points';
+import type { Point } from '../../types';
 
 /** An ink map whose text lines are level, with its connected components. */
 export interface StraightPage {

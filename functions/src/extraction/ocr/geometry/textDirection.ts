@@ -1,9 +1,8 @@
 import { getCentreX, getCentreY, getHeight, getWidth } from '../../geometry';
-import { getMedian, getQuantile } from '../../sequences';
 import type { Box } from '../../types';
 import { getPeakLevel, type Component } from '../image/components';
 import type { RawGreyImage } from '../image/greyImage';
-import { findMinimum } from '../statistics';
+import { findMinimum, getMedian, getQuantile } from '../../statistics';
 
 export interface TextDirection {
   /** The clockwise angle of the text lines, from −π/2 to π/2. The text may be upside down. */

@@ -2,8 +2,8 @@ import type { Bounds } from '@pagesprout/domain/bounds';
 
 import { getHeight, getWidth } from '../../geometry';
 import type { Box, RotationDegrees } from '../../types';
-import { clamp } from '../statistics';
 import { mapBox, rotatePoint } from './points';
+import { clamp } from '../../statistics';
 
 /** Returns the quarter turn that brings text at the clockwise angle `textRadians` nearest to upright. */
 export function getUprightRotation(textRadians: number): RotationDegrees {

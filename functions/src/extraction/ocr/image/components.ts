@@ -1,6 +1,7 @@
 import { getUnion } from '../../geometry';
 import type { Box } from '../../types';
 import type { RawGreyImage } from './greyImage';
+import { getSum } from '../../statistics';
 
 /** The consecutive set pixels of row `y` from `start` up to, but not including, `end`. */
 export interface PixelRun {
@@ -87,7 +88,7 @@ export function mergeComponents(components: readonly Component[]): Component {
   return {
     ...getUnion(components),
     runs: components.flatMap((component) => component.runs),
-    area: components.reduce((sum, component) => sum + component.area, 0),
+    area: getSum(components.map((component) => component.area)),
   };
 }
 

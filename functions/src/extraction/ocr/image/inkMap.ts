@@ -1,8 +1,8 @@
-import { getMedian, getQuantile, sortBy } from '../../sequences';
-import { clamp } from '../statistics';
+import { sortBy } from '../../sequences';
 import { connectRuns, findComponents, findRuns, getPeakLevel, type Component } from './components';
 import { averageBlocks, BLOCK_SIZE, dilateImage, erodeImage, getLevelQuantile } from './filters';
 import { createGreyImage, fromSharp, toSharp, type RawGreyImage } from './greyImage';
+import { clamp, getMedian, getQuantile } from '../../statistics';
 
 /** A page with its lighting removed: 0 is paper and 255 is black ink. */
 export interface InkMap extends RawGreyImage {

@@ -1,6 +1,4 @@
 import { getArea, getHeight, getWidth } from '../../geometry';
-import { getMedian, getQuantile } from '../../sequences';
-import { clamp } from '../statistics';
 import { findComponents, getCoverage, mergeComponents, type Component } from './components';
 import {
   averageBlocks,
@@ -11,6 +9,7 @@ import {
   invertImage,
 } from './filters';
 import { createGreyImage, type RawGreyImage } from './greyImage';
+import { clamp, getMedian, getQuantile } from '../../statistics';
 
 /** A block is dark when it is below this fraction of the paper level. */
 const MAX_PANEL_FRACTION = 0.6;

@@ -7,9 +7,9 @@ import {
   sortRuns,
   type Component,
 } from '../image/components';
-import { getSum } from '../statistics';
 import type { GlyphReader, LineWord } from './glyphReader';
 import type { Glyph, LineMetrics } from './glyphs';
+import { getSum } from '../../statistics';
 
 const COMBINING_MARKS = {
   acute: '\u0301',

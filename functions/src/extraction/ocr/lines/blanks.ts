@@ -9,9 +9,9 @@ import {
 import { getLast, splitIntoRuns } from '../../sequences';
 import type { Box } from '../../types';
 import { getCoverage, mergeComponents, type Component, type PixelRun } from '../image/components';
-import { findMinimum } from '../statistics';
 import { isPrintedGlyph, type Glyph, type LineMetrics } from './glyphs';
 import type { SeparatedInk } from './rules';
+import { findMinimum } from '../../statistics';
 
 const MIN_LEADER_DOT_COUNT = 5;
 /** In ascents. */

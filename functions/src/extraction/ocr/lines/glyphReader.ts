@@ -1,14 +1,13 @@
+import { UNREADABLE_MARK } from '@pagesprout/domain/text';
+
 import { getUnion, getWidth } from '../../geometry';
 import type { Box } from '../../types';
 import type { InkMap } from '../image/inkMap';
-import { getSum } from '../statistics';
 import type { TesseractPool } from '../tesseractPool';
 import type { Glyph, LineMetrics, TextLine } from './glyphs';
 import { renderLineImage } from './lineImage';
 import { alignWords } from './wordAlignment';
-
-/** Stands for text that is on the page but could not be read with certainty. */
-export const UNREADABLE_TEXT = '\uFFFD';
+import { getSum } from '../../statistics';
 
 /** The confidence of a symbol that its shape identifies. */
 export const SHAPE_CONFIDENCE = 95;
@@ -64,7 +63,7 @@ export function createGlyphReader(
     );
     if (groups)
       return words.map((word, index) => createWord(word.text, word.confidence, groups[index]!));
-    return [createWord(words.map(({ text }) => text).join('') || UNREADABLE_TEXT, 0, [...glyphs])];
+    return [createWord(words.map(({ text }) => text).join('') || UNREADABLE_MARK, 0, [...glyphs])];
   };
 }
 

@@ -1,7 +1,8 @@
 import { getHeight, getOverlapX, getWidth } from '../../geometry';
-import { getAdjacentPairs, getMedian, getQuantile, sortBy } from '../../sequences';
+import { getAdjacentPairs, sortBy } from '../../sequences';
 import type { Box } from '../../types';
 import { mergeComponents, type Component } from '../image/components';
+import { getMedian, getQuantile } from '../../statistics';
 
 export interface StackedFraction {
   numerator: Component[];

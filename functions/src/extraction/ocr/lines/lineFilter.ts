@@ -1,9 +1,8 @@
 import { getHeight, getOverlapX, getOverlapY, getUnion, getWidth } from '../../geometry';
-import { getQuantile, getShare } from '../../sequences';
 import type { StraightPage } from '../geometry/straightenPage';
 import { getPeakLevel, type Component } from '../image/components';
-import { getSum } from '../statistics';
 import { isPrintedGlyph, type TextLine } from './glyphs';
+import { getQuantile, getShare, getSum } from '../../statistics';
 
 /** The least darkness of a line as a fraction of the body text's, within and outside the text area. */
 const MIN_CONTRAST = 0.38;

@@ -3,8 +3,8 @@ import type { Component } from '../image/components';
 import { getLevelQuantile } from '../image/filters';
 import { createGreyImage, fromSharp, toSharp, type RawGreyImage } from '../image/greyImage';
 import type { InkMap } from '../image/inkMap';
-import { clamp } from '../statistics';
 import type { LineMetrics } from './glyphs';
+import { clamp } from '../../statistics';
 
 /** The input height of Tesseract's English model, which spares it a second resampling. */
 const LINE_IMAGE_HEIGHT = 36;

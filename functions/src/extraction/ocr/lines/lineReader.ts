@@ -1,9 +1,9 @@
 import { getHeight, getUnion, getWidth } from '../../geometry';
-import { getMedian, getQuantile, splitIntoRuns } from '../../sequences';
-import { getSum } from '../statistics';
+import { splitIntoRuns } from '../../sequences';
 import { restoreAccents } from './accents';
 import { createWord, getMeanConfidence, type GlyphReader, type LineWord } from './glyphReader';
 import { getGaps, isPrintedGlyph, type LineMetrics, type TextLine } from './glyphs';
+import { getMedian, getQuantile, getSum } from '../../statistics';
 
 const RETRY_WIDTH_SCALE = 1.1;
 const DOUBTFUL_CONFIDENCE = 85;

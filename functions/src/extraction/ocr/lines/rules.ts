@@ -9,7 +9,7 @@ import {
   type PixelRun,
 } from '../image/components';
 import { createGreyImage } from '../image/greyImage';
-import { getSum } from '../statistics';
+import { getSum } from '../../statistics';
 
 export interface SeparatedInk {
   /** Components that may be text, including letters that were cut free from a rule. */

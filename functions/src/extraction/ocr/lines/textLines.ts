@@ -10,10 +10,10 @@ import { sortBy } from '../../sequences';
 import type { Box } from '../../types';
 import { chainLetters } from '../geometry/letterChains';
 import { extractFractions } from '../maths/fractions';
-import { findMinimum } from '../statistics';
 import { extractBlanks, findAnswerBoxes, isAnswerLine, isBullet } from './blanks';
 import { measureLine, stackGlyphs, type Glyph, type TextLine } from './glyphs';
 import type { SeparatedInk } from './rules';
+import { findMinimum } from '../../statistics';
 
 /** Lengths in letter heights. */
 const MIN_LETTER_HEIGHT = 0.55;

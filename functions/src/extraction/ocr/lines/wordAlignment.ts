@@ -1,7 +1,7 @@
 import { getUnion, getWidth } from '../../geometry';
 import { getAdjacentPairs, sortBy } from '../../sequences';
 import type { Box } from '../../types';
-import { getSum } from '../statistics';
+import { getSum } from '../../statistics';
 
 /** Typical advance widths, relative to a lower-case letter. */
 function getCharacterWidth(character: string): number {

@@ -1,3 +1,5 @@
+import { UNREADABLE_MARK } from '@pagesprout/domain/text';
+
 import { getOverlapX } from '../../geometry';
 import { splitIntoRuns } from '../../sequences';
 import type { RawGreyImage } from '../image/greyImage';
@@ -6,7 +8,6 @@ import {
   createWord,
   getMeanConfidence,
   SHAPE_CONFIDENCE,
-  UNREADABLE_TEXT,
   type GlyphReader,
   type LineWord,
 } from '../lines/glyphReader';
@@ -113,7 +114,7 @@ async function readExpression(
     );
     for (const token of tokens) {
       const reading = await readToken(token);
-      if (!reading) return [createWord(UNREADABLE_TEXT, getMeanConfidence(words), glyphs)];
+      if (!reading) return [createWord(UNREADABLE_MARK, getMeanConfidence(words), glyphs)];
       word.text += reading.text;
       word.confidence = Math.min(word.confidence, reading.confidence);
     }

@@ -1,9 +1,9 @@
 import { getWidth } from '../../geometry';
-import { getMedian } from '../../sequences';
 import { getPeakLevel } from '../image/components';
 import type { RawGreyImage } from '../image/greyImage';
 import type { Glyph, LineMetrics } from '../lines/glyphs';
 import { matchOperatorShape, type OperatorShape } from './operatorShapes';
+import { getMedian } from '../../statistics';
 
 /** What a glyph's size, position and shape say about it, before Tesseract has read it. */
 export type GlyphRole = OperatorShape | 'character' | 'separator' | 'exponent' | 'speck';

@@ -1,9 +1,10 @@
+import { UNREADABLE_MARK } from '@pagesprout/domain/text';
+
 import { getHeight, getUnion, getWidth } from '../../geometry';
 import {
   createCertainWord,
   getMeanConfidence,
   SHAPE_CONFIDENCE,
-  UNREADABLE_TEXT,
   type GlyphReader,
   type LineWord,
 } from '../lines/glyphReader';
@@ -14,7 +15,7 @@ import {
   type LineMetrics,
   type StackedFraction,
 } from '../lines/glyphs';
-import { getSum } from '../statistics';
+import { getSum } from '../../statistics';
 
 /** The glyphs of a number, a variable or a word that stand between operators and spaces. */
 export interface Operand {
@@ -194,7 +195,7 @@ export async function readFraction(
   readGlyphs: GlyphReader,
 ): Promise<LineWord> {
   const text = `${await readSmallOperand(numerator, readGlyphs)}/${await readSmallOperand(denominator, readGlyphs)}`;
-  return createCertainWord(/^\d+\/\d+$/.test(text) ? text : UNREADABLE_TEXT, [glyph]);
+  return createCertainWord(/^\d+\/\d+$/.test(text) ? text : UNREADABLE_MARK, [glyph]);
 }
 
 /** Returns the superscript text of `glyphs`, or the plain text of an ordinal's suffix. */

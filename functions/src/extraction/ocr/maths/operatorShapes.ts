@@ -1,9 +1,7 @@
 import { getCentreX, getCentreY, getHeight, getWidth } from '../../geometry';
-import { getMedian } from '../../sequences';
-import type { Box } from '../../types';
-import type { Point } from '../geometry/points';
+import type { Box, Point } from '../../types';
 import { sampleImage, type RawGreyImage } from '../image/greyImage';
-import { findMinimum, getSum } from '../statistics';
+import { findMinimum, getMean, getMedian, getSum } from '../../statistics';
 
 export type Operator = '+' | '-' | '×' | '÷' | '=';
 
@@ -29,8 +27,6 @@ function getSteps(first: number, last: number, count: number): number[] {
     (_, index) => first + ((last - first) * index) / (count - 1),
   );
 }
-
-const getMean = (values: readonly number[]): number => getSum(values) / values.length;
 
 function createSampler(ink: RawGreyImage, glyph: Box, centreX: number, centreY: number): Sampler {
   const radius = getWidth(glyph) / 2;

@@ -14,7 +14,7 @@ export type GlyphRoles = ReadonlyMap<Glyph, GlyphRole>;
 /** Operators that are always a word of their own. A dash may be a hyphen or a sign. */
 export const SPACED_ROLES: readonly GlyphRole[] = ['+', '×', '÷', '=', 'ambiguous'];
 /** Lengths in ascents. */
-export const MIN_SPACE_WIDTH = 0.36;
+const MIN_SPACE_WIDTH = 0.36;
 const MIN_DIGIT_WIDTH = 0.58;
 
 function isSpaceBefore(
