@@ -1,6 +1,6 @@
 import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
 
-import { countShared, getContentStems, getOverlap } from '../language/contentWords';
+import { getContentStems, getOverlap } from '../language/contentWords';
 import { toSingular } from '../language/inflection';
 import type { Candidate, GenerationInput } from '../types';
 import { classifyGenre } from './isNarrative';
@@ -41,7 +41,7 @@ const MAX_COUNTS: Record<StoryQuestion['kind'], number> = {
   completion: 3,
   overview: 3,
   simile: 1,
-  vocabulary: 3,
+  vocabulary: 4,
 };
 const MIN_DISTRACTOR_COUNT = 2;
 const MAX_COUNT_PER_ANSWER = 3;
@@ -57,7 +57,11 @@ function isGivenAway(
   const ownStems = new Set(
     [...getContentStems(answer)].filter((stem) => !distractorStems.has(stem)),
   );
-  return countShared(ownStems, getContentStems(`${title} ${question}`)) >= ownStems.size;
+  const questionStems = getContentStems(`${title} ${question}`);
+  // A title such as "The Honeybird" gives away "honey".
+  return [...ownStems].every(
+    (stem) => questionStems.has(stem) || (stem.length > 3 && title.toLowerCase().includes(stem)),
+  );
 }
 
 function collapseSpaces(text: string): string {

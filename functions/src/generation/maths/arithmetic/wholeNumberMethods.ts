@@ -24,9 +24,12 @@ export function combineColumns(
   combineDigits: (leftDigit: number, rightDigit: number) => number,
 ): number {
   let total = 0;
-  for (let place = 1; place <= Math.max(left, right); place *= 10) {
-    const digit = combineDigits(Math.floor(left / place) % 10, Math.floor(right / place) % 10);
-    total += (digit % 10) * place;
+  for (let placeValue = 1; placeValue <= Math.max(left, right); placeValue *= 10) {
+    const digit = combineDigits(
+      Math.floor(left / placeValue) % 10,
+      Math.floor(right / placeValue) % 10,
+    );
+    total += (digit % 10) * placeValue;
   }
   return total;
 }

@@ -5,7 +5,8 @@ import type { Character, Story } from '../types';
 import { findNounSet } from './nounOptions';
 
 const DISTRACTOR_COUNT = 3;
-const MAX_NAME_LENGTH = 18;
+/** A capitalised noise, such as "Grrr", can pass for a name. */
+const SOUND_WORD = /(\p{L})\1\1/u;
 const RULERS = createWordSet('king raja sultan emperor tsar pharaoh chief ruler');
 /** Nouns by which a story may refer to any other character. */
 const GENERAL_NOUNS =
@@ -94,9 +95,7 @@ export function selectOtherCharacters(
         actors.has(other) &&
         !isPossibleAlias(other, story) &&
         (other.mentionCount > 1 ||
-          (other.noun === null &&
-            story.partners.has(other) &&
-            other.label.length <= MAX_NAME_LENGTH)) &&
+          (other.noun === null && story.partners.has(other) && !SOUND_WORD.test(other.label))) &&
         (other.gender === 'plural') === (character.gender === 'plural'),
     )
     .filter((other) => other.label !== NARRATOR_LABEL || other.mentionCount > 5)

@@ -24,10 +24,10 @@ function askActor(action: Action, story: Story): StoryQuestion[] {
   const { actor } = event;
   if (!actor || isNamedIn(actor, predicate) || !isPlotVerb(event) || !event.isActorCited) return [];
   // Who did it matters only when the story dwells on the thing, not just on the people.
-  const things = action.complement.filter(
+  const objectTokens = action.complement.filter(
     ({ text }) => !story.characters.some((other) => isNamedIn(other, text)),
   );
-  if (things.some(isNoun) && getImportance(things, story) < MIN_IMPORTANCE) return [];
+  if (objectTokens.some(isNoun) && getImportance(objectTokens, story) < MIN_IMPORTANCE) return [];
   // Anyone in a sentence with most of the same words may have done the same.
   const similarSentences = story.sentences.filter(
     (sentence) => countShared(stems, sentence.stems) >= Math.max(2, stems.size * 0.6),

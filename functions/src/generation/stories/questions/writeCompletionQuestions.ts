@@ -40,7 +40,8 @@ function findNounGap(
     tokens.filter(({ lower }) => getWordStem(lower) === getWordStem(choice.head.lower)).length > 1;
   const isKnownCharacter =
     story.characters.some(({ noun }) => noun === choice.head.lemma) && /^the /.test(choice.answer);
-  if (isRepeated || isKnownCharacter) return null;
+  // The verb gives away a substance: "draw water", "till the soil".
+  if (isRepeated || isKnownCharacter || choice.set.isMass) return null;
   // Where someone walks is scenery, but what someone gives, wants or finds is often the plot.
   const isObject =
     tokens[start - 1]?.tag === 'verb' ||

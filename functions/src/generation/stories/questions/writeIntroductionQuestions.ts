@@ -58,7 +58,7 @@ function askHome(event: StoryEvent, story: Story): StoryQuestion[] {
       if (!HOME_PREPOSITIONS.has(lower)) return [];
       const noun = readNounChoice(phrase, index + 1, event, story);
       const choice = noun?.set.kind === 'place' ? noun : readPlaceName(phrase, index + 1, story);
-      if (!choice) return [];
+      if (!choice || choice.answer.endsWith('house')) return [];
       return [
         {
           question: `where ${isPast(event) ? 'did' : event.actor?.gender === 'plural' ? 'do' : 'does'} ${resident} live?`,

@@ -18,7 +18,7 @@ const MIN_LEAD_RATIO = 2;
 const COMMON_PLACE =
   /^(?:house|hall|door|gate|wall|fence|tree|table|bed|chair|floor|fire|hole|well|store|shore|sea)$/;
 const QUESTIONS: Record<string, string> = {
-  thing: 'which of these plays an important part?',
+  thing: 'which of these things is important to the story?',
   place: 'where does an important part of the story take place?',
   animal: 'which of these animals is one of the characters?',
   role: 'which of these people is one of the characters?',
