@@ -7,6 +7,7 @@ import geography from '../data/facts/geography.json';
 import history from '../data/facts/history.json';
 import physics from '../data/facts/physics.json';
 import primaryScience from '../data/facts/primaryScience.json';
+import society from '../data/facts/society.json';
 import type { CurriculumTopic } from './curriculumSchema';
 
 /** Commonly taught facts, each with a question. The data is model-written; a test validates it. */
@@ -20,4 +21,5 @@ export const CURRICULUM_TOPICS: readonly CurriculumTopic[] = [
   ...history,
   ...physics,
   ...primaryScience,
+  ...society,
 ];

@@ -30,8 +30,8 @@ export function listAnswerWords(evidence: readonly string[]): string[] {
   return (getGroups(evidence)[0] ?? []).flatMap((words) => words.slice(0, 1));
 }
 
-export function containsAnswer(text: SearchableText, evidence: readonly string[]): boolean {
-  return containsGroup(text, getGroups(evidence)[0] ?? []);
+export function findAnswer(text: SearchableText, evidence: readonly string[]): WordRange[] {
+  return findGroup(text, getGroups(evidence)[0] ?? []);
 }
 
 function isCompatible(range: WordRange, other: WordRange): boolean {

@@ -16,6 +16,11 @@ export interface Excerpt {
 const BACK_REFERENCE = /^(it|its|they|their|this|these|he|she|his|her)\b/i;
 const MAX_ENTRY_LENGTH = 300;
 
+/** An item of a list of equipment starts in lower case and has no full stop. */
+function isEquipmentItem(text: string): boolean {
+  return /^\p{Ll}.*[^.]$/u.test(text);
+}
+
 function continuesSentence(sentence: Sentence, previous: Sentence): boolean {
   return (
     previous.passage === sentence.passage &&
@@ -29,7 +34,10 @@ function continuesSentence(sentence: Sentence, previous: Sentence): boolean {
  * first, and each glossary entry and table row.
  */
 function listExcerpts({ sentences, passages }: StudyText): Excerpt[] {
-  const statements = sentences.filter(({ isStatement }) => isStatement);
+  const statements = sentences.filter(
+    ({ isStatement, text, passage }) =>
+      isStatement && (passage.role === 'glossary' || !isEquipmentItem(text)),
+  );
   const pairs = statements.flatMap((sentence, index) => {
     const previous = statements[index - 1];
     if (!previous || !continuesSentence(sentence, previous)) return [];

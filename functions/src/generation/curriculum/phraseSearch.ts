@@ -22,6 +22,7 @@ export function splitPlainWords(text: string): string[] {
       .replace(/\p{M}/gu, '')
       .toLowerCase()
       .replace(/n['’]t\b/g, ' not')
+      .replace(/\bnon[- ](?=\p{L})/gu, 'non')
       .replace(/['’]s\b/g, '')
       .replace(/(?<=\d)[, ](?=\d{3}\b)/g, '')
       .match(/\p{L}+|\d+(?:\.\d+)?|%/gu) ?? []

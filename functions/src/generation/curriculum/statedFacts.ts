@@ -17,6 +17,9 @@ const MIN_LONE_SUPPORT = 0.65;
 const MIN_CONTEXT_OCCURRENCE_COUNT = 2;
 /** Of two excerpts with equal support, the shorter is cited. */
 const WORD_COST = 0.004;
+const MAX_TERM_WORD_COUNT = 1;
+/** Comparing a word's end lets "oesophagus" match "esophagus". */
+const COMPARED_LETTER_COUNT = 5;
 
 export interface StatedFact {
   topic: CurriculumTopic;
@@ -24,6 +27,20 @@ export interface StatedFact {
   excerpt: Excerpt;
   /** The share, from 0 to 1, of the question's and answer's content words that the excerpt has. */
   support: number;
+}
+
+/**
+ * Returns whether a parent would see a short answer in `excerpt`, in any spelling. The evidence
+ * also accepts synonyms, which suit only numbers and longer answers.
+ */
+function showsAnswer(excerpt: Excerpt, { answer, evidence }: CurriculumFact): boolean {
+  const answerStems = [...getContentStems(splitPlainWords(answer).join(' '))];
+  if (answerStems.length > MAX_TERM_WORD_COUNT || /\d/.test(evidence[0] ?? '')) return true;
+  const excerptWords = [...excerpt.text.indexesByLemma.keys()].join(' ');
+  return (
+    answerStems.length === 0 ||
+    answerStems.some((stem) => excerptWords.includes(stem.slice(-COMPARED_LETTER_COUNT)))
+  );
 }
 
 function findBestStatement(
@@ -45,7 +62,7 @@ function findBestStatement(
       excerpt,
       support: countShared(stems, excerpt.stems) / stems.size,
     }))
-    .filter(({ support }) => support >= MIN_SUPPORT)
+    .filter(({ excerpt, support }) => support >= MIN_SUPPORT && showsAnswer(excerpt, fact))
     .sort((left, right) => getRank(right) - getRank(left))[0];
 }
 

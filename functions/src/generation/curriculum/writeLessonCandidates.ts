@@ -5,7 +5,7 @@ import { findMostFrequent, findUnrelatedTopic } from '../questions/topics';
 import { writeExpositoryCandidates } from '../questions/writeExpositoryCandidates';
 import type { Candidate, SourceSpan } from '../types';
 import type { CurriculumTopic } from './curriculumSchema';
-import { containsAnswer, containsEvidence } from './evidence';
+import { containsEvidence, findAnswer } from './evidence';
 import { createSearchableText } from './phraseSearch';
 import { findStatedFacts, type StatedFact } from './statedFacts';
 
@@ -48,8 +48,16 @@ function repeatsFact(
   return facts.some(
     ({ fact: { evidence }, excerpt }) =>
       containsEvidence(wording, evidence) ||
-      (isOverlapping(question.source, excerpt.source) && containsAnswer(answer, evidence)),
+      (isOverlapping(question.source, excerpt.source) && findAnswer(answer, evidence).length > 0),
   );
+}
+
+/** Returns whether the same words of one excerpt are the evidence for both facts' answers. */
+function hasSameAnswerWords(first: StatedFact, second: StatedFact): boolean {
+  if (first.excerpt !== second.excerpt) return false;
+  const { text } = first.excerpt;
+  const starts = findAnswer(text, first.fact.evidence).map(({ start }) => start);
+  return findAnswer(text, second.fact.evidence).some(({ start }) => starts.includes(start));
 }
 
 /** Two topics can hold the same fact in different words. */
@@ -58,7 +66,10 @@ function removeRepeatedFacts(statedFacts: readonly StatedFact[]): StatedFact[] {
   for (const statedFact of statedFacts) {
     const question = { ...statedFact.fact, source: statedFact.excerpt.source };
     const otherTopicFacts = distinctFacts.filter(({ topic }) => topic !== statedFact.topic);
-    if (!repeatsFact(question, otherTopicFacts)) distinctFacts.push(statedFact);
+    const isRepeated =
+      repeatsFact(question, otherTopicFacts) ||
+      distinctFacts.some((other) => hasSameAnswerWords(statedFact, other));
+    if (!isRepeated) distinctFacts.push(statedFact);
   }
   return distinctFacts;
 }

@@ -13,7 +13,7 @@ const NECTAR_FACT = {
   answer: 'Nectar',
   distractors: ['Sap', 'Dew'],
   explanation: 'Bees turn this sweet liquid into honey.',
-  evidence: ['nectar', 'bee|honeybee', 'collect|gather'],
+  evidence: ['nectar|syrup', 'bee|honeybee', 'collect|gather'],
 };
 const TOPICS = [{ concept: 'Bees', minSchoolYear: 2, contextWords: ['bee'], facts: [NECTAR_FACT] }];
 const INTRODUCTION = 'A bee is busy all summer. Each bee lives in a hive.';
@@ -34,6 +34,10 @@ describe('findPhrase', () => {
     ['It is 2,900 km thick.', '2900'],
   ])('finds in "%s" the phrase "%s"', (text, phrase) => {
     expect(findPhrase(createSearchableText(text), splitPlainWords(phrase))).toHaveLength(1);
+  });
+
+  it('does not match a word that "non-" negates', () => {
+    expect(findPhrase(createSearchableText('Sulphur is a non-metal.'), ['metal'])).toEqual([]);
   });
 
   it('does not match part of a word', () => {
@@ -64,6 +68,10 @@ describe('findStatedFacts', () => {
     const exercise = ['Are these true or false?', '1. Bees collect nectar from flowers.'];
 
     expect(findExcerpts(INTRODUCTION, ...exercise)).toEqual([]);
+  });
+
+  it('ignores a sentence that has only a synonym of a one-word answer', () => {
+    expect(findExcerpts(`${INTRODUCTION} Bees collect syrup from flowers.`)).toEqual([]);
   });
 
   it('ignores a topic that the material mentions once', () => {
