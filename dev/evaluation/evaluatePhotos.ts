@@ -71,13 +71,13 @@ function printResults(results: PhotoResult[]): void {
       formatRow('All readable photos', readable),
     ],
   );
-  const misjudged = results.filter(
+  const misclassified = results.filter(
     (result) => result.expectedReadable !== (result.pipeline.text !== ''),
   );
   console.log(
-    `Readability judged correctly: ${results.length - misjudged.length} of ${results.length}`,
+    `Readability judged correctly: ${results.length - misclassified.length} of ${results.length}`,
   );
-  for (const { file, expectedReadable } of misjudged) {
+  for (const { file, expectedReadable } of misclassified) {
     console.log(`  ${file}: expected ${expectedReadable ? 'readable' : 'unreadable'}`);
   }
 }

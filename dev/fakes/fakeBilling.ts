@@ -8,7 +8,7 @@ import {
 import type { CoreServices } from '../../src/services/appServices';
 import { createCannedReceipt } from './cannedReceipts';
 
-export type FakeBillingOutcome = PurchaseResult['status'] | 'unavailable';
+type FakeBillingOutcome = PurchaseResult['status'] | 'unavailable';
 
 /** The storage key of the `FakeBillingOutcome`, which is `purchased` when it is absent. */
 export const BILLING_OUTCOME_KEY = 'fakeBilling/outcome';

@@ -10,7 +10,7 @@ const NEW_QUESTIONS_PER_ROUND = 4;
 const FIRST_ROUND_ACCURACY = 0.65;
 const ACCURACY_GAIN_PER_ROUND = 0.035;
 
-/** Returns the questions of a subject's round. Each round moves on to some unseen ones. */
+/** Returns the questions of a subject's round. Each round adds some unseen ones. */
 function selectQuestions(questions: Question[], subjectRoundIndex: number): Question[] {
   const startIndex = (subjectRoundIndex * NEW_QUESTIONS_PER_ROUND) % questions.length;
   const rotated = [...questions.slice(startIndex), ...questions.slice(0, startIndex)];

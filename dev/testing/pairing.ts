@@ -33,7 +33,7 @@ export async function listChildEntities<Entity = Device>(
   return readEntities<Entity>(await admin.firestore.collection(path).get());
 }
 
-/** Returns a well-formed secret that matches no code. A miss with it spares the shared limits. */
+/** Returns a well-formed secret that matches no code. A miss with it skips the shared limits. */
 export function createUnknownSecret(): string {
   return randomUUID().replaceAll('-', '');
 }

@@ -34,7 +34,7 @@ export async function sendUpload(client: FirebaseClient, upload: TestUpload): Pr
 }
 
 /** Resolves with the material once its status is `review_ready` or `failed`. */
-export function waitForVerdict(key: MaterialKey): Promise<Material> {
+export function waitUntilProcessed(key: MaterialKey): Promise<Material> {
   return new Promise((resolve, reject) => {
     const unsubscribe = admin.firestore.doc(getMaterialPath(key)).onSnapshot((snapshot) => {
       const material = readOptionalEntity<Material>(snapshot);
@@ -50,5 +50,5 @@ export async function uploadAndProcess(
   client: FirebaseClient,
   upload: TestUpload,
 ): Promise<Material> {
-  return waitForVerdict(await sendUpload(client, upload));
+  return waitUntilProcessed(await sendUpload(client, upload));
 }

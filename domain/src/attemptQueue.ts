@@ -87,7 +87,7 @@ export function enqueueAttempt(
 export type WriteResult = 'accepted' | 'refused';
 
 /**
- * Writes `items` in batches, and a refused batch item by item, so that a refused item holds up no
+ * Writes `items` in batches, and a refused batch item by item, so that a refused item blocks no
  * other. Rejects as soon as `writeBatch` does, which means that the batch's outcome is unknown.
  */
 export async function sendQueueItems(

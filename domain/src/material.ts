@@ -33,7 +33,7 @@ export interface Material {
   pages: number;
   sizeBytes: number;
   status: MaterialStatus;
-  /** The processing job that may write this material. Null once it has a verdict. */
+  /** The processing job that may write this material. Null once it has an outcome. */
   jobId: string | null;
   /** Null unless `status` is `processing`. */
   progress: MaterialProgress | null;

@@ -17,7 +17,7 @@ export function getFileTitle(fileName: string): string {
   return toTitle(words.charAt(0).toUpperCase() + words.slice(1));
 }
 
-/** Returns the most frequent of `concepts` as a title. The earliest wins a tie. */
+/** Returns the most frequent of `concepts` as a title. A tie selects the earliest. */
 export function getConceptTitle(concepts: readonly string[]): string {
   const countUses = (concept: string): number => concepts.filter((tag) => tag === concept).length;
   const [mainConcept = ''] = [...concepts].sort(

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 interface DeferredNavigation {
-  /** True from the request on, so that a `DiscardGuard` can stand down. */
+  /** True from the request on, so that a `DiscardGuard` allows the navigation. */
   isLeaving: boolean;
   navigateAfterRender: (navigate: () => void) => void;
 }

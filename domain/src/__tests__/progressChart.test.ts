@@ -41,7 +41,7 @@ describe('getChartDayKeys', () => {
 });
 
 describe('buildChartDays', () => {
-  it('tells a day of 0% from a day with no first attempts', () => {
+  it('distinguishes a day of 0% from a day with no first attempts', () => {
     const days = buildChartDays('2027-01-10', [
       { dayKey: '2027-01-08', firstAttemptCorrect: 0, firstAttemptTotal: 0 },
       { dayKey: '2027-01-09', firstAttemptCorrect: 0, firstAttemptTotal: 2 },

@@ -63,7 +63,7 @@ export async function refreshSubscription(
   } catch (error) {
     const isUnknownToStore = error instanceof AppError && error.code === 'receipt_invalid';
     if (!isUnknownToStore || record.expiresAt > new Date()) throw error;
-    // A store forgets a subscription some time after its end, so there is nothing more to ask.
+    // A store stops listing a subscription some time after its end, so refreshing stops too.
     await getSubscriptionReference(dependencies.firestore, record).update({ refreshAt: null });
   }
 }

@@ -6,7 +6,7 @@ import { openPdf, type PdfFile, type PdfPage } from './pdf/pdfFile';
 import { readTextLayer, type TextLayer } from './pdf/readTextLayer';
 import { renderPage, type Raster } from './pdf/renderPage';
 import { readScannedJpeg, type ScannedJpeg } from './pdf/scannedJpeg';
-import { looksLikePicture } from './pdf/textQuality';
+import { isPictureLike } from './pdf/textQuality';
 import { createViewport } from './pdf/viewport';
 import type { RotationDegrees } from './types';
 
@@ -90,7 +90,7 @@ function renderPreviewRaster(page: PdfPage, rotationDegrees: RotationDegrees): R
 function createPdfPageSource(pdf: PdfFile, pageNumber: number): PageSource {
   return {
     readTextLayer: () => pdf.readPage(pageNumber, readTextLayer),
-    isIllustration: () => pdf.readPage(pageNumber, looksLikePicture) ?? false,
+    isIllustration: () => pdf.readPage(pageNumber, isPictureLike) ?? false,
     async getOcrInput() {
       const jpeg = pdf.readPage(pageNumber, readScannedJpeg);
       const raster = jpeg && (await decodeScannedJpeg(jpeg));

@@ -35,7 +35,7 @@ const PROCESSING_OPTIONS = {
   cpu: 2,
   concurrency: 1,
   retry: true,
-  // The extra minute is for writing the verdict after the pipeline's own timeout.
+  // The extra minute is for writing the outcome after the pipeline's own timeout.
   timeoutSeconds: MATERIAL_LIMITS.processingTimeoutMs / 1000 + 60,
 } as const;
 

@@ -38,7 +38,7 @@ async function loadPipelineInput(
   };
 }
 
-/** Runs `job` and writes its verdict. A duplicate call for the same job does nothing. */
+/** Runs `job` and writes its outcome. A duplicate call for the same job does nothing. */
 export async function processMaterial(
   dependencies: Dependencies,
   runPipeline: PipelineRunner,

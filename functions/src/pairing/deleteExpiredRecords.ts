@@ -5,7 +5,7 @@ import { deleteQueryResults } from '../lib/bulkDeletion';
 import { getRateLimits } from '../lib/rateLimits';
 import { getPairingCodes } from './pairingCodes';
 
-/** Deletes expired rate counters, and codes a day after expiry, until when they say "expired". */
+/** Deletes expired rate counters. A code stays for a day, so that it is refused as expired. */
 export async function deleteExpiredRecords(firestore: Firestore, now: Date): Promise<void> {
   await deleteQueryResults(getPairingCodes(firestore).where('expiresAt', '<', subDays(now, 1)));
   await deleteQueryResults(getRateLimits(firestore).where('expiresAt', '<', now));

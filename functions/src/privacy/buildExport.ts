@@ -55,7 +55,7 @@ export async function buildExport(
     (fields) => ({ status: 'ready', ...fields }) as const,
     (error: unknown) => {
       logger.error(`Export ${job.id} failed`, error);
-      // The expiry hands any stored volumes to removeExpiredExports.
+      // Setting `expiresAt` lets `removeExpiredExports` remove any stored volumes.
       return { status: 'failed', expiresAt: new Date() } as const;
     },
   );

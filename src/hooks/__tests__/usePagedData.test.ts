@@ -32,7 +32,7 @@ describe('usePagedData', () => {
     expect(result.current.data.items).toEqual([1, 2]);
   });
 
-  it('has no more once a page is not full', () => {
+  it('reports no further page once a page is not full', () => {
     const source = createSource([1, 2, 3]);
     const { result } = renderSecondPageRequest(source);
 

@@ -11,7 +11,7 @@ import { getBaseSteps, isAnswered } from '@pagesprout/domain/roundState';
 import { usePlayer } from '../../context/ChildModeContext';
 import type { Player } from '../../stores/childMode/state';
 
-export interface PlayableSubject {
+interface PlayableSubject {
   id: string;
   name: string;
   hint: SubjectHint;

@@ -6,10 +6,10 @@ const SECOND_MS = 1000;
 export function useCountdown(endTime: number): number {
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
-    let timer = setTimeout(tick, 0);
-    function tick(): void {
+    let timer = setTimeout(updateTime, 0);
+    function updateTime(): void {
       setNow(Date.now());
-      if (Date.now() < endTime) timer = setTimeout(tick, SECOND_MS);
+      if (Date.now() < endTime) timer = setTimeout(updateTime, SECOND_MS);
     }
     return () => clearTimeout(timer);
   }, [endTime]);

@@ -99,7 +99,7 @@ export function signOutAccount(client: FirebaseClient): Promise<void> {
   return signOut(client.auth);
 }
 
-/** Resolves alike whether or not `email` has an account, so that neither can be inferred. */
+/** Has the same result whether or not `email` has an account, so that neither can be inferred. */
 export async function sendPasswordReset(client: FirebaseClient, email: string): Promise<void> {
   try {
     await sendPasswordResetEmail(client.auth, email);

@@ -26,7 +26,7 @@ export function createPairingActions(
     await saveState();
     const { installation, players } = store.getState();
     const deviceToken = installation.nextDeviceToken;
-    // Outside child mode, a pairing left by an earlier "Play here" gives way to the new one.
+    // Outside child mode, a pairing left by an earlier "Play here" is replaced by the new one.
     const heldPlayers = installation.mode === 'off' ? [] : players;
     const response = await gateway.redeem({
       credential,

@@ -8,7 +8,7 @@ export interface HashTask {
 
 export type HashQueue = (uri: string, onProgress: (fraction: number) => void) => HashTask;
 
-/** Returns a queue that hashes one file at a time, so that ten photos do not starve the UI. */
+/** Returns a queue that hashes one file at a time, so that ten photos do not block the UI. */
 export function createHashQueue(localFiles: LocalFiles): HashQueue {
   let lastSettlement: Promise<unknown> = Promise.resolve();
   return (uri, onProgress) => {

@@ -221,7 +221,7 @@ describe('refreshing a subscription', () => {
     expect((await readFamily(family)).tier).toBe('study');
   });
 
-  it('stops asking about an ended subscription that the store has forgotten', async () => {
+  it('stops refreshing an ended subscription that the store does not list', async () => {
     const { family, subscription } = await subscribeFamily(googlePlay);
     subscription.subscriptionState = 'SUBSCRIPTION_STATE_EXPIRED';
     await refreshFamily(family);

@@ -74,10 +74,10 @@ describe('text layers', () => {
   ])(
     'locates words on a page rotated by %i° with text at %i°',
     async (pageDegrees, textDegrees) => {
-      const pdf = await drawPage(({ page, write }) => {
+      const pdf = await drawPage(({ page, drawText }) => {
         page.setRotation(degrees(pageDegrees));
         page.setCropBox(20, 40, 550, 760);
-        write(SENTENCE, 300, 400, { rotate: degrees(textDegrees) });
+        drawText(SENTENCE, 300, 400, { rotate: degrees(textDegrees) });
       });
       const extraction = await extractPages([pdf]);
       expect(getPageText(extraction.pages[0])).toBe(SENTENCE);
@@ -86,22 +86,22 @@ describe('text layers', () => {
   );
 
   it('omits a diagonal watermark', async () => {
-    const text = await extractText(({ write }) => {
-      write(SENTENCE, 50, 500);
-      write('SAMPLE', 100, 300, { size: 80, rotate: degrees(45) });
+    const text = await extractText(({ drawText }) => {
+      drawText(SENTENCE, 50, 500);
+      drawText('SAMPLE', 100, 300, { size: 80, rotate: degrees(45) });
     });
     expect(text).toBe(SENTENCE);
   });
 
   it('reads a web page that was saved as one long sheet', async () => {
-    expect(await extractText(({ write }) => write(SENTENCE, 50, 6000), [600, 12_000])).toBe(
+    expect(await extractText(({ drawText }) => drawText(SENTENCE, 50, 6000), [600, 12_000])).toBe(
       SENTENCE,
     );
   });
 
   it('bounds the image of a huge page', async () => {
     const pdf = await drawPage(
-      ({ write }) => write(SENTENCE, 9000, 90_000, { size: 4000 }),
+      ({ drawText }) => drawText(SENTENCE, 9000, 90_000, { size: 4000 }),
       [200_000, 200_000],
     );
     expect(await (await extractPages([pdf])).renderPageImage(1)).toMatchObject({
@@ -131,10 +131,10 @@ describe('text layers', () => {
 
 describe('OCR', () => {
   it('reads a scan from its pixels rather than from its invisible text layer', async () => {
-    const pdf = await drawPage(async ({ document, page, write }) => {
+    const pdf = await drawPage(async ({ document, page, drawText }) => {
       await drawFullPageImage(document, page, pageJpeg);
       page.pushOperators(setTextRenderingMode(TextRenderingMode.Invisible));
-      write('Maqnets attrect lron '.repeat(6), 20, 500, { size: 9 });
+      drawText('Maqnets attrect lron '.repeat(6), 20, 500, { size: 9 });
     });
     const { pages } = await extractPages([pdf]);
     expect([pages[0].source, getPageText(pages[0])]).toEqual(['ocr', PARAGRAPH]);

@@ -100,7 +100,7 @@ describe('inspectFiles', () => {
     });
   });
 
-  it('reaches a verdict on a file with corrupted bytes', async () => {
+  it('accepts or refuses a file with corrupted bytes', async () => {
     const corruptions = fc.array(fc.tuple(fc.nat(), fc.nat(255)), { minLength: 1, maxLength: 20 });
     await fc.assert(
       fc.asyncProperty(fc.constantFrom(pdf, jpeg, png), corruptions, async (file, changes) => {

@@ -7,12 +7,12 @@ export const SENTENCE = 'Magnets attract iron and steel.';
 export function drawPage(draw, size = [595, 842]) {
   return drawPdf(async (document, fonts) => {
     const page = document.addPage(size);
-    const write = (text, x, y, options = {}) => {
+    const drawText = (text, x, y, options = {}) => {
       const { size: fontSize = 12, font = fonts.regular } = options;
       page.drawText(text, { x, y, size: fontSize, font, ...options });
       return x + font.widthOfTextAtSize(text, fontSize);
     };
-    await draw({ page, write, fonts, document });
+    await draw({ page, drawText, fonts, document });
   });
 }
 

@@ -125,11 +125,11 @@ function isBoundPair(previous: PositionedWord, word: PositionedWord): boolean {
     return word.text.startsWith(ANSWER_LINE) || getGap(previous, word) < WIDE_GUTTER_WIDTH;
   const isOperand = (text: string): boolean => /[\d_□]/.test(text);
   // An "x" can be a letter, and a hyphen can be the bullet of the next column.
-  const bindsTo = (operator: string, other: string): boolean =>
+  const isOperatorFor = (operator: string, other: string): boolean =>
     isOperator(operator) && (operator !== 'x' || isOperand(other));
   return (
-    bindsTo(previous.text, word.text) ||
-    (bindsTo(word.text, previous.text) && (word.text !== '-' || isOperand(previous.text)))
+    isOperatorFor(previous.text, word.text) ||
+    (isOperatorFor(word.text, previous.text) && (word.text !== '-' || isOperand(previous.text)))
   );
 }
 

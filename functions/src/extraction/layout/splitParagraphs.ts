@@ -64,9 +64,11 @@ function isLong(line: Line): boolean {
 
 /** Returns the usual advance between the lines of a paragraph that is set like `line`. */
 function findLeading(pairs: [Line, Line][], line: Line): number {
-  const alike = pairs.filter((pair) => pair.every((other) => hasSameFontSize(other, line)));
+  const sameSizePairs = pairs.filter((pair) => pair.every((other) => hasSameFontSize(other, line)));
   return getQuantile(
-    alike.map(([upper, lower]) => getAdvance(upper, lower)).filter((advance) => advance > 0.8),
+    sameSizePairs
+      .map(([upper, lower]) => getAdvance(upper, lower))
+      .filter((advance) => advance > 0.8),
     0.15,
   );
 }
@@ -101,8 +103,8 @@ function findRightEdge(stack: Stack, index: number): number {
     .right;
 }
 
-/** Running text has sentence punctuation or fills its lines; a column of words has neither. */
-function isRunningText(stack: Stack): boolean {
+/** Prose has sentence punctuation or fills its lines; a column of words has neither. */
+function isProse(stack: Stack): boolean {
   const pairs = getAdjacentPairs(stack);
   if (/[.!?]["'’”)]*( |$)/.test(joinLineText(stack)) || startsListItem(stack[0].text)) return true;
   if (stack.length <= 3 && countWords(stack) > stack.length) return true;
@@ -150,7 +152,7 @@ function startsNextEntry(
   );
 }
 
-function splitRunningText(stack: Stack, columnEdge: number): Paragraph[] {
+function splitProse(stack: Stack, columnEdge: number): Paragraph[] {
   return splitIntoRuns(stack, (line, paragraph, index) => {
     const previous = getLast(paragraph);
     if (endsMidPhrase(previous.text)) return false;
@@ -174,7 +176,7 @@ function splitStack(stack: Stack, columnEdge: number): Paragraph[] {
   ) {
     return splitEntries(stack, columnEdge);
   }
-  return isRunningText(stack) ? splitRunningText(stack, columnEdge) : stack.map((line) => [line]);
+  return isProse(stack) ? splitProse(stack, columnEdge) : stack.map((line) => [line]);
 }
 
 /** Splits the lines of one column into paragraphs, list items and headings. */

@@ -19,7 +19,7 @@ const MAX_LOCAL_DEVIATION = 0.18;
 const REGULAR_QUANTILE = 0.4;
 const MIN_STROKE_LEVEL = 20;
 
-/** Returns the stroke width (ink mass over edge length), scaled by darkness, since blur pales thin strokes. */
+/** Returns the stroke width (ink mass over edge length), scaled by darkness, since blur lightens thin strokes. */
 function measureStrokeWeight({ pixels, width }: RawGreyImage, word: LineWord): number {
   let mass = 0;
   let variation = 0;
@@ -65,7 +65,7 @@ export function findBoldWords(
   const references = weighedLines.flat().filter(({ word }) => isMeasurable(word));
   const pageWeight = getRegularWeight(references);
 
-  function getRatio({ word, weight }: WeighedWord): number {
+  function getWeightRatio({ word, weight }: WeighedWord): number {
     if (weight < pageWeight) return weight / pageWeight;
     const nearest = sortBy(
       references,
@@ -84,7 +84,7 @@ export function findBoldWords(
 
   return new Set(
     weighedLines.flatMap((weighedWords) => {
-      const ratios = weighedWords.map(getRatio);
+      const ratios = weighedWords.map(getWeightRatio);
       const isHeavy = (index: number): boolean => (ratios[index] ?? 0) > MIN_BOLD_RATIO;
       return weighedWords
         .map(({ word }) => word)

@@ -15,7 +15,7 @@ import {
   type ReadLine,
 } from './lines/glyphReader';
 import type { TextLine } from './lines/glyphs';
-import { getStandingWidth, removeSmudges, selectPlausibleLines } from './lines/lineFilter';
+import { getBaselineLetterWidth, removeSmudges, selectPlausibleLines } from './lines/lineFilter';
 import { readLine } from './lines/lineReader';
 import { getPageGraphics, separateRules } from './lines/rules';
 import { findTextLines } from './lines/textLines';
@@ -37,7 +37,7 @@ export interface Trial {
 }
 
 /** Recognition time is proportional to line width, and clean print can be condensed further. */
-const CAREFUL_WIDTH_SCALE = 0.88;
+const DEFAULT_WIDTH_SCALE = 0.88;
 const CLEAN_WIDTH_SCALE = 0.75;
 const CLEAN_PAGE_CONFIDENCE = 95.5;
 /** The sample is the longest lines, until they add up to this many ascents. */
@@ -46,8 +46,8 @@ const MAX_SAMPLE_LINE_COUNT = 10;
 /** Enough to keep the workers busy while another page is straightened. */
 const MAX_PENDING_LINE_COUNT = 24;
 /** An orientation whose sample holds this many words at this confidence is accepted at once. */
-const CONVINCING_CONFIDENCE = 80;
-const CONVINCING_WORD_COUNT = 4;
+const EARLY_ACCEPT_CONFIDENCE = 80;
+const EARLY_ACCEPT_WORD_COUNT = 4;
 const MIN_SAMPLE_CONFIDENCE = 50;
 
 async function readTextLine(
@@ -87,7 +87,7 @@ async function mapConcurrently<Item, Result>(
 function countSampleLines(lines: readonly TextLine[]): number {
   let totalWidth = 0;
   const lastIndex = lines.findIndex(
-    (line) => (totalWidth += getStandingWidth(line)) >= SAMPLE_WIDTH,
+    (line) => (totalWidth += getBaselineLetterWidth(line)) >= SAMPLE_WIDTH,
   );
   return clamp(lastIndex < 0 ? lines.length : lastIndex + 1, 3, MAX_SAMPLE_LINE_COUNT);
 }
@@ -109,7 +109,7 @@ async function startTrial(
   const pieces = removeSmudges(separatedInk.pieces, page);
   const lines = sortBy(
     selectPlausibleLines(findTextLines({ ...separatedInk, pieces }, page.letterHeight), page),
-    (line) => -getStandingWidth(line),
+    (line) => -getBaselineLetterWidth(line),
   );
 
   const readGlyphs = createGlyphReader(pool, page.ink, signal);
@@ -119,7 +119,7 @@ async function startTrial(
     );
   const sampledLines = await readLines(
     lines.slice(0, countSampleLines(lines)),
-    CAREFUL_WIDTH_SCALE,
+    DEFAULT_WIDTH_SCALE,
   );
   const confidence = getMeanConfidence(
     getPrintedWords(sampledLines).map((word) =>
@@ -135,18 +135,18 @@ async function startTrial(
     readRemainingLines: () =>
       readLines(
         lines.slice(sampledLines.length),
-        confidence >= CLEAN_PAGE_CONFIDENCE ? CLEAN_WIDTH_SCALE : CAREFUL_WIDTH_SCALE,
+        confidence >= CLEAN_PAGE_CONFIDENCE ? CLEAN_WIDTH_SCALE : DEFAULT_WIDTH_SCALE,
       ),
   };
 }
 
-/** Digits and operators also read well upside down, so only words settle the orientation. */
-function isConvincing({ confidence, sampledLines }: Trial): boolean {
+/** Digits and operators also read well upside down, so only words determine the orientation. */
+function canAcceptEarly({ confidence, sampledLines }: Trial): boolean {
   const words = getPrintedWords(sampledLines).filter(({ text }) => /\p{Ll}{3}/u.test(text));
-  return confidence >= CONVINCING_CONFIDENCE && words.length >= CONVINCING_WORD_COUNT;
+  return confidence >= EARLY_ACCEPT_CONFIDENCE && words.length >= EARLY_ACCEPT_WORD_COUNT;
 }
 
-/** Samples the page in each orientation until one convinces. Returns undefined when none is legible. */
+/** Samples the page in each orientation until one is accepted. Returns undefined when none is legible. */
 export async function findBestTrial(
   analysis: PageAnalysis,
   pool: TesseractPool,
@@ -154,10 +154,10 @@ export async function findBestTrial(
 ): Promise<Trial | undefined> {
   let best: Trial | undefined;
   for (const [index, orientation] of analysis.orientations.entries()) {
-    // Orientations come in opposite pairs. A legible pair makes the perpendicular pair pointless.
-    if (index === 2 && best && best.confidence >= CONVINCING_CONFIDENCE) break;
+    // Orientations come in opposite pairs. The second pair is skipped when the first is legible.
+    if (index === 2 && best && best.confidence >= EARLY_ACCEPT_CONFIDENCE) break;
     const trial = await startTrial(analysis, orientation, pool, signal);
-    if (isConvincing(trial)) return trial;
+    if (canAcceptEarly(trial)) return trial;
     if (trial.confidence > (best?.confidence ?? MIN_SAMPLE_CONFIDENCE)) best = trial;
   }
   return best;

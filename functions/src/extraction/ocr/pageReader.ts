@@ -23,7 +23,7 @@ const MIN_PAGE_CONFIDENCE = 85;
 /** The share of text that must be legible. The rest may be handwriting or lie under glare. */
 const MIN_LEGIBLE_SHARE = 0.5;
 const MIN_LINE_CONFIDENCE = 55;
-/** Specks and parts of pictures read as a few characters, so short lines must be surer. */
+/** Specks and parts of pictures read as a few characters, so short lines need a higher confidence. */
 const MIN_SHORT_LINE_CONFIDENCE = 70;
 const MAX_SHORT_LINE_LENGTH = 3;
 const MIN_WORD_CONFIDENCE = 20;

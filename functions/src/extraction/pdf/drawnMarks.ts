@@ -28,7 +28,7 @@ const MAX_DOT_COUNT = 2000;
 /** In page units. */
 const MIN_BULLET_DISTANCE = 7;
 
-function restsOnRule(word: PositionedWord, rule: Box): boolean {
+function isOnRule(word: PositionedWord, rule: Box): boolean {
   const drop = (getCentreY(rule) - word.baseline) / word.fontSize;
   return drop > -0.12 && drop < 0.42;
 }
@@ -90,7 +90,7 @@ export function applyDrawnMarks(
   const answers = findAnswerBoxes(words, graphics.panels);
 
   for (const rule of graphics.horizontalRules) {
-    const neighbours = words.filter((word) => restsOnRule(word, rule) && isBeside(word, rule));
+    const neighbours = words.filter((word) => isOnRule(word, rule) && isBeside(word, rule));
     const [neighbour] = neighbours;
     if (
       !neighbour ||

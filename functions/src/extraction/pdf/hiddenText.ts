@@ -67,22 +67,21 @@ function differsWithin(first: Raster, second: Raster, box: Box): boolean {
   return false;
 }
 
-/** Renders the page with and without `suspects`, and drops their glyphs that change no pixel. */
+/** Drops the glyphs of `uncertainObjects` that change no pixel of the rendered page. */
 function removeUnpaintedGlyphs(
   page: PdfPage,
   viewport: Viewport,
-  suspects: TextObject[],
+  uncertainObjects: TextObject[],
   glyphs: Glyph[],
 ): Glyph[] {
-  const handles = new Set(suspects.map((suspect) => suspect.handle));
+  const handles = new Set(uncertainObjects.map((textObject) => textObject.handle));
   if (!glyphs.some((glyph) => handles.has(glyph.textObject))) return glyphs;
   const longSide = Math.max(viewport.width, viewport.height);
-  const withSuspects = renderPage(page, viewport, longSide, 'rgb');
-  for (const suspect of suspects) hideTextObject(page, suspect);
-  const withoutSuspects = renderPage(page, viewport, longSide, 'rgb');
+  const withObjects = renderPage(page, viewport, longSide, 'rgb');
+  for (const textObject of uncertainObjects) hideTextObject(page, textObject);
+  const withoutObjects = renderPage(page, viewport, longSide, 'rgb');
   return glyphs.filter(
-    (glyph) =>
-      !handles.has(glyph.textObject) || differsWithin(withSuspects, withoutSuspects, glyph),
+    (glyph) => !handles.has(glyph.textObject) || differsWithin(withObjects, withoutObjects, glyph),
   );
 }
 
@@ -121,11 +120,11 @@ export function selectVisibleGlyphs(
 ): Glyph[] {
   const covers = findCovers(objects);
   const invisibleHandles = new Set<number>();
-  const suspects: TextObject[] = [];
+  const uncertainObjects: TextObject[] = [];
   objects.forEach((object, paintIndex) => {
     if (object.type !== 'text') return;
     if (object.isInvisible) invisibleHandles.add(object.handle);
-    else if (mayBeHidden(object, paintIndex, covers)) suspects.push(object);
+    else if (mayBeHidden(object, paintIndex, covers)) uncertainObjects.push(object);
   });
   const pageBox = { left: 0, top: 0, right: viewport.width, bottom: viewport.height };
   const candidates = glyphs.filter(
@@ -134,5 +133,7 @@ export function selectVisibleGlyphs(
       containsCentre(pageBox, glyph) &&
       !invisibleHandles.has(glyph.textObject),
   );
-  return mergeOverprintedGlyphs(removeUnpaintedGlyphs(page, viewport, suspects, candidates));
+  return mergeOverprintedGlyphs(
+    removeUnpaintedGlyphs(page, viewport, uncertainObjects, candidates),
+  );
 }

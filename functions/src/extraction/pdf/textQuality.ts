@@ -89,8 +89,8 @@ export function assessTextQuality(
   return bodyWordCount === 0 && (page.words.length === 0 || coverage > 0.9) ? 'missing' : 'partial';
 }
 
-/** Returns whether more of `page` is coloured or dark than a printed sheet is, seen from afar. */
-export function looksLikePicture(page: PdfPage): boolean {
+/** Returns whether more of `page` is coloured or dark than a printed sheet is, in a thumbnail. */
+export function isPictureLike(page: PdfPage): boolean {
   const { pixels, width, height } = renderPage(
     page,
     createViewport(page, 0),

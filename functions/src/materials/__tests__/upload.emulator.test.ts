@@ -13,7 +13,7 @@ import {
   createTestFamily,
   createTestSubject,
 } from '../../../../dev/testing/records';
-import { sendUpload, uploadAndProcess, waitForVerdict } from '../../../../dev/testing/uploads';
+import { sendUpload, uploadAndProcess, waitUntilProcessed } from '../../../../dev/testing/uploads';
 import { getUploadLimit } from '../uploadRateLimit';
 import { createInspector } from './inspection';
 
@@ -49,7 +49,7 @@ describe('uploadMaterial', () => {
 
     await Promise.all([sendUpload(client, repeatedUpload), sendUpload(client, repeatedUpload)]);
 
-    const { files } = await waitForVerdict(repeatedUpload);
+    const { files } = await waitUntilProcessed(repeatedUpload);
     expect(await readUsedCount(upload)).toBe(1);
     expect((await listFiles(upload)).filter((fileRef) => fileRef.includes('original'))).toEqual([
       files[0].fileRef,

@@ -123,7 +123,7 @@ describe('redeeming a code', () => {
     expect(await redeemTestCode({ secret })).toMatchObject({ errorCode: 'code_wrong' });
   });
 
-  it('leaves one live code after simultaneous requests for a child', async () => {
+  it('leaves one valid code after simultaneous requests for a child', async () => {
     const child = await createChild();
 
     await Promise.all([createTestOffer(child), createTestOffer(child), createTestOffer(child)]);

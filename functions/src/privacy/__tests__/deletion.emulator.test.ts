@@ -84,7 +84,7 @@ describe('deleting a child', () => {
     expect((await firestore.doc(getFamilyPath(child)).get()).get('childCount')).toBe(0);
   });
 
-  it("leaves another family's child alone", async () => {
+  it("does not delete another family's child", async () => {
     const child = await createTestChild(await createTestFamily());
     await requestChildDeletion(await createTestFamily(), child);
 

@@ -154,7 +154,7 @@ describe('an export', () => {
     });
   });
 
-  it('loses its files once it has expired', async () => {
+  it('has its files removed once it has expired', async () => {
     const job = await exportFamily(await createTestFamily());
     await job.reference.update({ expiresAt: new Date() });
 
@@ -164,7 +164,7 @@ describe('an export', () => {
     expect((await fetch(job.volumes[0].url)).status).toBe(404);
   });
 
-  it('fails when its function died before the deadline', async () => {
+  it('fails when its function crashed before the deadline', async () => {
     const fields = { status: 'queued', expiresAt: new Date() };
     const reference = await addJobRecord(await createTestFamily(), fields);
 

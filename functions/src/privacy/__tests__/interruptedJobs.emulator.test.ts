@@ -31,7 +31,7 @@ async function runDeletionPass({ familyId }, overrides = {}) {
 }
 
 describe('deleting a child', () => {
-  it('releases the upload of a material that has no verdict yet', async () => {
+  it('releases the upload of a material that is still being processed', async () => {
     const job = await queueJob();
     await deleteChild(firestore, job);
     await runDeletionPass(job);
@@ -136,7 +136,7 @@ describe('an export', () => {
     expect(await mediaStore.list(reference.path)).toHaveLength(1);
   });
 
-  it("loses its expired files although an earlier export's cannot be removed", async () => {
+  it("has its expired files removed although an earlier export's removal fails", async () => {
     const failingReference = await queueExport(new Date(0));
     const reference = await queueExport(new Date(1));
     await mediaStore.put(`${reference.path}/${randomUUID()}`, Buffer.of(1), 'application/zip');

@@ -61,7 +61,7 @@ describe('event delivery', () => {
     await expectScenarioFigures(fixture);
   });
 
-  it('loses and doubles no count when events are delivered at once', async () => {
+  it('counts each event exactly once when events are delivered concurrently', async () => {
     const fixture = await createProgressFixture();
     const events = await writeScenario(fixture);
 

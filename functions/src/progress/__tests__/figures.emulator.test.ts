@@ -107,7 +107,7 @@ describe("a parent's changes to an answered question", () => {
     expect(await fixture.readSubject()).toMatchObject({ firstAttemptTotal: 5, masteredCount: 1 });
   });
 
-  it('starts it afresh when the answer key changes', async () => {
+  it('resets its history when the answer key changes', async () => {
     const questions = await masterConcept();
     const corrected = await fixture.changeQuestion(questions[1], { answerKeyVersion: 1 });
     await fixture.playRound(buildAnswers([corrected], [1]));

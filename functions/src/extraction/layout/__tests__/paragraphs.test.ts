@@ -81,7 +81,7 @@ describe('paragraphs', () => {
     ]);
   });
 
-  it('does not take an empty box in a sum for a bullet', () => {
+  it('does not classify an empty box in a sum as a bullet', () => {
     expect(getTypedTexts([setText(50, 100, '□ × 4 = 20')])).toEqual([['paragraph', '□ × 4 = 20']]);
   });
 });
@@ -98,7 +98,7 @@ describe('headings and emphasis', () => {
     expect(title.headingLevel).toBeLessThan(subheading.headingLevel);
   });
 
-  it('does not take a bold sentence for a heading', () => {
+  it('does not classify a bold sentence as a heading', () => {
     expect(
       getTypedTexts([setText(50, 70, '*Read* *this* *first.*'), setText(50, 100, PROSE)])[0][0],
     ).toBe('paragraph');
@@ -157,7 +157,7 @@ describe('split words', () => {
     expect(getTexts(words)).toEqual(['345 + 123', '902 − 47']);
   });
 
-  it('does not take aligned one-line sums for a column sum', () => {
+  it('does not classify aligned one-line sums as a column sum', () => {
     expect(getTexts([setText(50, 100, ['12 + 15', '13 + 16'])])).toEqual(['12 + 15', '13 + 16']);
   });
 });

@@ -63,7 +63,7 @@ describe('reading order', () => {
     ]);
   });
 
-  it('takes small print under a picture for a caption', () => {
+  it('classifies small print under a picture as a caption', () => {
     const words = [
       setText(50, 100, LEFT),
       setText(50, 312, 'A glacier seen from the air.', { size: 8 }),

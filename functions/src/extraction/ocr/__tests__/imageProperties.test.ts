@@ -10,7 +10,7 @@ import { analysePage } from '../pageAnalysis';
 
 const OPTIONS = { seed: 3, numRuns: 50 };
 
-function imagesOf(level) {
+function createImageArbitrary(level) {
   return fc
     .tuple(fc.integer({ min: 1, max: 12 }), fc.integer({ min: 1, max: 12 }))
     .chain(([width, height]) =>
@@ -30,11 +30,11 @@ function getNeighbourIndexes({ width, pixels }, index, radius) {
 
 function countComponentsByFloodFill(image) {
   const unvisited = new Set([...image.pixels.keys()].filter((index) => image.pixels[index] === 1));
-  const visit = (index) =>
-    unvisited.delete(index) && getNeighbourIndexes(image, index, 1).forEach(visit);
+  const visitPixel = (index) =>
+    unvisited.delete(index) && getNeighbourIndexes(image, index, 1).forEach(visitPixel);
   let count = 0;
   for (const index of unvisited) {
-    visit(index);
+    visitPixel(index);
     count++;
   }
   return count;
@@ -42,7 +42,7 @@ function countComponentsByFloodFill(image) {
 
 it('dilates each pixel to the maximum of its neighbourhood', () => {
   fc.assert(
-    fc.property(imagesOf(fc.nat(255)), fc.nat(5), (image, radius) => {
+    fc.property(createImageArbitrary(fc.nat(255)), fc.nat(5), (image, radius) => {
       const expected = image.pixels.map((_, index) =>
         Math.max(...getNeighbourIndexes(image, index, radius).map((other) => image.pixels[other])),
       );
@@ -54,7 +54,7 @@ it('dilates each pixel to the maximum of its neighbourhood', () => {
 
 it('finds as many components as a flood fill does', () => {
   fc.assert(
-    fc.property(imagesOf(fc.constantFrom(0, 0, 1)), (image) => {
+    fc.property(createImageArbitrary(fc.constantFrom(0, 0, 1)), (image) => {
       expect(findComponents(image, 1)).toHaveLength(countComponentsByFloodFill(image));
     }),
     OPTIONS,
@@ -63,7 +63,7 @@ it('finds as many components as a flood fill does', () => {
 
 it('finds no text in an image of a few pixels', async () => {
   await fc.assert(
-    fc.asyncProperty(imagesOf(fc.nat(255)), async (image) => {
+    fc.asyncProperty(createImageArbitrary(fc.nat(255)), async (image) => {
       expect((await analysePage(image)).orientations).toEqual([]);
     }),
     OPTIONS,

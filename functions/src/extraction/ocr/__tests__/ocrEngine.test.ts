@@ -25,7 +25,7 @@ beforeAll(async () => {
 
 afterAll(() => engine.close());
 
-async function recognize(image) {
+async function recognizeImage(image) {
   const result = await engine.recognizePage(image);
   if (result.status !== 'read') throw new Error(`status is ${result.status}, expected read`);
   const { words } = result.page;
@@ -42,7 +42,7 @@ async function recognize(image) {
 }
 
 async function recognizeScan(lines, svg = '') {
-  return recognize(await renderPage(lines, { ...LARGE_PRINT, svg }, 1500));
+  return recognizeImage(await renderPage(lines, { ...LARGE_PRINT, svg }, 1500));
 }
 
 function measureErrorRate(expectedLines, actualLines) {
@@ -60,13 +60,13 @@ describe('photos', () => {
       shadow: 0.55,
       tableLevel: 35,
     };
-    const { lines } = await recognize(await createPagePhoto(prose, LARGE_PRINT, conditions));
+    const { lines } = await recognizeImage(await createPagePhoto(prose, LARGE_PRINT, conditions));
     expect(measureErrorRate(prose, lines)).toBeLessThanOrEqual(0.02);
   });
 
   it('straightens the lines of a curved page', async () => {
     const style = { ...LARGE_PRINT, fontFamily: 'Liberation Serif' };
-    const { lines } = await recognize(
+    const { lines } = await recognizeImage(
       await createPagePhoto(prose, style, { ...SMALL_PHOTO, curvature: 0.12 }),
     );
     expect(lines).toHaveLength(prose.length);
@@ -77,7 +77,7 @@ describe('photos', () => {
     'locates words on the upright image of a page turned by %i degrees',
     async (degrees) => {
       const page = await renderPage([INTRODUCTION], LARGE_PRINT, 1500);
-      const { words, rotationDegrees } = await recognize(
+      const { words, rotationDegrees } = await recognizeImage(
         await toSharp(page).rotate(degrees).png().toBuffer(),
       );
       expect(rotationDegrees).toBe(360 - degrees);
@@ -91,7 +91,7 @@ describe('photos', () => {
   it('applies the EXIF orientation before it reports a rotation', async () => {
     const page = await renderPage([INTRODUCTION], LARGE_PRINT, 1500);
     const jpeg = await toSharp(page).rotate(270).withMetadata({ orientation: 6 }).jpeg().toBuffer();
-    expect(await recognize(jpeg)).toMatchObject({ rotationDegrees: 0, lines: [INTRODUCTION] });
+    expect(await recognizeImage(jpeg)).toMatchObject({ rotationDegrees: 0, lines: [INTRODUCTION] });
   });
 
   it('reads an upside-down page that holds only sums', async () => {
@@ -101,7 +101,7 @@ describe('photos', () => {
       { fontSizePt: 22 },
       { ...SMALL_PHOTO, rotationDegrees: 183 },
     );
-    expect((await recognize(photo)).lines).toEqual(sums);
+    expect((await recognizeImage(photo)).lines).toEqual(sums);
   });
 });
 
@@ -115,11 +115,11 @@ describe('sums', () => {
         { ...LARGE_PRINT, fontFamily },
         { ...SMALL_PHOTO, rotationDegrees: -3 },
       );
-      expect((await recognize(photo)).lines).toEqual(lines);
+      expect((await recognizeImage(photo)).lines).toEqual(lines);
     },
   );
 
-  it('tells exponents from degree and percent signs', async () => {
+  it('distinguishes exponents from degree and percent signs', async () => {
     const lines = [
       INTRODUCTION,
       '5 × 10⁻³ = 0.005',

@@ -75,7 +75,7 @@ function addEquation(matrix: Float64Array[], terms: Terms, target: number, weigh
   }
 }
 
-/** Penalises curvature and pins the middle column. Skew and perspective cost next to nothing. */
+/** Penalises curvature and pins the middle column. Skew and perspective have almost no penalty. */
 function createSmoothnessEquations(): Float64Array[] {
   const matrix = Array.from({ length: NODE_COUNT }, () => new Float64Array(NODE_COUNT + 1));
   const addCurvature = (node: number, step: number): void =>

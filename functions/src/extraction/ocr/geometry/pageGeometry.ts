@@ -51,7 +51,7 @@ function getRotatedBox(component: Component, radians: number): Box {
 }
 
 /** Returns how far `getY` moves from each letter of `chain` to the next, in letter heights. */
-function getSteps(chain: readonly Box[], getY: (letter: Box) => number): number[] {
+function getVerticalSteps(chain: readonly Box[], getY: (letter: Box) => number): number[] {
   return getAdjacentPairs(chain).map(
     ([previous, next]) =>
       Math.abs(getY(next) - getY(previous)) / Math.max(getHeight(previous), getHeight(next)),
@@ -65,7 +65,7 @@ function isTextChain(chain: readonly Box[]): boolean {
   if (chain.length < MIN_CHAIN_LENGTH) return false;
   // Letters share a baseline; digits and operators share a centre line.
   return [getTop, getBottom, getCentreY].some(
-    (getY) => getMedian(getSteps(chain, getY)) <= MAX_ROUGHNESS,
+    (getY) => getMedian(getVerticalSteps(chain, getY)) <= MAX_ROUGHNESS,
   );
 }
 
@@ -91,22 +91,24 @@ export function findTextChains(
   roughRadians: number,
   letterSize: number,
 ): TextChains {
-  const rough = findChainsAt(letters, roughRadians, letterSize);
+  const initial = findChainsAt(letters, roughRadians, letterSize);
   const slope = getMedian(
-    findLevelPairs(rough.chains).map((pair) => pair.rise / (pair.endX - pair.startX)),
+    findLevelPairs(initial.chains).map((pair) => pair.rise / (pair.endX - pair.startX)),
   );
-  return slope === 0 ? rough : findChainsAt(letters, roughRadians + Math.atan(slope), letterSize);
+  return slope === 0 ? initial : findChainsAt(letters, roughRadians + Math.atan(slope), letterSize);
 }
 
 /** Latin text has more ascenders than descenders, so its lower edge is the smoother one. */
 export function isProbablyUpsideDown({ chains }: TextChains): boolean {
   const countSteps = (getY: (letter: Box) => number): number =>
-    getSum(chains.map((chain) => getSteps(chain, getY).filter((step) => step > 0.16).length));
+    getSum(
+      chains.map((chain) => getVerticalSteps(chain, getY).filter((step) => step > 0.16).length),
+    );
   return countSteps(getBottom) > 1.1 * countSteps(getTop);
 }
 
 export function turnUpsideDown({ radians, chains, letterHeight }: TextChains): TextChains {
-  const turnBox = (box: Box): Box => ({
+  const rotateBox = (box: Box): Box => ({
     left: -box.right,
     right: -box.left,
     top: -box.bottom,
@@ -114,7 +116,7 @@ export function turnUpsideDown({ radians, chains, letterHeight }: TextChains): T
   });
   return {
     radians: radians + Math.PI,
-    chains: chains.map((chain) => chain.map(turnBox).reverse()),
+    chains: chains.map((chain) => chain.map(rotateBox).reverse()),
     letterHeight,
   };
 }

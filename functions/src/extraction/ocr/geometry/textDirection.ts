@@ -100,7 +100,7 @@ export function findTextDirection(letters: readonly Component[]): TextDirection 
 
   const getWeight = (linkDegrees: number, degrees: number): number =>
     Math.max(0, SMOOTHING_DEGREES - Math.abs(((linkDegrees - degrees + 450) % 180) - 90));
-  // Weighting by size keeps the specks of a textured table from outvoting the letters.
+  // Weighting by size keeps the specks of a textured table from dominating the histogram.
   const peakDegrees = findMinimum(
     Array.from({ length: 90 }, (_, index) => 2 * index - 90),
     (degrees) =>

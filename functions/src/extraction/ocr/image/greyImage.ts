@@ -15,7 +15,7 @@ export function toSharp({ pixels, width, height }: RawGreyImage): Sharp {
   return sharp(pixels, { raw: { width, height, channels: 1 } });
 }
 
-export async function fromSharp(pipeline: Sharp): Promise<RawGreyImage> {
+export async function toGreyImage(pipeline: Sharp): Promise<RawGreyImage> {
   const { data, info } = await pipeline
     .toColourspace('b-w')
     .raw()
@@ -34,7 +34,9 @@ export async function decodeGreyImage(
   const pipeline = isEncoded
     ? sharp(source).autoOrient().flatten({ background: 'white' })
     : toSharp(source);
-  return fromSharp(pipeline.resize(maxSide, maxSide, { fit: 'inside', withoutEnlargement: true }));
+  return toGreyImage(
+    pipeline.resize(maxSide, maxSide, { fit: 'inside', withoutEnlargement: true }),
+  );
 }
 
 /** Returns the bilinear sample at (`x`, `y`), where pixel centres lie at half-integers; 0 outside. */

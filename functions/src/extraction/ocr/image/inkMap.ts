@@ -1,7 +1,7 @@
 import { sortBy } from '../../sequences';
 import { connectRuns, findComponents, findRuns, getPeakLevel, type Component } from './components';
 import { averageBlocks, BLOCK_SIZE, dilateImage, erodeImage, getLevelQuantile } from './filters';
-import { createGreyImage, fromSharp, toSharp, type RawGreyImage } from './greyImage';
+import { createGreyImage, toGreyImage, toSharp, type RawGreyImage } from './greyImage';
 import { clamp, getMedian, getQuantile } from '../../statistics';
 
 /** A page with its lighting removed: 0 is paper and 255 is black ink. */
@@ -60,7 +60,7 @@ export async function createInkMap(image: RawGreyImage): Promise<InkMap> {
   const relativeNoise = estimateNoise(image) / paperLevel;
   const smoothed =
     relativeNoise > MAX_RELATIVE_NOISE
-      ? await fromSharp(
+      ? await toGreyImage(
           toSharp(image).blur({ sigma: clamp(relativeNoise * 20, 0.6, 1.5), minAmplitude: 0.05 }),
         )
       : image;
@@ -94,7 +94,7 @@ export function findInkComponents(ink: InkMap): Component[] {
 
 /** Applies an unsharp mask, which parts letters and decimal points that blur has joined. */
 export async function sharpenInk(ink: InkMap, sigma: number): Promise<InkMap> {
-  const blurred = await fromSharp(toSharp(ink).blur({ sigma, minAmplitude: 0.1 }));
+  const blurred = await toGreyImage(toSharp(ink).blur({ sigma, minAmplitude: 0.1 }));
   const pixels = new Uint8ClampedArray(ink.pixels.length);
 
   for (let index = 0; index < pixels.length; index++) {

@@ -29,7 +29,7 @@ export interface ReadOptions {
   allowedCharacters?: string;
 }
 
-/** Reads `glyphs`, which lie in one line from left to right, and shares them out among the words. */
+/** Reads `glyphs`, which lie in one line from left to right, and assigns them to the words. */
 export type GlyphReader = (
   glyphs: readonly Glyph[],
   metrics: LineMetrics,

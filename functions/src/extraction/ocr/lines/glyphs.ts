@@ -11,9 +11,9 @@ export interface StackedFraction {
 
 /** Components that lie above one another in a line, such as the parts of "i" or "÷". */
 export interface Glyph extends Component {
-  /** Set on a glyph that its shape alone identifies. Tesseract is not shown these. */
+  /** Set on a glyph that its shape alone identifies. They are not passed to Tesseract. */
   symbol?: '____' | '•';
-  /** Set on a stacked fraction. Tesseract is shown its two parts separately. */
+  /** Set on a stacked fraction. Tesseract reads its two parts separately. */
   fraction?: StackedFraction;
 }
 
@@ -56,14 +56,14 @@ export function measureLine(glyphs: readonly Box[]): LineMetrics {
   const isTall = (letter: Box): boolean => getHeight(letter) >= 0.82 * tallHeight;
   const tallTop = Math.min(...letters.filter(isTall).map(({ top }) => top));
   // Operators are smaller than any letter, and exponents are small but reach higher.
-  const standing = letters.filter(
+  const baselineLetters = letters.filter(
     (letter) => isTall(letter) || (getHeight(letter) >= 0.62 * tallHeight && letter.top > tallTop),
   );
   const baseline = getQuantile(
-    standing.map(({ bottom }) => bottom),
+    baselineLetters.map(({ bottom }) => bottom),
     0.45,
   );
-  const heights = standing.map(({ top }) => baseline - top);
+  const heights = baselineLetters.map(({ top }) => baseline - top);
   // A line may have a single ascender, but anything much taller than that is a blot.
   const maxHeight = MAX_ASCENDER_RATIO * getMedian(heights);
   const commonHeight = getQuantile(heights, 0.9);

@@ -14,20 +14,20 @@ const TEXT_AREA_MARGIN = 3;
 const MIN_LONG_LINE_WIDTH = 7;
 
 /** Returns the width, in ascents, of the letters that stand on the baseline of `line`. Texture has few. */
-export function getStandingWidth({ glyphs, baseline, ascent }: TextLine): number {
-  const standing = glyphs.filter(
+export function getBaselineLetterWidth({ glyphs, baseline, ascent }: TextLine): number {
+  const baselineLetters = glyphs.filter(
     (glyph) =>
       glyph.bottom > baseline - 0.1 * ascent &&
       glyph.bottom < baseline + 0.35 * ascent &&
       getHeight(glyph) > 0.5 * ascent &&
       getWidth(glyph) < 6 * ascent,
   );
-  return getSum(standing.map(getWidth)) / ascent;
+  return getSum(baselineLetters.map(getWidth)) / ascent;
 }
 
-/** Returns whether `line` is surely text by its shape, whether or not it can be read. */
+/** Returns whether `line` is certainly text by its shape, whether or not it can be read. */
 export function isLongTextLine(line: TextLine): boolean {
-  const width = getStandingWidth(line);
+  const width = getBaselineLetterWidth(line);
   return (
     width >= MIN_LONG_LINE_WIDTH &&
     width * line.ascent >= 0.8 * getSum(line.glyphs.filter(isPrintedGlyph).map(getWidth))
@@ -83,8 +83,8 @@ export function selectPlausibleLines(
     const isInTextArea =
       getOverlapX(line, textArea) > -TEXT_AREA_MARGIN * letterHeight &&
       getOverlapY(line, textArea) > -2 * TEXT_AREA_MARGIN * letterHeight;
-    const isSurelyText = isInTextArea || (isLongTextLine(line) && getContrast(line) > 0.5);
-    return getContrast(line) >= (isSurelyText ? MIN_CONTRAST : MIN_OUTLYING_CONTRAST);
+    const isCertainlyText = isInTextArea || (isLongTextLine(line) && getContrast(line) > 0.5);
+    return getContrast(line) >= (isCertainlyText ? MIN_CONTRAST : MIN_OUTLYING_CONTRAST);
   });
 }
 

@@ -1,12 +1,12 @@
 import { getUnion } from '../../geometry';
 import type { Component } from '../image/components';
 import { getLevelQuantile } from '../image/filters';
-import { createGreyImage, fromSharp, toSharp, type RawGreyImage } from '../image/greyImage';
+import { createGreyImage, toGreyImage, toSharp, type RawGreyImage } from '../image/greyImage';
 import type { InkMap } from '../image/inkMap';
 import type { LineMetrics } from './glyphs';
 import { clamp } from '../../statistics';
 
-/** The input height of Tesseract's English model, which spares it a second resampling. */
+/** The input height of Tesseract's English model, which avoids a second resampling. */
 const LINE_IMAGE_HEIGHT = 36;
 /** Lengths in ascents. */
 const SPACE_ABOVE_BASELINE = 1.25;
@@ -57,7 +57,7 @@ export async function renderLineImage(
     8,
     Math.round((crop.width * widthScale * LINE_IMAGE_HEIGHT) / crop.height),
   );
-  const image = await fromSharp(toSharp(crop).resize(width, LINE_IMAGE_HEIGHT, { fit: 'fill' }));
+  const image = await toGreyImage(toSharp(crop).resize(width, LINE_IMAGE_HEIGHT, { fit: 'fill' }));
   const blackLevel = getLevelQuantile(image, 0.9, Math.round(ink.minInkLevel));
   const whiteLevel = 0.1 * blackLevel;
   const gain = 255 / (blackLevel - whiteLevel);

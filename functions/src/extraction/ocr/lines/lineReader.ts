@@ -6,29 +6,29 @@ import { getGaps, isPrintedGlyph, type LineMetrics, type TextLine } from './glyp
 import { getMedian, getQuantile, getSum } from '../../statistics';
 
 const RETRY_WIDTH_SCALE = 1.1;
-const DOUBTFUL_CONFIDENCE = 85;
+const LOW_CONFIDENCE = 85;
 /** A line below this confidence is not text, or is upside down. */
 const MIN_RETRY_CONFIDENCE = 25;
 
-/** No dictionary catches a misread digit, so a number is never trusted to one condensed reading. */
-function isDoubtful({ text, confidence }: LineWord): boolean {
-  return confidence < DOUBTFUL_CONFIDENCE || /\d/.test(text);
+/** No dictionary catches a misread digit, so a number is always read twice. */
+function needsSecondReading({ text, confidence }: LineWord): boolean {
+  return confidence < LOW_CONFIDENCE || /\d/.test(text);
 }
 
-/** Reads each doubtful word again, wider and with its neighbours as context. */
-async function retryDoubtfulWords(
+/** Reads each uncertain word again, wider and with its neighbours as context. */
+async function rereadUncertainWords(
   words: readonly LineWord[],
   line: TextLine,
   readGlyphs: GlyphReader,
 ): Promise<LineWord[]> {
   const isNearDoubt = (index: number): boolean =>
-    words.slice(Math.max(0, index - 1), index + 2).some(isDoubtful);
+    words.slice(Math.max(0, index - 1), index + 2).some(needsSecondReading);
   const result: LineWord[] = [];
   for (const span of splitIntoRuns(
     words,
     (_word, _span, index) => isNearDoubt(index) !== isNearDoubt(index - 1),
   )) {
-    const retried = span.some(isDoubtful)
+    const retried = span.some(needsSecondReading)
       ? await readGlyphs(
           span.flatMap((word) => word.glyphs),
           line,
@@ -98,7 +98,7 @@ function correctFullStop(word: LineWord, { baseline, ascent }: LineMetrics): Lin
   return isFullStop ? { ...word, text: word.text.replace(/,$/, '.') } : word;
 }
 
-/** Reads the printed glyphs of `line` condensed by `widthScale`, and takes more care only where needed. */
+/** Reads the printed glyphs of `line` condensed by `widthScale`, and rereads only the uncertain words. */
 export async function readLine(
   line: TextLine,
   readGlyphs: GlyphReader,
@@ -107,7 +107,7 @@ export async function readLine(
   const firstWords = await readGlyphs(line.glyphs.filter(isPrintedGlyph), line, { widthScale });
   if (getMeanConfidence(firstWords) < MIN_RETRY_CONFIDENCE) return firstWords;
   const words = await restoreSpaces(
-    await retryDoubtfulWords(firstWords, line, readGlyphs),
+    await rereadUncertainWords(firstWords, line, readGlyphs),
     line,
     readGlyphs,
   );

@@ -23,14 +23,14 @@ const MAX_JOIN_GAP = 1.9;
 const MIN_MARK_SIZE = 0.08;
 const MAX_BRACKET_HEIGHT = 1.7;
 
-/** Returns the distance from `line` to a dot, accent or dash, or infinity when out of reach. */
+/** Returns the distance from `line` to a dot, accent or dash, or infinity when it is too far. */
 function getMarkDistance(line: TextLine, mark: Box): number {
   const offset = (line.baseline - getCentreY(mark)) / line.ascent;
   const isRule = getWidth(mark) > 2 * line.ascent && getHeight(mark) < line.ascent;
   if (offset < (isRule ? -0.6 : -0.4) || offset > (isRule ? 0.3 : 1.45)) return Infinity;
   const gap = Math.max(0, -getOverlapX(line, mark)) / line.ascent;
-  const reach = getWidth(mark) > 0.3 * line.ascent ? MAX_GAP_RATIO : 0.9;
-  return gap > reach ? Infinity : gap + Math.abs(offset - 0.5);
+  const maxGap = getWidth(mark) > 0.3 * line.ascent ? MAX_GAP_RATIO : 0.9;
+  return gap > maxGap ? Infinity : gap + Math.abs(offset - 0.5);
 }
 
 function createLine(letters: Glyph[]): TextLine {

@@ -16,7 +16,7 @@ import { getGlyphRoles, type GlyphRole } from './glyphRoles';
 import { readExponent, readOperand, type Reading } from './operands';
 import { SPACED_ROLES, splitIntoTokens, type GlyphRoles, type Token } from './tokens';
 
-/** A digit, an operator, or what Tesseract makes of the exponent of a variable or a unit. */
+/** A digit, an operator, or Tesseract's misreading of the exponent of a variable or a unit. */
 const POSSIBLE_MATHS = /[\d=+]|^[^\p{L}]$|^\(?[a-z]{1,2}[?°*®%>]/iu;
 
 function hasRole(word: LineWord, roles: GlyphRoles, expected: readonly GlyphRole[]): boolean {

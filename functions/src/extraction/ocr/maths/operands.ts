@@ -35,7 +35,7 @@ const WIDTH_SCALES = [1, 1.25, 0.85, 1.5];
 const MAX_DIGIT_WIDTH = 0.85;
 const MIN_JOINED_WIDTH = 0.95;
 const MAX_ONE_WIDTH = 0.8;
-/** What Tesseract makes of digits that it sees without context. */
+/** Tesseract's common misreadings of digits that have no context. */
 const DIGIT_LOOKALIKES = /^[\d.,OoIl|SsZzTBg]+$/;
 const SHORT_LETTERS = /^[aemnru]+$/;
 const OPERAND_PATTERN = /^[\p{L}\d.,:;!?()[\]{}/%£$€°'’‘"“”<>]+$/u;

@@ -21,7 +21,7 @@ const MIN_DIVISION_DIP = 0.25;
 const MAX_MINUS_STEM_LEVEL = 0.2;
 const MIN_STEM_LEVEL = 0.3;
 
-function getSteps(first: number, last: number, count: number): number[] {
+function getEvenlySpacedValues(first: number, last: number, count: number): number[] {
   return Array.from(
     { length: count },
     (_, index) => first + ((last - first) * index) / (count - 1),
@@ -35,12 +35,14 @@ function createSampler(ink: RawGreyImage, glyph: Box, centreX: number, centreY: 
 
 /** Returns the point where the darkest row of `glyph` meets the darkest column near its middle. */
 function findCrossing(ink: RawGreyImage, glyph: Box): Point {
-  const rowY = findMinimum(getSteps(glyph.top, glyph.bottom, 33), (y) => {
+  const rowY = findMinimum(getEvenlySpacedValues(glyph.top, glyph.bottom, 33), (y) => {
     const sample = createSampler(ink, glyph, getCentreX(glyph), y);
     return -getSum([-0.7, -0.5, 0.5, 0.7].flatMap((x) => [sample(x, -0.08), sample(x, 0.08)]));
   })!;
   const columnX = findMinimum(
-    getSteps(-0.12, 0.12, 13).map((offset) => getCentreX(glyph) + offset * getWidth(glyph)),
+    getEvenlySpacedValues(-0.12, 0.12, 13).map(
+      (offset) => getCentreX(glyph) + offset * getWidth(glyph),
+    ),
     (x) => {
       const sample = createSampler(ink, glyph, x, rowY);
       return -getSum([-0.7, -0.5, 0.5, 0.7].flatMap((y) => [sample(-0.08, y), sample(0.08, y)]));
@@ -53,7 +55,7 @@ function isEqualsSign(ink: RawGreyImage, glyph: Box): boolean {
   if (getWidth(glyph) < 0.9 * getHeight(glyph)) return false;
   return [0.2, 0.5, 0.8].every((fraction) => {
     const getLevels = (first: number, last: number): number[] =>
-      getSteps(first, last, 4).map((y) =>
+      getEvenlySpacedValues(first, last, 4).map((y) =>
         sampleImage(ink, glyph.left + fraction * getWidth(glyph), glyph.top + y * getHeight(glyph)),
       );
     const barLevel = Math.min(
@@ -88,7 +90,7 @@ function measureStemRatio(sample: Sampler): number {
       SIDES.flatMap((side) => [-0.12, 0, 0.12].map((across) => getLevel(side * distance, across))),
     );
   return Math.min(
-    ...getSteps(0.25, 0.65, 7).map(
+    ...getEvenlySpacedValues(0.25, 0.65, 7).map(
       (distance) => sumArms((y, x) => sample(x, y), distance) / sumArms(sample, distance),
     ),
   );
@@ -96,7 +98,7 @@ function measureStemRatio(sample: Sampler): number {
 
 /** Returns the depth of the deepest dip along the stem, as a fraction of the lower peak beside it. */
 function measureStemDip(sample: Sampler): number {
-  const levels = getSteps(0.1, 0.95, 18).map((distance) =>
+  const levels = getEvenlySpacedValues(0.1, 0.95, 18).map((distance) =>
     getMean(SIDES.map((side) => sample(0, side * distance))),
   );
   return Math.max(
@@ -132,14 +134,14 @@ function classifyCross(sample: Sampler, glyph: Box, centre: Point): OperatorShap
 function classifyBar(ink: RawGreyImage, glyph: Box): OperatorShape | undefined {
   const centre = findCrossing(ink, glyph);
   const sample = createSampler(ink, glyph, centre.x, centre.y);
-  const barLevels = getSteps(-0.45, 0.45, 7).map((x) => sample(x, 0));
+  const barLevels = getEvenlySpacedValues(-0.45, 0.45, 7).map((x) => sample(x, 0));
   const barLevel = getMedian(barLevels);
   if (Math.min(...barLevels) < 0.55 * barLevel) return undefined;
 
   const stemLevels = SIDES.map((side) => {
     const getExcess = (y: number): number =>
       sample(0, side * y) - getMean(SIDES.map((x) => sample(0.6 * x, side * y)));
-    return Math.max(...getSteps(0.45, 1.2, 9).map(getExcess)) / barLevel;
+    return Math.max(...getEvenlySpacedValues(0.45, 1.2, 9).map(getExcess)) / barLevel;
   });
   const isFlat = getWidth(glyph) > 1.25 * getHeight(glyph);
   if (

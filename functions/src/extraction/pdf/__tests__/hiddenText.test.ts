@@ -16,24 +16,24 @@ const WHITE = rgb(1, 1, 1);
 const PANEL = { x: 40, y: 490, width: 300, height: 30 };
 
 const HIDING_METHODS = {
-  'white on white': ({ write }) => write('Secret answer', 50, 500, { color: WHITE }),
-  transparent: ({ write }) => write('Secret answer', 50, 500, { opacity: 0 }),
-  'off the page': ({ write }) => write('Secret answer', 700, 500),
-  'in the invisible render mode': ({ page, write }) => {
+  'white on white': ({ drawText }) => drawText('Secret answer', 50, 500, { color: WHITE }),
+  transparent: ({ drawText }) => drawText('Secret answer', 50, 500, { opacity: 0 }),
+  'off the page': ({ drawText }) => drawText('Secret answer', 700, 500),
+  'in the invisible render mode': ({ page, drawText }) => {
     page.pushOperators(setTextRenderingMode(TextRenderingMode.Invisible));
-    write('Secret answer', 50, 500);
+    drawText('Secret answer', 50, 500);
   },
-  'painted over': ({ page, write }) => {
-    write('Secret answer', 50, 500);
+  'painted over': ({ page, drawText }) => {
+    drawText('Secret answer', 50, 500);
     page.drawRectangle({ ...PANEL, color: WHITE });
   },
-  'coloured like its panel': ({ page, write }) => {
+  'coloured like its panel': ({ page, drawText }) => {
     page.drawRectangle({ ...PANEL, color: rgb(0, 0, 0.5) });
-    write('Secret answer', 50, 500, { color: rgb(0, 0, 0.5) });
+    drawText('Secret answer', 50, 500, { color: rgb(0, 0, 0.5) });
   },
-  clipped: ({ page, write }) => {
+  clipped: ({ page, drawText }) => {
     page.pushOperators(pushGraphicsState(), rectangle(0, 0, 20, 20), clip(), endPath());
-    write('Secret answer', 50, 500);
+    drawText('Secret answer', 50, 500);
     page.pushOperators(popGraphicsState());
   },
 };
@@ -41,32 +41,32 @@ const HIDING_METHODS = {
 describe('hidden text', () => {
   it.each(Object.keys(HIDING_METHODS))('omits text that is %s', async (method) => {
     const text = await extractText((canvas) => {
-      canvas.write(SENTENCE, 50, 600);
+      canvas.drawText(SENTENCE, 50, 600);
       HIDING_METHODS[method](canvas);
     });
     expect(text).toBe(SENTENCE);
   });
 
   it('keeps white text on a dark panel', async () => {
-    const text = await extractText(({ page, write }) => {
+    const text = await extractText(({ page, drawText }) => {
       page.drawRectangle({ ...PANEL, color: rgb(0, 0, 0.5) });
-      write(SENTENCE, 50, 500, { color: WHITE });
+      drawText(SENTENCE, 50, 500, { color: WHITE });
     });
     expect(text).toBe(SENTENCE);
   });
 
   it('keeps text under a translucent highlight', async () => {
-    const text = await extractText(({ page, write }) => {
-      write(SENTENCE, 50, 500);
+    const text = await extractText(({ page, drawText }) => {
+      drawText(SENTENCE, 50, 500);
       page.drawRectangle({ ...PANEL, color: rgb(1, 1, 0), opacity: 0.4 });
     });
     expect(text).toBe(SENTENCE);
   });
 
   it('keeps one copy of text that is printed twice to look bold', async () => {
-    const text = await extractText(({ write }) => {
-      write(SENTENCE, 50, 500);
-      write(SENTENCE, 50.4, 500);
+    const text = await extractText(({ drawText }) => {
+      drawText(SENTENCE, 50, 500);
+      drawText(SENTENCE, 50.4, 500);
     });
     expect(text).toBe(SENTENCE);
   });

@@ -5,9 +5,9 @@ import { drawRule, extractBlocks, extractText } from '../../__tests__/pdfFixture
 import { decodeCharacter } from '../fonts';
 import { repairLigatures } from '../ligatures';
 
-function drawFraction({ page, write }, x, y, numerator, denominator) {
-  if (numerator) write(numerator, x + 1, y + 5.5, { size: 9 });
-  write(denominator, x + 1, y - 5.5, { size: 9 });
+function drawFraction({ page, drawText }, x, y, numerator, denominator) {
+  if (numerator) drawText(numerator, x + 1, y + 5.5, { size: 9 });
+  drawText(denominator, x + 1, y - 5.5, { size: 9 });
   drawRule(page, x, x + 7, y + 3.4);
   return x + 7;
 }
@@ -24,16 +24,16 @@ describe('notation', () => {
     ['5', 'th', 4, '5th'],
     ['20', 'o', 4, '20°'],
   ])('writes %s with the script %s at rise %i as %s', async (base, script, rise, expected) => {
-    const text = await extractText(({ write }) =>
-      write(script, write(base, 50, 500), 500 + rise, { size: 8 }),
+    const text = await extractText(({ drawText }) =>
+      drawText(script, drawText(base, 50, 500), 500 + rise, { size: 8 }),
     );
     expect(text).toBe(expected);
   });
 
   it('reads a mixed number and a stacked fraction', async () => {
     const text = await extractText((canvas) => {
-      const x = drawFraction(canvas, canvas.write('2', 50, 500), 500, '1', '2');
-      drawFraction(canvas, canvas.write(' + ', x, 500), 500, '3', '4');
+      const x = drawFraction(canvas, canvas.drawText('2', 50, 500), 500, '1', '2');
+      drawFraction(canvas, canvas.drawText(' + ', x, 500), 500, '3', '4');
     });
     expect(text).toBe('2 1/2 + 3/4');
   });
@@ -41,16 +41,16 @@ describe('notation', () => {
   it('keeps the blank in a fraction with no numerator', async () => {
     const text = await extractText((canvas) => {
       const x = drawFraction(canvas, 50, 500, '1', '2');
-      drawFraction(canvas, canvas.write(' = ', x, 500), 500, '', '8');
+      drawFraction(canvas, canvas.drawText(' = ', x, 500), 500, '', '8');
     });
     expect(text).toBe('1/2 = ____/8');
   });
 
   it('reads an answer box above a denominator as one fraction', async () => {
     const text = await extractText((canvas) => {
-      const x = canvas.write(' = ', drawFraction(canvas, 50, 500, '1', '2'), 500);
+      const x = canvas.drawText(' = ', drawFraction(canvas, 50, 500, '1', '2'), 500);
       canvas.page.drawRectangle({ x, y: 503.4, width: 20, height: 15, borderWidth: 0.6 });
-      canvas.write('6', x + 7, 492);
+      canvas.drawText('6', x + 7, 492);
     });
     expect(text).toBe('1/2 = ____/6');
   });
@@ -66,71 +66,71 @@ describe('notation', () => {
 
   it('reads the letter x as a numerator below a line of digits', async () => {
     const text = await extractText((canvas) => {
-      canvas.write('3 + 4 = 7', 50, 517);
-      canvas.write(' = 2', drawFraction(canvas, 50, 500, 'x', '5'), 500);
+      canvas.drawText('3 + 4 = 7', 50, 517);
+      canvas.drawText(' = 2', drawFraction(canvas, 50, 500, 'x', '5'), 500);
     });
     expect(text).toBe('3 + 4 = 7\nx/5 = 2');
   });
 
   it('marks a fraction of fractions as unknown', async () => {
     const text = await extractText((canvas) => {
-      canvas.write('Simplify', 50, 500);
+      canvas.drawText('Simplify', 50, 500);
       drawFraction(canvas, 104, 512, '1', '2');
       drawRule(canvas.page, 100, 115, 503.4);
-      canvas.write('5', 104, 492);
+      canvas.drawText('5', 104, 492);
     });
     expect(text).toBe('Simplify \uFFFD');
   });
 
-  it('does not take the line under a column subtraction for a fraction bar', async () => {
-    const text = await extractText(({ page, write }) => {
-      write('58', 70, 514);
-      write('-', 60, 500);
-      write('23', 70, 500);
+  it('does not classify the line under a column subtraction as a fraction bar', async () => {
+    const text = await extractText(({ page, drawText }) => {
+      drawText('58', 70, 514);
+      drawText('-', 60, 500);
+      drawText('23', 70, 500);
       drawRule(page, 68, 85, 496);
-      write('35', 70, 484);
+      drawText('35', 70, 484);
     });
     expect(text).toMatch(/^58 - 23\s35$/);
   });
 
   it('writes a drawn answer line as underscores', async () => {
-    const text = await extractText(({ page, write }) => {
-      drawRule(page, write('A baby frog is a', 50, 500) + 4, 200, 499);
-      write('.', 202, 500);
+    const text = await extractText(({ page, drawText }) => {
+      drawRule(page, drawText('A baby frog is a', 50, 500) + 4, 200, 499);
+      drawText('.', 202, 500);
     });
     expect(text).toBe('A baby frog is a ____.');
   });
 
   it('writes an empty box in a sum as underscores', async () => {
-    const text = await extractText(({ page, write }) => {
-      write('3 ×', 50, 500);
+    const text = await extractText(({ page, drawText }) => {
+      drawText('3 ×', 50, 500);
       page.drawRectangle({ x: 72, y: 495, width: 18, height: 18, borderWidth: 1 });
-      write('= 12', 95, 500);
+      drawText('= 12', 95, 500);
     });
     expect(text).toBe('3 × ____ = 12');
   });
 
   it('reads a drawn dot as a bullet', async () => {
-    const text = await extractText(({ page, write }) => {
+    const text = await extractText(({ page, drawText }) => {
       page.drawCircle({ x: 52, y: 504, size: 2 });
-      write('Iron is magnetic.', 62, 500);
+      drawText('Iron is magnetic.', 62, 500);
     });
     expect(text).toBe('• Iron is magnetic.');
   });
 
   it('does not read a dotted border as bullets', async () => {
-    const text = await extractText(({ page, write }) => {
+    const text = await extractText(({ page, drawText }) => {
       for (let y = 480; y < 530; y += 4) page.drawCircle({ x: 52, y, size: 1 });
-      write('Iron is magnetic.', 62, 500);
+      drawText('Iron is magnetic.', 62, 500);
     });
     expect(text).toBe('Iron is magnetic.');
   });
 
   it('combines an accent that is drawn over its letter', async () => {
-    const text = await extractText(({ write }) => {
-      const x = write('caf', 50, 500);
-      write('´', x + 1.5, 500);
-      write('e', x, 500);
+    const text = await extractText(({ drawText }) => {
+      const x = drawText('caf', 50, 500);
+      drawText('´', x + 1.5, 500);
+      drawText('e', x, 500);
     });
     expect(text).toBe('café');
   });
@@ -163,19 +163,24 @@ describe('emphasis', () => {
     ['bold', (fonts) => ({ font: fonts.bold })],
     ['coloured', () => ({ color: rgb(0.8, 0, 0) })],
   ])('finds a %s term', async (_style, getOptions) => {
-    const blocks = await extractBlocks(({ write, fonts }) => {
-      const x = write('pole', write('Each end of a magnet is a ', 50, 500), 500, getOptions(fonts));
-      write(' of it.', x, 500);
+    const blocks = await extractBlocks(({ drawText, fonts }) => {
+      const x = drawText(
+        'pole',
+        drawText('Each end of a magnet is a ', 50, 500),
+        500,
+        getOptions(fonts),
+      );
+      drawText(' of it.', x, 500);
     });
     expect(getBoldTerms(blocks)).toEqual(['pole']);
   });
 
   it('finds an underlined term', async () => {
-    const blocks = await extractBlocks(({ page, write }) => {
-      const left = write('Each end of a magnet is a ', 50, 500);
-      const right = write('pole', left, 500);
+    const blocks = await extractBlocks(({ page, drawText }) => {
+      const left = drawText('Each end of a magnet is a ', 50, 500);
+      const right = drawText('pole', left, 500);
       drawRule(page, left, right, 498.5);
-      write(' of it.', right, 500);
+      drawText(' of it.', right, 500);
     });
     expect(getBoldTerms(blocks)).toEqual(['pole']);
   });
