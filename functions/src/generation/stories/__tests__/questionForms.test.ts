@@ -103,6 +103,16 @@ describe('a story', () => {
     expect(findCandidate(dialogue, 'did Mrs. Finch say?')?.distractors).toHaveLength(2);
   });
 
+  it('does not offer a motive that the true one implies', () => {
+    const { distractors } = findCandidate(['Mr. Gale went to the market to eat a pie.'], 'why did');
+    expect(distractors.join()).not.toContain('food');
+  });
+
+  it('gives each home its own preposition', () => {
+    const { distractors } = findCandidate(['Mr. Gale lived on a farm.'], 'live?');
+    expect(distractors.filter((option) => option.startsWith('On '))).toEqual([]);
+  });
+
   it('gives every question at least three options', () => {
     const candidates = writeCandidates(['Mrs. Finch stole the snow shovel from Mr. Gale.']);
     expect(candidates.filter(({ distractors }) => distractors.length < 2)).toEqual([]);

@@ -36,6 +36,9 @@ export const PURPOSES = [
   'to meet a friend',
   'to get a drink of water',
   'to get away from the noise',
+  'to watch the sunset',
+  'to practise a song',
+  'to collect some firewood',
   'to give # a present',
   'to play a trick on #',
   'to find the way home',
@@ -80,6 +83,28 @@ function toPresentTense(text: string): string {
   );
 }
 
+/** Words that support one another: "to eat grass" is also "to look for food". */
+const RELATED_STEMS = [
+  'food eat hungry hunt fish fruit dinner supper breakfast meal graze bread',
+  'drink water thirsty',
+  'rest sleep tired lie sit',
+  'help rescue save advice tell',
+  'meet friend visit see greet',
+  'hide afraid frightened scared escape noise',
+  'rain storm shelter wet',
+  'home house',
+  'late hurry rush quick',
+  'dark night evening',
+  'ill sick pain weak',
+  'angry furious cross',
+].map((words) => getContentStems(words));
+
+function isSupported(template: string, nearbyStems: ReadonlySet<string>): boolean {
+  const stems = getContentStems(template);
+  const related = RELATED_STEMS.filter((group) => countShared(group, stems) > 0);
+  return [stems, ...related].some((group) => countShared(group, nearbyStems) > 0);
+}
+
 /** Fills `templates` and returns those nearest in length to `answer` that nothing near `event` supports. */
 export function selectMotives(
   templates: readonly string[],
@@ -103,11 +128,7 @@ export function selectMotives(
   const getLengthGap = (text: string): number =>
     Math.floor(Math.abs(text.length - answer.length) / 8);
   return shuffleSeeded(templates, answer)
-    .filter(
-      (template) =>
-        (other ?? !template.includes('#')) &&
-        countShared(getContentStems(template), nearbyStems) === 0,
-    )
+    .filter((template) => (other ?? !template.includes('#')) && !isSupported(template, nearbyStems))
     .filter(
       (template, index, all) =>
         !template.includes('#') || all.findIndex((first) => first.includes('#')) === index,

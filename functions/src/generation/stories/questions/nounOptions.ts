@@ -126,6 +126,13 @@ export function readNounChoice(
   return { head, set, end, answer: formatOption(head.text), distractors };
 }
 
+/** Returns the preposition for being at the place that `phrase` ends with. */
+export function getPlacePreposition(phrase: string): string {
+  if (/\b(?:river|stream|brook|pond|pool|lake|sea|ocean)s?$/.test(phrase)) return 'by';
+  if (/\b(?:mountain|hill|beach|shore|farm)s?$/.test(phrase)) return 'on';
+  return /\b(?:market|fair|school|station|zoo|mill)s?$/.test(phrase) ? 'at' : 'in';
+}
+
 export function capitalizeOptions(
   answer: string,
   distractors: readonly string[],

@@ -115,13 +115,12 @@ function readPlotPoint(event: StoryEvent, story: Story): PlotPoint | null {
 
 /** Returns the events that have one place in the plot, most memorable first. */
 export function listPlotPoints(story: Story): PlotPoint[] {
-  // An event recurs when another sentence has its verb and a noun of it.
+  // The actors are not compared, because one character may go by two names.
   const isRepeated = ({ event, stems }: PlotPoint): boolean =>
     story.events.some(
       (other) =>
         other.sentence !== event.sentence &&
         getVerb(other)?.lemma === getVerb(event)?.lemma &&
-        [null, event.actor].includes(other.actor) &&
         [...stems].filter((stem) => other.sentence.stems.has(stem)).length >= 2,
     );
   return story.events

@@ -37,7 +37,10 @@ function listAttributedSpeech(event: StoryEvent, story: Story): Quotation[] {
     (!text.endsWith('.') || quotationBefore?.source.start === 0);
   // In "Pip laughed. “…”" the speech is Pip's, unless a tag follows it.
   const nextSentence = story.sentences[sentence.index + 1];
-  const isUntagged = nextSentence?.quotationBefore?.text !== quotationAfter?.text;
+  const nextEvent = story.events.find((other) => other.sentence === nextSentence);
+  const isUntagged =
+    nextSentence?.quotationBefore?.text !== quotationAfter?.text ||
+    (nextEvent?.actor === event.actor && /^\p{Lu}/u.test(nextSentence?.text ?? ''));
   const introducesSpeech =
     /[,:]$/.test(text) ||
     (sentence.source.start === 0 &&

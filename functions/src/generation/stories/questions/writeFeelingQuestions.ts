@@ -10,7 +10,7 @@ import { quoteClause } from './quoteClause';
 const MIN_MENTION_COUNT = 4;
 /** Feelings strong enough to mark a turn in the plot, so that a question needs no occasion. */
 const STRONG_FEELING =
-  /^(?:furious|angry|enraged|terrified|frightened|worried|delighted|overjoyed|thrilled|heartbroken|miserable|sad|lonely|jealous|ashamed)$/;
+  /^(?:furious|angry|enraged|terrified|frightened|afraid|scared|nervous|worried|delighted|overjoyed|thrilled|heartbroken|miserable|sad|lonely|jealous|ashamed)$/;
 
 /** Feelings that a story seldom implies without naming them. The first of a group is the option. */
 const RARE_FEELINGS = [

@@ -7,7 +7,7 @@ import { isNaming } from '../reading/groupReferences';
 import { isAnimateNoun, NARRATOR_LABEL } from '../reading/readReferences';
 import type { Mention, Story, StoryEvent, StoryQuestion, StorySentence } from '../types';
 import { getVerb, isAsserted, isNegated, isPast } from './events';
-import { capitalizeOptions, findNounSet, readNounChoice } from './nounOptions';
+import { capitalizeOptions, findNounSet, getPlacePreposition, readNounChoice } from './nounOptions';
 import { readNumberChoice } from './numberOptions';
 import { isGeneralNoun, selectOtherCharacters } from './otherCharacters';
 import { explainEvent, explainSentence } from './phrasing';
@@ -16,7 +16,7 @@ import { readPlaceName } from './placeNames';
 const DISTRACTOR_COUNT = 3;
 const OPENING_SENTENCE_COUNT = 3;
 const HOME_PREPOSITIONS = createWordSet('in on near by beside under at inside');
-const UNINHABITABLE = /\b(?:sea|mountain|gate|fence)s?$/;
+const UNINHABITABLE = /\b(?:sea|gate|fence)s?$/;
 const RELATIONS = [
   'brother cousin uncle father grandfather neighbour friend son husband',
   'sister cousin aunt mother grandmother neighbour friend daughter wife',
@@ -59,14 +59,14 @@ function askHome(event: StoryEvent, story: Story): StoryQuestion[] {
       const noun = readNounChoice(phrase, index + 1, event, story);
       const choice = noun?.set.kind === 'place' ? noun : readPlaceName(phrase, index + 1, story);
       if (!choice || choice.answer.endsWith('house')) return [];
+      const isInside = ['in', 'on', 'at'].includes(lower);
+      const distractors = choice.distractors
+        .filter((home) => !UNINHABITABLE.test(home))
+        .map((home) => `${isInside ? getPlacePreposition(home) : lower} ${home}`);
       return [
         {
           question: `where ${isPast(event) ? 'did' : event.actor?.gender === 'plural' ? 'do' : 'does'} ${resident} live?`,
-          ...capitalizeOptions(
-            choice.answer,
-            choice.distractors.filter((place) => !UNINHABITABLE.test(place)),
-            lower,
-          ),
+          ...capitalizeOptions(`${lower} ${choice.answer}`, distractors),
           explanation: explainEvent(event),
           kind: 'identity',
           source: event.source,
@@ -128,8 +128,10 @@ function findOwner(
     ({ character, start }) => character !== name.character && start < name.start,
   );
   const gender = isWord(phrase[0], 'his') ? 'male' : isWord(phrase[0], 'her') ? 'female' : null;
-  const isOwned = gender ? earlier[0]?.character.gender === gender : false;
-  return isOwned && earlier.length === 1 ? earlier[0]?.label : undefined;
+  const owners = earlier.filter(({ character }) => [gender, 'unknown'].includes(character.gender));
+  return owners.length === 1 && owners[0]?.character.gender === gender
+    ? owners[0].label
+    : undefined;
 }
 
 /** Asks how a named character is related to another, or else what the character is called. */

@@ -5,7 +5,7 @@ import { listPlotPoints, type PlotPoint } from './plotPoints';
 
 const DISTRACTOR_COUNT = 2;
 const MAX_POINT_COUNT = 30;
-const MIN_SCORES = { answer: 0.4, distractor: 0.3 };
+const MIN_SCORES = { anchor: 0.55, answer: 0.4, distractor: 0.3 };
 /** The answer lies at least this share of the story from each distractor. */
 const MIN_GAP_SHARE = 1 / 5;
 const MIN_GAP = 3;
@@ -28,7 +28,9 @@ function selectRivals(
   const chosen: PlotPoint[] = [];
   for (const point of ranked) {
     const isUnalike = [target, ...chosen].every(
-      (other) => getIndex(other) !== getIndex(point) && countShared(other.stems, point.stems) < 2,
+      (other) =>
+        getIndex(other) !== getIndex(point) &&
+        countShared(other.stems, point.stems) < (other.event.actor === point.event.actor ? 1 : 2),
     );
     const isApart = (getIndex(point) - getIndex(target)) * direction >= minGap;
     if (isUnalike && isApart && chosen.length < DISTRACTOR_COUNT) chosen.push(point);
@@ -44,7 +46,7 @@ function findAnchor(
 ): PlotPoint | undefined {
   return ranked.find(
     (point) =>
-      point.score >= MIN_SCORES.answer &&
+      Math.min(point.score, target.score) >= MIN_SCORES.anchor &&
       getIndex(point) <= getIndex(target) - MIN_GAP &&
       countShared(point.stems, target.stems) < 2 &&
       rivals.every((rival) => getIndex(point) >= getIndex(rival) + MIN_GAP),

@@ -1,4 +1,4 @@
-import { countShared, getContentStems } from '../../language/contentWords';
+import { getContentStems } from '../../language/contentWords';
 import { findNounPhraseEnd } from '../../language/phrases';
 import { shuffleSeeded } from '../../language/seededRandom';
 import { tagWords } from '../../language/tagWords';
@@ -20,7 +20,9 @@ const HABITS = [
   ['moves to a new home every year', 'move to a new home every year'],
 ];
 
-function askOrigin({ text, source }: StoryLine): StoryQuestion[] {
+const COMMON_STEMS = getContentStems('go look day morning home year move new early');
+
+function askOrigin({ text, source }: StoryLine, story: Story): StoryQuestion[] {
   const clause = ORIGIN.exec(text)?.[1]?.replace(
     / (?:to this (?:very )?day|even today|until today|today)$/,
     '',
@@ -41,7 +43,11 @@ function askOrigin({ text, source }: StoryLine): StoryQuestion[] {
     return [];
   const habits = shuffleSeeded(HABITS, clause)
     .map((forms) => forms[head.isPlural ? 1 : 0] ?? '')
-    .filter((habit) => countShared(getContentStems(habit), getContentStems(text)) === 0);
+    .filter((habit) =>
+      [...getContentStems(habit)].every(
+        (stem) => !story.stemCounts.has(stem) || COMMON_STEMS.has(stem),
+      ),
+    );
   return [
     {
       question: 'what does the ending explain?',
@@ -60,5 +66,8 @@ function askOrigin({ text, source }: StoryLine): StoryQuestion[] {
 
 /** Asks what a folk tale explains when it ends "that is why owls hunt at night". */
 export function writeOriginQuestions(story: Story): StoryQuestion[] {
-  return story.isReport ? [] : story.lines.slice(-ENDING_LINE_COUNT).flatMap(askOrigin);
+  const isInTitle = /^(?:why|how) /i.test(story.title ?? '');
+  return story.isReport || isInTitle
+    ? []
+    : story.lines.slice(-ENDING_LINE_COUNT).flatMap((line) => askOrigin(line, story));
 }

@@ -3,7 +3,7 @@ import { getIndefiniteArticle, toPlural } from '../../language/inflection';
 import { shuffleSeeded } from '../../language/seededRandom';
 import { isNoun, isWord, type Token } from '../../language/tokens';
 import type { Story, StoryQuestion, StorySentence } from '../types';
-import { capitalizeOptions, findNounSet } from './nounOptions';
+import { capitalizeOptions, findNounSet, getPlacePreposition } from './nounOptions';
 import { isNamedIn, selectOtherCharacters } from './otherCharacters';
 import { explainSentence } from './phrasing';
 import type { NounSet } from './storyNouns';
@@ -38,7 +38,8 @@ function getKind(
   const isCentral =
     (story.stemCounts.get(getWordStem(token.lower)) ?? 0) >= story.lines.length * MIN_LINE_SHARE;
   if (!isCentral) return null;
-  if (set.isPortable) return /^(?:water|leaf)$/.test(token.lemma) ? null : 'thing';
+  if (set.isPortable)
+    return /^(?:water|leaf|branch|stone|flower|wood)$/.test(token.lemma) ? null : 'thing';
   const isLocation = previous.some((word) => isWord(word, 'in', 'into', 'at', 'to', 'through'));
   return set.kind === 'place' && isLocation ? 'place' : null;
 }
@@ -46,15 +47,8 @@ function getKind(
 function formatOption(noun: string, token: Token, set: NounSet, kind: string): string {
   if (set.isMass) return noun;
   if (token.isPlural && kind !== 'place') return toPlural(noun);
-  const preposition = /^(?:river|stream|brook|pond|pool|lake|sea|ocean)$/.test(noun)
-    ? 'by'
-    : /^(?:mountain|hill|beach|shore|farm)$/.test(noun)
-      ? 'on'
-      : /^(?:market|fair|school|station|zoo|mill)$/.test(noun)
-        ? 'at'
-        : 'in';
   const article = noun === 'sea' ? 'the' : getIndefiniteArticle(noun);
-  return `${kind === 'place' ? `${preposition} ` : ''}${article} ${noun}`;
+  return `${kind === 'place' ? `${getPlacePreposition(noun)} ` : ''}${article} ${noun}`;
 }
 
 /** Asks for a thing, place or character that the story keeps returning to, against absent ones. */

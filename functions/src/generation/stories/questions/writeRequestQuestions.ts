@@ -83,8 +83,12 @@ function describeListener({ label, noun }: Character, speaker: Character): strin
 function askDeed(line: SpokenLine, actions: readonly Action[], story: Story): StoryQuestion[] {
   const { text, speaker, event, source } = line;
   const [wish, plan, request] = [WISH, PLAN, REQUEST].map((pattern) => pattern.exec(text)?.[1]);
+  const isMarked =
+    /^(?:\S+, )?(?:please|(?:could|can|will|would) you|you must) (?!see|hear|believe|imagine|know|like|have|not)/i.test(
+      text,
+    );
   const isRequest =
-    !wish && !plan && REQUEST_VERBS.has(request?.split(' ')[0]?.toLowerCase() ?? '');
+    !wish && !plan && (isMarked || REQUEST_VERBS.has(request?.split(' ')[0]?.toLowerCase() ?? ''));
   const phrase = wish ?? plan ?? (isRequest ? request : undefined);
   const deed = phrase && reportDeed(phrase, speaker);
   const doer = isRequest ? findListener(line, story) : speaker;

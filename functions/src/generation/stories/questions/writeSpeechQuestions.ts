@@ -1,4 +1,5 @@
 import { countShared, getContentStems } from '../../language/contentWords';
+import { getPronounGender } from '../reading/readReferences';
 import type { Story, StoryQuestion } from '../types';
 import { getVerb, isPast } from './events';
 import { capitalizeOptions } from './nounOptions';
@@ -80,6 +81,11 @@ function askSpeaker(
         (other.mentionCount > 2 && !isAnimal(other) && !story.isReport)),
   );
   if (others.length < 2) return null;
+  const [subject] = (event.subjectClause ?? event).subject;
+  const pronounNote =
+    getPronounGender(subject) && subject?.tag === 'pronoun'
+      ? ` Here “${subject.lower}” is ${event.actorLabel}.`
+      : '';
   const tag = event.sentence.text.replace(/[,:.]$/, '').slice(-200);
   return {
     question: `who ${getSpeechVerb(line)} this? ${quoteLine(text)}`,
@@ -87,7 +93,7 @@ function askSpeaker(
       event.actorLabel,
       others.map(({ label }) => label),
     ),
-    explanation: `It is ${event.actorLabel}, not ${others[0]?.label}. The words beside the speech show who is speaking: “${tag}”.`,
+    explanation: `It is ${event.actorLabel}, not ${others[0]?.label}. The words beside the speech show who is speaking: “${tag}”.${pronounNote}`,
     kind: 'speech',
     source,
     key: `speech:${text}`,
