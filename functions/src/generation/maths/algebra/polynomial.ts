@@ -71,7 +71,7 @@ export function expandExpression(expression: Expression): Polynomial | null {
     );
 }
 
-export function formatLetters(letters: string): string {
+function formatLetters(letters: string): string {
   return letters.replace(
     /(.)\1+/g,
     (run, letter: string) => letter + formatSuperscript(run.length),
