@@ -1,12 +1,9 @@
 import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
-import { getComparisonKey } from '@pagesprout/domain/text';
+import { getComparisonKey, UNREADABLE_MARK } from '@pagesprout/domain/text';
 
 import type { ExtractedPage } from '../../extraction/types';
 import type { Candidate, SourceSpan } from '../types';
 import { isSuitable } from './suitability';
-
-/** OCR writes this in place of a word that it could not verify. */
-const UNREADABLE_MARK = '\uFFFD';
 
 function getBlockText(source: SourceSpan, pages: readonly ExtractedPage[]): string {
   const page = pages.find(({ pageNumber }) => pageNumber === source.pageNumber);
