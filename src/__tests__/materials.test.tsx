@@ -179,6 +179,23 @@ describe('uploading a PDF', () => {
     expect(await screen.findByTestId('material-status-screen')).toBeOnTheScreen();
   });
 
+  it('offers the plans at the limit, before a file is picked', async () => {
+    const uploadUsage = { lifetimeCount: 3, monthKey: '2020-01', monthCount: 3 };
+    await openUpload(await createSubject({ uploadUsage }));
+
+    await pressButton('See plans');
+
+    expect(await screen.findByText("You've used your 3 free uploads")).toBeOnTheScreen();
+  });
+
+  it('adds and chooses a suggested first subject in one tap', async () => {
+    await openUpload(await createTestChild(await createTestFamily()));
+
+    await pressButton('Maths');
+
+    expect(await screen.findByRole('radio', { name: 'Maths', checked: true })).toBeOnTheScreen();
+  });
+
   it('asks for a first subject, then uploads to it', async () => {
     const child = await createTestChild(await createTestFamily());
     const { materialPicker } = await openUpload(child);

@@ -50,6 +50,23 @@ describe('the review queue', () => {
     expect(await card.findByText('The Water Cycle · page 1')).toBeOnTheScreen();
   });
 
+  it('says how many more approvals a round needs, once it is empty', async () => {
+    const { questions } = await openReview([{}]);
+
+    pressOnCard(questions[0], 'Approve');
+
+    expect(await screen.findByText(/Mia needs 4 more approved questions/)).toBeOnTheScreen();
+  });
+
+  it('leads straight to a pairing code once a round can be played', async () => {
+    const { questions } = await openReview([{}, ...Array(4).fill({ status: 'approved' })]);
+
+    pressOnCard(questions[0], 'Approve');
+    await pressButton('Pair a device');
+
+    expect(await screen.findByTestId('pair-device-code')).toBeOnTheScreen();
+  });
+
   it('re-renders no other card when one question is approved', async () => {
     const { questions } = await openReview([{}, {}, {}]);
     await screen.findByLabelText('Review, 3 questions waiting');

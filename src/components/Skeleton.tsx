@@ -41,11 +41,14 @@ export function Skeleton({
     >
       {cardHeights.map((height, index) => (
         <Card key={index} style={[styles.card, { height }]}>
-          <View style={styles.tile} />
-          <View style={styles.lines}>
-            <View style={[styles.line, styles.shortLine]} />
-            <View style={styles.line} />
+          <View style={styles.row}>
+            <View style={styles.tile} />
+            <View style={styles.lines}>
+              <View style={[styles.line, styles.shortLine]} />
+              <View style={styles.line} />
+            </View>
           </View>
+          {height >= 2 * ROW_HEIGHT && <View style={styles.body} />}
         </Card>
       ))}
     </Animated.View>
@@ -54,7 +57,9 @@ export function Skeleton({
 
 const useStyles = createThemedStyles((colors) => ({
   list: { gap: CARD_GAP },
-  card: { flexDirection: 'row' },
+  card: { overflow: 'hidden' },
+  row: { flexDirection: 'row', gap: SPACING.md },
+  body: { flex: 1, borderRadius: RADII.input, backgroundColor: colors.inset },
   tile: { width: 40, height: 40, borderRadius: RADII.input, backgroundColor: colors.border },
   lines: { flex: 1, gap: SPACING.sm, paddingTop: SPACING.xs },
   line: { width: '80%', height: 12, borderRadius: RADII.pill, backgroundColor: colors.border },

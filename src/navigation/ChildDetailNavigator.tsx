@@ -5,10 +5,9 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon } from '../components/Icon';
+import { TabIcon } from '../components/family/TabIcon';
 import { PendingScreen } from '../components/PendingScreen';
 import { SPACING } from '../config/layout';
 import { createThemedStyles, useColors } from '../config/theme';
@@ -26,8 +25,6 @@ import type { ParentScreenProps } from './parentStack';
 const Tabs = createBottomTabNavigator<ChildTabParams>();
 
 const TAB_BAR_HEIGHT = 60;
-const LABEL_STYLE = TEXT_STYLES.captionStrong;
-const MAX_BADGE_COUNT = 99;
 const TAB_ICONS = {
   Subjects: 'library',
   Review: 'checkmark-circle',
@@ -35,17 +32,11 @@ const TAB_ICONS = {
   Devices: 'tablet-portrait',
 } as const;
 
-function formatBadge(count: number): string | undefined {
-  if (count === 0) return undefined;
-  return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : `${count}`;
-}
-
 export function ChildDetailNavigator({ route }: ParentScreenProps<'ChildDetail'>): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { fontScale } = useWindowDimensions();
   const { childId } = route.params;
   const details = combineLiveData({ child: useChild(childId), subjects: useSubjects(childId) });
 
@@ -53,22 +44,23 @@ export function ChildDetailNavigator({ route }: ParentScreenProps<'ChildDetail'>
     return <PendingScreen liveData={details} skeletonHeights={[144, 72, 72]} />;
   }
 
+  const { pendingCount, flaggedCount } = sumSubjectTotals(details.data.subjects);
+  const reviewCount = pendingCount + flaggedCount;
+
   function getTabOptions(name: keyof ChildTabParams): BottomTabNavigationOptions {
     return {
       title: t(`family.tabs.${name}`),
       tabBarButtonTestID: `tab-${name.toLowerCase()}`,
       tabBarIcon: ({ focused }) => (
-        <Icon
+        <TabIcon
           name={focused ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
-          size={24}
-          color={focused ? 'primary' : 'secondary'}
+          isFocused={focused}
+          badgeCount={name === 'Review' ? reviewCount : 0}
         />
       ),
     };
   }
 
-  const { pendingCount, flaggedCount } = sumSubjectTotals(details.data.subjects);
-  const reviewCount = pendingCount + flaggedCount;
   return (
     <Tabs.Navigator
       backBehavior="none"
@@ -77,16 +69,9 @@ export function ChildDetailNavigator({ route }: ParentScreenProps<'ChildDetail'>
         tabBarActiveTintColor: colors.tones.primary.foreground,
         tabBarInactiveTintColor: colors.secondaryText,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: LABEL_STYLE,
-        // The bar's height is fixed. The badge has no such option, so its size cancels the scale.
+        tabBarLabelStyle: TEXT_STYLES.captionStrong,
+        // The bar's height is fixed.
         tabBarAllowFontScaling: false,
-        tabBarBadgeStyle: [
-          styles.badge,
-          {
-            fontSize: LABEL_STYLE.fontSize / fontScale,
-            lineHeight: LABEL_STYLE.lineHeight / fontScale,
-          },
-        ],
         tabBarStyle: [styles.tabBar, { height: TAB_BAR_HEIGHT + insets.bottom }],
       }}
     >
@@ -97,7 +82,6 @@ export function ChildDetailNavigator({ route }: ParentScreenProps<'ChildDetail'>
         name="Review"
         options={{
           ...getTabOptions('Review'),
-          tabBarBadge: formatBadge(reviewCount),
           tabBarAccessibilityLabel: t('family.tabs.reviewLabel', { count: reviewCount }),
         }}
       >
@@ -115,10 +99,4 @@ export function ChildDetailNavigator({ route }: ParentScreenProps<'ChildDetail'>
 
 const useStyles = createThemedStyles((colors) => ({
   tabBar: { paddingTop: SPACING.xs / 2, borderTopColor: colors.border },
-  badge: {
-    fontFamily: LABEL_STYLE.fontFamily,
-    color: colors.onTone,
-    backgroundColor: colors.tones.destructive.foreground,
-    end: -SPACING.md,
-  },
 }));

@@ -56,7 +56,7 @@ export function ChildSummaryCard({ child, totals, action }: ChildSummaryCardProp
             <Text variant="subheading" weight="bold">
               {value}
             </Text>
-            <Text variant="caption" color="secondary" isCentered>
+            <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.6} isCentered>
               {label}
             </Text>
           </View>

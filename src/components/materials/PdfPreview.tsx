@@ -7,7 +7,6 @@ import { BRAND_COLORS } from '../../config/colors';
 import { RADII, SPACING } from '../../config/layout';
 import { createThemedStyles } from '../../config/theme';
 import type { SelectedFile } from '../../stores/materials/selectionStore';
-import { Badge } from '../Badge';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -39,9 +38,6 @@ export function PdfPreview({ file, isDisabled, onRemove }: PdfPreviewProps): Rea
           {LINE_WIDTHS.map((width, index) => (
             <View key={index} style={[styles.line, { width }]} />
           ))}
-        </View>
-        <View style={styles.badge}>
-          <Badge tone="correct" icon="checkmark" label={t('materials.upload.pdfReady')} />
         </View>
       </View>
       <View style={styles.details}>
@@ -97,7 +93,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: BRAND_COLORS.paper,
     boxShadow: colors.cardShadow,
   },
-  badge: { position: 'absolute', top: SPACING.sm, end: SPACING.sm },
   backSheet: { position: 'absolute', opacity: 0.6, transform: [{ rotate: '8deg' }] },
   titleLine: { width: '65%', height: 10, borderRadius: 5, backgroundColor: BRAND_COLORS.navy },
   line: { height: 6, borderRadius: 3, backgroundColor: BRAND_COLORS.paleBlue },

@@ -9,6 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { BRAND_COLORS } from '../../config/colors';
+import { useWindowTraits } from '../../config/windowTraits';
 
 const PIECE_COUNT = 26;
 const BURST_DURATION_MS = 1100;
@@ -17,6 +18,7 @@ const COLORS = [BRAND_COLORS.lightGreen, BRAND_COLORS.sky, BRAND_COLORS.amber, B
 
 /** The half-axes of the ellipse that the pieces settle in, and the share of it left clear. */
 const SPREAD = { x: 175, y: 88, clearFraction: 0.45 };
+const TABLET_SPREAD_SCALE = 1.5;
 
 interface PieceProps {
   index: number;
@@ -24,11 +26,12 @@ interface PieceProps {
 }
 
 function Piece({ index, progress }: PieceProps): ReactElement {
+  const spreadScale = useWindowTraits().isTablet ? TABLET_SPREAD_SCALE : 1;
   // Successive golden angles spread the pieces evenly, with no visible pattern.
   const angle = index * GOLDEN_ANGLE;
   const radius = SPREAD.clearFraction + (1 - SPREAD.clearFraction) * Math.sqrt(index / PIECE_COUNT);
-  const x = Math.cos(angle) * radius * SPREAD.x;
-  const y = Math.sin(angle) * radius * SPREAD.y;
+  const x = Math.cos(angle) * radius * SPREAD.x * spreadScale;
+  const y = Math.sin(angle) * radius * SPREAD.y * spreadScale;
   const burstStyle = useAnimatedStyle(() => ({
     opacity: Math.min(1, progress.get() * 4),
     transform: [

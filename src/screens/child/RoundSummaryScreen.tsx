@@ -34,7 +34,7 @@ function Summary({ round }: { round: RoundState }): ReactElement {
 
   return (
     <>
-      <View style={styles.celebration}>
+      <View style={[styles.celebration, isTablet && styles.tabletCelebration]}>
         {hasConfetti && <Confetti />}
         {playStyle === 'playful' ? (
           <AnimatedMascot
@@ -83,5 +83,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginHorizontal: -SCREEN_PADDING,
   },
+  tabletCelebration: { marginTop: 96 },
   title: { marginTop: -SPACING.sm, marginBottom: SPACING.xs },
 });

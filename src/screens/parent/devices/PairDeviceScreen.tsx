@@ -61,6 +61,19 @@ function OpenOffer({ offer, child }: { offer: TimedPairingOffer; child: Child })
   );
 }
 
+/** Becomes the primary action once `offer` has expired. */
+function RenewButton({
+  offer,
+  onPress,
+}: {
+  offer: TimedPairingOffer;
+  onPress: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const variant = useCountdown(offer.expiresAt) === 0 ? 'filled' : 'outline';
+  return <Button label={t('pairing.offer.newCode')} variant={variant} onPress={onPress} />;
+}
+
 function OfferScreen({ child }: { child: Child }): ReactElement {
   const { id, name } = child;
   const { t } = useTranslation();
@@ -73,9 +86,7 @@ function OfferScreen({ child }: { child: Child }): ReactElement {
   const footer = device ? (
     <Button label={t('common.done')} onPress={navigation.goBack} testID="pair-device-done" />
   ) : (
-    offer.status === 'ready' && (
-      <Button label={t('pairing.offer.newCode')} variant="outline" onPress={renewOffer} />
-    )
+    offer.status === 'ready' && <RenewButton offer={offer.data} onPress={renewOffer} />
   );
   return (
     <Screen header={<PairDeviceHeader />} footer={footer} testID="pair-device-screen">

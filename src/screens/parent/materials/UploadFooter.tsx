@@ -1,5 +1,6 @@
 import type { ErrorCode } from '@pagesprout/domain/errors';
 import { getUploadQuota } from '@pagesprout/domain/plans';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +11,7 @@ import { Text } from '../../../components/Text';
 import type { SelectionView } from '../../../hooks/materials/useSelection';
 import type { Upload } from '../../../hooks/materials/useUpload';
 import { useFamily } from '../../../hooks/useFamily';
+import type { ParentNavigation } from '../../../navigation/parentStack';
 
 /** Failures that the same files can overcome on another attempt. */
 const TRANSIENT_ERROR_CODES: (ErrorCode | null)[] = [
@@ -20,20 +22,30 @@ const TRANSIENT_ERROR_CODES: (ErrorCode | null)[] = [
   'unknown',
 ];
 
-function QuotaLine(): ReactElement | null {
+/** Offers the plans before the parent picks files that the quota would refuse. */
+function QuotaLine({ hasFiles }: { hasFiles: boolean }): ReactElement | null {
   const { t } = useTranslation();
+  const navigation = useNavigation<ParentNavigation>();
   const family = useFamily().data;
   if (!family) return null;
   const { period, usedCount, maxCount } = getUploadQuota(family, new Date());
   const isSpent = usedCount >= maxCount;
   return (
-    <Text variant="caption" color={isSpent ? 'attention' : 'secondary'} isCentered>
-      {t(`materials.upload.quota.${period}`, {
-        // A lapsed plan can leave more uploads than the current limit.
-        usedCount: Math.min(usedCount, maxCount),
-        maxCount,
-      })}
-    </Text>
+    <>
+      {isSpent && !hasFiles && (
+        <Button
+          label={t('materials.upload.seePlans')}
+          onPress={() => navigation.navigate('Access', { reason: 'upload_limit_reached' })}
+        />
+      )}
+      <Text variant="caption" color={isSpent ? 'attention' : 'secondary'} isCentered>
+        {t(`materials.upload.quota.${period}`, {
+          // A lapsed plan can leave more uploads than the current limit.
+          usedCount: Math.min(usedCount, maxCount),
+          maxCount,
+        })}
+      </Text>
+    </>
   );
 }
 
@@ -73,7 +85,7 @@ export function UploadFooter({
           testID="upload-submit"
         />
       )}
-      <QuotaLine />
+      <QuotaLine hasFiles={files.length > 0} />
     </>
   );
 }

@@ -100,5 +100,5 @@ export function ApproveAllButton({
 }
 
 const styles = StyleSheet.create({
-  button: { flexShrink: 1, marginEnd: -SPACING.sm },
+  button: { flexShrink: 1, marginHorizontal: -SPACING.sm },
 });

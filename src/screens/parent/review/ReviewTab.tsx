@@ -90,6 +90,7 @@ const styles = StyleSheet.create({
   summary: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
