@@ -6,6 +6,7 @@ import sharp from 'sharp';
 import { seedDemoFamily } from '../../dev/seed/seedDemoFamily';
 import { admin } from '../../dev/testing/admin';
 import { createTestOffer, listChildEntities } from '../../dev/testing/pairing';
+import { createTestChild, createTestFamily, createTestSubject } from '../../dev/testing/records';
 import { waitForTriggers } from '../../dev/testing/waitForTriggers';
 import { LIGHT_COLORS } from '../../src/config/colors';
 import { captureScreen } from '../helpers/capture';
@@ -17,6 +18,7 @@ import {
   startRound,
 } from '../helpers/childMode';
 import { getByTestId, getByText, openChildTab, signInParent } from '../helpers/parent';
+import { createPlayHistory } from '../helpers/progress';
 
 const SCREEN_NAMES = ['home', 'review', 'progress', 'child-home', 'round', 'summary'];
 const GAP = 24;
@@ -43,6 +45,17 @@ async function writeReadmePicture({ width, height }) {
     .toFile('docs/screenshots.png');
 }
 
+test('a subject with a round on most days', async ({ page }) => {
+  const child = await createTestChild(await createTestFamily());
+  await createPlayHistory(await createTestSubject(child));
+  for (const name of ['Maths', 'History']) await createTestSubject(child, { name });
+  await waitForTriggers(child);
+  await signInParent(page, child);
+  await openChildTab(page, 'Mia', 'progress');
+  await getByTestId(page, 'progress-chart').waitFor();
+  await captureScreen(page, 'showcase-progress');
+});
+
 test('the demo family', async ({ page, browser }) => {
   const family = await seedDemoFamily(`parent-${randomUUID()}@example.com`);
   const children = admin.firestore.collection(`families/${family.familyId}/children`);
@@ -60,9 +73,6 @@ test('the demo family', async ({ page, browser }) => {
     .first()
     .waitFor();
   await captureScreen(page, 'showcase-review');
-  await getByTestId(page, 'tab-progress').click();
-  await getByTestId(page, 'progress-chart').waitFor();
-  await captureScreen(page, 'showcase-progress');
 
   const childPage = await (await browser.newContext()).newPage();
   const questions = await listChildEntities(child, 'questions');
