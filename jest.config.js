@@ -29,5 +29,5 @@ module.exports = {
   projects: ['ios', 'android'].map(createProject),
   maxWorkers: 2,
   workerIdleMemoryLimit: '2GB',
-  testTimeout: 180_000,
+  testTimeout: 300_000,
 };

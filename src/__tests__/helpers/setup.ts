@@ -5,7 +5,8 @@ import { configure } from '@testing-library/react-native';
 
 Object.assign(globalThis, globalThis.nodeGlobals);
 
-configure({ asyncUtilTimeout: 60_000 });
+// Outlasts Firestore's longest retry delay, 90 s, which follows a stream that the emulator breaks.
+configure({ asyncUtilTimeout: 120_000 });
 require('react-native-reanimated').setUpTests();
 
 jest.mock(
