@@ -42,7 +42,9 @@ function deriveSecondPredicate(clause: ParsedClause): ParsedClause[] {
     rest[index + 1]?.lemma !== 'be';
   const isShared = !sharesAuxiliary && (index > 0 || rest === clause.tail);
   if (index === rest.length || !isShared) return [];
-  return [{ ...clause, ...NO_PARTS, ...parsePredicate(rest.slice(index + 1)) }];
+  // A condition limits both predicates, but a past time may date only the first.
+  const lead = isPastTense(clause) ? [] : clause.lead;
+  return [{ ...clause, ...NO_PARTS, ...parsePredicate(rest.slice(index + 1)), lead }];
 }
 
 /** "Historians know that the city fell in 1521" also says "The city fell in 1521". */

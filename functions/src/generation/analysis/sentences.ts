@@ -21,6 +21,9 @@ export interface Sentence {
 }
 
 const MAX_SENTENCE_LENGTH = 400;
+/** A sentence opener inside a sentence shows that lines of two columns were interleaved. */
+const MISPLACED_OPENER =
+  /\p{Ll} (Although|Because|Despite|However|If|In|It|Many|Some|There|These|They|This|When)[ ,]+\p{Ll}/u;
 
 export function createSpan({ pageNumber, blockIndex }: Passage, range: TextRange): SourceSpan {
   return { pageNumber, blockIndex, start: range.start, end: range.end };
@@ -55,6 +58,7 @@ function isInQuotation(precedingText: string): boolean {
 function isStatement(text: string, passage: Passage, next: Passage | undefined): boolean {
   const isListItem = passage.block.type === 'list_item';
   if (hasAnswerSpace(text) || /^["“‘]/.test(text) || /\?\W*$/.test(text)) return false;
+  if (MISPLACED_OPENER.test(text)) return false;
   if (/^\p{Ll}{2}/u.test(text) && !isListItem && passage.role !== 'glossary') return false;
   if (/[.!:]["”’)]?$/.test(text) || isListItem) return true;
   const isContinued = next?.block.type === 'paragraph' && /^\p{Ll}/u.test(next.block.text);

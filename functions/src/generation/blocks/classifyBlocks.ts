@@ -12,7 +12,7 @@ import {
   isTask,
   isWorkedExample,
 } from './blockCues';
-import { splitLabel } from './labels';
+import { isStackedEntry, splitLabel } from './labels';
 
 export type BlockRole =
   | 'heading'
@@ -84,7 +84,7 @@ function getRole(block: Block, zone: Zone, previous: Passage | undefined): Block
   const followsQuestion = previous?.role === 'exercise' && previous.block.text.endsWith('?');
   if (followsQuestion && !isProse(block)) return 'exercise';
   if (block.table) return 'table';
-  return label ? 'glossary' : 'exposition';
+  return label || isStackedEntry(previous?.block, block) ? 'glossary' : 'exposition';
 }
 
 /** Returns every block of `pages` in reading order, with the role that it plays. */

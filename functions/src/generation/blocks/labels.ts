@@ -32,6 +32,19 @@ function isLabelText(text: string): boolean {
   return words.length <= MAX_LABEL_WORD_COUNT && !hasVerb && !isFunctionWord(lastWord);
 }
 
+/** Returns whether `previous` is a bold headword on its own line and `block` is its meaning. */
+export function isStackedEntry(previous: Block | undefined, block: Block | undefined): boolean {
+  if (previous?.type !== 'paragraph' || block?.type !== 'paragraph') return false;
+  const boldLength = previous.boldRanges.reduce((sum, { start, end }) => sum + end - start, 0);
+  return (
+    boldLength >= previous.text.replaceAll(' ', '').length &&
+    /^\p{L}.*[\p{L})]$/u.test(previous.text) &&
+    isLabelText(previous.text) &&
+    /^\(?\p{Ll}\S* \S/u.test(block.text) &&
+    block.boldRanges[0]?.start !== 0
+  );
+}
+
 /** Returns the label that starts `block`: "term: …", "term – …", "term, n. …" or a bold term. */
 export function splitLabel(block: Block): Label | null {
   const start = getListMarkerLength(block.text);

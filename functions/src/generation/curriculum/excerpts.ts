@@ -11,9 +11,13 @@ export interface Excerpt {
   stems: ReadonlySet<string>;
   source: SourceSpan;
   passage: Passage;
+  isSentencePair: boolean;
 }
 
 const BACK_REFERENCE = /^(it|its|they|their|this|these|he|she|his|her)\b/i;
+/** A phrase that names what its sentence is not about. */
+const CONTRAST_PHRASE =
+  /\b(unlike|in contrast (to|with)|as opposed to|rather than|instead of) [^,.;]*/gi;
 const MAX_ENTRY_LENGTH = 300;
 
 /** An item of a list of equipment starts in lower case and has no full stop. */
@@ -48,11 +52,15 @@ function listExcerpts({ sentences, passages }: StudyText): Excerpt[] {
     .filter(({ role }) => role === 'glossary' || role === 'table')
     .filter(({ block }) => block.text.length <= MAX_ENTRY_LENGTH)
     .map((passage) => ({ text: passage.block.text, source: createBlockSpan(passage), passage }));
-  return [...entries, ...statements, ...pairs].map(({ text, source, passage }) => ({
-    text: createSearchableText(text),
+  return [
+    ...[...entries, ...statements].map((excerpt) => ({ ...excerpt, isSentencePair: false })),
+    ...pairs.map((excerpt) => ({ ...excerpt, isSentencePair: true })),
+  ].map(({ text, source, passage, isSentencePair }) => ({
+    text: createSearchableText(text.replace(CONTRAST_PHRASE, '')),
     stems: getContentStems(text),
     source,
     passage,
+    isSentencePair,
   }));
 }
 

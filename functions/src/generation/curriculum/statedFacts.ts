@@ -14,6 +14,11 @@ import {
 const MIN_SUPPORT = 0.4;
 /** The support that a fact needs when the material states no other fact of its topic. */
 const MIN_LONE_SUPPORT = 0.65;
+const MIN_TOPIC_FACT_COUNT = 2;
+/** Two evidence groups often meet by chance in two sentences, so that match needs more support. */
+const MIN_LOOSE_SUPPORT = 0.55;
+/** Three evidence groups in one sentence seldom meet by chance, so that match needs less. */
+const MIN_STRICT_SUPPORT = 0.25;
 const MIN_CONTEXT_OCCURRENCE_COUNT = 2;
 /** Of two excerpts with equal support, the shorter is cited. */
 const WORD_COST = 0.004;
@@ -35,12 +40,19 @@ export interface StatedFact {
  */
 function showsAnswer(excerpt: Excerpt, { answer, evidence }: CurriculumFact): boolean {
   const answerStems = [...getContentStems(splitPlainWords(answer).join(' '))];
-  if (answerStems.length > MAX_TERM_WORD_COUNT || /\d/.test(evidence[0] ?? '')) return true;
+  const isClause = /^(It|They) /.test(answer);
+  if (answerStems.length > MAX_TERM_WORD_COUNT || isClause || /\d/.test(evidence[0] ?? ''))
+    return true;
   const excerptWords = [...excerpt.text.indexesByLemma.keys()].join(' ');
   return (
     answerStems.length === 0 ||
     answerStems.some((stem) => excerptWords.includes(stem.slice(-COMPARED_LETTER_COUNT)))
   );
+}
+
+function getMinSupport(excerpt: Excerpt, { evidence }: CurriculumFact): number {
+  if (evidence.length === 2) return excerpt.isSentencePair ? MIN_LOOSE_SUPPORT : MIN_SUPPORT;
+  return excerpt.isSentencePair ? MIN_SUPPORT : MIN_STRICT_SUPPORT;
 }
 
 function findBestStatement(
@@ -62,7 +74,10 @@ function findBestStatement(
       excerpt,
       support: countShared(stems, excerpt.stems) / stems.size,
     }))
-    .filter(({ excerpt, support }) => support >= MIN_SUPPORT && showsAnswer(excerpt, fact))
+    .filter(
+      ({ excerpt, support }) =>
+        support >= getMinSupport(excerpt, fact) && showsAnswer(excerpt, fact),
+    )
     .sort((left, right) => getRank(right) - getRank(left))[0];
 }
 
@@ -78,7 +93,10 @@ function findTopicFacts(
   const statedFacts = topic.facts.flatMap(
     (fact) => findBestStatement(topic, fact, excerptIndex) ?? [],
   );
-  return statedFacts.filter(({ support }) => statedFacts.length > 1 || support >= MIN_LONE_SUPPORT);
+  const supportedFacts = statedFacts.filter(({ support }) => support >= MIN_SUPPORT);
+  return statedFacts.filter(
+    ({ support }) => support >= MIN_LONE_SUPPORT || supportedFacts.length >= MIN_TOPIC_FACT_COUNT,
+  );
 }
 
 /** Returns each curriculum fact that the material itself states, best supported first. */

@@ -1,5 +1,5 @@
 import type { StudyText } from '../analysis/studyText';
-import { countShared, getContentStems } from '../language/contentWords';
+import { countShared, getContentStems, getTermKey } from '../language/contentWords';
 import { memoize } from '../language/memoize';
 import { findMostFrequent, findUnrelatedTopic } from '../questions/topics';
 import { writeExpositoryCandidates } from '../questions/writeExpositoryCandidates';
@@ -52,6 +52,14 @@ function repeatsFact(
   );
 }
 
+/** Returns whether `candidate` asks for a term that one of `facts` already asks to identify. */
+function repeatsTerm({ form, answer }: Candidate, facts: readonly StatedFact[]): boolean {
+  return (
+    form === 'term_from_meaning' &&
+    facts.some(({ fact }) => getTermKey(fact.answer) === getTermKey(answer))
+  );
+}
+
 /** Returns whether the same words of one excerpt are the evidence for both facts' answers. */
 function hasSameAnswerWords(first: StatedFact, second: StatedFact): boolean {
   if (first.excerpt !== second.excerpt) return false;
@@ -95,6 +103,8 @@ export function writeLessonCandidates(
     ...facts.map((fact) =>
       toCandidate(fact, findSectionConcept(fact.excerpt.passage.headings[0] ?? '')),
     ),
-    ...expository.filter((candidate) => !repeatsFact(candidate, facts)),
+    ...expository.filter(
+      (candidate) => !repeatsFact(candidate, facts) && !repeatsTerm(candidate, facts),
+    ),
   ];
 }

@@ -1,7 +1,7 @@
 import type { TextRange } from '../../extraction/types';
 import type { StudyText } from '../analysis/studyText';
 import type { Passage } from '../blocks/classifyBlocks';
-import { splitLabel, type WordClass } from '../blocks/labels';
+import { isStackedEntry, splitLabel, type WordClass } from '../blocks/labels';
 import { getTermKey, splitWords } from '../language/contentWords';
 import { createWordSet } from '../language/tokens';
 import { getLexiconEntries } from '../terms/lexiconMatches';
@@ -13,7 +13,7 @@ export interface Entry {
   headword: string;
   body: TextRange;
   wordClass?: WordClass;
-  /** True when the headword is in the same block, so that the excerpt can include it. */
+  /** True when the excerpt includes the headword. */
   isInline: boolean;
 }
 
@@ -23,7 +23,7 @@ const ORGANIZING_WORDS = createWordSet(`note example tip hint name date remember
   warning caution safety direction instruction summary topic title subject year unit lesson chapter
   part section page fact focus challenge extension homework author credit definition meaning
   vocabulary keyword word term key purpose location born died advantage disadvantage cause effect
-  important problem solution reason idea introduction overview review think explanation week day
+  correct incorrect right wrong important problem solution reason idea introduction overview review think explanation week day
   height weight length size diet lifespan habitat capital population language currency area colour`);
 const TERM_HEADER = /\b(words?|terms?|vocabulary|keywords?|concepts?)\b/i;
 const MEANING_HEADER =
@@ -83,6 +83,20 @@ function findTableEntries(text: StudyText): Entry[] {
   });
 }
 
+/** Finds a bold headword whose meaning is printed on the next line. */
+function findStackedEntries({ passages }: StudyText): Entry[] {
+  return passages.flatMap((passage, index) => {
+    const previous = passages[index - 1];
+    const isEntry =
+      passage.role === 'glossary' &&
+      previous?.pageNumber === passage.pageNumber &&
+      isStackedEntry(previous.block, passage.block);
+    if (!isEntry) return [];
+    const body = { start: 0, end: passage.block.text.length };
+    return [{ passage, headword: previous.block.text, body, isInline: true }];
+  });
+}
+
 /** Finds a heading that is followed by one phrase, as on a flash card or a knowledge organiser. */
 function findHeadedEntries({ passages }: StudyText): Entry[] {
   return passages.flatMap((passage, index) => {
@@ -101,6 +115,7 @@ function findHeadedEntries({ passages }: StudyText): Entry[] {
 export function findEntries(text: StudyText): Entry[] {
   return [
     ...findLabelledEntries(text),
+    ...findStackedEntries(text),
     ...findTableEntries(text),
     ...findHeadedEntries(text),
   ].filter(isHeadword);

@@ -160,6 +160,7 @@ function findEmbeddedName(clause: Clause): Naming[] {
       phraseStart > 0 &&
       getHead(tokens)?.tag !== 'proper' &&
       isPastTense(clause));
+  if (genus?.tag === 'proper') return [];
   if (!genus || !isIntroduced || isSubjectVague || !isDescription([...clause.lead, ...description]))
     return [];
   const isMany = isPlural(genus.text);

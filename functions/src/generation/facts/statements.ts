@@ -209,10 +209,13 @@ export function findStatements(text: StudyText, definitions: readonly Definition
     }));
 }
 
-/** Returns `statement` without a fronted "because …", which only a why-question needs. */
+/**
+ * Returns `statement` without a fronted "because …", which only a why-question needs. A reason that
+ * names something stays, since the statement may hold only there: "Because Pluto is remote, …".
+ */
 export function removeReasonLead(statement: Statement): Statement {
   const { clause } = statement;
-  return isWord(clause.lead[0], 'because')
+  return isWord(clause.lead[0], 'because') && !clause.lead.some(({ tag }) => tag === 'proper')
     ? { ...statement, clause: { ...clause, lead: [] } }
     : statement;
 }

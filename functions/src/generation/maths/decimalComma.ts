@@ -2,12 +2,15 @@ import type { Problem, SheetItem } from './types';
 
 const MIN_CALCULATION_COUNT = 3;
 const COMMA_CALCULATION = /(?<![\d,])\d+,\d\d? [+−×÷] \d|\d [+−×÷] \d+,\d\d?(?![\d,])/;
+/** Decimal commas force a list to use semicolons. */
+const COMMA_LIST = /(?<![\d,])\d+,\d\d?; \d+,\d/;
 const COMMA_DECIMAL = /(?<![\d,])(\d+),(\d+)(?!,?\d)/g;
 
 /** True for a sheet that writes "0,75" for three quarters, and never "0.75" in a calculation. */
 export function usesDecimalComma(items: readonly SheetItem[]): boolean {
   return (
-    items.filter(({ text }) => COMMA_CALCULATION.test(text)).length >= MIN_CALCULATION_COUNT &&
+    (items.filter(({ text }) => COMMA_CALCULATION.test(text)).length >= MIN_CALCULATION_COUNT ||
+      items.some(({ text }) => COMMA_LIST.test(text))) &&
     !items.some(({ text }) => /\d\.\d+ [+−×÷]|[+−×÷] \d+\.\d/.test(text))
   );
 }

@@ -17,6 +17,9 @@ import { isTechnicalTerm } from '../terms/lexiconMatches';
 import type { Draft } from './draft';
 import { getQuestionWords, isPersonal } from './questionWords';
 
+/** An item's index in the material's own enumeration, or a remark on a name, describes nothing. */
+const INCIDENTAL_MEANING =
+  /^the (second|third|fourth|fifth|next|other) (part|type|kind|group|sort) of (the )?\S+$|^where the (term|name|word) /i;
 const LAST_PRIMARY_YEAR = 6;
 const MAX_ENTRY_REMAINDER_LENGTH = 80;
 const MEANING_QUESTION_SHARE = 0.3;
@@ -99,6 +102,7 @@ function isUnanchored(
   options: TermOptions | null,
 ): boolean {
   if (/^(type|group|class|zone|stage) \w$/i.test(term)) return true;
+  if (INCIDENTAL_MEANING.test(joinTokens(meaning))) return true;
   if (evidence !== 'description' || !options) return false;
   const isPlace = /^(city|country|continent|state)$/.test(options.name?.kind ?? '');
   if (isPlace && !hasSuperlative(meaning) && !options.match?.glossOverlapCount) return true;

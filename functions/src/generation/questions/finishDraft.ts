@@ -15,6 +15,7 @@ const MAX_STEM_LENGTH = 230;
 const MAX_PRIMARY_STEM_LENGTH = 170;
 const LAST_LOWER_PRIMARY_YEAR = 4;
 const MAX_LENGTH_RATIO = 1.3;
+const MIN_LENGTH_RATIO = 0.25;
 const LENGTH_TOLERANCE = 12;
 const MIN_DISTRACTOR_COUNT = 2;
 const TWO_OPTION_PENALTY = 0.3;
@@ -22,7 +23,10 @@ const TWO_OPTION_PENALTY = 0.3;
 /** Returns the best distractors, with a longer one swapped in if the answer would be the longest. */
 function chooseDistractors({ answer, distractors }: Draft): Distractor[] {
   const usable = distractors.filter(
-    ({ text }) => text.length <= QUESTION_LIMITS.maxOptionLength && isSuitable(text),
+    ({ text }, index) =>
+      text.length <= QUESTION_LIMITS.maxOptionLength &&
+      isSuitable(text) &&
+      distractors.findIndex((other) => other.text === text) === index,
   );
   const chosen = usable.slice(0, DISTRACTOR_COUNT);
   const isLonger = ({ text }: Distractor): boolean => text.length >= answer.length;
@@ -38,6 +42,8 @@ function givesAnswerAway(
   if (namesOptions) return false;
   const longestLength = Math.max(...distractors.map(({ text }) => text.length));
   if (answer.length > longestLength * MAX_LENGTH_RATIO + LENGTH_TOLERANCE) return true;
+  const shortestLength = Math.min(...distractors.map(({ text }) => text.length));
+  if (answer.includes(' ') && answer.length < shortestLength * MIN_LENGTH_RATIO) return true;
   const stemWords = getContentStems(stem);
   const answerWords = getContentStems(answer);
   const echoCount = countShared(answerWords, stemWords);

@@ -6,6 +6,7 @@ import type { Table, TableRow } from '../facts/tables';
 import { getContentStems, getOverlap, getTermKey } from '../language/contentWords';
 import { capitalize, getIndefiniteArticle, isPlural, toSingular } from '../language/inflection';
 import { tagWords } from '../language/tagWords';
+import { isFunctionWord } from '../language/wordReadings';
 import { writeWithArticle } from '../distractors/lexiconDistractors';
 import { getLexiconEntries } from '../terms/lexiconMatches';
 import type { Draft } from './draft';
@@ -75,6 +76,7 @@ function toDraft(cell: Cell, cells: readonly Cell[], text: StudyText): Draft[] {
     SKIPPED_HEADER.test(label) ||
     !isNounPhrase(label) ||
     !/^\p{L}[\p{L}\d '’-]+$/u.test(cell.entity) ||
+    isFunctionWord(cell.entity.toLowerCase()) ||
     cell.entity.split(' ').length > 4
   )
     return [];

@@ -37,9 +37,18 @@ const FACETS: Record<string, string> = {
 const MAX_HEADING_WORD_COUNT = 10;
 const UNTITLED_TOPIC = 'Key facts';
 const TITLE_HEADING_COUNT = 4;
+const MIN_GLOSSARY_SHARE = 0.4;
 
 function removeFraming(heading: string): string {
   return FRAMING.reduce((rest, pattern) => rest.replace(pattern, ''), heading);
+}
+
+/** A glossary lists the terms of its topic and seldom repeats the topic's name. */
+function isGlossary({ passages }: StudyText): boolean {
+  return (
+    passages.filter(({ role }) => role === 'glossary').length >=
+    passages.length * MIN_GLOSSARY_SHARE
+  );
 }
 
 function isTopicPhrase(phrase: string, text: StudyText): boolean {
@@ -56,6 +65,7 @@ function isTopicPhrase(phrase: string, text: StudyText): boolean {
     ({ isFinite, tag }) => isFinite || ['pronoun', 'relative', 'subordinator'].includes(tag),
   );
   const isDiscussed =
+    isGlossary(text) ||
     topicWords.filter((word) => countMentions(word, text) > 1).length * 2 >= topicWords.length;
   return tokens.some(isNoun) && !isClause && tokens[0]?.tag !== 'preposition' && isDiscussed;
 }

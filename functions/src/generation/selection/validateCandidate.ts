@@ -1,17 +1,26 @@
 import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
 import { getComparisonKey, UNREADABLE_MARK } from '@pagesprout/domain/text';
 
-import type { ExtractedPage } from '../../extraction/types';
+import type { Block, ExtractedPage } from '../../extraction/types';
+import { isStackedEntry } from '../blocks/labels';
 import type { Candidate, SourceSpan } from '../types';
 import { isSuitable } from './suitability';
 
-function getBlockText(source: SourceSpan, pages: readonly ExtractedPage[]): string {
-  const page = pages.find(({ pageNumber }) => pageNumber === source.pageNumber);
-  return page?.blocks[source.blockIndex]?.text ?? '';
+function getBlocks(source: SourceSpan, pages: readonly ExtractedPage[]): readonly Block[] {
+  return pages.find(({ pageNumber }) => pageNumber === source.pageNumber)?.blocks ?? [];
 }
 
+function getBlockText(source: SourceSpan, pages: readonly ExtractedPage[]): string {
+  return getBlocks(source, pages)[source.blockIndex]?.text ?? '';
+}
+
+/** Returns the text of `source`, preceded by its headword if that is a block of its own. */
 export function getExcerpt(source: SourceSpan, pages: readonly ExtractedPage[]): string {
-  return getBlockText(source, pages).slice(source.start, source.end);
+  const blocks = getBlocks(source, pages);
+  const previous = blocks[source.blockIndex - 1];
+  const text = getBlockText(source, pages).slice(source.start, source.end);
+  const hasHeadword = source.start === 0 && isStackedEntry(previous, blocks[source.blockIndex]);
+  return previous && hasHeadword ? `${previous.text}\n${text}` : text;
 }
 
 function isWithin(text: string, minLength: number, maxLength: number): boolean {

@@ -75,8 +75,17 @@ function getContentCells(line: ListLine): Cell[] {
   );
 }
 
+export function isAffixHeader(left: string, right: string): boolean {
+  return /^(?:pre|suf)fix(?:es)?$/i.test(left) && /^meanings?$/i.test(right);
+}
+
 /** Returns the column pairs of `rows`: neighbours, or one English column with one that is not. */
 function selectColumnPairs(rows: readonly Cell[][], columnCount: number): [number, number][] {
+  if (
+    rows.some(([first, second]) => isAffixHeader(first?.text ?? '', second?.text ?? '')) &&
+    columnCount === 3
+  )
+    return [[0, 1]];
   const isEnglish = Array.from({ length: columnCount }, (_, column) => {
     const shares = rows.map((cells) => getEnglishShare(cells[column]?.text ?? ''));
     return shares.reduce((sum, share) => sum + share, 0) / rows.length > 0.75;

@@ -50,9 +50,14 @@ function getWordClass(meaning: string, term: string, { label, heading }: Pair): 
   if (/^(?:l[aeo]s?|el|il|der|die|das|une?|una|eine?) \S+$|^l['’]\S+$/i.test(term)) return 'noun';
   const named = /^(noun|verb|adjective|adverb)s$/i.exec(heading)?.[1]?.toLowerCase() as
     WordClass | undefined;
-  if (named) return named;
-  if (words.length > 2) return 'phrase';
   const head = words.at(-1) ?? '';
+  const isExampleNoun =
+    named === 'adjective' &&
+    words.length === 1 &&
+    getUsualWordClass(head) === 'noun' &&
+    getFrequency(head, 'adjective') === 0;
+  if (named && !isExampleNoun) return named;
+  if (words.length > 2) return 'phrase';
   const usualClass = getUsualWordClass(head) ?? 'word';
   // Lists print verbs with "to", so a bare "bear" or "dress" is the noun.
   return usualClass === 'verb' && getFrequency(head, 'noun') > 0 ? 'noun' : usualClass;

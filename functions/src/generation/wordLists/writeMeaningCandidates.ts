@@ -3,7 +3,7 @@ import { capitalize } from '../language/inflection';
 import type { Candidate } from '../types';
 import { getEnglishShare, isRealWord } from './dictionary';
 import { areMeaningsClose, getUsualWordClass } from './meanings';
-import type { Pair } from './readPairs';
+import { isAffixHeader, type Pair } from './readPairs';
 import { selectNeighbours } from './selectNeighbours';
 
 const MIN_PAIR_COUNT = 4;
@@ -78,13 +78,29 @@ function writeRelatedWords(pairs: readonly Pair[], title: RegExp, titles: string
   });
 }
 
+function hasAffix(word: string, affix: string): boolean {
+  return affix.endsWith('-') ? word.startsWith(affix.slice(0, -1)) : word.endsWith(affix.slice(1));
+}
+
+/** Adds the hyphen to the affixes that are printed without one under a "Prefix" or "Suffix" header. */
+function hyphenateAffixes(pairs: readonly Pair[]): Pair[] {
+  let header: Pair | undefined;
+  return pairs.flatMap((pair) => {
+    if (isAffixHeader(pair.left, pair.right)) header = pair;
+    if (pair === header) return [];
+    const isUnderHeader = header?.layout === pair.layout && header.heading === pair.heading;
+    if (!isUnderHeader || pair.left.includes('-')) return pair;
+    return { ...pair, left: /^pre/i.test(header?.left ?? '') ? `${pair.left}-` : `-${pair.left}` };
+  });
+}
+
 function writeAffixMeanings(pairs: readonly Pair[]): Candidate[] {
-  const entries = pairs
+  const entries = hyphenateAffixes(pairs)
     .filter(
       ({ left, right }) =>
         /^(?:[a-z]{1,6}-|-[a-z]{1,6})$/i.test(left) &&
         splitWords(right).length <= 5 &&
-        !right.includes(left.replace('-', '')),
+        !splitWords(right).some((word) => hasAffix(word, left)),
     )
     .map((pair) => ({
       ...pair,

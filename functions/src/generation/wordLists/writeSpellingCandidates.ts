@@ -13,9 +13,9 @@ interface SpellingWord {
 }
 
 const SPELLING_TITLE =
-  /\bspell(?:ings?)?\b|\bphonics?\b|\bword lists?\b|\bsyllables\b|look,? (?:say|cover)|(?:exception|frequency|sight|tricky|statutory) words/i;
+  /\bspell(?:ings?)?\b|(?:commonly|frequently|often) misspel|\bphonics?\b|\bword lists?\b|\bsyllables\b|look,? (?:say|cover)|(?:exception|frequency|sight|tricky|statutory) words/i;
 const MISSPELLING_EXERCISE =
-  /misspel|spelling (?:mistakes|errors)|(?:spelt|spelled) (?:wrong|incorrect)/i;
+  /(?<!(?:commonly|frequently|often) )misspel|spelling (?:mistakes|errors)|(?:spelt|spelled) (?:wrong|incorrect)/i;
 const FORM_WORD =
   /^(?:name|date|class|score|week|term|year|word|words|look|say|cover|write|check|spellings?|test|practice|try|list|(?:mon|tues|wednes|thurs|fri)day)$/i;
 const MIN_WORD_COUNT = 6;

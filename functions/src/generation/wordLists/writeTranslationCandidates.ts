@@ -69,11 +69,15 @@ function selectConcept(
     /^\p{L}[\p{L} ,'’&-]+$/u.test(topic) &&
     findLanguageNames(topic).length === 0 &&
     !/vocab|word|list|glossary|english|lesson|unit|week/i.test(topic);
+  // A section on adjectives also lists the nouns of its examples.
+  const isOtherWordClass =
+    entry.wordClass === 'noun' && /^(?:verb|adjective|adverb|preposition)s?$/i.test(topic);
   const concept = `${general}: ${topic.toLowerCase()}`;
   const countWith = (key: 'heading' | 'wordClass'): number =>
     entries.filter((other) => other[key] === entry[key]).length;
   if (
     isTopic &&
+    !isOtherWordClass &&
     countWith('heading') >= MIN_CONCEPT_SIZE &&
     concept.length <= QUESTION_LIMITS.maxConceptLength
   )

@@ -64,6 +64,39 @@ describe('findStatedFacts', () => {
     );
   });
 
+  it('ignores evidence in a phrase of contrast', () => {
+    const sentence = 'Wasps collect grubs near flowers, unlike bees with their nectar.';
+
+    expect(findExcerpts(INTRODUCTION, sentence)).toEqual([]);
+  });
+
+  it('needs more support for two evidence groups in two sentences', () => {
+    const looseFact = {
+      ...NECTAR_FACT,
+      stem: 'What do bees sip from spring blossom?',
+      evidence: ['nectar', 'bee'],
+    };
+    const hiveFact = {
+      ...NECTAR_FACT,
+      stem: 'Where does a bee live?',
+      answer: 'A hive',
+      evidence: ['hive', 'bee'],
+    };
+    const text = analyzeBlocks(INTRODUCTION, 'Bees chase moths. These like nectar.');
+
+    const stated = findStatedFacts(text, [{ ...TOPICS[0], facts: [looseFact, hiveFact] }]);
+
+    expect(stated.map(({ fact }) => fact)).toEqual([hiveFact]);
+  });
+
+  it('does not let weakly supported facts establish a topic', () => {
+    const stem = 'Which sweet liquid do bees sip from spring blossom?';
+    const facts = [stem, `${stem} Why?`].map((text) => ({ ...NECTAR_FACT, stem: text }));
+    const text = analyzeBlocks(INTRODUCTION, 'Bees gather nectar.');
+
+    expect(findStatedFacts(text, [{ ...TOPICS[0], facts }])).toEqual([]);
+  });
+
   it('ignores a true-or-false item', () => {
     const exercise = ['Are these true or false?', '1. Bees collect nectar from flowers.'];
 

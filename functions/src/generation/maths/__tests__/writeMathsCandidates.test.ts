@@ -169,6 +169,12 @@ describe('a sheet', () => {
     expect(answers).toEqual(['0,9', '2,15', '3,98']);
   });
 
+  it('recognises decimal commas from a list with semicolons', () => {
+    const input = createInput(['Round to the nearest whole number:', '2,7; 15,2; 8,61']);
+    const answers = writeMathsCandidates(input).map(({ answer }) => answer);
+    expect(answers).toEqual(['3', '15', '9']);
+  });
+
   it('shows how a negated letter with a negative value becomes positive', () => {
     const [candidate] = solveSheet(['Evaluate −n + 2 when n = −5']);
     expect(candidate?.explanation).toContain('−(−5) = 5, then 5 + 2 = 7');

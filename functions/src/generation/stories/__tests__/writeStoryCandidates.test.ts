@@ -54,6 +54,16 @@ describe('a story', () => {
     expect(findCandidate('comes first')?.answer).toBe('Odile baked three pies for the miller');
   });
 
+  it('leaves a pronoun unresolved when it may mean an owner', () => {
+    const candidates = writeForEnding('When Odile’s sister left the village, she was very sad.');
+    expect(candidates.filter(({ answer }) => answer === 'Sad')).toEqual([]);
+  });
+
+  it('offers no distractor that is a broader word for a thing in the sentence', () => {
+    const candidates = writeForEnding('Odile was wearing a cloak and a bonnet.');
+    expect(candidates.flatMap(({ distractors }) => distractors)).not.toContain('A hat');
+  });
+
   it('cites the sentence that names the actor of a pronoun', () => {
     const { source } = findCandidate('what did Bramble steal');
     expect(STORY[source.blockIndex].slice(source.start, source.end)).toBe(

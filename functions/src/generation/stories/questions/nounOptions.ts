@@ -4,6 +4,7 @@ import { findNounPhraseEnd } from '../../language/phrases';
 import { shuffleSeeded } from '../../language/seededRandom';
 import { createWordSet, isWord, joinTokens, type Token } from '../../language/tokens';
 import { getAncestors, getNounSynset, getSenses } from '../../language/wordNet';
+import { isKindOf } from '../../terms/semanticClass';
 import type { Story, StoryEvent } from '../types';
 import { getNearbyStems, getVerb } from './events';
 import { NOUN_SETS, type NounSet } from './storyNouns';
@@ -47,8 +48,14 @@ export function selectOtherNouns(
     .filter((other) => getVerb(other)?.lemma === getVerb(event)?.lemma)
     .flatMap(({ sentence }) => [...sentence.stems]);
   const excludedStems = new Set([...getNearbyStems(event, story), ...sameVerbStems]);
+  const sentenceNouns = event.sentence.tokens.filter(({ tag }) => tag === 'noun');
+  // "A hat" is also true of a bonnet, and "a meal" of food.
+  const isImplied = (noun: string): boolean =>
+    isKindOf(noun, lemma) || sentenceNouns.some((token) => isKindOf(token.lemma, noun));
   const groups = set.groups.filter(
-    (group) => !group.some((noun) => noun === lemma || excludedStems.has(getWordStem(noun))),
+    (group) =>
+      !isImplied(group[0] ?? '') &&
+      !group.some((noun) => noun === lemma || excludedStems.has(getWordStem(noun))),
   );
   const isInStory = (noun: string): boolean => story.stemCounts.has(getWordStem(noun));
   const nouns = shuffleSeeded(groups, lemma).map(([noun = '']) => noun);

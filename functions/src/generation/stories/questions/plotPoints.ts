@@ -14,6 +14,9 @@ const SUPPOSITION_CUE = /\?$|\b(?:if|dream(?:ed|t)|imagined|pretended|perhaps|ma
 /** Words that make a clause habitual or a look back, so that it has no one time. */
 const UNTIMED_CUE =
   /\b(?:always|often|usually|sometimes|every|everyday|whenever|used to|earlier|yesterday|last (?:night|week|year)|numerous|many times|(?:once|twice) a (?:day|week|month|year))\b/i;
+/** A predicate that ends before its speech, or before what its object was asked to do. */
+const INCOMPLETE_PREDICATE =
+  /\b(?:saying|asking|shouting|calling|thinking)$|^(?:invited|told|asked|ordered|allowed|urged|persuaded) (?:the )?\S+$/;
 
 /** An event that happens once, told in a clause that stands alone. */
 export interface PlotPoint {
@@ -79,7 +82,7 @@ function isSingleEvent(event: StoryEvent, complement: readonly Token[], story: S
 function describePredicate(event: StoryEvent, story: Story): string | null {
   const predicate = getPredicate(event);
   const isCut = getClearComplement(event)?.length === 0 && event.complement.length > 0;
-  if (!predicate || isCut) return null;
+  if (!predicate || isCut || INCOMPLETE_PREDICATE.test(predicate)) return null;
   const { after } = listSiblings(event, story);
   const isContinued =
     after?.link === 'and' &&

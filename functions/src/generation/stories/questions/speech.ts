@@ -72,7 +72,7 @@ function listLines({ text }: Quotation): string[] {
     .filter(
       (line) =>
         /^\p{Lu}.*[.,!?;]$/u.test(line) &&
-        !/["“”]|^(?:And|So|They|That|He|She|Besides)\b/.test(line),
+        !/["“”]|^(?:And|So|They|That|He|She|Besides|\w+ (?:who|which))\b/.test(line),
     )
     .filter((line) => !/^(?:When|If|As|Because|While)\b[^,]*,$/.test(line) && !line.includes('_'))
     .map((line) => line.replace(/[,;.]$/, ''))

@@ -10,6 +10,8 @@ const MAX_PHRASE_LENGTH = 6;
 const OPENERS = createWordSet('a an some');
 const MEASURE_NOUNS = createWordSet(`piece loaf bottle cup glass bowl jug jar pot bag sack basket
   bunch pile heap handful pair slice bundle box`);
+/** As an option, one of these is also true of any more specific answer. */
+const GENERIC_NOUNS = createWordSet('food meal breakfast lunch dinner supper feast gift present');
 
 /** A thing that could be given, found or bought, as the story words it. */
 export interface StoryObject {
@@ -22,6 +24,7 @@ export interface StoryObject {
 }
 
 function isPortable({ lemma }: Token): boolean {
+  if (GENERIC_NOUNS.has(lemma)) return false;
   const set = findNounSet(lemma.replace(/.*-/, ''));
   if (set) return set.isPortable === true || set.kind === 'animal' || set.category === 'vehicle';
   return getSenses(lemma, 'noun')[0]?.fileNumber === FILE_NUMBERS.food;

@@ -83,6 +83,8 @@ export function findAntecedent(
   const isRival = (other: Antecedent): boolean =>
     other.character !== best.character &&
     (getSalience(other, query) * MIN_SALIENCE_RATIO > getSalience(best, query) ||
+      // In "When Tom's father left, he cried", either of them may have cried.
+      (other.role === 'owner' && best.role === 'subordinate' && getDistance(other) === 0) ||
       (query.isNewTurn &&
         getDistance(other) <= TURN_DISTANCE &&
         (other.gender !== 'unknown' || other.role === 'subject')));
