@@ -54,7 +54,8 @@ function isProperWord(
   options: TagOptions,
 ): boolean {
   if (!/^\p{Lu}/u.test(word)) return false;
-  if (!isInitial) return true;
+  // Verse capitalises a conjunction that starts a line.
+  if (!isInitial) return !/^(And|But|Or|Nor|So|Yet|For|Then)$/.test(word);
   const stem = word.replace(/['’]s?$/, '');
   if (isFunctionWord(stem.toLowerCase())) return false;
   if (/^.+[\p{Lu}\d]/u.test(stem) || options.properWords?.has(stem)) return true;

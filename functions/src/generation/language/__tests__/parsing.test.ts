@@ -104,3 +104,9 @@ describe('isSelfContained', () => {
     expect(isSelfContained(tagWords('Plants store food in their roots.'))).toBe(true);
   });
 });
+
+it('does not tag the capitalised conjunction of a line of verse as a name', () => {
+  const tokens = tagWords('We rowed all day with Will, And the boat came home.');
+
+  expect(tokens.filter(({ tag }) => tag === 'proper').map(({ text }) => text)).toEqual(['Will']);
+});
