@@ -30,5 +30,8 @@ export type ParentNavigation = NativeStackNavigationProp<ParentRouteParams>;
 
 export const ParentStack = createNativeStackNavigator<ParentRouteParams>();
 
-/** For a task that is finished or cancelled, whose header has a close button. */
-export const MODAL_OPTIONS = { presentation: 'fullScreenModal' } as const;
+/**
+ * For a task that is finished or cancelled, whose header has a close button. It is pushed, not
+ * presented: iOS can freeze when a presented screen and its dialog are dismissed together.
+ */
+export const MODAL_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
