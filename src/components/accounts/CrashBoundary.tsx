@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { SCREEN_PADDING } from '../../config/layout';
 import { ServicesContext } from '../../context/ServicesContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { AppServices } from '../../services/appServices';
@@ -53,5 +54,5 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { hasCrash
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  content: { flexGrow: 1 },
+  content: { flexGrow: 1, padding: SCREEN_PADDING },
 });

@@ -6,7 +6,7 @@ import {
   type RoundState,
   type RoundStep,
 } from '@pagesprout/domain/roundState';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
@@ -62,6 +62,7 @@ export function FeedbackPanel({
   onFlag,
   onNext,
 }: FeedbackPanelProps): ReactElement {
+  const detailsRef = useRef<ScrollView>(null);
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -117,7 +118,12 @@ export function FeedbackPanel({
         />
       </View>
       {(!isRight || isFlagged) && (
-        <ScrollView persistentScrollbar contentContainerStyle={styles.details}>
+        <ScrollView
+          ref={detailsRef}
+          persistentScrollbar
+          onContentSizeChange={() => detailsRef.current?.flashScrollIndicators()}
+          contentContainerStyle={styles.details}
+        >
           {isFlagged && <Footnote icon="flag" text={t('play.round.flagged')} />}
           {!isRight && (
             <Text variant={isTablet ? 'title' : phoneVariant} weight="regular">

@@ -82,13 +82,11 @@ function AccessContent({ family, reason, header }: AccessContentProps): ReactEle
           />
         ))}
       </View>
+      <LegalNote
+        message={t('accounts.access.renewalTerms')}
+        onOpen={(document) => navigation.navigate('Legal', { document })}
+      />
       <UsageCard family={family} now={now} />
-      <View style={styles.terms}>
-        <LegalNote
-          message={t('accounts.access.renewalTerms')}
-          onOpen={(document) => navigation.navigate('Legal', { document })}
-        />
-      </View>
     </Screen>
   );
 }
@@ -107,5 +105,4 @@ export function AccessScreen({ route }: ParentScreenProps<'Access'>): ReactEleme
 
 const styles = StyleSheet.create({
   plans: { gap: CARD_GAP },
-  terms: { marginTop: 'auto' },
 });

@@ -13,7 +13,7 @@ import type { QuestionFilter } from '../../../services/review/questionService';
 
 const LISTS = ['pending', 'flagged', 'approved', 'rejected'] as const;
 /** The chips shorten their labels to fit the screen. Below this width the row scrolls instead. */
-const MIN_ROW_WIDTH = 328;
+const MIN_ROW_WIDTH = 344;
 
 interface FilterProps {
   childId: string;

@@ -95,6 +95,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  filledSummary: { minHeight: MIN_TOUCH_SIZE },
+  filledSummary: { minHeight: MIN_TOUCH_SIZE, paddingTop: SPACING.xs },
   placeholder: { flexGrow: 1, gap: SPACING.md, padding: SCREEN_PADDING },
 });
