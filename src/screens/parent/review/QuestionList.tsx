@@ -57,6 +57,8 @@ export function QuestionList({
   const { recordTap, isSecondTap } = useDoubleTapGuard();
   const listRef = useRef<FlashListRef<Question>>(null);
   const [rejectedQuestion, setRejectedQuestion] = useState<Question | null>(null);
+  // FlashList stays blank once it has measured its cards at no size, so it then starts afresh.
+  const [isCollapsed, setIsCollapsed] = useState(false);
   const slideOffset = useSharedValue(0);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: slideOffset.get() }] }));
 
@@ -95,8 +97,12 @@ export function QuestionList({
   );
 
   return (
-    <Animated.View style={[styles.list, slideStyle]}>
+    <Animated.View
+      style={[styles.list, slideStyle]}
+      onLayout={({ nativeEvent }) => setIsCollapsed(nativeEvent.layout.width === 0)}
+    >
       <FlashList
+        key={String(isCollapsed)}
         ref={listRef}
         data={questions}
         keyExtractor={({ id }) => id}
