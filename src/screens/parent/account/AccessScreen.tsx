@@ -60,12 +60,18 @@ function AccessContent({ family, reason, header }: AccessContentProps): ReactEle
     <Screen
       header={header}
       footer={
-        <AccessActions
-          currentTier={currentTier}
-          selectedTier={selectedTier}
-          prices={prices}
-          onActivated={confirmActivation}
-        />
+        <>
+          <AccessActions
+            currentTier={currentTier}
+            selectedTier={selectedTier}
+            prices={prices}
+            onActivated={confirmActivation}
+          />
+          <LegalNote
+            message={t('accounts.access.renewalTerms')}
+            onOpen={(document) => navigation.navigate('Legal', { document })}
+          />
+        </>
       }
       testID="access-screen"
     >
@@ -82,10 +88,6 @@ function AccessContent({ family, reason, header }: AccessContentProps): ReactEle
           />
         ))}
       </View>
-      <LegalNote
-        message={t('accounts.access.renewalTerms')}
-        onOpen={(document) => navigation.navigate('Legal', { document })}
-      />
       <UsageCard family={family} now={now} />
     </Screen>
   );
