@@ -1,7 +1,8 @@
 import type { StudyText } from '../analysis/studyText';
 import { countShared, getContentStems, getTermKey } from '../language/contentWords';
+import { findMostFrequent } from '../language/mostFrequent';
 import { memoize } from '../language/memoize';
-import { findMostFrequent, findUnrelatedTopic } from '../questions/topics';
+import { findUnrelatedTopic } from '../questions/topics';
 import { writeExpositoryCandidates } from '../questions/writeExpositoryCandidates';
 import type { Candidate, SourceSpan } from '../types';
 import type { CurriculumTopic } from './curriculumSchema';

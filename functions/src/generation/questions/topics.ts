@@ -2,6 +2,7 @@ import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
 
 import type { Name } from '../terms/names';
 import { memoize } from '../language/memoize';
+import { findMostFrequent } from '../language/mostFrequent';
 import type { ContrastSet } from '../lexicon/types';
 import { countMentions } from '../analysis/mentions';
 import type { StudyText } from '../analysis/studyText';
@@ -77,12 +78,6 @@ function toTopic(heading: string, text: StudyText): string | null {
     .map((part) => restoreCase(part.replace(/^\W+|[.?!\s–—-]+$/g, ''), text))
     .find((part) => isTopicPhrase(part, text));
   return topic ? capitalize(topic) : null;
-}
-
-export function findMostFrequent(values: readonly string[]): string | undefined {
-  const counts = new Map<string, number>();
-  for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
-  return [...counts].sort((first, second) => second[1] - first[1])[0]?.[0];
 }
 
 function findMainNoun(text: StudyText): string | undefined {

@@ -1,4 +1,5 @@
 import { isWord } from '../../language/tokens';
+import { findMostFrequent } from '../../language/mostFrequent';
 import { getSenses } from '../../language/wordNet';
 import type { Character, Gender, Mention, StoryClause, StorySentence } from '../types';
 import { groupReferences } from './groupReferences';
@@ -16,20 +17,14 @@ import { SPEECH_VERBS } from './splitClauses';
 const OPENING_CLAUSE_COUNT = 20;
 const MIN_NARRATOR_SHARE = 0.15;
 
-function getMostFrequent<Value>(values: readonly Value[]): Value | undefined {
-  const counts = new Map<Value, number>();
-  for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
-  return [...counts].sort((first, second) => second[1] - first[1])[0]?.[0];
-}
-
 /** Prefers a name with its title or first name, and a noun with a modifier that recurs. */
 function selectLabel(labels: readonly string[], isNamed: boolean): string {
   const longer = labels.filter((label) => label.split(' ').length > (isNamed ? 1 : 2));
-  const preferred = getMostFrequent(longer);
+  const preferred = findMostFrequent(longer);
   const count = longer.filter((label) => label === preferred).length;
   return (
     (count >= labels.length / 8 && (isNamed || longer.length > 1) ? preferred : undefined) ??
-    getMostFrequent(labels) ??
+    findMostFrequent(labels) ??
     ''
   );
 }
@@ -58,7 +53,7 @@ function inferGender(
         SPEECH_VERBS.has(tokens[0]?.lemma ?? ''));
     return isSubject ? (getPronounGender(pronoun) ?? []) : [];
   });
-  const gender = getMostFrequent(votes);
+  const gender = findMostFrequent(votes);
   return gender && votes.filter((vote) => vote === gender).length >= votes.length * 0.7
     ? gender
     : 'unknown';
