@@ -11,8 +11,7 @@ type Platform = (typeof PLATFORMS)[number];
 
 const EXPORT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dist/app');
 
-/** Catches growth. The target, which the benchmark reports, is lower and is not met yet. */
-const MAX_BUNDLE_BYTES = 7_700_000;
+export const MAX_BUNDLE_BYTES = 7_000_000;
 
 const FONT_FILES = [
   'Ionicons.ttf',

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
 import { rejectReasonSchema } from '@pagesprout/domain/questionContent';
 import type { ReactElement } from 'react';
@@ -7,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { createFormResolver } from '../../lib/formResolver';
 import { Button } from '../Button';
 import { Chip, ChipRow } from '../Chip';
 import { FormTextField } from '../FormTextField';
@@ -26,7 +26,7 @@ export function RejectSheet({ stem, onReject, onClose }: RejectSheetProps): Reac
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const { control, handleSubmit, setValue } = useForm({
-    resolver: zodResolver(rejectFormSchema),
+    resolver: createFormResolver(rejectFormSchema),
     defaultValues: { reason: '' },
   });
   const typedReason = useWatch({ control, name: 'reason' });

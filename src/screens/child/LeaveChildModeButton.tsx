@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { signInSchema } from '@pagesprout/domain/credentials';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -14,6 +13,7 @@ import { FieldError } from '../../components/TextField';
 import { createThemedStyles } from '../../config/theme';
 import { useSendPasswordReset } from '../../hooks/accounts/useSendPasswordReset';
 import { useLeaveChildMode } from '../../hooks/childMode/useLeaveChildMode';
+import { createFormResolver } from '../../lib/formResolver';
 
 const passwordFormSchema = signInSchema.pick({ password: true });
 
@@ -23,7 +23,7 @@ function LeaveChildModeSheet({ onClose }: { onClose: () => void }): ReactElement
   const passwordReset = useSendPasswordReset();
   const [isResetSent, setIsResetSent] = useState(false);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(passwordFormSchema),
+    resolver: createFormResolver(passwordFormSchema),
     defaultValues: { password: '' },
   });
   const submitForm = handleSubmit(({ password }) => leave.run(password));

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import {
   type Credentials,
   MIN_PASSWORD_LENGTH,
@@ -28,6 +27,7 @@ import {
   useAuthentication,
   usePlatformProviders,
 } from '../../hooks/accounts/useAuthentication';
+import { createFormResolver } from '../../lib/formResolver';
 import type { OnboardingScreenProps } from '../../navigation/onboardingStack';
 import { ResetPasswordSheet } from './ResetPasswordSheet';
 
@@ -41,7 +41,7 @@ export function AuthScreen({ navigation }: OnboardingScreenProps<'Auth'>): React
   const [isResetOpen, setIsResetOpen] = useState(false);
   const isSignUp = mode === 'signUp';
   const { control, handleSubmit, setFocus, getValues, clearErrors } = useForm<Credentials>({
-    resolver: zodResolver(isSignUp ? signUpSchema : signInSchema),
+    resolver: createFormResolver(isSignUp ? signUpSchema : signInSchema),
     defaultValues: { email: '', password: '' },
   });
   const { isRunning } = authentication;

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { signInSchema } from '@pagesprout/domain/credentials';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -10,6 +9,7 @@ import { ErrorNotice, Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useSendPasswordReset } from '../../hooks/accounts/useSendPasswordReset';
+import { createFormResolver } from '../../lib/formResolver';
 
 const resetFormSchema = signInSchema.pick({ email: true });
 
@@ -26,7 +26,7 @@ export function ResetPasswordSheet({
   const sendReset = useSendPasswordReset();
   const [recipient, setRecipient] = useState<string | null>(null);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(resetFormSchema),
+    resolver: createFormResolver(resetFormSchema),
     defaultValues: { email: initialEmail },
   });
 

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import {
   type Child,
   CHILD_COLOURS,
@@ -27,6 +26,7 @@ import { SPACING } from '../../config/layout';
 import { useSaveChild } from '../../hooks/useChildActions';
 import { useChildren } from '../../hooks/useChildren';
 import { useNavigateAfterRender } from '../../hooks/useNavigateAfterRender';
+import { createFormResolver } from '../../lib/formResolver';
 import type { ParentNavigation, ParentScreenProps } from '../../navigation/parentStack';
 import { DeleteChildButton } from './DeleteChildButton';
 
@@ -50,7 +50,7 @@ function ChildForm({ childId, familyChildren }: ChildFormProps): ReactElement {
   // Held from the first render, so that the form outlives the child while it is being deleted.
   const [child] = useState(familyChildren.find(({ id }) => id === childId));
   const { control, handleSubmit, formState } = useForm<ChildProfile>({
-    resolver: zodResolver(childProfileSchema),
+    resolver: createFormResolver(childProfileSchema),
     defaultValues: child ? childProfileSchema.parse(child) : getDefaultProfile(familyChildren),
   });
   const [name, colour] = useWatch({ control, name: ['name', 'colour'] });

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { SUBJECT_LIMITS } from '@pagesprout/domain/limits';
 import { type Subject, subjectNameSchema } from '@pagesprout/domain/subject';
 import type { ReactElement } from 'react';
@@ -13,6 +12,7 @@ import { FormTextField } from '../../components/FormTextField';
 import { ErrorNotice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { useSaveSubject } from '../../hooks/useSubjects';
+import { createFormResolver } from '../../lib/formResolver';
 
 const subjectFormSchema = z.object({ name: subjectNameSchema });
 
@@ -35,7 +35,7 @@ export function SubjectSheet({
   const { t } = useTranslation();
   const saveSubject = useSaveSubject(childId, subject?.id);
   const { control, handleSubmit, setValue } = useForm({
-    resolver: zodResolver(subjectFormSchema),
+    resolver: createFormResolver(subjectFormSchema),
     defaultValues: { name: subject?.name ?? '' },
   });
 

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { signInSchema } from '@pagesprout/domain/credentials';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -16,6 +15,7 @@ import {
   useLinkedProviders,
   useReauthentication,
 } from '../../../hooks/accounts/useReauthentication';
+import { createFormResolver } from '../../../lib/formResolver';
 import type { PlatformProvider } from '../../../services/accounts/platformSignIn';
 import type { IdentityProof, Reauthentication } from '../../../services/accounts/reauthentication';
 
@@ -41,7 +41,7 @@ export function ConfirmIdentitySheet({
   const [linkedProvider] = useLinkedProviders();
   const reauthentication = useReauthentication();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(passwordFormSchema),
+    resolver: createFormResolver(passwordFormSchema),
     defaultValues: { password: '' },
   });
   const provider = requiredProvider ?? (hasPassword ? undefined : linkedProvider);

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { MIN_PASSWORD_LENGTH, signUpSchema } from '@pagesprout/domain/credentials';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -10,6 +9,7 @@ import { PasswordField } from '../../../components/PasswordField';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useSetPassword } from '../../../hooks/accounts/useSetPassword';
+import { createFormResolver } from '../../../lib/formResolver';
 
 const passwordFormSchema = signUpSchema.pick({ password: true });
 
@@ -24,7 +24,7 @@ export function SetPasswordSheet({ onDone, onClose }: SetPasswordSheetProps): Re
   const { t } = useTranslation();
   const setPassword = useSetPassword();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(passwordFormSchema),
+    resolver: createFormResolver(passwordFormSchema),
     defaultValues: { password: '' },
   });
 

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { MATERIAL_LIMITS } from '@pagesprout/domain/limits';
 import { type Material, materialTitleSchema } from '@pagesprout/domain/material';
 import type { ReactElement } from 'react';
@@ -11,6 +10,7 @@ import { FormTextField } from '../../../components/FormTextField';
 import { ErrorNotice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
 import { useRenameMaterial } from '../../../hooks/materials/useMaterials';
+import { createFormResolver } from '../../../lib/formResolver';
 
 const titleFormSchema = z.object({ title: materialTitleSchema });
 
@@ -23,7 +23,7 @@ export function RenameMaterialSheet({ material, onClose }: RenameMaterialSheetPr
   const { t } = useTranslation();
   const renameMaterial = useRenameMaterial(material);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(titleFormSchema),
+    resolver: createFormResolver(titleFormSchema),
     defaultValues: { title: material.title },
   });
   const submitForm = handleSubmit(async ({ title }) => {

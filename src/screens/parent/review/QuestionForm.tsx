@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
 import type { QuestionContent } from '@pagesprout/domain/question';
 import { questionContentSchema } from '@pagesprout/domain/questionContent';
@@ -19,6 +18,7 @@ import { Text } from '../../../components/Text';
 import { useToast } from '../../../context/ToastContext';
 import type { Action } from '../../../hooks/useAction';
 import { useNavigateAfterRender } from '../../../hooks/useNavigateAfterRender';
+import { createFormResolver } from '../../../lib/formResolver';
 import { ConceptField } from './ConceptField';
 
 interface QuestionFormProps {
@@ -54,7 +54,7 @@ export function QuestionForm({
   const { showToast } = useToast();
   const { isLeaving, navigateAfterRender } = useNavigateAfterRender();
   const form = useForm<QuestionContent>({
-    resolver: zodResolver(questionContentSchema),
+    resolver: createFormResolver(questionContentSchema),
     defaultValues: initialContent,
   });
   const { control, handleSubmit, formState } = form;
