@@ -14,6 +14,8 @@ export interface GenerationInput {
 export interface SourceSpan extends TextRange {
   pageNumber: number;
   blockIndex: number;
+  /** Where the excerpt starts, if that is in an earlier block of the page. */
+  contextStart?: { blockIndex: number; start: number };
 }
 
 /** A question proposed by a writer, before validation, ranking and option ordering. */
@@ -33,7 +35,14 @@ export interface Candidate {
   confidence: number;
   /** Names the question's form, so that ranking can mix forms. */
   form?: string;
+  /** What the approval model may weigh, besides the wording. Only lesson questions have these. */
+  features?: string[];
+  /** For a curriculum question, what any wording of its fact must say. */
+  evidence?: readonly string[];
 }
+
+/** A lesson question that the approval model has yet to rate. */
+export type UnratedCandidate = Omit<Candidate, 'confidence'>;
 
 export interface GeneratedQuestion {
   stem: string;

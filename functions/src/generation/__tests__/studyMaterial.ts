@@ -3,7 +3,7 @@ import type { Block, ExtractedPage } from '../../extraction/types';
 import { analyzeText, type StudyText } from '../analysis/studyText';
 import { generateQuestions } from '../generateQuestions';
 import { createBlock } from '../segments/__tests__/createInput';
-import type { Candidate, GenerationInput } from '../types';
+import type { UnratedCandidate, GenerationInput } from '../types';
 
 /** Adds "**bold**", "## " subheadings and "• " or "1. " list items to the markup of createBlock. */
 function createStyledBlock(markup: string): Block {
@@ -54,8 +54,6 @@ export function listQuestions(...blocks: string[]): string[] {
 }
 
 /** Returns the usable candidates for one page, before ranking chooses among them. */
-export function writeCandidatesFrom(...blocks: string[]): Candidate[] {
-  return writeExpositoryCandidates(analyzeBlocks(...blocks)).filter(
-    ({ confidence }) => confidence > 0,
-  );
+export function writeCandidatesFrom(...blocks: string[]): UnratedCandidate[] {
+  return writeExpositoryCandidates(analyzeBlocks(...blocks));
 }

@@ -5,7 +5,7 @@ import { getPredicate, parseClauses, type ParsedClause } from '../language/parse
 import { joinTokens, type Token } from '../language/tokens';
 import type { Name } from '../terms/names';
 import type { SourceSpan } from '../types';
-import { findAntecedent } from './pronouns';
+import { findAntecedent, findHeadingAntecedent } from './pronouns';
 import type { Sentence } from './sentences';
 
 /** A clause of the material. A pronoun subject is replaced by its antecedent where that is clear. */
@@ -14,22 +14,36 @@ export interface Clause extends ParsedClause {
   /** Covers the sentence, and the antecedent of a replaced pronoun. */
   source: SourceSpan;
   isResolved: boolean;
-  /** The clause directly before this one in the same block. */
+  /** True when the clause is implied by a part of its sentence, such as a relative clause. */
+  isDerived: boolean;
+  /** The clause directly before this one, in the same block or the line above. */
   previous: Clause | null;
 }
 
+const MAX_LINE_LENGTH = 200;
+
 /** Returns the span from the start of `first` to the end of `second`, or null if it cannot be cited. */
 export function joinSpans(first: SourceSpan, second: SourceSpan): SourceSpan | null {
-  const isSameBlock =
-    first.pageNumber === second.pageNumber && first.blockIndex === second.blockIndex;
-  const isCitable = isSameBlock && second.end - first.start <= QUESTION_LIMITS.maxExcerptLength;
-  return isCitable ? { ...second, start: first.start } : null;
+  if (first.pageNumber !== second.pageNumber) return null;
+  const { blockIndex, start } = first.contextStart ?? first;
+  if (blockIndex !== second.blockIndex) return { ...second, contextStart: { blockIndex, start } };
+  return second.end - start <= QUESTION_LIMITS.maxExcerptLength ? { ...second, start } : null;
 }
 
 function resolveSubject(clause: Clause, names: readonly Name[]): Clause {
-  const antecedent = findAntecedent(clause, names);
+  const antecedent = findAntecedent(clause, names) ?? findHeadingAntecedent(clause);
   const source = antecedent && joinSpans(antecedent.origin.source, clause.source);
   return source ? { ...clause, subject: antecedent.subject, source, isResolved: true } : clause;
+}
+
+/** Returns whether `sentence` goes on from `previous`: in its block, or as the next short line. */
+function isContinuation({ passage }: Sentence, { passage: previous }: Sentence): boolean {
+  const isNextLine =
+    passage.pageNumber === previous.pageNumber &&
+    passage.blockIndex === previous.blockIndex + 1 &&
+    passage.block.type === previous.block.type &&
+    previous.block.text.length <= MAX_LINE_LENGTH;
+  return passage === previous || isNextLine;
 }
 
 /** Returns the clauses of the statements among `sentences`, in reading order. */
@@ -38,7 +52,7 @@ export function readClauses(sentences: readonly Sentence[], names: readonly Name
   let previous: Clause | null = null;
   for (const sentence of sentences) {
     const parsedClauses = sentence.isStatement ? parseClauses(sentence.tokens) : [];
-    if (parsedClauses.length === 0 || previous?.sentence.passage !== sentence.passage)
+    if (previous && (parsedClauses.length === 0 || !isContinuation(sentence, previous.sentence)))
       previous = null;
     for (const parsed of parsedClauses) {
       previous = resolveSubject(
@@ -47,6 +61,7 @@ export function readClauses(sentences: readonly Sentence[], names: readonly Name
           sentence,
           source: sentence.source,
           isResolved: false,
+          isDerived: false,
           previous,
         },
         names,

@@ -17,6 +17,8 @@ import type { Clause } from './clauses';
 
 const FACTIVE_VERBS = createWordSet('know discover find show prove learn estimate believe think');
 const EXPERTS = createWordSet('scientist historian archaeologist expert researcher geologist we');
+/** Linking words whose clause is asserted, unlike that of "if". */
+const ASSERTING_LINKS = ['because', 'although', 'though', 'whereas', 'while', 'but', 'and'];
 const NO_PARTS = { lead: [], apposition: [], connective: '' };
 
 /** Returns the index of the "and" or comma before a second predicate of the same subject. */
@@ -108,6 +110,14 @@ function deriveDatedClause(clause: ParsedClause): ParsedClause[] {
     .map((parsed) => ({ ...parsed, lead }));
 }
 
+/** "Because the soil was poor, the farmers left" also says "The soil was poor". */
+function deriveSubordinateClauses({ lead, complement, tail }: ParsedClause): ParsedClause[] {
+  const reason = complement.slice(findTokenIndex(complement, (token) => isWord(token, 'because')));
+  return [lead, reason, tail]
+    .filter(([first]) => isWord(first, ...ASSERTING_LINKS))
+    .flatMap((tokens) => parseClauses(tokens.slice(1)));
+}
+
 /** Returns the further statements that `clause` holds besides its main one. */
 export function deriveClauses(clause: Clause): Clause[] {
   const derived = [
@@ -121,8 +131,9 @@ export function deriveClauses(clause: Clause): Clause[] {
     ),
     ...deriveRelativeClause(readFinalPhrase(clause.complement), clause.tail),
     ...deriveDatedClause(clause),
+    ...deriveSubordinateClauses(clause),
   ];
-  return derived.map((parsed) => ({ ...clause, ...parsed }));
+  return derived.map((parsed) => ({ ...clause, ...parsed, isDerived: true }));
 }
 
 /** Returns the complement up to a second predicate, which a question cannot carry along. */

@@ -2,11 +2,18 @@ import { containsKey, getTermKey } from '../language/contentWords';
 import { isPlural } from '../language/inflection';
 import { getMainVerb, isCopular, type ParsedClause } from '../language/parseClauses';
 import { findNounPhraseEnd, getHead, removeArticle } from '../language/phrases';
+import { tagWords } from '../language/tagWords';
 import { isNoun, isWord, joinTokens, type Token } from '../language/tokens';
 import { findName, findNameEnd, type Name } from '../terms/names';
 import { getSemanticClass } from '../terms/semanticClass';
 import type { Clause } from './clauses';
 import { isBold, type Sentence } from './sentences';
+
+/** A subject with its pronoun replaced, and where the replacement comes from. */
+interface Antecedent {
+  subject: Token[];
+  origin: Pick<Clause, 'source'>;
+}
 
 export function isSubjectPlural({ subject, verbGroup }: ParsedClause): boolean {
   const head = getHead(subject);
@@ -159,11 +166,25 @@ function repeatsName({ subject }: ParsedClause, previous: Clause, names: readonl
   );
 }
 
+/** Returns `subject`, which starts with a pronoun, with `antecedent` in the pronoun's position. */
+function replacePronoun(
+  subject: readonly Token[],
+  antecedent: Token[],
+  origin: Antecedent['origin'],
+): Antecedent | null {
+  if (subject.length === 1) return { subject: antecedent, origin };
+  const owner = antecedent.at(-1);
+  const isShort =
+    findNounPhraseEnd(antecedent, 0) === antecedent.length &&
+    antecedent.every(({ tag }) => tag !== 'possessive');
+  if (!owner || !isShort) return null;
+  const text = owner.text + (isPlural(owner.text) ? '’' : '’s');
+  const possessive: Token = { ...owner, text, tag: 'possessive' };
+  return { subject: [...antecedent.slice(0, -1), possessive, ...subject.slice(1)], origin };
+}
+
 /** Returns the subject of `clause` with its antecedent filled in, and the clause that holds that. */
-export function findAntecedent(
-  clause: Clause,
-  names: readonly Name[],
-): { subject: Token[]; origin: Clause } | null {
+export function findAntecedent(clause: Clause, names: readonly Name[]): Antecedent | null {
   const { previous, subject } = clause;
   const [first] = subject;
   if (!first) return null;
@@ -189,26 +210,25 @@ export function findAntecedent(
     : isPersonal
       ? findOnlyPerson(clause, names)
       : null;
-  const owner = origin?.subject.at(-1);
-  if (!origin || !owner) return null;
+  if (!origin) return null;
   // "Most Romans … They …" goes on about the Romans, not about most of them.
   const antecedent =
-    isWord(origin.subject[0], 'most') && owner.tag === 'proper'
+    isWord(origin.subject[0], 'most') && origin.subject.at(-1)?.tag === 'proper'
       ? [toArticle(first), ...origin.subject.slice(1)]
       : origin.subject;
-  if (!isPossessive) return { subject: antecedent, origin };
-  const text = owner.text + (isPlural(owner.text) ? '’' : '’s');
-  const isShort =
-    findNounPhraseEnd(antecedent, 0) === antecedent.length &&
-    antecedent.every(({ tag }) => tag !== 'possessive');
-  return isShort
-    ? {
-        subject: [
-          ...antecedent.slice(0, -1),
-          { ...owner, text, tag: 'possessive' },
-          ...subject.slice(1),
-        ],
-        origin,
-      }
-    : null;
+  return replacePronoun(subject, antecedent, origin);
+}
+
+/** Resolves a pronoun that opens the text under a heading: "Mars", then "It has two moons". */
+export function findHeadingAntecedent(clause: Clause): Antecedent | null {
+  const { subject, sentence, previous } = clause;
+  const { headings, pageNumber, blockIndex, followsHeading } = sentence.passage;
+  const heading = headings.at(-1) ?? '';
+  const opensSection = followsHeading && sentence.source.start <= 2;
+  if (previous || !opensSection || !isWord(subject[0], 'it', 'its', 'they', 'their')) return null;
+  const tokens = tagWords(heading, { isFragment: true });
+  const agrees = isPlural(heading) === isWord(subject[0], 'they', 'their');
+  if (!agrees || isPlaceholder(clause) || findNounPhraseEnd(tokens, 0) < tokens.length) return null;
+  const source = { pageNumber, blockIndex: blockIndex - 1, start: 0, end: heading.length };
+  return replacePronoun(subject, tokens, { source });
 }

@@ -14,6 +14,8 @@ export interface StudyText {
   names: Name[];
   properWords: ReadonlySet<string>;
   stems: ReadonlySet<string>;
+  /** The number of sentences that use each stem. */
+  stemCounts: ReadonlyMap<string, number>;
   /** Occurrences of each phrase of up to four words, by term key. */
   phraseCounts: ReadonlyMap<string, number>;
   /** The term keys of the bold phrases in running text. */
@@ -39,6 +41,14 @@ function countPhrases(passages: readonly Passage[]): Map<string, number> {
   return counts;
 }
 
+function countStems(sentences: readonly Sentence[]): Map<string, number> {
+  const counts = new Map<string, number>();
+  for (const { stems } of sentences) {
+    for (const stem of stems) counts.set(stem, (counts.get(stem) ?? 0) + 1);
+  }
+  return counts;
+}
+
 export function analyzeText({ pages, schoolYear, subjectName }: GenerationInput): StudyText {
   const passages = classifyBlocks(pages);
   const contentPassages = passages.filter(({ role }) => role !== 'administration');
@@ -55,6 +65,7 @@ export function analyzeText({ pages, schoolYear, subjectName }: GenerationInput)
     names,
     properWords,
     stems: getContentStems(contentPassages.map(({ block }) => block.text).join(' ')),
+    stemCounts: countStems(sentences),
     phraseCounts: countPhrases(contentPassages),
     boldKeys: new Set(boldPhrases.map(getTermKey)),
     schoolYear,

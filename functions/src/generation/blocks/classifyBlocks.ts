@@ -33,6 +33,8 @@ export interface Passage {
   role: BlockRole;
   /** The headings in force, outermost first. */
   headings: string[];
+  /** True when the block before it on the page is a heading. */
+  followsHeading: boolean;
 }
 
 /** What the preceding headings and instructions say about the blocks that follow them. */
@@ -106,6 +108,7 @@ export function classifyBlocks(pages: readonly ExtractedPage[]): Passage[] {
         pageNumber,
         blockIndex,
         role,
+        followsHeading: blocks[blockIndex - 1]?.type === 'heading',
         headings: headings.map(({ text }) => text),
       });
     }

@@ -40,13 +40,18 @@ function isCompatible(range: WordRange, other: WordRange): boolean {
   return isDisjoint && spanWordCount <= MAX_SPAN_WORD_COUNT;
 }
 
-function canChooseRanges([ranges, ...laterGroups]: WordRange[][], chosen: WordRange[]): boolean {
-  if (!ranges) return true;
-  return ranges.some(
-    (range) =>
-      chosen.every((other) => isCompatible(range, other)) &&
-      canChooseRanges(laterGroups, [...chosen, range]),
-  );
+/** Returns `chosen` and one range of each group, all compatible, or null if there is no such choice. */
+function chooseRanges(
+  [ranges, ...laterGroups]: WordRange[][],
+  chosen: WordRange[],
+): WordRange[] | null {
+  if (!ranges) return chosen;
+  for (const range of ranges) {
+    const fits = chosen.every((other) => isCompatible(range, other));
+    const choice = fits ? chooseRanges(laterGroups, [...chosen, range]) : null;
+    if (choice) return choice;
+  }
+  return null;
 }
 
 /** Returns whether every group of `evidence` occurs somewhere in `text`. */
@@ -54,11 +59,34 @@ export function containsEvidence(text: SearchableText, evidence: readonly string
   return getGroups(evidence).every((group) => containsGroup(text, group));
 }
 
-/** Returns whether the groups of `evidence` occur close together, each in words of its own. */
-export function statesEvidence(text: SearchableText, evidence: readonly string[]): boolean {
-  if (!containsEvidence(text, evidence)) return false;
-  const groups = getGroups(evidence).map((group) =>
-    findGroup(text, group).slice(0, MAX_OCCURRENCE_COUNT),
+/** How much of a fact's evidence a text holds. */
+export interface EvidenceMatch {
+  /** The groups that the text lacks; never the answer, and never more than one. */
+  missingGroups: string[];
+  /** The number of words from the first piece of evidence to the last. */
+  spanWordCount: number;
+}
+
+/**
+ * Returns the match if the groups of `evidence` occur close together, each in words of its own. Of
+ * three or more groups, one may be missing, since a text often says "he" for a name.
+ */
+export function matchEvidence(
+  text: SearchableText,
+  evidence: readonly string[],
+): EvidenceMatch | null {
+  const groups = getGroups(evidence);
+  const isPresent = groups.map((group) => containsGroup(text, group));
+  const missingGroups = evidence.filter((_, index) => !isPresent[index]);
+  if (!isPresent[0] || missingGroups.length > Math.min(1, groups.length - 2)) return null;
+  const ranges = chooseRanges(
+    groups
+      .filter((_, index) => isPresent[index])
+      .map((group) => findGroup(text, group).slice(0, MAX_OCCURRENCE_COUNT)),
+    [],
   );
-  return canChooseRanges(groups, []);
+  if (!ranges) return null;
+  const spanWordCount =
+    Math.max(...ranges.map(({ end }) => end)) - Math.min(...ranges.map(({ start }) => start));
+  return { missingGroups, spanWordCount };
 }

@@ -8,10 +8,12 @@ import { createSearchableText, type SearchableText } from './phraseSearch';
 /** A stretch of the material that a question can cite. */
 export interface Excerpt {
   text: SearchableText;
+  wording: string;
   stems: ReadonlySet<string>;
   source: SourceSpan;
   passage: Passage;
-  isSentencePair: boolean;
+  /** A linked pair's second sentence refers back to its first; an adjacent pair's only follows it. */
+  kind: 'sentence' | 'entry' | 'linked_pair' | 'adjacent_pair';
 }
 
 const BACK_REFERENCE = /^(it|its|they|their|this|these|he|she|his|her)\b/i;
@@ -25,18 +27,19 @@ function isEquipmentItem(text: string): boolean {
   return /^\p{Ll}.*[^.]$/u.test(text);
 }
 
-function continuesSentence(sentence: Sentence, previous: Sentence): boolean {
-  return (
-    previous.passage === sentence.passage &&
-    previous.source.end + 1 >= sentence.source.start &&
-    BACK_REFERENCE.test(sentence.text)
-  );
+function isAdjacent(sentence: Sentence, previous: Sentence): boolean {
+  return previous.passage === sentence.passage && previous.source.end + 1 >= sentence.source.start;
 }
 
-/**
- * Returns each statement of the material, each pair of statements whose second refers back to the
- * first, and each glossary entry and table row.
- */
+function createExcerpt(
+  { text, source, passage }: Pick<Sentence, 'text' | 'source' | 'passage'>,
+  kind: Excerpt['kind'],
+): Excerpt {
+  const searchable = createSearchableText(text.replace(CONTRAST_PHRASE, ''));
+  return { text: searchable, wording: text, stems: getContentStems(text), source, passage, kind };
+}
+
+/** Returns each statement, each pair of adjacent statements, and each glossary entry and table row. */
 function listExcerpts({ sentences, passages }: StudyText): Excerpt[] {
   const statements = sentences.filter(
     ({ isStatement, text, passage }) =>
@@ -44,24 +47,27 @@ function listExcerpts({ sentences, passages }: StudyText): Excerpt[] {
   );
   const pairs = statements.flatMap((sentence, index) => {
     const previous = statements[index - 1];
-    if (!previous || !continuesSentence(sentence, previous)) return [];
+    if (!previous || !isAdjacent(sentence, previous)) return [];
     const source = { ...previous.source, end: sentence.source.end };
-    return { text: `${previous.text} ${sentence.text}`, source, passage: sentence.passage };
+    return createExcerpt(
+      { text: `${previous.text} ${sentence.text}`, source, passage: sentence.passage },
+      BACK_REFERENCE.test(sentence.text) ? 'linked_pair' : 'adjacent_pair',
+    );
   });
   const entries = passages
     .filter(({ role }) => role === 'glossary' || role === 'table')
     .filter(({ block }) => block.text.length <= MAX_ENTRY_LENGTH)
-    .map((passage) => ({ text: passage.block.text, source: createBlockSpan(passage), passage }));
+    .map((passage) =>
+      createExcerpt(
+        { text: passage.block.text, source: createBlockSpan(passage), passage },
+        'entry',
+      ),
+    );
   return [
-    ...[...entries, ...statements].map((excerpt) => ({ ...excerpt, isSentencePair: false })),
-    ...pairs.map((excerpt) => ({ ...excerpt, isSentencePair: true })),
-  ].map(({ text, source, passage, isSentencePair }) => ({
-    text: createSearchableText(text.replace(CONTRAST_PHRASE, '')),
-    stems: getContentStems(text),
-    source,
-    passage,
-    isSentencePair,
-  }));
+    ...entries,
+    ...statements.map((sentence) => createExcerpt(sentence, 'sentence')),
+    ...pairs,
+  ];
 }
 
 /** The excerpts in which each lemma occurs. */

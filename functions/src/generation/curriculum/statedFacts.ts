@@ -2,7 +2,7 @@ import type { StudyText } from '../analysis/studyText';
 import { countShared, getContentStems } from '../language/contentWords';
 import type { CurriculumFact, CurriculumTopic } from './curriculumSchema';
 import { CURRICULUM_TOPICS } from './curriculumTopics';
-import { listAnswerWords, statesEvidence } from './evidence';
+import { type EvidenceMatch, listAnswerWords, matchEvidence } from './evidence';
 import { type Excerpt, type ExcerptIndex, indexExcerpts } from './excerpts';
 import {
   createSearchableText,
@@ -11,14 +11,11 @@ import {
   splitPlainWords,
 } from './phraseSearch';
 
-const MIN_SUPPORT = 0.4;
-/** The support that a fact needs when the material states no other fact of its topic. */
-const MIN_LONE_SUPPORT = 0.65;
-const MIN_TOPIC_FACT_COUNT = 2;
-/** Two evidence groups often meet by chance in two sentences, so that match needs more support. */
+const MIN_SUPPORT = 0.25;
+/** Evidence that is incomplete, or spread over unlinked sentences, often meets by chance. */
 const MIN_LOOSE_SUPPORT = 0.55;
-/** Three evidence groups in one sentence seldom meet by chance, so that match needs less. */
-const MIN_STRICT_SUPPORT = 0.25;
+/** A complete match in one sentence is cited in preference to a loose one. */
+const LOOSENESS_COST = 0.25;
 const MIN_CONTEXT_OCCURRENCE_COUNT = 2;
 /** Of two excerpts with equal support, the shorter is cited. */
 const WORD_COST = 0.004;
@@ -26,7 +23,7 @@ const MAX_TERM_WORD_COUNT = 1;
 /** Comparing a word's end lets "oesophagus" match "esophagus". */
 const COMPARED_LETTER_COUNT = 5;
 
-export interface StatedFact {
+export interface StatedFact extends EvidenceMatch {
   topic: CurriculumTopic;
   fact: CurriculumFact;
   excerpt: Excerpt;
@@ -50,9 +47,15 @@ function showsAnswer(excerpt: Excerpt, { answer, evidence }: CurriculumFact): bo
   );
 }
 
-function getMinSupport(excerpt: Excerpt, { evidence }: CurriculumFact): number {
-  if (evidence.length === 2) return excerpt.isSentencePair ? MIN_LOOSE_SUPPORT : MIN_SUPPORT;
-  return excerpt.isSentencePair ? MIN_SUPPORT : MIN_STRICT_SUPPORT;
+export function isLoose({ excerpt, missingGroups }: StatedFact): boolean {
+  return excerpt.kind === 'adjacent_pair' || missingGroups.length > 0;
+}
+
+function getRank(statedFact: StatedFact): number {
+  const { support, excerpt } = statedFact;
+  return (
+    support - WORD_COST * excerpt.text.wordCount - LOOSENESS_COST * Number(isLoose(statedFact))
+  );
 }
 
 function findBestStatement(
@@ -61,45 +64,26 @@ function findBestStatement(
   excerptIndex: ExcerptIndex,
 ): StatedFact | undefined {
   const mentions = listAnswerWords(fact.evidence).flatMap((word) => excerptIndex.get(word) ?? []);
-  const excerpts = [...new Set(mentions)].filter(({ text }) => statesEvidence(text, fact.evidence));
-  if (excerpts.length === 0) return undefined;
-
+  if (mentions.length === 0) return undefined;
   const stems = getContentStems(`${fact.stem} ${fact.answer}`);
-  const getRank = ({ support, excerpt }: StatedFact): number =>
-    support - WORD_COST * excerpt.text.wordCount;
-  return excerpts
-    .map((excerpt) => ({
-      topic,
-      fact,
-      excerpt,
-      support: countShared(stems, excerpt.stems) / stems.size,
-    }))
-    .filter(
-      ({ excerpt, support }) =>
-        support >= getMinSupport(excerpt, fact) && showsAnswer(excerpt, fact),
-    )
+  return [...new Set(mentions)]
+    .flatMap((excerpt) => {
+      const support = countShared(stems, excerpt.stems) / stems.size;
+      const match = support >= MIN_SUPPORT && matchEvidence(excerpt.text, fact.evidence);
+      return match ? { ...match, topic, fact, excerpt, support } : [];
+    })
+    .filter((stated) => !isLoose(stated) || stated.support >= MIN_LOOSE_SUPPORT)
+    .filter(({ excerpt, missingGroups }) => excerpt.kind !== 'adjacent_pair' || !missingGroups[0])
+    .filter(({ excerpt }) => showsAnswer(excerpt, fact))
     .sort((left, right) => getRank(right) - getRank(left))[0];
 }
 
-function findTopicFacts(
-  topic: CurriculumTopic,
-  material: SearchableText,
-  excerptIndex: ExcerptIndex,
-): StatedFact[] {
-  const contextOccurrences = topic.contextWords.flatMap((word) =>
-    findPhrase(material, splitPlainWords(word)),
-  );
-  if (contextOccurrences.length < MIN_CONTEXT_OCCURRENCE_COUNT) return [];
-  const statedFacts = topic.facts.flatMap(
-    (fact) => findBestStatement(topic, fact, excerptIndex) ?? [],
-  );
-  const supportedFacts = statedFacts.filter(({ support }) => support >= MIN_SUPPORT);
-  return statedFacts.filter(
-    ({ support }) => support >= MIN_LONE_SUPPORT || supportedFacts.length >= MIN_TOPIC_FACT_COUNT,
-  );
+function isAboutTopic({ contextWords }: CurriculumTopic, material: SearchableText): boolean {
+  const occurrences = contextWords.flatMap((word) => findPhrase(material, splitPlainWords(word)));
+  return occurrences.length >= MIN_CONTEXT_OCCURRENCE_COUNT;
 }
 
-/** Returns each curriculum fact that the material itself states, best supported first. */
+/** Returns each curriculum fact that the material seems to state, best supported first. */
 export function findStatedFacts(
   text: StudyText,
   topics: readonly CurriculumTopic[] = CURRICULUM_TOPICS,
@@ -107,6 +91,9 @@ export function findStatedFacts(
   const material = createSearchableText(text.passages.map(({ block }) => block.text).join('\n'));
   const excerptIndex = indexExcerpts(text);
   return topics
-    .flatMap((topic) => findTopicFacts(topic, material, excerptIndex))
-    .sort((left, right) => right.support - left.support);
+    .filter((topic) => isAboutTopic(topic, material))
+    .flatMap((topic) =>
+      topic.facts.flatMap((fact) => findBestStatement(topic, fact, excerptIndex) ?? []),
+    )
+    .sort((left, right) => getRank(right) - getRank(left));
 }

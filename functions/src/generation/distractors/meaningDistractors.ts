@@ -11,6 +11,7 @@ import type { LexiconEntry } from '../terms/lexiconMatches';
 import { getSemanticClass, isKindOf } from '../terms/semanticClass';
 import { findRivalMembers, writeGlossSentence } from './lexiconDistractors';
 import type { TermOptions } from './termDistractors';
+import { findThesaurusMeanings } from './thesaurusTerms';
 import type { Distractor } from './types';
 
 export const MAX_MEANING_LENGTH = 110;
@@ -98,7 +99,7 @@ function toGlossOption(entry: LexiconEntry): Distractor {
   return { text: entry.member.gloss, contrast: writeGlossSentence(entry) };
 }
 
-/** Returns wrong meanings for the defined term: the material's own, then the lexicon's glosses. */
+/** Returns wrong meanings for the defined term: the material's own, then the glosses of rivals. */
 export function findMeaningDistractors(
   definition: Definition,
   options: TermOptions | null,
@@ -132,5 +133,8 @@ export function findMeaningDistractors(
         ({ member }) => !stated.some(({ term }) => getTermKey(term) === getTermKey(member.term)),
       )
       .map(toGlossOption),
+    ...(takesGlosses && !match
+      ? findThesaurusMeanings(definition.term, joinTokens(definition.meaning))
+      : []),
   ];
 }

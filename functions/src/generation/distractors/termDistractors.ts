@@ -1,10 +1,11 @@
 import { getSemanticClass } from '../terms/semanticClass';
 import { findRelatedTerms } from './dictionaryDistractors';
 import { containsKey, getTermKey } from '../language/contentWords';
+import { bucket, flag } from '../ranking/features';
 import { findKeyTerm, type KeyTerm, type Knowledge } from '../terms/keyTerms';
 import { findLexiconMatches, getLexiconEntries, type LexiconMatch } from '../terms/lexiconMatches';
 import { couldBeSameName, findName, type Name } from '../terms/names';
-import { findWellKnownNames } from './everydayClasses';
+import { findWellKnownNames } from './wellKnownNames';
 import {
   findGenusDistractors,
   findKeyTermDistractors,
@@ -16,6 +17,7 @@ import {
   findNeighbourRivals,
   isSharedProperty,
 } from './lexiconDistractors';
+import { findThesaurusTerms } from './thesaurusTerms';
 import type { Distractor, TermQuery } from './types';
 import { selectUsable } from './usableDistractors';
 
@@ -123,6 +125,7 @@ function listTermSources(
     findListed,
     () => findSimilarTerms(own, term, SAME_GENUS_SIMILARITY, knowledge),
     () => findGenusDistractors(asAsked, claim, knowledge),
+    () => (isDefinition && isCommonNoun ? findThesaurusTerms(term, claim) : []),
     () =>
       isDefinition && isCommonNoun && getLexiconEntries(term).length === 0
         ? findRelatedTerms(asAsked, claim, knowledge.text)
@@ -183,4 +186,20 @@ export function findTermOptions(query: TermQuery, knowledge: Knowledge): TermOpt
     name,
     isLoose: distractors.length > closeCount,
   };
+}
+
+/** Returns the approval model's features of where the wrong terms come from. */
+export function listOptionSourceFeatures({
+  match,
+  name,
+  distractors,
+  isLoose,
+}: TermOptions): string[] {
+  const setCount = distractors.slice(0, 3).filter(({ set }) => set && set === match?.set).length;
+  return [
+    bucket('terms_of_set', setCount, [1, 2]),
+    bucket('term_gloss_overlap', match?.glossOverlapCount ?? 0, [1, 2]),
+    ...flag('loose_terms', isLoose),
+    ...flag('named_term', name !== undefined),
+  ];
 }

@@ -16,13 +16,14 @@ const CHANGE_VERBS = ['increase', 'decrease', 'expand', 'contract'];
 function toComparison(statement: Statement): Comparison[] {
   const { clause } = statement;
   const { complement, verbGroup, lead } = clause;
-  if (isNegated([...verbGroup, ...complement]) || isPastTense(clause)) return [];
+  if (isNegated([...verbGroup, ...complement])) return [];
   const verbOpposite = findOpposite(verbGroup, verbGroup.length - 1);
   const hasCondition =
     isWord(lead[0] ?? complement[0], 'as', 'when') && !(lead.length > 0 && complement.length > 0);
   if (
     verbOpposite &&
     hasCondition &&
+    !isPastTense(clause) &&
     verbGroup.length === 1 &&
     CHANGE_VERBS.includes(getMainVerb(clause)?.lemma ?? '')
   ) {

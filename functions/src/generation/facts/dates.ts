@@ -64,7 +64,7 @@ const MAX_DATE_TOKEN_COUNT = 9;
 
 function toDate({ groups = {} }: RegExpExecArray): HistoricalDate {
   const text = (groups.range ?? groups.decade ?? groups.year ?? '').replace(
-    / ?[-–] ?(?=[\dA])| (and|until) /,
+    /(?<!mid) ?[-–] ?(?=[\dA])| (and|until) /,
     ' to ',
   );
   const number = Number(/\d[\d,]*/.exec(text)?.[0].replace(',', ''));

@@ -1,4 +1,3 @@
-import { getFirstComplement } from '../analysis/derivedClauses';
 import { findNounPhraseEnd } from '../language/phrases';
 import { createWordSet, findTokenIndex, isWord, joinTokens, type Token } from '../language/tokens';
 import { parseNumber } from '../language/numbers';
@@ -11,6 +10,8 @@ export interface Quantity extends Statement {
   start: number;
   /** The index after the unit, or after the number when it counts a noun. */
   end: number;
+  /** The number and its unit. */
+  words: Token[];
   number: string;
   value: number;
   /** Empty for a count of things. */
@@ -36,10 +37,8 @@ function findUnitEnd(tokens: readonly Token[], start: number): number {
   return unitIndex + 1 + (suffix?.[0].split(' ').length ?? 0);
 }
 
-function readQuantity(statement: Statement, part: Quantity['part']): Quantity[] {
-  const tokens =
-    part === 'subject' ? statement.clause.subject : getFirstComplement(statement.clause);
-  const index = findTokenIndex(tokens, ({ tag, lower }) => tag === 'number' && lower !== 'one');
+function readQuantity(statement: Statement, part: Quantity['part'], index: number): Quantity[] {
+  const tokens = statement.clause[part];
   const numberEnd = findTokenIndex(tokens, ({ tag }) => tag !== 'number', index);
   const [, number = '', symbol = ''] =
     /^(.*?)(%|°[CF]?|(?<=\d)\p{L}+)?$/u.exec(joinTokens(tokens.slice(index, numberEnd))) ?? [];
@@ -50,7 +49,10 @@ function readQuantity(statement: Statement, part: Quantity['part']): Quantity[] 
   const isCount = findNounPhraseEnd(tokens, numberEnd) > numberEnd && counted?.isPlural === true;
   const qualifier = QUALIFIER.exec(joinTokens(tokens.slice(0, index)))?.[1] ?? '';
   const start = index - (qualifier ? qualifier.split(' ').length : 0);
-  const isPartOfRange = tokens.slice(numberEnd).some(({ tag }) => tag === 'number');
+  const isPartOfRange =
+    (isWord(tokens[end], 'to', 'and', 'or') && tokens[end + 1]?.tag === 'number') ||
+    (isWord(tokens[index - 1], 'to', 'and', 'or', 'between') &&
+      tokens[index - 2]?.tag === 'number');
   const isModified =
     ['determiner', 'proper', 'adjective', 'noun', 'possessive'].includes(
       tokens[start - 1]?.tag ?? '',
@@ -59,13 +61,21 @@ function readQuantity(statement: Statement, part: Quantity['part']): Quantity[] 
     ? /^[%°]/.test(symbol) || UNITS.has(symbol.toLowerCase())
     : unit !== '' || isCount;
   if (value === null || !isUnitValid || isPartOfRange || isModified) return [];
-  return [{ ...statement, part, start, end, number, value, unit, isApproximate: qualifier !== '' }];
+  const words = tokens.slice(index, end);
+  return [
+    { ...statement, part, start, end, words, number, value, unit, isApproximate: qualifier !== '' },
+  ];
 }
 
 /** Returns the measurements and counts that `statements` give. */
 export function findQuantities(statements: readonly Statement[]): Quantity[] {
-  return statements.flatMap((statement) => [
-    ...readQuantity(statement, 'subject'),
-    ...readQuantity(statement, 'complement'),
-  ]);
+  return statements.flatMap((statement) =>
+    (['subject', 'complement'] as const).flatMap((part) =>
+      statement.clause[part].flatMap(({ tag, lower }, index, tokens) => {
+        const startsNumber = tag === 'number' && tokens[index - 1]?.tag !== 'number';
+        const isAloneOne = lower === 'one' && tokens[index + 1]?.tag !== 'number';
+        return startsNumber && !isAloneOne ? readQuantity(statement, part, index) : [];
+      }),
+    ),
+  );
 }

@@ -1,125 +1,24 @@
-import { getFirstComplement } from '../analysis/derivedClauses';
-import { getSemanticClass } from '../terms/semanticClass';
 import { type Clause, getClauseTokens, writeStatement } from '../analysis/clauses';
-import { countMentions } from '../analysis/mentions';
+import { getFirstComplement } from '../analysis/derivedClauses';
 import type { StudyText } from '../analysis/studyText';
-import { getTermKey } from '../language/contentWords';
 import { getMainVerb, getPredicate, isPastTense } from '../language/parseClauses';
-import { findNounPhraseEnd, getHead, isComplete, removeArticle } from '../language/phrases';
+import { isComplete } from '../language/phrases';
 import { isSelfContained } from '../language/selfContainment';
-import { createWordSet, isNoun, isWord, joinTokens, type Token } from '../language/tokens';
-import { findLexiconMatches } from '../terms/lexiconMatches';
-import type { Definition, Statement } from './types';
+import { createWordSet, isNoun, isWord, type Token } from '../language/tokens';
+import { getSemanticClass } from '../terms/semanticClass';
+import { createFramingFinder } from './settings';
+import { listStatementFeatures } from './statementFeatures';
+import type { Statement } from './types';
 
 const HEDGES = createWordSet(`may might could would should perhaps maybe possibly probably sometimes
   seem seems seemed appear appears suppose imagine if`);
 const NEGATIONS = /^(not|never|no|cannot|nor|neither|hardly|rarely)$|n't$/;
 const RELATIVE_TIME = createWordSet('now next afterwards earlier meanwhile');
-const UNSPECIFIC_DETERMINERS = createWordSet('some several few one many both another other');
-const UNIQUE_NOUNS = createWordSet(`world body air ground sea soil sky weather environment light
-  heat wind rain water past government army church people public law throne`);
-const VAGUE_NOUNS =
-  createWordSet(`process system structure region area realm cycle continent country
-  city empire kingdom site period rest war treaty battle act`);
 const MAX_CLAUSE_LENGTH = 30;
 const MAX_LEAD_LENGTH = 11;
 
 export function isNegated(tokens: readonly Token[]): boolean {
   return tokens.some(({ lower }) => NEGATIONS.test(lower));
-}
-
-function isTaughtTerm(
-  phrase: readonly Token[],
-  clause: Clause,
-  text: StudyText,
-  definedKeys: ReadonlySet<string>,
-): boolean {
-  const words = joinTokens(removeArticle(phrase));
-  const key = getTermKey(words);
-  const { passage } = clause.sentence;
-  return (
-    definedKeys.has(key) ||
-    text.boldKeys.has(key) ||
-    passage.headings.some((heading) => ` ${getTermKey(heading)} `.includes(` ${key} `)) ||
-    findLexiconMatches(words, joinTokens(getPredicate(clause)), passage, text).length > 0
-  );
-}
-
-/** Returns whether a reader who has not seen the page can tell what the subject refers to. */
-function isSubjectKnown(
-  clause: Clause,
-  text: StudyText,
-  definedKeys: ReadonlySet<string>,
-): boolean {
-  const { subject } = clause;
-  const [first] = subject;
-  if (isWord(first, 'there')) return true;
-  if (
-    isWord(first, 'a', 'an') &&
-    isWord(subject[1], 'second', 'third', 'fourth', 'further', 'similar')
-  )
-    return false;
-  const ofIndex = subject.findIndex((token) => isWord(token, 'of'));
-  const isShare = ofIndex > 0 && /^(most|all|percent|.*%)$/.test(subject[ofIndex - 1]?.lower ?? '');
-  if (isShare)
-    return isSubjectKnown({ ...clause, subject: subject.slice(ofIndex + 1) }, text, definedKeys);
-  if (!isNoun(getHead(subject)) || UNSPECIFIC_DETERMINERS.has(first?.lower ?? '')) return false;
-  if (subject.some(({ text: word }) => /^\p{Lu}/u.test(word))) return true;
-  const phrases = subject.flatMap((_, index) =>
-    index === 0 || subject[index - 1]?.tag === 'preposition'
-      ? [subject.slice(index, findNounPhraseEnd(subject, index))]
-      : [],
-  );
-  if (
-    phrases.some((phrase) => phrase.length > 0 && isTaughtTerm(phrase, clause, text, definedKeys))
-  )
-    return true;
-  const hasName = [...clause.lead, ...clause.complement].some(({ tag }) => tag === 'proper');
-  if (isWord(first, 'the')) return false;
-  return isPastTense(clause) ? hasName : countMentions(getHead(subject)?.lemma ?? '', text) >= 2;
-}
-
-/** Returns whether the clause has a phrase such as "the process" that only the page explains. */
-function hasVagueReference(
-  clause: Clause,
-  text: StudyText,
-  definedKeys: ReadonlySet<string>,
-): boolean {
-  const tokens = getClauseTokens(clause);
-  return tokens.some((token, index) => {
-    if (!isWord(token, 'the')) return false;
-    const end = findNounPhraseEnd(tokens, index);
-    const phrase = tokens.slice(index, end);
-    const head = phrase.at(-1);
-    const next = tokens[end];
-    const isQualified =
-      isWord(next, 'of', 'for', 'between') ||
-      next?.tag === 'relative' ||
-      (next?.tag === 'verb' && !next.isFinite) ||
-      next?.tag === 'determiner';
-    const isOrdinal =
-      phrase.length === 3 &&
-      isWord(phrase[1], 'first', 'second', 'last', 'new') &&
-      next?.tag !== 'infinitive';
-    if (
-      !head ||
-      head.tag === 'proper' ||
-      isQualified ||
-      (phrase.length > 2 && !isOrdinal) ||
-      UNIQUE_NOUNS.has(head.lemma)
-    )
-      return false;
-    const isAbstract =
-      isOrdinal ||
-      VAGUE_NOUNS.has(head.lemma) ||
-      /^(process|idea|communication|group)$/.test(getSemanticClass(head.lemma) ?? '');
-    const isRepeated = tokens.slice(0, index).some(({ lemma }) => lemma === head.lemma);
-    return (
-      isAbstract &&
-      !isRepeated &&
-      (VAGUE_NOUNS.has(head.lemma) || !isTaughtTerm(phrase, clause, text, definedKeys))
-    );
-  });
 }
 
 /** Returns `clause` without a lead that only links it to the sentence before. */
@@ -146,11 +45,11 @@ function removeLinkingLead(clause: Clause): Clause {
       !lead.some(({ tag }) => tag === 'number') &&
       (lead.at(-1)?.tag === 'proper' || isWord(lead[0], 'according') || isWord(lead[1], 'legend')));
   const isBackground =
-    isPastTense(clause) && !isSetting && !isWord(lead[0], 'because', 'if', 'when');
+    isPastTense(clause) && !isSetting && !isWord(lead[0], 'because', 'if', 'when', 'to');
   return isAside || isShortLink || isBackground ? { ...clause, lead: [] } : clause;
 }
 
-/** Returns whether `clause` asserts something complete that needs no other sentence. */
+/** Returns whether `clause` asserts something complete. */
 function isAssertion(clause: Clause): boolean {
   const tokens = getClauseTokens(clause);
   const main = [...clause.subject, ...clause.verbGroup];
@@ -180,33 +79,38 @@ function isAssertion(clause: Clause): boolean {
     !/example|instance/.test(clause.connective) &&
     tokens.length <= MAX_CLAUSE_LENGTH &&
     isComplete(getPredicate(clause)) &&
-    isSelfContained(tokens) &&
     ![...clause.lead, ...main].some(({ lower, text }) => HEDGES.has(lower) && text !== 'May') &&
     !main.some(({ lower }) => RELATIVE_TIME.has(lower)) &&
     !tokens.some(({ text }) => /^["“”]$/.test(text))
   );
 }
 
-/** Returns the clauses that state a fact about something that the reader can identify. */
-export function findStatements(text: StudyText, definitions: readonly Definition[]): Statement[] {
-  const definedKeys = new Set(definitions.map(({ term }) => getTermKey(term)));
-  return text.clauses
-    .map(removeLinkingLead)
-    .map((clause) =>
-      isAssertion(clause) ? clause : { ...clause, complement: getFirstComplement(clause) },
-    )
-    .filter(
-      (clause) =>
-        isAssertion(clause) &&
-        isSubjectKnown(clause, text, definedKeys) &&
-        !hasVagueReference(clause, text, definedKeys),
-    )
-    .map((clause) => ({
+/** Returns `clause`, and shorter forms of it that may stand alone where the whole does not. */
+function listShorterForms(clause: Clause): Clause[] {
+  const complement = getFirstComplement(clause);
+  const canDropLead = isPastTense(clause) || !isWord(clause.lead[0], 'if', 'when', 'as', 'without');
+  return [clause, { ...clause, complement }, ...(canDropLead ? [{ ...clause, lead: [] }] : [])];
+}
+
+/** Returns the clauses that state a fact, once for each way to make it clear without the page. */
+export function findStatements(text: StudyText): Statement[] {
+  const findFramings = createFramingFinder(text);
+  const toStatements = (clause: Clause): Statement[] =>
+    findFramings(clause).map(({ setting, source }) => ({
       clause,
       passage: clause.sentence.passage,
-      source: clause.source,
+      source,
+      setting,
       statement: writeStatement(clause),
+      features: listStatementFeatures(clause, setting, text),
     }));
+  return text.clauses.flatMap(
+    (clause) =>
+      listShorterForms(removeLinkingLead(clause))
+        .filter(isAssertion)
+        .map(toStatements)
+        .find(({ length }) => length > 0) ?? [],
+  );
 }
 
 /**

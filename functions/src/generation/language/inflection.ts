@@ -114,6 +114,42 @@ export function toThirdPerson(lemma: string): string {
   return /([sxzo]|[cs]h)$/.test(lemma) ? `${lemma}es` : `${lemma}s`;
 }
 
+/** Returns `word` ready for a suffix that starts with a vowel: "stop" gives "stopp". */
+function toSuffixBase(word: string): string {
+  const doublesConsonant = /^(qu|[^aeiou])*[aeiou][^aeiouwxy]$|[^aeiou][eo]l$|(mit|fer|gin)$/;
+  const isUnstressed = /(limit|[fi]fer)$/.test(word);
+  return doublesConsonant.test(word) && !isUnstressed ? word + word.slice(-1) : word;
+}
+
+/** Adds "ed", "er" or "est" to `word`. */
+function addSuffix(word: string, suffix: string): string {
+  return (
+    toSuffixBase(word)
+      .replace(/e$/, '')
+      .replace(/(?<=[^aeiou])y$/, 'i') + suffix
+  );
+}
+
+/** Returns `form` of the verb `lemma`, which may have a particle: "give up" gives "gave up". */
+export function inflectVerb(lemma: string, form: VerbForm): string {
+  return lemma.replace(/^\S+/, (verb) => {
+    if (form === 'base') return verb;
+    if (form === 'third_person') return toThirdPerson(verb);
+    if (form === 'gerund')
+      return `${toSuffixBase(verb)
+        .replace(/ie$/, 'y')
+        .replace(/(?<!e)e$/, '')}ing`;
+    return IRREGULAR_VERBS.find(({ base }) => base === verb)?.[form] ?? addSuffix(verb, 'ed');
+  });
+}
+
+/** Returns the comparative ("er") or superlative ("est") of `adjective`. */
+export function gradeAdjective(adjective: string, suffix: 'er' | 'est'): string {
+  const isShort = /^[^aeiou]*[aeiou]+[^aeiou]*[ey]?$|^(narrow|shallow|quiet)$/.test(adjective);
+  if (isShort && !/...ed$/.test(adjective)) return addSuffix(adjective, suffix);
+  return `${suffix === 'er' ? 'more' : 'most'} ${adjective}`;
+}
+
 /** Returns the positive degree of a comparative or superlative, or null for another word. */
 export function findAdjectiveLemma(word: string): string | null {
   return findLemma(word, ADJECTIVE_RULES, 'adjective');
@@ -146,7 +182,7 @@ export function toPlural(phrase: string): string {
     const irregular = IRREGULAR_PLURALS.get(word);
     if (irregular) return irregular;
     if (/(lf|eaf|oaf|ife)$/.test(word)) return word.replace(/fe?$/, 'ves');
-    return word.endsWith('o') ? `${word}s` : toThirdPerson(word);
+    return /(o|stomach|monarch)$/.test(word) ? `${word}s` : toThirdPerson(word);
   });
 }
 

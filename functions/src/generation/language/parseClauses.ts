@@ -1,3 +1,4 @@
+import { findLeadEnd } from './leads';
 import { findMainVerbIndex, findNounPhraseEnd, isComplete, readList } from './phrases';
 import { createWordSet, findTokenIndex, isWord, type Token, trimPunctuation } from './tokens';
 
@@ -19,9 +20,9 @@ export interface ParsedClause {
 }
 
 const CONNECTIVE =
-  /^(however|therefore|thus|also|so|but|and|yet|then|next|finally|first(ly)?|second(ly)?|lastly|eventually|later|meanwhile|instead|rather|still|indeed|moreover|furthermore|additionally|similarly|likewise|consequently|interestingly|amazingly|unfortunately|fortunately|actually|basically|while|whereas|in (fact|addition|contrast|general|short|turn|other words)|for (example|instance)|as a result|on the other hand|of course|(remember|recall|note) that|did you know( that)?)(?: ,|(?= ))/;
+  /^(however|therefore|thus|also|so|but|and|yet|then|next|finally|first(ly)?|second(ly)?|lastly|eventually|later|meanwhile|instead|rather|still|indeed|moreover|furthermore|additionally|similarly|likewise|consequently|interestingly|amazingly|unfortunately|fortunately|actually|basically|while|whereas|in (fact|addition|contrast|general|short|turn|other words)|for (example|instance)|as a result|on the other hand|of course|(remember|recall|note|this means|that means|we (can )?say|we know) that|(this|that) is (why|because)|for this reason|because of this|did you know( that)?)(?: ,|(?= ))/;
 const LINKING_ADVERBS = createWordSet(
-  'also then actually therefore thus even finally eventually later lastly soon simply',
+  'also then actually therefore thus even finally eventually later lastly soon simply already',
 );
 const DASH = /^([–—-]|--)$/;
 const CLAUSE_JOINERS = createWordSet('and but so while whereas yet');
@@ -72,7 +73,7 @@ function splitIndependentClauses(tokens: readonly Token[]): Token[][] {
     const hasSubordinateClause = before.some(
       ({ tag }) => tag === 'relative' || tag === 'subordinator',
     );
-    const isSetOff = isWord(before.at(-1), ',') || (!hasSubordinateClause && token.lower !== 'so');
+    const isSetOff = isWord(before.at(-1), ',') || !hasSubordinateClause;
     return (
       isSetOff && findMainVerbIndex(before) < before.length && isComplete(trimPunctuation(before))
     );
@@ -82,52 +83,6 @@ function splitIndependentClauses(tokens: readonly Token[]): Token[][] {
   const rest = splitIndependentClauses(tokens.slice(index + 1));
   if (separator.tag !== 'punctuation') rest[0]?.unshift(separator);
   return [tokens.slice(0, index), ...rest];
-}
-
-function findLeadEnd(tokens: readonly Token[]): number {
-  const [first] = tokens;
-  const commaIndex = findTokenIndex(tokens, ({ text }) => text === ',');
-  const isFronted =
-    ['preposition', 'subordinator', 'infinitive'].includes(first?.tag ?? '') ||
-    (first?.tag === 'adverb' && commaIndex <= 3) ||
-    isWord(tokens[commaIndex - 1], 'ago', 'later', 'earlier') ||
-    isWord(first, 'according') ||
-    (first?.tag === 'verb' && !first.isFinite && commaIndex < findMainVerbIndex(tokens));
-  if (
-    !isFronted ||
-    (isWord(first, 'about', 'around', 'over') &&
-      /%|percent/.test(
-        tokens
-          .slice(1, 3)
-          .map(({ lower }) => lower)
-          .join(),
-      ))
-  )
-    return 0;
-  const leadEnd = findTokenIndex(tokens, ({ text }, index) => {
-    const before = tokens.slice(0, index);
-    const rest = tokens.slice(index + 1);
-    const restVerbIndex = findMainVerbIndex(rest);
-    const isPlaceOrYear =
-      rest[0]?.tag !== 'determiner' &&
-      isWord(rest[findNounPhraseEnd(rest, 0)], ',') &&
-      rest.slice(0, restVerbIndex).filter((token) => isWord(token, ',')).length === 1 &&
-      ['proper', 'number'].includes(rest[0]?.tag ?? '');
-    return (
-      text === ',' &&
-      findMainVerbIndex(before) === index &&
-      findNounPhraseEnd(rest, 0) > 0 &&
-      !isPlaceOrYear
-    );
-  });
-  if (leadEnd < tokens.length) return leadEnd;
-  if (first?.tag !== 'preposition' || isWord(tokens[2], 'time')) return 0;
-  const dateEnd = findTokenIndex(
-    tokens,
-    ({ tag, text }) => tag !== 'number' && !/^(BCE?|AD|CE)$/.test(text),
-    1,
-  );
-  return dateEnd > 1 ? dateEnd : findNounPhraseEnd(tokens, 1);
 }
 
 function findVerbGroupEnd(tokens: readonly Token[], start: number): number {
@@ -208,10 +163,9 @@ function parseClause(segment: readonly Token[]): ParsedClause | null {
   if (finiteIndex === body.length || !subjectParts || !isComplete(subjectParts.subject))
     return null;
   const { subject } = subjectParts;
-  if (
-    findNounPhraseEnd(subject, subject[1]?.tag === 'number' ? 1 : 0) === 0 &&
-    subject[0]?.verbForm !== 'gerund'
-  )
+  const isQualified =
+    subject[1]?.tag === 'number' || isWord(subject[0], 'almost', 'nearly', 'only');
+  if (findNounPhraseEnd(subject, Number(isQualified)) === 0 && subject[0]?.verbForm !== 'gerund')
     return null;
   return {
     lead: tokens.slice(0, leadEnd),

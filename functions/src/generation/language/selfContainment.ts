@@ -57,7 +57,9 @@ function pointsOutside(token: Token, index: number, tokens: readonly Token[]): b
   if (isWord(token, 'described', 'mentioned', 'discussed', 'listed'))
     return !isWord(next, 'as', 'by', 'using');
   if (AMBIGUOUS_PAGE_WORDS.has(token.lemma))
-    return isWord(previous, 'the', 'next', 'in', 'see') && !isWord(next, 'of');
+    return (
+      (isWord(previous, 'the', 'next', 'in', 'see') && !isWord(next, 'of')) || isWord(next, 'shows')
+    );
   if (
     isWord(token, 'first', 'second', 'third', 'next', 'last') &&
     isWord(next, 'sentence', 'paragraph', 'example', 'column')

@@ -49,7 +49,7 @@ export function splitTokens(text: string): TextRange[] {
 }
 
 /** Returns `tokens` as text with standard spacing around punctuation. */
-export function joinTokens(tokens: readonly Token[]): string {
+export function joinTokens(tokens: readonly Pick<Token, 'text'>[]): string {
   return tokens
     .map((token) => token.text)
     .join(' ')

@@ -51,6 +51,5 @@ export function writeAbbreviationDrafts(abbreviations: readonly Abbreviation[]):
       memoryAid: `Each letter starts one word: ${abbreviation.words.map((word) => `${word.charAt(0).toUpperCase()} for ${word}`).join(', ')}.`,
       factKey: `abbreviation:${abbreviation.letters}`,
       form: 'abbreviation',
-      confidence: 0.76,
     }));
 }

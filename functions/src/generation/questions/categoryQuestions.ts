@@ -1,4 +1,4 @@
-import { findTermOptions } from '../distractors/termDistractors';
+import { findTermOptions, listOptionSourceFeatures } from '../distractors/termDistractors';
 import { type Knowledge } from '../terms/keyTerms';
 import { type Category, joinList } from '../facts/categories';
 import type { Sequence } from '../facts/sequences';
@@ -33,7 +33,7 @@ export function writeCategoryDrafts(
       distractors,
       factKey: `examples:${getTermKey(name)}`,
       form: 'category',
-      confidence: options.match ? 0.82 : 0.64,
+      features: listOptionSourceFeatures(options),
       set: options.match?.set,
     };
   });
@@ -54,7 +54,6 @@ export function writeSequenceDrafts(sequences: readonly Sequence[]): Draft[] {
       memoryAid: `So “${steps[answerIndex]}” is step ${answerIndex + 1} of ${steps.length}.`,
       factKey: `sequence:${name}:${answerIndex}`,
       form: 'sequence',
-      confidence: 0.8,
     });
     const next = createDraft(
       `In ${name}, what comes straight after “${steps[givenIndex]}”?`,

@@ -85,7 +85,6 @@ export function writeClassificationDrafts(
       distractors,
       factKey: getFactKey(statement),
       form: 'classification',
-      confidence: distractors.length > 1 ? 0.76 : 0.8,
       set: match.set,
     };
   });

@@ -3,7 +3,7 @@ import { isPlural } from '../language/inflection';
 import { getLexiconEntries } from '../terms/lexiconMatches';
 import { isSubjectPlural } from '../analysis/pronouns';
 import type { Comparison } from '../facts/comparisons';
-import { getMainVerb, isCopular } from '../language/parseClauses';
+import { getMainVerb, isPastTense } from '../language/parseClauses';
 import { findExtendedPhraseEnd } from '../language/phrases';
 import { isWord, joinTokens } from '../language/tokens';
 import { type Draft, getFactKey } from './draft';
@@ -40,30 +40,23 @@ function writeContrast({ clause, wordIndex, opposite }: Comparison): Wording | n
           tag === 'pronoun' || lower === 'other' || lower === 'ones' || lower === 'any',
       );
   const other = joinTokens(complement.slice(thanIndex + 1));
-  const degree = complement.slice(wordIndex, thanIndex);
+  const degree = complement.slice(0, thanIndex);
   const isAboutPeople = subject.every(
     ({ tag, lower }) => tag === 'proper' && getLexiconEntries(lower).length === 0,
   );
-  if (
-    isPlain &&
-    !isAboutPeople &&
-    !clause.lead.some(({ tag }) => tag === 'number') &&
-    isCopular(clause) &&
-    wordIndex <= 1 &&
-    degree.length <= 2 &&
-    !degree.some(({ tag }) => tag === 'noun')
-  ) {
-    return {
-      stem: writeQuestion(
-        clause,
-        `which is ${joinTokens(degree)}: ${[subject, complement.slice(thanIndex + 1)].map(joinTokens).sort().join(' or ')}`,
-      ),
-      answer: joinTokens(subject),
-      memoryAid: `Put the other way round, ${other} ${isPlural(other) ? 'are' : 'is'} ${replaceWord(degree, 0, opposite)}.`,
-      distractors: [{ text: other }, { text: 'They are the same' }],
-    };
-  }
-  return null;
+  if (!isPlain || (isAboutPeople && !isPastTense(clause))) return null;
+  const verb = joinTokens(clause.verbGroup);
+  const choices = [joinTokens(subject), other].sort().join(' or ');
+  const reversed = replaceWord(degree, wordIndex, opposite);
+  return {
+    stem: writeQuestion(clause, `which ${verb} ${joinTokens(degree)}: ${choices}`),
+    answer: joinTokens(subject),
+    memoryAid:
+      isPlural(other) === isSubjectPlural(clause)
+        ? `Put the other way round, ${other} ${verb} ${reversed}.`
+        : undefined,
+    distractors: [{ text: other }, { text: 'There is no difference' }],
+  };
 }
 
 /** Returns questions that ask which of two things is greater, or which way an amount changes. */
@@ -78,7 +71,6 @@ export function writeComparisonDrafts(comparisons: readonly Comparison[]): Draft
             fact: comparison,
             factKey: getFactKey(comparison),
             form: 'comparison',
-            confidence: 0.78,
           },
         ]
       : [];

@@ -7,8 +7,8 @@ import type { DatedEvent, HistoricalDate } from '../facts/dates';
 import { isNegated } from '../facts/statements';
 import { getContentStems } from '../language/contentWords';
 import { isComplete } from '../language/phrases';
-import { getSeededFraction } from '../language/seededRandom';
 import { isWord, joinTokens } from '../language/tokens';
+import { flag } from '../ranking/features';
 import type { Draft } from './draft';
 import { writeInvertedQuestion } from './wording';
 
@@ -108,7 +108,6 @@ export function writeDateDrafts(events: readonly DatedEvent[]): Draft[] {
     };
     const stem = writeDateStem(event);
     const eventDraft = writeEventDraft(event, events);
-    const prefersEvent = !event.clause || getSeededFraction(event.statement) < 0.4;
     const drafts: Draft[] = [];
     if (stem)
       drafts.push({
@@ -118,14 +117,13 @@ export function writeDateDrafts(events: readonly DatedEvent[]): Draft[] {
         distractors: findDateDistractors(event, events),
         form: 'date',
         memoryAid: writeCenturyAid(date),
-        confidence: 0.84,
+        features: [`date:${date.precision}`, ...flag('timeline', event.entry !== null)],
       });
     if (eventDraft)
       drafts.push({
         ...shared,
         ...eventDraft,
         form: 'event',
-        confidence: prefersEvent ? 0.87 : 0.8,
       });
     return drafts;
   });

@@ -5,13 +5,18 @@ import {
   isName,
   MAX_MEANING_LENGTH,
 } from '../distractors/meaningDistractors';
-import { findTermOptions, type TermOptions } from '../distractors/termDistractors';
+import {
+  findTermOptions,
+  listOptionSourceFeatures,
+  type TermOptions,
+} from '../distractors/termDistractors';
 import { getGenus, hasSuperlative } from '../facts/meanings';
 import type { Definition } from '../facts/types';
 import { getContentStems, getTermKey } from '../language/contentWords';
 import { capitalize, getBeForm, isPlural } from '../language/inflection';
 import { getSeededFraction } from '../language/seededRandom';
 import { isWord, joinTokens } from '../language/tokens';
+import { bucket, flag } from '../ranking/features';
 import type { Knowledge } from '../terms/keyTerms';
 import { isTechnicalTerm } from '../terms/lexiconMatches';
 import type { Draft } from './draft';
@@ -22,8 +27,6 @@ const INCIDENTAL_MEANING =
   /^the (second|third|fourth|fifth|next|other) (part|type|kind|group|sort) of (the )?\S+$|^where the (term|name|word) /i;
 const LAST_PRIMARY_YEAR = 6;
 const MAX_ENTRY_REMAINDER_LENGTH = 80;
-const MEANING_QUESTION_SHARE = 0.3;
-const CONFIDENCES = { naming: 0.92, description: 0.8, outline: 0.78 } as const;
 
 function getBeVerb(definition: Definition): string {
   const { term, isPast, meaning } = definition;
@@ -118,6 +121,21 @@ function isUnanchored(
   );
 }
 
+function listDefinitionFeatures(definition: Definition, { text }: Knowledge): string[] {
+  const { term, meaning, evidence, form, wordClass, passage } = definition;
+  const dictionaryCount = countDictionaryOverlap(term, joinTokens(meaning));
+  return [
+    `definition:${evidence}:${passage.role}`,
+    `meaning:${form}`,
+    `defined:${wordClass}`,
+    bucket('dictionary_overlap', dictionaryCount ?? -1, [0, 1, 2]),
+    bucket('meaning_words', getContentStems(joinTokens(meaning)).size, [2, 3, 5, 8]),
+    bucket('term_words', term.split(' ').length, [2, 3]),
+    ...flag('bold_term', text.boldKeys.has(getTermKey(term))),
+    ...flag('past_definition', definition.isPast),
+  ];
+}
+
 /** Returns, for each definition, a question that asks for the term and one that asks for the meaning. */
 export function writeDefinitionDrafts(knowledge: Knowledge): Draft[] {
   return knowledge.definitions.flatMap((definition) => {
@@ -133,15 +151,15 @@ export function writeDefinitionDrafts(knowledge: Knowledge): Draft[] {
       factKey: `definition:${getTermKey(term)}`,
       set: options?.match?.set,
     };
-    const confidence = CONFIDENCES[evidence];
+    const features = listDefinitionFeatures(definition, knowledge);
     const drafts: Draft[] = [];
-    if (options && evidence !== 'outline' && !(options.isLoose && passage.role === 'exposition')) {
+    if (options && evidence !== 'outline') {
       drafts.push({
         ...shared,
         ...options,
         stem: writeTermStem(definition, options, knowledge.text.schoolYear),
         form: isName(definition) ? 'name_from_identity' : 'term_from_meaning',
-        confidence: confidence - (options.isLoose ? 0.15 : 0),
+        features: [...features, ...listOptionSourceFeatures(options)],
       });
     }
     const otherMeanings = findMeaningDistractors(definition, options, knowledge);
@@ -156,14 +174,13 @@ export function writeDefinitionDrafts(knowledge: Knowledge): Draft[] {
       meaning.length <= MAX_MEANING_LENGTH &&
       otherMeanings.length >= 2
     ) {
-      const isPreferred = getSeededFraction(`direction:${term}`) < MEANING_QUESTION_SHARE;
       drafts.push({
         ...shared,
         stem: writeMeaningStem(definition, options),
         answer: meaning,
         distractors: otherMeanings,
         form: isName(definition) ? 'identity_from_name' : 'meaning_from_term',
-        confidence: confidence + (isPreferred && evidence === 'naming' ? 0.01 : -0.08),
+        features: [...features, ...flag('meanings_of_set', options?.match !== undefined)],
       });
     }
     return drafts;

@@ -11,7 +11,8 @@ export interface Draft {
   distractors: Distractor[];
   factKey: string;
   form: string;
-  confidence: number;
+  /** What the approval model may weigh about the question's form and options. */
+  features?: string[];
   /** A sentence that helps to remember the answer, for when nothing else adds to the fact. */
   memoryAid?: string;
   /** True when the stem offers the options itself, so that repeating the answer reveals nothing. */

@@ -69,29 +69,44 @@ function findSubjectGloss(fact: Fact | Statement, text: StudyText): string | und
   return match && writeGlossSentence(match, getSpelling(match.member, text));
 }
 
+/** An explanation, and what it adds to the fact. */
+export interface Explanation {
+  text: string;
+  addition: 'contrast' | 'context' | 'gloss' | 'none';
+}
+
 /**
  * Returns the fact followed by what the likeliest mistake really is. Where no distractor has a
- * meaning of its own, the material's context, a memory aid or a gloss follows instead. Returns null
- * when nothing can be added, as a bare repetition of the answer helps no child.
+ * meaning of its own, the material's context, a memory aid or a gloss follows instead.
  */
 export function writeExplanation(
   { fact, answer, memoryAid }: Draft,
   distractors: readonly Distractor[],
   text: StudyText,
-): string | null {
-  const contrasts = distractors
-    .flatMap(({ contrast }) => contrast ?? [])
-    .filter((contrast) => isSuitable(contrast) && contrast !== fact.statement);
-  const additions = [
-    memoryAid,
-    findSubjectGloss(fact, text),
-    findAnswerGloss(answer, text),
-  ].flatMap((addition) => addition ?? []);
-  const follow = (sentence: string): string => `${fact.statement} ${sentence}`;
+): Explanation {
+  const opening =
+    fact.setting?.kind === 'sentence' ? `${fact.setting.text} ${fact.statement}` : fact.statement;
+  const follow = (sentences: (string | undefined)[]): string[] =>
+    sentences.flatMap((sentence) =>
+      sentence && isSuitable(sentence) && sentence !== fact.statement
+        ? `${opening} ${sentence}`
+        : [],
+    );
   const minStemCount = getContentStems(fact.statement).size + MIN_ADDED_STEM_COUNT;
-  const contexts = findContexts(fact, text).filter(
-    (context) => getContentStems(context).size >= minStemCount,
-  );
-  const explanations = [...contrasts.map(follow), ...contexts, ...additions.map(follow)];
-  return explanations.find(({ length }) => length <= QUESTION_LIMITS.maxExplanationLength) ?? null;
+  const writers: [Explanation['addition'], () => string[]][] = [
+    ['contrast', () => follow(distractors.map(({ contrast }) => contrast))],
+    [
+      'context',
+      () => findContexts(fact, text).filter((other) => getContentStems(other).size >= minStemCount),
+    ],
+    [
+      'gloss',
+      () => follow([memoryAid, findSubjectGloss(fact, text), findAnswerGloss(answer, text)]),
+    ],
+  ];
+  for (const [addition, write] of writers) {
+    const fitting = write().find(({ length }) => length <= QUESTION_LIMITS.maxExplanationLength);
+    if (fitting) return { text: fitting, addition };
+  }
+  return { text: opening, addition: 'none' };
 }

@@ -4,10 +4,10 @@ import { countMentions } from '../analysis/mentions';
 import type { StudyText } from '../analysis/studyText';
 import { writeExplanation } from './explanations';
 import type { Distractor } from '../distractors/types';
-import { countShared, getContentStems, getTermKey } from '../language/contentWords';
+import { containsKey, countShared, getContentStems, getTermKey } from '../language/contentWords';
 import { capitalize } from '../language/inflection';
 import { isSuitable } from '../selection/suitability';
-import type { Candidate } from '../types';
+import type { UnratedCandidate } from '../types';
 import type { Draft } from './draft';
 
 const DISTRACTOR_COUNT = QUESTION_LIMITS.maxOptionCount - 1;
@@ -18,7 +18,6 @@ const MAX_LENGTH_RATIO = 1.3;
 const MIN_LENGTH_RATIO = 0.25;
 const LENGTH_TOLERANCE = 12;
 const MIN_DISTRACTOR_COUNT = 2;
-const TWO_OPTION_PENALTY = 0.3;
 
 /** Returns the best distractors, with a longer one swapped in if the answer would be the longest. */
 function chooseDistractors({ answer, distractors }: Draft): Distractor[] {
@@ -59,35 +58,39 @@ export function finishDraft(
   draft: Draft,
   concepts: readonly string[],
   text: StudyText,
-): Candidate | null {
+): UnratedCandidate | null {
   const distractors = chooseDistractors(draft);
+  const { setting } = draft.fact;
+  const stem = [setting?.text, capitalize(draft.stem)].filter(Boolean).join(' ');
   const maxStemLength =
     (text.schoolYear ?? Infinity) <= LAST_LOWER_PRIMARY_YEAR
       ? MAX_PRIMARY_STEM_LENGTH
       : MAX_STEM_LENGTH;
   const [concept, ...broaderConcepts] = concepts;
-  const explanation = writeExplanation(draft, distractors, text);
   // Two options are enough only for the definition of a term that has just one opposite.
   const isPair = draft.set?.terms.length === 2 && draft.factKey.startsWith('definition:');
   const isAnswerTheTopic =
     /^(the )?\p{Lu}\p{Ll}/u.test(draft.answer) &&
-    getTermKey(draft.answer) === getTermKey(concepts.at(-1) ?? '') &&
+    containsKey(getTermKey(concepts.at(-1) ?? ''), getTermKey(draft.answer)) &&
     countMentions(draft.answer, text) > 2;
-  if (!explanation || isAnswerTheTopic || distractors.length < (isPair ? 1 : MIN_DISTRACTOR_COUNT))
+  if (isAnswerTheTopic || distractors.length < (isPair ? 1 : MIN_DISTRACTOR_COUNT)) return null;
+  if (!concept || stem.length > maxStemLength || givesAnswerAway({ ...draft, stem }, distractors))
     return null;
-  if (!concept || draft.stem.length > maxStemLength || givesAnswerAway(draft, distractors))
-    return null;
+  const explanation = writeExplanation(draft, distractors, text);
   return {
-    stem: capitalize(draft.stem),
+    stem,
     answer: capitalize(draft.answer),
     distractors: distractors.map((distractor) => capitalize(distractor.text)),
-    explanation,
+    explanation: explanation.text,
     concept,
     broaderConcepts,
     source: draft.fact.source,
     factKey: draft.factKey,
     form: draft.form,
-    confidence:
-      draft.confidence - (distractors.length < MIN_DISTRACTOR_COUNT ? TWO_OPTION_PENALTY : 0),
+    features: [
+      `explanation:${explanation.addition}`,
+      ...(draft.features ?? []),
+      ...(draft.fact.features ?? []),
+    ],
   };
 }

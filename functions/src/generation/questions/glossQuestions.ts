@@ -31,7 +31,7 @@ export function writeGlossDrafts(
       ),
       factKey: `definition:${getTermKey(mention.term)}`,
       form: 'term_from_meaning',
-      confidence: 0.79,
+      features: ['lexicon_wording'],
       set: match.set,
     };
   });

@@ -1,4 +1,4 @@
-import { findTermOptions } from '../distractors/termDistractors';
+import { findTermOptions, listOptionSourceFeatures } from '../distractors/termDistractors';
 import { type Knowledge } from '../terms/keyTerms';
 import type { Naming } from '../facts/types';
 import { getTermKey } from '../language/contentWords';
@@ -12,14 +12,14 @@ export function writeNamingDrafts(namings: readonly Naming[], knowledge: Knowled
       { term, claim: description, passage, isDefinition: true },
       knowledge,
     );
-    if (!options || options.isLoose) return [];
+    if (!options) return [];
     return {
       ...options,
       fact: naming,
       stem: `${description} ${request}`,
       factKey: `definition:${getTermKey(term)}`,
       form: 'name_from_description',
-      confidence: 0.85,
+      features: listOptionSourceFeatures(options),
       set: options.match?.set,
     };
   });

@@ -8,10 +8,12 @@ import {
 } from '../distractors/numberDistractors';
 import type { Quantity } from '../facts/quantities';
 import { isNegated } from '../facts/statements';
-import { getMainVerb, getPredicate, isCopular, isPastTense } from '../language/parseClauses';
+import { getMainVerb, getPredicate, isCopular } from '../language/parseClauses';
 import { findExtendedPhraseEnd, findNounPhraseEnd, getHead } from '../language/phrases';
 import { createWordSet, isWord, joinTokens } from '../language/tokens';
+import { bucket, flag } from '../ranking/features';
 import { type Draft, getFactKey } from './draft';
+import { findCompletionGap } from './gaps/completionGaps';
 import { writeInvertedQuestion, writeQuestion } from './wording';
 
 const DIMENSIONS = createWordSet('long high tall wide deep thick old');
@@ -19,7 +21,6 @@ const STRUCTURE_VERBS = createWordSet('have contain consist divide make compose 
 const ORGANIZING_NOUNS = createWordSet(
   'factor function component area group way class reason thing category name point kind type',
 );
-const MAX_LEAD_LENGTH = 4;
 /** A number with more significant digits is a detail that nobody is expected to learn. */
 const MAX_DIGIT_COUNT = 4;
 const DIMENSIONS_BY_NOUN = new Map([
@@ -111,27 +112,27 @@ function isDefiningCount({ clause, part, end }: Quantity): boolean {
 /** Returns questions that ask how many, how much or how long. */
 export function writeQuantityDrafts(quantities: readonly Quantity[]): Draft[] {
   return quantities.flatMap((quantity) => {
-    const { clause, part, end, value, unit, isApproximate } = quantity;
+    const { clause, part, words, value, unit, isApproximate } = quantity;
     if (isNegated(getPredicate(clause))) return [];
-    if (!unit && value <= MAX_SMALL_COUNT && !isDefiningCount(quantity)) return [];
     const about = isApproximate ? 'about ' : '';
     const question =
       part === 'subject' ? writeSubjectStem(quantity, about) : writeComplementStem(quantity, about);
-    const isDetail = clause.lead.length > MAX_LEAD_LENGTH || getDigitCount(value) > MAX_DIGIT_COUNT;
-    const isUnplaced =
-      isWord(clause.subject[0], 'there') &&
-      (isPastTense(clause) ||
-        !clause.complement.slice(end).some(({ tag }) => tag === 'preposition'));
-    if (!question || isDetail || isUnplaced) return [];
+    const stem = question ?? findCompletionGap(clause, words)?.stem;
+    if (!stem || getDigitCount(value) > MAX_DIGIT_COUNT) return [];
+    const isSmallCount = !unit && value <= MAX_SMALL_COUNT;
     return {
       fact: quantity,
-      stem: question,
+      stem,
       answer: writeQuantity(value, unit),
       distractors: findQuantityDistractors(quantity),
       factKey: getFactKey(quantity),
-      form: 'quantity',
+      form: question ? 'quantity' : 'quantity_completion',
       memoryAid: writeConversion(value, unit),
-      confidence: 0.77,
+      features: [
+        `unit:${unit ? (TIME_UNIT.test(unit) ? 'time' : 'measure') : 'count'}`,
+        bucket('digits', getDigitCount(value), [2, 3]),
+        ...flag(isDefiningCount(quantity) ? 'defining_count' : 'small_count', isSmallCount),
+      ],
     };
   });
 }

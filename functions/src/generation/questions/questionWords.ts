@@ -5,6 +5,7 @@ import type { LexiconMatch } from '../terms/lexiconMatches';
 import { isKindOf } from '../terms/semanticClass';
 
 const PARTITIVE = /^(type|kind|part|layer|stage|chamber|form|group|class|branch|source) of /;
+const PERSONAL_CATEGORY = /^(person|group|ruler|leader|explorer|scientist|writer|artist|thinker)$/;
 const MAX_CATEGORY_WORD_COUNT = 5;
 
 export function isPersonal({ name, match }: Pick<TermOptions, 'name' | 'match'>): boolean {
@@ -26,23 +27,33 @@ function isTrueCategory({ set, member }: LexiconMatch): boolean {
   );
 }
 
-/** Returns "who", "which river" or "which of these" for an answer from `options`. */
-export function getQuestionWords(options: TermOptions, isPlural: boolean, claim: string): string {
-  const { name, match, distractors } = options;
-  if (isPersonal(options)) return 'who';
-  if (name?.kind === 'people' || match?.set.category === 'people') return 'which people';
+/** Returns the singular noun that covers the answer and its distractors, or "person". */
+export function getQuestionCategory(options: TermOptions): string | undefined {
+  const { name, match, distractors, answer } = options;
+  if (isPersonal(options)) return 'person';
+  if (name?.kind === 'people' || match?.set.category === 'people') return 'people';
   const isOneSet = distractors
     .slice(0, 3)
     .every(({ set }) => set?.category === match?.set.category);
-  const nameKind = name?.kind === 'mountain' && isPlural ? undefined : name?.kind;
-  const category =
-    match && !match.suffix && isOneSet && isTrueCategory(match) ? match.set.category : nameKind;
+  if (match && !match.suffix && isOneSet && isTrueCategory(match)) return match.set.category;
+  return name?.kind === 'mountain' && answer.endsWith('s') ? undefined : name?.kind;
+}
 
-  if (
-    !category ||
-    countShared(getContentStems(category), getContentStems(claim)) ===
-      getContentStems(category).size
-  )
-    return 'which of these';
+/** Returns "who" or "which rivers" for `category`, or null if it is absent or `claim` repeats it. */
+export function writeCategoryWords(
+  category: string | undefined,
+  isPlural: boolean,
+  claim: string,
+): string | null {
+  if (!category) return null;
+  if (PERSONAL_CATEGORY.test(category)) return 'who';
+  if (category === 'people') return 'which people';
+  const stems = getContentStems(category);
+  if (countShared(stems, getContentStems(claim)) === stems.size) return null;
   return `which ${isPlural ? toPlural(category) : category}`;
+}
+
+/** Returns "who", "which river" or "which of these" for an answer from `options`. */
+export function getQuestionWords(options: TermOptions, isPlural: boolean, claim: string): string {
+  return writeCategoryWords(getQuestionCategory(options), isPlural, claim) ?? 'which of these';
 }

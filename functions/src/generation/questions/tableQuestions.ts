@@ -113,7 +113,7 @@ function toDraft(cell: Cell, cells: readonly Cell[], text: StudyText): Draft[] {
         ? `definition:${getTermKey(cell.entity)}`
         : `cell:${cell.entity}:${cell.attribute}`,
       form: 'table_cell',
-      confidence: isList ? 0.74 : 0.8,
+      features: [isList ? 'table:list' : 'table:value'],
     },
   ];
 }

@@ -4,29 +4,13 @@ import type { Name } from '../terms/names';
 import { memoize } from '../language/memoize';
 import { findMostFrequent } from '../language/mostFrequent';
 import type { ContrastSet } from '../lexicon/types';
-import { countMentions } from '../analysis/mentions';
+import { findTitle, STRUCTURE_WORDS, toTopic } from '../analysis/headings';
 import type { StudyText } from '../analysis/studyText';
-import { isAdministrationHeading, isExerciseHeading, isTask } from '../blocks/blockCues';
-import { countShared, getContentStems, getTermKey, splitWords } from '../language/contentWords';
+import { countShared, getContentStems, getTermKey } from '../language/contentWords';
 import { capitalize } from '../language/inflection';
-import { tagWords } from '../language/tagWords';
-import { createWordSet, isNoun, type Token } from '../language/tokens';
-import { restoreCase } from '../terms/casing';
+import { isNoun, type Token } from '../language/tokens';
 import type { Draft } from './draft';
 
-/** Words of headings that organise a page and name no topic. */
-const STRUCTURE_WORDS = createWordSet(`introduction introducing summary overview review vocabulary
-  glossary key word term fact idea point knowledge organiser organizer chapter lesson unit section
-  module part big question background conclusion analysis abstraction presentation new discussion
-  note reading read learn learning more about important definition timeline date event people main
-  example information sheet file recap starter plenary objective essential sticky takeaway grade year
-  topic realm concept basic author what is it the and of to i we you need know a in did science history
-  geography biology chemistry physics computing computer english gcse autumn spring summer`);
-const FRAMING = [
-  /\b(chapter|lesson|unit|section|module|part|topic|year|grade|ks) ?(\d+\w?|[IVXL]+)\b\.?|^[\d.]+ /gi,
-  /(\b(history|science|geography|computing) )?\b(knowledge organi[sz]er|fact ?(sheet|file)|glossary|(key )?vocabulary|revision notes|chapter)\b/gi,
-  /\(.*?\)|^\W*((an )?(introduction to|overview of)|introducing|(more|all) about|what (is|are|was|were)( an?)?) /gi,
-];
 /** Divides a topic with many questions by what they ask for. */
 const FACETS: Record<string, string> = {
   term_from_meaning: 'key words',
@@ -35,50 +19,7 @@ const FACETS: Record<string, string> = {
   date: 'key dates',
   event: 'key dates',
 };
-const MAX_HEADING_WORD_COUNT = 10;
 const UNTITLED_TOPIC = 'Key facts';
-const TITLE_HEADING_COUNT = 4;
-const MIN_GLOSSARY_SHARE = 0.4;
-
-function removeFraming(heading: string): string {
-  return FRAMING.reduce((rest, pattern) => rest.replace(pattern, ''), heading);
-}
-
-/** A glossary lists the terms of its topic and seldom repeats the topic's name. */
-function isGlossary({ passages }: StudyText): boolean {
-  return (
-    passages.filter(({ role }) => role === 'glossary').length >=
-    passages.length * MIN_GLOSSARY_SHARE
-  );
-}
-
-function isTopicPhrase(phrase: string, text: StudyText): boolean {
-  const words = splitWords(getTermKey(phrase));
-  const topicWords = words.filter((word) => !STRUCTURE_WORDS.has(word) && !/^\d+$/.test(word));
-  const isShort =
-    words.length <= MAX_HEADING_WORD_COUNT && phrase.length <= QUESTION_LIMITS.maxConceptLength;
-  const isFurniture =
-    isTask(phrase) || isExerciseHeading(phrase) || isAdministrationHeading(phrase);
-  if (topicWords.length === 0 || !isShort || isFurniture || /[^\p{L}\d ,'’&-]/u.test(phrase))
-    return false;
-  const tokens = tagWords(phrase, { ...text, isFragment: true });
-  const isClause = tokens.some(
-    ({ isFinite, tag }) => isFinite || ['pronoun', 'relative', 'subordinator'].includes(tag),
-  );
-  const isDiscussed =
-    isGlossary(text) ||
-    topicWords.filter((word) => countMentions(word, text) > 1).length * 2 >= topicWords.length;
-  return tokens.some(isNoun) && !isClause && tokens[0]?.tag !== 'preposition' && isDiscussed;
-}
-
-/** Returns the topic that `heading` names, or null if it is a sentence, a joke or page furniture. */
-function toTopic(heading: string, text: StudyText): string | null {
-  const topic = removeFraming(heading)
-    .split(/:|\s[–—|-]\s/)
-    .map((part) => restoreCase(part.replace(/^\W+|[.?!\s–—-]+$/g, ''), text))
-    .find((part) => isTopicPhrase(part, text));
-  return topic ? capitalize(topic) : null;
-}
 
 function findMainNoun(text: StudyText): string | undefined {
   const isTopicWord = ({ text: word, lemma }: Token): boolean =>
@@ -100,17 +41,6 @@ function findMainNoun(text: StudyText): string | undefined {
       ? name.text
       : (forms.find(({ isPlural }) => isPlural) ?? forms[0])?.text;
   return form && capitalize(form);
-}
-
-function findTitle(text: StudyText): string | undefined {
-  const headings = text.passages.filter(({ role }) => role === 'heading').map(({ block }) => block);
-  const topLevel = Math.min(...headings.map(({ headingLevel = 1 }) => headingLevel));
-  const [title] = headings
-    .slice(0, TITLE_HEADING_COUNT)
-    .filter(
-      (block) => (block.headingLevel ?? 1) === topLevel && removeFraming(block.text).trim() !== '',
-    );
-  return (title && toTopic(title.text, text)) ?? undefined;
 }
 
 /** Returns the curriculum topic that many drafts share, or else the material's main noun. */

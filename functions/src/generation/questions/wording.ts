@@ -1,10 +1,8 @@
-import { writeStatement } from '../analysis/clauses';
 import { findSecondPredicateIndex } from '../analysis/derivedClauses';
 import { capitalize } from '../language/inflection';
 import { getFiniteVerb, type ParsedClause } from '../language/parseClauses';
 import { createWordSet, isWord, joinTokens, type Token } from '../language/tokens';
 
-const BLANK = '____';
 const QUALIFYING_ADVERBS = createWordSet(
   'only mainly mostly sometime around about just primarily largely',
 );
@@ -56,23 +54,6 @@ export function writeInvertedQuestion(
     clause,
     joinWords([questionWords, inverted, joinTokens(removeFinalAdverbs(complement))]),
   );
-}
-
-/** Returns the clause as a sentence to complete, with a blank for `tokens` from `start` to `end`. */
-export function writeCompletion(
-  clause: ParsedClause,
-  part: 'subject' | 'complement',
-  start: number,
-  end: number,
-): string {
-  const gapped = clause[part].flatMap((token, index) => {
-    if (index === start - 1 && isWord(token, 'a', 'an')) return { ...token, text: 'a(n)' };
-    if (index === start) return { ...token, text: BLANK };
-    return index > start && index < end ? [] : token;
-  });
-  const parts =
-    part === 'subject' ? { ...clause, subject: gapped } : { ...clause, complement: gapped };
-  return `Complete the sentence: ${writeStatement(parts)}`;
 }
 
 /** Returns `tokens` without the adverbs that end them, which qualified a phrase now removed. */

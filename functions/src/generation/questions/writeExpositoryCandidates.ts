@@ -3,7 +3,6 @@ import { writeAbbreviationDrafts } from './abbreviationQuestions';
 import { findGlossedMentions } from '../facts/glossedMentions';
 import { writeGlossDrafts } from './glossQuestions';
 import { writeClassificationDrafts } from './classificationQuestions';
-import { writeCompletionDrafts } from './completionQuestions';
 import type { StudyText } from '../analysis/studyText';
 import { collectKnowledge } from '../terms/keyTerms';
 import { findAppositionDefinitions } from '../facts/appositions';
@@ -18,18 +17,17 @@ import { findQuantities } from '../facts/quantities';
 import { findSequences } from '../facts/sequences';
 import { findStatements, removeReasonLead } from '../facts/statements';
 import { findTables } from '../facts/tables';
-import type { Candidate } from '../types';
+import type { UnratedCandidate } from '../types';
 import { writeCategoryDrafts, writeSequenceDrafts } from './categoryQuestions';
-import { writeCauseDrafts } from './causeQuestions';
+import { writeCauseDrafts, writeOutcomeDrafts } from './causeQuestions';
 import { writeComparisonDrafts } from './comparisonQuestions';
 import { writeDateDrafts } from './dateQuestions';
 import { writeDefinitionDrafts } from './definitionQuestions';
 import type { Draft } from './draft';
 import { finishDraft } from './finishDraft';
 import { writeNamingDrafts } from './namingQuestions';
-import { writeObjectDrafts } from './objectQuestions';
 import { writeQuantityDrafts } from './quantityQuestions';
-import { writeSubjectDrafts } from './subjectQuestions';
+import { writeStatementDrafts } from './statementQuestions';
 import { writeTableDrafts } from './tableQuestions';
 import { createTopicFinder } from './topics';
 
@@ -40,20 +38,19 @@ function writeDrafts(text: StudyText): Draft[] {
     ...findAppositionDefinitions(text),
   ];
   const namings = findNamings(text);
-  const explainedStatements = findStatements(text, definitions);
+  const explainedStatements = findStatements(text);
   const statements = explainedStatements.map(removeReasonLead);
   const knowledge = collectKnowledge(text, definitions, namings);
   return [
     ...writeDefinitionDrafts(knowledge),
     ...writeNamingDrafts(namings, knowledge),
     ...writeGlossDrafts(findGlossedMentions(text), knowledge),
-    ...writeSubjectDrafts(statements, knowledge),
-    ...writeObjectDrafts(statements, knowledge),
+    ...writeStatementDrafts(statements, knowledge),
     ...writeClassificationDrafts(statements, knowledge),
-    ...writeCompletionDrafts(statements, knowledge),
     ...writeDateDrafts(findDatedEvents(text, statements)),
     ...writeQuantityDrafts(findQuantities(statements)),
-    ...writeCauseDrafts(findCauses(explainedStatements)),
+    ...writeCauseDrafts(findCauses(explainedStatements, text.clauses), knowledge),
+    ...writeOutcomeDrafts(statements, knowledge),
     ...writeComparisonDrafts(findComparisons(statements)),
     ...writeAbbreviationDrafts(findAbbreviations(text)),
     ...writeCategoryDrafts(findCategories(text), knowledge),
@@ -63,8 +60,8 @@ function writeDrafts(text: StudyText): Draft[] {
 }
 
 /** Returns every question that the facts of non-fiction material support. */
-export function writeExpositoryCandidates(text: StudyText): Candidate[] {
-  const drafts = writeDrafts(text).filter(({ confidence }) => confidence > 0);
+export function writeExpositoryCandidates(text: StudyText): UnratedCandidate[] {
+  const drafts = writeDrafts(text);
   const findTopics = createTopicFinder(drafts, text);
   return drafts.flatMap((draft) => finishDraft(draft, findTopics(draft), text) ?? []);
 }

@@ -1,5 +1,7 @@
 import { getComparisonKey } from '@pagesprout/domain/text';
 
+import { containsEvidence, findAnswer } from '../curriculum/evidence';
+import { createSearchableText } from '../curriculum/phraseSearch';
 import { countShared, getContentStems, getOverlap, getTermKey } from '../language/contentWords';
 import { memoize } from '../language/memoize';
 import { parseNumber } from '../language/numbers';
@@ -12,6 +14,7 @@ const ASKS_FOR_MEANING =
 const ASKS_FOR_TERM =
   /\bcalled\b|^What do we call |^What is the name for |^Which (?:word|term) means /;
 
+const getSearchableText = memoize(createSearchableText);
 const getStemKey = memoize(getComparisonKey);
 /** Makes "Four" equal "4", and "Its mass" equal "Mass". */
 const getAnswerKey = memoize((answer) =>
@@ -41,6 +44,22 @@ function revealsAnswer(question: Candidate, other: Candidate): boolean {
   return countShared(getContentStems(question.stem), getContentStems(other.answer)) > 0;
 }
 
+function citesSameText(first: Candidate, second: Candidate): boolean {
+  const [one, other] = [first.source, second.source];
+  return isSameBlock(first, second) && one.start < other.end && other.start < one.end;
+}
+
+/** Returns whether `question` states the curriculum fact of `other`, or asks the same text for its answer. */
+function repeatsFact(question: Candidate, other: Candidate): boolean {
+  const { evidence } = other;
+  if (!evidence) return false;
+  return (
+    containsEvidence(getSearchableText(`${question.stem} ${question.answer}`), evidence) ||
+    (citesSameText(question, other) &&
+      findAnswer(getSearchableText(question.answer), evidence).length > 0)
+  );
+}
+
 /** Returns whether two questions test the same knowledge. Only those about prose have a `form`. */
 export function isDuplicate(first: Candidate, second: Candidate): boolean {
   if (first.factKey === second.factKey) return true;
@@ -48,7 +67,8 @@ export function isDuplicate(first: Candidate, second: Candidate): boolean {
   if (!first.form || !second.form) return isSameStem && first.answer === second.answer;
   const definedKey = getDefinedKey(first);
   if (isSameStem || (definedKey !== null && definedKey === getDefinedKey(second))) return true;
-  const isSameSentence = isSameBlock(first, second) && first.source.end === second.source.end;
+  if (repeatsFact(first, second) || repeatsFact(second, first)) return true;
+  const isSameSentence = citesSameText(first, second);
   const overlap = getOverlap(
     getContentStems(`${first.stem} ${first.answer}`),
     getContentStems(`${second.stem} ${second.answer}`),

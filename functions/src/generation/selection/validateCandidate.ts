@@ -14,9 +14,15 @@ function getBlockText(source: SourceSpan, pages: readonly ExtractedPage[]): stri
   return getBlocks(source, pages)[source.blockIndex]?.text ?? '';
 }
 
-/** Returns the text of `source`, preceded by its headword if that is a block of its own. */
+/** Returns the text of `source`, preceded by its context or by a headword that is a block of its own. */
 export function getExcerpt(source: SourceSpan, pages: readonly ExtractedPage[]): string {
   const blocks = getBlocks(source, pages);
+  if (source.contextStart) {
+    const earlierBlocks = blocks.slice(source.contextStart.blockIndex, source.blockIndex);
+    const lastLine = getBlockText(source, pages).slice(0, source.end);
+    const lines = [...earlierBlocks.map(({ text }) => text), lastLine];
+    return lines.join('\n').slice(source.contextStart.start);
+  }
   const previous = blocks[source.blockIndex - 1];
   const text = getBlockText(source, pages).slice(source.start, source.end);
   const hasHeadword = source.start === 0 && isStackedEntry(previous, blocks[source.blockIndex]);

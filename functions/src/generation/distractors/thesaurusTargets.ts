@@ -1,0 +1,129 @@
+import { countMentions } from '../analysis/mentions';
+import type { StudyText } from '../analysis/studyText';
+import { containsKey, countShared, getContentStems, getTermKey } from '../language/contentWords';
+import {
+  findAdjectiveLemma,
+  gradeAdjective,
+  inflectVerb,
+  isPlural,
+  toPlural,
+} from '../language/inflection';
+import { createWordSet, joinTokens, type Token } from '../language/tokens';
+import { getSenses } from '../language/wordNet';
+import { bucket, flag } from '../ranking/features';
+import { findThesaurusEntry, getThesaurusEntries } from '../thesaurus/thesaurus';
+import { writeGloss } from '../thesaurus/writeGloss';
+import type { ThesaurusEntry } from '../thesaurus/thesaurusSchema';
+import type { Target, TargetContext } from './targets';
+
+type WordClass = Target['wordClass'];
+
+/** The categories that read well after "Which" in any sentence. */
+const NATURAL_CATEGORIES =
+  createWordSet(`person group animal bird insect crop metal gas organ disease
+  nutrient rock fuel force sport season weapon tool material planet plant fruit mineral`);
+
+function getContextStems({ passage }: TargetContext): ReadonlySet<string> {
+  return getContentStems(`${passage.headings.join(' ')} ${passage.block.text}`);
+}
+
+/** Returns a target whose alternatives leave out any that the passage uses, as those may be true. */
+function createTarget(
+  words: Token[],
+  wordClass: WordClass,
+  entry: ThesaurusEntry,
+  inflect: (alternative: string) => string,
+  context: TargetContext,
+  text: StudyText,
+): Target {
+  const isThing = wordClass === 'noun' || wordClass === 'name';
+  const nearbyKey = getTermKey(isThing ? context.passage.block.text : joinTokens(context.tokens));
+  const alternatives = entry.alternatives.filter(
+    (alternative) => !containsKey(nearbyKey, getTermKey(alternative)),
+  );
+  const [headword = ''] = entry.words;
+  const senseCount = getSenses(headword, wordClass === 'name' ? 'noun' : wordClass).length;
+  const mentionedCount = alternatives.filter((other) => countMentions(other, text) > 0).length;
+  const glossCount = countShared(getContentStems(entry.gloss ?? ''), getContextStems(context));
+  return {
+    words,
+    wordClass,
+    alternatives: alternatives.map((alternative) => ({ text: inflect(alternative) })),
+    category: entry.category,
+    isCategoryLoose: wordClass === 'noun' && !NATURAL_CATEGORIES.has(entry.category ?? ''),
+    isTerm: entry.isUncountable,
+    gloss: writeGloss(entry, joinTokens(words)),
+    features: [
+      `source:thesaurus:${wordClass}`,
+      `category:${entry.category}`,
+      bucket(`senses:${wordClass}`, senseCount, [2, 3, 5, 9]),
+      bucket(`mentioned_alternatives:${wordClass}`, mentionedCount, [1, 2]),
+      bucket('gloss_words_nearby', glossCount, [1, 2]),
+      ...flag('nearby_alternatives', alternatives.length < entry.alternatives.length),
+      ...flag('cued_sense', entry.cueWords !== undefined),
+      ...flag('uncountable', entry.isUncountable),
+    ],
+  };
+}
+
+/** Returns the target for the compound noun `words`, from the longest ending of it that is listed. */
+export function findNounTarget(words: Token[], context: TargetContext, text: StudyText): Target[] {
+  const [listed] = words.flatMap((_, start) => {
+    const ending = words.slice(start);
+    const entry = findThesaurusEntry(joinTokens(ending), 'noun', getContextStems(context));
+    return entry ? [{ entry, start }] : [];
+  });
+  if (!listed) return [];
+  const { entry, start } = listed;
+  const isMany = isPlural(joinTokens(words));
+  if (isMany && entry.isUncountable) return [];
+  const inflect = (noun: string): string => (isMany && !isPlural(noun) ? toPlural(noun) : noun);
+  const compoundStart =
+    words.findLastIndex(({ tag }, index) => index < start && tag !== 'noun') + 1;
+  const target = createTarget(words.slice(compoundStart), 'noun', entry, inflect, context, text);
+  if (compoundStart === start) return [target];
+  const gloss = writeGloss(entry, joinTokens(words.slice(start)));
+  return [{ ...target, gloss, features: [...target.features, 'unlisted_compound'] }];
+}
+
+export function findNameTarget(words: Token[], context: TargetContext, text: StudyText): Target[] {
+  const entry = findThesaurusEntry(joinTokens(words), 'name', getContextStems(context));
+  return entry ? [createTarget(words, 'name', entry, (name) => name, context, text)] : [];
+}
+
+/** Returns the target for an adjective or an adverb, with its alternatives in the same degree. */
+export function findModifierTarget(word: Token, context: TargetContext, text: StudyText): Target[] {
+  const wordClass = word.tag === 'adverb' ? 'adverb' : 'adjective';
+  const findEntry = (lemma: string): ThesaurusEntry | undefined =>
+    findThesaurusEntry(lemma, wordClass, getContextStems(context));
+  const positive = findEntry(word.lower);
+  const entry = positive ?? findEntry(findAdjectiveLemma(word.lower) ?? '');
+  if (!entry) return [];
+  const inflect = (modifier: string): string =>
+    positive ? modifier : gradeAdjective(modifier, word.lower.endsWith('st') ? 'est' : 'er');
+  const alternatives = entry.alternatives.filter(
+    (other) => positive || !/^(huge|tiny|vast|endless|average|steady)$/.test(other),
+  );
+  const target = createTarget(
+    [word],
+    wordClass,
+    { ...entry, alternatives },
+    inflect,
+    context,
+    text,
+  );
+  return [{ ...target, features: [...target.features, ...flag('graded', !positive)] }];
+}
+
+export function findVerbTarget(
+  verb: Token,
+  isTransitive: boolean,
+  context: TargetContext,
+  text: StudyText,
+): Target[] {
+  const entry = getThesaurusEntries(verb.lemma, 'verb').find(
+    ({ category }) => category === (isTransitive ? 'transitive' : 'intransitive'),
+  );
+  const inflect = (lemma: string): string => inflectVerb(lemma, verb.verbForm ?? 'base');
+  return entry ? [createTarget([verb], 'verb', entry, inflect, context, text)] : [];
+}

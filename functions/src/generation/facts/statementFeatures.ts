@@ -1,0 +1,61 @@
+import { type Clause, getClauseTokens } from '../analysis/clauses';
+import { countMentions } from '../analysis/mentions';
+import type { StudyText } from '../analysis/studyText';
+import { getMainVerb, isPastTense } from '../language/parseClauses';
+import { getHead } from '../language/phrases';
+import { isWord } from '../language/tokens';
+import { bucket, flag } from '../ranking/features';
+import { getSemanticClass } from '../terms/semanticClass';
+import { hasSuperlative, isOpinion } from './meanings';
+import { findVagueReferences, hasName, isTaughtTerm, needsTopic } from './references';
+import type { Setting } from './types';
+
+const NOTABLE_WORDS = `some many most all only often usually also even still can will must had
+  we you our your other another like than very such one`.split(/\s+/);
+
+function getSubjectKind(clause: Clause, text: StudyText): string {
+  const [first] = clause.subject;
+  if (first?.tag === 'pronoun' || isWord(first, 'this', 'these')) return first?.lower ?? '';
+  if (clause.subject.at(-1)?.tag === 'proper') return 'name';
+  if (hasName(clause.subject)) return 'with_name';
+  if (isTaughtTerm(clause.subject, clause, text)) return 'term';
+  return first?.tag === 'determiner' ? first.lower : `bare_${first?.tag}`;
+}
+
+/** Returns the approval model's features of a clause that is framed by `setting`. */
+export function listStatementFeatures(
+  clause: Clause,
+  setting: Setting | undefined,
+  text: StudyText,
+): string[] {
+  const { lead, subject, verbGroup, complement, tail, connective } = clause;
+  const tokens = getClauseTokens(clause);
+  const tense = isPastTense(clause) ? 'past' : 'present';
+  const framing = setting?.kind ?? (needsTopic(clause, text) ? 'missing' : 'none');
+  const head = getHead(subject)?.lemma ?? '';
+  const vagueCount = findVagueReferences(clause, text).length;
+  return [
+    `setting:${framing}:${tense}`,
+    `subject:${getSubjectKind(clause, text)}:${tense}`,
+    `subject_class:${getSemanticClass(head)}`,
+    `verb:${getMainVerb(clause)?.lemma}`,
+    `verb_form:${getMainVerb(clause)?.verbForm}`,
+    `lead:${lead[0]?.lower ?? ''}`,
+    `connective:${connective}`,
+    `tail:${tail[0]?.tag ?? ''}`,
+    bucket('subject_length', subject.length, [2, 4, 7]),
+    bucket('subject_mentions', countMentions(head, text), [2, 4, 10]),
+    bucket(`vague_references:${framing}`, vagueCount, [1, 2]),
+    bucket('names', tokens.filter(({ tag }) => tag === 'proper').length, [1, 2, 4]),
+    bucket('verbs', complement.filter(({ tag }) => tag === 'verb').length, [1, 2]),
+    ...flag('resolved', clause.isResolved),
+    ...flag('derived', clause.isDerived),
+    ...flag('later_clause', clause.previous?.sentence === clause.sentence),
+    ...flag('auxiliary', verbGroup.length > 1),
+    ...flag('superlative', hasSuperlative(tokens)),
+    ...flag('opinion', isOpinion(complement)),
+    ...NOTABLE_WORDS.filter((word) => tokens.some((token) => isWord(token, word))).map(
+      (word) => `word:${word}`,
+    ),
+  ];
+}
