@@ -5,6 +5,10 @@ import type { PositionedWord } from '../types';
 import { isOperator } from './textPatterns';
 
 const MIN_DROP_CAPITAL_SIZE = 1.7;
+/** Gaps within a number, in font sizes. */
+const MAX_DIGIT_GAP = 1.6;
+const MAX_GROUP_GAP = 0.45;
+const MAX_SIGN_GAP = 4;
 const NUMBER = /^[£$€]?\d[\d,.]*$/;
 const SIGNED_NUMBER = /^([-+−–×x]) ?([£$€]?\d[\d,.]*)$/;
 
@@ -83,41 +87,85 @@ function findNumberAbove(
   });
 }
 
+/**
+ * Returns the number that starts with `first` and continues to its right in evenly spaced digits
+ * ("6 6 2", one to a grid square) or in groups of three ("2 568").
+ */
+function findSpacedNumber(
+  first: PositionedWord,
+  groups: readonly PositionedWord[],
+): PositionedWord[] {
+  const next = groups.find(
+    (other) =>
+      other.left > first.left &&
+      other.left - first.right <
+        (other.text.length === 1 ? MAX_DIGIT_GAP : MAX_GROUP_GAP) * first.fontSize &&
+      Math.abs(other.baseline - first.baseline) < 0.3 * first.fontSize &&
+      (other.text.length === 3 || other.text.length + first.text.length === 2),
+  );
+  return next ? [first, ...findSpacedNumber(next, groups)] : [first];
+}
+
+/** Maps each number of `words`, joined if it is printed in pieces, to those pieces. */
+function findNumbers(words: readonly PositionedWord[]): Map<PositionedWord, PositionedWord[]> {
+  const numbers = sortBy(
+    words.filter((word) => NUMBER.test(word.text) || SIGNED_NUMBER.test(word.text)),
+    (word) => word.left,
+  );
+  const groups = numbers.filter((word) => /^\d{1,3}$/.test(word.text));
+  const usedWords = new Set<PositionedWord>();
+  const piecesByNumber = new Map<PositionedWord, PositionedWord[]>();
+  for (const first of numbers) {
+    if (usedWords.has(first)) continue;
+    const pieces = groups.includes(first) ? findSpacedNumber(first, groups) : [first];
+    for (const piece of pieces) usedWords.add(piece);
+    const text = pieces.map((piece) => piece.text).join('');
+    piecesByNumber.set({ ...first, ...getUnion(pieces), text }, pieces);
+  }
+  return piecesByNumber;
+}
+
 /** Rewrites each column sum, a number right-aligned above "+ 123", as one word such as "345 + 123". */
 export function joinColumnSums(words: readonly PositionedWord[]): PositionedWord[] {
-  const numbers = words.filter((word) => NUMBER.test(word.text));
   const operators = words.filter((word) => isOperator(word.text));
+  if (operators.length === 0 && !words.some((word) => SIGNED_NUMBER.test(word.text)))
+    return [...words];
+  const piecesByNumber = findNumbers(words);
+  const numbers = [...piecesByNumber.keys()].filter((word) => NUMBER.test(word.text));
+  const getPieces = (word: PositionedWord): PositionedWord[] => piecesByNumber.get(word) ?? [word];
   const replacements: Replacements = new Map();
+  const isReplaced = (word: PositionedWord): boolean =>
+    getPieces(word).some((piece) => replacements.has(piece));
 
-  for (const lower of words.filter(
-    (word) => NUMBER.test(word.text) || SIGNED_NUMBER.test(word.text),
-  )) {
-    const sign = NUMBER.test(lower.text) ? findLeftNeighbour(lower, operators, 3) : lower;
+  for (const lower of piecesByNumber.keys()) {
+    const sign = NUMBER.test(lower.text)
+      ? findLeftNeighbour(lower, operators, MAX_SIGN_GAP)
+      : lower;
     const [, operator, operand] =
       SIGNED_NUMBER.exec(sign === lower ? lower.text : `${sign?.text}${lower.text}`) ?? [];
-    if (!sign || !operator || (sign !== lower && findLeftNeighbour(lower, words, 3) !== sign))
+    if (
+      !sign ||
+      !operator ||
+      (sign !== lower && findLeftNeighbour(lower, words, MAX_SIGN_GAP) !== sign)
+    )
       continue;
     const upper = findNumberAbove(lower, numbers);
     // A minus sign that touches its number is a negative number, and a sum on one line has a left operand.
     if (!upper || (sign === lower && /[-−–]/.test(operator)) || findLeftNeighbour(sign, words, 0.8))
       continue;
-    if (
-      findLeftNeighbour(upper, operators, 3) ||
-      [upper, sign, lower].some((word) => replacements.has(word))
-    )
-      continue;
+    if (findLeftNeighbour(upper, operators, 3) || [upper, sign, lower].some(isReplaced)) continue;
 
     const operands = [upper];
     for (
       let above = findNumberAbove(upper, numbers);
-      above && !replacements.has(above) && operator === '+';
+      above && !isReplaced(above) && operator === '+';
       above = findNumberAbove(above, numbers)
     ) {
       operands.unshift(above);
     }
-    const [top = upper] = operands;
+    const [top = upper] = operands.flatMap(getPieces);
     const text = [...operands.map((word) => word.text), operand].join(` ${operator} `);
-    for (const word of [...operands, sign, lower]) replacements.set(word, null);
+    for (const word of [...operands, sign, lower].flatMap(getPieces)) replacements.set(word, null);
     replacements.set(top, { ...top, ...getUnion([...operands, lower]), text });
   }
   return applyReplacements(words, replacements);

@@ -157,6 +157,19 @@ describe('split words', () => {
     expect(getTexts(words)).toEqual(['345 + 123', '902 − 47']);
   });
 
+  it('joins the digits of a column sum that has one digit in each grid square', () => {
+    const setDigits = (y, text) =>
+      [...text].flatMap((digit, index) =>
+        digit === ' ' ? [] : setText(50 + index * 16, y, digit),
+      );
+    expect(getTexts([...setDigits(100, ' 731'), ...setDigits(115, '− 58')])).toEqual(['731 − 58']);
+  });
+
+  it('joins the thousands of a column sum that are set apart by a space', () => {
+    const words = [setText(70, 100, '4 120'), setText(55, 113, '+'), setText(80, 113, '365')];
+    expect(getTexts(words)).toEqual(['4120 + 365']);
+  });
+
   it('does not classify aligned one-line sums as a column sum', () => {
     expect(getTexts([setText(50, 100, ['12 + 15', '13 + 16'])])).toEqual(['12 + 15', '13 + 16']);
   });
