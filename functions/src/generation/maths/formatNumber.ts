@@ -5,7 +5,8 @@ export type NumberFormatter = (value: Fraction) => string | null;
 
 const MAX_DECIMAL_PLACES = 15;
 const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
-export const CURRENCY_SYMBOLS = '£$€₱';
+const LIST_FORMAT = new Intl.ListFormat('en-GB');
+export const CURRENCY_SYMBOLS = '£$€₱₹₦';
 
 export function isInteger(value: Fraction): boolean {
   return value.d === 1n;
@@ -21,6 +22,16 @@ export function countDecimalPlaces(value: Fraction): number | null {
     if (10n ** BigInt(places) % value.d === 0n) return places;
   }
   return null;
+}
+
+export function hasAtMostPlaces(value: Fraction, maxPlaces: number): boolean {
+  return (countDecimalPlaces(value) ?? Infinity) <= maxPlaces;
+}
+
+/** Returns the power of ten of the first significant digit of `value`, which must be positive. */
+export function getLeadingExponent(value: Fraction): number {
+  const estimate = String(value.n).length - String(value.d).length;
+  return value.lt(getPowerOfTen(estimate)) ? estimate - 1 : estimate;
 }
 
 function formatSign(value: Fraction): string {
@@ -68,7 +79,22 @@ export function formatMeasure(value: Fraction, unit: string | null): string | nu
   }
   const digits = formatDecimal(value);
   if (digits === null || unit === null) return digits;
-  return unit === 'p' || unit === '%' ? digits + unit : `${digits} ${unit}`;
+  return /^(?:p|%|°[CF]?)$/.test(unit) ? digits + unit : `${digits} ${unit}`;
+}
+
+/** Like `formatMeasure`, but returns null for a `value` with more than two decimal places. */
+export function formatShortMeasure(value: Fraction, unit: string | null): string | null {
+  return hasAtMostPlaces(value, 2) ? formatMeasure(value, unit) : null;
+}
+
+/** Returns `count` with `noun` in the matching number: "1 place", "2 places". */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** Joins `items` as "a, b and c". */
+export function formatList(items: readonly (string | number)[]): string {
+  return LIST_FORMAT.format(items.map(String));
 }
 
 export function formatSuperscript(exponent: number): string {

@@ -1,4 +1,5 @@
 import { solveEquation } from './algebra/solveEquation';
+import { solveQuadratic } from './algebra/solveQuadratic';
 import { solveCalculation } from './arithmetic/solveCalculation';
 import {
   countUnknowns,
@@ -50,7 +51,10 @@ function solveStatement(
   schoolYear: number | null,
 ): Problem[] {
   const [left, right] = statement;
-  const equation = left && right && statement.length === 2 ? solveEquation(left, right) : null;
+  const equation =
+    left && right && statement.length === 2
+      ? (solveEquation(left, right) ?? solveQuadratic(left, right))
+      : null;
   if (equation) return [equation];
   return selectCalculations(statement).flatMap((side) => {
     const text = formatExpression(side);
@@ -58,14 +62,13 @@ function solveStatement(
     // A lone "0/5" is a score.
     if (!problem || /^\d+\/\d+$/.test(text)) return [];
     if (!RANGE.test(text)) return [problem];
+    const isInstructed = SUBTRACTION_INSTRUCTION.test(item.instruction);
     // An ascending pair with no equals sign, such as "10 − 20" or "1939 − 1945", is a range.
-    const isRange =
-      statement.length === 1 &&
-      problem.answer.startsWith('−') &&
-      !SUBTRACTION_INSTRUCTION.test(item.instruction);
-    return isRange
-      ? []
-      : [{ ...problem, isAmbiguous: right?.kind !== 'blank' && right?.kind !== 'number' }];
+    if (statement.length === 1 && problem.answer.startsWith('−') && !isInstructed) return [];
+    const hasAnswer = right?.kind === 'blank' || right?.kind === 'number';
+    return [
+      { ...problem, isAmbiguous: !hasAnswer && !/subtract|difference/i.test(item.instruction) },
+    ];
   });
 }
 

@@ -42,6 +42,8 @@ export interface SheetItem {
   title: string;
   /** False for an unnumbered item alone in its block, which may be a page number or a label. */
   isListed: boolean;
+  /** True when `text` was printed with decimal commas, which it now has as points. */
+  hasDecimalComma?: boolean;
   source: SourceSpan;
 }
 
@@ -57,5 +59,7 @@ export interface Problem {
   /** True when the same text could be a range, a date or a score outside a maths sheet. */
   isAmbiguous?: boolean;
 }
+
+export type ProblemTags = Pick<Problem, 'concept' | 'topic'>;
 
 export type Solver = (item: SheetItem, schoolYear: number | null) => Problem[];

@@ -1,24 +1,10 @@
 import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
 
 import type { Candidate, GenerationInput, SourceSpan } from '../types';
-import { solveAlgebraTasks } from './algebra/solveAlgebraTasks';
-import { readDecimalCommas, usesDecimalComma, writeDecimalCommas } from './decimalComma';
-import { solveFractionForms } from './numberTasks/solveFractionForms';
-import {
-  solveAverages,
-  solveCommonDenominator,
-  solveCommonFactors,
-  solveSequence,
-} from './numberTasks/solveNumberLists';
-import { solveComparison, solveOrdering, solvePlaceValue } from './numberTasks/solvePlaceValue';
-import { solveProportions } from './numberTasks/solveProportions';
-import { solveRomanNumerals } from './numberTasks/solveRomanNumerals';
-import { solveRounding } from './numberTasks/solveRounding';
-import { solveStandardForm } from './numberTasks/solveStandardForm';
-import { solveUnitConversion } from './numberTasks/solveUnitConversion';
+import { readDecimalCommas, usesDecimalComma, writeDecimalCommas } from './reading/decimalComma';
+import { readPassages } from './reading/readPassages';
 import { readSheetItems } from './reading/readSheetItems';
-import { solveStatements } from './solveStatements';
-import { solvePhrase, solveStoryProblem } from './solveWordedProblems';
+import { ITEM_SOLVERS, PASSAGE_SOLVERS } from './solvers';
 import type { Problem, SheetItem, Solver } from './types';
 
 /** A few sums in other material are incidental: a score, a scale or a date. */
@@ -32,36 +18,31 @@ const MAX_ITEM_COUNT = 600;
 const CONFIDENCE = 0.95;
 const TRIVIAL_CONFIDENCE = 0.85;
 
-/** The first solver that recognises an item solves it. */
-const SOLVERS: readonly Solver[] = [
-  solveStandardForm,
-  solveRounding,
-  solveUnitConversion,
-  solveComparison,
-  solveAlgebraTasks,
-  solveStatements,
-  solveFractionForms,
-  solveProportions,
-  solvePlaceValue,
-  solveCommonFactors,
-  solveCommonDenominator,
-  solveRomanNumerals,
-  solveAverages,
-  solveSequence,
-  solveOrdering,
-  solvePhrase,
-  solveStoryProblem,
-];
+/** A digit, a letter in a calculation, a Roman numeral or a number in words. */
+const MATHS_CONTENT =
+  /[\d²³⁴-⁹]|\b[a-z] [+−×]|^[MDCLXVI]+\b|(?:teen|ty|hundred|thousand)\b.{0,60}$/;
 
 type SourcedProblem = Problem & { source: SourceSpan };
 
-function solveItem(item: SheetItem, schoolYear: number | null): SourcedProblem[] {
-  for (const solve of SOLVERS) {
-    const problems = solve(item, schoolYear);
-    if (problems.length > 0)
-      return problems.map((problem) => ({ ...problem, source: item.source }));
+/** Returns the problems of the first of `solvers` that recognises `item`. */
+function solveItem(
+  item: SheetItem,
+  solvers: readonly Solver[],
+  schoolYear: number | null,
+): SourcedProblem[] {
+  for (const solve of solvers) {
+    const problems = solve(item, schoolYear).map((problem) => ({
+      ...(item.hasDecimalComma ? writeDecimalCommas(problem) : problem),
+      source: item.source,
+    }));
+    if (problems.length > 0) return problems;
   }
   return [];
+}
+
+function sampleEvenly(items: readonly SheetItem[]): SheetItem[] {
+  const stride = Math.ceil(items.length / MAX_ITEM_COUNT);
+  return items.filter((_, index) => index % stride === 0);
 }
 
 function fitsEditor({ distractors, explanation }: Problem): boolean {
@@ -97,24 +78,25 @@ function selectConcept(problem: Problem, problems: readonly Problem[]): string {
 
 /** Writes a question for each problem on a maths sheet that can be solved exactly. */
 export function writeMathsCandidates({ pages, schoolYear }: GenerationInput): Candidate[] {
-  const printedItems = readSheetItems(pages);
-  const hasCommas = usesDecimalComma(printedItems);
-  const allItems = hasCommas ? printedItems.flatMap(readDecimalCommas) : printedItems;
-  if (hasScatteredFractions(allItems)) return [];
-  const items = allItems.filter(({ text }) => /[\d²³]|\b[a-z] [+−×]|^[MDCLXVI]+\b/.test(text));
-  const stride = Math.ceil(items.length / MAX_ITEM_COUNT);
+  const items = readSheetItems(pages);
+  if (hasScatteredFractions(items)) return [];
+  const hasDecimalCommas = usesDecimalComma(items);
+  const solveAll = (allItems: SheetItem[], solvers: readonly Solver[]): SourcedProblem[] =>
+    sampleEvenly(allItems.filter(({ text }) => MATHS_CONTENT.test(text)))
+      .flatMap((item) => (hasDecimalCommas ? readDecimalCommas(item) : item))
+      .flatMap((item) => solveItem(item, solvers, schoolYear));
   const problemsByKey = new Map<string, SourcedProblem>();
-  for (const problem of items
-    .filter((_, index) => index % stride === 0)
-    .flatMap((item) => solveItem(item, schoolYear))) {
+  for (const problem of [
+    ...solveAll(readPassages(pages), PASSAGE_SOLVERS),
+    ...solveAll(items, ITEM_SOLVERS),
+  ]) {
     const factKey = getFactKey(problem);
-    if (fitsEditor(problem) && !problemsByKey.has(factKey))
-      problemsByKey.set(factKey, hasCommas ? writeDecimalCommas(problem) : problem);
+    if (fitsEditor(problem) && !problemsByKey.has(factKey)) problemsByKey.set(factKey, problem);
   }
   const problems = [...problemsByKey.values()];
   const clearCount = problems.filter(({ isAmbiguous }) => !isAmbiguous).length;
   const isIncidental =
-    clearCount < SHEET_PROBLEM_COUNT && clearCount < allItems.length * MIN_PROBLEM_SHARE;
+    clearCount < SHEET_PROBLEM_COUNT && clearCount < items.length * MIN_PROBLEM_SHARE;
   if (clearCount < MIN_PROBLEM_COUNT || isIncidental) return [];
 
   return [...problemsByKey].map(([factKey, problem]) => ({

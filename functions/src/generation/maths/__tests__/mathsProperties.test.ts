@@ -2,38 +2,25 @@ import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
+import {
+  createPositiveInteger,
+  expectOnlyCorrectOption,
+  expectOnlyKeyToSatisfy,
+  SEED,
+} from './options';
 import { solveSheet } from './solveSheet';
 
-const SEED = 4;
-
-/** Evaluates an option in floating point, independently of the code under test. */
-function parseOption(option) {
-  const text = option.replace(/[,£]/g, '').replace('−', '-');
-  const [, sign, whole = 0, numerator, denominator] =
-    /^(-?)(?:(\d+) )?(\d+)\/(\d+)$/.exec(text) ?? [];
-  return numerator ? (sign ? -1 : 1) * (Number(whole) + numerator / denominator) : Number(text);
-}
-
-function isClose(first, second) {
-  return Math.abs(first - second) <= 1e-11 * Math.max(1, Math.abs(second));
-}
-
-/** Asserts that every candidate for `text` has `expectedValue` as its only correct option. */
-function expectOnlyCorrectOption(text, expectedValue) {
-  const [candidate] = solveSheet([text], 8);
-  fc.pre(candidate !== undefined && !candidate.answer.includes('remainder'));
-  const options = [candidate.answer, ...candidate.distractors];
-  const correctOptions = options.filter((option) => isClose(parseOption(option), expectedValue));
-  expect(correctOptions).toEqual([candidate.answer]);
-}
-
-const count = (max) => fc.integer({ min: 1, max });
 const operand = fc.oneof(
-  count(999).map((value) => ({ text: `${value}`, code: `${value}` })),
-  count(9999).map((value) => ({ text: (value / 100).toFixed(2), code: `${value / 100}` })),
-  count(20).map((value) => ({ text: `(−${value})`, code: `(-${value})` })),
-  count(12).map((value) => ({ text: `${value}²`, code: `(${value} ** 2)` })),
-  fc.tuple(count(9), count(12)).map(([a, b]) => ({ text: `${a}/${b}`, code: `(${a} / ${b})` })),
+  createPositiveInteger(999).map((value) => ({ text: `${value}`, code: `${value}` })),
+  createPositiveInteger(9999).map((value) => ({
+    text: (value / 100).toFixed(2),
+    code: `${value / 100}`,
+  })),
+  createPositiveInteger(20).map((value) => ({ text: `(−${value})`, code: `(-${value})` })),
+  createPositiveInteger(12).map((value) => ({ text: `${value}²`, code: `(${value} ** 2)` })),
+  fc
+    .tuple(createPositiveInteger(9), createPositiveInteger(12))
+    .map(([a, b]) => ({ text: `${a}/${b}`, code: `(${a} / ${b})` })),
 );
 const operator = fc.constantFrom(['+', '+'], ['−', '-'], ['×', '*'], ['x', '*'], ['÷', '/']);
 const combine = (left, right) =>
@@ -61,37 +48,48 @@ it('agrees with JavaScript on the value of a calculation', () => {
 
 it('finds the solution from which a linear equation was built', () => {
   fc.assert(
-    fc.property(fc.integer({ min: -20, max: 20 }), count(9), count(9), count(30), (x, a, c, b) => {
-      const constant = (a - c) * x + a * b;
-      expectOnlyCorrectOption(
-        `${a}(x + ${b}) = ${c}x ${constant < 0 ? '−' : '+'} ${Math.abs(constant)}`,
-        x,
-      );
-    }),
+    fc.property(
+      fc.integer({ min: -20, max: 20 }),
+      createPositiveInteger(9),
+      createPositiveInteger(9),
+      createPositiveInteger(30),
+      (x, a, c, b) => {
+        const constant = (a - c) * x + a * b;
+        expectOnlyCorrectOption(
+          `${a}(x + ${b}) = ${c}x ${constant < 0 ? '−' : '+'} ${Math.abs(constant)}`,
+          x,
+        );
+      },
+    ),
     { seed: SEED, numRuns: 300 },
   );
 });
 
 it('finds the operand that was blanked', () => {
   fc.assert(
-    fc.property(count(99), count(99), fc.nat(5), (a, b, formIndex) => {
-      const forms = [
-        `□ + ${b} = ${a + b}`,
-        `${a + b} − □ = ${b}`,
-        `${b} × □ = ${a * b}`,
-        `${a * b} ÷ □ = ${b}`,
-        `${a * b} = □ × ${b}`,
-        `□ − ${b} = ${a - b}`,
-      ];
-      expectOnlyCorrectOption(forms[formIndex], a);
-    }),
+    fc.property(
+      createPositiveInteger(99),
+      createPositiveInteger(99),
+      fc.nat(5),
+      (a, b, formIndex) => {
+        const forms = [
+          `□ + ${b} = ${a + b}`,
+          `${a + b} − □ = ${b}`,
+          `${b} × □ = ${a * b}`,
+          `${a * b} ÷ □ = ${b}`,
+          `${a * b} = □ × ${b}`,
+          `□ − ${b} = ${a - b}`,
+        ];
+        expectOnlyCorrectOption(forms[formIndex], a);
+      },
+    ),
     { seed: SEED, numRuns: 300 },
   );
 });
 
 it('rounds as integer arithmetic does', () => {
   fc.assert(
-    fc.property(count(999_999), fc.constantFrom(10, 100, 1000), (value, step) => {
+    fc.property(createPositiveInteger(999_999), fc.constantFrom(10, 100, 1000), (value, step) => {
       expectOnlyCorrectOption(
         `Round ${value} to the nearest ${step}`,
         Math.round(value / step) * step,
@@ -101,9 +99,78 @@ it('rounds as integer arithmetic does', () => {
   );
 });
 
+it('gives the only bound and direction that satisfy a linear inequality', () => {
+  const slope = fc.constantFrom(-5, -4, -2, 2, 4, 5);
+  fc.assert(
+    fc.property(slope, createPositiveInteger(30), createPositiveInteger(30), (a, b, c) => {
+      const samples = Array.from({ length: 1600 }, (_, index) => index / 20 - 40.01);
+      expectOnlyKeyToSatisfy(`Solve ${a}x + ${b} < ${c}`, (option) => {
+        const [, sign, bound] = option.replace('−', '-').split(' ');
+        return samples.every((x) => a * x + b < c === (sign === '<' ? x < bound : x > bound));
+      });
+    }),
+    { seed: SEED },
+  );
+});
+
+it('finds the roots from which a quadratic equation was built', () => {
+  const root = fc.integer({ min: -9, max: 9 });
+  const formatSigned = (value) => `${value < 0 ? '−' : '+'} ${Math.abs(value)}`;
+  fc.assert(
+    fc.property(root, root, (a, b) => {
+      expectOnlyKeyToSatisfy(`x² ${formatSigned(-a - b)}x ${formatSigned(a * b)} = 0`, (option) => {
+        const roots = option.replaceAll('−', '-').match(/-?\d+/g).map(Number);
+        return roots.includes(a) && roots.includes(b);
+      });
+    }),
+    { seed: SEED },
+  );
+});
+
+it('offers one product of primes that equals the number', () => {
+  const isPrime = (value) => !/^1?$|^(11+?)\1+$/.test('1'.repeat(value));
+  fc.assert(
+    fc.property(createPositiveInteger(999), (value) => {
+      expectOnlyKeyToSatisfy(`Write ${value} as a product of primes`, (option) => {
+        const factors = option.split(' × ').map(Number);
+        return factors.every(isPrime) && factors.reduce((a, b) => a * b) === value;
+      });
+    }),
+    { seed: SEED },
+  );
+});
+
+it('offers one factor of the number', () => {
+  fc.assert(
+    fc.property(createPositiveInteger(150), (value) => {
+      expectOnlyKeyToSatisfy(`List the factors of ${value}`, (option) => value % option === 0);
+    }),
+    { seed: SEED },
+  );
+});
+
+it('offers one multiple of the number', () => {
+  fc.assert(
+    fc.property(createPositiveInteger(100), (value) => {
+      expectOnlyKeyToSatisfy(`List the multiples of ${value}`, (option) => option % value === 0);
+    }),
+    { seed: SEED },
+  );
+});
+
+it('reads back the number that it wrote in words', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 21, max: 99_999_999 }), (value) => {
+      const words = solveSheet([`Write ${value} in words`])[0].answer;
+      expectOnlyCorrectOption(`Write in digits: ${words}`, value);
+    }),
+    { seed: SEED },
+  );
+});
+
 it('writes well-formed candidates or none for arbitrary notation', () => {
   const fragments =
-    '0|1|7|12|100|0.5|3/4|2 1/2|99999999999|%|£| + | − | × | ÷ |/|(|)|²|⁻³|⁰|√| = |□|x|y| of |, | |:| km| m| to the nearest 10| as a fraction| as a decimal| in standard form'.split(
+    '0|1|7|12|100|0.5|3/4|2 1/2|99999999999|%|£| + | − | × | ÷ |/|(|)|²|⁻³|⁰|√| = |□|x|y| of |, | |:| km| m| to the nearest 10| as a fraction| as a decimal| in standard form| cm|°| pm|3:45| minutes| < | out of '.split(
       '|',
     );
   const instruction = fc.constantFrom(
@@ -115,6 +182,11 @@ it('writes well-formed candidates or none for arbitrary notation', () => {
     'Round to 2 s.f.',
     'Write as a percentage',
     'If x = 0, work out',
+    'Find the reciprocal',
+    'Write in words',
+    'List the factors',
+    'Find the area of each square',
+    'Find the nth term',
   );
   const item = fc
     .array(fc.constantFrom(...fragments), { maxLength: 7 })

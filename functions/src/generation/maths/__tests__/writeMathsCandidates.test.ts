@@ -55,8 +55,28 @@ describe('a self-contained item', () => {
     ['0.007 = 7 × 10⁻³', '7 × 10⁻³'],
     ['Share £56 in the ratio 2:5', '£40'],
     ['What is 100 less than 2,045?', '1,945'],
-    ['Noor has 31 beads. She loses 7. How many beads does she have left?', '24'],
-    ['Kit has £20 and spends 1/4 of it. How much is left?', '£15'],
+    ['Write 7,019 in words.', 'seven thousand and nineteen'],
+    ['Write 5,203 in expanded form.', '5,000 + 200 + 3'],
+    ['Which digit is in the tens place of 8,164?', '6'],
+    ['Write 84 as a product of prime factors.', '2 × 2 × 3 × 7'],
+    ['Is 57 prime or composite?', 'Composite'],
+    ['Find the reciprocal of 1 2/5', '5/7'],
+    ['Find the opposite of −6', '6'],
+    ['|−14| =', '14'],
+    ['Simplify 45/20', '9/4'],
+    ['Simplify 10 : 15 : 25', '2 : 3 : 5'],
+    ['3 : 4 = 12 : ___', '16'],
+    ['9 is 15% of what number?', '60'],
+    ['What number is 35% of 80 ?', '28'],
+    ['52 decreased by 17', '35'],
+    ['4 more than the sum of −3 and −9', '−8'],
+    ['thirty-two times fifteen', '480'],
+    ['30 + (an unknown number) = 12', '−18'],
+    ['k = −2k + 12', '4'],
+    ['Solve 7 − 3x ≥ 13', 'x ≤ −2'],
+    ['Solve x² − x − 12 = 0', 'x = −3 or x = 4'],
+    ['Find the nth term of 7, 11, 15, 19', '4n + 3'],
+    ['Simplify y⁹ ÷ y⁴', 'y⁵'],
   ])('solves %s', (text, answer) => {
     expect(listAnswers([text])).toEqual([answer]);
   });
@@ -80,7 +100,7 @@ describe('a self-contained item', () => {
     ['an equation with every solution', '□ × 0 = 0'],
     ['mixed units', '2 m + 30 cm ='],
     ['an enormous power', '9^99 ='],
-    ['a story with a further step', 'Noor has 31 beads. She loses 7 each day. How many are left?'],
+    ['an equation that divides by its unknown', 'x² ÷ x = 0'],
   ])('skips %s', (_, text) => {
     expect(solveSheet([text])).toEqual([]);
   });
@@ -97,6 +117,8 @@ describe('an instruction', () => {
     ['Fraction | Decimal | Percentage', '1/5', ['0.2', '20%']],
     ['Write <, > or = in each box.', '1/2     2/3', ['< (less than)']],
     ['Convert to centimetres.', '1) 2.5 m', ['250 centimetres']],
+    ['Write each number in figures.', 'a) two hundred and six b) forty-five', ['206', '45']],
+    ['Find the prime factorisation.', '1) 18 2) 35', ['2 × 3 × 3', '5 × 7']],
     ['If a = 5, work out:', '1) 2a + 1', ['11']],
   ])('"%s" applies to the items below it', (instruction, items, answers) => {
     expect(listAnswers([instruction, items])).toEqual(answers);
@@ -167,6 +189,17 @@ describe('a sheet', () => {
     const input = createInput(['a. 0,6 + 0,3', 'b. 1,25 + 0,9', 'c. 4 − 0,02 =', 'd. 1,500 + 2']);
     const answers = writeMathsCandidates(input).map(({ answer }) => answer);
     expect(answers).toEqual(['0,9', '2,15', '3,98']);
+  });
+
+  it('keeps the notation of each item on a sheet with both decimal commas and points', () => {
+    const input = createInput(['0,7 × 10', '0,25 × 3', '0,9 ÷ 2', '0.4 × 6']);
+    const answers = writeMathsCandidates(input).map(({ answer }) => answer);
+    expect(answers).toEqual(['7', '0,75', '0,45', '2.4']);
+  });
+
+  it('reads differences without an equals sign under a title about subtraction', () => {
+    const input = createInput(['# Column subtraction', '731 − 58', '604 − 127', '950 − 386']);
+    expect(writeMathsCandidates(input)).toHaveLength(3);
   });
 
   it('recognises decimal commas from a list with semicolons', () => {

@@ -1,12 +1,13 @@
 import Fraction from 'fraction.js';
 
+import { countUnknowns, listNodes } from '../expression';
 import { formatSuperscript, formatValue } from '../formatNumber';
 import type { Expression } from '../types';
 
 /** Non-zero coefficients keyed by sorted variable letters: `3x²y + 1` is `{xxy: 3, '': 1}`. */
 export type Polynomial = ReadonlyMap<string, Fraction>;
 
-const MAX_EXPONENT = 9;
+const MAX_EXPONENT = 15;
 const MAX_TERM_COUNT = 6;
 const MAX_DEGREE = 20;
 
@@ -25,6 +26,36 @@ export function scalePolynomial(polynomial: Polynomial, factor: Fraction | numbe
   return createPolynomial([...polynomial].map(([letters, value]) => [letters, value.mul(factor)]));
 }
 
+function subtractPolynomials(left: Polynomial, right: Polynomial): Polynomial {
+  return createPolynomial([...left, ...scalePolynomial(right, -1)]);
+}
+
+/** Returns the variable of `polynomial` if it has only one and its degree is `degree`, else null. */
+export function findOnlyVariable(polynomial: Polynomial, degree: number): string | null {
+  const keys = [...polynomial.keys()];
+  const [name, otherName] = new Set(keys.join(''));
+  return name && !otherName && Math.max(...keys.map(({ length }) => length)) === degree
+    ? name
+    : null;
+}
+
+/** Returns null unless `right` is one term that divides every term of `left`. */
+function dividePolynomials(left: Polynomial, right: Polynomial): Polynomial | null {
+  const [term, otherTerm] = right;
+  if (!term || otherTerm) return null;
+  const [divisorLetters, divisor] = term;
+  const quotients = [...left].map(([letters, value]) => {
+    const rest = [...divisorLetters].reduce(
+      (result, letter) => result.replace(letter, ''),
+      letters,
+    );
+    return rest.length + divisorLetters.length === letters.length
+      ? ([rest, value.div(divisor)] as const)
+      : null;
+  });
+  return quotients.every((quotient) => quotient !== null) ? createPolynomial(quotients) : null;
+}
+
 function multiplyPolynomials(left: Polynomial, right: Polynomial): Polynomial | null {
   const product = createPolynomial(
     [...left].flatMap(([leftLetters, leftValue]) =>
@@ -40,6 +71,21 @@ function multiplyPolynomials(left: Polynomial, right: Polynomial): Polynomial | 
   return isSmall ? product : null;
 }
 
+/** True when `expression` divides by an unknown, so that its expansion may be defined where it is not. */
+export function dividesByUnknown(expression: Expression): boolean {
+  return listNodes(expression).some(
+    (node) =>
+      node.kind === 'binary' && '÷/'.includes(node.operator) && countUnknowns(node.right) > 0,
+  );
+}
+
+/** Returns `left − right`, or null unless both sides are polynomials for every value. */
+export function expandDifference(left: Expression, right: Expression): Polynomial | null {
+  if (dividesByUnknown(left) || dividesByUnknown(right)) return null;
+  const [first, second] = [expandExpression(left), expandExpression(right)];
+  return first && second && subtractPolynomials(first, second);
+}
+
 /** Returns null when `expression` is not a small polynomial. */
 export function expandExpression(expression: Expression): Polynomial | null {
   if (expression.kind === 'number') {
@@ -52,12 +98,10 @@ export function expandExpression(expression: Expression): Polynomial | null {
     const [left, right] = [expandExpression(expression.left), expandExpression(expression.right)];
     if (!left || !right) return null;
     if (expression.operator === '+') return createPolynomial([...left, ...right]);
-    if (expression.operator === '−')
-      return createPolynomial([...left, ...scalePolynomial(right, -1)]);
+    if (expression.operator === '−') return subtractPolynomials(left, right);
     if (expression.operator === '×' || expression.operator === 'of')
       return multiplyPolynomials(left, right);
-    const divisor = right.size === 1 ? right.get('') : undefined;
-    return divisor ? scalePolynomial(left, divisor.inverse()) : null;
+    return dividePolynomials(left, right);
   }
   const operand = expandExpression(expression.operand);
   if (!operand || expression.kind === 'group') return operand;
@@ -89,4 +133,26 @@ export function formatPolynomial(polynomial: Polynomial): string {
       return `${value.lt(0) ? '−' : '+'} ${term}`;
     });
   return terms.join(' ') || '0';
+}
+
+export function formatTerm(letters: string, coefficient: Fraction): string {
+  return formatPolynomial(createPolynomial([[letters, coefficient]]));
+}
+
+/** Returns `polynomial` with one sign or coefficient wrong, so never an equal polynomial. */
+export function listSlips(polynomial: Polynomial): Polynomial[] {
+  const terms = [...polynomial];
+  const changeTerm = (index: number, change: (value: Fraction) => Fraction): Polynomial =>
+    createPolynomial(
+      terms.map(([letters, value], i) => [letters, i === index ? change(value) : value]),
+    );
+  const last = terms.length - 1;
+  const [letters = '', coefficient = new Fraction(1)] = terms[0] ?? [];
+  return [
+    last > 0
+      ? changeTerm(last, (value) => value.neg())
+      : createPolynomial([[letters + letters.slice(-1), coefficient]]),
+    changeTerm(Math.max(0, last - 1), (value) => value.add(1)),
+    changeTerm(last, (value) => value.sub(value.equals(1) ? -2 : 1)),
+  ];
 }

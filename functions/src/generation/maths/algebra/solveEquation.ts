@@ -10,17 +10,17 @@ import {
   removeBrackets,
 } from '../expression';
 import {
-  countDecimalPlaces,
   formatDecimal,
   formatFraction,
   formatInteger,
   formatOperand,
   formatValue,
+  hasAtMostPlaces,
   isInteger,
 } from '../formatNumber';
 import { selectDistractors } from '../selectDistractors';
 import type { BinaryExpression, Expression, Operator, Problem } from '../types';
-import { createPolynomial, expandExpression, formatPolynomial, getCoefficient } from './polynomial';
+import { dividesByUnknown, expandExpression, formatTerm, getCoefficient } from './polynomial';
 
 const INVERSE_OPERATORS: Record<Operator, Operator> = {
   '+': '−',
@@ -80,7 +80,7 @@ function undoOperations(expression: Expression, target: Fraction, format: Format
 
 function solveLinear(left: Expression, right: Expression, name: string): Solution | null {
   const [first, second] = [expandExpression(left), expandExpression(right)];
-  if (!first || !second) return null;
+  if (!first || !second || [left, right].some(dividesByUnknown)) return null;
   if ([...first.keys(), ...second.keys()].some((letters) => letters !== '' && letters !== name))
     return null;
   const [a, c] = [getCoefficient(first, name), getCoefficient(second, name)];
@@ -88,7 +88,7 @@ function solveLinear(left: Expression, right: Expression, name: string): Solutio
   const [slope, constant] = a.lt(c) ? [c.sub(a), b.sub(d)] : [a.sub(c), d.sub(b)];
   const value = applyOperator('÷', constant, slope);
   if (!value) return null;
-  const collected = `${formatPolynomial(createPolynomial([[name, slope]]))} = ${formatValue(constant)}`;
+  const collected = `${formatTerm(name, slope)} = ${formatValue(constant)}`;
   const division = `${formatValue(constant)} ÷ ${formatValue(slope)} = ${formatValue(value)}`;
   return {
     value,
@@ -132,22 +132,23 @@ export function solveEquation(left: Expression, right: Expression): Problem | nu
   const target = evaluateExpression(knownSide);
   const undone = unknownCount === 1 && target ? undoOperations(unknownSide, target, format) : null;
   const solution = undone ?? (name ? solveLinear(left, right, name) : null);
-  if (!solution || !('operator' in unknownSide || 'operand' in unknownSide)) return null;
+  const isAlreadySolved = unknownCount === 1 && ['blank', 'variable'].includes(unknownSide.kind);
+  if (!solution || isAlreadySolved) return null;
 
   const { value, steps, mistakes } = solution;
   const hasOnlyIntegers = literals.every(({ notation }) => notation === 'integer');
-  const isShort = usesFractions ? value.d <= 100n : (countDecimalPlaces(value) ?? Infinity) <= 3;
+  const isShort = usesFractions ? value.d <= 100n : hasAtMostPlaces(value, 3);
   if (!isShort || (!name && hasOnlyIntegers && !isInteger(value))) return null;
 
   const equation = `${formatExpression(left)} = ${formatExpression(right)}`;
-  if (equation.includes('□/') || equation.includes('/□') ? !isInteger(value) : false) return null;
+  if (/□\/|\/□/.test(equation) && !isInteger(value)) return null;
   const answer = format(value);
   const scaling = name ? null : describeScaling(unknownSide, knownSide, value);
   const rule = undone
     ? 'Work backwards with inverse operations'
     : `Collect the ${name} terms on one side and the numbers on the other`;
   const knownStep =
-    target && knownSide.kind === 'binary'
+    undone && target && knownSide.kind === 'binary'
       ? `${formatExpression(knownSide)} = ${format(target)}. `
       : '';
   const working = scaling ?? `${knownStep}${rule}: ${steps.join(', then ')}.`;

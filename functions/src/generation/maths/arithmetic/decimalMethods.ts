@@ -1,7 +1,13 @@
 import Fraction from 'fraction.js';
 
 import { applyOperator } from '../expression';
-import { countDecimalPlaces, formatDecimal, formatValue, getPowerOfTen } from '../formatNumber';
+import {
+  countDecimalPlaces,
+  formatCount,
+  formatDecimal,
+  formatValue,
+  getPowerOfTen,
+} from '../formatNumber';
 import type { Method, Operation } from './types';
 import { combineColumns } from './wholeNumberMethods';
 
@@ -13,10 +19,6 @@ function countPlaces(value: Fraction): number {
 
 function removePoint(value: Fraction): Fraction {
   return value.mul(getPowerOfTen(countPlaces(value)));
-}
-
-export function describePlaceCount(count: number, noun = 'place'): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 export function listMisplacedPoints(value: Fraction): Fraction[] {
@@ -32,7 +34,7 @@ export function getPlaceShiftMethod({ operator, left, right, result }: Operation
   if (isTableFact && left.value.d === 1n && result.d === 1n) return null;
   const [verb, direction] = operator === '×' ? ['Multiplying', 'left'] : ['Dividing', 'right'];
   return {
-    working: `${verb} by ${formatValue(right.value)} moves every digit ${describePlaceCount(shift)} to the ${direction}.`,
+    working: `${verb} by ${formatValue(right.value)} moves every digit ${formatCount(shift, 'place')} to the ${direction}.`,
     mistakes: [...listMisplacedPoints(result), result.mul(100), result.mul(1000)],
     concept: 'Multiplying and dividing by 10, 100 and 1,000',
     topic: 'Multiplication and division',
@@ -73,7 +75,7 @@ function describeProduct({ left, right }: Operation): string {
   const [first, second] = [removePoint(left.value), removePoint(right.value)];
   const places = countPlaces(left.value) + countPlaces(right.value);
   const product = `${formatValue(first)} × ${formatValue(second)} = ${formatValue(first.mul(second))}`;
-  return `Multiply without the decimal points: ${product}. Then put back ${describePlaceCount(places, 'decimal place')}.`;
+  return `Multiply without the decimal points: ${product}. Then put back ${formatCount(places, 'decimal place')}.`;
 }
 
 function describeQuotient({ left, right, result }: Operation): string {

@@ -14,6 +14,7 @@ import {
   formatMeasure,
   formatMixedNumber,
   formatValue,
+  hasAtMostPlaces,
   isInteger,
   type NumberFormatter,
 } from '../formatNumber';
@@ -77,7 +78,7 @@ function needsRemainder(
   );
   if (operator !== '÷' || !areCounts || isInteger(result) || result.lt(1)) return false;
   if (/^10+$/.test(String(right.value.n))) return false;
-  const isShortDecimal = (countDecimalPlaces(result) ?? Infinity) <= 3;
+  const isShortDecimal = hasAtMostPlaces(result, 3);
   return !isShortDecimal || (schoolYear ?? 0) < FIRST_DECIMAL_QUOTIENT_YEAR;
 }
 

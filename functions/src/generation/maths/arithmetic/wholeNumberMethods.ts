@@ -10,7 +10,7 @@ function format(value: number): string {
 }
 
 /** Returns the non-zero place values of `value`, largest first: 305 gives 300 and 5. */
-function partitionNumber(value: number): number[] {
+export function partitionNumber(value: number): number[] {
   const digits = [...String(value)];
   return digits
     .map((digit, index) => Number(digit) * 10 ** (digits.length - index - 1))

@@ -1,6 +1,7 @@
 import { parseNumberList, parseNumberLiteral, SIGNED_NUMBER } from '../reading/numberLiteral';
 import type { NumberLiteral, SheetItem } from '../types';
 
+const MAX_LIST_LENGTH = 12;
 const WRITTEN_ANSWER = / ?(?:[=≈→⇒]|\bis\b).*$| □$/;
 const LONE_NUMBER = new RegExp(
   `^\\D*? (?<!(?:question|activity|task|page|year|part) )(${SIGNED_NUMBER})(?: [a-z ]*)?[.?]?$`,
@@ -41,4 +42,18 @@ export function readTask({ text, instruction, isListed }: SheetItem, pattern: Re
   const numbers = match ? parseNumberList(removeAnswer(text)) : [];
   const mayBeLabel = !isListed && /^\d{1,2}$/.test(text);
   return match && !mayBeLabel ? { match, numbers } : null;
+}
+
+/** Returns the positive integers without a unit that the task matching `pattern` applies to. */
+export function readIntegers(item: SheetItem, pattern: RegExp): number[] {
+  return (readTask(item, pattern)?.numbers ?? [])
+    .filter(({ notation, unit, value }) => notation === 'integer' && !unit && value.gt(0))
+    .map(({ value }) => value.valueOf());
+}
+
+export function arePlainNumbers(numbers: readonly NumberLiteral[]): boolean {
+  const arePlain = numbers.every(
+    ({ notation, unit }) => !unit && (notation === 'integer' || notation === 'decimal'),
+  );
+  return arePlain && numbers.length <= MAX_LIST_LENGTH;
 }

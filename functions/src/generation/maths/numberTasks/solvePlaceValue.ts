@@ -1,17 +1,9 @@
-import {
-  evaluateExpression,
-  formatExpression,
-  getSignedLiteral,
-  listLiterals,
-} from '../expression';
-import { formatDecimal, formatValue, getPowerOfTen } from '../formatNumber';
-import { parseNumberList } from '../reading/numberLiteral';
-import { parseAlgebraicText } from '../reading/parseExpression';
+import { formatDecimal, formatList, formatValue, getPowerOfTen } from '../formatNumber';
 import { selectDistractors, selectTextDistractors } from '../selectDistractors';
 import type { NumberLiteral, Problem, SheetItem } from '../types';
-import { readTask } from './readTask';
+import { arePlainNumbers, readTask } from './readTask';
 
-const PLACE_NAMES = [
+const COLUMN_NAMES = [
   'thousandths',
   'hundredths',
   'tenths',
@@ -23,20 +15,22 @@ const PLACE_NAMES = [
   'hundred thousands',
   'millions',
 ];
-const ONES_INDEX = PLACE_NAMES.indexOf('ones');
+const ONES_INDEX = COLUMN_NAMES.indexOf('ones');
 const DIGIT_TASK =
   /(?:value of (?:the )?(?:digit )?|what (?:is|does) the (?:digit )?)(?<digit>[1-9])(?: digit| worth| represent| stand for)? in\b/i;
-const COMPARE_TASK = /compar|[<>]|greater than|less than|symbol|sign\b/i;
-const ORDER_TASK = /\border\b(?! of op)|ascending|descending|smallest|largest|greatest|biggest/i;
-const COMPARING = 'Comparing and ordering numbers';
+const COLUMN_TASK = new RegExp(
+  `(?:what|which) digit is in the (?<column>${COLUMN_NAMES.join('|')}) (?:place|column)(?: in| of)?`,
+  'i',
+);
+const TAGS = { concept: 'Place value', topic: 'Place value' };
 
 function findDigitValue({ text, notation }: NumberLiteral, digit: string): Problem | null {
   const [whole = '', decimals = ''] = text.replace(/[^\d.]/g, '').split('.');
   const digits = whole + decimals;
   const exponent = whole.length - digits.indexOf(digit) - 1;
-  const placeName = PLACE_NAMES[ONES_INDEX + exponent];
+  const columnName = COLUMN_NAMES[ONES_INDEX + exponent];
   const isUnique = digits.split(digit).length === 2 && digits.length > 1;
-  if (!isUnique || !placeName || !/^\d/.test(text) || !['integer', 'decimal'].includes(notation))
+  if (!isUnique || !columnName || !/^\d/.test(text) || !['integer', 'decimal'].includes(notation))
     return null;
   const value = getPowerOfTen(exponent).mul(digit);
   const mistakes = [-1, 1, -2, 2, 3]
@@ -46,92 +40,40 @@ function findDigitValue({ text, notation }: NumberLiteral, digit: string): Probl
     stem: `What is the value of the digit ${digit} in ${text}?`,
     answer: formatValue(value),
     distractors: selectDistractors(value, mistakes, formatDecimal),
-    explanation: `In ${text} the ${digit} is in the ${placeName} column, so it is worth ${digit} × ${formatValue(getPowerOfTen(exponent))} = ${formatValue(value)}.`,
-    concept: 'Place value',
-    topic: 'Place value',
+    explanation: `In ${text} the ${digit} is in the ${columnName} column, so it is worth ${digit} × ${formatValue(getPowerOfTen(exponent))} = ${formatValue(value)}.`,
+    ...TAGS,
   };
 }
 
-export function solvePlaceValue(item: SheetItem): Problem[] {
+export function solveDigitValue(item: SheetItem): Problem[] {
   const task = readTask(item, DIGIT_TASK);
   const digit = task?.match.groups?.digit ?? '';
   return task?.numbers.flatMap((number) => findDigitValue(number, digit) ?? []) ?? [];
 }
 
-function describeComparing(numbers: readonly NumberLiteral[]): string {
-  if (numbers.some(({ notation }) => notation === 'fraction' || notation === 'percentage')) {
-    const denominator = numbers.reduce(
-      (common, { value }) => common.lcm(value.d),
-      getPowerOfTen(0),
-    );
-    const equivalents = numbers.map(
-      ({ value }) => `${formatValue(value.mul(denominator))}/${denominator.n}`,
-    );
-    return `With the same denominator, the numbers are ${equivalents.join(', ')}.`;
-  }
-  return numbers.some(({ value }) => value.lt(0))
-    ? 'On a number line, the number further to the left is smaller.'
-    : 'Line up the place values and compare the digits, starting from the largest place.';
-}
-
-/** Solves "345 □ 354" under an instruction to compare, and a printed "345 < 354". */
-export function solveComparison({ text, instruction }: SheetItem): Problem[] {
-  const hasSign = / [<>] /.test(text);
-  const sides = text.split(hasSign ? / [<>] / : ' □ ').map(parseAlgebraicText);
-  const [left, right] = sides;
-  if (!left || !right || sides.length !== 2 || !(hasSign || COMPARE_TASK.test(instruction)))
-    return [];
-  const [leftValue, rightValue] = [evaluateExpression(left), evaluateExpression(right)];
-  const units = new Set([...listLiterals(left), ...listLiterals(right)].map(({ unit }) => unit));
-  if (!leftValue || !rightValue || units.size > 1) return [];
-
-  const signs = ['< (less than)', '= (equal to)', '> (greater than)'];
-  const answer = signs[leftValue.compare(rightValue) + 1] ?? '';
-  const [leftText, rightText] = [formatExpression(left), formatExpression(right)];
-  const literals = [getSignedLiteral(left), getSignedLiteral(right)].filter(
-    (literal) => literal !== null,
-  );
-  const working =
-    literals.length === 2
-      ? describeComparing(literals)
-      : `The left side is ${formatValue(leftValue)} and the right side is ${formatValue(rightValue)}.`;
+function findDigitInColumn({ text }: NumberLiteral, columnName: string): Problem[] {
+  const [whole = '', decimals = ''] = text.replace(/[^\d.]/g, '').split('.');
+  const digits = [...(whole + decimals)];
+  const getColumnName = (index: number): string | undefined =>
+    COLUMN_NAMES[ONES_INDEX + whole.length - index - 1];
+  const answer = digits.find((_, index) => getColumnName(index) === columnName);
+  if (!answer || !digits.every((_, index) => getColumnName(index))) return [];
+  const columns = digits.map((digit, index) => `${digit} in the ${getColumnName(index)}`);
   return [
     {
-      stem: `Which sign goes in the box? ${leftText} □ ${rightText}`,
+      stem: `Which digit is in the ${columnName} column of ${text}?`,
       answer,
-      distractors: selectTextDistractors(answer, signs),
-      explanation: `${working} So ${leftText} ${answer.charAt(0)} ${rightText}.`,
-      concept: COMPARING,
-      topic: 'Place value',
+      distractors: selectTextDistractors(answer, digits),
+      explanation: `From the left, ${text} has ${formatList(columns)}.`,
+      ...TAGS,
     },
   ];
 }
 
-/** Turns a list to be ordered into a question about its first number. */
-export function solveOrdering({ text, instruction }: SheetItem): Problem[] {
-  const task = ORDER_TASK.test(text) ? text : instruction;
-  const numbers = parseNumberList(text.replace(/^[a-z][^\d−£$]*/i, ''));
-  const sorted = numbers.toSorted((a, b) => a.value.compare(b.value));
-  const hasTie = sorted.some(({ value }, index) => sorted[index + 1]?.value.equals(value));
-  const hasOneUnit = new Set(numbers.map(({ unit }) => unit)).size === 1;
-  if (!ORDER_TASK.test(task) || numbers.length < 3 || numbers.length > 7 || hasTie || !hasOneUnit)
-    return [];
-
-  const firstDirection =
-    /ascending|descending|smallest|least|largest|greatest|biggest/i.exec(task)?.[0] ?? 'smallest';
-  const extreme = /ascending|smallest|least/i.test(firstDirection) ? 'smallest' : 'largest';
-  const ordered = (extreme === 'smallest' ? sorted : sorted.toReversed()).map(
-    (number) => number.text,
-  );
-  const [answer = '', ...others] = ordered;
-  return [
-    {
-      stem: `Which of these numbers is the ${extreme}: ${numbers.map((number) => number.text).join(', ')}?`,
-      answer,
-      distractors: selectTextDistractors(answer, others),
-      explanation: `${describeComparing(numbers)} Starting with the ${extreme}, the order is ${ordered.join(', ')}.`,
-      concept: COMPARING,
-      topic: 'Place value',
-    },
-  ];
+export function solveDigitInColumn(item: SheetItem): Problem[] {
+  const task = readTask(item, COLUMN_TASK);
+  const columnName = task?.match.groups?.column?.toLowerCase() ?? '';
+  return task && arePlainNumbers(task.numbers)
+    ? task.numbers.flatMap((number) => findDigitInColumn(number, columnName))
+    : [];
 }

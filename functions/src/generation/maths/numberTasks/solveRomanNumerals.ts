@@ -1,6 +1,6 @@
 import { selectTextDistractors } from '../selectDistractors';
 import type { Problem, SheetItem } from '../types';
-import { readTask, removeAnswer } from './readTask';
+import { readIntegers, removeAnswer } from './readTask';
 
 const SYMBOLS = Object.entries({
   M: 1000,
@@ -73,10 +73,7 @@ export function solveRomanNumerals(item: SheetItem): Problem[] {
     : null;
   if (numeralValue !== null)
     return item.text.length > 1 ? [createProblem(numeralValue, false)] : [];
-  return (readTask(item, TASK)?.numbers ?? [])
-    .filter(
-      ({ notation, unit, value }) =>
-        notation === 'integer' && !unit && value.gt(1) && value.lte(MAX_VALUE),
-    )
-    .map(({ value }) => createProblem(value.valueOf(), true));
+  return readIntegers(item, TASK)
+    .filter((value) => value > 1 && value <= MAX_VALUE)
+    .map((value) => createProblem(value, true));
 }

@@ -1,11 +1,16 @@
 import type Fraction from 'fraction.js';
 
-import { describePlaceCount } from '../arithmetic/decimalMethods';
-import { formatDecimal, formatMeasure, formatValue, getPowerOfTen } from '../formatNumber';
+import {
+  formatCount,
+  formatDecimal,
+  formatMeasure,
+  formatValue,
+  getLeadingExponent,
+  getPowerOfTen,
+} from '../formatNumber';
 import { selectDistractors } from '../selectDistractors';
 import type { NumberLiteral, Problem, SheetItem } from '../types';
 import { readTask } from './readTask';
-import { getLeadingExponent } from './solveStandardForm';
 
 const PLACE_EXPONENTS: Record<string, number> = {
   'hundred thousand': 5,
@@ -54,14 +59,14 @@ function getPrecision(match: RegExpExecArray, value: Fraction): Precision {
   if (decimal) {
     return {
       exponent: -digitCount,
-      name: describePlaceCount(digitCount, 'decimal place'),
+      name: formatCount(digitCount, 'decimal place'),
       concept: 'Rounding decimals',
     };
   }
   const exponent = getLeadingExponent(value) - digitCount + 1;
   return {
     exponent,
-    name: describePlaceCount(digitCount, 'significant figure'),
+    name: formatCount(digitCount, 'significant figure'),
     concept: 'Significant figures',
   };
 }

@@ -1,10 +1,11 @@
 import type Fraction from 'fraction.js';
 
-import { describePlaceCount } from '../arithmetic/decimalMethods';
 import {
+  formatCount,
   formatDecimal,
   formatSuperscript,
   formatValue,
+  getLeadingExponent,
   getPowerOfTen,
   parseSuperscript,
 } from '../formatNumber';
@@ -24,12 +25,6 @@ const POWER_PRODUCT = new RegExp(
   `^[a-z :]*(${DECIMAL}) × 10(⁻?[⁰¹²³⁴⁵⁶⁷⁸⁹]{1,2})[a-z ]*[.?]?$`,
   'i',
 );
-
-/** Returns the power of ten of the first significant digit of `value`, which must be positive. */
-export function getLeadingExponent(value: Fraction): number {
-  const estimate = String(value.n).length - String(value.d).length;
-  return value.lt(getPowerOfTen(estimate)) ? estimate - 1 : estimate;
-}
 
 function formatProduct(coefficient: Fraction, exponent: number): string {
   return `${formatValue(coefficient)} × 10${formatSuperscript(exponent)}`;
@@ -77,7 +72,7 @@ function convertToOrdinaryNumber(text: string, topic: string): Problem | null {
     stem: `What is ${product} as an ordinary number?`,
     answer,
     distractors: selectDistractors(result, mistakes, formatDecimal),
-    explanation: `The power is ${exponent > 0 ? 'positive' : 'negative'}, so every digit moves ${describePlaceCount(Math.abs(exponent))} to the ${exponent > 0 ? 'left' : 'right'}: ${product} = ${answer}.`,
+    explanation: `The power is ${exponent > 0 ? 'positive' : 'negative'}, so every digit moves ${formatCount(Math.abs(exponent), 'place')} to the ${exponent > 0 ? 'left' : 'right'}: ${product} = ${answer}.`,
     concept: 'Powers of ten as ordinary numbers',
     topic,
   };

@@ -1,16 +1,29 @@
 import { formatSuperscript } from '../formatNumber';
 
-const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
+type Replacement = readonly [RegExp, string];
+
+const NUMBER_REPLACEMENTS: readonly Replacement[] = [
   [/⁄/g, '/'],
+  [/(?<=\d)·(?=\d)/g, '.'],
+  [/(?<=\d) (?=%)|(?<=[£$€₱₹₦]) (?=\d)|(?<=\d|\w\w) (?=\?$)/g, ''],
+  [/(?<=\d) ?[º˚°]/g, '°'],
+  // Thousands written with spaces, such as "12 500", but not a list such as "120 340 560".
+  [/(?<![\d.,/] ?|= ?)([1-9]\d?) (\d{3}) (\d{3})(?![\d/]| \d)/g, '$1,$2,$3'],
+  [/(?<![\d.,/] ?|= ?)([1-9]\d?) (\d{3})(?![\d/]| \d)/g, '$1,$2'],
+  [/(?<![\d.,/] ?)([1-9]\d\d) (0\d\d)(?![\d/]| \d)/g, '$1,$2'],
+];
+const SYMBOL_REPLACEMENTS: readonly Replacement[] = [
   [/[‐‑‒–—]/g, '−'],
   [/(?<![a-z]{2})-|-(?![a-z])/gi, '−'],
+  [/(?<=^|[(=,;] ?)− (?=\d)/g, '−'],
   [/[*✕✖⨯⋅∙]|(?<=\d )[·•](?= \d)/g, '×'],
-  [/(?<=\d)·(?=\d)/g, '.'],
   [/➗/g, '÷'],
-  [/_+(?: _+)*|[☐▢◻⬜■◯○△]|\[ ?\]|\( ?\)|\.{3,}|…+\.*|(?<=^|[=+−×÷/] ?)\?/g, '□'],
+  [
+    /_+(?: _+)*|[☐▢◻⬜■◯○△]|\((?:an?|the) (?:unknown |missing )?number\)|\[ ?\]|\( ?\)|\.{3,}|…+\.*|(?<=^|[=+−×÷/] ?)\?/g,
+    '□',
+  ],
   [/[[{]/g, '('],
   [/[\]}]/g, ')'],
-  [/(?<=\d) (?=%)|(?<=[£$€₱]) (?=\d)/g, ''],
   // A letter x between two operands is a multiplication sign.
   [/(?<=[\d)□%²³]|\d ?(?:[cmk]?[mgl]|p))(?: ?[xX] ?(?=[\d□£$€√])| [xX] (?=\(|−\d))/g, ' × '],
   [/(?<=[\d□)] )(?:plus|add)(?= [\d□−])/gi, '+'],
@@ -21,22 +34,27 @@ const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/(?<=\d) cubed\b/gi, '³'],
   [/(?:the )?square root of (?=\d)/gi, '√'],
   [/(?:the )?cube root of (?=\d)/gi, '∛'],
-  // Thousands written with spaces, such as "12 500", but not a list such as "120 340 560".
-  [/(?<![\d.,/] ?|= ?)([1-9]\d?) (\d{3}) (\d{3})(?![\d/]| \d)/g, '$1,$2,$3'],
-  [/(?<![\d.,/] ?|= ?)([1-9]\d?) (\d{3})(?![\d/]| \d)/g, '$1,$2'],
-  [/(?<![\d.,/] ?)([1-9]\d\d) (0\d\d)(?![\d/]| \d)/g, '$1,$2'],
 ];
 
-/** Rewrites the many ways to print an operator, a blank or a number into one form each. */
-export function normalizeNotation(text: string): string {
+function applyReplacements(text: string, replacements: readonly Replacement[]): string {
+  return replacements.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text,
+  );
+}
+
+/** Rewrites the many ways to print a number into one form, and leaves words and operators. */
+export function normalizeNumbers(text: string): string {
   const expandedText = text
     .replace(/[¼-¾⅐-⅞]/g, (fraction) => ` ${fraction.normalize('NFKD')}`)
     .replace(/[\u{1d400}-\u{1d7ff}]/gu, (letter) => letter.normalize('NFKD'))
     .replace(/\^(-?\d{1,2})(?![\d./])/g, (_, digits: string) => formatSuperscript(Number(digits)))
     .replace(/ +/g, ' ')
     .trim();
-  return REPLACEMENTS.reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    expandedText,
-  );
+  return applyReplacements(expandedText, NUMBER_REPLACEMENTS);
+}
+
+/** Rewrites the many ways to print an operator, a blank or a number into one form each. */
+export function normalizeNotation(text: string): string {
+  return applyReplacements(normalizeNumbers(text), SYMBOL_REPLACEMENTS);
 }

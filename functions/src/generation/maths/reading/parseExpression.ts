@@ -1,4 +1,4 @@
-import { listNodes } from '../expression';
+import { getSignedLiteral, listNodes } from '../expression';
 import type { Expression, Operator } from '../types';
 import { parseFractionParts } from './numberLiteral';
 import { type Token, tokenize } from './tokenize';
@@ -72,6 +72,11 @@ function isFractionLiteral(expression: Expression): boolean {
   return expression.kind === 'number' && expression.notation === 'fraction';
 }
 
+function isBracketedNegativeFraction(expression: Expression): boolean {
+  const literal = expression.kind === 'group' ? getSignedLiteral(expression) : null;
+  return literal?.notation === 'fraction' && literal.value.lt(0);
+}
+
 function endsWithBareRoot(expression: Expression): boolean {
   if (expression.kind === 'binary') return endsWithBareRoot(expression.right);
   return expression.kind === 'root' && expression.operand.kind !== 'group';
@@ -89,7 +94,10 @@ function isAmbiguous(node: Expression, isRoot: boolean): boolean {
   if (node.kind !== 'binary') return false;
   const { operator, left, right } = node;
   if (endsWithBareRoot(left) && right.kind !== 'root') return true;
-  if (node.isImplicit) return isFractionLiteral(left) || left.kind === 'blank';
+  if (node.isImplicit)
+    return (
+      (isFractionLiteral(left) && !isBracketedNegativeFraction(right)) || left.kind === 'blank'
+    );
   if (operator === 'of') return !isRoot || left.kind === 'binary';
   if (operator !== '÷' && operator !== '/') return false;
   const hasSlash = (side: Expression): boolean =>

@@ -1,21 +1,20 @@
 import type { Block, ExtractedPage, TextRange } from '../../../extraction/types';
 import { splitSegments } from '../../segments/splitSegments';
 import type { SheetItem } from '../types';
+import { type MarkedRange, splitAtMarkers } from './markers';
 import { normalizeNotation } from './normalizeNotation';
+import { replaceNumberWords } from './numberWords';
 
 const MAX_ITEM_LENGTH = 300;
 const TITLE_HEADING_COUNT = 3;
-const MARKER =
-  /(?<=^| )(?:\(?(?:[a-l¢]|[ivx]{1,4})\)|\(?[1-9]\d?[a-z]?\)\.?|(?:Q ?)?[1-9]\d{0,2}[a-z]?\.\)?|Q[1-9]\d?:?|[a-lA-L]\.|[A-L]\)|[•●▪◦➢✓ⓐ-ⓩ①-⑳])(?= |$)/g;
 /** Text between an instruction and its items that leaves the instruction in force. */
 const ASIDE =
   /^(?:show |remember|hint|e\.g\.|for example|example|answer|the first |you (?:may|can|must)|do not|don['’]t|use (?:a|the|your) (?!sign|symbol|correct)|give your|write your|choose your|check )|\bmarks?\)?$/i;
 
 const HEADER_CELL = /^(?:\p{L}[\p{L} ]{2,}|(?:to the )?nearest .+|[1-4] ?[ds]\.?[pf]\.?)$/iu;
 
-interface Part extends TextRange {
+interface Part extends MarkedRange {
   text: string;
-  hasMarker: boolean;
 }
 
 function continuesProblem(left: string, right: string, separator: 'line' | 'gap'): boolean {
@@ -43,33 +42,13 @@ function splitAtGaps(block: Block): TextRange[] {
   return ranges;
 }
 
-/** False for a match such as the "4)" of "(3 + 4)" or the "10." of "to the nearest 10.". */
-function isMarker(marker: string, before: string, after: string): boolean {
-  if (before === '') return !(marker.startsWith('(') && /^ ?[(+×÷]/.test(after));
-  const isInsideBrackets = before.lastIndexOf('(') > before.lastIndexOf(')');
-  if (isInsideBrackets || /[+×÷x−–-] $/.test(before)) return false;
-  if (!marker.endsWith('.')) return true;
-  return after !== '' && !/[a-z] $/i.test(before) && !/^ [A-Z][a-z]/.test(after);
-}
-
-function splitAtMarkers(text: string, range: TextRange): Omit<Part, 'text'>[] {
-  const rangeText = text.slice(range.start, range.end);
-  let current = { ...range, hasMarker: false };
-  const parts = [current];
-  for (const { 0: marker, index } of rangeText.matchAll(MARKER)) {
-    const before = text.slice(current.start, range.start + index).trimStart();
-    if (!isMarker(marker, before, rangeText.slice(index + marker.length))) continue;
-    current.end = Math.max(current.start, range.start + index - 1);
-    const start = Math.min(range.end, range.start + index + marker.length + 1);
-    current = { start, end: range.end, hasMarker: true };
-    parts.push(current);
-  }
-  return parts;
-}
-
 function isInstruction(text: string): boolean {
   return (
-    /^(?:\p{L}{3}|\p{Lu}\p{Ll} )/u.test(text) && !/^[MDCLXVI]+\b/.test(text) && !ASIDE.test(text)
+    /^(?:\p{L}{3}|\p{Lu}\p{Ll} )/u.test(text) &&
+    !/^[MDCLXVI]+\b/.test(text) &&
+    !ASIDE.test(text) &&
+    !/^(?:length|width|base|height|side|radius|diameter)\b.*\d/i.test(text) &&
+    !/^\d+[ □=.]*$/.test(replaceNumberWords(text))
   );
 }
 

@@ -1,0 +1,73 @@
+import { solveAlgebraTasks } from './algebra/solveAlgebraTasks';
+import { solveInequality } from './algebra/solveInequality';
+import { solveNthTerm } from './algebra/solveNthTerm';
+import { solveAngles } from './measures/solveAngles';
+import { solveClockTimes } from './measures/solveClockTimes';
+import { solveShapes } from './measures/solveShapes';
+import { solveSpeed } from './measures/solveSpeed';
+import { solveTemperature } from './measures/solveTemperature';
+import { solveUnitConversion } from './measures/solveUnitConversion';
+import { solveAverages } from './numberTasks/solveAverages';
+import { solveCommonDenominator, solveCommonFactors } from './numberTasks/solveCommonFactors';
+import { solveComparison, solveOrdering } from './numberTasks/solveComparisons';
+import { solveFactors } from './numberTasks/solveFactors';
+import { solveFractionForms } from './numberTasks/solveFractionForms';
+import { solveInverses } from './numberTasks/solveInverses';
+import {
+  solveDigitsToWords,
+  solveExpandedForm,
+  solveWordsToDigits,
+} from './numberTasks/solveNumberWords';
+import { solvePercentages } from './numberTasks/solvePercentages';
+import { solveDigitInColumn, solveDigitValue } from './numberTasks/solvePlaceValue';
+import { solveRatios } from './numberTasks/solveRatios';
+import { solveRomanNumerals } from './numberTasks/solveRomanNumerals';
+import { solveRounding } from './numberTasks/solveRounding';
+import { solveSequence } from './numberTasks/solveSequence';
+import { solveStandardForm } from './numberTasks/solveStandardForm';
+import { solveStatements } from './solveStatements';
+import type { Solver } from './types';
+import { solvePhrase } from './wordProblems/solvePhrase';
+import { solveStoryProblem } from './wordProblems/solveStoryProblem';
+
+/** These read an item or a passage of several sentences. */
+const APPLIED_SOLVERS: readonly Solver[] = [
+  solveUnitConversion,
+  solveShapes,
+  solveAngles,
+  solveClockTimes,
+  solveSpeed,
+  solveTemperature,
+  solvePercentages,
+  solveRatios,
+];
+
+/** For the results of `readSheetItems`, in order of precedence. */
+export const ITEM_SOLVERS: readonly Solver[] = [
+  solveStandardForm,
+  solveRounding,
+  ...APPLIED_SOLVERS,
+  solveComparison,
+  solveInequality,
+  solveNthTerm,
+  solveAlgebraTasks,
+  solveStatements,
+  solveFractionForms,
+  solveDigitValue,
+  solveDigitInColumn,
+  solveCommonFactors,
+  solveCommonDenominator,
+  solveFactors,
+  solveInverses,
+  solveRomanNumerals,
+  solveDigitsToWords,
+  solveWordsToDigits,
+  solveExpandedForm,
+  solveAverages,
+  solveSequence,
+  solveOrdering,
+  solvePhrase,
+];
+
+/** For the results of `readPassages`, in order of precedence. */
+export const PASSAGE_SOLVERS: readonly Solver[] = [...APPLIED_SOLVERS, solveStoryProblem];
