@@ -1,6 +1,11 @@
+import 'tsx/cjs';
+
 import path from 'node:path';
 
 import type { ExpoConfig } from 'expo/config';
+import { withInfoPlist } from 'expo/config-plugins';
+
+import { readEnvironment } from './src/config/environment';
 
 const BUNDLE_ID = 'app.pagesprout';
 const LIGHT_BACKGROUND = '#F3F5FB';
@@ -77,4 +82,9 @@ export function createAppConfig(rootDirectory: string): ExpoConfig {
   };
 }
 
-export default createAppConfig('.');
+// Fails `expo prebuild`, which writes the Google URL scheme, when a setting is missing or invalid.
+// Commands that only read this file, such as `expo install`, need no settings.
+export default withInfoPlist(createAppConfig('.'), (config) => {
+  readEnvironment();
+  return config;
+});

@@ -3,12 +3,13 @@ const tsx = require('tsx/cjs/api');
 
 const { readEnvironment } = tsx.require('./src/config/environment', __filename);
 
-// A bundle made without the settings can still be inspected, but the app throws this at launch.
-try {
-  readEnvironment();
-} catch (error) {
-  console.warn(`This bundle will not start. ${error.message}`);
-}
+// Fails the build when a production setting is missing or invalid.
+const environment = readEnvironment();
 
 // Adds the ids that match a crash report to its source map. Session replay is for browsers only.
-module.exports = getSentryExpoConfig(__dirname, { includeWebReplay: false });
+const config = getSentryExpoConfig(__dirname, { includeWebReplay: false });
+
+// The settings are inlined, so code that was transformed with other values must not be reused.
+config.cacheVersion = JSON.stringify(environment);
+
+module.exports = config;

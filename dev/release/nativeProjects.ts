@@ -4,9 +4,10 @@ import { cp, readFile, symlink } from 'node:fs/promises';
 import path from 'node:path';
 
 import { ROOT_DIRECTORY } from '../launcher/command';
+import { getSampleEnvironment } from './sampleEnvironment';
 import { createTemporaryDirectory } from './temporaryDirectory';
 
-const PREBUILD_INPUTS = ['package.json', 'app.config.ts', 'assets'];
+const PREBUILD_INPUTS = ['package.json', 'app.config.ts', 'assets', 'src/config/environment.ts'];
 
 const IOS_PERMISSIONS = ['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription'];
 
@@ -29,7 +30,7 @@ export async function checkNativeProjects(): Promise<void> {
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'prebuild', '--no-install'], {
     cwd: directory,
     stdio: 'inherit',
-    env: { ...process.env, CI: 'true', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { ...getSampleEnvironment(), CI: 'true' },
   });
 
   const readText = (file: string): Promise<string> => readFile(path.join(directory, file), 'utf8');

@@ -1,7 +1,7 @@
 import type { Environment } from '../../src/config/environment';
 
 /** Well-formed settings of no real project, for builds that are only measured and inspected. */
-export const SAMPLE_SETTINGS: Environment = {
+const SAMPLE_SETTINGS: Environment = {
   EXPO_PUBLIC_FIREBASE_API_KEY: 'sample-api-key',
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'sample-project',
   EXPO_PUBLIC_FIREBASE_APP_ID: 'sample-app-id',
