@@ -4,7 +4,7 @@ import { createChildContract } from '@pagesprout/domain/contracts/families';
 import { getChildPath, getFamilyCollectionPath } from '@pagesprout/domain/paths';
 import { collection, doc, orderBy, query, updateDoc } from 'firebase/firestore';
 
-import { callFunction } from '../lib/callFunction';
+import { callDeletionFunction, callFunction } from '../lib/callFunction';
 import { type LiveSource, watchDocument, watchQuery } from '../lib/liveSources';
 import { withTimeout } from '../lib/withTimeout';
 import type { ChildScope, ParentScope } from './scopes';
@@ -27,5 +27,5 @@ export function updateChild(scope: ChildScope, profile: ChildProfile): Promise<v
 }
 
 export function deleteChild({ client, childId }: ChildScope): Promise<void> {
-  return callFunction(client, deleteChildContract, { childId });
+  return callDeletionFunction(client, deleteChildContract, { childId });
 }

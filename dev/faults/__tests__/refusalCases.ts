@@ -8,6 +8,8 @@ import { createUnknownSecret } from '../../testing/pairing';
 
 export const PDF = await buildSampleWorksheet(1);
 export const PAGE_TEXT = 'Ice is frozen water.';
+export const RECEIPT = createCannedReceipt(PRODUCT_IDS.family, randomUUID());
+export const INSTALLATION_ID = randomUUID();
 
 /** A function takes the family from the token, so another family's ids name nothing. */
 const PARENT_ONLY = {
@@ -18,7 +20,7 @@ const PARENT_ONLY = {
   revokedDevice: 'permission_denied',
 };
 
-/** The call acts on the caller's own family, or deletes what is already absent from it. */
+/** No argument names an existing record, so the call acts on the caller's own family. */
 const OWN_FAMILY_ONLY = { ...PARENT_ONLY, otherParent: 'accepted' };
 
 const refuseEveryone = (errorCode) =>
@@ -30,9 +32,10 @@ const getMaterialInput = ({ childId, materialId }) => ({ childId, materialId });
 // result for each caller other than `authorizedCaller`, who by default is the target's parent.
 export const REFUSAL_CASES = {
   'billing-redeemReceipt': {
-    getInput: () => createCannedReceipt(PRODUCT_IDS.study, randomUUID()),
-    outcomes: OWN_FAMILY_ONLY,
+    getInput: () => RECEIPT,
+    outcomes: { ...PARENT_ONLY, otherParent: 'receipt_in_use' },
   },
+  // `childId` is the id of the new child, and is unique only within a family.
   'families-createChild': {
     getInput: ({ childId }) => ({ childId, name: 'Noor', schoolYear: 5, colour: 'teal' }),
     outcomes: OWN_FAMILY_ONLY,
@@ -49,10 +52,10 @@ export const REFUSAL_CASES = {
     getInput: ({ childId, subjectId }) => ({ childId, subjectId, name: 'History' }),
     outcomes: PARENT_ONLY,
   },
-  'materials-deleteMaterial': { getInput: getMaterialInput, outcomes: OWN_FAMILY_ONLY },
+  'materials-deleteMaterial': { getInput: getMaterialInput, outcomes: PARENT_ONLY },
   'materials-deleteSubject': {
     getInput: ({ childId, subjectId }) => ({ childId, subjectId }),
-    outcomes: OWN_FAMILY_ONLY,
+    outcomes: PARENT_ONLY,
   },
   'materials-getPageImageUrl': {
     getInput: (target) => ({ ...getMaterialInput(target), pageNumber: 1 }),
@@ -75,8 +78,9 @@ export const REFUSAL_CASES = {
     }),
     outcomes: PARENT_ONLY,
   },
+  // Two parents may sign in on one phone, and each family has a registration of its own.
   'notifications-registerInstallation': {
-    getInput: () => ({ installationId: randomUUID() }),
+    getInput: () => ({ installationId: INSTALLATION_ID }),
     outcomes: OWN_FAMILY_ONLY,
   },
   'pairing-createPairingCode': { getInput: ({ childId }) => ({ childId }), outcomes: PARENT_ONLY },
@@ -114,7 +118,7 @@ export const REFUSAL_CASES = {
       revokedDevice: 'device_revoked',
     },
   },
-  'privacy-deleteChild': { getInput: ({ childId }) => ({ childId }), outcomes: OWN_FAMILY_ONLY },
+  'privacy-deleteChild': { getInput: ({ childId }) => ({ childId }), outcomes: PARENT_ONLY },
   'privacy-deleteFamily': {
     getInput: () => ({ confirmation: 'DELETE', appleAuthorizationCode: null }),
     outcomes: OWN_FAMILY_ONLY,

@@ -3,7 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { getUploadHeaders, UPLOAD_FUNCTION_NAME } from '@pagesprout/domain/contracts/materials';
 import { MATERIAL_LIMITS } from '@pagesprout/domain/limits';
 import { getMaterialPagesPath, getMaterialPath } from '@pagesprout/domain/material';
+import { redeemReceipt } from '@pagesprout/functions/billing/subscriptions';
 import { createFunctions } from '@pagesprout/functions/createFunctions';
+import { readEntity } from '@pagesprout/functions/lib/documents';
+import {
+  getDeletionJobReference,
+  runDeletionJob,
+} from '@pagesprout/functions/privacy/deletionJobs';
 import { createUserWithEmailAndPassword } from 'firebase/auth';
 import { beforeAll, describe, expect, it } from 'vitest';
 
@@ -17,7 +23,7 @@ import {
   createTestSubject,
 } from '../../testing/records';
 import { readFamilyState } from './readFamilyState';
-import { PAGE_TEXT, PDF, REFUSAL_CASES } from './refusalCases';
+import { INSTALLATION_ID, PAGE_TEXT, PDF, RECEIPT, REFUSAL_CASES } from './refusalCases';
 
 // The production entry point adds only the download function, whose credential is its link. The
 // media store's tests cover it.
@@ -84,6 +90,8 @@ beforeAll(async () => {
   await admin.firestore
     .doc(`${getMaterialPagesPath(target)}/1`)
     .create({ pageNumber: 1, text: PAGE_TEXT, image });
+  await redeemReceipt(admin, target, RECEIPT);
+  await admin.notifier.register(target.familyId, INSTALLATION_ID);
   initialState = await readFamilyState(target);
 });
 
@@ -128,6 +136,19 @@ describe.each(Object.entries(REFUSAL_CASES))('%s', (name, refusalCase) => {
     const text = 'a'.repeat(length);
     return expectInvalidArguments([text, ...replaceEachField(getInput(target), text)]);
   });
+});
+
+it('leaves a child alone when another family creates and deletes one with the same id', async () => {
+  const otherFamily = await createTestFamily();
+  const client = await signInTestParent(otherFamily);
+  for (const name of ['families-createChild', 'privacy-deleteChild']) {
+    expect(await getOutcome(client, name, REFUSAL_CASES[name].getInput(target))).toBe('accepted');
+  }
+  const job = await getDeletionJobReference(admin.firestore, { ...target, ...otherFamily }).get();
+
+  await runDeletionJob(admin, readEntity(job), new Date());
+
+  expect(await readFamilyState(target)).toEqual(initialState);
 });
 
 it('refuses an oversized file', async () => {

@@ -5,6 +5,7 @@ import {
   renameMaterialContract,
   retryMaterialContract,
 } from '@pagesprout/domain/contracts/materials';
+import { AppError } from '@pagesprout/domain/errors';
 import { MATERIAL_LIMITS } from '@pagesprout/domain/limits';
 import { onDocumentCreated } from 'firebase-functions/firestore';
 import { onSchedule } from 'firebase-functions/scheduler';
@@ -60,9 +61,11 @@ export function createMaterialFunctions(dependencies: Dependencies): FunctionGro
     renameMaterial: createParentCallable(renameMaterialContract, ({ familyId }, input) =>
       renameMaterial(firestore, { familyId, ...input }, input.title),
     ),
-    deleteMaterial: createParentCallable(deleteMaterialContract, ({ familyId }, input) =>
-      deleteMaterial(dependencies, { familyId, ...input }),
-    ),
+    deleteMaterial: createParentCallable(deleteMaterialContract, async ({ familyId }, input) => {
+      const isDeleted = await deleteMaterial(dependencies, { familyId, ...input });
+      if (!isDeleted)
+        throw new AppError('not_found', `Material ${input.materialId} does not exist`);
+    }),
     deleteSubject: createParentCallable(
       deleteSubjectContract,
       ({ familyId }, input) => deleteSubject(dependencies, { familyId, ...input }),

@@ -10,14 +10,14 @@ import type { Dependencies } from '../dependencies';
 import { runFileRemoval, scheduleFileRemoval } from '../media/fileRemovals';
 
 /**
- * Deletes a material with its questions, pages and files, and keeps its attempts. Does nothing when
+ * Deletes a material with its questions, pages and files, and keeps its attempts. Returns false when
  * the material is missing, or when `expectedStatus` is given and differs from its status.
  */
 export async function deleteMaterial(
   dependencies: Dependencies,
   key: MaterialKey,
   expectedStatus?: MaterialStatus,
-): Promise<void> {
+): Promise<boolean> {
   const { firestore } = dependencies;
   const reference = firestore.doc(getMaterialPath(key));
   const pages = firestore.collection(getMaterialPagesPath(key));
@@ -39,4 +39,5 @@ export async function deleteMaterial(
     return scheduleFileRemoval(firestore, transaction, reference.path);
   });
   if (removal) await runFileRemoval(dependencies, removal);
+  return removal !== null;
 }

@@ -9,6 +9,7 @@ import type { Firestore, Query } from 'firebase-admin/firestore';
 
 import type { Dependencies } from '../dependencies';
 import { deleteQueryResults } from '../lib/bulkDeletion';
+import { assertExists } from '../lib/documents';
 import { recountRounds } from '../progress/recountRounds';
 import { deleteMaterial } from './deleteMaterial';
 
@@ -57,14 +58,17 @@ export async function runSubjectDeletion(
   await firestore.collection(SUBJECT_DELETIONS).doc(deletion.id).delete();
 }
 
-/** Deletes a subject with its materials, questions, rounds and progress. Safe to repeat. */
+/** Deletes a subject with its materials, questions, rounds and progress. */
 export async function deleteSubject(dependencies: Dependencies, key: SubjectKey): Promise<void> {
   const { firestore } = dependencies;
+  const subject = firestore.collection(getChildCollectionPath(key, 'subjects')).doc(key.subjectId);
+  assertExists(await subject.get());
+
   const id = randomUUID();
   const fields = { ...key, dueAt: new Date(Date.now() + RETRY_DELAY_MS) };
   await firestore
     .batch()
-    .delete(firestore.collection(getChildCollectionPath(key, 'subjects')).doc(key.subjectId))
+    .delete(subject)
     .create(firestore.collection(SUBJECT_DELETIONS).doc(id), fields)
     .commit();
   await runSubjectDeletion(dependencies, { id, ...fields });

@@ -17,6 +17,7 @@ import * as logger from 'firebase-functions/logger';
 import type { Dependencies } from '../dependencies';
 import { deleteAuthAccount } from '../lib/authAccounts';
 import type { ParentCaller } from '../lib/callers';
+import { assertExists } from '../lib/documents';
 import { type DeletionJob, getDeletionJobReference } from './deletionJobs';
 
 async function readDevices(
@@ -45,11 +46,11 @@ function queueJob(
   } satisfies Omit<DeletionJob, 'id'>);
 }
 
-/** Deletes the child's document and queues the rest. Does nothing when the child is gone. */
+/** Deletes the child's document and queues the rest. */
 export async function deleteChild(firestore: Firestore, key: ChildKey): Promise<void> {
   await firestore.runTransaction(async (transaction) => {
     const child = await transaction.get(firestore.doc(getChildPath(key)));
-    if (!child.exists) return;
+    assertExists(child);
     const devices = await readDevices(firestore, transaction, key);
 
     queueJob(firestore, transaction, { ...key, uids: [], appleAuthorizationCode: null }, devices);

@@ -12,7 +12,7 @@ import type { Question } from '@pagesprout/domain/question';
 import type { Subject } from '@pagesprout/domain/subject';
 import { getDocsFromServer, orderBy, query, where } from 'firebase/firestore';
 
-import { callFunction } from '../../lib/callFunction';
+import { callDeletionFunction, callFunction } from '../../lib/callFunction';
 import { type LiveSource, watchDocument, watchQuery } from '../../lib/liveSources';
 import { getChildCollection, getChildDocument } from '../../lib/references';
 import { withTimeout } from '../../lib/withTimeout';
@@ -84,9 +84,9 @@ export function renameMaterial(
 }
 
 export function deleteMaterial({ client, childId }: ChildScope, materialId: string): Promise<void> {
-  return callFunction(client, deleteMaterialContract, { childId, materialId });
+  return callDeletionFunction(client, deleteMaterialContract, { childId, materialId });
 }
 
 export function deleteSubject({ client, childId }: ChildScope, subjectId: string): Promise<void> {
-  return callFunction(client, deleteSubjectContract, { childId, subjectId });
+  return callDeletionFunction(client, deleteSubjectContract, { childId, subjectId });
 }
