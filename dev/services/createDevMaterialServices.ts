@@ -1,6 +1,8 @@
+import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import { createMaterialServices } from '../../src/services/materials/createMaterialServices';
+import { createLocalFiles } from '../../src/services/materials/localFiles';
+import { createMaterialPicker } from '../../src/services/materials/materialPicker';
 import type {
   LocalFiles,
   MaterialServices,
@@ -39,10 +41,18 @@ async function requestBrowserAccess(source: PhotoSource): Promise<boolean> {
 }
 
 export function createDevMaterialServices(): MaterialServices {
-  const services = createMaterialServices();
-  if (Platform.OS !== 'web') return services;
+  const materialPicker = createMaterialPicker();
+  if (Platform.OS === 'web') {
+    return {
+      materialPicker: { ...materialPicker, requestAccess: requestBrowserAccess },
+      localFiles: browserFiles,
+      pdfViewer: { open: async ({ uri }) => void window.open(uri) },
+    };
+  }
   return {
-    materialPicker: { ...services.materialPicker, requestAccess: requestBrowserAccess },
-    localFiles: browserFiles,
+    materialPicker,
+    localFiles: createLocalFiles(),
+    // Expo Go lacks the viewer's native module.
+    pdfViewer: { open: ({ uri }) => shareAsync(uri, { mimeType: 'application/pdf' }) },
   };
 }

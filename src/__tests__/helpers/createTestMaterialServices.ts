@@ -29,6 +29,7 @@ export function createTestMaterialServices() {
         return { uri, width, height };
       },
     },
+    pdfViewer: { open: jest.fn(async () => {}) },
     localFiles: {
       getSize: async (uri) => filesByUri.get(uri).bytes.length,
       readBytes: async (uri) => filesByUri.get(uri).bytes,

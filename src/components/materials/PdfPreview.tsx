@@ -7,6 +7,7 @@ import { BRAND_COLORS } from '../../config/colors';
 import { RADII, SPACING } from '../../config/layout';
 import { createThemedStyles } from '../../config/theme';
 import type { SelectedFile } from '../../stores/materials/selectionStore';
+import { Button } from '../Button';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -23,10 +24,11 @@ const NEXT_STEPS = [
 interface PdfPreviewProps {
   file: SelectedFile;
   isDisabled: boolean;
+  onOpen: () => void;
   onRemove: () => void;
 }
 
-export function PdfPreview({ file, isDisabled, onRemove }: PdfPreviewProps): ReactElement {
+export function PdfPreview({ file, isDisabled, onOpen, onRemove }: PdfPreviewProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -59,6 +61,15 @@ export function PdfPreview({ file, isDisabled, onRemove }: PdfPreviewProps): Rea
           testID="upload-remove"
         />
       </View>
+      <Button
+        label={t('materials.upload.viewPdf')}
+        variant="outline"
+        size="compact"
+        icon="eye-outline"
+        isDisabled={isDisabled}
+        onPress={onOpen}
+        testID="upload-view-pdf"
+      />
       <View style={styles.steps}>
         {NEXT_STEPS.map(({ key, icon }) => (
           <View key={key} style={styles.step}>

@@ -42,7 +42,13 @@ export interface LocalFiles {
   ): Promise<UploadResponse>;
 }
 
+export interface PdfViewer {
+  /** Shows `file` in the system's viewer. Rejects when the phone has none. */
+  open(file: PickedFile): Promise<void>;
+}
+
 export interface MaterialServices {
   materialPicker: MaterialPicker;
   localFiles: LocalFiles;
+  pdfViewer: PdfViewer;
 }

@@ -6,6 +6,7 @@ import { Footnote } from '../../../components/materials/Footnote';
 import { PdfPreview } from '../../../components/materials/PdfPreview';
 import { PhotoPreview } from '../../../components/materials/PhotoPreview';
 import { SourceOptions } from '../../../components/materials/SourceOptions';
+import { useOpenPdf } from '../../../hooks/materials/useOpenPdf';
 import type { SelectionView } from '../../../hooks/materials/useSelection';
 
 interface SelectionPanelProps {
@@ -22,6 +23,7 @@ export function SelectionPanel({
   onEdit,
 }: SelectionPanelProps): ReactElement {
   const { t } = useTranslation();
+  const openPdf = useOpenPdf();
   const { files, isPicking, deniedSource } = selection;
   const [firstFile] = files;
   const isDisabled = isPicking || isUploading;
@@ -37,7 +39,12 @@ export function SelectionPanel({
 
   if (firstFile?.source === 'pdf') {
     return (
-      <PdfPreview file={firstFile} isDisabled={isDisabled} onRemove={() => removeFile(firstFile)} />
+      <PdfPreview
+        file={firstFile}
+        isDisabled={isDisabled}
+        onOpen={() => openPdf(firstFile)}
+        onRemove={() => removeFile(firstFile)}
+      />
     );
   }
   return (

@@ -1,15 +1,17 @@
+import { viewDocument } from '@react-native-documents/viewer';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 
 import { createMaterialServices } from '../createMaterialServices';
 
+jest.mock('@react-native-documents/viewer', () => ({ viewDocument: jest.fn() }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'id' }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
 
-const { materialPicker, localFiles } = createMaterialServices();
+const { materialPicker, localFiles, pdfViewer } = createMaterialServices();
 
 function mockDecodedImage(originalSize) {
   let size = originalSize;
@@ -66,5 +68,14 @@ describe('postFiles', () => {
     const upload = jest.spyOn(File.prototype, 'upload').mockRejectedValue(new Error('Offline'));
     await expect(localFiles.postFiles([writeFile('first', [1])], target, {})).rejects.toThrow();
     expect(upload.mock.contexts.at(-1).exists).toBe(false);
+  });
+});
+
+it("opens a PDF under its own name, not its cached copy's", async () => {
+  await pdfViewer.open({ uri: 'file:///cache/1.pdf', name: 'Fractions.pdf' });
+  expect(viewDocument).toHaveBeenCalledWith({
+    uri: 'file:///cache/1.pdf',
+    mimeType: 'application/pdf',
+    headerTitle: 'Fractions.pdf',
   });
 });
