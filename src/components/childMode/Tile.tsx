@@ -9,7 +9,7 @@ import { useTileColumnCount } from './TileGrid';
 
 interface TileProps {
   tone: Tone;
-  /** Above the text, or beside it when the grid has one column. */
+  /** Above the text, or beside it when the grid has one column and the tile is not centred. */
   picture: ReactNode;
   isCentered?: boolean;
   accessibilityLabel: string;
@@ -29,8 +29,8 @@ export function Tile({
   testID,
 }: TileProps): ReactElement {
   const colors = useColors();
-  const isRow = useTileColumnCount() === 1;
-  const alignment = isCentered && !isRow && styles.centered;
+  const isRow = useTileColumnCount() === 1 && !isCentered;
+  const alignment = isCentered && styles.centered;
   return (
     <RaisedPressable
       faceColor={colors.card}

@@ -10,13 +10,16 @@ import { TileGrid, useTileColumnCount } from '../../components/childMode/TileGri
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { SCREEN_PADDING, SPACING } from '../../config/layout';
+import { useWindowTraits } from '../../config/windowTraits';
 import { useChildMode, useChildModeActions } from '../../context/ChildModeContext';
 import type { ChildScreenProps } from '../../navigation/childStack';
 import { LeaveChildModeButton } from './LeaveChildModeButton';
 
 export function PlayerPickerScreen({ navigation }: ChildScreenProps<'PlayerPicker'>): ReactElement {
   const { t } = useTranslation();
-  const hasColumns = useTileColumnCount() > 1;
+  const { isLargeText } = useWindowTraits();
+  // Large text needs the tile's whole width, or a long name would break in mid-word.
+  const isStacked = useTileColumnCount() > 1 || isLargeText;
   const { selectPlayer } = useChildModeActions();
   const pairings = useChildMode((state) => state.players)
     .map((player) => player.pairing)
@@ -53,11 +56,11 @@ export function PlayerPickerScreen({ navigation }: ChildScreenProps<'PlayerPicke
             key={deviceId}
             tone={child.colour}
             picture={<Avatar name={child.name} colour={child.colour} size={64} />}
-            isCentered
+            isCentered={isStacked}
             accessibilityLabel={child.name}
             onPress={() => selectPlayer(deviceId)}
           >
-            <Text variant="bodyStrong" weight="bold" isCentered={hasColumns} style={styles.name}>
+            <Text variant="bodyStrong" weight="bold" isCentered={isStacked} style={styles.name}>
               {child.name}
             </Text>
           </Tile>
