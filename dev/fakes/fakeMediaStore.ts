@@ -4,6 +4,8 @@ import type { MediaStore } from '@pagesprout/functions/media/mediaStore';
 export interface FakeMediaStore extends MediaStore {
   /** Returns the `fileRef` of each file at or below `path`. */
   list(path: string): Promise<string[]>;
+  /** Drops each `methodName` request for a file below `path`, until the result is called. */
+  startOutage(path: string, methodName: 'get' | 'put'): Promise<() => Promise<unknown>>;
 }
 
 /** Returns a media store whose files are in the memory of the fakes' server at `fakesUrl`. */
@@ -40,6 +42,10 @@ export function createFakeMediaStore(fakesUrl: string): FakeMediaStore {
     },
     async list(path) {
       return (await (await sendRequest('files', { path })).json()) as string[];
+    },
+    async startOutage(path, methodName) {
+      await sendRequest('outages', { path, method: methodName.toUpperCase() }, { method: 'PUT' });
+      return () => sendRequest('outages', { path }, { method: 'DELETE' });
     },
   };
 }

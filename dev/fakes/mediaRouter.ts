@@ -7,13 +7,18 @@ interface StoredFile {
   contentType: string;
 }
 
+function isWithin(fileRef: string, path: string): boolean {
+  return fileRef === path || fileRef.startsWith(`${path}/`);
+}
+
 /** Returns the routes of the in-memory media store. A `path` query parameter names a file. */
 export function createMediaRouter(): Router {
   const files = new Map<string, StoredFile>();
   const links = new Map<string, { fileRef: string; expiresAt: number }>();
+  const failingMethodsByPath = new Map<string, string>();
 
   function findFileRefs(path: string): string[] {
-    return [...files.keys()].filter((key) => key === path || key.startsWith(`${path}/`));
+    return [...files.keys()].filter((key) => isWithin(key, path));
   }
 
   function sendFile(response: Response, file: StoredFile | undefined): void {
@@ -22,6 +27,21 @@ export function createMediaRouter(): Router {
   }
 
   return Router()
+    .put('/outages', (request, response) => {
+      failingMethodsByPath.set(String(request.query.path), String(request.query.method));
+      response.sendStatus(204);
+    })
+    .delete('/outages', (request, response) => {
+      failingMethodsByPath.delete(String(request.query.path));
+      response.sendStatus(204);
+    })
+    .all('/file', (request, _response, next) => {
+      const isFailing = [...failingMethodsByPath].some(
+        ([path, method]) => method === request.method && isWithin(String(request.query.path), path),
+      );
+      if (isFailing) request.socket.destroy();
+      else next();
+    })
     .put('/file', express.raw({ type: () => true, limit: '40mb' }), (request, response) => {
       const contentType = request.get('content-type') ?? 'application/octet-stream';
       files.set(String(request.query.path), { bytes: request.body, contentType });

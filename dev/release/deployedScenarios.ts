@@ -19,7 +19,7 @@ import { createPagePhoto } from '../fixtures/photoPage';
 import { buildSampleWorksheet } from '../fixtures/sampleWorksheet';
 import { admin } from '../testing/admin';
 import { signInTestParent } from '../testing/clients';
-import { createTestChild, createTestFamily, createTestSubject } from '../testing/records';
+import { createSubjectInNewFamily } from '../testing/records';
 import { uploadAndProcess } from '../testing/uploads';
 import { waitForTriggers } from '../testing/waitForTriggers';
 
@@ -81,7 +81,7 @@ async function checkDeletion({ client }: SubjectScope): Promise<void> {
 export async function runDeployedScenarios(): Promise<void> {
   const photo = await createPagePhoto(PHOTO_LINES, {}, { rotationDegrees: 93 });
   const files = [await buildSampleWorksheet(), photo];
-  const subject = await createTestSubject(await createTestChild(await createTestFamily()));
+  const subject = await createSubjectInNewFamily();
   const scope = { ...subject, client: await signInTestParent(subject) };
 
   for (const file of files) await checkProcessing(scope, file);

@@ -5,13 +5,7 @@ import type {
   PairingOffer,
   RedemptionRequest,
 } from '@pagesprout/domain/contracts/pairing';
-import type { Device } from '@pagesprout/domain/device';
-import {
-  type ChildCollection,
-  type ChildKey,
-  getChildCollectionPath,
-} from '@pagesprout/domain/paths';
-import { readEntities } from '@pagesprout/functions/lib/documents';
+import { type ChildKey } from '@pagesprout/domain/paths';
 import { createPairingCode } from '@pagesprout/functions/pairing/pairingCodes';
 import {
   type RedemptionCaller,
@@ -23,14 +17,6 @@ import { admin } from './admin';
 /** Creates a pairing code as if the parent had asked for it `ageMs` ago. */
 export function createTestOffer(child: ChildKey, ageMs: number = 0): Promise<PairingOffer> {
   return createPairingCode(admin.firestore, child, new Date(Date.now() - ageMs));
-}
-
-export async function listChildEntities<Entity = Device>(
-  child: ChildKey,
-  collection: ChildCollection,
-): Promise<Entity[]> {
-  const path = getChildCollectionPath(child, collection);
-  return readEntities<Entity>(await admin.firestore.collection(path).get());
 }
 
 /** Returns a well-formed secret that matches no code. A miss with it skips the shared limits. */

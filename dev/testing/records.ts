@@ -87,6 +87,12 @@ export async function createTestSubject<Key extends ChildKey>(
   return { ...child, subjectId };
 }
 
+export async function createSubjectInNewFamily(
+  familyOverrides: Partial<Family> = {},
+): Promise<TestFamily & ChildKey & { subjectId: string }> {
+  return createTestSubject(await createTestChild(await createTestFamily(familyOverrides)));
+}
+
 /** Creates a material that is already processed and has no files. */
 export async function createTestMaterial<Key extends ChildKey & { subjectId: string }>(
   subject: Key,

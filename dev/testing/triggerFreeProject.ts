@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { getMaterialPath } from '@pagesprout/domain/material';
 import { getChildCollectionPath, getChildPath, getFamilyPath } from '@pagesprout/domain/paths';
 import type { Question } from '@pagesprout/domain/question';
 import { initializeApp } from 'firebase-admin/app';
@@ -7,20 +8,38 @@ import { type Firestore, getFirestore } from 'firebase-admin/firestore';
 
 import { admin } from './admin';
 import {
-  createTestChild,
+  createSubjectInNewFamily,
   createTestDevice,
-  createTestFamily,
   createTestMaterial,
   createTestQuestions,
-  createTestSubject,
 } from './records';
 import type { DeviceKey } from './rounds';
 
 /** A second project on the Firestore emulator. No function is deployed to it. */
 export const TRIGGER_FREE_PROJECT_ID = 'demo-pagesprout-handlers';
 
-export function connectTriggerFreeProject(): Firestore {
-  return getFirestore(initializeApp({ projectId: TRIGGER_FREE_PROJECT_ID }, randomUUID()));
+/** Tests that sweep whole collections pass a `projectId` of their own. */
+export function connectTriggerFreeProject(projectId: string = TRIGGER_FREE_PROJECT_ID): Firestore {
+  return getFirestore(initializeApp({ projectId }, randomUUID()));
+}
+
+/** Copies the documents at `paths` from the main project to `firestore`. */
+async function copyDocuments(firestore: Firestore, paths: string[]): Promise<void> {
+  const snapshots = await admin.firestore.getAll(...paths.map((path) => admin.firestore.doc(path)));
+  await Promise.all(snapshots.map((item) => firestore.doc(item.ref.path).set({ ...item.data() })));
+}
+
+/** Creates a family with a child and a subject in `firestore`. */
+export async function createTriggerFreeSubject(
+  firestore: Firestore,
+): ReturnType<typeof createSubjectInNewFamily> {
+  const key = await createSubjectInNewFamily();
+  await copyDocuments(firestore, [
+    getFamilyPath(key),
+    getChildPath(key),
+    `${getChildCollectionPath(key, 'subjects')}/${key.subjectId}`,
+  ]);
+  return key;
 }
 
 export interface TriggerFreeChild extends DeviceKey {
@@ -32,18 +51,12 @@ export interface TriggerFreeChild extends DeviceKey {
 
 /** Creates a family with a child, a subject, a material and a device in `firestore`. */
 export async function createTriggerFreeChild(firestore: Firestore): Promise<TriggerFreeChild> {
-  const subject = await createTestSubject(await createTestChild(await createTestFamily()));
+  const subject = await createTriggerFreeSubject(firestore);
   const key = await createTestDevice(await createTestMaterial(subject));
-  const snapshots = await admin.firestore.getAll(
-    ...[
-      getFamilyPath(key),
-      getChildPath(key),
-      `${getChildCollectionPath(key, 'subjects')}/${key.subjectId}`,
-      `${getChildCollectionPath(key, 'materials')}/${key.materialId}`,
-      `${getChildCollectionPath(key, 'devices')}/${key.deviceId}`,
-    ].map((path) => admin.firestore.doc(path)),
-  );
-  await Promise.all(snapshots.map((item) => firestore.doc(item.ref.path).set({ ...item.data() })));
+  await copyDocuments(firestore, [
+    getMaterialPath(key),
+    `${getChildCollectionPath(key, 'devices')}/${key.deviceId}`,
+  ]);
 
   const [questionTemplate] = await createTestQuestions(key, [{ status: 'approved' }]);
   return { ...key, questionTemplate: questionTemplate as Question };

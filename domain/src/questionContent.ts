@@ -56,3 +56,12 @@ export function removeOption({ options, correctIndex }: AnswerKey, index: number
   if (index === correctIndex) return { options: remainingOptions, correctIndex: -1 };
   return { options: remainingOptions, correctIndex: correctIndex - Number(index < correctIndex) };
 }
+
+/** Whether every field that a parent can edit is exactly the same. */
+export function hasSameContent(left: QuestionContent, right: QuestionContent): boolean {
+  const serializeContent = (content: QuestionContent): string => {
+    const { stem, options, correctIndex, explanation, concept } = content;
+    return JSON.stringify([stem, options, correctIndex, explanation, concept]);
+  };
+  return serializeContent(left) === serializeContent(right);
+}

@@ -5,7 +5,7 @@ import { expect, test } from '@playwright/test';
 
 import { buildSampleWorksheet } from '../../dev/fixtures/sampleWorksheet';
 import { admin } from '../../dev/testing/admin';
-import { listChildEntities } from '../../dev/testing/pairing';
+import { listChildEntities } from '../../dev/testing/entities';
 import { captureScreen } from '../helpers/capture';
 import {
   answerQuestion,

@@ -7,6 +7,7 @@ import { createProseLines, createRandom } from '../../dev/fixtures/photoText';
 import { buildSampleWorksheet } from '../../dev/fixtures/sampleWorksheet';
 import { admin } from '../../dev/testing/admin';
 import {
+  createSubjectInNewFamily,
   createTestChild,
   createTestFamily,
   createTestMaterial,
@@ -107,7 +108,7 @@ test('Upload Material at the limit, with no subject', async ({ page }) => {
 });
 
 test('Subject and Material Status', async ({ page }) => {
-  const subject = await createTestSubject(await createTestChild(await createTestFamily()));
+  const subject = await createSubjectInNewFamily();
   await createTestMaterial(subject, { title: LONGEST_TITLE, pages: 30, questionCount: 25 });
   await createTestMaterial(subject, { title: 'Rocks and soils', kind: 'image', status: 'failed' });
   const material = await createTestMaterial(subject, {

@@ -5,6 +5,7 @@ import { buildSampleWorksheet } from '../../dev/fixtures/sampleWorksheet';
 import { admin } from '../../dev/testing/admin';
 import { closeTestClients, signInTestParent } from '../../dev/testing/clients';
 import {
+  createSubjectInNewFamily,
   createTestChild,
   createTestFamily,
   createTestMaterial,
@@ -203,7 +204,7 @@ test('review', async ({ page, context }) => {
 });
 
 test('a queue longer than one page', async ({ page }) => {
-  const subject = await createTestSubject(await createTestChild(await createTestFamily()));
+  const subject = await createSubjectInNewFamily();
   await createTestQuestions(await createTestMaterial(subject), Array(45).fill({}));
   await signInParent(page, subject);
   await openChildTab(page, 'Mia', 'review');

@@ -5,7 +5,8 @@ import sharp from 'sharp';
 
 import { seedDemoFamily } from '../../dev/seed/seedDemoFamily';
 import { admin } from '../../dev/testing/admin';
-import { createTestOffer, listChildEntities } from '../../dev/testing/pairing';
+import { listChildEntities } from '../../dev/testing/entities';
+import { createTestOffer } from '../../dev/testing/pairing';
 import { createTestChild, createTestFamily, createTestSubject } from '../../dev/testing/records';
 import { waitForTriggers } from '../../dev/testing/waitForTriggers';
 import { LIGHT_COLORS } from '../../src/config/colors';

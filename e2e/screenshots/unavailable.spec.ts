@@ -3,11 +3,9 @@ import { test } from '@playwright/test';
 
 import { admin } from '../../dev/testing/admin';
 import {
-  createTestChild,
-  createTestFamily,
+  createSubjectInNewFamily,
   createTestMaterial,
   createTestQuestions,
-  createTestSubject,
 } from '../../dev/testing/records';
 import { captureScreen } from '../helpers/capture';
 import { getByTestId, getByText, openChildTab, signInParent } from '../helpers/parent';
@@ -23,7 +21,7 @@ const TEST_IDS_BY_SCREEN = {
 };
 
 async function openSubjectsTab(page) {
-  const subject = await createTestSubject(await createTestChild(await createTestFamily()));
+  const subject = await createSubjectInNewFamily();
   await createTestQuestions(await createTestMaterial(subject), [{}]);
   await signInParent(page, subject);
   await openChildTab(page, 'Mia', 'subjects');

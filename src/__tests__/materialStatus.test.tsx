@@ -3,11 +3,9 @@ import { screen } from '@testing-library/react-native';
 
 import { admin } from '../../dev/testing/admin';
 import {
-  createTestChild,
-  createTestFamily,
+  createSubjectInNewFamily,
   createTestMaterial,
   createTestQuestions,
-  createTestSubject,
 } from '../../dev/testing/records';
 import { waitForTriggers } from '../../dev/testing/waitForTriggers';
 import {
@@ -20,7 +18,7 @@ import {
 import { launchParentPhone } from './helpers/testPhone';
 
 async function createSubject() {
-  return createTestSubject(await createTestChild(await createTestFamily()));
+  return createSubjectInNewFamily();
 }
 
 describe('Material Status', () => {

@@ -5,12 +5,8 @@ import { signInWithCustomToken } from 'firebase/auth';
 import { BackHandler } from 'react-native';
 
 import { admin } from '../../dev/testing/admin';
-import {
-  createTestOffer,
-  createUnknownSecret,
-  listChildEntities,
-  redeemTestCode,
-} from '../../dev/testing/pairing';
+import { listChildEntities } from '../../dev/testing/entities';
+import { createTestOffer, createUnknownSecret, redeemTestCode } from '../../dev/testing/pairing';
 import { createTestChild, createTestFamily } from '../../dev/testing/records';
 import { waitForTriggers } from '../../dev/testing/waitForTriggers';
 import {

@@ -4,7 +4,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { TextInput } from 'react-native';
 
 import { admin } from '../../dev/testing/admin';
-import { listChildEntities } from '../../dev/testing/pairing';
+import { listChildEntities } from '../../dev/testing/entities';
 import { waitForTriggers } from '../../dev/testing/waitForTriggers';
 import {
   answerQuestion,

@@ -1,12 +1,10 @@
 import { screen, within } from '@testing-library/react-native';
 
 import {
-  createTestChild,
+  createSubjectInNewFamily,
   createTestDevice,
-  createTestFamily,
   createTestMaterial,
   createTestQuestions,
-  createTestSubject,
 } from '../../dev/testing/records';
 import { createTestRound } from '../../dev/testing/rounds';
 import { waitForTriggers } from '../../dev/testing/waitForTriggers';
@@ -17,7 +15,7 @@ const CONCEPT = 'Changes of state';
 
 /** Opens Progress after one round on one concept, whose answers are correct where `results` has 1. */
 async function openProgress(results) {
-  const subject = await createTestSubject(await createTestChild(await createTestFamily()));
+  const subject = await createSubjectInNewFamily();
   const device = await createTestDevice(await createTestMaterial(subject));
   if (results.length > 0) {
     const questions = await createTestQuestions(

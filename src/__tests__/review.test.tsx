@@ -1,34 +1,22 @@
 import { getChildCollectionPath } from '@pagesprout/domain/paths';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
-import { buildSampleWorksheet } from '../../dev/fixtures/sampleWorksheet';
 import { admin } from '../../dev/testing/admin';
-import { signInTestParent } from '../../dev/testing/clients';
 import {
-  createTestChild,
-  createTestFamily,
   createTestMaterial,
   createTestQuestions,
   createTestSubject,
 } from '../../dev/testing/records';
-import { uploadAndProcess } from '../../dev/testing/uploads';
-import { waitForTriggers } from '../../dev/testing/waitForTriggers';
 import { QuestionCard } from '../components/review/QuestionCard';
-import {
-  fillField,
-  openChildTab,
-  pressButton,
-  pressTestId,
-  pressText,
-} from './helpers/interactions';
+import { fillField, pressButton, pressTestId, pressText } from './helpers/interactions';
 import {
   changeQuestionElsewhere,
+  openPageImage,
   openReview,
   pressOnCard,
   readQuestion,
   waitForQuestion,
 } from './helpers/review';
-import { launchParentPhone } from './helpers/testPhone';
 
 jest.mock('../components/review/QuestionCard', () => ({
   QuestionCard: jest.fn(jest.requireActual('../components/review/QuestionCard').QuestionCard),
@@ -173,18 +161,8 @@ describe('the review queue', () => {
 
 describe('View page', () => {
   it("highlights the excerpt on the page's image", async () => {
-    const subject = await createTestSubject(await createTestChild(await createTestFamily()));
-    const files = [await buildSampleWorksheet()];
-    await uploadAndProcess(await signInTestParent(subject), { ...subject, files, title: 'Water' });
-    await waitForTriggers(subject);
-    await launchParentPhone(subject);
-    await openChildTab('Mia', 'review');
-    fireEvent.press((await screen.findAllByText('View page'))[0]);
+    await openPageImage();
 
-    const layout = { width: 390, height: 700 };
-    fireEvent(await screen.findByTestId('page-viewport'), 'layout', { nativeEvent: { layout } });
-
-    expect(screen.getByLabelText(/^The original page/)).toBeOnTheScreen();
     expect(screen.getAllByTestId('page-highlight')).not.toHaveLength(0);
   });
 
@@ -208,6 +186,22 @@ describe('Approve all shown', () => {
     await pressButton('Approve 42');
 
     expect(await screen.findByText('42 questions approved')).toBeOnTheScreen();
+  });
+
+  it('is undone, except for a question that has changed since', async () => {
+    const { material, questions } = await openReview([{}, {}]);
+    await pressButton('Approve all shown');
+    await pressButton('Approve 2');
+    await screen.findByText('2 questions approved');
+    await changeQuestionElsewhere(material, { ...questions[1], revision: 1 });
+
+    await pressButton('Undo');
+
+    expect(
+      await screen.findByText(/^1 question returned to review\. 1 was changed/),
+    ).toBeOnTheScreen();
+    expect(await readQuestion(material, questions[0])).toMatchObject({ status: 'pending' });
+    expect(await readQuestion(material, questions[1])).toMatchObject({ status: 'approved' });
   });
 
   it('leaves a question that arrives after the confirmation', async () => {

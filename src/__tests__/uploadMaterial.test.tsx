@@ -1,18 +1,18 @@
 import { createHash } from 'node:crypto';
 
 import { MATERIAL_LIMITS } from '@pagesprout/domain/limits';
-import { getChildCollectionPath, getFamilyPath } from '@pagesprout/domain/paths';
+import { getFamilyPath } from '@pagesprout/domain/paths';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 import { Linking } from 'react-native';
 
-import { buildSampleWorksheet } from '../../dev/fixtures/sampleWorksheet';
 import { admin } from '../../dev/testing/admin';
+import { listChildEntities } from '../../dev/testing/entities';
 import {
+  createSubjectInNewFamily,
   createTestChild,
   createTestFamily,
   createTestMaterial,
-  createTestSubject,
 } from '../../dev/testing/records';
 import {
   fillField,
@@ -21,36 +21,14 @@ import {
   pressTestId,
   pressText,
 } from './helpers/interactions';
-import { launchParentPhone } from './helpers/testPhone';
+import { createPdf, openUpload, pickPdf, submitPdf } from './helpers/upload';
 
 const PHOTO = { bytes: Buffer.from('photo') };
 let pdf;
 
 beforeAll(async () => {
-  pdf = { name: 'science_revision.pdf', bytes: await buildSampleWorksheet(3) };
+  pdf = await createPdf(3);
 });
-
-async function createSubject(familyOverrides = {}) {
-  return createTestSubject(await createTestChild(await createTestFamily(familyOverrides)));
-}
-
-async function readCollection(key, name) {
-  const { docs } = await admin.firestore.collection(getChildCollectionPath(key, name)).get();
-  return docs.map((document) => document.data());
-}
-
-async function openUpload(family) {
-  const phone = await launchParentPhone(family);
-  await pressButton('Add schoolwork');
-  await screen.findByText(/uploads used/);
-  return { phone, ...phone.services };
-}
-
-async function submitPdf(materialPicker, file = pdf) {
-  materialPicker.queuePick(file);
-  await pressText('Choose a PDF');
-  await pressButton('Make questions');
-}
 
 async function createEarlierUpload(subject) {
   const sha256 = createHash('sha256').update(pdf.bytes).digest('hex');
@@ -59,25 +37,25 @@ async function createEarlierUpload(subject) {
 
 describe('uploading a PDF', () => {
   it('acceptance check 2: a 3-page PDF becomes review_ready, and its questions are pending', async () => {
-    const subject = await createSubject();
+    const subject = await createSubjectInNewFamily();
     const { materialPicker } = await openUpload(subject);
 
-    await submitPdf(materialPicker);
+    await submitPdf(materialPicker, pdf);
     await pressButton(/^Review \d+ questions$/);
 
-    const questions = await readCollection(subject, 'questions');
+    const questions = await listChildEntities(subject, 'questions');
     const firstQuestion = questions.find(({ position }) => position === 0);
     expect(await screen.findByText(firstQuestion.stem)).toBeOnTheScreen();
     expect(questions.every(({ status }) => status === 'pending')).toBe(true);
-    expect(await readCollection(subject, 'materials')).toMatchObject([
+    expect(await listChildEntities(subject, 'materials')).toMatchObject([
       { status: 'review_ready', pages: 3, title: 'Science revision' },
     ]);
   });
 
   it('acceptance check 3: the same file shows the duplicate dialog, and "Use existing" adds no record', async () => {
-    const subject = await createSubject();
+    const subject = await createSubjectInNewFamily();
     const { materialPicker } = await openUpload(subject);
-    await submitPdf(materialPicker);
+    await submitPdf(materialPicker, pdf);
     await screen.findByTestId('material-status-review');
 
     await pressButton('Back');
@@ -87,23 +65,23 @@ describe('uploading a PDF', () => {
     await pressButton('Use existing');
 
     expect(await screen.findByRole('heading', { name: 'Science revision' })).toBeOnTheScreen();
-    expect(await readCollection(subject, 'materials')).toHaveLength(1);
+    expect(await listChildEntities(subject, 'materials')).toHaveLength(1);
   });
 
   it('adds a second record after "Upload anyway"', async () => {
-    const subject = await createSubject();
+    const subject = await createSubjectInNewFamily();
     await createEarlierUpload(subject);
     const { materialPicker } = await openUpload(subject);
 
-    await submitPdf(materialPicker);
+    await submitPdf(materialPicker, pdf);
     await pressButton('Upload anyway');
 
     await screen.findByTestId('material-status-screen');
-    expect(await readCollection(subject, 'materials')).toHaveLength(2);
+    expect(await listChildEntities(subject, 'materials')).toHaveLength(2);
   });
 
   it('creates one material when Retry follows a lost response', async () => {
-    const subject = await createSubject();
+    const subject = await createSubjectInNewFamily();
     const { materialPicker, localFiles } = await openUpload(subject);
     const { postFiles } = localFiles;
     jest.spyOn(localFiles, 'postFiles').mockImplementationOnce(async (...parameters) => {
@@ -111,20 +89,20 @@ describe('uploading a PDF', () => {
       throw new Error('The connection was reset');
     });
 
-    await submitPdf(materialPicker);
+    await submitPdf(materialPicker, pdf);
     await pressButton('Retry');
 
     await screen.findByTestId('material-status-screen');
-    expect(await readCollection(subject, 'materials')).toHaveLength(1);
+    expect(await listChildEntities(subject, 'materials')).toHaveLength(1);
   });
 
   it('aborts the request on Cancel and keeps the file', async () => {
-    const { materialPicker, localFiles } = await openUpload(await createSubject());
+    const { materialPicker, localFiles } = await openUpload(await createSubjectInNewFamily());
     const postFiles = jest.spyOn(localFiles, 'postFiles');
     postFiles.mockImplementation(
       (_uris, _target, { onProgress }) => new Promise(() => onProgress(0.4)),
     );
-    await submitPdf(materialPicker);
+    await submitPdf(materialPicker, pdf);
     await screen.findByText('40%');
 
     await pressButton('Cancel');
@@ -134,25 +112,26 @@ describe('uploading a PDF', () => {
   });
 
   it("names the cause of the server's refusal", async () => {
-    const { materialPicker } = await openUpload(await createSubject());
+    const { materialPicker } = await openUpload(await createSubjectInNewFamily());
     await submitPdf(materialPicker, { ...pdf, bytes: pdf.bytes.subarray(0, 500) });
     expect(await screen.findByText(/damaged or incomplete/)).toBeOnTheScreen();
   });
 
   it('refuses a PDF over 20 MB as soon as it is picked', async () => {
-    const { materialPicker } = await openUpload(await createSubject());
-    materialPicker.queuePick({ bytes: { length: MATERIAL_LIMITS.maxPdfBytes + 1 } });
-    await pressText('Choose a PDF');
+    const { materialPicker } = await openUpload(await createSubjectInNewFamily());
+    await pickPdf(materialPicker, { bytes: { length: MATERIAL_LIMITS.maxPdfBytes + 1 } });
     expect(await screen.findByText(/over 20 MB/)).toBeOnTheScreen();
   });
 
   it('sends nothing offline, and offers Retry', async () => {
-    const { phone, materialPicker, localFiles } = await openUpload(await createSubject());
+    const { phone, materialPicker, localFiles } = await openUpload(
+      await createSubjectInNewFamily(),
+    );
     const postFiles = jest.spyOn(localFiles, 'postFiles');
     await screen.findByRole('radio', { name: 'Science' });
     await phone.setOffline(true);
 
-    await submitPdf(materialPicker);
+    await submitPdf(materialPicker, pdf);
 
     expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
     expect(screen.getAllByText("You're offline")).not.toHaveLength(0);
@@ -161,9 +140,9 @@ describe('uploading a PDF', () => {
 
   it('opens Access at the limit, and keeps the file for the return', async () => {
     const uploadUsage = { lifetimeCount: 3, monthKey: '2020-01', monthCount: 3 };
-    const subject = await createSubject({ uploadUsage });
+    const subject = await createSubjectInNewFamily({ uploadUsage });
     const { materialPicker } = await openUpload(subject);
-    await submitPdf(materialPicker);
+    await submitPdf(materialPicker, pdf);
     await screen.findByText('Restore purchases');
 
     await admin.firestore
@@ -178,7 +157,7 @@ describe('uploading a PDF', () => {
 
   it('offers the plans at the limit, before a file is picked', async () => {
     const uploadUsage = { lifetimeCount: 3, monthKey: '2020-01', monthCount: 3 };
-    await openUpload(await createSubject({ uploadUsage }));
+    await openUpload(await createSubjectInNewFamily({ uploadUsage }));
 
     await pressButton('See plans');
 
@@ -198,7 +177,7 @@ describe('uploading a PDF', () => {
     const { materialPicker } = await openUpload(child);
     await screen.findByTestId('upload-add-subject');
 
-    await submitPdf(materialPicker);
+    await submitPdf(materialPicker, pdf);
     await fillField('Subject name', 'Science');
     await pressButton('Save');
     await screen.findByRole('radio', { name: 'Science', checked: true });
@@ -208,9 +187,31 @@ describe('uploading a PDF', () => {
   });
 });
 
+describe('previewing a PDF', () => {
+  it("opens the system's viewer, offline too", async () => {
+    const { phone, materialPicker, pdfViewer } = await openUpload(await createSubjectInNewFamily());
+    await pickPdf(materialPicker, pdf);
+    await phone.setOffline(true);
+
+    await pressButton('View the pages');
+
+    expect(pdfViewer.open).toHaveBeenCalledWith(expect.objectContaining({ name: pdf.name }));
+  });
+
+  it('says when the phone has no viewer', async () => {
+    const { materialPicker, pdfViewer } = await openUpload(await createSubjectInNewFamily());
+    pdfViewer.open.mockRejectedValue(new Error('UNABLE_TO_OPEN_FILE_TYPE'));
+    await pickPdf(materialPicker, pdf);
+
+    await pressButton('View the pages');
+
+    expect(await screen.findByText(/couldn't show the PDF/)).toBeOnTheScreen();
+  });
+});
+
 describe('picking photos', () => {
   async function pickPhotos(...photos) {
-    const services = await openUpload(await createSubject());
+    const services = await openUpload(await createSubjectInNewFamily());
     services.materialPicker.queuePick(...photos);
     await pressText('Choose photos');
     return services;
@@ -247,13 +248,12 @@ describe('picking photos', () => {
   });
 
   it('links to settings when the camera is denied, and still picks a PDF', async () => {
-    const { materialPicker } = await openUpload(await createSubject());
+    const { materialPicker } = await openUpload(await createSubjectInNewFamily());
     materialPicker.deniedSources.add('camera');
 
     await pressText('Take photos');
     await pressButton('Open settings');
-    materialPicker.queuePick(pdf);
-    await pressText('Choose a PDF');
+    await pickPdf(materialPicker, pdf);
 
     expect(Linking.openSettings).toHaveBeenCalled();
     expect(await screen.findByText(pdf.name)).toBeOnTheScreen();

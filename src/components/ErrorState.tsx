@@ -2,6 +2,7 @@ import type { ErrorCode } from '@pagesprout/domain/errors';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePrepareRetry } from '../hooks/usePrepareRetry';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
@@ -13,10 +14,17 @@ interface ErrorStateProps {
 /** Replaces content that could not be loaded. */
 export function ErrorState({ errorCode, onRetry }: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
+  const prepareRetry = usePrepareRetry();
   const message = errorCode === 'offline' ? t('common.reconnectToLoad') : t(`errors.${errorCode}`);
+
+  function retryLoading(): void {
+    prepareRetry(errorCode);
+    onRetry();
+  }
+
   return (
     <EmptyState mood="think" title={t('common.loadFailed')} message={message}>
-      <Button label={t('common.retry')} icon="refresh" variant="outline" onPress={onRetry} />
+      <Button label={t('common.retry')} icon="refresh" variant="outline" onPress={retryLoading} />
     </EmptyState>
   );
 }

@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 
 import { useServices } from '../context/ServicesContext';
 import { getErrorCode } from '../lib/errors';
+import { usePrepareRetry } from './usePrepareRetry';
 
 export type ActionOutcome<Result> =
   | { status: 'succeeded'; result: Result }
@@ -22,6 +23,7 @@ export function useAction<Arguments extends unknown[], Result>(
   operation: (...args: Arguments) => Promise<Result>,
 ): Action<Arguments, Result> {
   const { connectivity } = useServices();
+  const prepareRetry = usePrepareRetry();
   const [isRunning, setIsRunning] = useState(false);
   const [errorCode, setErrorCode] = useState<ErrorCode | null>(null);
   // State alone would miss a second tap in the same frame.
@@ -36,6 +38,7 @@ export function useAction<Arguments extends unknown[], Result>(
     if (isRunningRef.current) return { status: 'ignored' };
     if (connectivity.getState().isOffline) return reportFailure('offline');
 
+    prepareRetry(errorCode);
     isRunningRef.current = true;
     setIsRunning(true);
     setErrorCode(null);

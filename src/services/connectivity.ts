@@ -31,3 +31,9 @@ export function followConnectivity(
     void (isOffline ? disableNetwork(firestore) : enableNetwork(firestore));
   });
 }
+
+/** Makes the client's Firestore connect now, where it would back off for up to 90 s after an outage. */
+export function restartConnection({ firestore }: FirebaseClient): void {
+  void disableNetwork(firestore);
+  void enableNetwork(firestore);
+}

@@ -15,7 +15,7 @@ import { approveQuestions } from '../../../src/services/review/reviewService';
 import { createSubject } from '../../../src/services/subjectService';
 import { buildSampleWorksheet } from '../../fixtures/sampleWorksheet';
 import { admin } from '../../testing/admin';
-import { listChildEntities } from '../../testing/pairing';
+import { listChildEntities } from '../../testing/entities';
 import { uploadAndProcess } from '../../testing/uploads';
 import { waitForTriggers } from '../../testing/waitForTriggers';
 import { launchChildDevice } from './childDevice';

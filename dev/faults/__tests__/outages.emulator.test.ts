@@ -5,20 +5,19 @@ import { describe, expect, it, vi } from 'vitest';
 import { getErrorCode } from '../../../src/lib/errors';
 import { approveQuestions } from '../../../src/services/review/reviewService';
 import { buildSampleWorksheet } from '../../fixtures/sampleWorksheet';
-import { createTestOffer, listChildEntities } from '../../testing/pairing';
+import { listChildEntities } from '../../testing/entities';
+import { createTestOffer } from '../../testing/pairing';
 import {
-  createTestChild,
-  createTestFamily,
+  createSubjectInNewFamily,
   createTestMaterial,
   createTestQuestions,
-  createTestSubject,
 } from '../../testing/records';
+import { startTcpProxy } from '../../testing/tcpProxy';
 import { sendUpload } from '../../testing/uploads';
 import { waitForTriggers } from '../../testing/waitForTriggers';
 import { launchChildDevice } from './childDevice';
 import { createServerClient, SERVER_PORTS } from './functionServer';
 import { readFamilyState } from './readFamilyState';
-import { startTcpProxy } from './tcpProxy';
 
 // The app's services run behind a proxy that fails while the phone still reports a connection.
 
@@ -45,7 +44,7 @@ async function startProxiedNetwork(name, onTestFinished) {
 }
 
 async function createSubject(questionCount = 0, status = 'approved') {
-  const subject = await createTestSubject(await createTestChild(await createTestFamily()));
+  const subject = await createSubjectInNewFamily();
   const overrides = Array(questionCount).fill({ status });
   const questions = await createTestQuestions(await createTestMaterial(subject), overrides);
   await waitForTriggers(subject);

@@ -31,8 +31,8 @@ export async function createChildWithQuestions(
   return { child: material, questions };
 }
 
-export async function launchPairScreen() {
-  const phone = createTestPhone();
+export async function launchPairScreen(phoneOptions = {}) {
+  const phone = createTestPhone(phoneOptions);
   await phone.launch();
   await pressTestId('welcome-child-device');
   return phone;
@@ -54,9 +54,9 @@ export async function openScanner() {
 }
 
 /** Pairs a new phone through the Pair screen and waits for Child Home. */
-export async function launchChildPhone(child) {
+export async function launchChildPhone(child, phoneOptions = {}) {
   const { secret, deviceId } = await createTestOffer(child);
-  const phone = await launchPairScreen();
+  const phone = await launchPairScreen(phoneOptions);
   await openScanner();
   await scanSecret(secret);
   await screen.findByTestId('child-home-screen');

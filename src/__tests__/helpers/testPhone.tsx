@@ -21,9 +21,10 @@ const phones = [];
 
 /**
  * Returns a simulated phone on the emulators. Its storage survives `launch`, which starts the
- * real app afresh. `screen` queries the phone that was launched last.
+ * real app afresh. `screen` queries the phone that was launched last. `ports` replaces the ports
+ * of the emulators that it names.
  */
-export function createTestPhone(serviceOverrides = {}) {
+export function createTestPhone({ ports = {}, ...serviceOverrides } = {}) {
   const phoneId = randomUUID();
   const storage = createMemoryStorage();
   const connectivity = createStore(() => ({ isOffline: false }));
@@ -33,7 +34,7 @@ export function createTestPhone(serviceOverrides = {}) {
   function createClient(name) {
     const client = createEmulatorClient(`${phoneId}-${name}`, {
       host: LOOPBACK_HOST,
-      ports: getConfiguredPorts(),
+      ports: { ...getConfiguredPorts(), ...ports },
       devicePersistence: getReactNativePersistence(storage),
     });
     clients.push({ client, stopFollowing: followConnectivity(client, connectivity) });
@@ -79,8 +80,8 @@ export function createTestPhone(serviceOverrides = {}) {
 }
 
 /** Launches the app on a new phone that holds the session of `family`'s parent. */
-export async function launchParentPhone(family, serviceOverrides = {}) {
-  const phone = createTestPhone(serviceOverrides);
+export async function launchParentPhone(family, phoneOptions = {}) {
+  const phone = createTestPhone(phoneOptions);
   const { auth } = phone.services.getFirebaseClient('parent');
   await signInWithEmailAndPassword(auth, family.email, family.password);
   await phone.launch();

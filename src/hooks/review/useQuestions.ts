@@ -1,7 +1,8 @@
 import type { Question, QuestionContent } from '@pagesprout/domain/question';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useRef } from 'react';
 
 import { useChildScope } from '../../context/ParentContext';
+import { getErrorCode } from '../../lib/errors';
 import {
   QUESTION_PAGE_SIZE,
   type QuestionFilter,
@@ -45,5 +46,13 @@ export function useQuestion(childId: string, questionId: string): LiveData<Quest
 /** Saves an edit of the revision that `question` has. */
 export function useEditQuestion(question: Question): Action<[QuestionContent]> {
   const scope = useChildScope(question.childId);
-  return useAction((content: QuestionContent) => editQuestion(scope, question, content));
+  const timedOutContentsRef = useRef<QuestionContent[]>([]);
+  return useAction(async (content: QuestionContent) => {
+    try {
+      await editQuestion(scope, question, content, timedOutContentsRef.current);
+    } catch (error) {
+      if (getErrorCode(error) === 'offline') timedOutContentsRef.current.push(content);
+      throw error;
+    }
+  });
 }

@@ -1,6 +1,14 @@
 import { toEntity } from '@pagesprout/domain/entity';
 import type { Question, QuestionStatus } from '@pagesprout/domain/question';
-import { getDocsFromServer, limit, orderBy, type Query, query, where } from 'firebase/firestore';
+import {
+  getDocFromServer,
+  getDocsFromServer,
+  limit,
+  orderBy,
+  type Query,
+  query,
+  where,
+} from 'firebase/firestore';
 
 import { type LiveSource, watchDocument, watchQuery } from '../../lib/liveSources';
 import { getChildCollection, getChildDocument } from '../../lib/references';
@@ -57,4 +65,14 @@ export async function fetchQuestions(
 
 export function watchQuestion(scope: ChildScope, questionId: string): LiveSource<Question> {
   return watchDocument(getChildDocument(scope, 'questions', questionId));
+}
+
+/** Returns the server's version of a question, or null when it has been deleted. */
+export async function fetchQuestion(
+  scope: ChildScope,
+  questionId: string,
+): Promise<Question | null> {
+  const reference = getChildDocument(scope, 'questions', questionId);
+  const fields = (await withTimeout(getDocFromServer(reference))).data();
+  return fields ? toEntity<Question>(questionId, fields) : null;
 }

@@ -1,23 +1,28 @@
 import { AppError } from '@pagesprout/domain/errors';
 import type { Question, QuestionContent } from '@pagesprout/domain/question';
-import { hasAnswerKeyChanged } from '@pagesprout/domain/questionContent';
+import { hasAnswerKeyChanged, hasSameContent } from '@pagesprout/domain/questionContent';
 import { type DocumentData, serverTimestamp, writeBatch } from 'firebase/firestore';
 
 import { getErrorCode } from '../../lib/errors';
 import { getChildDocument } from '../../lib/references';
 import { withTimeout } from '../../lib/withTimeout';
 import type { ChildScope } from '../scopes';
+import { fetchQuestion } from './questionService';
 
 const BATCH_SIZE = 100;
 
 export type Verdict = Pick<Question, 'status' | 'rejectReason'>;
-type QuestionRevision = Pick<Question, 'id' | 'revision'>;
+export type QuestionRevision = Pick<Question, 'id' | 'revision'>;
 
 const APPROVAL: Verdict = { status: 'approved', rejectReason: null };
 const RETURN_TO_REVIEW: Verdict = { status: 'pending', rejectReason: null };
 
 function getVerdictFields({ status, rejectReason }: Verdict): DocumentData {
   return { status, rejectReason, reviewedAt: status === 'pending' ? null : serverTimestamp() };
+}
+
+function getNextRevision({ id, revision }: QuestionRevision): QuestionRevision {
+  return { id, revision: revision + 1 };
 }
 
 /** Writes `fields` to all of `questions`, or to none when the revision of any is stale. */
@@ -55,30 +60,63 @@ export function reviewQuestion(
 
 /** Restores the verdict that `question` had before one `reviewQuestion` call. */
 export function undoReview(scope: ChildScope, question: Question): Promise<void> {
-  return reviewQuestion(scope, { id: question.id, revision: question.revision + 1 }, question);
+  return reviewQuestion(scope, getNextRevision(question), question);
 }
 
-/** Returns the number approved. A refused batch is halved until its stale questions are isolated. */
-export async function approveQuestions(
+/** A write that timed out stays queued and can commit later, which makes its retry stale. */
+async function hasVerdictCommitted(
+  scope: ChildScope,
+  question: QuestionRevision,
+  verdict: Verdict,
+): Promise<boolean> {
+  const stored = await fetchQuestion(scope, question.id);
+  return stored?.revision === question.revision + 1 && stored.status === verdict.status;
+}
+
+/**
+ * Returns the new revision of each question that now has `verdict`. A refused batch is halved until
+ * its stale questions are isolated.
+ */
+async function reviewQuestions(
   scope: ChildScope,
   questions: readonly QuestionRevision[],
-): Promise<number> {
+  verdict: Verdict,
+): Promise<QuestionRevision[]> {
   if (questions.length <= BATCH_SIZE) {
     try {
-      await writeNextRevisions(scope, questions, getVerdictFields(APPROVAL));
-      return questions.length;
+      await writeNextRevisions(scope, questions, getVerdictFields(verdict));
+      return questions.map(getNextRevision);
     } catch (error) {
       if (getErrorCode(error) !== 'question_changed') throw error;
-      if (questions.length === 1) return 0;
+      const [question] = questions;
+      if (question && questions.length === 1) {
+        const hasCommitted = await hasVerdictCommitted(scope, question, verdict);
+        return hasCommitted ? [getNextRevision(question)] : [];
+      }
     }
   }
   const middleIndex = Math.ceil(questions.length / 2);
-  const firstCount = await approveQuestions(scope, questions.slice(0, middleIndex));
-  return firstCount + (await approveQuestions(scope, questions.slice(middleIndex)));
+  return [
+    ...(await reviewQuestions(scope, questions.slice(0, middleIndex), verdict)),
+    ...(await reviewQuestions(scope, questions.slice(middleIndex), verdict)),
+  ];
 }
 
-/** Replaces the content of `question`, which makes it pending. */
-export function editQuestion(
+export function approveQuestions(
+  scope: ChildScope,
+  questions: readonly QuestionRevision[],
+): Promise<QuestionRevision[]> {
+  return reviewQuestions(scope, questions, APPROVAL);
+}
+
+export function returnQuestionsToReview(
+  scope: ChildScope,
+  questions: readonly QuestionRevision[],
+): Promise<QuestionRevision[]> {
+  return reviewQuestions(scope, questions, RETURN_TO_REVIEW);
+}
+
+function writeContent(
   scope: ChildScope,
   question: Question,
   content: QuestionContent,
@@ -89,4 +127,24 @@ export function editQuestion(
     editedByParent: true,
     answerKeyVersion: question.answerKeyVersion + Number(hasAnswerKeyChanged(question, content)),
   });
+}
+
+/**
+ * Replaces the content of `question`, which makes it pending. `earlierContents` are the same form's
+ * timed-out saves: one that has committed since is overwritten, as it is not another phone's change.
+ */
+export async function editQuestion(
+  scope: ChildScope,
+  question: Question,
+  content: QuestionContent,
+  earlierContents: readonly QuestionContent[],
+): Promise<void> {
+  try {
+    await writeContent(scope, question, content);
+  } catch (error) {
+    if (getErrorCode(error) !== 'question_changed') throw error;
+    const stored = await fetchQuestion(scope, question.id);
+    if (!stored || !earlierContents.some((item) => hasSameContent(item, stored))) throw error;
+    await writeContent(scope, stored, content);
+  }
 }

@@ -13,9 +13,9 @@ import { describe, expect, it } from 'vitest';
 import { admin } from '../../../../dev/testing/admin';
 import { createTestClient, signInTestParent } from '../../../../dev/testing/clients';
 import {
+  createSubjectInNewFamily,
   createTestChild,
   createTestFamily,
-  createTestSubject,
 } from '../../../../dev/testing/records';
 import { callFunction } from '../../../../src/lib/callFunction';
 import { getErrorCode } from '../../../../src/lib/errors';
@@ -107,7 +107,7 @@ describe('createChild', () => {
 
 describe('subjects', () => {
   async function createScienceSubject() {
-    const subject = await createTestSubject(await createTestChild(await createTestFamily()));
+    const subject = await createSubjectInNewFamily();
     return { subject, client: await signInTestParent(subject) };
   }
 

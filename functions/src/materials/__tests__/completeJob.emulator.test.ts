@@ -7,7 +7,7 @@ import { readEntities } from '../../lib/documents';
 import { renameMaterial } from '../materialActions';
 import { createInspector } from './inspection';
 import { createPipelineWithSideEffect, runJob } from './jobControls';
-import { dependencies, PDF, queueJob, READY_RESULT, returnQuestions } from './untriggeredProject';
+import { dependencies, PDF, queueJob, READY_RESULT, returnQuestions } from './jobFixture';
 
 const { firestore, notifier } = dependencies;
 const { readMaterial, readCollection } = createInspector(dependencies);

@@ -5,7 +5,7 @@ import { readEntity } from '../../lib/documents';
 import { deleteSubject, SUBJECT_DELETIONS } from '../deleteSubject';
 import { createInspector } from './inspection';
 import { runJob, sweepAfterExpiry } from './jobControls';
-import { createSubject, dependencies, queueJob, returnQuestions } from './untriggeredProject';
+import { createSubject, dependencies, queueJob, returnQuestions } from './jobFixture';
 
 const { firestore } = dependencies;
 const { readMaterial, readCollection, listFiles } = createInspector(dependencies);

@@ -14,7 +14,7 @@ import {
   queueJob,
   returnFailure,
   returnQuestions,
-} from './untriggeredProject';
+} from './jobFixture';
 
 const { firestore, notifier } = dependencies;
 const { readMaterial, readUsedCount, readCollection } = createInspector(dependencies);

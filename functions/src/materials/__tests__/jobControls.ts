@@ -1,6 +1,6 @@
 import { processMaterial } from '../processMaterial';
 import { sweepMaterials } from '../sweepMaterials';
-import { dependencies, READY_RESULT } from './untriggeredProject';
+import { dependencies, READY_RESULT } from './jobFixture';
 
 export const runJob = (job, runPipeline) => processMaterial(dependencies, runPipeline, job);
 

@@ -8,13 +8,7 @@ import { claimJob, PROCESSING_JOBS } from '../processingJobs';
 import { sweepMaterials } from '../sweepMaterials';
 import { createInspector } from './inspection';
 import { createPipelineWithSideEffect, runJob, sweepAfterExpiry } from './jobControls';
-import {
-  dependencies,
-  findJob,
-  queueJob,
-  returnQuestions,
-  waitForAbort,
-} from './untriggeredProject';
+import { dependencies, findJob, queueJob, returnQuestions, waitForAbort } from './jobFixture';
 
 const { firestore } = dependencies;
 const { readMaterial, readUsedCount, readCollection, listFiles } = createInspector(dependencies);

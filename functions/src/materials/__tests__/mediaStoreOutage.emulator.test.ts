@@ -5,7 +5,7 @@ import { deleteMaterial } from '../deleteMaterial';
 import { uploadMaterial } from '../uploadMaterial';
 import { createInspector } from './inspection';
 import { createFailingDependencies, sweepAfterExpiry } from './jobControls';
-import { createSubject, createUpload, dependencies, queueJob } from './untriggeredProject';
+import { createSubject, createUpload, dependencies, queueJob } from './jobFixture';
 
 const { readMaterial, readUsedCount, listFiles } = createInspector(dependencies);
 

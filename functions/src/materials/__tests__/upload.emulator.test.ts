@@ -8,10 +8,9 @@ import { buildSampleWorksheet } from '../../../../dev/fixtures/sampleWorksheet';
 import { admin } from '../../../../dev/testing/admin';
 import { signInTestDevice, signInTestParent } from '../../../../dev/testing/clients';
 import {
-  createTestChild,
+  createSubjectInNewFamily,
   createTestDevice,
   createTestFamily,
-  createTestSubject,
 } from '../../../../dev/testing/records';
 import { sendUpload, uploadAndProcess, waitUntilProcessed } from '../../../../dev/testing/uploads';
 import { getUploadLimit } from '../uploadRateLimit';
@@ -21,9 +20,7 @@ const { readUsedCount, readCollection, listFiles } = createInspector(admin);
 const PDF = await buildSampleWorksheet(1);
 
 async function createUpload(familyOverrides = {}) {
-  const subject = await createTestSubject(
-    await createTestChild(await createTestFamily(familyOverrides)),
-  );
+  const subject = await createSubjectInNewFamily(familyOverrides);
   return { client: await signInTestParent(subject), upload: { ...subject, files: [PDF] } };
 }
 

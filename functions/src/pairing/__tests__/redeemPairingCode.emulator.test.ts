@@ -10,10 +10,10 @@ import { describe, expect, it } from 'vitest';
 
 import { admin } from '../../../../dev/testing/admin';
 import { createTestClient, signInTestParent } from '../../../../dev/testing/clients';
+import { listChildEntities } from '../../../../dev/testing/entities';
 import {
   createTestOffer,
   createUnknownSecret,
-  listChildEntities,
   redeemTestCode,
 } from '../../../../dev/testing/pairing';
 import { createTestChild, createTestFamily } from '../../../../dev/testing/records';

@@ -8,17 +8,13 @@ import { describe, expect, it } from 'vitest';
 
 import { admin } from '../../../../dev/testing/admin';
 import { createTestClient, signInTestParent } from '../../../../dev/testing/clients';
+import { listChildEntities } from '../../../../dev/testing/entities';
+import { createTestOffer, redeemTestCode } from '../../../../dev/testing/pairing';
 import {
-  createTestOffer,
-  listChildEntities,
-  redeemTestCode,
-} from '../../../../dev/testing/pairing';
-import {
-  createTestChild,
+  createSubjectInNewFamily,
   createTestFamily,
   createTestMaterial,
   createTestQuestions,
-  createTestSubject,
 } from '../../../../dev/testing/records';
 import { callFunction } from '../../../../src/lib/callFunction';
 import { memoizeClients } from '../../../../src/lib/firebaseClient';
@@ -38,7 +34,7 @@ async function pairDevice(child) {
 }
 
 async function createPairedChild() {
-  const subject = await createTestSubject(await createTestChild(await createTestFamily()));
+  const subject = await createSubjectInNewFamily();
   const child = await createTestMaterial(subject);
   const questions = await createTestQuestions(child, [
     { status: 'approved' },

@@ -24,6 +24,7 @@ import { deleteFamily } from '../startDeletion';
 import { addPopulatedChild, createSubscribedFamily, listDocumentPaths } from './populateFamily';
 
 const { firestore, mediaStore, auth } = admin;
+const NOT_FOUND_ERROR = { details: { code: 'not_found' } };
 const DELETION_INPUT = { confirmation: 'DELETE', appleAuthorizationCode: null };
 
 async function readJobs({ familyId }) {
@@ -79,14 +80,16 @@ describe('deleting a child', () => {
   it('lowers childCount once when the request is repeated', async () => {
     const child = await createTestChild(await createTestFamily());
     await requestChildDeletion(child, child);
-    await requestChildDeletion(child, child);
+    await expect(requestChildDeletion(child, child)).rejects.toMatchObject(NOT_FOUND_ERROR);
 
     expect((await firestore.doc(getFamilyPath(child)).get()).get('childCount')).toBe(0);
   });
 
-  it("does not delete another family's child", async () => {
+  it("refuses to delete another family's child", async () => {
     const child = await createTestChild(await createTestFamily());
-    await requestChildDeletion(await createTestFamily(), child);
+    await expect(requestChildDeletion(await createTestFamily(), child)).rejects.toMatchObject(
+      NOT_FOUND_ERROR,
+    );
 
     expect((await firestore.doc(getChildPath(child)).get()).exists).toBe(true);
   });

@@ -8,11 +8,7 @@ import { beforeAll, describe, expect, it, vi } from 'vitest';
 
 import { admin } from '../../../../dev/testing/admin';
 import { signInTestParent } from '../../../../dev/testing/clients';
-import {
-  createTestChild,
-  createTestFamily,
-  createTestSubject,
-} from '../../../../dev/testing/records';
+import { createSubjectInNewFamily, createTestFamily } from '../../../../dev/testing/records';
 import { callFunction } from '../../../../src/lib/callFunction';
 import { readEntity } from '../../lib/documents';
 import { buildExport } from '../buildExport';
@@ -109,7 +105,7 @@ describe('the export of a family with every kind of record', () => {
 
 describe('an export', () => {
   it('is split into complete zip files above 30 MB', async () => {
-    const subject = await createTestSubject(await createTestChild(await createTestFamily()));
+    const subject = await createSubjectInNewFamily();
     const sizeBytes = MAX_VOLUME_BYTES / 2;
     const materials = [
       await addStoredMaterial(subject, { sizeBytes }),
@@ -127,7 +123,7 @@ describe('an export', () => {
   });
 
   it('fails when an original file cannot be read', async () => {
-    const subject = await createTestSubject(await createTestChild(await createTestFamily()));
+    const subject = await createSubjectInNewFamily();
     await addStoredMaterial(subject);
     await mediaStore.remove(getChildPath(subject));
 

@@ -12,7 +12,7 @@ import {
   dependencies,
   queueJob,
   returnQuestions,
-} from '../../materials/__tests__/untriggeredProject';
+} from '../../materials/__tests__/jobFixture';
 import { processMaterial } from '../../materials/processMaterial';
 import { buildExport } from '../buildExport';
 import { runDeletionJob } from '../deletionJobs';

@@ -11,12 +11,11 @@ import {
   signInTestParent,
 } from '../../../../dev/testing/clients';
 import {
-  createTestChild,
+  createSubjectInNewFamily,
   createTestDevice,
   createTestFamily,
   createTestMaterial,
   createTestQuestions,
-  createTestSubject,
 } from '../../../../dev/testing/records';
 import { callFunction } from '../../../../src/lib/callFunction';
 import { readEntities } from '../../lib/documents';
@@ -38,7 +37,7 @@ let material;
 let parent;
 
 beforeEach(async () => {
-  const subject = await createTestSubject(await createTestChild(await createTestFamily()));
+  const subject = await createSubjectInNewFamily();
   material = await createTestMaterial(subject);
   parent = await signInTestParent(material);
   await admin.firestore

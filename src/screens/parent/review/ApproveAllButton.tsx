@@ -19,23 +19,10 @@ interface ConfirmationProps {
 
 function Confirmation({ child, questions, onClose }: ConfirmationProps): ReactElement {
   const { t } = useTranslation();
-  const { showToast } = useToast();
   const approveQuestions = useApproveQuestions(child.id);
 
   async function confirmApproval(): Promise<void> {
-    const outcome = await approveQuestions.run(questions);
-    if (outcome.status !== 'succeeded') return;
-    const approved = t('review.results.approvedMany', { count: outcome.result });
-    const skippedCount = questions.length - outcome.result;
-    onClose();
-    showToast(
-      skippedCount === 0
-        ? { message: approved }
-        : {
-            message: t('review.results.skipped', { approved, count: skippedCount }),
-            isError: true,
-          },
-    );
+    if ((await approveQuestions.run(questions)).status === 'succeeded') onClose();
   }
 
   return (

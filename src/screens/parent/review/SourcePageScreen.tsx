@@ -3,7 +3,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { Notice } from '../../../components/Notice';
 import { PendingScreen } from '../../../components/PendingScreen';
 import { HighlightedText } from '../../../components/review/HighlightedText';
 import { ZoomablePage } from '../../../components/review/ZoomablePage';
@@ -17,7 +19,12 @@ import type { ParentScreenProps } from '../../../navigation/parentStack';
 
 const SKELETON_HEIGHTS = [480];
 
-function SourcePage({ question }: { question: Question }): ReactElement {
+interface SourcePageProps {
+  question: Question;
+  onRetry: () => void;
+}
+
+function SourcePage({ question, onRetry }: SourcePageProps): ReactElement {
   const { t } = useTranslation();
   const { childId, materialId, sourcePage, sourceExcerpt, sourceBounds } = question;
   const page = useSourcePage(childId, materialId, sourcePage);
@@ -48,6 +55,23 @@ function SourcePage({ question }: { question: Question }): ReactElement {
   }
   return (
     <Screen header={header}>
+      {hasImageFailed && (
+        <>
+          <Notice
+            message={t('review.page.imageFailed')}
+            tone="attention"
+            icon="cloud-offline"
+            isAlert
+          />
+          <Button
+            label={t('common.retry')}
+            icon="refresh"
+            variant="outline"
+            size="compact"
+            onPress={onRetry}
+          />
+        </>
+      )}
       <Text variant="secondary" color="secondary">
         {t('review.page.textOnly')}
       </Text>
@@ -63,10 +87,18 @@ function SourcePage({ question }: { question: Question }): ReactElement {
 /** The original page of a question, or the page's text when no image of it can be shown. */
 export function SourcePageScreen({ route }: ParentScreenProps<'SourcePage'>): ReactElement {
   const question = useQuestion(route.params.childId, route.params.questionId);
+  // A retry starts afresh, because the image's link may have expired.
+  const [retryCount, setRetryCount] = useState(0);
   if (question.status !== 'ready') {
     return <PendingScreen liveData={question} skeletonHeights={SKELETON_HEIGHTS} />;
   }
-  return <SourcePage question={question.data} />;
+  return (
+    <SourcePage
+      key={retryCount}
+      question={question.data}
+      onRetry={() => setRetryCount(retryCount + 1)}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

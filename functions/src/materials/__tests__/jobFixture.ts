@@ -1,38 +1,24 @@
 import { randomUUID } from 'node:crypto';
 
-import { getChildCollectionPath, getChildPath, getFamilyPath } from '@pagesprout/domain/paths';
-import { initializeApp } from 'firebase-admin/app';
-import { getFirestore } from 'firebase-admin/firestore';
-
 import { buildSampleWorksheet } from '../../../../dev/fixtures/sampleWorksheet';
 import { admin } from '../../../../dev/testing/admin';
 import {
-  createTestChild,
-  createTestFamily,
-  createTestSubject,
-} from '../../../../dev/testing/records';
+  connectTriggerFreeProject,
+  createTriggerFreeSubject,
+} from '../../../../dev/testing/triggerFreeProject';
 import { readEntities } from '../../lib/documents';
 import { PROCESSING_JOBS } from '../processingJobs';
 import { uploadMaterial } from '../uploadMaterial';
 
-const projectId = `demo-${randomUUID().slice(0, 8)}`;
-
 /** A project in which no trigger fires, so that a test decides when and how each job runs. */
 export const dependencies = {
   ...admin,
-  firestore: getFirestore(initializeApp({ projectId }, projectId)),
+  firestore: connectTriggerFreeProject(`demo-${randomUUID().slice(0, 8)}`),
 };
 
 export const PDF = await buildSampleWorksheet(2);
 
-export async function createSubject() {
-  const subject = await createTestSubject(await createTestChild(await createTestFamily()));
-  const subjectPath = `${getChildCollectionPath(subject, 'subjects')}/${subject.subjectId}`;
-  for (const path of [getFamilyPath(subject), getChildPath(subject), subjectPath]) {
-    await dependencies.firestore.doc(path).create((await admin.firestore.doc(path).get()).data());
-  }
-  return subject;
-}
+export const createSubject = () => createTriggerFreeSubject(dependencies.firestore);
 
 export function createUpload(subject, overrides = {}) {
   const metadata = { title: 'Worksheet', hasProvisionalTitle: false, sha256: '' };
