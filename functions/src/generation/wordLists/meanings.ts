@@ -48,6 +48,9 @@ const SYNONYM_SETS = [
   'shop store',
   'pupil student',
   'make do',
+  'now presently',
+  'soon presently shortly',
+  'lately recently',
 ].map(createWordSet);
 
 /** Returns the word class that `word` most often has, or null for a function word or a non-word. */

@@ -1,11 +1,16 @@
 import type { Candidate, GenerationInput } from '../types';
-import { readListLines } from './readListLines';
-import { readPairs } from './readPairs';
-import { writeCollectiveNounCandidates } from './writeCollectiveNounCandidates';
-import { writeMeaningCandidates } from './writeMeaningCandidates';
-import { isSpellingTitle, writeSpellingCandidates } from './writeSpellingCandidates';
-import { writeTranslationCandidates } from './writeTranslationCandidates';
-import { writeWordFormCandidates } from './writeWordFormCandidates';
+import { writeAffixCandidates } from './english/writeAffixCandidates';
+import { writeCollectiveNounCandidates } from './english/writeCollectiveNounCandidates';
+import {
+  writeHomophoneMeaningCandidates,
+  writeHomophonePairCandidates,
+} from './english/writeHomophoneCandidates';
+import { writeRelatedWordCandidates } from './english/writeRelatedWordCandidates';
+import { isSpellingTitle, writeSpellingCandidates } from './english/writeSpellingCandidates';
+import { writeWordFormCandidates } from './english/writeWordFormCandidates';
+import { readListLines } from './reading/readListLines';
+import { readPairs } from './reading/readPairs';
+import { writeTranslationCandidates } from './translations/writeTranslationCandidates';
 
 const TITLE_BLOCK_COUNT = 5;
 const MAX_TITLE_LENGTH = 120;
@@ -31,11 +36,11 @@ export function writeWordListCandidates(input: GenerationInput): Candidate[] {
 
   const grammarCandidates = [
     ...writeWordFormCandidates(lines, titles),
-    ...writeMeaningCandidates(pairs, titles),
-    ...writeCollectiveNounCandidates(
-      lines,
-      [titles, ...lines.map(({ heading, text }) => `${heading} ${text}`)].join('\n'),
-    ),
+    ...writeRelatedWordCandidates(pairs, titles),
+    ...writeAffixCandidates(pairs),
+    ...writeHomophoneMeaningCandidates(pairs),
+    ...writeHomophonePairCandidates(lines, titles),
+    ...writeCollectiveNounCandidates(lines, titles),
   ];
   if (grammarCandidates.length > 0 && !isSpellingTitle(titles)) return grammarCandidates;
   const answers = new Set(grammarCandidates.map(({ answer }) => answer));

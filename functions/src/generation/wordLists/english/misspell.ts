@@ -1,4 +1,4 @@
-import { isRealWord } from './dictionary';
+import { isRealWord } from '../dictionary';
 
 export interface Misspelling {
   word: string;

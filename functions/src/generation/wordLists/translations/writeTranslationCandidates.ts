@@ -1,61 +1,29 @@
 import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
 
-import { splitWords } from '../language/contentWords';
-import { capitalize, isPlural, toSingular } from '../language/inflection';
-import { getSenses } from '../language/wordNet';
-import type { Candidate } from '../types';
+import { splitWords } from '../../language/contentWords';
+import { capitalize, toSingular } from '../../language/inflection';
+import type { Candidate } from '../../types';
+import { createOptionSelector } from './createOptionSelector';
 import { findLanguageNames, identifyLanguage } from './identifyLanguage';
-import { areMeaningsClose } from './meanings';
-import type { Pair } from './readPairs';
+import type { Pair } from '../reading/readPairs';
 import { readTranslations, type Translation } from './readTranslations';
-import { selectNeighbours } from './selectNeighbours';
 
 const MIN_CONCEPT_SIZE = 5;
 const MAX_ENTRY_COUNT = 120;
-/** WordNet's lexicographer file for people. */
-const PERSON_DOMAIN = 18;
 /** Without a language, a few unknown words are more likely a glossary of technical terms. */
 const MIN_UNIDENTIFIED_COUNT = 10;
 const CONFIDENCE = {
   firstDirection: 0.93,
   secondDirection: 0.8,
   giveawayPenalty: 0.15,
-  mismatchPenalty: 0.35,
 };
 
-function getLetters(text: string): string {
+function getLastWordLetters(text: string): string {
   return (splitWords(text).at(-1) ?? '').normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
 }
 
 function isCognate({ term, meaning }: Translation): boolean {
-  return getLetters(term).slice(0, 4) === getLetters(meaning).slice(0, 4);
-}
-
-/** Returns how unlike `other` looks as an option beside `entry`; 0 is the most alike. */
-function getDistance(
-  entry: Translation,
-  other: Translation,
-  domains: ReadonlyMap<Translation, number | undefined>,
-): number {
-  const getArticle = ({ meaning }: Translation): string =>
-    /^(?:the|an?|to|my) /i.exec(meaning)?.[0].toLowerCase().replace('an', 'a') ?? '';
-  const countWords = ({ term }: Translation): number => Math.min(3, term.split(' ').length);
-  const areNouns = entry.wordClass === 'noun' && other.wordClass === 'noun';
-  const differences: [boolean, number][] = [
-    [entry.wordClass !== other.wordClass, 8],
-    [getArticle(entry) !== getArticle(other), 6],
-    [/^\p{Lu}/u.test(entry.meaning) !== /^\p{Lu}/u.test(other.meaning), 4],
-    [entry.meaning.endsWith('?') !== other.meaning.endsWith('?'), 3],
-    [entry.heading !== other.heading, 3],
-    [countWords(entry) !== countWords(other), 2],
-    [areNouns && isPlural(entry.meaning) !== isPlural(other.meaning), 6],
-    [
-      areNouns && (domains.get(entry) === PERSON_DOMAIN) !== (domains.get(other) === PERSON_DOMAIN),
-      5,
-    ],
-    [domains.get(entry) !== domains.get(other), 1],
-  ];
-  return differences.reduce((sum, [differs, weight]) => sum + (differs ? weight : 0), 0);
+  return getLastWordLetters(term).slice(0, 4) === getLastWordLetters(meaning).slice(0, 4);
 }
 
 function selectConcept(
@@ -125,6 +93,7 @@ function writeBothDirections(
 /** Asks each entry of a foreign-language list in both directions. `titles` may name the language. */
 export function writeTranslationCandidates(pairs: readonly Pair[], titles: string): Candidate[] {
   const entries = readTranslations(pairs).slice(0, MAX_ENTRY_COUNT);
+  if (entries.length === 0) return [];
   const language = identifyLanguage(
     entries.map(({ printedTerm }) => printedTerm),
     titles,
@@ -133,35 +102,13 @@ export function writeTranslationCandidates(pairs: readonly Pair[], titles: strin
     ({ term, meaning }) => /^\p{Ll}/u.test(term) && splitWords(meaning).length <= 2,
   ).length;
   if (!language && shortCount < Math.max(MIN_UNIDENTIFIED_COUNT, entries.length * 0.7)) return [];
-  const domains = new Map(
-    entries.map((entry) => [
-      entry,
-      getSenses(toSingular(getLetters(entry.meaning)), 'noun')[0]?.fileNumber,
-    ]),
-  );
+  const selectOthers = createOptionSelector(entries);
 
   return entries.flatMap((entry, index) => {
-    if (getLetters(entry.term) === getLetters(entry.meaning)) return [];
-    const sameTermSenses = entries
-      .filter(({ term }) => term.toLowerCase() === entry.term.toLowerCase())
-      .map(({ senses }) => senses)
-      .join(';');
-    const neighbours = selectNeighbours(
-      entries,
-      entry.term,
-      (other) => getDistance(entry, other, domains),
-      (other, chosen) =>
-        getDistance(entry, other, domains) < (chosen.length < 2 ? 14 : 6) &&
-        !areMeaningsClose(sameTermSenses, other.senses) &&
-        chosen.every(
-          ({ term, meaning }) => term !== other.term && !areMeaningsClose(meaning, other.meaning),
-        ),
-    );
+    if (getLastWordLetters(entry.term) === getLastWordLetters(entry.meaning)) return [];
+    const neighbours = selectOthers(entry);
     if (neighbours.length < 2) return [];
-    const isMismatched = neighbours.every((other) => getDistance(entry, other, domains) >= 6);
-    const penalty =
-      (isCognate(entry) ? CONFIDENCE.giveawayPenalty : 0) +
-      (isMismatched ? CONFIDENCE.mismatchPenalty : 0);
+    const penalty = isCognate(entry) ? CONFIDENCE.giveawayPenalty : 0;
     const key = toSingular(entry.meaning.toLowerCase().replace(/^(?:the|an?) /, ''));
     return writeBothDirections(entry, neighbours, language).map((question, direction) => ({
       ...question,

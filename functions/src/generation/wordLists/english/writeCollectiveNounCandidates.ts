@@ -1,14 +1,12 @@
-import { getIndefiniteArticle, isPlural, toSingular } from '../language/inflection';
-import { createWordSet } from '../language/tokens';
-import { getAncestors, getNounSynset, getSenses } from '../language/wordNet';
-import type { Candidate } from '../types';
-import { type ListLine, sliceSpan } from './readListLines';
-import { selectNeighbours } from './selectNeighbours';
+import { getIndefiniteArticle, isPlural, toSingular } from '../../language/inflection';
+import { createWordSet } from '../../language/tokens';
+import { getAncestors, getNounSynset, getSenses } from '../../language/wordNet';
+import type { Candidate } from '../../types';
+import { type ListLine, sliceSpan } from '../reading/readListLines';
+import { selectNeighbours } from '../selectNeighbours';
+import { MAX_PAIR_COUNT, MEANING_CONFIDENCE, MIN_PAIR_COUNT } from './limits';
 
 const PHRASE = /\b[Aa]n? ([a-z]+(?:\/[a-z]+)*) (?:\| )?of (?:\| )?([a-z]+)(?:\/[a-z]+)*/g;
-const MIN_PHRASE_COUNT = 4;
-const MAX_PHRASE_COUNT = 120;
-const CONFIDENCE = 0.88;
 /** Collective nouns that fit almost anything, so they are never a wrong option. */
 const GENERAL_NOUNS = createWordSet(
   'group set bunch collection series lot number host pile gang crowd army band family pack tribe',
@@ -49,9 +47,10 @@ function areRelated(first: string, second: string): boolean {
 /** Asks for the collective noun of each listed phrase such as "a pride of lions". */
 export function writeCollectiveNounCandidates(
   lines: readonly ListLine[],
-  text: string,
+  titles: string,
 ): Candidate[] {
-  if (!/collective nouns?/i.test(text)) return [];
+  const texts = [titles, ...lines.flatMap(({ heading, text }) => [heading, text])];
+  if (!texts.some((text) => /collective nouns?/i.test(text))) return [];
   const entries = lines
     .filter((line) => !line.isUnreliable && !/\p{L}{3}/u.test(line.text.replace(PHRASE, '')))
     .flatMap((line) =>
@@ -65,8 +64,8 @@ export function writeCollectiveNounCandidates(
       ),
     )
     .filter(({ members }) => isPlural(members) || UNCHANGED_PLURALS.has(members))
-    .slice(0, MAX_PHRASE_COUNT);
-  if (entries.length < MIN_PHRASE_COUNT) return [];
+    .slice(0, MAX_PAIR_COUNT);
+  if (entries.length < MIN_PAIR_COUNT) return [];
 
   return entries.flatMap(({ noun, members, source }) => {
     const validNouns = entries
@@ -91,7 +90,7 @@ export function writeCollectiveNounCandidates(
       concept: 'Collective nouns',
       source,
       factKey: `collective:${members}`,
-      confidence: CONFIDENCE,
+      confidence: MEANING_CONFIDENCE,
     };
   });
 }

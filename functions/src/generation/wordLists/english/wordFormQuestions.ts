@@ -1,28 +1,25 @@
 import {
+  capitalize,
   findAdjectiveLemma,
   getVerbReadings,
   toPlural,
   toSingular,
   toThirdPerson,
-} from '../language/inflection';
-import { IRREGULAR_VERBS } from '../language/irregularVerbs';
-import { createWordSet } from '../language/tokens';
-import { getFrequency } from '../language/wordNet';
-import type { Candidate } from '../types';
-import { isRealWord } from './dictionary';
+} from '../../language/inflection';
+import { IRREGULAR_VERBS } from '../../language/irregularVerbs';
+import { createWordSet } from '../../language/tokens';
+import { getFrequency } from '../../language/wordNet';
+import type { Candidate } from '../../types';
+import { isRealWord } from '../dictionary';
 import { misspell } from './misspell';
-import { type ListLine, sliceSpan } from './readListLines';
 
-type Question = Pick<Candidate, 'stem' | 'distractors' | 'explanation' | 'concept'>;
+export type FormQuestion = Pick<Candidate, 'stem' | 'distractors' | 'explanation' | 'concept'>;
 /** Returns a question when the dictionary confirms that `form` derives from `base`. */
-type FormWriter = (base: string, form: string, titles: string) => Question | null;
+type FormWriter = (base: string, form: string, titles: string) => FormQuestion | null;
 
-const MIN_PAIR_COUNT = 4;
-const MAX_CANDIDATE_COUNT = 200;
-const MIN_PAIRED_SHARE = 0.3;
-const CONFIDENCE = 0.92;
 /** Verbs whose participle is also accepted as a past tense. */
 const VARIABLE_VERBS = createWordSet('shrink sink spring stink ring sing swim drink');
+const TWO_PARTICIPLE_VERBS = createWordSet('bear strike wake awake');
 const UNCHANGED_PLURALS = createWordSet(
   'sheep deer fish moose salmon trout aircraft series species',
 );
@@ -61,7 +58,7 @@ function describeJoin(base: string, form: string, suffix: string): string {
     : `Drop the “${base.slice(-1)}” and add “${suffix}”`;
 }
 
-function writePastTense(base: string, form: string): Question | null {
+function writePastTense(base: string, form: string): FormQuestion | null {
   const verb = IRREGULAR_VERBS.find(
     (irregular) => irregular.base === base && irregular.past === form,
   );
@@ -81,7 +78,24 @@ function writePastTense(base: string, form: string): Question | null {
   };
 }
 
-function writePlural(base: string, form: string, titles: string): Question | null {
+function writePastParticiple(past: string, form: string): FormQuestion | null {
+  const verb = IRREGULAR_VERBS.find(
+    (irregular) => irregular.past === past && irregular.participle === form,
+  );
+  if (!verb || past === form || verb.base === past || TWO_PARTICIPLE_VERBS.has(verb.base))
+    return null;
+  return {
+    stem: `What is the past participle of “${verb.base}”?`,
+    distractors: selectWrongForms(form, listJoins(verb.base, 'ed').slice(-1), [
+      past,
+      toThirdPerson(verb.base),
+    ]),
+    explanation: `The past participle is the form that follows “have”: I have ${form}. “${capitalize(past)}” is the simple past tense.`,
+    concept: 'Irregular past tenses',
+  };
+}
+
+function writePlural(base: string, form: string, titles: string): FormQuestion | null {
   const isUnchanged = base === form && UNCHANGED_PLURALS.has(base);
   const isPluralOf =
     base !== form &&
@@ -111,7 +125,7 @@ function writePlural(base: string, form: string, titles: string): Question | nul
   };
 }
 
-function writeSuffixedForm(base: string, form: string): Question | null {
+function writeSuffixedForm(base: string, form: string): FormQuestion | null {
   const suffix = SUFFIX.exec(form)?.[0];
   const isDerived =
     getVerbReadings(form).some(({ lemma }) => lemma === base) ||
@@ -133,7 +147,7 @@ function writeSuffixedForm(base: string, form: string): Question | null {
   };
 }
 
-function writePrefixedOpposite(base: string, form: string): Question | null {
+function writePrefixedOpposite(base: string, form: string): FormQuestion | null {
   const prefix = NEGATIVE_PREFIXES.find((candidate) => candidate + base === form);
   if (!prefix || base.length < 3 || !isRealWord(base) || !isRealWord(form)) return null;
   const others = NEGATIVE_PREFIXES.filter(
@@ -147,7 +161,7 @@ function writePrefixedOpposite(base: string, form: string): Question | null {
   };
 }
 
-function writeContraction(base: string, printedForm: string): Question | null {
+export function writeContraction(base: string, printedForm: string): FormQuestion | null {
   const form = printedForm.replace("'", '’');
   const [, first, second] = /^(\w+) ?(not|is|am|are|have|has|had|will|would|us)$/.exec(base) ?? [];
   const [start = '', end] = form.toLowerCase().split('’');
@@ -176,54 +190,17 @@ function writeContraction(base: string, printedForm: string): Question | null {
 
 const WRITERS: readonly FormWriter[] = [
   writePastTense,
+  writePastParticiple,
   writePlural,
   writeSuffixedForm,
   writePrefixedOpposite,
 ];
 
-function writeLineCandidates({ text, source }: ListLine, titles: string): Candidate[] {
-  const words = [...text.matchAll(/\p{L}+(?:['’]\p{L}+)?/gu)].filter(([word]) => word !== 'to');
-  const getWord = (index: number): string =>
-    (words[index]?.[0] ?? '').toLowerCase().replace(/^i\b/, 'I');
-  const candidates = words.flatMap((word, index): Candidate[] => {
-    const [base, form] = [getWord(index), getWord(index + 1)];
-    const options: [Question | null, string, number][] = [
-      ...WRITERS.map((write): [Question | null, string, number] => [
-        form ? write(base, form, titles) : null,
-        form,
-        1,
-      ]),
-      [writeContraction(`${base} ${form}`, getWord(index + 2)), getWord(index + 2), 2],
-      [writeContraction(`${form} ${getWord(index + 2)}`, base), base, 2],
-      [writeContraction(base, form), form, 1],
-    ];
-    const [question, answer = '', lastOffset = 0] =
-      options.find(([option]) => option !== null) ?? [];
-    const last = words[index + lastOffset];
-    if (!question || !last || question.distractors.length < 2) return [];
-    const span = sliceSpan(source, word.index, last.index + last[0].length - word.index);
-    return [
-      {
-        ...question,
-        answer: answer.replace("'", '’'),
-        source: span,
-        factKey: `form:${question.stem}`,
-        confidence: CONFIDENCE,
-      },
-    ];
-  });
-  return candidates.length * 2 >= words.length * MIN_PAIRED_SHARE && !/[.?!]$/.test(text)
-    ? candidates
-    : [];
-}
-
-/** Asks for past tenses, plurals, affixes and contractions that are printed beside their base. */
-export function writeWordFormCandidates(lines: readonly ListLine[], titles: string): Candidate[] {
-  const candidates = lines
-    .flatMap((line) => writeLineCandidates(line, titles))
-    .slice(0, MAX_CANDIDATE_COUNT);
-  return candidates.filter(
-    ({ concept }) =>
-      candidates.filter((other) => other.concept === concept).length >= MIN_PAIR_COUNT,
-  );
+/** Returns the question of the first writer that recognises `form` as a form of `base`. */
+export function writeFormQuestion(base: string, form: string, titles: string): FormQuestion | null {
+  for (const write of WRITERS) {
+    const question = write(base, form, titles);
+    if (question) return question;
+  }
+  return null;
 }

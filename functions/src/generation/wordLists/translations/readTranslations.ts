@@ -1,13 +1,9 @@
-import { splitWords } from '../language/contentWords';
-import { getFrequency } from '../language/wordNet';
-import { getWordReadings } from '../language/wordReadings';
-import type { SourceSpan } from '../types';
-import { getEnglishShare } from './dictionary';
+import { splitWords } from '../../language/contentWords';
+import type { SourceSpan } from '../../types';
+import { getEnglishShare } from '../dictionary';
 import { findLanguageNames } from './identifyLanguage';
-import { getUsualWordClass } from './meanings';
-import type { Pair } from './readPairs';
-
-export type WordClass = 'noun' | 'verb' | 'adjective' | 'adverb' | 'number' | 'phrase' | 'word';
+import type { Pair } from '../reading/readPairs';
+import { getWordClass, type WordClass } from './wordClasses';
 
 export interface Translation {
   /** The headword, without its other printed forms. */
@@ -35,34 +31,6 @@ function isTranslation(foreign: string, english: string): boolean {
   return getEnglishShare(foreign) < 0.75 && getEnglishShare(english.split(';')[0] ?? '') >= 0.75;
 }
 
-function getWordClass(meaning: string, term: string, { label, heading }: Pair): WordClass {
-  const words = splitWords(meaning);
-  if (meaning.startsWith('to ') && !/^to (?:the|a) /.test(meaning)) return 'verb';
-  if (words.every((word) => getWordReadings(word.toLowerCase())[0]?.tag === 'number'))
-    return 'number';
-  if (
-    /[?!]$/.test(meaning) ||
-    /\b(?:I|you|he|she|we|they|is|are|am|it|please|thanks?|hello|goodbye)\b|^good \w/i.test(meaning)
-  )
-    return 'phrase';
-  if (/^(?:the|an?|my) /i.test(meaning) || /^(?:n|m|f)/i.test(label))
-    return words.length > 3 ? 'phrase' : 'noun';
-  if (/^(?:l[aeo]s?|el|il|der|die|das|une?|una|eine?) \S+$|^l['’]\S+$/i.test(term)) return 'noun';
-  const named = /^(noun|verb|adjective|adverb)s$/i.exec(heading)?.[1]?.toLowerCase() as
-    WordClass | undefined;
-  const head = words.at(-1) ?? '';
-  const isExampleNoun =
-    named === 'adjective' &&
-    words.length === 1 &&
-    getUsualWordClass(head) === 'noun' &&
-    getFrequency(head, 'adjective') === 0;
-  if (named && !isExampleNoun) return named;
-  if (words.length > 2) return 'phrase';
-  const usualClass = getUsualWordClass(head) ?? 'word';
-  // Lists print verbs with "to", so a bare "bear" or "dress" is the noun.
-  return usualClass === 'verb' && getFrequency(head, 'noun') > 0 ? 'noun' : usualClass;
-}
-
 function removeAsides(text: string): string {
   return text
     .replace(/ ?[([][^)\]]*[)\]]?/g, '')
@@ -78,7 +46,7 @@ function createTranslation(pair: Pair, foreign: string, english: string): Transl
     /^[¿¡]?\p{Lu}/u.test(foreign) &&
     senses.includes(',') === foreign.includes(',');
   const getFirst = (text: string): string =>
-    (text.split(isSentence ? /;| \/ / : /[,;]| ?\/ ?/)[0] ?? '').trim();
+    (text.split(isSentence ? /;| \/ / : /[,;]| ?\/ ?|(?<=^\S+) or (?=\S+$)/)[0] ?? '').trim();
   const [term, meaning] = [
     getFirst(removeAsides(foreign).replace(STRESS_MARK, '')),
     getFirst(senses),
@@ -98,7 +66,7 @@ function createTranslation(pair: Pair, foreign: string, english: string): Transl
   )
     return [];
   if (isHeader || isName || CROSS_REFERENCE.test(senses)) return [];
-  const wordClass = getWordClass(meaning, term, pair);
+  const wordClass = getWordClass(meaning, foreign, pair);
   return [
     {
       term,

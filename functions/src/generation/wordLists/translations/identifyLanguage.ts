@@ -48,27 +48,33 @@ const LANGUAGES: readonly Language[] = [
     .split(' ')
     .map((name) => ({ name })),
 ];
+/** Articles that start a title, such as "Les couleurs", in one language only. */
+const TITLE_ARTICLES = [
+  ['French', /^Les \p{Ll}/mu],
+  ['Spanish', /^L[ao]s \p{Ll}/mu],
+] as const;
 const MIN_MARKED_SHARE = 0.25;
 const MIN_LEAD_RATIO = 2;
 
-function createNamePattern({ name, aliases }: Language): RegExp {
-  return new RegExp(`(?<!\\p{L})(?:${aliases ? `${name}|${aliases}` : name})(?!\\p{L})`, 'iu');
-}
+const NAME_PATTERNS = LANGUAGES.map(({ name, aliases }) => ({
+  name,
+  pattern: new RegExp(`(?<!\\p{L})(?:${aliases ? `${name}|${aliases}` : name})(?!\\p{L})`, 'iu'),
+}));
 
 /** Returns the languages that `text` names, in English or in the language itself. */
 export function findLanguageNames(text: string): string[] {
-  return LANGUAGES.filter((language) => createNamePattern(language).test(text)).map(
-    ({ name }) => name,
-  );
+  return NAME_PATTERNS.filter(({ pattern }) => pattern.test(text)).map(({ name }) => name);
 }
 
 /**
- * Returns the language of the foreign `terms`: the only one that `titles` name, else the one whose
+ * Returns the language of the foreign `terms`: the only one that `titles` name or are in, else the one whose
  * markers clearly lead, else null.
  */
 export function identifyLanguage(terms: readonly string[], titles: string): string | null {
   const [named, otherNamed] = findLanguageNames(titles);
   if (named && !otherNamed) return named;
+  const titled = TITLE_ARTICLES.find(([, pattern]) => pattern.test(titles))?.[0];
+  if (titled) return titled;
   const [best, runnerUp] = LANGUAGES.map(({ name, markers }) => ({
     name,
     count: terms.filter((term) => markers?.test(term)).length,

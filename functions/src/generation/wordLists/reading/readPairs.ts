@@ -1,5 +1,5 @@
-import type { SourceSpan } from '../types';
-import { getEnglishShare } from './dictionary';
+import type { SourceSpan } from '../../types';
+import { getEnglishShare } from '../dictionary';
 import { type Cell, type ListLine, sliceSpan } from './readListLines';
 
 /** Two neighbouring texts of a list, in printed order. */
@@ -15,7 +15,7 @@ export interface Pair {
 }
 
 const LABEL = String.raw`(?:n?[mf]|n|nt|v|vb|adj|adv|prep|conj|pron|masc|fem|neut|m\.?/f|[mf]\.? ?pl|pl|noun|verb|adjective|adverb)`;
-const LABEL_CELL = new RegExp(String.raw`^\(?${LABEL}\.?\)?$`, 'i');
+const LABEL_CELL = new RegExp(String.raw`^\(?${LABEL}\.?(?: \d(?:/\d)?)?\)?$`, 'i');
 const INLINE_LABEL = new RegExp(String.raw`,? (?:\((${LABEL})\.?\)|(${LABEL})\.)(?=,| |$)`);
 const SEPARATOR =
   / ?(?:[=→⇒↔]|->) ?| [-–—]{1,2} |(?<=\p{L})[–—] ?|: | ?\.{3,} (?=\p{L})(?!.* [-–=] )/u;
@@ -49,6 +49,9 @@ function readEntry({ text, source }: Cell, line: ListLine): Pair[] {
     const right = text.slice(separator.index + separator[0].length);
     return [createPair(text.slice(0, separator.index), right, 'separator', line, source)];
   }
+  // A hyphen without spaces separates only where an English article or "to" follows it.
+  const [, foreign, english] = /^([^-]+)-((?:the|an?|to) [^-]+)$/.exec(text) ?? [];
+  if (foreign && english) return [createPair(foreign, english, 'separator', line, source)];
   const [, term, bracketed] = /^([^(),]+) \(([^()]{3,})\)[.,]?$/.exec(text) ?? [];
   if (term && bracketed && !LABEL_CELL.test(bracketed))
     return [createPair(term, bracketed, 'brackets', line, source)];
@@ -67,6 +70,21 @@ function splitEntries(cell: Cell): Cell[] {
     text,
     source: sliceSpan(cell.source, index, text.length),
   }));
+}
+
+/** Reads a line of nothing but figures and number words, such as "11 | onze | 12 | douze". */
+function readNumberPairs(line: ListLine): Pair[] {
+  const parts = [...line.text.matchAll(/\d+|\p{L}+(?:[ -]\p{L}+)*/gu)];
+  const isFigure = (index: number): boolean => /\d/.test(parts[index]?.[0] ?? '');
+  const alternates =
+    parts.length % 2 === 0 &&
+    parts.every((_, index) => isFigure(index) === (isFigure(0) === (index % 2 === 0)));
+  return (alternates ? parts : []).flatMap(({ 0: text, index: offset }, index) => {
+    const next = parts[index + 1];
+    if (index % 2 === 1 || !next) return [];
+    const source = sliceSpan(line.source, offset, next.index + next[0].length - offset);
+    return createPair(text, next[0], 'numeral', line, source);
+  });
 }
 
 function getContentCells(line: ListLine): Cell[] {
@@ -140,25 +158,19 @@ export function readPairs(allLines: readonly ListLine[]): Pair[] {
     ]),
   );
   return lines.flatMap((line) => {
-    if (line.numeral && line.cells.length === 1) {
-      return createPair(
-        line.numeral.text,
-        line.text.replace(/^\P{L}+/u, ''),
-        'numeral',
-        line,
-        line.numeral.source,
-      );
-    }
+    const numberPairs = line.isNumberLine ? readNumberPairs(line) : [];
+    if (numberPairs.length > 0) return numberPairs;
     if (isInline(line))
       return line.cells.flatMap(splitEntries).flatMap((cell) => readEntry(cell, line));
     const cells = getContentCells(line);
     return (columnPairsByCount.get(cells.length) ?? []).flatMap(([leftIndex, rightIndex]) => {
       const [left, right] = [cells[leftIndex], cells[rightIndex]];
       if (!left || !right) return [];
-      return createPair(left.text, right.text, `${cells.length} columns`, line, {
-        ...left.source,
-        end: right.source.end,
-      });
+      const source = { ...left.source, end: right.source.end };
+      const pair = createPair(left.text, right.text, `${cells.length} columns`, line, source);
+      const label =
+        cells.length < 4 ? line.cells.find(({ text }) => LABEL_CELL.test(text)) : undefined;
+      return { ...pair, label: pair.label || (label?.text.replace('(', '') ?? '') };
     });
   });
 }

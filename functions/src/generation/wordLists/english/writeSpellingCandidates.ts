@@ -1,10 +1,10 @@
 import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
 
-import { isFunctionWord } from '../language/wordReadings';
-import type { Candidate, SourceSpan } from '../types';
-import { isEnglishWord } from './dictionary';
+import { isFunctionWord } from '../../language/wordReadings';
+import type { Candidate, SourceSpan } from '../../types';
+import { isEnglishWord } from '../dictionary';
 import { misspell, type Misspelling } from './misspell';
-import { type ListLine, sliceSpan } from './readListLines';
+import { type ListLine, sliceSpan } from '../reading/readListLines';
 
 interface SpellingWord {
   word: string;
@@ -13,11 +13,12 @@ interface SpellingWord {
 }
 
 const SPELLING_TITLE =
-  /\bspell(?:ings?)?\b|(?:commonly|frequently|often) misspel|\bphonics?\b|\bword lists?\b|\bsyllables\b|look,? (?:say|cover)|(?:exception|frequency|sight|tricky|statutory) words/i;
+  /\bspell(?:ings?)?\b|(?:commonly|frequently|often) misspel|\bphonics?\b|\bword lists?\b|\bsyllables\b|look,? (?:say|cover)|(?:exception|frequency|sight|tricky|statutory) words|words to learn/i;
 const MISSPELLING_EXERCISE =
   /(?<!(?:commonly|frequently|often) )misspel|spelling (?:mistakes|errors)|(?:spelt|spelled) (?:wrong|incorrect)/i;
+const OTHER_TOPIC = /masculine|feminine|gender|rhym|alphabetical/i;
 const FORM_WORD =
-  /^(?:name|date|class|score|week|term|year|word|words|look|say|cover|write|check|spellings?|test|practice|try|list|(?:mon|tues|wednes|thurs|fri)day)$/i;
+  /^(?:name|date|class|score|week|term|year|word|words|sentences?|meanings?|look|say|cover|write|check|spellings?|test|practice|try|list|(?:mon|tues|wednes|thurs|fri)day)$/i;
 const MIN_WORD_COUNT = 6;
 const MAX_WORD_COUNT = 200;
 const MIN_WORD_LENGTH = 4;
@@ -131,6 +132,7 @@ export function writeSpellingCandidates(lines: readonly ListLine[], titles: stri
   const share =
     (isTitled ? listed : listed.filter(({ word }) => /^\p{Ll}/u.test(word) && isEnglishWord(word)))
       .length / wordCount;
+  if (!isTitled && OTHER_TOPIC.test(titles)) return [];
   if (
     share < (isTitled ? MIN_TITLED_SHARE : MIN_UNTITLED_SHARE) ||
     MISSPELLING_EXERCISE.test(titles)

@@ -1,8 +1,8 @@
-import type { Block, ExtractedPage, TextRange } from '../../extraction/types';
-import { announcesUnreliableText } from '../blocks/blockCues';
-import { getListMarkerLength } from '../language/splitSentences';
-import { splitSegments } from '../segments/splitSegments';
-import type { SourceSpan } from '../types';
+import type { Block, ExtractedPage, TextRange } from '../../../extraction/types';
+import { announcesUnreliableText } from '../../blocks/blockCues';
+import { getListMarkerLength } from '../../language/splitSentences';
+import { splitSegments } from '../../segments/splitSegments';
+import type { SourceSpan } from '../../types';
 
 export interface Cell {
   /** Without its list marker. */
@@ -15,8 +15,8 @@ export interface ListLine {
   cells: Cell[];
   text: string;
   source: SourceSpan;
-  /** The figure that starts a line of a list of numbers, as in "7 sept", else null. */
-  numeral: Cell | null;
+  /** True in a list of numbers, where `text` keeps its figures, as in "7 sept". */
+  isNumberLine: boolean;
   /** The nearest heading above the line, or an empty string. */
   heading: string;
   /** True in a matching or translation exercise, whose neighbouring cells need not belong together. */
@@ -26,8 +26,13 @@ export interface ListLine {
 const EXERCISE_INSTRUCTION =
   /^\W*(?:\w[.)] )?(?:match|join|link|connect|draw (?:a )?lines?|pair up|translate|unscramble|correct the|relie[zr]?|associe[zr]?|trouve[zr]? les paires|empareja|relaciona|une (?:las|los|con)|verbinde|ordne|was passt|abbina|collega|cysyllt\w+)\b/i;
 const NUMBERS_HEADING = /numbers|counting|nombres|chiffres|números|zahlen|numeri|rhifau/i;
+const ARTICLE = /^(?:der|die|das|eine?|l[aeo]s?|l['’]|une?|una|el|il)$/i;
+/** An item number has a full stop or a bracket, and a figure to learn has neither. */
+const NUMBER_LINE = /^\d{1,4} (?![.)])|[ =–-]\d{1,4}$/;
 const LETTER_MARKER = /^\(?[a-z][.)](?: |$)/i;
 const ENTRY_SEPARATOR = /[,:=→(]| [-–—] /;
+/** Fewer lines with a lone article are entries for it, or for a word such as the prefix "un". */
+const MIN_ARTICLE_LINE_COUNT = 3;
 const MAX_INSTRUCTION_LENGTH = 200;
 
 function splitLines(block: Block): TextRange[][] {
@@ -62,11 +67,16 @@ function hasMatchingMarkers(texts: readonly string[]): boolean {
   );
 }
 
-/** An item number has a full stop or a bracket, and a numeral to learn has neither. */
-function readNumeral(block: Block, source: SourceSpan): Cell | null {
-  const [, text] =
-    /^(\d{1,4}) (?:[|=–-] )?[\p{L} -]+$/u.exec(block.text.slice(source.start, source.end)) ?? [];
-  return text ? { text, source } : null;
+/** Joins a cell that holds only an article, as the first column of a table may, to its noun. */
+function joinArticles(cells: readonly Cell[]): Cell[] {
+  return cells.flatMap((cell, index) => {
+    const previous = cells[index - 1];
+    if (cells.length < 3) return cell;
+    if (ARTICLE.test(cell.text) && index < cells.length - 1) return [];
+    if (!previous || !ARTICLE.test(previous.text)) return cell;
+    const text = `${previous.text} ${cell.text}`.replace(/(?<=['’]) /, '');
+    return { text, source: { ...previous.source, end: cell.source.end } };
+  });
 }
 
 /** Splits the pages into lines of cells, each with its heading. */
@@ -103,14 +113,17 @@ export function readListLines(pages: readonly ExtractedPage[]): ListLine[] {
           .filter(({ text }) => /\p{L}/u.test(text));
         const [first, last] = [cells[0], cells.at(-1)];
         if (!first || !last) continue;
-        const source = { ...first.source, end: last.source.end };
-        const numeral = NUMBERS_HEADING.test(heading)
-          ? readNumeral(block, { ...source, start: ranges[0]?.start ?? 0 })
-          : null;
+        const [start, end] = [ranges[0]?.start ?? 0, last.source.end];
+        const lineEnd = ranges.at(-1)?.end ?? end;
+        const isNumberLine =
+          NUMBERS_HEADING.test(heading) && NUMBER_LINE.test(block.text.slice(start, lineEnd));
+        const source = isNumberLine
+          ? { ...first.source, start, end: lineEnd }
+          : { ...first.source, end };
         const text = block.text.slice(source.start, source.end);
         lines.push({
           cells,
-          numeral,
+          isNumberLine,
           text,
           source,
           heading,
@@ -119,7 +132,12 @@ export function readListLines(pages: readonly ExtractedPage[]): ListLine[] {
       }
     });
   }
-  return lines;
+  const articleLineCount = lines.filter(({ cells }) =>
+    cells.some(({ text }) => ARTICLE.test(text)),
+  ).length;
+  return articleLineCount < MIN_ARTICLE_LINE_COUNT
+    ? lines
+    : lines.map((line) => ({ ...line, cells: joinArticles(line.cells) }));
 }
 
 /** Returns the span of `length` characters from `offset` in the text that `source` covers. */
