@@ -78,9 +78,13 @@ export function solveStatements(item: SheetItem, schoolYear: number | null): Pro
     return [];
   const solveAll = (statements: Statement[]): Problem[] =>
     statements.flatMap((statement) => solveStatement(statement, item, schoolYear));
-  const problems = solveAll(findStatements(item.text, 'units'));
-  if (problems.length > 0) return problems;
-  return solveAll(
-    findStatements(item.text, 'variables').filter((sides) => sides.some(countUnknowns)),
-  );
+  const solveWithUnits = (): Problem[] => solveAll(findStatements(item.text, 'units'));
+  const solveWithVariables = (): Problem[] =>
+    solveAll(findStatements(item.text, 'variables').filter((sides) => sides.some(countUnknowns)));
+  // In "5p − 2p = 12", the instruction tells whether "p" is a variable or pence.
+  const [solveFirst, solveSecond] = /equation/i.test(item.instruction)
+    ? [solveWithVariables, solveWithUnits]
+    : [solveWithUnits, solveWithVariables];
+  const problems = solveFirst();
+  return problems.length > 0 ? problems : solveSecond();
 }

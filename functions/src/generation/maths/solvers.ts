@@ -3,6 +3,7 @@ import { solveInequality } from './algebra/solveInequality';
 import { solveNthTerm } from './algebra/solveNthTerm';
 import { solveAngles } from './measures/solveAngles';
 import { solveClockTimes } from './measures/solveClockTimes';
+import { solveMissingSide } from './measures/solveMissingSide';
 import { solveShapes } from './measures/solveShapes';
 import { solveSpeed } from './measures/solveSpeed';
 import { solveTemperature } from './measures/solveTemperature';
@@ -13,6 +14,7 @@ import { solveComparison, solveOrdering } from './numberTasks/solveComparisons';
 import { solveFactors } from './numberTasks/solveFactors';
 import { solveFractionForms } from './numberTasks/solveFractionForms';
 import { solveInverses } from './numberTasks/solveInverses';
+import { solveMoneyRates } from './numberTasks/solveMoneyRates';
 import {
   solveDigitsToWords,
   solveExpandedForm,
@@ -20,6 +22,7 @@ import {
 } from './numberTasks/solveNumberWords';
 import { solvePercentages } from './numberTasks/solvePercentages';
 import { solveDigitInColumn, solveDigitValue } from './numberTasks/solvePlaceValue';
+import { solveProbability } from './numberTasks/solveProbability';
 import { solveRatios } from './numberTasks/solveRatios';
 import { solveRomanNumerals } from './numberTasks/solveRomanNumerals';
 import { solveRounding } from './numberTasks/solveRounding';
@@ -34,12 +37,15 @@ import { solveStoryProblem } from './wordProblems/solveStoryProblem';
 const APPLIED_SOLVERS: readonly Solver[] = [
   solveUnitConversion,
   solveShapes,
+  solveMissingSide,
   solveAngles,
   solveClockTimes,
   solveSpeed,
   solveTemperature,
   solvePercentages,
+  solveMoneyRates,
   solveRatios,
+  solveProbability,
 ];
 
 /** For the results of `readSheetItems`, in order of precedence. */

@@ -26,6 +26,12 @@ describe('a problem about measures', () => {
     ['It is -2°C and the temperature rises by 9°C. What is the temperature now?', '7°C'],
     ['A kite costs £30. It is reduced by 20%. What is the sale price?', '£24'],
     ['A fare goes from £8 to £10. Find the percentage increase.', '25%'],
+    ['Find the simple interest on £400 at 5% for 3 years.', '£60'],
+    ['A meal costs £45. Noor adds a 10% tip. How much is the tip?', '£4.50'],
+    ['A rectangle has an area of 48 cm² and a length of 8 cm. Find its width.', '6 cm'],
+    ['The perimeter of a square is 28 m. Find the length of each side.', '7 m'],
+    ['Find the area of a trapezium with sides 4 cm and 10 cm and height 3 cm.', '21 cm²'],
+    ['A tin has 2 red and 6 blue beads. What is the probability of picking a red bead?', '1/4'],
   ])('solves %j', (text, answer) => {
     expect(listAnswers([text])).toEqual([answer]);
   });

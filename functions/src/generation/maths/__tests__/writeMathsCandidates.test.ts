@@ -73,6 +73,8 @@ describe('a self-contained item', () => {
     ['thirty-two times fifteen', '480'],
     ['30 + (an unknown number) = 12', '−18'],
     ['k = −2k + 12', '4'],
+    ['y − 2 = 1/3 y + 6', '12'],
+    ['Simplify n² · n⁵', 'n⁷'],
     ['Solve 7 − 3x ≥ 13', 'x ≤ −2'],
     ['Solve x² − x − 12 = 0', 'x = −3 or x = 4'],
     ['Find the nth term of 7, 11, 15, 19', '4n + 3'],
@@ -95,7 +97,7 @@ describe('a self-contained item', () => {
     ['a detached exponent', '4,100 = 4.1 × 10 3'],
     ['a flattened exponent', '4.1 × 103'],
     ['an unknown symbol', '4 + 6 \uf0b9 2 ='],
-    ['a spaced variable', 'y − 2 = 1/3 y + 6'],
+    ['a spaced variable', 'y − 2 = 3 y + 6'],
     ['two blanks', '□ × □ = 12'],
     ['an equation with every solution', '□ × 0 = 0'],
     ['mixed units', '2 m + 30 cm ='],
@@ -119,6 +121,10 @@ describe('an instruction', () => {
     ['Convert to centimetres.', '1) 2.5 m', ['250 centimetres']],
     ['Write each number in figures.', 'a) two hundred and six b) forty-five', ['206', '45']],
     ['Find the prime factorisation.', '1) 18 2) 35', ['2 × 3 × 3', '5 × 7']],
+    ['Solve each equation.', '1) 7p − 3p = 10 + 2', ['3']],
+    ['Multiply.', '1) 6(y + 4)', ['6y + 24']],
+    ['Factor each polynomial.', '1) 3y + 12', ['3(y + 4)']],
+    ['Find the unit rate.', '1) 150 words in 6 minutes', ['25 words']],
     ['If a = 5, work out:', '1) 2a + 1', ['11']],
   ])('"%s" applies to the items below it', (instruction, items, answers) => {
     expect(listAnswers([instruction, items])).toEqual(answers);

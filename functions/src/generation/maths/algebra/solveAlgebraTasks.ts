@@ -14,7 +14,7 @@ const ASSIGNMENT = new RegExp(
   'g',
 );
 const COMMAND =
-  /^(?:(?:expand|multiply out)(?: and simplify)?|simplify(?: fully)?|factori[sz]e(?: fully)?|(?:(?:find|work out|what is|calculate) )?the value of|evaluate|work out|find|calculate):? /i;
+  /^(?:(?:expand|multiply out)(?: and simplify)?|simplify(?: fully)?|factor(?:i[sz]e)?(?: fully)?|(?:(?:find|work out|what is|calculate) )?the value of|evaluate|work out|find|calculate):? /i;
 
 /** Multiplies only the first term of each bracket, as in `3(x + 2) = 3x + 2`. */
 function dropDistribution(node: Expression): Expression {
@@ -110,8 +110,12 @@ export function solveAlgebraTasks({ text, instruction }: SheetItem): Problem[] {
     polynomial !== null && polynomial.size > 0 && [...polynomial.values()].every(isInteger);
 
   let problem: Problem | null = null;
-  if (isPlain && /factori[sz]/i.test(task)) problem = factoriseExpression(expression, polynomial);
-  else if (isPlain && /simplif|expand|like terms|multiply out/i.test(task))
+  if (isPlain && /factori[sz]|\bfactor\b/i.test(task))
+    problem = factoriseExpression(expression, polynomial);
+  else if (
+    isPlain &&
+    /simplif|expand|like terms|distributive|\b(?:add|subtract|multiply|divide)\b/i.test(task)
+  )
     problem = simplifyExpression(expression, polynomial);
   else if (assignments.length > 0) problem = substituteValues(expression, assignments);
   return problem ? [problem] : [];

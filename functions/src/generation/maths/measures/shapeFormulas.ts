@@ -1,5 +1,12 @@
 export type Shape =
-  'rectangle' | 'square' | 'triangle' | 'parallelogram' | 'cuboid' | 'cube' | 'circle';
+  | 'rectangle'
+  | 'square'
+  | 'triangle'
+  | 'parallelogram'
+  | 'trapezium'
+  | 'cuboid'
+  | 'cube'
+  | 'circle';
 
 /** In `description`, `formula` and `mistakes`, `A`, `B` and `C` are the lengths in printed order. */
 interface ShapeFormula {
@@ -122,6 +129,15 @@ export const SHAPE_FORMULAS: readonly ShapeFormula[] = [
     'A × B ÷ 2',
     'A × B',
   ),
+  {
+    shape: 'trapezium',
+    measure: 'area',
+    cue: /\d.* and \d.*\bheight\b.*\d/i,
+    description: 'a trapezium has parallel sides of A and B and a height of C.',
+    rule: 'Multiply the mean of the parallel sides by the height',
+    formula: '(A + B) ÷ 2 × C',
+    mistakes: ['(A + B) × C', 'A + B + C', 'A × C'],
+  },
   ...listBaseFormulas('parallelogram', 'Multiply the base by the height', 'A × B', 'A × B ÷ 2'),
   {
     shape: 'cuboid',

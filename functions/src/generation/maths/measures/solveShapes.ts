@@ -1,11 +1,10 @@
 import { capitalize } from '../../language/inflection';
 import { createFormulaProblem } from '../createFormulaProblem';
 import { fillTemplate } from '../fillTemplate';
-import { formatSuperscript } from '../formatNumber';
 import { countNumbers } from '../reading/amounts';
 import type { Problem, SheetItem } from '../types';
 import { type Shape, SHAPE_FORMULAS } from './shapeFormulas';
-import { getShortName, readMeasures } from './units';
+import { formatUnitPower, getShortName, readMeasures } from './units';
 
 const SHAPE_PATTERNS: readonly (readonly [Shape, RegExp])[] = [
   ['cuboid', /\b(?:cuboid|rectangular (?:prism|solid)|box)/i],
@@ -13,6 +12,7 @@ const SHAPE_PATTERNS: readonly (readonly [Shape, RegExp])[] = [
   ['square', /\bsquares?\b(?! (?:centi|milli|kilo)?met| feet| inch| yard| unit)/i],
   ['triangle', /\btriang(?:le|ular(?! prism))/i],
   ['parallelogram', /\bparallelogram/i],
+  ['trapezium', /\btrapez(?:ium|oid)/i],
   ['cube', /\bcubes?\b/i],
   ['circle', /\bcirc(?:les?|ular)\b/i],
 ];
@@ -26,13 +26,6 @@ const UNIT_POWERS: Record<string, number> = { area: 2, 'surface area': 2, volume
 function findShape(text: string): Shape | undefined {
   const shapes = SHAPE_PATTERNS.filter(([, pattern]) => pattern.test(text));
   return shapes.length === 1 ? shapes[0]?.[0] : undefined;
-}
-
-function formatUnitPower(name: string, power = 1): string {
-  if (power === 1) return name;
-  return name.length <= 2
-    ? name + formatSuperscript(power)
-    : `${power === 2 ? 'square' : 'cubic'} ${name}`;
 }
 
 /** Finds the perimeter, area or volume of a shape whose lengths are stated in text. */

@@ -1,6 +1,6 @@
 import type Fraction from 'fraction.js';
 
-import { formatDecimal, hasAtMostPlaces } from '../formatNumber';
+import { formatDecimal, formatSuperscript, hasAtMostPlaces } from '../formatNumber';
 import { DECIMAL, parseNumberLiteral } from '../reading/numberLiteral';
 
 export interface Unit {
@@ -122,4 +122,12 @@ export function formatInUnit(value: Fraction, unit: Unit): string | null {
 /** Returns "cm" for a metric `unit` and "inches" for another. */
 export function getShortName(unit: Unit): string {
   return (unit.system === 'metric' && unit.symbols[0]) || getPluralName(unit);
+}
+
+/** Returns "cm²" or "square feet" for a `name` from `getShortName` and a `power` of 2. */
+export function formatUnitPower(name: string, power = 1): string {
+  if (power === 1) return name;
+  return name.length <= 2
+    ? name + formatSuperscript(power)
+    : `${power === 2 ? 'square' : 'cubic'} ${name}`;
 }

@@ -15,7 +15,7 @@ const AVERAGES = ['mean', 'median', 'mode', 'range'] as const;
 const AVERAGE_TASKS = AVERAGES.map((name) => ({
   name,
   pattern: new RegExp(
-    `\\b(?:find|calculate|work out|what is) the (?:\\w+,? (?:and )?){0,3}${name}\\b`,
+    `\\b(?:find|identify|calculate|work out|what is) the (?:\\w+,? (?:and )?){0,3}${name}\\b`,
     'i',
   ),
 }));

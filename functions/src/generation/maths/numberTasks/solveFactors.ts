@@ -9,9 +9,9 @@ const MAX_MULTIPLIED_VALUE = 100;
 const FACTORISATION_TASK =
   /prime factori[sz]ations?|(?:as )?(?:an? |the )?products? of (?:its |their )?prime(?:s| factors| numbers)?/i;
 const FACTORS_TASK =
-  /^(?:find|list|write(?: down)?|what are) (?:all )?(?:of )?(?:the )?factor(?:s| pairs)\b/i;
+  /\b(?:find|list|write(?: down)?|what are) (?:all )?(?:of )?(?:the )?factor(?:s| pairs)\b/i;
 const MULTIPLES_TASK =
-  /^(?:find|list|write(?: down)?|what are) (?:the )?(?:first \w+ |\w+ )?multiples\b/i;
+  /\b(?:find|list|write(?: down)?|what are) (?:all )?(?:the )?(?:first \w+ |(?!common)\w+ )?multiples\b/i;
 const PRIME_TASK = /(?:an? )?prime or (?:an? )?(?:composite|not)(?: number)?/i;
 const TOPIC = 'Factors and multiples';
 const PRIME_TAGS = { concept: 'Prime numbers and prime factors', topic: TOPIC };

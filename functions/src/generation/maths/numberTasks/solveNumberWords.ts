@@ -6,7 +6,7 @@ import { readIntegers, removeAnswer } from './readTask';
 
 const MIN_VALUE = 13;
 const MAX_VALUE = 999_999_999;
-const WORDS_TASK = /(?:in|into|to|as|using) (?:words|word form)/i;
+const WORDS_TASK = /(?<!(?:notation|expressions?) )(?:in|into|to|as|using) (?:words|word form)/i;
 const DIGITS_TASK =
   /(?:in|into|to|as|using) (?:an? )?(?:digits|figures|numerals?|numbers?|standard form)\b/i;
 const EXPANDED_TASK = /(?:in|into|to|using) expanded (?:form|notation)|^partition/i;

@@ -1,6 +1,5 @@
 import { createFormulaProblem } from '../createFormulaProblem';
-import { CURRENCY_SYMBOLS } from '../formatNumber';
-import { AMOUNT, countNumbers, parseAmount } from '../reading/amounts';
+import { AMOUNT, countNumbers, parseAmount, PRICE } from '../reading/amounts';
 import { DECIMAL } from '../reading/numberLiteral';
 import type { Problem, SheetItem } from '../types';
 
@@ -18,7 +17,6 @@ const FROM_TO = new RegExp(
   'i',
 );
 const CHANGE_TASK = new RegExp(`${PERCENT} (?:of )?(?:increase|decrease|change)`, 'i');
-const PRICE = new RegExp(`[${CURRENCY_SYMBOLS}]${DECIMAL}`);
 const DECREASE = /\b(?:reduc|discount|decreas|cut by|falls? by)|% off/i;
 const INCREASE = /\b(?:increas|(?:rises?|rose|raised|goes up|went up) by)/i;
 const NEW_PRICE_QUESTION =

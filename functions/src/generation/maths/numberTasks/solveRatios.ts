@@ -1,5 +1,6 @@
 import Fraction from 'fraction.js';
 
+import { toSingular } from '../../language/inflection';
 import { createFormulaProblem } from '../createFormulaProblem';
 import { AMOUNT, countNumbers, parseAmount } from '../reading/amounts';
 import { selectTextDistractors } from '../selectDistractors';
@@ -17,6 +18,7 @@ const LONE_RATIO = new RegExp(
   'i',
 );
 const EQUIVALENT_RATIOS = new RegExp(`^(${TERM}) ?: ?(${TERM}) = (${TERM}|□) ?: ?(${TERM}|□)$`);
+const RATE = new RegExp(`^(${AMOUNT})(?: ([a-z]+s))? (?:in|per|for|on) (${TERM}) ([a-z]+s)$`);
 const TAGS = { concept: 'Ratio', topic: 'Ratio' };
 
 function parseRatio(text: string): number[] {
@@ -61,7 +63,7 @@ function shareInRatio(text: string): Problem[] {
 
 function simplifyRatio(text: string, instruction: string): Problem[] {
   const ratio = LONE_RATIO.exec(removeAnswer(text))?.[1];
-  if (!ratio || !/simpl|lowest/i.test(text + instruction)) return [];
+  if (!ratio || !/simpl|lowest|as a fraction/i.test(text + instruction)) return [];
   const terms = parseRatio(ratio);
   const reduced = reduceRatio(terms);
   if (findCommonFactor(terms) === 1) return [];
@@ -104,8 +106,29 @@ function completeRatio(text: string): Problem[] {
   );
 }
 
-/** Shares an amount in a ratio, simplifies a ratio or completes an equivalent one. */
-export function solveRatios({ text, instruction }: SheetItem): Problem[] {
-  if (!text.includes(':')) return [];
+function findUnitRate(text: string): Problem[] {
+  const [phrase, amount, noun, count, group] = RATE.exec(removeAnswer(text)) ?? [];
+  if (!phrase || !amount || !count || !group) return [];
+  const { digits, unit } = parseAmount(amount);
+  if (!unit && !noun) return [];
+  const formula = `${digits} ÷ ${count}`;
+  const solution = {
+    rule: `Divide by the number of ${group} to find the amount for one`,
+    formula,
+    mistakes: [`${digits} − ${count}`, `${count} ÷ ${digits}`, `${formula} × 2`],
+    unit: unit ?? noun ?? null,
+  };
+  const stem = `What is the rate per ${toSingular(group)} for ${phrase}?`;
+  return createFormulaProblem(stem, solution, { concept: 'Unit rates', topic: TAGS.topic });
+}
+
+/** Shares an amount in a ratio, simplifies or completes a ratio, or finds a unit rate. */
+export function solveRatios(item: SheetItem): Problem[] {
+  const { instruction } = item;
+  const text = /\bratios?\b/i.test(instruction)
+    ? item.text.replace(/^(\d+) to (\d+)$/, '$1 : $2')
+    : item.text;
+  if (!text.includes(':'))
+    return /unit (?:rate|price)/i.test(instruction) ? findUnitRate(text) : [];
   return [...shareInRatio(text), ...simplifyRatio(text, instruction), ...completeRatio(text)];
 }

@@ -5,6 +5,7 @@ import { DECIMAL, parseNumberLiteral } from './numberLiteral';
 
 /** A regular expression source, without capturing groups, for "£4.50", "80 kg" or "12". */
 export const AMOUNT = String.raw`[${CURRENCY_SYMBOLS}]?${DECIMAL}(?: ?(?:kg|g|km|cm|mm|ml|m|p)\b)?`;
+export const PRICE = new RegExp(`[${CURRENCY_SYMBOLS}]${DECIMAL}`);
 
 export interface Amount {
   value: Fraction;

@@ -16,7 +16,7 @@ const SYMBOL_REPLACEMENTS: readonly Replacement[] = [
   [/[‐‑‒–—]/g, '−'],
   [/(?<![a-z]{2})-|-(?![a-z])/gi, '−'],
   [/(?<=^|[(=,;] ?)− (?=\d)/g, '−'],
-  [/[*✕✖⨯⋅∙]|(?<=\d )[·•](?= \d)/g, '×'],
+  [/[*✕✖⨯⋅∙]|(?<=\d )•(?= \d)|(?<=[\w)²³⁰-⁹¹] )·(?= [\w(−])/g, '×'],
   [/➗/g, '÷'],
   [
     /_+(?: _+)*|[☐▢◻⬜■◯○△]|\((?:an?|the) (?:unknown |missing )?number\)|\[ ?\]|\( ?\)|\.{3,}|…+\.*|(?<=^|[=+−×÷/] ?)\?/g,
@@ -26,6 +26,8 @@ const SYMBOL_REPLACEMENTS: readonly Replacement[] = [
   [/[\]}]/g, ')'],
   // A letter x between two operands is a multiplication sign.
   [/(?<=[\d)□%²³]|\d ?(?:[cmk]?[mgl]|p))(?: ?[xX] ?(?=[\d□£$€√])| [xX] (?=\(|−\d))/g, ' × '],
+  // Extraction leaves a space between a stacked fraction and its variable.
+  [/(?<!\d |[\d/])(\d+\/\d+) ([b-fjknq-ru-z])(?= [+−=]|$)/g, '($1)$2'],
   [/(?<=[\d□)] )(?:plus|add)(?= [\d□−])/gi, '+'],
   [/(?<=[\d□)] )(?:minus|subtract|take away)(?= [\d□−])/gi, '−'],
   [/(?<=[\d□)] )(?:times|multiplied by|lots of|groups of)(?= [\d□−])/gi, '×'],
