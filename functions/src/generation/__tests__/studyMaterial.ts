@@ -57,3 +57,8 @@ export function listQuestions(...blocks: string[]): string[] {
 export function writeCandidatesFrom(...blocks: string[]): UnratedCandidate[] {
   return writeExpositoryCandidates(analyzeBlocks(...blocks));
 }
+
+/** Returns "stem -> answer" for each candidate of one page. */
+export function listCandidatesFrom(...blocks: string[]): string[] {
+  return writeCandidatesFrom(...blocks).map(({ stem, answer }) => `${stem} -> ${answer}`);
+}

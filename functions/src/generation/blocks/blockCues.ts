@@ -9,7 +9,13 @@ const TASK_VERBS = createWordSet(`answer arrange ask calculate choose circle cla
 
 /** Announces statements that may be false, shuffled or incomplete on purpose. */
 const UNRELIABLE_TEXT_CUE =
-  /\b(true\s*(or|\/|and|,)\s*false|t\s*\/\s*f|fact or (fiction|opinion|myth|bluff)|agree or disagree|(write|if it is|are|is) (true|false|incorrect)|(spot|find|correct|fix|underline) (the|all the|any|each|\w+) (mistakes?|errors?)|odd one out|unscramble|jumbled|mixed up|misconceptions?|myths? (or|about)|(right|correct) order|draw (a )?lines?)\b|^(\w{1,12}( \w{1,3})?[:.] )?match(ing)?\b/i;
+  /\b(true\s*(or|\/|and|,)\s*false|t\s*\/\s*f|fact or (fiction|opinion|myth|bluff)|agree or disagree|(write|if it is) (true|false|incorrect)|(spot|find|correct|fix|underline) (the|all the|any|each|\w+) (mistakes?|errors?)|odd one out|unscramble|jumbled|mixed up|misconceptions?|myths? (or|about)|(right|correct) order|draw (a )?lines?)\b|^(\w{1,12}( \w{1,3})?[:.] )?match(ing)?\b/i;
+/** Is a cue only in a task or a question, or when it refers to printed statements. */
+const TRUTH_CUE = /\b(are|is) (true|false|incorrect)\b/i;
+const MULTIPLE_CHOICE_STEM = /^which of the following .* is (true|false)\?$/i;
+/** Introduces equipment or objectives. */
+const UNTAUGHT_LIST_CUE =
+  /^(MATERIALS\b|APPARATUS\b)|^(Materials|Apparatus|Equipment) ?:$|\b([Yy]ou( will|['’]ll)? need|will (cover|learn)|should know.*|required to know):$/;
 const EXERCISE_HEADING =
   /^(?:[\dA-Z][.)\d]* )?(activit(y|ies)|tasks?|exercises?|(\w+ ){0,2}questions|question \d|quiz|test|assessment|practi[cs]e|homework|worksheet|challenge|check your|self[- ]check|try (it|this)|your turn|multiple choice|investigation|experiment|method|procedure|materials needed|instructions|answer key|answers|what i (know|can do|have learned)|what['’]s more)\b/i;
 const ADMINISTRATION_HEADING =
@@ -18,7 +24,7 @@ const ADMINISTRATION_TEXT =
   /©|\bcopyright (\d|by)|all rights reserved|creative commons|\bCC[ -]BY\b|https?:|www\.|\bISBN\b|photocopiable|^(name|date|class|score|teacher)\s*(:|_|$)|^(page )?\d+$|^(by the end of|in this (lesson|unit|chapter|module|section)|I can\b|(LO|WALT|WILF)\b)/i;
 const CAPTION =
   /^\[?((fig(ure|\.)?|table|diagram|map|image|plate) ?\d|(photo|illustration|image|picture|source|credit)( credit)?s?:)/i;
-const WORKED_EXAMPLE = /^(worked example|example \d|solution\b|sample problem)/i;
+const WORKED_EXAMPLE = /^(worked example|example \d|solution(:| \d|$)|sample problem)/i;
 const ANSWER_SPACE = /_{3,}|\.{5,}|…{2,}|[☐□]/;
 const PRINTED_OPTION = /^\(?[a-dA-D][.)]\s|\b[aA][.)] .{1,120} [bB][.)] /;
 const CHOICE = /\p{L}{3} ?\/ ?\p{L}{3}/u;
@@ -34,11 +40,21 @@ export function isTask(text: string): boolean {
 }
 
 export function announcesUnreliableText(text: string): boolean {
-  return UNRELIABLE_TEXT_CUE.test(text);
+  const asksForTruth =
+    TRUTH_CUE.test(text) &&
+    !MULTIPLE_CHOICE_STEM.test(text) &&
+    (isTask(text) ||
+      /\?|\b(following|below|these|statements?|sentences?|which|whether)\b/i.test(text));
+  return asksForTruth || UNRELIABLE_TEXT_CUE.test(text);
+}
+
+export function announcesUntaughtList(text: string): boolean {
+  return UNTAUGHT_LIST_CUE.test(text);
 }
 
 /** Returns whether `text` tells the reader to work on the items that follow it. */
 export function announcesExercise(text: string): boolean {
+  if (MULTIPLE_CHOICE_STEM.test(text)) return true;
   const isCopying = /\b(write|copy|read|study) (out )?the following\W*$/i.test(text);
   return (
     isTask(text) &&

@@ -3,6 +3,7 @@ import { splitWords } from '../language/contentWords';
 import {
   announcesExercise,
   announcesUnreliableText,
+  announcesUntaughtList,
   isAdministration,
   isAdministrationHeading,
   isCaption,
@@ -38,7 +39,7 @@ export interface Passage {
 }
 
 /** What the preceding headings and instructions say about the blocks that follow them. */
-type Zone = 'teaching' | 'exercise' | 'unreliable' | 'administration';
+type Zone = 'teaching' | 'exercise' | 'untaught_list' | 'unreliable' | 'administration';
 
 const MIN_PROSE_WORD_COUNT = 30;
 const MAX_INSTRUCTION_WORD_COUNT = 45;
@@ -60,13 +61,18 @@ function getNextZone(zone: Zone, block: Block, previous: Passage | undefined): Z
     const isInsideTask =
       previous?.role === 'instruction' || /^(column )?[A-D]\W*$/i.test(block.text);
     if (isInsideTask && zone === 'unreliable') return zone;
+    if (announcesUntaughtList(block.text)) return 'exercise';
     return isExerciseHeading(block.text) || isTask(block.text) ? 'exercise' : 'teaching';
   }
   if (zone === 'unreliable') return zone;
+  if (zone === 'untaught_list' && block.type === 'list_item') return zone;
+  if (announcesUntaughtList(block.text) && zone !== 'exercise') return 'untaught_list';
   if (isShort && announcesExercise(block.text)) return 'exercise';
   if (wordCount <= 4 && isExerciseHeading(block.text) && !block.table) return 'exercise';
   if (wordCount <= 4 && isAdministrationHeading(block.text)) return 'administration';
   if (previous?.block.type === 'sidebar' && block.type === 'paragraph') return 'teaching';
+  if (zone === 'untaught_list') return 'teaching';
+  if (block.type === 'list_item' && previous?.block.type === 'list_item') return zone;
   const answersQuestion = previous?.role === 'exercise' && isNumbered(previous.block.text);
   return isProse(block) && !isTask(block.text) && !answersQuestion ? 'teaching' : zone;
 }
@@ -74,7 +80,9 @@ function getNextZone(zone: Zone, block: Block, previous: Passage | undefined): Z
 function getRole(block: Block, zone: Zone, previous: Passage | undefined): BlockRole {
   const { text } = block;
   if (block.type === 'heading') return 'heading';
-  if (block.type === 'caption' || isCaption(text)) return 'caption';
+  // The text below the picture of a timeline card is the lesson itself.
+  const isCardText = /^(In|On|Between|By|From|Around) .{0,20}\d{3,4}\b.{30,}\.$/.test(text);
+  if ((block.type === 'caption' && !isCardText) || isCaption(text)) return 'caption';
   if (zone === 'administration' || (isAdministration(text) && !isProse(block))) {
     return 'administration';
   }

@@ -16,7 +16,7 @@ export interface Label {
 
 const MAX_LABEL_WORD_COUNT = 5;
 const LABEL = String.raw`[“"]?([\p{L}\d][\p{L}\d'’ .–/-]{0,48}?),?[”"]?(?: \([^)]{1,40}\))??`;
-const WORD_CLASS = String.raw`(?:,? \((n|noun|v|verb|adj|adjective|phrase)\.?\)|, (n|v|adj)\.)[,:]?(?: [-–—])? `;
+const WORD_CLASS = String.raw`(?:,? \((n|noun|v|verb|adj|adjective|phrase)\.?\)|, (n|v|adj)\.)[,:]?(?: [-–—])?(?: |(?<=\.))(?:1\. )?`;
 const DICTIONARY_ENTRY = new RegExp(`^${LABEL}${WORD_CLASS}`, 'u');
 const SEPARATED_ENTRY = new RegExp(String.raw`^${LABEL}(?: ?: | ?[-–—=] | ?—|--)`, 'u');
 
@@ -29,17 +29,29 @@ function isLabelText(text: string): boolean {
   const words = text.split(' ');
   const hasVerb = words.some((word) => /^(is|are|was|were|has|have|include[sd]?|said)$/.test(word));
   const lastWord = words.at(-1) ?? '';
-  return words.length <= MAX_LABEL_WORD_COUNT && !hasVerb && !isFunctionWord(lastWord);
+  return (
+    words.length <= MAX_LABEL_WORD_COUNT &&
+    !hasVerb &&
+    (lastWord === 'I' || !isFunctionWord(lastWord))
+  );
+}
+
+/** Returns whether `block` is a short phrase in bold on a line of its own. */
+export function isHeadwordLine({ type, text, boldRanges }: Block): boolean {
+  const boldLength = boldRanges.reduce((sum, { start, end }) => sum + end - start, 0);
+  return (
+    type === 'paragraph' &&
+    boldLength >= text.replaceAll(' ', '').length &&
+    /^\p{L}.*[\p{L})]$/u.test(text) &&
+    isLabelText(text)
+  );
 }
 
 /** Returns whether `previous` is a bold headword on its own line and `block` is its meaning. */
 export function isStackedEntry(previous: Block | undefined, block: Block | undefined): boolean {
-  if (previous?.type !== 'paragraph' || block?.type !== 'paragraph') return false;
-  const boldLength = previous.boldRanges.reduce((sum, { start, end }) => sum + end - start, 0);
+  if (!previous || block?.type !== 'paragraph') return false;
   return (
-    boldLength >= previous.text.replaceAll(' ', '').length &&
-    /^\p{L}.*[\p{L})]$/u.test(previous.text) &&
-    isLabelText(previous.text) &&
+    isHeadwordLine(previous) &&
     /^\(?\p{Ll}\S* \S/u.test(block.text) &&
     block.boldRanges[0]?.start !== 0
   );
@@ -52,7 +64,8 @@ export function splitLabel(block: Block): Label | null {
   const bold = block.boldRanges.find((range) => range.start <= start + 1 && range.end > start);
   const isBold = bold !== undefined && bold.end < block.text.length;
   const match = DICTIONARY_ENTRY.exec(text) ?? SEPARATED_ENTRY.exec(text);
-  if (match?.[1] && isLabelText(match[1])) {
+  const isAside = /^[^—:.]+—[^—.]+—/.test(text) && !isBold;
+  if (match?.[1] && isLabelText(match[1]) && !isAside) {
     const abbreviation = match[2] ?? match[3];
     const wordClass = abbreviation ? toWordClass(abbreviation) : undefined;
     return { text: match[1].trim(), bodyStart: start + match[0].length, isBold, wordClass };

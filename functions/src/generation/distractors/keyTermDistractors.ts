@@ -66,7 +66,10 @@ export function findKeyTermDistractors(
   const ownIndex = keyTerms.indexOf(own);
   return keyTerms
     .slice(Math.max(0, ownIndex - MAX_TERM_DISTANCE), ownIndex + MAX_TERM_DISTANCE)
-    .filter((other) => other !== own && other.wordClass === own.wordClass)
+    .filter(
+      (other) =>
+        other !== own && other.wordClass === own.wordClass && !other.isPerson === !own.isPerson,
+    )
     .filter(
       (other) =>
         [own, other].every(
@@ -81,7 +84,11 @@ export function findKeyTermDistractors(
     .filter(
       (other) =>
         !areRelated(own.text, other.text) &&
-        !(isProper(own) && couldBeSameName(own.text.split(' ')[0] ?? '', other.text)),
+        !(
+          isProper(own) &&
+          !own.isPerson &&
+          couldBeSameName(own.text.split(' ')[0] ?? '', other.text)
+        ),
     )
     .filter(
       (other) =>

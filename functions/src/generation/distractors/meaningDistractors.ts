@@ -1,7 +1,7 @@
 import { getHead } from '../language/phrases';
 import { getGenus, isDistinctive } from '../facts/meanings';
 import type { Definition } from '../facts/types';
-import { containsKey, getTermKey } from '../language/contentWords';
+import { containsKey, countShared, getContentStems, getTermKey } from '../language/contentWords';
 import { isPlural } from '../language/inflection';
 import { getSeededFraction } from '../language/seededRandom';
 import { joinTokens, type Token } from '../language/tokens';
@@ -9,11 +9,22 @@ import { areSynonyms } from '../language/wordNet';
 import type { Knowledge } from '../terms/keyTerms';
 import type { LexiconEntry } from '../terms/lexiconMatches';
 import { getSemanticClass, isKindOf } from '../terms/semanticClass';
+import { findGlossedRivals, writeGlossedContrast } from './glossedTerms';
 import { findRivalMembers, writeGlossSentence } from './lexiconDistractors';
 import type { TermOptions } from './termDistractors';
-import { findThesaurusMeanings } from './thesaurusTerms';
-import type { Distractor } from './types';
+import { findThesaurusMeanings, type WrongMeaning } from './thesaurusTerms';
 
+/** How the term of a wrong meaning relates to the defined term, closest first. */
+const RELATIONS = ['rival', 'taught', 'same_genus', 'same_class', 'unrelated'] as const;
+type Relation = (typeof RELATIONS)[number];
+
+export interface MeaningDistractor extends WrongMeaning {
+  relation: Relation;
+}
+
+const MIN_LENGTH_RATIO = 0.55;
+/** How far in RELATIONS a wrong meaning moves for hiding the answer, or for being far shorter. */
+const RANK_STEP = 2.5;
 export const MAX_MEANING_LENGTH = 110;
 /** With more definitions than this, the neighbouring pages hold enough distractors. */
 const MANY_DEFINITIONS = 60;
@@ -26,8 +37,8 @@ function isMeaningPlural({ meaning }: Definition): boolean {
   return isPlural(getHead(meaning)?.text ?? '');
 }
 
-function getKind({ meaning }: Definition): string | null {
-  return getSemanticClass(getGenus(meaning)?.lemma ?? '');
+function getKind({ meaning, isPerson }: Definition): string | null {
+  return isPerson ? 'person' : getSemanticClass(getGenus(meaning)?.lemma ?? '');
 }
 
 /** Returns whether the meaning of `otherTerm` could be taken for a meaning of the defined term. */
@@ -74,7 +85,8 @@ function findStatedMeanings(
     .filter(
       ({ form, term }) => form !== 'predicate' || isPlural(term) === isPlural(definition.term),
     )
-    .filter((other) => (needsRival ? isRival(other) : !isName(other)))
+    .filter((other) => !other.isPerson === !definition.isPerson)
+    .filter((other) => other.isPerson || (needsRival ? isRival(other) : !isName(other)))
     .filter(
       (other) =>
         other.evidence !== 'outline' ||
@@ -95,46 +107,94 @@ function findStatedMeanings(
     );
 }
 
-function toGlossOption(entry: LexiconEntry): Distractor {
-  return { text: entry.member.gloss, contrast: writeGlossSentence(entry) };
+function toGlossOption(entry: LexiconEntry): WrongMeaning {
+  return { term: entry.member.term, text: entry.member.gloss, contrast: writeGlossSentence(entry) };
 }
 
-/** Returns wrong meanings for the defined term: the material's own, then the glosses of rivals. */
+/** Returns the glosses of the term's rivals in the lexicon or the thesaurus. */
+function findRivalGlosses(
+  definition: Definition,
+  options: TermOptions | null,
+  { text }: Knowledge,
+): WrongMeaning[] {
+  const meaning = joinTokens(definition.meaning);
+  const match = options?.match;
+  return match
+    ? findRivalMembers(match, meaning, text, true).map((member) =>
+        toGlossOption({ set: match.set, member }),
+      )
+    : findThesaurusMeanings(definition.term, meaning);
+}
+
+/** Returns the glosses of other terms of the same word class and broad kind. */
+function findSimilarGlosses(
+  { term, meaning, wordClass }: Definition,
+  { text }: Knowledge,
+): MeaningDistractor[] {
+  const genus = wordClass === 'noun' ? (getGenus(meaning)?.lemma ?? null) : null;
+  return findGlossedRivals({ term, meaning: joinTokens(meaning), wordClass, genus }, text).map(
+    (other) => ({
+      term: other.term,
+      text: other.gloss,
+      contrast: writeGlossedContrast(other),
+      relation: other.genus === genus ? 'same_genus' : 'same_class',
+    }),
+  );
+}
+
+function getRelation(
+  definition: Definition,
+  other: Definition,
+  options: TermOptions | null,
+): Relation {
+  if (isMeaningPlural(other) !== isMeaningPlural(definition)) return 'unrelated';
+  const key = getTermKey(other.term);
+  if (!options?.isLoose && options?.distractors.some(({ text }) => getTermKey(text) === key))
+    return 'rival';
+  const isSameKind = definition.form !== 'noun_phrase' || getKind(other) === getKind(definition);
+  return isSameKind ? 'taught' : 'unrelated';
+}
+
+/** Returns wrong meanings for the defined term, closest in kind first. */
 export function findMeaningDistractors(
   definition: Definition,
   options: TermOptions | null,
   knowledge: Knowledge,
-): Distractor[] {
+): MeaningDistractor[] {
   const stated = findStatedMeanings(definition, options, knowledge).filter(
     ({ meaning }) => joinTokens(meaning).length <= MAX_MEANING_LENGTH,
   );
-  // A plural term gives away the only option that is plural too.
-  if (
-    isPlural(definition.term) &&
-    stated.length > 0 &&
-    !stated.some(isMeaningPlural) &&
-    isMeaningPlural(definition)
-  )
-    return [];
-  const takesGlosses = definition.form === 'noun_phrase' && !isMeaningPlural(definition);
-  const match = takesGlosses ? options?.match : undefined;
-  const rivals = match
-    ? findRivalMembers(match, joinTokens(definition.meaning), knowledge.text, true).map(
-        (member) => ({
-          set: match.set,
-          member,
-        }),
-      )
-    : [];
-  return [
-    ...stated.map((other) => ({ text: joinTokens(other.meaning), contrast: other.statement })),
-    ...rivals
-      .filter(
-        ({ member }) => !stated.some(({ term }) => getTermKey(term) === getTermKey(member.term)),
-      )
-      .map(toGlossOption),
-    ...(takesGlosses && !match
-      ? findThesaurusMeanings(definition.term, joinTokens(definition.meaning))
-      : []),
+  const isSingularPhrase = definition.form === 'noun_phrase' && !isMeaningPlural(definition);
+  const takesSimilar = definition.wordClass !== 'noun' || (isSingularPhrase && !isName(definition));
+  const statedKeys = stated.map(({ term }) => getTermKey(term));
+  const glosses: MeaningDistractor[] = [
+    ...(isSingularPhrase ? findRivalGlosses(definition, options, knowledge) : []).map(
+      (gloss): MeaningDistractor => ({ ...gloss, relation: 'rival' }),
+    ),
+    ...(takesSimilar ? findSimilarGlosses(definition, knowledge) : []),
   ];
+  const termStems = getContentStems(definition.term);
+  const echoesTerm = (text: string): boolean => countShared(termStems, getContentStems(text)) > 0;
+  const isEchoed = echoesTerm(joinTokens(definition.meaning));
+  const minLength = joinTokens(definition.meaning).length * MIN_LENGTH_RATIO;
+  // Where the correct meaning repeats a word of the term, wrong ones that do so too hide it.
+  const getRank = ({ text, relation }: MeaningDistractor): number =>
+    RELATIONS.indexOf(relation) -
+    (isEchoed && echoesTerm(text) ? RANK_STEP : 0) +
+    (text.length < minLength ? RANK_STEP : 0);
+  const distractors = [
+    ...stated.map((other) => ({
+      term: other.term,
+      text: joinTokens(other.meaning),
+      contrast: other.statement,
+      relation: getRelation(definition, other, options),
+    })),
+    ...glosses.filter(({ term }) => !statedKeys.includes(getTermKey(term))),
+  ]
+    .filter(({ term }, index, all) => all.findIndex((other) => other.term === term) === index)
+    .sort((first, second) => getRank(first) - getRank(second));
+  // A plural term gives away the only option that is plural too.
+  const isOnlyPlural =
+    isPlural(definition.term) && isMeaningPlural(definition) && !stated.some(isMeaningPlural);
+  return isOnlyPlural ? [] : distractors;
 }

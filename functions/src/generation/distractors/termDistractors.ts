@@ -1,12 +1,14 @@
 import { getSemanticClass } from '../terms/semanticClass';
-import { findRelatedTerms } from './dictionaryDistractors';
+import { isPlural, toPlural } from '../language/inflection';
+import { findGlossedRivals, writeGlossedContrast } from './glossedTerms';
 import { containsKey, getTermKey } from '../language/contentWords';
 import { bucket, flag } from '../ranking/features';
 import { findKeyTerm, type KeyTerm, type Knowledge } from '../terms/keyTerms';
-import { findLexiconMatches, getLexiconEntries, type LexiconMatch } from '../terms/lexiconMatches';
+import { findLexiconMatches, type LexiconMatch } from '../terms/lexiconMatches';
 import { couldBeSameName, findName, type Name } from '../terms/names';
 import { findWellKnownNames } from './wellKnownNames';
 import {
+  BROAD_GENERA,
   findGenusDistractors,
   findKeyTermDistractors,
   SAME_GENUS_SIMILARITY,
@@ -28,6 +30,8 @@ export interface TermOptions {
   name?: Name;
   /** True when the distractors are only broadly like the answer, so that only a definition tells them apart. */
   isLoose: boolean;
+  /** True when some distractors are nouns for another kind of thing. */
+  isMixed: boolean;
 }
 
 /** Sources are tried in turn, and only until there are enough distractors. */
@@ -100,6 +104,28 @@ function findSimilarTerms(
   );
 }
 
+/** Returns the data files' terms of the same kind as `own`; with `genus`, only those glossed with it. */
+function findGlossedTerms(
+  own: KeyTerm,
+  { term, claim, isDefinition }: TermQuery,
+  { text }: Knowledge,
+  genus?: string,
+): Distractor[] {
+  if (!isDefinition || /^\p{Lu}/u.test(term)) return [];
+  const ownClass = getSemanticClass(term);
+  return findGlossedRivals({ ...own, term, meaning: claim }, text)
+    .filter((other) =>
+      genus
+        ? other.genus === genus
+        : own.wordClass !== 'noun' ||
+          (own.genus !== null && ownClass !== null && getSemanticClass(other.term) === ownClass),
+    )
+    .map((other) => ({
+      text: isPlural(term) && other.gloss.startsWith('a') ? toPlural(other.term) : other.term,
+      contrast: writeGlossedContrast(other),
+    }));
+}
+
 function listNameSources(name: Name, query: TermQuery, knowledge: Knowledge): DistractorSource[] {
   return [
     () => findOtherNames(name, query, knowledge),
@@ -114,9 +140,10 @@ function listNameSources(name: Name, query: TermQuery, knowledge: Knowledge): Di
 
 function listTermSources(
   own: KeyTerm | undefined,
-  { term, claim, isDefinition }: TermQuery,
+  query: TermQuery,
   knowledge: Knowledge,
 ): DistractorSource[] {
+  const { term, claim, isDefinition } = query;
   const findListed: DistractorSource = () => findSiblings(term, knowledge);
   if (!own) return [findListed];
   const asAsked = { ...own, text: term };
@@ -127,8 +154,8 @@ function listTermSources(
     () => findGenusDistractors(asAsked, claim, knowledge),
     () => (isDefinition && isCommonNoun ? findThesaurusTerms(term, claim) : []),
     () =>
-      isDefinition && isCommonNoun && getLexiconEntries(term).length === 0
-        ? findRelatedTerms(asAsked, claim, knowledge.text)
+      own.genus && !BROAD_GENERA.has(own.genus)
+        ? findGlossedTerms(own, query, knowledge, own.genus)
         : [],
   ];
 }
@@ -145,7 +172,8 @@ export function findTermOptions(query: TermQuery, knowledge: Knowledge): TermOpt
   const needsArticle =
     match?.member.takesDefiniteArticle && /^\p{Lu}/u.test(term) && !name?.text.startsWith('the ');
   const answer = needsArticle ? `the ${term}` : (name?.text ?? term);
-  const own = name ? undefined : findKeyTerm(term, knowledge);
+  const keyTerm = findKeyTerm(term, knowledge);
+  const own = name && !keyTerm?.isPerson ? undefined : keyTerm;
 
   let distractors: Distractor[] = [];
   const addFrom = (findMore: DistractorSource): void => {
@@ -157,9 +185,10 @@ export function findTermOptions(query: TermQuery, knowledge: Knowledge): TermOpt
     );
   };
   addFrom(() => findSetRivals(matches, query, knowledge));
-  (name ? listNameSources(name, query, knowledge) : listTermSources(own, query, knowledge)).forEach(
-    addFrom,
-  );
+  (name && !own
+    ? listNameSources(name, query, knowledge)
+    : listTermSources(own, query, knowledge)
+  ).forEach(addFrom);
   if (match && query.isDefinition && distractors.length === 1)
     addFrom(() => findNeighbourRivals(term, match, claim, knowledge.text).slice(0, 1));
   const closeCount = distractors.length;
@@ -175,8 +204,11 @@ export function findTermOptions(query: TermQuery, knowledge: Knowledge): TermOpt
     own?.passage.role === 'glossary' ||
     own?.passage.role === 'table' ||
     getSemanticClass(term) === null;
+  if (own && own.wordClass === 'noun') addFrom(() => findGlossedTerms(own, query, knowledge));
+  const sameKindCount = distractors.length;
   if (own && query.isDefinition && isOpen)
     addFrom(() => findSimilarTerms(own, term, 0, knowledge).slice(0, ENOUGH_DISTRACTORS + 1));
+  if (own && own.wordClass !== 'noun') addFrom(() => findGlossedTerms(own, query, knowledge));
 
   if (distractors.length < ENOUGH_DISTRACTORS && !distractors[0]?.set) return null;
   return {
@@ -185,6 +217,7 @@ export function findTermOptions(query: TermQuery, knowledge: Knowledge): TermOpt
     match,
     name,
     isLoose: distractors.length > closeCount,
+    isMixed: distractors.length > sameKindCount && own?.wordClass === 'noun',
   };
 }
 
@@ -194,12 +227,14 @@ export function listOptionSourceFeatures({
   name,
   distractors,
   isLoose,
+  isMixed,
 }: TermOptions): string[] {
   const setCount = distractors.slice(0, 3).filter(({ set }) => set && set === match?.set).length;
   return [
     bucket('terms_of_set', setCount, [1, 2]),
     bucket('term_gloss_overlap', match?.glossOverlapCount ?? 0, [1, 2]),
     ...flag('loose_terms', isLoose),
+    ...flag('mixed_terms', isMixed),
     ...flag('named_term', name !== undefined),
   ];
 }

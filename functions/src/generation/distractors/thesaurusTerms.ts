@@ -5,6 +5,11 @@ import type { ThesaurusEntry } from '../thesaurus/thesaurusSchema';
 import { writeGloss } from '../thesaurus/writeGloss';
 import type { Distractor } from './types';
 
+/** The meaning of another term, as a wrong option. */
+export interface WrongMeaning extends Distractor {
+  term: string;
+}
+
 /** Returns the alternatives to a defined term, each with its own entry if it has one. */
 function findRivals(term: string, meaning: string): { word: string; entry?: ThesaurusEntry }[] {
   const stems = getContentStems(meaning);
@@ -23,8 +28,8 @@ export function findThesaurusTerms(term: string, meaning: string): Distractor[] 
 }
 
 /** Returns wrong meanings for `term`: the glosses of its alternatives. */
-export function findThesaurusMeanings(term: string, meaning: string): Distractor[] {
+export function findThesaurusMeanings(term: string, meaning: string): WrongMeaning[] {
   return findRivals(term, meaning).flatMap(({ word, entry }) =>
-    entry?.gloss ? { text: entry.gloss, contrast: writeGloss(entry, word) } : [],
+    entry?.gloss ? { term: word, text: entry.gloss, contrast: writeGloss(entry, word) } : [],
   );
 }

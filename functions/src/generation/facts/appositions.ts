@@ -1,9 +1,12 @@
 import { countDictionaryOverlap } from '../terms/semanticClass';
 import { isBold, type Sentence } from '../analysis/sentences';
 import type { StudyText } from '../analysis/studyText';
+import { capitalize } from '../language/inflection';
 import { findMainVerbIndex, findNounPhraseEnd, removeArticle } from '../language/phrases';
 import { isSelfContained } from '../language/selfContainment';
 import { findTokenIndex, isWord, joinTokens, type Token } from '../language/tokens';
+import { bucket } from '../ranking/features';
+import { restoreCase } from '../terms/casing';
 import { findLexiconMatches, isTechnicalTerm } from '../terms/lexiconMatches';
 import { findName, findNameEnd, isKindOfName } from '../terms/names';
 import {
@@ -42,6 +45,7 @@ function readDescription(tokens: readonly Token[], openerIndex: number): Token[]
   const description = tokens.slice(start, end);
   const isListItem =
     isWord(tokens[end], ',') &&
+    start === openerIndex + 1 &&
     (isWord(tokens[end + 1], 'and', 'or') || findNounPhraseEnd(tokens, end + 1) > end + 1);
   const isAfterLead = isWord(tokens[0], 'using', 'in', 'during', 'with');
   const isArticleLed = isWord(description[0], 'a', 'an', 'the');
@@ -53,6 +57,7 @@ function readDescription(tokens: readonly Token[], openerIndex: number): Token[]
     );
   if (
     (isListItem && !isAfterLead) ||
+    (start > openerIndex + 1 && isWord(tokens[openerIndex - 2], ',')) ||
     isListEnd ||
     findMainVerbIndex(description) < description.length
   )
@@ -60,6 +65,29 @@ function readDescription(tokens: readonly Token[], openerIndex: number): Token[]
   return isArticleLed || start > openerIndex + 1 || !isWord(tokens[openerIndex], ',')
     ? description
     : [];
+}
+
+function isOpenedBy(
+  meaning: readonly Token[],
+  { tokens }: Sentence,
+  ...openers: string[]
+): boolean {
+  return isWord(tokens[tokens.findIndex((token) => token === meaning[0]) - 1], ...openers);
+}
+
+/** Returns whether a short phrase is a plainer name for the term: "the larynx (voice box)". */
+function isSynonymGloss(term: Token[], meaning: Token[], sentence: Sentence): boolean {
+  const words = removeArticle(term);
+  const [phrase, gloss] = [joinTokens(words), joinTokens(meaning)];
+  const isTerm =
+    isBold(words, sentence) ||
+    (isTechnicalTerm(phrase) && (countDictionaryOverlap(phrase, gloss) ?? 0) > 0);
+  return (
+    isTerm &&
+    isOpenedBy(meaning, sentence, '(', 'or') &&
+    /^[\p{Ll} -]+$/u.test(gloss) &&
+    !isBold(meaning, sentence)
+  );
 }
 
 function getEvidence(
@@ -81,17 +109,22 @@ function getEvidence(
       ? 'description'
       : null;
   }
-  if (
-    (!isDistinctive(meaning) && meaning.length < 3) ||
-    meaning.slice(0, 2).some(({ tag }) => tag === 'number')
-  )
-    return null;
+  if (meaning.slice(0, 2).some(({ tag }) => tag === 'number')) return null;
+  if (!isDistinctive(meaning) && meaning.length < 3)
+    return isSynonymGloss(term, meaning, sentence) ? 'naming' : null;
   const [match] = findLexiconMatches(phrase, joinTokens(meaning), sentence.passage, text);
   const isConfirmed =
     isTechnicalTerm(phrase) &&
     !/\p{Lu}/u.test(phrase) &&
-    (countDictionaryOverlap(phrase, joinTokens(meaning)) ?? 0) >= 2;
-  return isBold(removeArticle(term), sentence) ||
+    (countDictionaryOverlap(phrase, joinTokens(meaning)) ?? 0) >=
+      (isOpenedBy(meaning, sentence, '(', 'or') ? 1 : 2);
+  // A bullet that holds only a term and a bracketed phrase is a glossary entry.
+  const isEntry =
+    sentence.passage.block.type === 'list_item' &&
+    sentence.tokens.length === term.length + meaning.length + 2 &&
+    isWord(meaning[0], 'a', 'an', 'the');
+  return isEntry ||
+    isBold(removeArticle(term), sentence) ||
     (match?.glossOverlapCount ?? 0) >= 2 ||
     isConfirmed
     ? 'naming'
@@ -117,11 +150,17 @@ function findInSentence(sentence: Sentence, text: StudyText): Definition[] {
       evidence === 'description' &&
       tokens.some(({ verbForm }) => verbForm === 'past') &&
       /^(person|god|people)$/.test(findName(joinTokens(words), text.names)?.kind ?? '');
-    const statement = writeDefinitionStatement(term, meaning, isPast);
+    const isSynonym = meaning.length < 3 && meaning[0]?.tag !== 'determiner';
+    const statement = isSynonym
+      ? `“${capitalize(joinTokens(words))}” means ${joinTokens(meaning)}.`
+      : writeDefinitionStatement(term, meaning, isPast);
     const article = words.length < term.length ? (term[0]?.lower ?? '') : '';
     return [
       {
-        term: joinTokens(words),
+        term:
+          term[0] === tokens[0] && evidence === 'naming'
+            ? restoreCase(joinTokens(words), text)
+            : joinTokens(words),
         article,
         wordClass: 'noun',
         meaning,
@@ -131,6 +170,7 @@ function findInSentence(sentence: Sentence, text: StudyText): Definition[] {
         passage,
         source,
         statement,
+        features: [bucket('apposition_words', meaning.length, [2, 3])],
       },
     ];
   });

@@ -1,19 +1,8 @@
-import { type Clause, writeStatement } from '../analysis/clauses';
-import { createBlockSpan, createSpan, type Sentence } from '../analysis/sentences';
+import type { Clause } from '../analysis/clauses';
+import type { Sentence } from '../analysis/sentences';
 import type { StudyText } from '../analysis/studyText';
-import type { Passage } from '../blocks/classifyBlocks';
-import { splitWords } from '../language/contentWords';
 import { capitalize } from '../language/inflection';
-import {
-  isPastTense,
-  parseClauses,
-  type ParsedClause,
-  removeAsides,
-} from '../language/parseClauses';
-import { isComplete } from '../language/phrases';
-import { isSelfContained } from '../language/selfContainment';
-import { getListMarkerLength, splitSentences } from '../language/splitSentences';
-import { tagWords } from '../language/tagWords';
+import { isPastTense, type ParsedClause } from '../language/parseClauses';
 import {
   findTokenIndex,
   isNoun,
@@ -49,20 +38,19 @@ const ERA = String.raw`(?:BCE?|AD|CE|B\.C\.(?:E\.)?|A\.D\.|C\.E\.)`;
 const YEAR = String.raw`(?:${ERA} ?\d{1,4}|(?:\d{1,2},\d{3}|\d{1,5}) ?${ERA}|1\d{3}|20[0-3]\d|[3-9]\d{2})`;
 const ROUGHLY = String.raw`(?:about|around|approximately|roughly|circa|c\.?) ?`;
 const RANGE = String.raw`(?:${YEAR}|\d{1,4})(?: ?[-–] ?| (?:to|and|until) )${YEAR}`;
-const DATE = String.raw`(?<roughly>${ROUGHLY})?(?:the year )?(?:(?<range>${RANGE})|(?<decade>(?:the )?(?:early |late |mid-?)?\d{2,3}0s)|(?:early |late |the (?:spring|summer|autumn|fall|winter) of )?${DAY}?(?<year>${YEAR}))`;
+export const DATE = String.raw`(?<roughly>${ROUGHLY})?(?:the year )?(?:(?<range>${RANGE})|(?<decade>(?:the )?(?:early |late |mid-?)?\d{2,3}0s)|(?:early |late |the (?:spring|summer|autumn|fall|winter) of )?${DAY}?(?<year>${YEAR}))`;
 const DATE_PHRASE = new RegExp(
   String.raw`^(?:(?:in|on|during|from|between) |(?=around|about))${DATE}$`,
   'u',
 );
-const TIMELINE_LABEL = new RegExp(String.raw`^${DATE}(?: ?[:|–—-] | (?=\p{Lu}))`, 'u');
-const BARE_DATE = new RegExp(`^${DATE}$`, 'u');
+export const BARE_DATE = new RegExp(`^${DATE}$`, 'u');
 const PERIOD_NOUN =
   /^(ages?|period|era|dynasty|wars?|revolution|kingdom|crusade|battle|rebellion)$/;
 const MIN_ANCIENT_DATE_COUNT = 3;
 const FIRST_MODERN_YEAR = 1950;
 const MAX_DATE_TOKEN_COUNT = 9;
 
-function toDate({ groups = {} }: RegExpExecArray): HistoricalDate {
+export function toDate({ groups = {} }: RegExpExecArray): HistoricalDate {
   const text = (groups.range ?? groups.decade ?? groups.year ?? '').replace(
     /(?<!mid) ?[-–] ?(?=[\dA])| (and|until) /,
     ' to ',
@@ -124,36 +112,6 @@ function toEvent(statement: Statement): DatedEvent[] {
     : [{ ...statement, date: found.date, clause: rest, entry: null }];
 }
 
-function readTimelineEntry(passage: Passage, text: StudyText): DatedEvent[] {
-  const start = getListMarkerLength(passage.block.text);
-  const match = TIMELINE_LABEL.exec(passage.block.text.slice(start));
-  if (!match || !['exposition', 'glossary', 'table'].includes(passage.role)) return [];
-  const bodyStart = start + match[0].length;
-  const [body = ''] = passage.block.text.slice(bodyStart).split(' | ');
-  const [sentence] = splitSentences(body);
-  if (!sentence || splitWords(body).length < 2) return [];
-  const tokens = trimPunctuation(
-    removeAsides(tagWords(body.slice(sentence.start, sentence.end), { ...text, isFragment: true })),
-  );
-  if (
-    !isSelfContained(tokens) ||
-    !isComplete(tokens) ||
-    tokens.some(({ text: word }) => /^\d{4}$/.test(word))
-  )
-    return [];
-  const date = toDate(match);
-  const clauses = parseClauses(tokens);
-  const [clause = null] = clauses.length === 1 && tokens.length > 2 ? clauses : [];
-  const entry = capitalize(joinTokens(tokens));
-  const source = passage.block.table
-    ? createBlockSpan(passage)
-    : createSpan(passage, { start, end: bodyStart + sentence.end });
-  const statement = clause && isPastTense(clause) ? writeStatement(clause) : `${entry}.`;
-  return [
-    { date, clause, entry, passage, source, statement: `${capitalize(date.text)}: ${statement}` },
-  ];
-}
-
 /** Finds a named period or event with its dates in brackets: "the Iron Age (800–43 BC)". */
 function findBracketedDates({ tokens, passage, source, isStatement }: Sentence): DatedEvent[] {
   return tokens.flatMap((token, index) => {
@@ -188,16 +146,12 @@ function findBracketedDates({ tokens, passage, source, isStatement }: Sentence):
   });
 }
 
-/** Returns the events that the material dates, in running text or on a timeline. */
+/** Returns the events that the material dates in running text. */
 export function findDatedEvents(text: StudyText, statements: readonly Statement[]): DatedEvent[] {
-  const entries = text.passages.flatMap((passage) => readTimelineEntry(passage, text));
   const stated = [...statements.flatMap(toEvent), ...text.sentences.flatMap(findBracketedDates)];
   // In a lesson on the ancient world, a modern year dates an excavation and not the history.
   const isAncient =
     text.sentences.filter((sentence) => /\d ?BC/.test(sentence.text)).length >=
     MIN_ANCIENT_DATE_COUNT;
-  return [
-    ...(entries.length >= 2 ? entries : []),
-    ...stated.filter(({ date }) => !isAncient || date.year < FIRST_MODERN_YEAR),
-  ];
+  return stated.filter(({ date }) => !isAncient || date.year < FIRST_MODERN_YEAR);
 }

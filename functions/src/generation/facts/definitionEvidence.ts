@@ -46,7 +46,7 @@ export function findEvidence(
   // A known term whose description shares nothing with its known meaning is being discussed, not defined.
   const isKnown = match !== undefined || dictionaryCount !== null;
   if (isKnown && agreementCount === 0 && !(isMarked && (isUnique || stemCount >= (match ? 5 : 3))))
-    return null;
+    return isMarked ? 'outline' : null;
   if (isMarked) return 'naming';
   const isProminent =
     text.boldKeys.has(getTermKey(phrase)) ||

@@ -1,11 +1,11 @@
-import { findMainVerbIndex, isComplete, readList } from '../language/phrases';
+import { isComplete, readList } from '../language/phrases';
 import { restoreCase } from '../terms/casing';
-import { countMentions } from '../analysis/mentions';
-import { createSpan } from '../analysis/sentences';
+import { joinSpans } from '../analysis/clauses';
+import { createBlockSpan, createSpan } from '../analysis/sentences';
 import type { StudyText } from '../analysis/studyText';
 import type { WordClass } from '../blocks/labels';
-import { getContentStems, getTermKey } from '../language/contentWords';
-import { capitalize, isPlural } from '../language/inflection';
+import { getContentStems } from '../language/contentWords';
+import { capitalize, getVerbReadings, isPlural } from '../language/inflection';
 import { parseClauses, removeAsides } from '../language/parseClauses';
 import { isSelfContained } from '../language/selfContainment';
 import { splitSentences } from '../language/splitSentences';
@@ -18,7 +18,8 @@ import {
   trimPunctuation,
 } from '../language/tokens';
 import { getFrequency } from '../language/wordNet';
-import { getLexiconEntries } from '../terms/lexiconMatches';
+import { flag } from '../ranking/features';
+import { explainsHeading, isPersonEntry } from './entryEvidence';
 import { getMeaningForm, type MeaningForm } from './meanings';
 import { type Entry, findEntries } from './glossaryEntries';
 import type { Definition } from './types';
@@ -28,8 +29,11 @@ const MIN_SHORTENED_LENGTH = 6;
 
 function guessWordClass(term: string, meaning: readonly Token[]): WordClass {
   if (meaning[0]?.tag === 'infinitive') return 'verb';
+  if (getMeaningForm(meaning) === 'predicate' && !isWord(meaning[0], 'describes')) return 'noun';
   const isAdjective = getFrequency(term, 'adjective') > getFrequency(term, 'noun');
-  return isAdjective && !isWord(meaning[0], 'a', 'an', 'the') ? 'adjective' : 'noun';
+  return isAdjective && !isWord(meaning[0], 'a', 'an', 'the', 'something', 'someone')
+    ? 'adjective'
+    : 'noun';
 }
 
 /** Returns a long meaning without a final ", consisting of …" or ", with …". */
@@ -55,6 +59,7 @@ function readMeaning(sentence: string, text: StudyText): Token[] {
     tokens,
     (token) =>
       isWord(token, ';', ':', 'e.g.', 'i.e.', '–', '—') ||
+      isWord(token, 'especially') ||
       (token.lower === 'for' && isWord(tokens[tokens.indexOf(token) + 1], 'example')),
   );
   const isIntroduced =
@@ -91,7 +96,7 @@ function getEntryForm(term: string, meaning: readonly Token[]): MeaningForm | nu
 
 /** A dictionary entry is a meaning whatever its form; a full sentence is one if it is all that the label has. */
 function getFallbackForm(
-  { wordClass, isInline, passage, body }: Entry,
+  { wordClass, title, passage, body }: Entry,
   meaning: readonly Token[],
 ): MeaningForm | null {
   if (!isComplete(meaning)) return null;
@@ -101,13 +106,8 @@ function getFallbackForm(
   const isStatement =
     parseClauses(meaning).length > 0 &&
     !isWord(meaning[0], 'you', 'some', 'there') &&
-    meaning.length >= 6;
-  return isInline && isOnlySentence && isStatement ? 'sentence' : null;
-}
-
-function hasMainVerb(sentence: string): boolean {
-  const tokens = tagWords(sentence);
-  return findMainVerbIndex(tokens) < tokens.length;
+    meaning.length >= 5;
+  return !title && isOnlySentence && isStatement ? 'sentence' : null;
 }
 
 function writeEntryStatement(term: string, meaning: string, form: MeaningForm): string {
@@ -121,31 +121,30 @@ function toDefinition(entry: Entry, text: StudyText, isCaseMeant: boolean): Defi
   const { passage, body } = entry;
   const bodyText = passage.block.text.slice(body.start, body.end);
   const [sentence] = splitSentences(bodyText);
-  if (!sentence || /\?$|_{2}/.test(bodyText)) return [];
-  const meaning = readMeaning(bodyText.slice(sentence.start, sentence.end), text);
+  if (!sentence || bodyText[sentence.end - 1] === '?' || /^["“]|\?$|_{2}/.test(bodyText)) return [];
+  const sentenceText = bodyText.slice(sentence.start, sentence.end);
+  const meaning = readMeaning(sentenceText, text);
+  const isPerson = isPersonEntry(entry, meaning);
   const [, article, headword = ''] =
     /^(?:(an?|the) )?(.*?)(?: \(.*\))?:?$/i.exec(entry.headword) ?? [];
-  const term = isCaseMeant ? headword : restoreCase(headword, text);
-  const wordClass = entry.wordClass ?? guessWordClass(term, meaning);
-  const parsedForm = getEntryForm(term, meaning) ?? getFallbackForm(entry, meaning);
+  const term = (isCaseMeant && !entry.title) || isPerson ? headword : restoreCase(headword, text);
+  const wordClass = entry.wordClass ?? (isPerson ? 'noun' : guessWordClass(term, meaning));
+  const isDeed =
+    isPerson && getVerbReadings(meaning[0]?.lower ?? '').some(({ form }) => form === 'past');
+  const parsedForm = isDeed
+    ? 'predicate'
+    : (getEntryForm(term, meaning) ?? getFallbackForm(entry, meaning));
   const form =
     parsedForm && parsedForm !== 'sentence' && wordClass !== 'noun' ? 'gloss' : parsedForm;
-  const isSubstantial = entry.wordClass !== undefined || isDescriptive(meaning);
-  const isTaught =
-    entry.isInline ||
-    (!getTermKey(joinTokens(meaning)).includes(getTermKey(term)) &&
-      !hasMainVerb(bodyText) &&
-      (countMentions(term, text) > 1 || getLexiconEntries(term).length > 0));
-  if (
-    !form ||
-    !isSubstantial ||
-    !isTaught ||
-    !isSelfContained(meaning, form === 'sentence' ? [] : tagWords(term))
-  )
-    return [];
-  const isPast = meaning.some(({ verbForm }) => verbForm === 'past');
+  const isSubstantial = entry.wordClass !== undefined || isPerson || isDescriptive(meaning);
+  if (!form || !isSubstantial) return [];
+  if (entry.title && !isPerson && !explainsHeading(entry, { term, meaning, form }, text)) return [];
+  const context = form === 'sentence' ? [] : tagWords(term);
+  if (!entry.wordClass && !isSelfContained(meaning, context)) return [];
+  const isPast = isDeed || meaning.some(({ verbForm }) => verbForm === 'past');
   const statement = writeEntryStatement(term, joinTokens(meaning), form);
-  const source = createSpan(passage, { start: 0, end: body.start + sentence.end });
+  const span = createSpan(passage, { start: 0, end: body.start + sentence.end });
+  const source = (entry.title && joinSpans(createBlockSpan(entry.title), span)) ?? span;
   return [
     {
       term,
@@ -154,10 +153,16 @@ function toDefinition(entry: Entry, text: StudyText, isCaseMeant: boolean): Defi
       meaning,
       form,
       isPast,
-      evidence: form === 'sentence' ? 'description' : 'naming',
+      isPerson,
+      evidence: form === 'sentence' || entry.title ? 'description' : 'naming',
       passage,
       source,
       statement,
+      features: [
+        ...flag('entry_under_heading', entry.title !== undefined),
+        ...flag('person_entry', isPerson),
+        ...flag('entry_continues', sentence.end < bodyText.length),
+      ],
     },
   ];
 }
@@ -166,7 +171,8 @@ function toDefinition(entry: Entry, text: StudyText, isCaseMeant: boolean): Defi
 export function findGlossaryDefinitions(text: StudyText): Definition[] {
   const entries = findEntries(text);
   // Where most headwords are in lower case, a capital marks a name.
+  const labelled = entries.filter(({ title }) => !title);
   const isCaseMeant =
-    entries.filter(({ headword }) => /^\p{Ll}/u.test(headword)).length * 2 > entries.length;
+    labelled.filter(({ headword }) => /^\p{Ll}/u.test(headword)).length * 2 > labelled.length;
   return entries.flatMap((entry) => toDefinition(entry, text, isCaseMeant));
 }

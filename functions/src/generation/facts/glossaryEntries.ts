@@ -1,10 +1,12 @@
 import type { TextRange } from '../../extraction/types';
 import type { StudyText } from '../analysis/studyText';
 import type { Passage } from '../blocks/classifyBlocks';
-import { isStackedEntry, splitLabel, type WordClass } from '../blocks/labels';
+import { isHeadwordLine, isStackedEntry, splitLabel, type WordClass } from '../blocks/labels';
 import { getTermKey, splitWords } from '../language/contentWords';
+import { getListMarkerLength } from '../language/splitSentences';
 import { createWordSet } from '../language/tokens';
 import { getLexiconEntries } from '../terms/lexiconMatches';
+import { findAttributes } from './factFiles';
 import { findTables, type TableRow } from './tables';
 
 /** A headword and the range of the text beside it. */
@@ -13,19 +15,20 @@ export interface Entry {
   headword: string;
   body: TextRange;
   wordClass?: WordClass;
-  /** True when the excerpt includes the headword. */
-  isInline: boolean;
+  /** The heading or bold line that holds the headword, if the layout only suggests an entry. */
+  title?: Passage;
 }
 
 /** Labels that organise a page rather than name something that it teaches. */
-const ORGANIZING_WORDS = createWordSet(`note example tip hint name date remember step source
+const ORGANIZING_WORDS = createWordSet(`note example tip hint name date remember step
   objective aim goal answer question task activity material equipment method result conclusion
   warning caution safety direction instruction summary topic title subject year unit lesson chapter
   part section page fact focus challenge extension homework author credit definition meaning
   vocabulary keyword word term key purpose location born died advantage disadvantage cause effect
-  correct incorrect right wrong important problem solution reason idea introduction overview review think explanation week day
-  height weight length size diet lifespan habitat capital population language currency area colour`);
-const TERM_HEADER = /\b(words?|terms?|vocabulary|keywords?|concepts?)\b/i;
+  correct incorrect right wrong important problem reason idea introduction overview review think explanation week day
+  size colour
+  benefit use feature function main article also see`);
+const TERM_HEADER = /\b(name|person|people|words?|terms?|vocabulary|keywords?|concepts?)\b/i;
 const MEANING_HEADER =
   /\b(definitions?|meanings?|means|descriptions?|explanations?|functions?|roles?|jobs?|what (it|they))\b/i;
 
@@ -61,16 +64,16 @@ function findLabelledEntries({ passages }: StudyText): Entry[] {
       headword: label.text,
       body: { start: label.bodyStart, end: passage.block.text.length },
       wordClass: label.wordClass,
-      isInline: true,
     }));
 }
 
 function findTableEntries(text: StudyText): Entry[] {
-  return findTables(text).flatMap(({ header, rows }) => {
+  return findTables(text).flatMap(({ header, rows, isComparison }) => {
+    if (isComparison) return [];
     const namedColumn =
       header?.findIndex((cell, index) => index > 0 && MEANING_HEADER.test(cell)) ?? -1;
     const isExplained = ({ cells: [term = '', meaning = ''] }: TableRow): boolean =>
-      meaning.length > term.length * 1.5;
+      meaning.length > term.length * 1.5 || meaning.split(' ').length > term.split(' ').length + 1;
     const isWordList =
       rows.every(({ cells }) => cells.length === 2) &&
       rows.filter(isExplained).length >= rows.length * 0.7 &&
@@ -78,7 +81,7 @@ function findTableEntries(text: StudyText): Entry[] {
     const column = namedColumn < 0 && isWordList ? 1 : namedColumn;
     return rows.flatMap(({ passage, cells }) => {
       const body = passage.block.table?.cells[column];
-      return body ? [{ passage, headword: cells[0] ?? '', body, isInline: true }] : [];
+      return body ? [{ passage, headword: cells[0] ?? '', body }] : [];
     });
   });
 }
@@ -93,30 +96,37 @@ function findStackedEntries({ passages }: StudyText): Entry[] {
       isStackedEntry(previous.block, passage.block);
     if (!isEntry) return [];
     const body = { start: 0, end: passage.block.text.length };
-    return [{ passage, headword: previous.block.text, body, isInline: true }];
+    return [{ passage, headword: previous.block.text, body }];
   });
 }
 
-/** Finds a heading that is followed by one phrase, as on a flash card or a knowledge organiser. */
+/** Finds the phrase or the bullets below a heading, as on a flash card, a slide or an organiser. */
 function findHeadedEntries({ passages }: StudyText): Entry[] {
-  return passages.flatMap((passage, index) => {
-    const previous = passages[index - 1];
-    const isCard =
-      previous?.role === 'heading' &&
-      passage.role === 'exposition' &&
-      passage.block.type !== 'list_item';
-    if (!isCard || !/^(an?|the|when|to) \p{Ll}.*\.$/iu.test(passage.block.text)) return [];
-    const body = { start: 0, end: passage.block.text.length };
-    return [{ passage, headword: previous.block.text, body, isInline: false }];
-  });
+  const entries: Entry[] = [];
+  let title: Passage | undefined;
+  for (const passage of passages) {
+    const { block, role } = passage;
+    if (role === 'heading' || isHeadwordLine(block)) {
+      title = passage;
+      continue;
+    }
+    if (title?.pageNumber === passage.pageNumber && role === 'exposition') {
+      const headword = title.block.text.replace(/^what (?:is|are) (.+)\?$/i, '$1');
+      const body = { start: getListMarkerLength(block.text), end: block.text.length };
+      entries.push({ passage, headword, body, title });
+    }
+    if (block.type !== 'list_item') title = undefined;
+  }
+  return entries;
 }
 
 /** Returns the headwords that the layout pairs with a text: glossary lines, word tables and cards. */
 export function findEntries(text: StudyText): Entry[] {
+  const attributePassages = new Set(findAttributes(text).map(({ passage }) => passage));
   return [
     ...findLabelledEntries(text),
     ...findStackedEntries(text),
     ...findTableEntries(text),
     ...findHeadedEntries(text),
-  ].filter(isHeadword);
+  ].filter((entry) => isHeadword(entry) && !attributePassages.has(entry.passage));
 }

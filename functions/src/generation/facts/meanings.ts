@@ -1,11 +1,13 @@
 import { getContentStems } from '../language/contentWords';
 import { capitalize, getBeForm, getVerbReadings, isPlural } from '../language/inflection';
 import { findMainVerbIndex, findNounPhraseEnd, getHead, isComplete } from '../language/phrases';
+import { isSelfContained } from '../language/selfContainment';
 import { createWordSet, isWord, joinTokens, type Token } from '../language/tokens';
 
 /** How a meaning is worded, which decides the questions that it fits. */
 export type MeaningForm = 'noun_phrase' | 'condition' | 'predicate' | 'gloss' | 'sentence';
 
+const MIN_DESCRIPTION_STEM_COUNT = 3;
 const EMPTY_HEADS = createWordSet('type kind sort form piece one');
 const OPINION_WORDS = createWordSet(`important amazing interesting useful good bad great wonderful
   beautiful fascinating essential vital easy difficult unusual special fun incredible remarkable
@@ -88,4 +90,15 @@ export function writeDefinitionStatement(
 ): string {
   const isMany = isPlural(joinTokens(term)) && isPlural(getGenus(meaning)?.text ?? '');
   return `${capitalize(joinTokens(term))} ${getBeForm(isMany, isPast)} ${joinTokens(meaning)}.`;
+}
+
+/** Returns whether `tokens` say enough, by themselves, for a question to ask for their name. */
+export function isDescription(tokens: readonly Token[]): boolean {
+  const stemCount = getContentStems(joinTokens(tokens)).size;
+  return (
+    stemCount >= MIN_DESCRIPTION_STEM_COUNT &&
+    !tokens.some(({ lower }) => /^(term|name|word)$/.test(lower)) &&
+    isComplete(tokens) &&
+    isSelfContained(tokens)
+  );
 }

@@ -1,108 +1,15 @@
-import { getSemanticClass } from '../terms/semanticClass';
-import { isBold } from '../analysis/sentences';
-import { type Clause, getClauseTokens, joinSpans, writeStatement } from '../analysis/clauses';
+import { type Clause, getClauseTokens, writeStatement } from '../analysis/clauses';
 import type { StudyText } from '../analysis/studyText';
-import { getContentStems } from '../language/contentWords';
 import { capitalize, getBeForm, getIndefiniteArticle, isPlural } from '../language/inflection';
-import {
-  getFiniteVerb,
-  getMainVerb,
-  isCopular,
-  isPastTense,
-  parsePredicate,
-  removeAsides,
-} from '../language/parseClauses';
-import { findExtendedPhraseEnd, getHead, isComplete, removeArticle } from '../language/phrases';
-import { isSelfContained } from '../language/selfContainment';
-import {
-  findTokenIndex,
-  isNoun,
-  isWord,
-  joinTokens,
-  type Token,
-  trimPunctuation,
-} from '../language/tokens';
-import { getGenus } from './meanings';
+import { getFiniteVerb, isPastTense, parsePredicate } from '../language/parseClauses';
+import { findExtendedPhraseEnd, getHead, removeArticle } from '../language/phrases';
+import { findTokenIndex, isNoun, isWord, joinTokens } from '../language/tokens';
+import { flag } from '../ranking/features';
+import { getSemanticClass } from '../terms/semanticClass';
+import { findBackReference } from './backReferences';
+import { getGenus, isDescription } from './meanings';
 import { readGivenName, readTerm, removeQuotes } from './termPhrases';
 import type { Naming } from './types';
-
-const MIN_DESCRIPTION_STEM_COUNT = 3;
-
-function isDescription(tokens: readonly Token[]): boolean {
-  const stemCount = getContentStems(joinTokens(tokens)).size;
-  return (
-    stemCount >= MIN_DESCRIPTION_STEM_COUNT &&
-    !tokens.some(({ lower }) => /^(if|term|name|word)$/.test(lower)) &&
-    isComplete(tokens) &&
-    isSelfContained(tokens)
-  );
-}
-
-/** Splits "This is called X", "We call this X" and "This is **X**" into the reference and the term. */
-function readReference(clause: Clause): { referent: Token[]; term: Token[] } {
-  const { subject, complement, sentence } = clause;
-  if (isWord(subject[0], 'we', 'scientists') && getMainVerb(clause)?.lemma === 'call') {
-    const termStart = Math.max(
-      1,
-      findTokenIndex(
-        complement,
-        (token) => isBold([token], sentence) || isWord(token, 'a', 'an', 'the'),
-      ) % complement.length,
-    );
-    const term = readTerm(complement.slice(termStart));
-    const isClear =
-      termStart + term.length === complement.length &&
-      (termStart > 1 ||
-        complement.length === 2 ||
-        isBold(term.slice(-1), sentence) ||
-        term[0]?.tag === 'determiner');
-    return { referent: complement.slice(0, termStart), term: isClear ? removeArticle(term) : [] };
-  }
-  const isBoldName =
-    isCopular(clause) &&
-    readTerm(complement).length === complement.length &&
-    isBold(removeArticle(complement), sentence);
-  return {
-    referent: subject,
-    term: removeArticle(isBoldName ? complement : readGivenName(clause)),
-  };
-}
-
-/** Finds "Water soaks into the ground. This is called infiltration." */
-function findBackReference(clause: Clause): Naming[] {
-  const { previous } = clause;
-  const { referent, term } = readReference(clause);
-  const isReference =
-    isWord(referent[0], 'this', 'these', 'they', 'them') &&
-    referent.length <= 4 &&
-    clause.lead.length === 0;
-  if (!previous || term.length === 0 || !isReference) return [];
-  const isSameSentence = previous.sentence === clause.sentence;
-  const whole = trimPunctuation(removeAsides(previous.sentence.tokens));
-  const isPlain =
-    !isSameSentence &&
-    !previous.connective &&
-    !previous.isResolved &&
-    previous.previous?.sentence !== previous.sentence;
-  const description = isPlain ? `${capitalize(joinTokens(whole))}.` : writeStatement(previous);
-  const tokens = isPlain ? whole : getClauseTokens(previous);
-  const source = joinSpans(previous.source, clause.source);
-  if (!source || !isDescription(tokens) || (!isPlain && previous.tail.length > 0)) return [];
-  return [
-    {
-      term: joinTokens(term),
-      description,
-      request:
-        referent === clause.subject
-          ? `What ${getFiniteVerb(clause)?.lower} ${joinTokens(referent)} called?`
-          : `What do we call ${joinTokens(referent)}?`,
-      genus: referent.length > 1 ? (getGenus(referent)?.lemma ?? null) : null,
-      passage: clause.sentence.passage,
-      source,
-      statement: `${description} ${writeStatement(clause)}`,
-    },
-  ];
-}
 
 /** Finds "Leaves have tiny holes called stomata". */
 function findEmbeddedName(clause: Clause): Naming[] {
@@ -160,9 +67,9 @@ function findEmbeddedName(clause: Clause): Naming[] {
       phraseStart > 0 &&
       getHead(tokens)?.tag !== 'proper' &&
       isPastTense(clause));
-  if (genus?.tag === 'proper') return [];
-  if (!genus || !isIntroduced || isSubjectVague || !isDescription([...clause.lead, ...description]))
-    return [];
+  const isVerbStranded = isManner && description.at(-1)?.lemma === 'go';
+  if (genus?.tag === 'proper' || isVerbStranded) return [];
+  if (!genus || !isDescription([...clause.lead, ...description])) return [];
   const isMany = isPlural(genus.text);
   const verb = getBeForm(isMany, isPastTense(clause));
   return [
@@ -174,6 +81,11 @@ function findEmbeddedName(clause: Clause): Naming[] {
       passage: clause.sentence.passage,
       source: clause.source,
       statement: writeStatement(clause, joinTokens(tokens)),
+      features: [
+        'naming:embedded',
+        ...flag('naming_definite', !isIntroduced),
+        ...flag('naming_vague_subject', isSubjectVague),
+      ],
     },
   ];
 }
@@ -200,11 +112,36 @@ function findProcessName(clause: Clause): Naming[] {
   ];
 }
 
+/** Finds "When all its sides are equal, a triangle is called equilateral". */
+function findConditionalName(clause: Clause): Naming[] {
+  const { lead, subject, sentence, source } = clause;
+  const term = joinTokens(removeArticle(readGivenName(clause)));
+  const isConditional =
+    isWord(lead[0], 'when', 'if', 'once') && !isWord(subject[0], 'this', 'these');
+  if (!term || !isConditional || !isDescription([...lead, ...subject])) return [];
+  return [
+    {
+      term,
+      description: `${capitalize(joinTokens(lead))},`,
+      request: `what ${getFiniteVerb(clause)?.lower} ${joinTokens(subject)} called?`,
+      genus: getGenus(subject)?.lemma ?? null,
+      passage: sentence.passage,
+      source,
+      statement: writeStatement(clause),
+      features: ['naming:conditional'],
+    },
+  ];
+}
+
 /** Returns the things that the material describes first and then names. */
-export function findNamings({ clauses }: StudyText): Naming[] {
+export function findNamings({ clauses, sentences }: StudyText): Naming[] {
+  const previousSentences = new Map(
+    sentences.map((sentence, index) => [sentence, sentences[index - 1]]),
+  );
   return clauses.flatMap((clause) => [
-    ...findBackReference(clause),
+    ...findBackReference(clause, previousSentences.get(clause.sentence)),
     ...findEmbeddedName(clause),
     ...findProcessName(clause),
+    ...findConditionalName(clause),
   ]);
 }

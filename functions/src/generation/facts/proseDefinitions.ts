@@ -24,7 +24,7 @@ import { findEvidence } from './definitionEvidence';
 import type { Definition } from './types';
 
 const DEFINING_VERB =
-  /^(means|refers? to|describes?(?= (the|an?|how) )|(is|are|can be) defined as|(is|are) (the|a) (name|word|term) (for|given to|(usually |often )?used (for|to describe|to define))|(occurs|happens|takes place)(?= when)) /;
+  /^(means|meant(?= \w+ing )|refers? to|describes?(?= (the|an?|how) )|(is|are|can be) defined as|(is|are) (the|a) (name|word|term) (for|given to|(usually |often )?used (for|to describe|to define))|(occurs?|happens?|takes place|is)(?= when)) /;
 
 function createDefinition(
   clause: Clause,
@@ -78,7 +78,7 @@ function findCalledDefinition(clause: Clause): Definition[] {
 
 function findStatedDefinition(clause: Clause, text: StudyText): Definition[] {
   const subject = removeQuotes(clause.subject).filter(
-    (token, index) => index !== 1 || !isWord(token, 'word', 'term'),
+    (_, index, tokens) => index > 1 || tokens.length < 3 || !isWord(tokens[1], 'word', 'term'),
   );
   const term = readTerm(subject);
   if (
@@ -106,6 +106,9 @@ function findStatedDefinition(clause: Clause, text: StudyText): Definition[] {
   )
     return [];
   if (isNoun(continuation[0]) || meaning.some((token) => isWord(token, 'because', 'called')))
+    return [];
+  // In "Sailors refer to the front as the bow", the subject is not the term.
+  if (getMainVerb(clause)?.lower === 'refer' && complement.some((token) => isWord(token, 'as')))
     return [];
   if (meaning.length < complement.length && !isDistinctive(meaning)) return [];
   if (

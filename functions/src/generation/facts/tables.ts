@@ -2,6 +2,7 @@ import { createWordSet } from '../language/tokens';
 import type { StudyText } from '../analysis/studyText';
 import type { Passage } from '../blocks/classifyBlocks';
 import { getTermKey, splitWords } from '../language/contentWords';
+import { getLexiconEntries } from '../terms/lexiconMatches';
 
 export interface TableRow {
   passage: Passage;
@@ -10,7 +11,11 @@ export interface TableRow {
 
 export interface Table {
   header: string[] | null;
+  /** The first row, which an excerpt needs to show what a column means. */
+  firstPassage: Passage;
   rows: TableRow[];
+  /** True when each column describes the thing that its header names, and rows have no label. */
+  isComparison: boolean;
 }
 
 const MAX_HEADER_WORD_COUNT = 5;
@@ -38,6 +43,17 @@ function isHeader(first: TableRow, rest: readonly TableRow[]): boolean {
   return isShort && isTitled && ((isBold && !isBodyBold) || hasColumnName);
 }
 
+/** Returns whether the header sets like things side by side: "Solids | Liquids | Gases". */
+function isComparisonHeader({ cells }: TableRow): boolean {
+  const [firstSets = [], ...otherSets] = cells.map((cell) =>
+    getLexiconEntries(cell).map(({ set }) => set),
+  );
+  return (
+    firstSets.some((set) => otherSets.every((sets) => sets.includes(set))) &&
+    !cells.some((cell) => COLUMN_NAMES.has(getTermKey(cell)))
+  );
+}
+
 /** Returns the tables that teach, each with the rows that have the usual number of cells. */
 export function findTables({ passages }: StudyText): Table[] {
   const rowsByTable = new Map<string, TableRow[]>();
@@ -56,10 +72,11 @@ export function findTables({ passages }: StudyText): Table[] {
       cells.slice(1).some((cell) => ITEM_MARKER.test(cell)),
     );
     if (!first || rest.length === 0 || isMatching) return [];
+    const isComparison = isHeader(first, rest) && isComparisonHeader(first);
     return [
       isHeader(first, rest)
-        ? { header: first.cells, rows: rest }
-        : { header: null, rows: [first, ...rest] },
+        ? { header: first.cells, rows: rest, isComparison, firstPassage: first.passage }
+        : { header: null, rows: [first, ...rest], isComparison, firstPassage: first.passage },
     ];
   });
 }

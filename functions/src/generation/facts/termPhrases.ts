@@ -25,7 +25,7 @@ export function readTerm(tokens: readonly Token[]): Token[] {
   const isPlain = words.every(
     ({ tag }, index) => index > 0 || !['determiner', 'pronoun', 'number', 'adverb'].includes(tag),
   );
-  return words.length > 0 && words.length <= 5 && isPlain
+  return words.length > 0 && words.length <= 5 && isPlain && !isWord(words[0], 'called')
     ? tokens.slice(0, start + words.length)
     : [];
 }

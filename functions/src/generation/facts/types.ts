@@ -33,6 +33,8 @@ export interface Definition extends Fact {
   meaning: Token[];
   form: MeaningForm;
   isPast: boolean;
+  /** True when the term is the name of a person in a box of key people. */
+  isPerson?: boolean;
   /**
    * "naming": the material presents the term as the word for the meaning, by layout or wording.
    * "description": the meaning fits the term alone. "outline": it may fit other things too.
@@ -43,6 +45,8 @@ export interface Definition extends Fact {
 /** A sentence that describes something and then names it: "Leaves hold a green pigment called …". */
 export interface Naming extends Fact {
   term: string;
+  /** A noun unless stated. */
+  wordClass?: WordClass;
   description: string;
   /** The words that ask for the name: "What is this pigment called?". */
   request: string;

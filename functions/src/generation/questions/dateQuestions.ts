@@ -24,6 +24,8 @@ function writeDateStem({ clause, date, entry, name }: DatedEvent): string | null
   if (name) return `When ${getBeForm(isPlural(name), true)} ${name}?`;
   const questionWords = QUESTION_WORDS[date.precision];
   const quoted = entry ? `${questionWords} did this happen: “${entry}”?` : null;
+  const [, battle] = /^(?:The )?((?:Battle|Siege) of [\p{L} ]+)$/u.exec(entry ?? '') ?? [];
+  if (battle && !clause) return `${questionWords} was the ${battle}?`;
   if (!clause) return quoted;
   const complement = getFirstComplement(clause);
   const words = [...clause.subject, ...clause.verbGroup, ...complement];

@@ -47,14 +47,21 @@ function writeTermStem(
   const wordStem = `Which ${isPrimary && isSingleWord ? 'word' : 'term'} means “${meaning}”?`;
   if (form === 'sentence') return `“${capitalize(meaning)}.” Which term does this describe?`;
   if (form === 'condition') return `What is it called ${meaning}?`;
+  const isPerson = definition.isPerson || isPersonal(options);
+  if (isPerson && form === 'predicate') return `Who ${meaning}?`;
+  // A note such as "Leader of the army" has no article to follow "Who was".
+  if (isPerson && !/^(an?|the|\S+( \S+)?['’]s) /.test(meaning))
+    return `“${capitalize(meaning)}.” Who does this describe?`;
   if (form === 'predicate')
     return `${getQuestionWords(options, isPlural(term), meaning)} ${meaning}?`;
   if (form === 'gloss')
     return meaning.startsWith('where ') ? `What do we call a place ${meaning}?` : wordStem;
-  if (isPersonal(options)) return `Who ${getBeVerb(definition)} ${meaning}?`;
+  if (isPerson) return `Who ${getBeVerb(definition)} ${meaning}?`;
   if (evidence === 'description' || isName(definition))
     return `Which of these ${getBeVerb(definition)} ${meaning}?`;
-  if (getSeededFraction(`wording:${term}`) < 0.35) return wordStem;
+  const lacksDeterminer =
+    definition.meaning.length <= 3 && definition.meaning[0]?.tag !== 'determiner';
+  if (lacksDeterminer || getSeededFraction(`wording:${term}`) < 0.35) return wordStem;
   return isPrimary ? `What do we call ${meaning}?` : `What is the name for ${meaning}?`;
 }
 
@@ -65,6 +72,10 @@ function writeMeaningStem(definition: Definition, options: TermOptions | null): 
       ? writeWithArticle(options.match, term)
       : null;
   const subject = article === null ? listed : `${article} ${term}`.trim();
+  if (definition.isPerson)
+    return form === 'predicate' && definition.isPast
+      ? `What did ${term} do?`
+      : `Which of these describes ${term}?`;
   if (form === 'predicate') {
     return subject
       ? `What ${isPlural(term) ? 'do' : 'does'} ${subject} do?`
@@ -99,13 +110,15 @@ function isPassingRemark(
   );
 }
 
-/** Returns whether the term or its description only makes sense beside the page, or fits rivals too. */
-function isUnanchored(
-  { term, meaning, evidence }: Definition,
-  options: TermOptions | null,
-): boolean {
-  if (/^(type|group|class|zone|stage) \w$/i.test(term)) return true;
-  if (INCIDENTAL_MEANING.test(joinTokens(meaning))) return true;
+/** Returns whether the term or its description only makes sense beside the page. */
+function isIncidental({ term, meaning }: Definition): boolean {
+  return (
+    /^(type|group|class|zone|stage) \w$/i.test(term) || INCIDENTAL_MEANING.test(joinTokens(meaning))
+  );
+}
+
+/** Returns whether the description may be true of the wrong options too. */
+function fitsRivals({ meaning, evidence }: Definition, options: TermOptions | null): boolean {
   if (evidence !== 'description' || !options) return false;
   const isPlace = /^(city|country|continent|state)$/.test(options.name?.kind ?? '');
   if (isPlace && !hasSuperlative(meaning) && !options.match?.glossOverlapCount) return true;
@@ -145,13 +158,18 @@ export function writeDefinitionDrafts(knowledge: Knowledge): Draft[] {
       { term, claim: meaning, passage, isDefinition: true },
       knowledge,
     );
-    if (isPassingRemark(definition, options) || isUnanchored(definition, options)) return [];
+    if (isIncidental(definition)) return [];
     const shared = {
       fact: definition,
       factKey: `definition:${getTermKey(term)}`,
       set: options?.match?.set,
     };
-    const features = listDefinitionFeatures(definition, knowledge);
+    const features = [
+      ...listDefinitionFeatures(definition, knowledge),
+      ...flag('passing_remark', isPassingRemark(definition, options)),
+      ...flag('fits_rivals', fitsRivals(definition, options)),
+    ];
+    if (options?.match) features.push(`defined_set:${options.match.set.termType}`);
     const drafts: Draft[] = [];
     if (options && evidence !== 'outline') {
       drafts.push({
@@ -169,7 +187,8 @@ export function writeDefinitionDrafts(knowledge: Knowledge): Draft[] {
       !hasSuperlative(definition.meaning) &&
       !isTechnicalTerm(term);
     if (
-      !isOnlyDescribed &&
+      !fitsRivals(definition, options) &&
+      (definition.meaning.length > 2 || definition.wordClass !== 'noun') &&
       definition.form !== 'sentence' &&
       meaning.length <= MAX_MEANING_LENGTH &&
       otherMeanings.length >= 2
@@ -180,7 +199,12 @@ export function writeDefinitionDrafts(knowledge: Knowledge): Draft[] {
         answer: meaning,
         distractors: otherMeanings,
         form: isName(definition) ? 'identity_from_name' : 'meaning_from_term',
-        features: [...features, ...flag('meanings_of_set', options?.match !== undefined)],
+        features: [
+          ...features,
+          ...flag('meanings_of_set', options?.match !== undefined),
+          ...flag('only_described', isOnlyDescribed),
+          ...new Set(otherMeanings.slice(0, 3).map(({ relation }) => `wrong_meaning:${relation}`)),
+        ],
       });
     }
     return drafts;

@@ -3,13 +3,15 @@ import { createBlockSpan } from '../analysis/sentences';
 import type { StudyText } from '../analysis/studyText';
 import { restoreCase } from '../terms/casing';
 import type { Table, TableRow } from '../facts/tables';
-import { getContentStems, getOverlap, getTermKey } from '../language/contentWords';
+import { joinSpans } from '../analysis/clauses';
+import { containsKey, getContentStems, getOverlap, getTermKey } from '../language/contentWords';
 import { capitalize, getIndefiniteArticle, isPlural, toSingular } from '../language/inflection';
 import { tagWords } from '../language/tagWords';
 import { isFunctionWord } from '../language/wordReadings';
 import { writeWithArticle } from '../distractors/lexiconDistractors';
 import { getLexiconEntries } from '../terms/lexiconMatches';
 import type { Draft } from './draft';
+import { writeMemberStem } from './listQuestions';
 
 /** One value of a table: an attribute of an entity. */
 interface Cell {
@@ -22,7 +24,7 @@ interface Cell {
 const MAX_VALUE_LENGTH = 90;
 const FEATURE_HEADER = /^(|features?|property|properties|characteristics?|aspect|factor)$/i;
 const SKIPPED_HEADER =
-  /\b(notes?|comments?|picture|image|diagram|page|answers?|observations?|results?|marks?|definitions?|meanings?|dates?|events?|facts?|details?|information|english|translation)\b|\d|\?/i;
+  /\b(notes?|comments?|picture|image|diagram|page|answers?|observations?|results?|marks?|definitions?|meanings?|dates?|events?|facts?|details?|information|english|translation)\b|^number$|\d|\?/i;
 const LIST_HEADER =
   /^(examples?|uses?|sources?|advantages?|disadvantages?|features?|adaptations?|effects?|causes?|symptoms?)$/i;
 
@@ -74,7 +76,7 @@ function toDraft(cell: Cell, cells: readonly Cell[], text: StudyText): Draft[] {
   if (
     !isUsable(cell) ||
     SKIPPED_HEADER.test(label) ||
-    !isNounPhrase(label) ||
+    !isNounPhrase(label.replace(/ of$/, '')) ||
     !/^\p{L}[\p{L}\d '’-]+$/u.test(cell.entity) ||
     isFunctionWord(cell.entity.toLowerCase()) ||
     cell.entity.split(' ').length > 4
@@ -82,7 +84,7 @@ function toDraft(cell: Cell, cells: readonly Cell[], text: StudyText): Draft[] {
     return [];
   const attribute = restoreCase(label, text);
   const describe = (other: Cell): string =>
-    `${capitalize(attribute)} of ${writeEntity(other.entity, text)}: ${other.value.replace(/\.$/, '')}${unit ? ` (${unit})` : ''}.`;
+    `${capitalize(attribute.replace(/ of$/, ''))}${label.endsWith(' of') ? ',' : ' of'} ${writeEntity(other.entity, text)}: ${other.value.replace(/\.$/, '')}${unit ? ` (${unit})` : ''}.`;
   const ownStems = getContentStems(cell.value);
   const distractors = cells
     .filter(
@@ -106,7 +108,9 @@ function toDraft(cell: Cell, cells: readonly Cell[], text: StudyText): Draft[] {
       fact: { passage, source: createBlockSpan(passage), statement: describe(cell) },
       stem: isList
         ? `Which of these ${isPlural(label) ? 'are' : 'is'} ${isPlural(label) ? '' : /^[aeiou]/.test(attribute) ? 'an ' : 'a '}${subject}?`
-        : `What is the ${subject}?`,
+        : label.endsWith(' of')
+          ? `What is ${writeEntity(cell.entity, text)} the ${label.toLowerCase()}?`
+          : `What is the ${subject}?`,
       answer: cell.value.replace(/\.$/, ''),
       distractors,
       factKey: /^(function|role|job|description)$/i.test(label)
@@ -118,9 +122,50 @@ function toDraft(cell: Cell, cells: readonly Cell[], text: StudyText): Draft[] {
   ];
 }
 
+/** Asks which cell of a comparison table belongs to a column, against the other columns' cells. */
+function writeComparisonDrafts({ header, rows, firstPassage }: Table, text: StudyText): Draft[] {
+  const cells = rows
+    .flatMap((row) =>
+      row.cells.map((value, index) => ({
+        row,
+        entity: writeEntity(header?.[index] ?? '', text),
+        value: value.replace(/\.$/, ''),
+      })),
+    )
+    .filter(({ value }) => /^\p{L}[^.]*$/u.test(value) && value.length <= MAX_VALUE_LENGTH)
+    .filter(
+      ({ value }) => !header?.some((name) => containsKey(getTermKey(value), getTermKey(name))),
+    );
+  return cells.flatMap(({ row, entity, value }) => {
+    const source = joinSpans(createBlockSpan(firstPassage), createBlockSpan(row.passage));
+    const ownValues = cells.filter((other) => other.entity === entity).map((other) => other.value);
+    const isExample = ownValues.every(
+      (other) => other.split(' ').length <= 2 && isNounPhrase(other),
+    );
+    const distractors = cells
+      .filter((other) => !ownValues.includes(other.value))
+      .sort((first, second) => Number(second.row === row) - Number(first.row === row))
+      .map((other) => ({
+        text: other.value,
+        contrast: `“${other.value}” goes with ${other.entity}.`,
+      }));
+    if (!source) return [];
+    return {
+      fact: { passage: row.passage, source, statement: `“${value}” goes with ${entity}.` },
+      stem: isExample ? writeMemberStem(entity) : `Which of these describes ${entity}?`,
+      answer: value,
+      distractors,
+      factKey: `cell:${entity}`,
+      form: 'table_column',
+    };
+  });
+}
+
 /** Returns questions that ask for one value of a table, with the rest of its column as options. */
 export function writeTableDrafts(tables: readonly Table[], text: StudyText): Draft[] {
-  return tables
-    .map(readCells)
-    .flatMap((cells) => cells.flatMap((cell) => toDraft(cell, cells, text)));
+  return tables.flatMap((table) =>
+    table.isComparison
+      ? writeComparisonDrafts(table, text)
+      : readCells(table).flatMap((cell, _, cells) => toDraft(cell, cells, text)),
+  );
 }

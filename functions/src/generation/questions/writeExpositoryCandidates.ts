@@ -10,6 +10,10 @@ import { findCategories } from '../facts/categories';
 import { findCauses } from '../facts/causes';
 import { findComparisons } from '../facts/comparisons';
 import { findDatedEvents } from '../facts/dates';
+import { findExplainedWords } from '../facts/explainedWords';
+import { findAttributes } from '../facts/factFiles';
+import { findLists } from '../facts/lists';
+import { findTimelineEvents } from '../facts/timelines';
 import { findGlossaryDefinitions } from '../facts/glossaryDefinitions';
 import { findNamings } from '../facts/namings';
 import { findProseDefinitions } from '../facts/proseDefinitions';
@@ -24,6 +28,8 @@ import { writeComparisonDrafts } from './comparisonQuestions';
 import { writeDateDrafts } from './dateQuestions';
 import { writeDefinitionDrafts } from './definitionQuestions';
 import type { Draft } from './draft';
+import { writeFactFileDrafts } from './factFileQuestions';
+import { toSequences, writeListDrafts } from './listQuestions';
 import { finishDraft } from './finishDraft';
 import { writeNamingDrafts } from './namingQuestions';
 import { writeQuantityDrafts } from './quantityQuestions';
@@ -37,9 +43,11 @@ function writeDrafts(text: StudyText): Draft[] {
     ...findProseDefinitions(text),
     ...findAppositionDefinitions(text),
   ];
-  const namings = findNamings(text);
+  const namings = [...findNamings(text), ...findExplainedWords(text)];
   const explainedStatements = findStatements(text);
   const statements = explainedStatements.map(removeReasonLead);
+  const attributes = findAttributes(text);
+  const lists = findLists(text);
   const knowledge = collectKnowledge(text, definitions, namings);
   return [
     ...writeDefinitionDrafts(knowledge),
@@ -47,14 +55,19 @@ function writeDrafts(text: StudyText): Draft[] {
     ...writeGlossDrafts(findGlossedMentions(text), knowledge),
     ...writeStatementDrafts(statements, knowledge),
     ...writeClassificationDrafts(statements, knowledge),
-    ...writeDateDrafts(findDatedEvents(text, statements)),
+    ...writeDateDrafts([
+      ...findTimelineEvents(text, attributes),
+      ...findDatedEvents(text, statements),
+    ]),
     ...writeQuantityDrafts(findQuantities(statements)),
     ...writeCauseDrafts(findCauses(explainedStatements, text.clauses), knowledge),
     ...writeOutcomeDrafts(statements, knowledge),
     ...writeComparisonDrafts(findComparisons(statements)),
     ...writeAbbreviationDrafts(findAbbreviations(text)),
     ...writeCategoryDrafts(findCategories(text), knowledge),
-    ...writeSequenceDrafts(findSequences(text)),
+    ...writeSequenceDrafts([...findSequences(text), ...toSequences(lists)]),
+    ...writeListDrafts(lists, knowledge),
+    ...writeFactFileDrafts(attributes, text),
     ...writeTableDrafts(findTables(text), text),
   ];
 }

@@ -2,6 +2,7 @@ import type { StudyText } from '../analysis/studyText';
 import { capitalize } from '../language/inflection';
 import { isUsuallyCapitalized } from '../language/tagWords';
 import { isDictionaryWord, isFunctionWord } from '../language/wordReadings';
+import { getNounSynset, getSenses } from '../language/wordNet';
 import { getLexiconEntries, getSpellings } from './lexiconMatches';
 
 /** Returns how running text writes `phrase` after a lower-case word, if it has the phrase. */
@@ -44,6 +45,14 @@ export function restoreCase(phrase: string, text: StudyText): string {
     words.length <= 3 &&
     words.some((word) => /^\p{Lu}\p{Ll}/u.test(word)) &&
     /^(\p{Lu}\p{Ll}+[ '’s]*)+$/u.test(rest);
+  const isKnownName =
+    words.length > 1 &&
+    getSenses(rest, 'noun').some(({ synsetOffset }) =>
+      getNounSynset(synsetOffset).words.includes(rest),
+    );
   const running = words.length > 1 ? findRunningForm(rest, text) : undefined;
-  return article.toLowerCase() + (listed ?? running ?? (isFullName ? rest : words.join(' ')));
+  return (
+    article.toLowerCase() +
+    (listed ?? running ?? (isFullName || isKnownName ? rest : words.join(' ')))
+  );
 }

@@ -16,6 +16,7 @@ export interface KeyTerm {
   /** The material's own sentence about the term. */
   statement: string;
   isCountable: boolean;
+  isPerson?: boolean;
   passage: Passage;
 }
 
@@ -32,19 +33,24 @@ function collectKeyTerms(
   namings: readonly Naming[],
 ): KeyTerm[] {
   const defined = definitions.map(
-    ({ term, wordClass, meaning, statement, passage, article, form }) => ({
+    ({ term, wordClass, meaning, statement, passage, article, form, isPerson }) => ({
       text: term,
       wordClass,
-      genus: form === 'noun_phrase' ? (getGenus(meaning)?.lemma ?? null) : null,
+      isPerson,
+      genus: isPerson
+        ? 'person'
+        : form === 'noun_phrase'
+          ? (getGenus(meaning)?.lemma ?? null)
+          : null,
       statement,
       isCountable: isPlural(term) || /^an?$/.test(article ?? meaning[0]?.lower ?? ''),
       passage,
     }),
   );
-  const named = namings.map(({ term, genus, statement, passage }): KeyTerm => {
+  const named = namings.map(({ term, wordClass = 'noun', genus, statement, passage }): KeyTerm => {
     return {
       text: term,
-      wordClass: 'noun',
+      wordClass,
       genus,
       statement,
       isCountable: isPlural(term),

@@ -4,6 +4,7 @@ import { analyzeBlocks } from '../../__tests__/studyMaterial';
 import { findDatedEvents } from '../dates';
 import { findQuantities } from '../quantities';
 import { findStatements } from '../statements';
+import { findTimelineEvents } from '../timelines';
 
 function readStatements(...blocks: string[]) {
   return findStatements(analyzeBlocks(...blocks), []);
@@ -50,10 +51,9 @@ describe('findDatedEvents', () => {
   });
 
   it('reads a timeline', () => {
-    expect(listDates('AD 43: Romans invade Britain', 'AD 410: Romans leave Britain')).toEqual([
-      'AD 43',
-      'AD 410',
-    ]);
+    const text = analyzeBlocks('AD 43: Romans invade Britain', 'AD 410: Romans leave Britain');
+
+    expect(findTimelineEvents(text, []).map(({ date }) => date.text)).toEqual(['AD 43', 'AD 410']);
   });
 
   it('does not take a count for a year', () => {

@@ -1,0 +1,75 @@
+import { countMentions } from '../analysis/mentions';
+import type { StudyText } from '../analysis/studyText';
+import { containsKey, getTermKey } from '../language/contentWords';
+import { getVerbReadings, isPlural } from '../language/inflection';
+import { findMainVerbIndex } from '../language/phrases';
+import { tagWords } from '../language/tagWords';
+import { findTokenIndex, isWord, joinTokens, type Token } from '../language/tokens';
+import { getLexiconEntries } from '../terms/lexiconMatches';
+import { countDictionaryOverlap, getSemanticClass } from '../terms/semanticClass';
+import type { Entry } from './glossaryEntries';
+import { getGenus } from './meanings';
+import type { Definition } from './types';
+
+const FULL_NAME = /^\p{Lu}\S* (\S+ )*\p{Lu}\S*( \(.*\))?$/u;
+const PEOPLE_HEADING = /\b(key|important|significant|famous) (people|figures|individuals)\b/i;
+
+function getBodyText({ passage, body }: Entry): string {
+  return passage.block.text.slice(body.start, body.end);
+}
+
+function hasMainVerb(sentence: string): boolean {
+  const tokens = tagWords(sentence);
+  const relativeIndex = findTokenIndex(tokens, (token) => isWord(token, 'that', 'which', 'who'));
+  return findMainVerbIndex(tokens) < relativeIndex;
+}
+
+/** Returns whether `verb` can have `term` as its subject, and so is no imperative. */
+function agreesWith(verb: Token | undefined, term: string): boolean {
+  const forms = getVerbReadings(verb?.lower ?? '').map(({ form }) => form);
+  return isPlural(term)
+    ? forms.includes('base') && getLexiconEntries(term).length > 0
+    : forms.includes('third_person');
+}
+
+/** Returns whether the text below a heading says what the heading's term is or does. */
+export function explainsHeading(
+  entry: Entry,
+  { term, meaning, form }: Pick<Definition, 'term' | 'meaning' | 'form'>,
+  text: StudyText,
+): boolean {
+  const { passage, title } = entry;
+  const bodyText = getBodyText(entry);
+  const isFirst = passage.blockIndex - 1 === title?.blockIndex;
+  const hasPronoun = /^(it|this|they|these) /i.test(bodyText);
+  const isPredicate =
+    agreesWith(meaning[0], term) && (hasPronoun ? isFirst : passage.block.type === 'list_item');
+  const isPhrase = isWord(meaning[0], 'when', 'where')
+    ? !bodyText.includes(',')
+    : isWord(meaning[0], 'a', 'an', 'the', 'to') && (hasPronoun || !hasMainVerb(bodyText));
+  const isKnown =
+    countMentions(term, text) > 1 ||
+    getLexiconEntries(term).length > 0 ||
+    (countDictionaryOverlap(term, joinTokens(meaning)) ?? 0) > 0;
+  return (
+    (form === 'predicate' ? isPredicate : isFirst && isPhrase) &&
+    isKnown &&
+    !containsKey(getTermKey(joinTokens(meaning)), getTermKey(term))
+  );
+}
+
+/** Returns whether the headword is the name of one person, unlike "Prime Minister". */
+export function isPersonEntry(entry: Entry, meaning: readonly Token[]): boolean {
+  const { headword, passage, title } = entry;
+  const isFullName = FULL_NAME.test(headword);
+  if (!title && PEOPLE_HEADING.test(passage.headings.at(-1) ?? '')) {
+    return isFullName || !isPlural(headword);
+  }
+  const isPersonal =
+    /^s?he /i.test(getBodyText(entry)) ||
+    getSemanticClass(getGenus(meaning)?.lemma ?? '') === 'person';
+  const isRole = [headword, headword.split(' ').at(-1) ?? ''].some(
+    (noun) => getSemanticClass(noun) === 'person',
+  );
+  return isFullName && isPersonal && !isRole;
+}

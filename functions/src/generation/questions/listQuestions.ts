@@ -1,0 +1,97 @@
+import { findTermOptions } from '../distractors/termDistractors';
+import { findThesaurusTerms } from '../distractors/thesaurusTerms';
+import type { Distractor } from '../distractors/types';
+import { joinList } from '../facts/categories';
+import type { ItemList } from '../facts/lists';
+import type { Sequence } from '../facts/sequences';
+import { containsKey, getTermKey } from '../language/contentWords';
+import { getIndefiniteArticle, toSingular } from '../language/inflection';
+import { getSeededIndex } from '../language/seededRandom';
+import { flag } from '../ranking/features';
+import type { Knowledge } from '../terms/keyTerms';
+import { getSemanticClass } from '../terms/semanticClass';
+import type { Draft } from './draft';
+
+const MAX_COMPLETED_ITEM_COUNT = 5;
+
+function isOutside({ items }: ItemList, { text }: Distractor): boolean {
+  const key = getTermKey(text);
+  return items.map(getTermKey).every((item) => !containsKey(item, key) && !containsKey(key, item));
+}
+
+/** Returns the question that asks for a member of the class `name`: "Which of these is a metal?". */
+export function writeMemberStem(name: string): string {
+  if (/^the |['’]s /.test(name)) return `Which of these is one of ${name}?`;
+  const singular = name.replace(/^.+?(?= of |$)/, (head) => toSingular(head));
+  return singular === name
+    ? `Which of these is an example of ${name}?`
+    : `Which of these is ${getIndefiniteArticle(singular)} ${singular}?`;
+}
+
+/** Asks for a member, against the items of an adjacent list that shares none with this one. */
+function writeMemberDrafts(list: ItemList, neighbours: readonly (ItemList | undefined)[]): Draft[] {
+  const { name, items, passage } = list;
+  const distractors = neighbours
+    .flatMap((other) => (other?.passage.pageNumber === passage.pageNumber ? other : []))
+    .filter((other) => other.features?.[0] === list.features?.[0] && !other.isNumbered)
+    .map((other) => other.items.map((text) => ({ text, contrast: other.statement })))
+    .find((rivals) => rivals.every((rival) => isOutside(list, rival)));
+  if (!distractors || list.isNumbered) return [];
+  const getClasses = (phrases: readonly string[]): (string | null)[] =>
+    phrases.map((phrase) => getSemanticClass(phrase.split(' ').at(-1) ?? ''));
+  const isAlike = getClasses(distractors.map(({ text }) => text)).some((other) =>
+    getClasses(items).includes(other),
+  );
+  return [
+    {
+      fact: list,
+      stem: writeMemberStem(name),
+      answer: items[getSeededIndex(name, items.length)] ?? '',
+      distractors,
+      factKey: `list:${name}`,
+      form: 'list_member',
+      features: flag('unlike_lists', !isAlike),
+    },
+  ];
+}
+
+/** Gives all the items but one and asks for that one. */
+function writeCompletionDrafts(list: ItemList, knowledge: Knowledge): Draft[] {
+  const { name, items, passage, isComplete } = list;
+  if (items.length > MAX_COMPLETED_ITEM_COUNT) return [];
+  return items.map((item) => {
+    const term = item.replace(/^(an?|the) /, '');
+    const article = item.startsWith('the ') ? 'the ' : '';
+    const options = findTermOptions({ term, claim: name, passage }, knowledge);
+    const rivals = [...(options?.distractors ?? []), ...findThesaurusTerms(term, name)];
+    const others = items.filter((other) => other !== item);
+    return {
+      fact: list,
+      stem: `${name} ${isComplete ? 'are' : 'include'} ${joinList([...others, 'which of these'])}?`,
+      answer: article + term,
+      distractors: rivals
+        .filter((rival) => isOutside(list, rival))
+        .map((rival) => ({ ...rival, text: article + rival.text.replace(/^the /, '') })),
+      factKey: `list:${name}`,
+      form: 'list_completion',
+      features: flag('open_list', !isComplete),
+    };
+  });
+}
+
+/** Returns the numbered lists of stages as sequences. */
+export function toSequences(lists: readonly ItemList[]): Sequence[] {
+  return lists.flatMap((list) => {
+    const [, name] = /\b(?:stages|steps|phases) of (.+)$/.exec(list.name) ?? [];
+    const statement = `The order is: ${list.items.join(', then ')}.`;
+    return name && list.isNumbered ? { ...list, name, steps: list.items, statement } : [];
+  });
+}
+
+/** Returns questions that ask which thing belongs to a list. */
+export function writeListDrafts(lists: readonly ItemList[], knowledge: Knowledge): Draft[] {
+  return lists.flatMap((list, index) => [
+    ...writeMemberDrafts(list, [lists[index + 1], lists[index - 1]]),
+    ...writeCompletionDrafts(list, knowledge),
+  ]);
+}
