@@ -34,6 +34,7 @@ export const getContentStems = memoize((text): ReadonlySet<string> => {
 });
 
 export function countShared(first: ReadonlySet<string>, second: ReadonlySet<string>): number {
+  if (first.size > second.size) return countShared(second, first);
   let count = 0;
   for (const stem of first) if (second.has(stem)) count += 1;
   return count;

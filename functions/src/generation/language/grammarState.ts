@@ -102,6 +102,9 @@ function getCostAfterNoun(previous: Reading, reading: Reading): number {
 
 /** Separates a past tense from a participle: only one takes an object, only one an agent. */
 function getVoiceCost({ previous, isVerbAfterNoun }: GrammarState, reading: Reading): number {
+  // "Living" takes no object, so before a noun it is an adjective.
+  if (previous?.lemma === 'live' && previous.verbForm === 'gerund' && reading.tag === 'noun')
+    return UNGRAMMATICAL;
   if (!isVerbAfterNoun) return 0;
   if (previous?.verbForm === 'past') return reading.lemma === 'by' ? 2.5 : 0;
   const isNaming = previous?.lemma === 'call' || previous?.lemma === 'name';

@@ -172,9 +172,9 @@ function inflectLastWord(phrase: string, inflect: (word: string) => string): str
 }
 
 /** Returns the noun phrase `phrase` with its head in the singular. */
-export function toSingular(phrase: string): string {
-  return isPlural(phrase) ? inflectLastWord(phrase, singularizeWord) : phrase;
-}
+export const toSingular = memoize((phrase): string =>
+  isPlural(phrase) ? inflectLastWord(phrase, singularizeWord) : phrase,
+);
 
 /** Returns the singular noun phrase `phrase` with its head in the plural. */
 export function toPlural(phrase: string): string {

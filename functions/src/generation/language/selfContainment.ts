@@ -9,10 +9,12 @@ const PAGE_WORDS =
 const AMBIGUOUS_PAGE_WORDS = createWordSet(
   'figure diagram image table graph activity exercise page video',
 );
+const MARKUP = /[_|=<>@#*\uFFFD]|\p{L}{3}\/\p{L}{3}/u;
 const TIME_NOUNS = createWordSet('day week month year decade century time');
 const SINGULAR_PRONOUNS = createWordSet('it its itself');
 const PLURAL_PRONOUNS = createWordSet('they them their themselves');
 const PERSONAL_PRONOUNS = createWordSet('he him his she her himself herself');
+const PRONOUNS = new Set([...SINGULAR_PRONOUNS, ...PLURAL_PRONOUNS, ...PERSONAL_PRONOUNS]);
 
 function canBeAntecedent(pronoun: Token, token: Token, previous: Token | undefined): boolean {
   if (SINGULAR_PRONOUNS.has(pronoun.lower))
@@ -27,12 +29,6 @@ function canBeAntecedent(pronoun: Token, token: Token, previous: Token | undefin
 }
 
 function hasAntecedent(pronoun: Token, before: readonly Token[]): boolean {
-  if (
-    ![SINGULAR_PRONOUNS, PLURAL_PRONOUNS, PERSONAL_PRONOUNS].some((words) =>
-      words.has(pronoun.lower),
-    )
-  )
-    return true;
   const antecedentCount = before.filter(
     (token, index) =>
       canBeAntecedent(pronoun, token, before[index - 1]) && !isNoun(before[index + 1]),
@@ -77,7 +73,7 @@ function pointsOutside(token: Token, index: number, tokens: readonly Token[]): b
   if (isWord(token, 'above', 'below')) return !next || next.tag === 'punctuation';
   if (isWord(token, 'other', 'another', 'others', 'both', 'same'))
     return !tokens.slice(0, index).some(isNoun);
-  return /[_|=<>@#*�]/.test(token.text) || /\p{L}{3}\/\p{L}{3}/u.test(token.text);
+  return MARKUP.test(token.text);
 }
 
 /**
@@ -89,6 +85,7 @@ export function isSelfContained(tokens: readonly Token[], context: readonly Toke
   return all.every(
     (token, index) =>
       index < context.length ||
-      (!pointsOutside(token, index, all) && hasAntecedent(token, all.slice(0, index))),
+      (!pointsOutside(token, index, all) &&
+        (!PRONOUNS.has(token.lower) || hasAntecedent(token, all.slice(0, index)))),
   );
 }

@@ -17,6 +17,8 @@ import {
 } from './wordReadings';
 
 const BEAM_WIDTH = 12;
+/** A hypothesis that trails the best by more than this does not recover. */
+const MAX_COST_GAP = 7;
 
 export interface TagOptions {
   /** Words that the document capitalises in the middle of a sentence. */
@@ -119,7 +121,9 @@ export function tagWords(sentence: string, options: TagOptions = {}): Token[] {
         })),
       )
       .sort((first, second) => first.cost - second.cost)
-      .slice(0, BEAM_WIDTH);
+      .filter(
+        ({ cost }, rank, [best]) => rank < BEAM_WIDTH && cost - (best?.cost ?? 0) <= MAX_COST_GAP,
+      );
   }
 
   // A fragment needs no main verb, and one that starts with "a" seldom has any.

@@ -68,8 +68,13 @@ const FORM_SHARES: Record<VerbForm, number> = {
   gerund: 0.3,
 };
 
+const ALL_FUNCTION_WORDS = new Set([
+  ...Object.keys(BE_FORMS),
+  ...FUNCTION_WORDS.flatMap(([, words]) => [...words]),
+]);
+
 export function isFunctionWord(lower: string): boolean {
-  return Object.hasOwn(BE_FORMS, lower) || FUNCTION_WORDS.some(([, words]) => words.has(lower));
+  return ALL_FUNCTION_WORDS.has(lower);
 }
 
 function getVerbFrequencies(word: string): [Reading, number][] {
