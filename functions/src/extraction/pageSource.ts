@@ -7,7 +7,8 @@ import { readTextLayer, type TextLayer } from './pdf/readTextLayer';
 import { renderPage, type Raster } from './pdf/renderPage';
 import { readScannedJpeg, type ScannedJpeg } from './pdf/scannedJpeg';
 import { isPictureLike } from './pdf/textQuality';
-import { createViewport } from './pdf/viewport';
+import { createViewport, type Viewport } from './pdf/viewport';
+import { clamp } from './statistics';
 import type { RotationDegrees } from './types';
 
 const PREVIEW_LONG_SIDE_PIXELS = 1400;
@@ -60,31 +61,46 @@ function createPhotoSource(file: Uint8Array): PageSource {
   };
 }
 
-/** Decodes several times as fast as PDFium. Returns null for a JPEG that only PDFium may repair. */
-async function decodeScannedJpeg({ bytes, aspectRatio }: ScannedJpeg): Promise<Raster | null> {
-  const width = Math.ceil(OCR_LONG_SIDE_PIXELS * Math.min(1, aspectRatio));
+/**
+ * Returns the result of `convert` for the JPEG at the page's proportions, or null for a JPEG that
+ * PDFium must draw or repair. sharp decodes several times as fast, and off the main thread.
+ */
+async function convertScannedJpeg<Result>(
+  { bytes, viewport }: ScannedJpeg,
+  longSidePixels: number,
+  convert: (image: Sharp) => Promise<Result>,
+): Promise<Result | null> {
+  const aspectRatio = viewport.width / viewport.height;
+  const width = Math.ceil(longSidePixels * Math.min(1, aspectRatio));
   const height = Math.ceil(width / aspectRatio);
   try {
     const image = sharp(bytes, { limitInputPixels: MATERIAL_LIMITS.maxImagePixelCount });
     // A PDF can invert the inks of a CMYK image outside the JPEG data.
     if ((await image.metadata()).space === 'cmyk') return null;
-    const resized = image.resize(width, height, { fit: 'fill', kernel: 'linear' });
-    // Mixing the channels after resizing costs a fraction of `greyscale`, which runs before it.
-    const luma = resized.recomb([LUMA_WEIGHTS, LUMA_WEIGHTS, LUMA_WEIGHTS]).extractChannel(0);
-    return { pixels: await luma.raw().toBuffer(), width, height };
+    return await convert(image.resize(width, height, { fit: 'fill', kernel: 'linear' }));
   } catch {
     return null;
   }
 }
 
+/** Mixing the channels after resizing costs a fraction of `greyscale`, which runs before it. */
+async function toLumaRaster(image: Sharp): Promise<Raster> {
+  const { data, info } = await image
+    .recomb([LUMA_WEIGHTS, LUMA_WEIGHTS, LUMA_WEIGHTS])
+    .extractChannel(0)
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return { pixels: data, width: info.width, height: info.height };
+}
+
+/** A sheet that is many pages long keeps one pixel per page unit, or its text would be illegible. */
+function getPreviewLongSide({ width, height }: Viewport): number {
+  return clamp(Math.max(width, height), PREVIEW_LONG_SIDE_PIXELS, MAX_PREVIEW_LONG_SIDE_PIXELS);
+}
+
 function renderPreviewRaster(page: PdfPage, rotationDegrees: RotationDegrees): Raster {
   const viewport = createViewport(page, rotationDegrees);
-  // A sheet that is many pages long keeps one pixel per page unit, or its text would be illegible.
-  const longSidePixels = Math.max(
-    PREVIEW_LONG_SIDE_PIXELS,
-    Math.min(Math.max(viewport.width, viewport.height), MAX_PREVIEW_LONG_SIDE_PIXELS),
-  );
-  return renderPage(page, viewport, longSidePixels, 'rgb');
+  return renderPage(page, viewport, getPreviewLongSide(viewport), 'rgb');
 }
 
 function createPdfPageSource(pdf: PdfFile, pageNumber: number): PageSource {
@@ -93,7 +109,7 @@ function createPdfPageSource(pdf: PdfFile, pageNumber: number): PageSource {
     isIllustration: () => pdf.readPage(pageNumber, isPictureLike) ?? false,
     async getOcrInput() {
       const jpeg = pdf.readPage(pageNumber, readScannedJpeg);
-      const raster = jpeg && (await decodeScannedJpeg(jpeg));
+      const raster = jpeg && (await convertScannedJpeg(jpeg, OCR_LONG_SIDE_PIXELS, toLumaRaster));
       return (
         raster ??
         pdf.readPage(pageNumber, (page) =>
@@ -102,6 +118,13 @@ function createPdfPageSource(pdf: PdfFile, pageNumber: number): PageSource {
       );
     },
     async renderPreview(rotationDegrees) {
+      const jpeg = pdf.readPage(pageNumber, readScannedJpeg);
+      const preview =
+        jpeg &&
+        (await convertScannedJpeg(jpeg, getPreviewLongSide(jpeg.viewport), (image) =>
+          encodePreview(image.rotate(rotationDegrees)),
+        ));
+      if (preview) return preview;
       const raster = pdf.readPage(pageNumber, (page) => renderPreviewRaster(page, rotationDegrees));
       if (!raster) throw new Error(`FPDF_LoadPage failed for pageNumber ${pageNumber}`);
       const { pixels, width, height } = raster;

@@ -106,7 +106,7 @@ export async function readPages(
   if (ocrQueue.length === 0) return readings;
 
   const { createOcrEngine } = await import('./ocr/ocrEngine');
-  const engine = await createOcrEngine();
+  const engine = createOcrEngine();
   try {
     // The extra consumer rasterises the next page while every OCR worker is busy.
     await Promise.all(Array.from({ length: engine.concurrency + 1 }, () => drainOcrQueue(engine)));

@@ -8,7 +8,7 @@ export function getMean(values: readonly number[]): number {
 
 /** Returns the value at `quantile` (0 to 1) of `values`, or 0 when there are none. */
 export function getQuantile(values: readonly number[], quantile: number): number {
-  return Float64Array.from(values).sort()[Math.round((values.length - 1) * quantile)] ?? 0;
+  return new Float64Array(values).sort()[Math.round((values.length - 1) * quantile)] ?? 0;
 }
 
 export function getMedian(values: readonly number[]): number {

@@ -1,4 +1,3 @@
-import { sortBy } from '../sequences';
 import type { RawGreyImage } from './image/greyImage';
 import type { LineWord, ReadLine } from './lines/glyphReader';
 import { clamp, getQuantile } from '../statistics';
@@ -67,11 +66,13 @@ export function findBoldWords(
 
   function getWeightRatio({ word, weight }: WeighedWord): number {
     if (weight < pageWeight) return weight / pageWeight;
-    const nearest = sortBy(
-      references,
+    const distances = references.map(
       (other) => (other.word.left - word.left) ** 2 + (other.word.top - word.top) ** 2,
     );
-    const localWeight = getRegularWeight(nearest.slice(0, NEIGHBOUR_COUNT));
+    const maxDistance = new Float64Array(distances).sort()[NEIGHBOUR_COUNT - 1] ?? Infinity;
+    const localWeight = getRegularWeight(
+      references.filter((_, index) => distances[index]! <= maxDistance),
+    );
     return (
       weight /
       clamp(

@@ -15,8 +15,8 @@ export interface OcrEngine {
 const PAGE_TIMEOUT_MS = 60_000;
 
 /** Starts the Tesseract workers. A page that takes longer than `pageTimeoutMs` is unreadable. */
-export async function createOcrEngine(pageTimeoutMs = PAGE_TIMEOUT_MS): Promise<OcrEngine> {
-  const pool = await createTesseractPool();
+export function createOcrEngine(pageTimeoutMs = PAGE_TIMEOUT_MS): OcrEngine {
+  const pool = createTesseractPool();
   return {
     concurrency: pool.workerCount,
     async recognizePage(image) {

@@ -5,27 +5,22 @@ import type { PageGraphics, RotationDegrees } from '../types';
 import { fitPageGeometry, type TextChains } from './geometry/pageGeometry';
 import { straightenPage, type StraightPage } from './geometry/straightenPage';
 import { getUprightRotation } from './geometry/uprightBounds';
-import type { InkMap } from './image/inkMap';
-import {
-  createCertainWord,
-  createGlyphReader,
-  getMeanConfidence,
-  getPrintedWords,
-  type GlyphReader,
-  type ReadLine,
-} from './lines/glyphReader';
+import { getMeanConfidence, getPrintedWords, type ReadLine } from './lines/glyphReader';
 import type { TextLine } from './lines/glyphs';
-import { getBaselineLetterWidth, removeSmudges, selectPlausibleLines } from './lines/lineFilter';
-import { readLine } from './lines/lineReader';
+import {
+  getBaselineLetterWidth,
+  isLongTextLine,
+  removeSmudges,
+  selectPlausibleLines,
+} from './lines/lineFilter';
 import { getPageGraphics, separateRules } from './lines/rules';
 import { findTextLines } from './lines/textLines';
-import { markMultiplications, verifyExpressions } from './maths/expressions';
-import { readFraction } from './maths/operands';
 import type { PageAnalysis } from './pageAnalysis';
+import { createPageLineReader } from './pageLineReader';
 import type { TesseractPool } from './tesseractPool';
 import { clamp } from '../statistics';
 
-/** A page straightened in one orientation, of which only the longest lines have been read. */
+/** A page straightened in one orientation, of which only a sample of lines has been read. */
 export interface Trial {
   page: StraightPage;
   graphics: PageGraphics;
@@ -36,60 +31,29 @@ export interface Trial {
   readRemainingLines(): Promise<ReadLine[]>;
 }
 
-/** Recognition time is proportional to line width, and clean print can be condensed further. */
-const DEFAULT_WIDTH_SCALE = 0.88;
-const CLEAN_WIDTH_SCALE = 0.75;
-const CLEAN_PAGE_CONFIDENCE = 95.5;
-/** The sample is the longest lines, until they add up to this many ascents. */
+/** The sample takes long lines until they add up to this many ascents. */
 const SAMPLE_WIDTH = 70;
 const MAX_SAMPLE_LINE_COUNT = 10;
-/** Enough to keep the workers busy while another page is straightened. */
-const MAX_PENDING_LINE_COUNT = 24;
+/** The sample skips one more line for each this many long lines on the page. */
+const LINES_PER_STRIDE = 12;
 /** An orientation whose sample holds this many words at this confidence is accepted at once. */
 const EARLY_ACCEPT_CONFIDENCE = 80;
 const EARLY_ACCEPT_WORD_COUNT = 4;
 const MIN_SAMPLE_CONFIDENCE = 50;
 
-async function readTextLine(
-  line: TextLine,
-  ink: InkMap,
-  readGlyphs: GlyphReader,
-  widthScale: number,
-): Promise<ReadLine> {
-  const words = await verifyExpressions(
-    await readLine(line, readGlyphs, widthScale),
-    line,
-    ink,
-    readGlyphs,
-  );
-  for (const glyph of line.glyphs) {
-    if (glyph.fraction) words.push(await readFraction(glyph, glyph.fraction, readGlyphs));
-    if (glyph.symbol) words.push(createCertainWord(glyph.symbol, [glyph]));
-  }
-  return { ...line, words: markMultiplications(sortBy(words, ({ left }) => left)) };
-}
-
-/** Calls `operation` on each of `items`, with at most `limit` calls pending. */
-async function mapConcurrently<Item, Result>(
-  items: readonly Item[],
-  limit: number,
-  operation: (item: Item) => Promise<Result>,
-): Promise<Result[]> {
-  const results: Result[] = [];
-  const entries = items.entries();
-  async function drainEntries(): Promise<void> {
-    for (const [index, item] of entries) results[index] = await operation(item);
-  }
-  await Promise.all(Array.from({ length: limit }, drainEntries));
-  return results;
-}
-
-function countSampleLines(lines: readonly TextLine[]): number {
+/** Picks from among the first of `lines`, which are sorted from long to short. */
+function selectSampleLines(lines: readonly TextLine[]): TextLine[] {
+  // The very longest lines can all be of one illegible kind, such as rows of asterisks.
+  const stride = Math.max(1, Math.floor(lines.filter(isLongTextLine).length / LINES_PER_STRIDE));
+  const candidates = lines.filter((_, index) => index % stride === 0);
   let totalWidth = 0;
-  const lastIndex = lines.findIndex(
+  const lastIndex = candidates.findIndex(
     (line) => (totalWidth += getBaselineLetterWidth(line)) >= SAMPLE_WIDTH,
   );
-  return clamp(lastIndex < 0 ? lines.length : lastIndex + 1, 3, MAX_SAMPLE_LINE_COUNT);
+  return candidates.slice(
+    0,
+    clamp(lastIndex < 0 ? Infinity : lastIndex + 1, 3, MAX_SAMPLE_LINE_COUNT),
+  );
 }
 
 async function startTrial(
@@ -112,15 +76,9 @@ async function startTrial(
     (line) => -getBaselineLetterWidth(line),
   );
 
-  const readGlyphs = createGlyphReader(pool, page.ink, signal);
-  const readLines = (selected: readonly TextLine[], widthScale: number): Promise<ReadLine[]> =>
-    mapConcurrently(selected, MAX_PENDING_LINE_COUNT, (line) =>
-      readTextLine(line, page.ink, readGlyphs, widthScale),
-    );
-  const sampledLines = await readLines(
-    lines.slice(0, countSampleLines(lines)),
-    DEFAULT_WIDTH_SCALE,
-  );
+  const readLines = createPageLineReader(pool, page.ink, signal);
+  const sample = selectSampleLines(lines);
+  const sampledLines = await readLines(sample);
   const confidence = getMeanConfidence(
     getPrintedWords(sampledLines).map((word) =>
       word.text === UNREADABLE_MARK ? { ...word, confidence: 0 } : word,
@@ -132,11 +90,7 @@ async function startTrial(
     rotationDegrees: getUprightRotation(orientation.radians),
     sampledLines,
     confidence,
-    readRemainingLines: () =>
-      readLines(
-        lines.slice(sampledLines.length),
-        confidence >= CLEAN_PAGE_CONFIDENCE ? CLEAN_WIDTH_SCALE : DEFAULT_WIDTH_SCALE,
-      ),
+    readRemainingLines: () => readLines(lines.filter((line) => !sample.includes(line))),
   };
 }
 

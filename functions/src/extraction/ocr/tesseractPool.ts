@@ -59,9 +59,12 @@ function parseWords(tsv: string): TesseractWord[] {
   });
 }
 
-export async function createTesseractPool(): Promise<TesseractPool> {
+/** Returns at once, so that the first page is analysed while the workers start. */
+export function createTesseractPool(): TesseractPool {
   const workerCount = Math.min(MAX_WORKER_COUNT, availableParallelism());
-  const workers = await Promise.all(Array.from({ length: workerCount }, createLineWorker));
+  const workers = Array.from({ length: workerCount }, createLineWorker);
+  // A failure to start is reported by `recognizeLine`, and must not be unhandled until then.
+  const startResults = Promise.allSettled(workers);
   // Jobs wait in the workers' own message queues. The scheduler of tesseract.js dispatches from this
   // thread, so the workers would idle whenever it prepares the next page.
   const queues = workers.map((worker) => ({ worker, pendingColumnCount: 0 }));
@@ -75,7 +78,8 @@ export async function createTesseractPool(): Promise<TesseractPool> {
       const queue = findMinimum(queues, ({ pendingColumnCount }) => pendingColumnCount)!;
       queue.pendingColumnCount += image.width;
       try {
-        const { data } = await queue.worker.recognize(encodePgm(image), options, {
+        const worker = await queue.worker;
+        const { data } = await worker.recognize(encodePgm(image), options, {
           text: false,
           tsv: true,
         });
@@ -85,7 +89,9 @@ export async function createTesseractPool(): Promise<TesseractPool> {
       }
     },
     async close() {
-      await Promise.all(workers.map((worker) => worker.terminate()));
+      for (const result of await startResults) {
+        if (result.status === 'fulfilled') await result.value.terminate();
+      }
     },
   };
 }

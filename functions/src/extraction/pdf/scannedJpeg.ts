@@ -1,15 +1,15 @@
 import type { PdfPage } from './pdfFile';
 import { OUTPUT_BYTE_COUNT, readString } from './pdfium';
 import { readObjectMatrix, readPageObjects } from './readPageObjects';
-import { createViewport } from './viewport';
+import { createViewport, type Viewport } from './viewport';
 
 /** In page units. */
 const MAX_EDGE_OFFSET = 2;
 
 export interface ScannedJpeg {
   bytes: Uint8Array;
-  /** The width of the page divided by its height. */
-  aspectRatio: number;
+  /** The page that the image fills. */
+  viewport: Viewport;
 }
 
 function isJpeg({ pdfium }: PdfPage, image: number): boolean {
@@ -39,5 +39,5 @@ export function readScannedJpeg(page: PdfPage): ScannedJpeg | null {
   pdfium._FPDFImageObj_GetImageDataRaw(image.handle, address, byteCount);
   const bytes = pdfium.HEAPU8.slice(address, address + byteCount);
   pdfium.wasmExports.free(address);
-  return { bytes, aspectRatio: width / height };
+  return { bytes, viewport };
 }

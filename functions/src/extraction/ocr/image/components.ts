@@ -23,12 +23,13 @@ export function findRuns(
   minLevel: number,
 ): PixelRun[] {
   const runs: PixelRun[] = [];
+  const threshold = Math.ceil(minLevel) | 0;
   for (const { y, start: spanStart, end: spanEnd } of spans) {
     const offset = y * width;
     for (let x = spanStart; x < spanEnd; x++) {
-      if (pixels[offset + x]! < minLevel) continue;
+      if (pixels[offset + x]! < threshold) continue;
       const start = x;
-      while (x < spanEnd && pixels[offset + x]! >= minLevel) x++;
+      while (x < spanEnd && pixels[offset + x]! >= threshold) x++;
       runs.push({ y, start, end: x });
     }
   }
@@ -39,35 +40,41 @@ export function sortRuns(runs: readonly PixelRun[]): PixelRun[] {
   return runs.toSorted((first, second) => first.y - second.y || first.start - second.start);
 }
 
+/** Returns the root of `index` in the disjoint-set forest `parents`, and halves its path. */
+function findRoot(parents: number[], index: number): number {
+  while (parents[index] !== index) index = parents[index] = parents[parents[index]!]!;
+  return index;
+}
+
+/** Returns whether `other` lies too far up or left to touch `run` or any later run. */
+function isBehind(other: PixelRun, run: PixelRun): boolean {
+  return other.y < run.y - 1 || (other.y < run.y && other.end < run.start);
+}
+
 /** Groups `runs`, which must be sorted by row and then by column, into 8-connected components. */
 export function connectRuns(runs: readonly PixelRun[]): Component[] {
-  const parents = Int32Array.from(runs, (_, index) => index);
-  function findRoot(index: number): number {
-    while (parents[index] !== index) index = parents[index] = parents[parents[index]!]!;
-    return index;
-  }
-
+  const parents = runs.map((_, index) => index);
   let firstCandidate = 0;
   runs.forEach((run, index) => {
-    const isPassed = (other: PixelRun): boolean =>
-      other.y < run.y - 1 || (other.y < run.y && other.end < run.start);
-    while (isPassed(runs[firstCandidate]!)) firstCandidate++;
+    while (isBehind(runs[firstCandidate]!, run)) firstCandidate++;
     for (
       let above = firstCandidate;
       runs[above]!.y < run.y && runs[above]!.start <= run.end;
       above++
     ) {
-      parents[findRoot(index)] = findRoot(above);
+      parents[findRoot(parents, index)] = findRoot(parents, above);
     }
   });
 
-  const components = new Map<number, Component>();
+  const components: Component[] = [];
+  const componentsByRoot = new Array<Component | undefined>(runs.length);
   runs.forEach((run, index) => {
-    const root = findRoot(index);
-    let component = components.get(root);
+    const root = findRoot(parents, index);
+    let component = componentsByRoot[root];
     if (!component) {
       component = { left: run.start, top: run.y, right: run.end, bottom: run.y, runs: [], area: 0 };
-      components.set(root, component);
+      componentsByRoot[root] = component;
+      components.push(component);
     }
     component.left = Math.min(component.left, run.start);
     component.right = Math.max(component.right, run.end);
@@ -75,7 +82,7 @@ export function connectRuns(runs: readonly PixelRun[]): Component[] {
     component.area += run.end - run.start;
     component.runs.push(run);
   });
-  return [...components.values()];
+  return components;
 }
 
 /** Returns the 8-connected components of the pixels of `image` that are at least `minLevel`. */

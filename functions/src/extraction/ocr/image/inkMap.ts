@@ -39,16 +39,22 @@ function divideByPaper(
 ): RawGreyImage {
   const { pixels, width, height } = image;
   const ink = createGreyImage(width, height);
-  for (let y = 0; y < height; y++) {
+  // The ink level of each pair of a paper level and a pixel level.
+  const inkLevels = new Uint8Array(256 * 256);
+  for (let paperLevel = 0; paperLevel < 256; paperLevel++) {
+    const gain = 255 / Math.max(paperLevel, minPaperLevel);
+    for (let level = 0; level < paperLevel; level++)
+      inkLevels[paperLevel * 256 + level] = (paperLevel - level) * gain;
+  }
+  const paperColumns = Int32Array.from({ length: width }, (_, x) =>
+    Math.min(paper.width - 1, Math.floor(x / BLOCK_SIZE)),
+  );
+  const [paperPixels, inkPixels] = [paper.pixels, ink.pixels];
+  for (let y = 0, index = 0; y < height; y++) {
     const paperOffset = Math.min(paper.height - 1, Math.floor(y / BLOCK_SIZE)) * paper.width;
-    for (let x = 0, column = 0; x < width; column++) {
-      const paperLevel = paper.pixels[paperOffset + Math.min(column, paper.width - 1)]!;
-      const gain = 255 / Math.max(paperLevel, minPaperLevel);
-      for (const end = Math.min(width, x + BLOCK_SIZE); x < end; x++) {
-        const depth = paperLevel - pixels[y * width + x]!;
-        if (depth > 0) ink.pixels[y * width + x] = depth * gain;
-      }
-    }
+    for (let x = 0; x < width; x++, index++)
+      inkPixels[index] =
+        inkLevels[paperPixels[paperOffset + paperColumns[x]!]! * 256 + pixels[index]!]!;
   }
   return ink;
 }
@@ -92,16 +98,19 @@ export function findInkComponents(ink: InkMap): Component[] {
   });
 }
 
+function subtractBlur(pixels: Uint8Array, blurredPixels: Uint8Array): Uint8Array {
+  const result = new Uint8ClampedArray(pixels.length);
+  for (let index = 0; index < pixels.length; index++) {
+    const level = pixels[index]!;
+    if (level > 0) result[index] = SHARPENED_GAIN * (2 * level - blurredPixels[index]!);
+  }
+  return new Uint8Array(result.buffer);
+}
+
 /** Applies an unsharp mask, which parts letters and decimal points that blur has joined. */
 export async function sharpenInk(ink: InkMap, sigma: number): Promise<InkMap> {
   const blurred = await toGreyImage(toSharp(ink).blur({ sigma, minAmplitude: 0.1 }));
-  const pixels = new Uint8ClampedArray(ink.pixels.length);
-
-  for (let index = 0; index < pixels.length; index++) {
-    const level = ink.pixels[index]!;
-    if (level > 0) pixels[index] = SHARPENED_GAIN * (2 * level - blurred.pixels[index]!);
-  }
-  return { ...ink, pixels: new Uint8Array(pixels.buffer) };
+  return { ...ink, pixels: subtractBlur(ink.pixels, blurred.pixels) };
 }
 
 /** Returns the typical distance in pixels over which the edges of `components` go from paper to ink. */

@@ -1,4 +1,5 @@
-import { getUnion } from '../../geometry';
+import { getHeight, getUnion, getWidth } from '../../geometry';
+import type { Box } from '../../types';
 import type { Component } from '../image/components';
 import { getLevelQuantile } from '../image/filters';
 import { createGreyImage, toGreyImage, toSharp, type RawGreyImage } from '../image/greyImage';
@@ -14,26 +15,28 @@ const SPACE_BELOW_BASELINE = 0.45;
 const SIDE_PADDING = 0.15;
 const HALO_RADIUS = 0.1;
 
-/** Copies the ink of `glyphs` and the faint halo around them, leaving out all other ink. */
-function cropGlyphs(
-  ink: InkMap,
+/** Copies the ink of `glyphs` within `box` and the halo of `radius` around it, and no other ink. */
+export function cropGlyphs(
+  ink: RawGreyImage,
   glyphs: readonly Component[],
-  left: number,
-  top: number,
-  crop: RawGreyImage,
+  box: Box,
   radius: number,
-): void {
+): RawGreyImage {
+  const crop = createGreyImage(getWidth(box), getHeight(box));
+  const [source, target] = [ink.pixels, crop.pixels];
   for (const glyph of glyphs) {
     for (const run of glyph.runs) {
-      const start = Math.max(0, left, run.start - radius);
-      const end = Math.min(ink.width, left + crop.width, run.end + radius);
-      const lastY = Math.min(ink.height - 1, top + crop.height - 1, run.y + radius);
-      for (let y = Math.max(0, top, run.y - radius); y <= lastY; y++) {
-        const offset = (y - top) * crop.width - left;
-        for (let x = start; x < end; x++) crop.pixels[offset + x] = ink.pixels[y * ink.width + x]!;
+      const start = Math.max(0, box.left, run.start - radius);
+      const end = Math.min(ink.width, box.right, run.end + radius);
+      const lastY = Math.min(ink.height - 1, box.bottom - 1, run.y + radius);
+      for (let y = Math.max(0, box.top, run.y - radius); y <= lastY; y++) {
+        const sourceOffset = y * ink.width;
+        const targetOffset = (y - box.top) * crop.width - box.left;
+        for (let x = start; x < end; x++) target[targetOffset + x] = source[sourceOffset + x]!;
       }
     }
   }
+  return crop;
 }
 
 /** Draws `glyphs` black on white at the model's size, with widths multiplied by `widthScale`. */
@@ -43,15 +46,15 @@ export async function renderLineImage(
   { baseline, ascent }: LineMetrics,
   widthScale: number,
 ): Promise<RawGreyImage> {
-  const box = getUnion(glyphs);
+  const { left, right } = getUnion(glyphs);
   const padding = Math.round(SIDE_PADDING * ascent);
-  const left = box.left - padding;
-  const top = Math.round(baseline - SPACE_ABOVE_BASELINE * ascent);
-  const crop = createGreyImage(
-    box.right + padding - left,
-    Math.round(baseline + SPACE_BELOW_BASELINE * ascent) - top,
-  );
-  cropGlyphs(ink, glyphs, left, top, crop, Math.max(1, Math.round(HALO_RADIUS * ascent)));
+  const box = {
+    left: left - padding,
+    top: Math.round(baseline - SPACE_ABOVE_BASELINE * ascent),
+    right: right + padding,
+    bottom: Math.round(baseline + SPACE_BELOW_BASELINE * ascent),
+  };
+  const crop = cropGlyphs(ink, glyphs, box, Math.max(1, Math.round(HALO_RADIUS * ascent)));
 
   const width = Math.max(
     8,
@@ -61,8 +64,8 @@ export async function renderLineImage(
   const blackLevel = getLevelQuantile(image, 0.9, Math.round(ink.minInkLevel));
   const whiteLevel = 0.1 * blackLevel;
   const gain = 255 / (blackLevel - whiteLevel);
-  image.pixels.forEach(
-    (level, index, pixels) => (pixels[index] = clamp(gain * (blackLevel - level), 0, 255)),
-  );
+  const { pixels } = image;
+  for (let index = 0; index < pixels.length; index++)
+    pixels[index] = clamp(gain * (blackLevel - pixels[index]!), 0, 255);
   return image;
 }

@@ -2,7 +2,9 @@ import { getHeight, getUnion, getWidth } from '../../geometry';
 import { splitIntoRuns } from '../../sequences';
 import { restoreAccents } from './accents';
 import { createWord, getMeanConfidence, type GlyphReader, type LineWord } from './glyphReader';
-import { getGaps, isPrintedGlyph, type LineMetrics, type TextLine } from './glyphs';
+import { getGaps, type LineMetrics, type TextLine } from './glyphs';
+import type { GlyphTemplates } from './glyphTemplates';
+import { findWordCandidates, readCandidates, restoreMatches } from './wordCandidates';
 import { getMedian, getQuantile, getSum } from '../../statistics';
 
 const RETRY_WIDTH_SCALE = 1.1;
@@ -98,22 +100,28 @@ function correctFullStop(word: LineWord, { baseline, ascent }: LineMetrics): Lin
   return isFullStop ? { ...word, text: word.text.replace(/,$/, '.') } : word;
 }
 
-/** Reads the printed glyphs of `line` condensed by `widthScale`, and rereads only the uncertain words. */
+/** Turns a vertical bar into "I" when it stands on the baseline. A real bar reaches below it. */
+function correctCapitalI(word: LineWord, { baseline, ascent }: LineMetrics): LineWord {
+  const bar = word.glyphs.at(-1)!;
+  const isCapital =
+    Math.abs(bar.bottom - baseline) < 0.1 * ascent && Math.abs(getHeight(bar) / ascent - 1) < 0.15;
+  return isCapital ? { ...word, text: word.text.replace(/^(["“‘]?)\|$/, '$1I') } : word;
+}
+
+/** Reads the printed glyphs of `line` by `templates` or else by Tesseract, and rereads the uncertain words. */
 export async function readLine(
   line: TextLine,
   readGlyphs: GlyphReader,
-  widthScale: number,
+  templates: GlyphTemplates,
 ): Promise<LineWord[]> {
-  const firstWords = await readGlyphs(line.glyphs.filter(isPrintedGlyph), line, { widthScale });
+  const candidates = findWordCandidates(line, templates);
+  const firstWords = await readCandidates(candidates, line, readGlyphs);
   if (getMeanConfidence(firstWords) < MIN_RETRY_CONFIDENCE) return firstWords;
-  const words = await restoreSpaces(
-    await rereadUncertainWords(firstWords, line, readGlyphs),
-    line,
-    readGlyphs,
-  );
+  const rereadWords = await rereadUncertainWords(firstWords, line, readGlyphs);
+  const words = await restoreSpaces(restoreMatches(rereadWords, candidates), line, readGlyphs);
   return Promise.all(
     attachPunctuation(words).map((word) =>
-      restoreAccents(correctFullStop(word, line), line, readGlyphs),
+      restoreAccents(correctCapitalI(correctFullStop(word, line), line), line, readGlyphs),
     ),
   );
 }

@@ -40,6 +40,8 @@ function createLine(letters: Glyph[]): TextLine {
 /** A short chain inside a longer line holds that line's quotation marks, commas, brackets or exponents. */
 function isFragmentOf(fragment: TextLine, line: TextLine): boolean {
   if (
+    fragment.top >= line.bottom ||
+    fragment.bottom <= line.top ||
     fragment.glyphs.length > 3 ||
     line.glyphs.length < fragment.glyphs.length ||
     fragment.ascent >=

@@ -1,4 +1,5 @@
-import { getWidth } from '../../geometry';
+import { getHeight, getWidth } from '../../geometry';
+import { connectRuns, sortRuns } from '../image/components';
 import type { Glyph } from '../lines/glyphs';
 import type { GlyphRole } from './glyphRoles';
 
@@ -17,6 +18,18 @@ export const SPACED_ROLES: readonly GlyphRole[] = ['+', '×', '÷', '=', 'ambigu
 const MIN_SPACE_WIDTH = 0.36;
 const MIN_DIGIT_WIDTH = 0.58;
 
+/** Matches "i" and "j", which are as narrow as "1". */
+function isDottedLetter(glyph: Glyph): boolean {
+  const [dot, stem, ...others] = connectRuns(sortRuns(glyph.runs));
+  return (
+    !!dot &&
+    !!stem &&
+    others.length === 0 &&
+    dot.bottom < stem.top &&
+    getHeight(dot) < 0.4 * getHeight(stem)
+  );
+}
+
 function isSpaceBefore(
   index: number,
   glyphs: readonly Glyph[],
@@ -25,7 +38,7 @@ function isSpaceBefore(
 ): boolean {
   // A narrow "1" is set in a cell as wide as any other digit's.
   const getBearing = (glyph: Glyph): number =>
-    roles.get(glyph) === 'character'
+    roles.get(glyph) === 'character' && !isDottedLetter(glyph)
       ? Math.max(0, MIN_DIGIT_WIDTH * ascent - getWidth(glyph)) / 2
       : 0;
   const getGapBefore = (glyphIndex: number): number => {
