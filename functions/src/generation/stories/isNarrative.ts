@@ -12,6 +12,7 @@ const MIN_SPEECH_TAG_RATE = 0.3;
 const MIN_PAST_RATE = 3;
 const MIN_PRESENT_PERSONAL_RATE = 4.5;
 const MAX_NUMERAL_RATES = { withCue: 0.35, withoutCue: 1.5 };
+const MIN_REPORT_NUMERAL_COUNT = 3;
 /** A year, a percentage, a measurement or a source, which fiction seldom gives. */
 const REPORT_CUE =
   /\b(?:1\d|20)\d\d\b|\d ?(?:%|per ?cent|BCE?|AD|CE|km|(?:kilo)?met(?:re|er)s)|\b(?:according to|spokes\w+)\b/i;
@@ -41,7 +42,8 @@ export function classifyGenre(pages: readonly ExtractedPage[]): Genre {
   const maxNumeralRate = REPORT_CUE.test(text)
     ? MAX_NUMERAL_RATES.withCue
     : MAX_NUMERAL_RATES.withoutCue;
-  return getRate(NUMERAL) <= maxNumeralRate ? 'story' : 'report';
+  const hasFewNumerals = (text.match(NUMERAL)?.length ?? 0) < MIN_REPORT_NUMERAL_COUNT;
+  return hasFewNumerals || getRate(NUMERAL) <= maxNumeralRate ? 'story' : 'report';
 }
 
 /** True for a story, whose sentences are events and not facts to learn. */

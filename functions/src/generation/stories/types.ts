@@ -56,15 +56,24 @@ export interface StoryClause {
   subjectClause: StoryClause | null;
 }
 
+/** What a pronoun or a subject stands for. */
+export interface Referent {
+  /** Null for a thing. */
+  character: Character | null;
+  label: string;
+  /** The sentence that last named it. */
+  namingSentence: StorySentence;
+}
+
 /** A clause with the character who is its subject, where that is certain. */
-export interface StoryEvent extends StoryClause {
+export type StoryEvent = StoryClause & Actor;
+
+export interface Actor {
   actor: Character | null;
   /** How the nearest mention names the actor, or an empty string. */
   actorLabel: string;
-  /** Covers the sentence and, where it fits, the sentence that names the actor. */
-  source: SourceSpan;
-  /** False when `source` refers to the actor only by a pronoun. */
-  isActorCited: boolean;
+  /** The sentence that last named the actor. */
+  namingSentence: StorySentence;
 }
 
 /** A whole sentence as printed, with any speech in it. */
@@ -75,7 +84,7 @@ export interface StoryLine {
 
 export interface Story {
   title: string | null;
-  schoolYear: number | null;
+
   lines: StoryLine[];
   /** True for a news article or a biography. */
   isReport: boolean;
@@ -84,37 +93,47 @@ export interface Story {
   mentions: Mention[][];
   characters: Character[];
   events: StoryEvent[];
+  /** The events of each sentence, by sentence index. */
+  eventsBySentence: StoryEvent[][];
+  /** The referent of each object pronoun that has a certain one. */
+  referents: ReadonlyMap<Token, Referent>;
   /** For each character, those that the story shows to be someone else. */
   partners: ReadonlyMap<Character, ReadonlySet<Character>>;
   /** How often each content stem occurs, in narration and speech. */
   stemCounts: ReadonlyMap<string, number>;
-
+  /** The content stems of the characters' labels. */
+  nameStems: ReadonlySet<string>;
   isPastTense: boolean;
 }
 
-/** A question before it gets the story's title, a concept and a final confidence. */
-export interface StoryQuestion {
-  /** Starts in lower case: "who found the key?". */
-  question: string;
+export type QuestionForm =
+  | 'speaker'
+  | 'count'
+  | 'order'
+  | 'actor'
+  | 'object'
+  | 'place'
+  | 'reaction'
+  | 'intention'
+  | 'reason'
+  | 'feeling'
+  | 'identity';
+
+export interface Options {
   answer: string;
   distractors: string[];
+}
+
+/** A question before it gets the story's title, a concept and an excerpt. */
+export interface StoryQuestion extends Options {
+  form: QuestionForm;
+  /** Starts in lower case: "who found the key?". */
+  question: string;
   explanation: string;
-  kind:
-    | 'speech'
-    | 'actor'
-    | 'detail'
-    | 'reason'
-    | 'feeling'
-    | 'sequence'
-    | 'identity'
-    | 'deed'
-    | 'order'
-    | 'completion'
-    | 'overview'
-    | 'simile'
-    | 'vocabulary';
-  source: SourceSpan;
-  /** Questions about the same clause or quotation share a key. */
+  /** The spans that the excerpt must cover. */
+  evidence: SourceSpan[];
+  /** Questions about the same sentence or quotation share a key. */
   key: string;
-  confidence: number;
+  /** From 0 to 1: how likely the answer is to matter to the plot. */
+  significance: number;
 }

@@ -1,65 +1,110 @@
 import { getContentStems } from '../../language/contentWords';
 import { findNounPhraseEnd } from '../../language/phrases';
-import { isNoun, isWord, joinTokens, type Token } from '../../language/tokens';
-import type { Story, StoryEvent, StoryQuestion } from '../types';
-import { INTENTION_VERBS } from './actionOptions';
-import { type Action, listActions } from './actions';
-import { selectOtherDeeds } from './deedOptions';
-import { getEventKey, getQuestionVerbs, isFactual } from './events';
-import { getImportance } from './importance';
-import { capitalizeOptions } from './nounOptions';
-import { describeTime, explainEvent, getClearComplement, isClear, REQUEST_VERBS } from './phrasing';
+import { createWordSet, isNoun, isWord, joinTokens, type Token } from '../../language/tokens';
+import { isNamedIn } from '../options/characterOptions';
+import { selectOtherDeeds } from '../options/deedOptions';
+import { formatOptions } from '../options/formatOptions';
+import { fillTemplates } from '../options/templates';
+import { getVerbLemma, isAsserted } from '../plot/events';
+import { REQUEST_VERBS } from '../plot/listComplements';
+import { findTimeClause } from '../plot/occasions';
+import type { Plot } from '../plot/readPlot';
+import { getProminence } from '../plot/significance';
+import { formatInversion, isFact, type Statement } from '../plot/statements';
+import type { StoryQuestion } from '../types';
+import { createQuestion } from './createQuestion';
 
-const MIN_STEM_COUNT = 2;
+const INTENTION_VERBS =
+  createWordSet(`decide want plan promise agree refuse offer hope wish long vow
+  resolve forget threaten learn love intend have try fail manage pretend`);
+/** In tokens. A longer answer stands out among the distractors. */
+const MAX_DEED_LENGTH = 10;
+const BASE_SIGNIFICANCE = 0.45;
 
-/** Returns the index of "to" in "the fox to leave", or 0 in "to leave". */
-function findInfinitive(complement: readonly Token[], verb: string): number | null {
-  const index = REQUEST_VERBS.has(verb) ? findNounPhraseEnd(complement, 0) : 0;
-  const isInfinitive = isWord(complement[index], 'to') && complement[index + 1]?.tag === 'verb';
-  const hasDoer =
-    index === 0
-      ? INTENTION_VERBS.has(verb)
-      : isClear(complement.slice(0, index), null) || isWord(complement[0], 'his', 'her');
-  return isInfinitive && hasDoer && !/^(?:cause|force|allow|try)$/.test(verb) ? index : null;
+function getDeedSignificance(deed: readonly Token[], plot: Plot): number {
+  return BASE_SIGNIFICANCE + getProminence(deed, plot) * 0.35;
 }
 
-function askIntention(
-  event: StoryEvent,
-  actions: readonly Action[],
-  story: Story,
-): StoryQuestion[] {
-  const [auxiliary, verb = ''] = getQuestionVerbs(event) ?? [];
-  const complement = getClearComplement(event) ?? [];
-  const index = findInfinitive(complement, verb);
-  if (index === null || !event.actor || !auxiliary?.startsWith('d') || !isFactual(event, story))
+/** Returns the index of "to" in "the fox to leave" or in "to leave", or null without an infinitive. */
+function findInfinitive({ event, complement }: Statement): number | null {
+  const verb = getVerbLemma(event);
+  const index = REQUEST_VERBS.has(verb) ? findNounPhraseEnd(complement, 0) : 0;
+  const isInfinitive =
+    isWord(complement[index], 'to') &&
+    complement[index + 1]?.tag === 'verb' &&
+    complement[index + 1]?.lemma !== 'be';
+  return isInfinitive && (index > 0 ? verb !== 'cause' : INTENTION_VERBS.has(verb)) ? index : null;
+}
+
+/** Asks about "could not lift the stone". */
+function askInability(statement: Statement, plot: Plot): StoryQuestion[] {
+  const { event, verbs, complement, subject, isFull } = statement;
+  const isUnable =
+    /^(?:could not|couldn['’]t) \w+$/.test(joinTokens(verbs)) &&
+    !/^(?:see|hear|make|keep|help|believe|be|bear|stand|wait|understand|do|tell|say)$/.test(
+      getVerbLemma(event),
+    );
+  if (!isUnable || !event.actor || !isAsserted(event) || !isFull || !complement.some(isNoun))
     return [];
-  const tokens = complement.slice(index + 1);
-  const deed = joinTokens(tokens);
-  if (
-    !tokens.some(isNoun) ||
-    tokens[0]?.lemma === 'be' ||
-    getContentStems(deed).size < MIN_STEM_COUNT
-  )
-    return [];
-  const doer = story.mentions[event.sentence.index]?.find(
-    ({ end }) => event.sentence.tokens[end - 1] === complement[index - 1],
-  );
-  const distractors = selectOtherDeeds(deed, doer?.character ?? event.actor, event, actions, story);
+  const answer = `${getVerbLemma(event)} ${joinTokens(complement)}`;
+  const options = formatOptions({
+    answer,
+    distractors: fillTemplates('deeds', answer, event, plot),
+  });
   return [
     {
-      question: `what ${auxiliary} ${event.actorLabel} ${verb} ${joinTokens(complement.slice(0, index + 1))} do${describeTime(event, story)}?`,
-      ...capitalizeOptions(deed, distractors),
-      explanation: explainEvent(event),
-      kind: 'detail',
-      source: event.source,
-      key: getEventKey(event),
-      confidence: 0.71 + getImportance(tokens, story) * 0.12,
+      ...createQuestion(
+        'intention',
+        statement,
+        ['what was', subject, 'unable to do'].map((word) =>
+          event.actor?.gender === 'plural' ? word.replace('what was', 'what were') : word,
+        ),
+        options,
+        findTimeClause(statement, plot),
+      ),
+      significance: getDeedSignificance(complement, plot),
+    },
+  ];
+}
+
+function askIntention(statement: Statement, plot: Plot): StoryQuestion[] {
+  const { event, complement } = statement;
+  const isReluctance =
+    isAsserted(event) && /^did(?: not|n['’]t) want$/.test(joinTokens(statement.verbs));
+  const index = isFact(statement) || isReluctance ? findInfinitive(statement) : null;
+  if (index === null || !event.actor) return [];
+  const deed = complement.slice(index + 1);
+  const answer = joinTokens(deed);
+  if (
+    getContentStems(answer).size < 2 ||
+    deed.length > MAX_DEED_LENGTH ||
+    isWord(deed[0], 'know', 'have', 'do')
+  )
+    return [];
+  const listener = joinTokens(complement.slice(0, index));
+  const doer = plot.characters.find((character) => isNamedIn(character, listener)) ?? event.actor;
+  const options = formatOptions({
+    answer,
+    distractors: selectOtherDeeds(answer, doer, event, plot),
+  });
+  const words = [
+    'what',
+    isReluctance ? `did ${statement.subject} not want` : formatInversion(statement),
+    listener,
+    'to do',
+  ];
+  return [
+    {
+      ...createQuestion('intention', statement, words, options, findTimeClause(statement, plot)),
+      significance: getDeedSignificance(deed, plot),
     },
   ];
 }
 
 /** Asks what the narration says that a character wanted, decided, promised or told another to do. */
-export function writeIntentionQuestions(story: Story): StoryQuestion[] {
-  const actions = listActions(story);
-  return story.isReport ? [] : story.events.flatMap((event) => askIntention(event, actions, story));
+export function writeIntentionQuestions(plot: Plot): StoryQuestion[] {
+  return plot.statements.flatMap((statement) => [
+    ...askIntention(statement, plot),
+    ...askInability(statement, plot),
+  ]);
 }

@@ -1,213 +1,170 @@
-import { getWordStem } from '../../language/contentWords';
-import { capitalize } from '../../language/inflection';
+import { getIndefiniteArticle } from '../../language/inflection';
 import { findNounPhraseEnd } from '../../language/phrases';
 import { shuffleSeeded } from '../../language/seededRandom';
-import { createWordSet, isWord, joinTokens, type Token } from '../../language/tokens';
+import { isWord, type Token } from '../../language/tokens';
+import { listOtherCharacters } from '../options/characterOptions';
+import { formatOptions } from '../options/formatOptions';
+import { selectOtherNouns } from '../options/nounOptions';
+import { findNounSet } from '../options/nounSets';
 import { isNaming } from '../reading/groupReferences';
 import { isAnimateNoun, NARRATOR_LABEL } from '../reading/readReferences';
-import type { Mention, Story, StoryEvent, StoryQuestion, StorySentence } from '../types';
-import { getVerb, isAsserted, isNegated, isPast } from './events';
-import { capitalizeOptions, findNounSet, getPlacePreposition, readNounChoice } from './nounOptions';
-import { readNumberChoice } from './numberOptions';
-import { isGeneralNoun, selectOtherCharacters } from './otherCharacters';
-import { explainEvent, explainSentence } from './phrasing';
-import { readPlaceName } from './placeNames';
+import type { Mention, Options, Story, StoryQuestion, StorySentence } from '../types';
+import { quoteSentence } from './explanations';
 
-const DISTRACTOR_COUNT = 3;
-const OPENING_SENTENCE_COUNT = 3;
-const HOME_PREPOSITIONS = createWordSet('in on near by beside under at inside');
-const UNINHABITABLE = /\b(?:sea|gate|fence)s?$/;
 const RELATIONS = [
   'brother cousin uncle father grandfather neighbour friend son husband',
   'sister cousin aunt mother grandmother neighbour friend daughter wife',
 ].map((nouns) => nouns.split(' '));
-const RELATION_DISTRACTOR_COUNT = 6;
-const SEASONS = ['spring', 'summer', 'autumn', 'winter'];
-const SEASON_CUE =
-  /\b(?:it was|one|on an?) (?:(?:a|the|fine|cold|hot|warm|bright|sunny|early|late|lovely|beautiful),? )*(spring|summer|autumn|winter)\b/i;
+const RELATION_DISTRACTOR_COUNT = 5;
+const MAIN_MENTION_COUNT = 3;
 
-type Fields = Pick<StoryQuestion, 'question' | 'answer' | 'distractors' | 'key' | 'confidence'>;
-
-function createQuestion(sentence: StorySentence, fields: Fields): StoryQuestion {
-  const explanation = explainSentence(sentence);
-  return { ...fields, explanation, kind: 'identity', source: sentence.source };
+/** A name with the noun phrase that says who it is: "her brother" of "her brother, Tom,". */
+interface Introduction {
+  name: Mention;
+  phrase: Token[];
+  noun: string;
+  sentence: StorySentence;
 }
 
-/** Returns who lives there in "Pip lived …", "a fox who lived …" and "there lived a fox …". */
-function findResident(event: StoryEvent, story: Story): string | undefined {
-  const { sentence, subject, verbs } = event;
-  if (!subject.some((token) => isWord(token, 'there'))) return event.actorLabel || undefined;
-  return story.mentions[sentence.index]?.find(
-    ({ end }) => (sentence.tokens[end - 1]?.start ?? 0) > (verbs[0]?.start ?? 0),
-  )?.label;
-}
+type Draft = Options & { question: string };
 
-function askHome(event: StoryEvent, story: Story): StoryQuestion[] {
-  const isLiving = /^(?:live|dwell)$/.test(getVerb(event)?.lemma ?? '');
-  const resident = isLiving && isAsserted(event) && !isNegated(event) && findResident(event, story);
-  if (!resident || event.verbs.some(({ tag }) => tag === 'modal')) return [];
-  const { tokens } = event.sentence;
-  const isOnlyClause =
-    story.events.filter(({ sentence }) => sentence === event.sentence).length < 2;
-  const phrase =
-    isOnlyClause || event.subject.some((token) => isWord(token, 'there'))
-      ? tokens
-      : event.complement;
-  return phrase
-    .flatMap(({ lower }, index): StoryQuestion[] => {
-      if (!HOME_PREPOSITIONS.has(lower)) return [];
-      const noun = readNounChoice(phrase, index + 1, event, story);
-      const choice = noun?.set.kind === 'place' ? noun : readPlaceName(phrase, index + 1, story);
-      if (!choice || choice.answer.endsWith('house')) return [];
-      const isInside = ['in', 'on', 'at'].includes(lower);
-      const distractors = choice.distractors
-        .filter((home) => !UNINHABITABLE.test(home))
-        .map((home) => `${isInside ? getPlacePreposition(home) : lower} ${home}`);
-      return [
-        {
-          question: `where ${isPast(event) ? 'did' : event.actor?.gender === 'plural' ? 'do' : 'does'} ${resident} live?`,
-          ...capitalizeOptions(`${lower} ${choice.answer}`, distractors),
-          explanation: explainEvent(event),
-          kind: 'identity',
-          source: event.source,
-          key: `home:${resident}`,
-          confidence: 0.86,
-        },
-      ];
-    })
-    .slice(0, 1);
-}
-
-function askAge(event: StoryEvent): StoryQuestion[] {
-  const start = event.complement.findIndex(({ tag }) => tag === 'number');
-  const choice = start === 0 || start === 1 ? readNumberChoice(event.complement, start) : null;
-  const unit = joinTokens(event.complement.slice(choice?.end)).startsWith('years old');
-  const isAge = choice && unit && event.role === 'main' && getVerb(event)?.lemma === 'be';
-  if (!isAge || !event.actor || isNegated(event)) return [];
-  return [
-    {
-      question: `how old ${isPast(event) ? 'was' : 'is'} ${event.actorLabel}?`,
-      answer: choice.answer,
-      distractors: choice.distractors,
-      explanation: explainEvent(event),
-      kind: 'identity',
-      source: event.source,
-      key: `age:${event.actorLabel}`,
-      confidence: 0.8,
-    },
-  ];
-}
-
-/** Returns the noun phrase that introduces a name: "her brother" of "her brother, Tom,". */
-function findIntroduction(name: Mention, sentence: StorySentence, story: Story): Token[] {
-  const { tokens, index: sentenceIndex } = sentence;
+function findDescription(
+  name: Mention,
+  { tokens, index: sentenceIndex }: StorySentence,
+  story: Story,
+): Token[] {
   const noun = story.mentions[sentenceIndex]?.find(
     (other) =>
       other.character === name.character &&
       tokens[other.end - 1]?.tag === 'noun' &&
       (isNaming({ ...other, sentenceIndex }, { ...name, sentenceIndex }, story.sentences) ||
         [0, 1].includes(name.start - other.end) ||
-        other.start === name.end + 1),
+        [0, 1].includes(other.start - name.end)),
   );
   if (noun) return tokens.slice(noun.start, noun.end);
   const isCopular = tokens[name.end]?.lemma === 'be' && name.start === 0;
   return isCopular ? tokens.slice(name.end + 1, findNounPhraseEnd(tokens, name.end + 1)) : [];
 }
 
-function findOwner(
-  phrase: readonly Token[],
+function readIntroduction(
   name: Mention,
   sentence: StorySentence,
   story: Story,
-): string | undefined {
+): Introduction | null {
+  const isName = name.character.noun === null && sentence.tokens[name.end - 1]?.tag === 'proper';
+  const phrase = isName ? findDescription(name, sentence, story) : [];
+  const head = phrase.at(-1);
+  return head?.tag === 'noun' && !head.isPlural && isAnimateNoun(head.lemma)
+    ? { name, phrase, noun: head.lemma, sentence }
+    : null;
+}
+
+function findOwner({ name, phrase, sentence }: Introduction, story: Story): string | undefined {
   if (isWord(phrase[0], 'my')) return NARRATOR_LABEL;
   const owner = phrase.findLast(({ tag }) => tag === 'possessive');
   const mentions = story.mentions[sentence.index] ?? [];
   if (owner) return mentions.find(({ end }) => sentence.tokens[end - 1] === owner)?.label;
-  const earlier = mentions.filter(
-    ({ character, start }) => character !== name.character && start < name.start,
-  );
   const gender = isWord(phrase[0], 'his') ? 'male' : isWord(phrase[0], 'her') ? 'female' : null;
-  const owners = earlier.filter(({ character }) => [gender, 'unknown'].includes(character.gender));
-  return owners.length === 1 && owners[0]?.character.gender === gender
-    ? owners[0].label
-    : undefined;
+  const owners = mentions.filter(
+    ({ character, start }) =>
+      character !== name.character &&
+      start < name.start &&
+      [gender, 'unknown'].includes(character.gender),
+  );
+  return gender && owners.length === 1 ? owners[0]?.label : undefined;
 }
 
-/** Asks how a named character is related to another, or else what the character is called. */
-function askName(name: Mention, sentence: StorySentence, story: Story): StoryQuestion[] {
-  const { character } = name;
-  const isName = character.noun === null && sentence.tokens[name.end - 1]?.tag === 'proper';
-  const phrase = isName ? findIntroduction(name, sentence, story) : [];
-  const head = phrase.at(-1);
-  if (head?.tag !== 'noun' || head.isPlural || !isAnimateNoun(head.lemma)) return [];
-  const owner = findOwner(phrase, name, sentence, story);
-  const relations = RELATIONS.find((nouns) => nouns.includes(head.lemma));
-  const key = `identity:${character.label}`;
-  const be = story.isPastTense ? 'was' : 'is';
-  if (owner && relations) {
-    const sameGender = character.gender === 'female' ? RELATIONS[1] : relations;
-    const others = shuffleSeeded(sameGender?.slice(0, RELATION_DISTRACTOR_COUNT) ?? [], key)
-      .filter((noun) => noun !== head.lemma && (head.lemma !== 'friend' || noun !== 'neighbour'))
-      .slice(0, DISTRACTOR_COUNT);
-    const options = capitalizeOptions(head.lemma, others, `${owner}’s`);
-    const question = `who ${be} ${character.label}?`;
-    return [createQuestion(sentence, { question, ...options, key, confidence: 0.85 })];
-  }
-  const isUnique = story.characters.every(({ noun }) => noun !== head.lemma);
-  const others = selectOtherCharacters(
-    character,
-    story,
-    ({ noun, label }) => noun === null && !label.startsWith('the '),
+function askRelation(introduction: Introduction, be: string, story: Story): Draft | null {
+  const { name, noun } = introduction;
+  const owner = findOwner(introduction, story);
+  const relations = (name.character.gender === 'female' ? RELATIONS.toReversed() : RELATIONS).find(
+    (nouns) => nouns.includes(noun),
   );
+  if (!owner || !relations) return null;
+  const distractors = shuffleSeeded(
+    relations.slice(0, RELATION_DISTRACTOR_COUNT),
+    name.label,
+  ).filter((other) => other !== noun);
+  return {
+    question: `who ${be} ${name.label}?`,
+    ...formatOptions({ answer: noun, distractors }, `${owner}’s`),
+  };
+}
+
+function askKind({ name, noun, sentence }: Introduction, be: string, story: Story): Draft | null {
+  const set = findNounSet(noun);
+  const event = story.eventsBySentence[sentence.index]?.[0];
+  // A later "Pip, the hawk" tells of a disguise or a spell.
+  const isEarly =
+    story.mentions
+      .slice(0, sentence.index)
+      .flat()
+      .filter(({ character }) => character === name.character).length < MAIN_MENTION_COUNT;
+  if (!event || !isEarly || (set?.kind !== 'animal' && set?.kind !== 'role')) return null;
+  const addArticle = (text: string): string => `${getIndefiniteArticle(text)} ${text}`;
+  return {
+    question:
+      set.kind === 'animal'
+        ? `what kind of animal ${be} ${name.label}?`
+        : `what ${be} ${name.label}’s job?`,
+    ...formatOptions({
+      answer: addArticle(noun),
+      distractors: selectOtherNouns(noun, set, event, story).map(addArticle),
+    }),
+  };
+}
+
+function askName(introduction: Introduction, be: string, story: Story): Draft | null {
+  const { name, noun, sentence } = introduction;
+  const owner = findOwner(introduction, story);
+  const isUnique = story.characters.every((other) => other.noun !== noun);
   if (
-    relations ||
-    findNounSet(head.lemma) ||
-    isGeneralNoun(head.lemma) ||
     !isUnique ||
-    story.title?.includes(character.label) ||
-    others.length < 2
+    (!owner &&
+      (RELATIONS.flat().includes(noun) ||
+        !isWord(sentence.tokens[name.start - 1], 'called', 'named', 'was'))) ||
+    /^(?:man|woman|boy|girl|child|friend|fellow)$/.test(noun)
   )
-    return [];
-  const words = joinTokens(
-    phrase.filter(({ tag }) => tag !== 'determiner' && tag !== 'possessive'),
+    return null;
+  const others = listOtherCharacters(
+    name.character,
+    story,
+    (other) =>
+      other.noun === null &&
+      [name.character.gender, 'unknown'].includes(other.gender) &&
+      !/^the |['’]/.test(other.label),
   );
-  return [
-    createQuestion(sentence, {
-      question: `what ${be} the name of ${owner ? `${owner}’s` : 'the'} ${words}?`,
-      answer: capitalize(character.label),
-      distractors: others.map(({ label }) => label),
-      key,
-      confidence: 0.82,
-    }),
-  ];
+  return {
+    question: `what ${be} the name of ${owner ? `${owner}’s` : 'the'} ${noun}?`,
+    ...formatOptions({ answer: name.label, distractors: others.map(({ label }) => label) }),
+  };
 }
 
-function askSeason(sentence: StorySentence, story: Story): StoryQuestion[] {
-  const season = SEASON_CUE.exec(sentence.text)?.[1]?.toLowerCase();
-  if (!season || story.isReport) return [];
-  const others = SEASONS.filter(
-    (other) => other !== season && !story.stemCounts.has(getWordStem(other)),
-  );
-  return [
-    createQuestion(sentence, {
-      question: `in which season does the story begin?`,
-      ...capitalizeOptions(season, others),
-      key: 'season',
-      confidence: 0.8,
-    }),
-  ];
+function askAboutIntroduction(introduction: Introduction, story: Story): StoryQuestion[] {
+  const { name, sentence } = introduction;
+  return [askRelation, askKind, askName].flatMap((ask): StoryQuestion[] => {
+    const draft = ask(introduction, story.isPastTense ? 'was' : 'is', story);
+    if (!draft) return [];
+    return [
+      {
+        ...draft,
+        form: 'identity',
+        explanation: quoteSentence(sentence),
+        evidence: [sentence.source],
+        key: `identity:${name.character.label}`,
+        significance: name.character.mentionCount >= MAIN_MENTION_COUNT ? 0.8 : 0.45,
+      },
+    ];
+  });
 }
 
-/** Asks for what a story tells when it introduces a character: name, relation, age and home. */
+/** Asks who a named character is: a relation, a kind of animal, a job or the name itself. */
 export function writeIntroductionQuestions(story: Story): StoryQuestion[] {
-  return [
-    ...story.events.flatMap((event) => [...askHome(event, story), ...askAge(event)]),
-    ...story.sentences.flatMap((sentence) =>
-      (story.mentions[sentence.index] ?? []).flatMap((name) => askName(name, sentence, story)),
-    ),
-    ...story.sentences
-      .slice(0, OPENING_SENTENCE_COUNT)
-      .flatMap((sentence) => askSeason(sentence, story)),
-  ];
+  return story.sentences
+    .flatMap((sentence) =>
+      (story.mentions[sentence.index] ?? []).flatMap(
+        (name) => readIntroduction(name, sentence, story) ?? [],
+      ),
+    )
+    .flatMap((introduction) => askAboutIntroduction(introduction, story));
 }

@@ -1,107 +1,74 @@
-import { countShared } from '../../language/contentWords';
-import type { Story, StoryQuestion } from '../types';
-import { capitalizeOptions } from './nounOptions';
-import { listPlotPoints, type PlotPoint } from './plotPoints';
+import { formatOptions } from '../options/formatOptions';
+import { getVerbLemma } from '../plot/events';
+import { isIncidentalVerb } from '../plot/significance';
+import type { Plot } from '../plot/readPlot';
+import { formatClause, type Statement } from '../plot/statements';
+import type { StoryQuestion } from '../types';
 
-const DISTRACTOR_COUNT = 2;
-const MAX_POINT_COUNT = 30;
-const MIN_SCORES = { anchor: 0.55, answer: 0.4, distractor: 0.3 };
-/** The answer lies at least this share of the story from each distractor. */
-const MIN_GAP_SHARE = 1 / 5;
-const MIN_GAP = 3;
-const CONFIDENCES = { first: 0.8, last: 0.78, after: 0.74 };
+const EVENT_COUNT = 3;
+/** The excerpt has to show all the events, so they lie close together. */
+const MAX_SENTENCE_SPAN = 9;
+const MIN_SIGNIFICANCE = 0.42;
+const MAX_CLAUSE_LENGTH = 90;
+const SIMULTANEITY_CUE = /\b(?:meanwhile|while|at the same time|before|had)\b/i;
 
-type Position = keyof typeof CONFIDENCES;
-
-function getIndex({ event }: PlotPoint): number {
-  return event.sentence.index;
-}
-
-/** Returns the best unalike points far after `target` (`direction` 1) or far before it (-1). */
-function selectRivals(
-  target: PlotPoint,
-  ranked: readonly PlotPoint[],
-  direction: number,
-  story: Story,
-): PlotPoint[] {
-  const minGap = Math.max(MIN_GAP, story.sentences.length * MIN_GAP_SHARE);
-  const chosen: PlotPoint[] = [];
-  for (const point of ranked) {
-    const isUnalike = [target, ...chosen].every(
-      (other) =>
-        getIndex(other) !== getIndex(point) &&
-        countShared(other.stems, point.stems) < (other.event.actor === point.event.actor ? 1 : 2),
-    );
-    const isApart = (getIndex(point) - getIndex(target)) * direction >= minGap;
-    if (isUnalike && isApart && chosen.length < DISTRACTOR_COUNT) chosen.push(point);
-  }
-  return chosen.sort((first, second) => getIndex(first) - getIndex(second));
-}
-
-/** Returns the point that best dates `target` after `rivals`, well apart from both. */
-function findAnchor(
-  target: PlotPoint,
-  rivals: readonly PlotPoint[],
-  ranked: readonly PlotPoint[],
-): PlotPoint | undefined {
-  return ranked.find(
-    (point) =>
-      Math.min(point.score, target.score) >= MIN_SCORES.anchor &&
-      getIndex(point) <= getIndex(target) - MIN_GAP &&
-      countShared(point.stems, target.stems) < 2 &&
-      rivals.every((rival) => getIndex(point) >= getIndex(rival) + MIN_GAP),
+/** True for an action that happens once, so that it has one position among the others. */
+function isOrderable({ event, stems, significance }: Statement, plot: Plot): boolean {
+  const verb = getVerbLemma(event);
+  const isRepeated = plot.sentences.some(
+    (other) => other !== event.sentence && [...stems].every((stem) => other.stems.has(stem)),
+  );
+  return (
+    event.role !== 'other' &&
+    significance >= MIN_SIGNIFICANCE &&
+    !isRepeated &&
+    !/^(?:see|hear|remember|try|check|help)$/.test(verb) &&
+    !isIncidentalVerb(verb) &&
+    !SIMULTANEITY_CUE.test(event.sentence.text)
   );
 }
 
-function askPosition(
-  target: PlotPoint,
-  position: Position,
-  ranked: readonly PlotPoint[],
-  story: Story,
-): StoryQuestion | null {
-  const rivals = selectRivals(target, ranked, position === 'first' ? 1 : -1, story);
-  const anchor = position === 'after' ? findAnchor(target, rivals, ranked) : undefined;
-  if (
-    target.score < MIN_SCORES.answer ||
-    rivals.length < DISTRACTOR_COUNT ||
-    (position === 'after' && !anchor)
-  )
-    return null;
-  const [early, middle, late] = (
-    position === 'first' ? [target, ...rivals] : [...rivals, target]
-  ).map(({ text }) => text);
-  return {
-    // A story may be told out of order, so the stem asks for the place in the telling.
-    question: anchor
-      ? `which of these ${story.isPastTense ? 'happened' : 'happens'} after ${anchor.text}?`
-      : `which of these events comes ${position}?`,
-    ...capitalizeOptions(
-      target.text,
-      rivals.map(({ text }) => text),
-    ),
-    explanation: anchor
-      ? `The other two events come earlier in the story. Then ${anchor.text}, and after that ${late}.`
-      : `First, ${early}. Later, ${middle}. After that, ${late}.`,
-    kind: 'order',
-    source: target.event.source,
-    key: `order:${position}`,
-    confidence: CONFIDENCES[position],
-  };
+/** Returns the first `EVENT_COUNT` of `actions` that are in different sentences and have different verbs. */
+function selectSequence(actions: readonly Statement[]): Statement[] {
+  const sequence: Statement[] = [];
+  for (const action of actions) {
+    const isDifferent = sequence.every(
+      ({ event }) =>
+        event.sentence !== action.event.sentence &&
+        getVerbLemma(event) !== getVerbLemma(action.event),
+    );
+    if (isDifferent && sequence.length < EVENT_COUNT) sequence.push(action);
+  }
+  return sequence;
 }
 
-/** Asks which of three prominent events comes first, comes last, or follows a fourth. */
-export function writeOrderQuestions(story: Story): StoryQuestion[] {
-  // A report tells its news first, not in the order of time.
-  if (story.isReport) return [];
-  let ranked = listPlotPoints(story)
-    .filter(({ score }) => score >= MIN_SCORES.distractor)
-    .slice(0, MAX_POINT_COUNT);
-  return (['first', 'last', 'after'] as const).flatMap((position) => {
-    const [question] = ranked.flatMap((point) => askPosition(point, position, ranked, story) ?? []);
-    if (!question) return [];
-    // A later question shares at most one option with this one, and never its answer.
-    const usedTexts = [question.answer, question.distractors[0]].map((text) => text?.toLowerCase());
-    ranked = ranked.filter(({ text }) => !usedTexts.includes(text.toLowerCase()));
-    return question;
-  });
+function askOrder(sequence: readonly Statement[], plot: Plot): StoryQuestion[] {
+  const [first, middle, last] = sequence.map((action) => formatClause(action));
+  const [firstIndex = 0, , lastIndex = 0] = sequence.map(({ event }) => event.sentence.index);
+  if (!first || !middle || !last || lastIndex - firstIndex > MAX_SENTENCE_SPAN) return [];
+  // Each half of the story gets one question, so that the two seldom share an event.
+  const isEarly = firstIndex + lastIndex < plot.sentences.length;
+  return [
+    {
+      form: 'order',
+      question: `which of these ${plot.isPastTense ? 'happened' : 'happens'} ${isEarly ? 'first' : 'last'}?`,
+      ...formatOptions(
+        isEarly
+          ? { answer: first, distractors: [last, middle] }
+          : { answer: last, distractors: [middle, first] },
+      ),
+      explanation: `First, ${first}. Then ${middle}. After that, ${last}.`,
+      evidence: sequence.flatMap(({ evidence }) => evidence),
+      key: `order:${isEarly}`,
+      significance: sequence.reduce((sum, { significance }) => sum + significance, 0) / EVENT_COUNT,
+    },
+  ];
+}
+
+/** Asks which of three neighbouring actions comes first or last. */
+export function writeOrderQuestions(plot: Plot): StoryQuestion[] {
+  const actions = plot.actions.filter(
+    (action) => formatClause(action).length <= MAX_CLAUSE_LENGTH && isOrderable(action, plot),
+  );
+  return actions.flatMap((_, index) => askOrder(selectSequence(actions.slice(index)), plot));
 }

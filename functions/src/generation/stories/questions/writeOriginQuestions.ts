@@ -3,11 +3,12 @@ import { findNounPhraseEnd } from '../../language/phrases';
 import { shuffleSeeded } from '../../language/seededRandom';
 import { tagWords } from '../../language/tagWords';
 import { isNoun, joinTokens } from '../../language/tokens';
+import { DISTRACTOR_COUNT } from '../options/formatOptions';
 import { isAnimateNoun } from '../reading/readReferences';
 import type { Story, StoryLine, StoryQuestion } from '../types';
 
 const ENDING_LINE_COUNT = 6;
-const DISTRACTOR_COUNT = 3;
+
 const ORIGIN =
   /\b(?:that|this)(?: is|['’]s) (?:the reason )?why,? (?:(?:to this day|even today|until today|today),? )?([^,;.!“”"]+)/i;
 /** Habits of an animal, in the singular and the plural. Model-written. */
@@ -56,10 +57,10 @@ function askOrigin({ text, source }: StoryLine, story: Story): StoryQuestion[] {
         .slice(0, DISTRACTOR_COUNT)
         .map((habit) => `Why ${joinTokens(subject)} ${habit}`),
       explanation: `This kind of tale explains how something came to be. Near the end, it says: “${text}”`,
-      kind: 'reason',
-      source,
+      form: 'reason',
+      evidence: [source],
       key: 'origin',
-      confidence: 0.88,
+      significance: 1,
     },
   ];
 }
@@ -67,7 +68,7 @@ function askOrigin({ text, source }: StoryLine, story: Story): StoryQuestion[] {
 /** Asks what a folk tale explains when it ends "that is why owls hunt at night". */
 export function writeOriginQuestions(story: Story): StoryQuestion[] {
   const isInTitle = /^(?:why|how) /i.test(story.title ?? '');
-  return story.isReport || isInTitle
+  return isInTitle
     ? []
     : story.lines.slice(-ENDING_LINE_COUNT).flatMap((line) => askOrigin(line, story));
 }

@@ -1,125 +1,138 @@
 import { getContentStems } from '../../language/contentWords';
 import { getVerbReadings } from '../../language/inflection';
+import { isComplete } from '../../language/phrases';
 import { tagWords } from '../../language/tagWords';
-import { createWordSet, isNoun, joinTokens } from '../../language/tokens';
-import type { Character, Story, StoryQuestion } from '../types';
-import { type Action, listActions } from './actions';
-import { selectOtherDeeds } from './deedOptions';
-import { getVerb, isPast } from './events';
-import { capitalizeOptions } from './nounOptions';
-import { isNamedIn } from './otherCharacters';
-import { getPronoun, isClear } from './phrasing';
-import { listSpokenLines, quoteLine, type SpokenLine } from './speech';
+import { createWordSet, isNoun, isWord, joinTokens, type Token } from '../../language/tokens';
+import { isNamedIn } from '../options/characterOptions';
+import { selectOtherDeeds } from '../options/deedOptions';
+import { formatOptions } from '../options/formatOptions';
+import { getDoForm, getPronoun, isPast } from '../plot/events';
+import type { Plot } from '../plot/readPlot';
+import { isSelfContained, removeFillers } from '../plot/restatePhrase';
+import { getProminence } from '../plot/significance';
+import { findListener, getLineKey, quoteLine, type SpokenLine } from '../plot/speech';
+import type { Character, StoryQuestion } from '../types';
 
 const WISH =
-  /(?:^|, |\b(?:but|and|now) )I(?: (?:really|only|just|too|also))?(?: want| wish| would like|['’]d like| would love) to ([^,;:!?–—]+)/;
+  /(?:^|, |\b(?:but|and|now) )I(?: (?:really|only|just|too|also))?(?: want| wish| would like|['’]d like| would love) to ([^,;:!?–—]+)/i;
 const PLAN =
-  /(?:^|, |\b(?:then|now|so) )I(?: will| shall|['’]ll| am going to|['’]m going to) ([^,;:!?–—]+)/i;
+  /(?:^|, |\b(?:then|now|so|and) )I(?: will| shall|['’]ll| am going to|['’]m going to) ([^,;:!?–—]+)/i;
+const PROPOSAL = /(?:^|, )(?:let us|let['’]s|why don['’]t we|we should) (?:go and )?([^,;:!?–—]+)/i;
 const REQUEST =
-  /^(?:\p{Lu}\p{Ll}+, )?(?:(?:please|now|first|just),? |(?:will|could|can|would) you (?:please )?|you (?:must|should|will have to|have to) )*(?:go and )?([^,;:!?–—]+)/iu;
-const REQUEST_VERBS =
-  createWordSet(`give bring fetch find make build help carry take watch open close
-  cook bake wash clean cut climb plant feed catch buy sell send keep guard lend show teach fill run go`);
+  /^(?:[\p{L} ]{2,20}, )?(?:(?:please|now|first|just),? |(?:will|could|can|would) you (?:please )?|you (?:must|should|will have to|have to) )*(?:go and )?([^,;:!?–—]+)/iu;
+const REQUEST_CUE = /^(?:[\p{L} ]{2,20}, )?(?:please|(?:could|can|will|would) you|you must) /iu;
+const IMPERATIVE_VERBS = createWordSet(`give bring fetch find make build help carry take watch open
+  cook bake wash clean cut climb plant feed catch buy sell send keep guard lend show teach fill run go put throw`);
+const STATIVE_VERB = /^(?:be|see|hear|believe|imagine|know|like|have|do|tell|say|need|try)$/;
+const CLAUSE_END =
+  / (?:if|because|when|while|so|for (?=I )|and (?=I |you |we |then )|but|or|until|till|before|as)\b.*| please$|(?<!\b(?:to|for|with|of)) my (?:dear |good )?(?:friend|dear|child|son)$/;
+const POSSESSIVES = { male: 'his', female: 'her', plural: 'their', unknown: 'the' };
+const MAX_TOKEN_COUNT = 12;
+const BASE_SIGNIFICANCE = 0.48;
 
 /** Returns the verb phrase `text` as the narrator would report it, or null when it is unclear. */
-function reportDeed(text: string, speaker: Character): string | null {
-  const pronouns = { male: ['him', 'his'], female: ['her', 'her'], plural: [], unknown: [] }[
+function reportDeed(
+  text: string,
+  speaker: Character,
+  listener: Character | undefined,
+  isRequest: boolean,
+): Token[] | null {
+  const forms = { male: ['him', 'his'], female: ['her', 'her'], plural: [], unknown: [] }[
     speaker.gender
   ];
-  const clause = text.replace(
-    / (?:if|because|when|while|so|for (?=I )|and (?=I |you |then )|but|until|till|before)\b.*| please$/,
-    '',
-  );
-  const tokens = tagWords(
-    `They will ${clause.replace(/\b(?:this|these|those)(?= \w)/g, 'the')}`,
-  ).slice(2);
-  const rest = tokens.slice(1).filter(({ lower }) => lower !== 'me' && lower !== 'my');
+  const replacements: Record<string, string | undefined> = {
+    me: forms[0],
+    my: forms[1],
+    you: isRequest ? undefined : listener?.label,
+    your: isRequest ? listener && POSSESSIVES[listener.gender] : listener && `${listener.label}’s`,
+    our: 'their',
+    this: 'the',
+    these: 'the',
+    those: 'the',
+  };
+  const tokens = removeFillers(tagWords(`They will ${text.replace(CLAUSE_END, '')}`).slice(2));
   const [verb] = tokens;
   const isVerb =
-    verb && verb.lower !== 'be' && getVerbReadings(verb.lower).some(({ form }) => form === 'base');
-  if (!isVerb || !rest.some(isNoun) || !isClear(rest, null)) return null;
-  if (tokens.length - rest.length > 1 && pronouns.length === 0) return null;
-  return joinTokens(tokens)
-    .replace(/^\w/, (letter) => letter.toLowerCase())
-    .replace(/\bme\b/g, pronouns[0] ?? '')
-    .replace(/\bmy\b/g, pronouns[1] ?? '');
+    verb &&
+    getVerbReadings(verb.lower).some(({ form }) => form === 'base') &&
+    !STATIVE_VERB.test(verb.lower);
+  const isClear = tokens.every(
+    (token, index) =>
+      replacements[token.lower] !== undefined ||
+      (!isWord(token, 'i', 'me', 'my', 'myself') &&
+        !token.isFinite &&
+        isSelfContained(token, tokens.slice(0, index), null)),
+  );
+  if (
+    !isVerb ||
+    !isClear ||
+    !tokens.some(isNoun) ||
+    !isComplete(tokens) ||
+    isWord(tokens.at(-1), 'this', 'these', 'those') ||
+    tokens.length > MAX_TOKEN_COUNT
+  )
+    return null;
+  return tokens.map((token, index) => ({
+    ...token,
+    text: replacements[token.lower] ?? (index === 0 ? token.lower : token.text),
+  }));
 }
 
-/** Returns the character whom the speech tag or the speech names, or else the one who replies. */
-function findListener(
-  { event, speaker, quotation }: SpokenLine,
-  story: Story,
-): Character | undefined {
-  const { sentence } = event;
-  const named = story.mentions[sentence.index]?.find(
-    ({ character, end }) =>
-      character !== speaker &&
-      event.complement
-        .slice(0, 4)
-        .some((token) => token === sentence.tokens[end - 1] && isNoun(token)),
+/** Returns the verb phrase that `line` wishes, plans, proposes or requests, with its question. */
+function matchSpeechAct(
+  { text, speaker, event }: SpokenLine,
+  listener: Character | undefined,
+): { phrase: string; ending: string; isRequest: boolean } | null {
+  const [wish, plan, proposal, request] = [WISH, PLAN, PROPOSAL, REQUEST].map(
+    (pattern) => pattern.exec(text)?.[1],
   );
-  const addressed = story.characters.find(
-    ({ label, noun }) =>
-      noun === null &&
-      [`${label},`, `${label}!`].some((call) => quotation.text.slice(1).startsWith(call)),
-  );
-  const reply = story.events.find(
-    (other) =>
-      other.sentence.index === sentence.index + 1 &&
-      /^(?:reply|answer|say)$/.test(getVerb(other)?.lemma ?? ''),
-  );
-  return [named?.character, addressed, reply?.actor ?? undefined].find(
-    (other) => other && other !== speaker,
-  );
-}
-
-function describeListener({ label, noun }: Character, speaker: Character): string {
-  const possessive = { male: 'his', female: 'her', plural: 'their', unknown: 'the' }[
-    speaker.gender
-  ];
-  return noun === 'husband' || noun === 'wife' ? `${possessive} ${noun}` : label;
-}
-
-function askDeed(line: SpokenLine, actions: readonly Action[], story: Story): StoryQuestion[] {
-  const { text, speaker, event, source } = line;
-  const [wish, plan, request] = [WISH, PLAN, REQUEST].map((pattern) => pattern.exec(text)?.[1]);
-  const isMarked =
-    /^(?:\S+, )?(?:please|(?:could|can|will|would) you|you must) (?!see|hear|believe|imagine|know|like|have|not)/i.test(
-      text,
-    );
+  const isStatement = !text.endsWith('?') && !/\b(?:if|or|unless)\b/i.test(text);
+  if (wish && isStatement) return { phrase: wish, ending: 'want to do', isRequest: false };
+  const pronoun = getPronoun(speaker);
+  if (plan && isStatement)
+    return {
+      phrase: plan,
+      ending: pronoun ? `say ${pronoun} ${isPast(event) ? 'would' : 'will'} do` : 'plan to do',
+      isRequest: false,
+    };
+  if (proposal) return { phrase: proposal, ending: 'suggest they should do', isRequest: false };
   const isRequest =
-    !wish && !plan && (isMarked || REQUEST_VERBS.has(request?.split(' ')[0]?.toLowerCase() ?? ''));
-  const phrase = wish ?? plan ?? (isRequest ? request : undefined);
-  const deed = phrase && reportDeed(phrase, speaker);
-  const doer = isRequest ? findListener(line, story) : speaker;
-  if (!deed || !doer || (!isRequest && text.endsWith('?')) || (isRequest && isNamedIn(doer, deed)))
-    return [];
-  const recurringCount = [...getContentStems(deed)].filter(
-    (stem) => (story.stemCounts.get(stem) ?? 0) > 1,
-  ).length;
-  const opening = `what ${isPast(event) ? 'did' : 'does'} ${event.actorLabel}`;
-  const question = isRequest
-    ? `${opening} ${/please|\?$/i.test(text) ? 'ask' : 'tell'} ${describeListener(doer, speaker)} to do?`
-    : wish
-      ? `${opening} want to do?`
-      : `${opening} say ${getPronoun(speaker) ?? 'they'} ${isPast(event) ? 'would' : 'will'} do?`;
+    REQUEST_CUE.test(text) || IMPERATIVE_VERBS.has(request?.split(' ')[0]?.toLowerCase() ?? '');
+  if (!request || !isRequest || !listener || isNamedIn(listener, request)) return null;
+  return {
+    phrase: request,
+    ending: `${/please|\?$/i.test(text) ? 'ask' : 'tell'} ${listener.label} to do`,
+    isRequest,
+  };
+}
+
+function askSpeechAct(line: SpokenLine, plot: Plot): StoryQuestion[] {
+  const { text, speaker, event, evidence } = line;
+  const listener = findListener(line, plot);
+  const act = matchSpeechAct(line, listener?.character);
+  const deed = act && reportDeed(act.phrase, speaker, listener?.character, act.isRequest);
+  if (!deed) return [];
+  const answer = joinTokens(deed);
+  const question = `what ${getDoForm(event)} ${event.actorLabel} ${act.ending}?`;
+  const doer = act.isRequest && listener ? listener.character : speaker;
+  const needsListener = listener && isNamedIn(listener.character, `${act.ending} ${answer}`);
   return [
     {
+      form: 'intention',
       question,
-      ...capitalizeOptions(deed, selectOtherDeeds(deed, doer, event, actions, story)),
-      explanation: `The text gives ${event.actorLabel}’s own words: ${quoteLine(text)}`,
-      kind: 'detail',
-      source,
-      key: `speech:${text}`,
-      confidence: 0.66 + Math.min(recurringCount, 2) * 0.09 - (event.isActorCited ? 0 : 0.1),
+      ...formatOptions({ answer, distractors: selectOtherDeeds(answer, doer, event, plot) }),
+      explanation: `The text gives the words of ${event.actorLabel}: ${quoteLine(text)}`,
+      evidence: needsListener ? [...evidence, listener.source] : evidence,
+      key: getLineKey(line),
+      significance:
+        BASE_SIGNIFICANCE +
+        getProminence(deed, plot) * 0.35 +
+        Number(getContentStems(answer).size > 2) * 0.08,
     },
   ];
 }
 
-/** Asks what a character, in speech, wants to do, plans to do or asks another to do. */
-export function writeRequestQuestions(story: Story): StoryQuestion[] {
-  const actions = listActions(story);
-  return story.isReport
-    ? []
-    : listSpokenLines(story).flatMap((line) => askDeed(line, actions, story));
+/** Asks what a character, in speech, wants, plans or proposes to do, or asks another to do. */
+export function writeRequestQuestions(plot: Plot): StoryQuestion[] {
+  return plot.spokenLines.flatMap((line) => askSpeechAct(line, plot));
 }

@@ -22,14 +22,16 @@ export interface PronounQuery {
   excluded: readonly (Character | null)[];
   /** True in the tag of a speech that opens a paragraph, where the speaker usually changes. */
   isNewTurn: boolean;
+  /** The subject of the clause that the pronoun's clause explains or follows from. */
+  governor: Character | null;
 }
 
 const ROLE_WEIGHTS = { subject: 1, subordinate: 0.75, object: 0.55, other: 0.3, owner: 0.2 };
 const SENTENCE_DECAY = 0.45;
 const MAX_SENTENCE_DISTANCE = 6;
 const TURN_DISTANCE = 3;
-const UNKNOWN_GENDER_WEIGHTS = { name: 0.7, noun: 0.4 };
-const MINOR_ANIMAL_WEIGHT = 0.3;
+const UNKNOWN_GENDER_WEIGHTS = { name: 0.7, noun: 0.55 };
+
 const MIN_ANIMAL_MENTION_COUNT = 5;
 const MIN_SALIENCE_RATIO = 2;
 
@@ -49,9 +51,34 @@ function getSalience(antecedent: Antecedent, { sentence }: PronounQuery): number
     SENTENCE_DECAY ** (sentence.index - antecedent.sentence.index) *
     (antecedent.gender === 'unknown'
       ? UNKNOWN_GENDER_WEIGHTS[antecedent.character?.noun ? 'noun' : 'name']
-      : 1) *
-    (isMinorAnimal(antecedent.character) ? MINOR_ANIMAL_WEIGHT : 1)
+      : 1)
   );
+}
+
+/** Returns the latest mention of the only character that the grammar or the cast leaves possible. */
+function findCertainAntecedent(
+  { sentence, governor, gender }: PronounQuery,
+  compatible: readonly Antecedent[],
+): Antecedent | undefined {
+  const known = compatible.filter(({ character }) => character !== null);
+  const inSentence = known.filter((other) => other.sentence === sentence);
+  if (
+    governor &&
+    inSentence.length > 0 &&
+    inSentence.every(({ character }) => character === governor) &&
+    !isMinorAnimal(governor)
+  )
+    return inSentence.at(-1);
+  const possible = known.filter(
+    (other) =>
+      other.gender === gender ||
+      (other.role === 'subject' && sentence.index - other.sentence.index <= MAX_SENTENCE_DISTANCE),
+  );
+  const latest = possible.at(-1);
+  return latest?.gender === gender &&
+    possible.every(({ character }) => character === latest.character)
+    ? latest
+    : undefined;
 }
 
 /**
@@ -67,16 +94,18 @@ export function findAntecedent(
   const ruledOut = history
     .filter(({ gender }) => ![query.gender, 'unknown'].includes(gender))
     .map(({ character }) => character);
-  const candidates = history
-    .filter(
-      (other) =>
-        [query.gender, 'unknown'].includes(other.gender) &&
-        (other.character === null || !ruledOut.includes(other.character)) &&
-        other.character?.label !== NARRATOR_LABEL &&
-        (other.character === null || !query.excluded.includes(other.character)) &&
-        getDistance(other) <= MAX_SENTENCE_DISTANCE &&
-        (getDistance(other) > 0 || other.offset < query.offset),
-    )
+  const compatible = history.filter(
+    (other) =>
+      [query.gender, 'unknown'].includes(other.gender) &&
+      (other.character === null || !ruledOut.includes(other.character)) &&
+      other.character?.label !== NARRATOR_LABEL &&
+      (other.character === null || !query.excluded.includes(other.character)) &&
+      (getDistance(other) > 0 || other.offset < query.offset),
+  );
+  const certain = findCertainAntecedent(query, compatible);
+  if (certain) return certain;
+  const candidates = compatible
+    .filter((other) => getDistance(other) <= MAX_SENTENCE_DISTANCE)
     .sort((first, second) => getSalience(second, query) - getSalience(first, query));
   const [best] = candidates;
   if (!best?.character || isMinorAnimal(best.character)) return null;
@@ -89,7 +118,19 @@ export function findAntecedent(
         getDistance(other) <= TURN_DISTANCE &&
         (other.gender !== 'unknown' || other.role === 'subject')));
   const isWeak = best.gender === 'unknown' && (best.role !== 'subject' || getDistance(best) > 1);
-  if (candidates.some(isRival) || (isWeak && getDistance(best) > 0)) return null;
+  // After "the ox would not", "she" is more likely the woman of an earlier scene than the ox.
+  const hasGenderedRival =
+    best.gender === 'unknown' &&
+    getDistance(best) > 0 &&
+    best.character.noun !== null &&
+    history.some(
+      (other) =>
+        other.gender === query.gender &&
+        other.character !== null &&
+        other.character !== best.character,
+    );
+  if (hasGenderedRival || candidates.some(isRival) || (isWeak && getDistance(best) > 0))
+    return null;
   return (
     history.findLast((other) => other.character === best.character && candidates.includes(other)) ??
     null

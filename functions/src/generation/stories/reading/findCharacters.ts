@@ -1,5 +1,7 @@
 import { isWord } from '../../language/tokens';
 import { findMostFrequent } from '../../language/mostFrequent';
+import { isUsuallyCapitalized } from '../../language/tagWords';
+import { isDictionaryWord } from '../../language/wordReadings';
 import { getSenses } from '../../language/wordNet';
 import type { Character, Gender, Mention, StoryClause, StorySentence } from '../types';
 import { groupReferences } from './groupReferences';
@@ -15,6 +17,9 @@ import {
 import { SPEECH_VERBS } from './splitClauses';
 
 const OPENING_CLAUSE_COUNT = 20;
+/** One "he" after "the crow" is as likely to be the main character. */
+const MIN_NOUN_VOTE_COUNT = 2;
+const MIN_COMMON_NAME_COUNT = 3;
 const MIN_NARRATOR_SHARE = 0.15;
 
 /** Prefers a name with its title or first name, and a noun with a modifier that recurs. */
@@ -54,7 +59,10 @@ function inferGender(
     return isSubject ? (getPronounGender(pronoun) ?? []) : [];
   });
   const gender = findMostFrequent(votes);
-  return gender && votes.filter((vote) => vote === gender).length >= votes.length * 0.7
+  const minVoteCount = group.every(({ noun }) => noun !== null) ? MIN_NOUN_VOTE_COUNT : 1;
+  return gender &&
+    votes.length >= minVoteCount &&
+    votes.filter((vote) => vote === gender).length >= votes.length * 0.7
     ? gender
     : 'unknown';
 }
@@ -125,12 +133,21 @@ export function findCharacters(
   const isActingName = (key: string): boolean => {
     const verbs = listVerbs(key).filter((verb) => verb !== 'be');
     const speechCount = verbs.filter((verb) => SPEECH_VERBS.has(verb)).length;
-    if (isPlaceName(key)) return speechCount > 1 || verbs.length > 3;
+    // A sound such as "Boom" is capitalised too.
+    if (
+      isDictionaryWord(key.toLowerCase()) &&
+      !isAnimateNoun(key.toLowerCase()) &&
+      !isUsuallyCapitalized(key) &&
+      listVerbs(key).length < MIN_COMMON_NAME_COUNT
+    )
+      return false;
+    if (isPlaceName(key)) return speechCount > 1 || listVerbs(key).length > 3;
     return speechCount > 0 || (verbs.length > 0 && !isMostlyLocation(key) && !isThingName(key));
   };
+  const isFirstPerson = hasNarrator(clauses);
   const isCharacter = ({ key, noun, gender }: Reference): boolean =>
     key === NARRATOR_LABEL
-      ? hasNarrator(clauses)
+      ? isFirstPerson
       : (noun !== null && !hasCommonerObjectSense(noun)) ||
         gender === 'male' ||
         gender === 'female' ||
@@ -149,8 +166,8 @@ export function findCharacters(
     const isNamed =
       named.some(({ label }) => !isAnimateNoun(label.toLowerCase())) ||
       named.length > group.length / 2;
-    const labels = (isNamed ? named : group.filter(({ noun }) => noun !== null)).map(
-      ({ label }) => label,
+    const labels = (isNamed ? named : group.filter(({ noun }) => noun !== null)).map(({ label }) =>
+      isFirstPerson ? label : label.replace(`${NARRATOR_LABEL}’s`, 'the'),
     );
     const owned = isNamed ? undefined : labels.find((label) => /['’]s /.test(label));
     const character: Character = {
@@ -165,7 +182,8 @@ export function findCharacters(
       const isMoreSpecific =
         character.noun !== null &&
         label.split(' ').length > character.label.split(' ').length &&
-        !owned;
+        !owned &&
+        !label.startsWith(NARRATOR_LABEL);
       mentions[sentenceIndex]?.push({
         character,
         label: isMoreSpecific ? label : character.label,

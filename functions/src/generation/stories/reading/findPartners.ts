@@ -3,7 +3,7 @@ import type { Character, Mention, StoryEvent } from '../types';
 import { SPEECH_VERBS } from './splitClauses';
 
 const ALIAS_NOUN =
-  /^(?:man|woman|boy|girl|child|lad|lady|fellow|youth|maiden|son|daughter|friend|bird|animal|beast|rogue|master|guest|stranger)$/;
+  /^(?:man|woman|boy|girl|child|lad|lady|fellow|youth|maiden|son|daughter|friend|bird|animal|beast|rogue|master|guest|stranger|stepmother|mother|father|wife|husband|witch)$/;
 const DESCRIBING_VERBS = ['be', 'become', 'call', 'name'];
 
 /** Returns the characters of one clause who cannot be the same: listed together, or actor and object. */

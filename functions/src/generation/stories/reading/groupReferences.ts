@@ -47,6 +47,17 @@ function isApposition(first: Reference, second: Reference, tokens: readonly Toke
   return first.sentenceIndex === second.sentenceIndex && (isSetOff || isAttached);
 }
 
+/** True for "Pip was a grey cat". */
+function isCopular(name: Reference, noun: Reference, tokens: readonly Token[]): boolean {
+  return (
+    name.sentenceIndex === noun.sentenceIndex &&
+    noun.start === name.end + 1 &&
+    tokens[name.end]?.lemma === 'be' &&
+    isWord(tokens[noun.start], 'a', 'an') &&
+    tokens[name.start - 1]?.tag !== 'preposition'
+  );
+}
+
 /** Gives a noun the key of the one name that the story attaches to it, everywhere. */
 function mergeNamedNouns(
   references: readonly Reference[],
@@ -64,6 +75,7 @@ function mergeNamedNouns(
       isWord(tokens[noun.start], 'the') && isWord(tokens[noun.end], 'called', 'named');
     const isLinked =
       isApposition(first, second, tokens) ||
+      (first === name && isCopular(name, noun, tokens)) ||
       (first === noun && !isDefinite && isNaming(noun, name, sentences));
     if (!isLinked || noun.gender === 'plural' || noun.noun === 'narrator') return;
     const isShared = (namesByKey.get(noun.key) ?? name.key) !== name.key;

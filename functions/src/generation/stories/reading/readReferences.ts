@@ -2,6 +2,7 @@ import { isNumberWord } from '../../language/numbers';
 import { findNounPhraseEnd } from '../../language/phrases';
 import { createWordSet, isNoun, isWord, joinTokens, type Token } from '../../language/tokens';
 import { getNounSynset, getSenses } from '../../language/wordNet';
+import { isFunctionWord } from '../../language/wordReadings';
 import type { Gender, StoryClause, StorySentence } from '../types';
 import { SPEECH_VERBS } from './splitClauses';
 
@@ -27,7 +28,7 @@ const ANIMATE_VERBS = createWordSet(
   'feel know think want decide listen laugh smile reply march play dance sing eat talk thank agree like love promise',
 );
 const VAGUE_NOUNS = createWordSet(
-  'voice last same have character member eldest youngest people person one thing creature somebody rest dear great well whole back head hand',
+  'voice last latter former white black same have character member eldest youngest person one thing creature somebody rest dear great well whole back head hand',
 );
 const TIME_NAMES =
   /^(?:\w+day|january|february|march|july|august|\w+ber|christmas|easter|god|heaven|english|french)$/;
@@ -74,7 +75,20 @@ export function isAnimateNoun(noun: string): boolean {
   if (
     MALE_WORDS.has(lemma) ||
     FEMALE_WORDS.has(lemma) ||
-    ['giant', 'dragon', 'monster', 'fairy', 'tiger', 'chicken', 'robot'].includes(lemma)
+    [
+      'giant',
+      'dragon',
+      'monster',
+      'fairy',
+      'tiger',
+      'chicken',
+      'robot',
+      'people',
+      'crowd',
+      'troll',
+      'ogre',
+      'ghost',
+    ].includes(lemma)
   )
     return true;
   const sense = getSenses(lemma, 'noun').find(
@@ -113,31 +127,41 @@ function readReference(
     const label = article + removePossessive(joinTokens(name));
     const gender = article && head.lemma.endsWith('s') ? 'plural' : getWordGender(name);
     const isContraction = /^(?:I|He|She|Who|We|They|It|You|That|There)(?:['’]|$)/.test(head.text);
-    return TIME_NAMES.test(head.lemma) || isNumberWord(head.lower) || isContraction
+    return TIME_NAMES.test(head.lemma) ||
+      isNumberWord(head.lower) ||
+      isContraction ||
+      isFunctionWord(head.lower) ||
+      head.lemma === 'have'
       ? null
       : { ...position, key: label, label, noun: null, gender };
   }
-  const isAnimate = isAnimateNoun(head.lemma) || personifiedNouns.has(head.lemma);
-  if (!isAnimate || !hasDeterminer || isWord(phrase[0], 'no', 'any', 'every', 'each', 'another'))
+  const isAnimate =
+    isAnimateNoun(head.lower === 'people' ? head.lower : head.lemma) ||
+    personifiedNouns.has(head.lemma);
+  const isCounted = phrase[0]?.tag === 'number';
+  if (
+    !isAnimate ||
+    !(hasDeterminer || isCounted) ||
+    isWord(phrase[0], 'no', 'any', 'every', 'each', 'another')
+  )
     return null;
   const ordinal = phrase.find(({ lower }) => ORDINALS.has(lower))?.lower ?? '';
   const words = phrase.filter(
     (token) =>
-      isNoun(token) ||
+      (isNoun(token) && head.lower !== 'people') ||
       token.tag === 'possessive' ||
       ORDINALS.has(token.lower) ||
       LASTING_MODIFIERS.has(token.lower) ||
       token === head,
   );
   const isOwnedByName =
-    words[0]?.tag === 'possessive' &&
-    /^\p{Lu}/u.test(words[0].text) &&
-    words.length > 1 &&
-    phrase[0] === words[0];
+    phrase[0] === words[0] &&
+    /^\p{Lu}/u.test(phrase[0]?.text ?? '') &&
+    words.slice(0, -1).some(({ tag }) => tag === 'possessive');
   const label =
     (isOwnedByName ? '' : isWord(phrase[0], 'my') ? `${NARRATOR_LABEL}’s ` : 'the ') +
     removePossessive(joinTokens(words)).replace(/\b\p{Lu}{2,}\b/gu, (word) => word.toLowerCase());
-  const isPlural = head.isPlural === true;
+  const isPlural = head.isPlural === true || head.lemma === 'crowd';
   return {
     ...position,
     key: `${ordinal} ${head.lemma}${isPlural ? 's' : ''}`,
@@ -173,7 +197,8 @@ export function readReferences(
       (token, index) =>
         index >= start &&
         index < phraseEnd - 1 &&
-        (token.tag === 'possessive' ||
+        ((token.tag === 'possessive' &&
+          !isWord(tokens[index + 1], 'day', 'night', 'morning', 'evening')) ||
           (token.tag === 'noun' && tokens[index + 1]?.tag === 'proper')),
     );
     const isOwner = tokens[splitIndex]?.tag === 'possessive';

@@ -6,7 +6,6 @@ import { capitalize } from '../../language/inflection';
 import { splitSentences } from '../../language/splitSentences';
 import { isFunctionWord } from '../../language/wordReadings';
 import { isEnglishWord, isRealWord } from '../../wordLists/dictionary';
-import type { GenerationInput } from '../../types';
 import type { Story, StoryLine } from '../types';
 import { findCharacters } from './findCharacters';
 import { findPartners } from './findPartners';
@@ -20,6 +19,9 @@ const MAX_TITLE_LENGTH = 50;
 const NOT_A_TITLE =
   /^(?:chapter|part|lesson|unit|week|year|name|date|by|written|illustrated)\b|comprehension|worksheet|reading|homework/i;
 
+/** Old readers mark syllables with hyphens, and the stressed one with an accent or an apostrophe. */
+const SYLLABIFIED_WORD =
+  /(\p{L}+(?:(?:-|[´'](?=\p{Ll}+-))\p{Ll}+|(?<=-\p{L}+)[´']\p{Ll}{2,})+)\S*/gu;
 const BACK_MATTER =
   /^(?:you(?:['’]ll| will)? need:?$|find out more|try this|did you know\??$|make your own|(?:new|difficult) words|words used in|glossary$|about the author)/i;
 
@@ -81,13 +83,16 @@ function findTitle(pages: readonly ExtractedPage[]): string | null {
 }
 
 /** Rejoins words printed as "wom-an", and pads with spaces so that later offsets stay the same. */
-function joinSyllables(passage: Passage): Passage {
-  const text = passage.block.text.replace(/\p{L}+(?:-\p{Ll}+)+\S*/gu, (printed) => {
-    const word = /^[\p{L}-]+/u.exec(printed)?.[0] ?? '';
-    const isBroken = isEnglishWord(word.replaceAll('-', '')) && !isRealWord(word);
-    return isBroken ? printed.replaceAll('-', '').padEnd(printed.length) : printed;
+function joinSyllables(passages: readonly Passage[]): Passage[] {
+  const storyWords = new Set(passages.flatMap(({ block }) => splitWords(block.text)));
+  return passages.map((passage) => {
+    const text = passage.block.text.replace(SYLLABIFIED_WORD, (printed, word: string) => {
+      const joined = word.replace(/\P{L}/gu, '');
+      const isBroken = (isEnglishWord(joined) || storyWords.has(joined)) && !isRealWord(word);
+      return isBroken ? printed.replace(word, joined).padEnd(printed.length) : printed;
+    });
+    return { ...passage, block: { ...passage.block, text } };
   });
-  return { ...passage, block: { ...passage.block, text } };
 }
 
 function readLines(passages: readonly Passage[]): StoryLine[] {
@@ -107,27 +112,32 @@ function countStems(lines: readonly StoryLine[]): Map<string, number> {
   return counts;
 }
 
-export function readStory({ pages, schoolYear }: GenerationInput, isReport: boolean): Story {
-  const passages = selectStoryPassages(pages).map(joinSyllables);
+export function readStory(pages: readonly ExtractedPage[], isReport: boolean): Story {
+  const passages = joinSyllables(selectStoryPassages(pages));
   const lines = readLines(passages);
   const sentences = readStorySentences(passages);
   const clauses = sentences.flatMap(splitClauses);
   const { characters, mentions } = findCharacters(sentences, clauses);
-  const events = resolveActors(clauses, mentions);
+  const { events, referents } = resolveActors(clauses, mentions);
   const pastCount = events.filter(({ verbs }) =>
     verbs.some(({ verbForm }) => verbForm === 'past'),
   ).length;
   return {
     title: findTitle(pages),
-    schoolYear,
+
     lines,
     isReport,
     sentences,
     mentions,
     characters,
     events,
+    eventsBySentence: sentences.map((sentence) =>
+      events.filter((event) => event.sentence === sentence),
+    ),
+    referents,
     partners: findPartners(events, mentions),
     stemCounts: countStems(lines),
+    nameStems: getContentStems(characters.map(({ label }) => label).join(' ')),
     isPastTense: pastCount >= events.length * MIN_PAST_SHARE,
   };
 }

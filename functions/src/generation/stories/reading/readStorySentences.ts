@@ -2,6 +2,8 @@ import type { TextRange } from '../../../extraction/types';
 import { findProperWords } from '../../analysis/sentences';
 import type { Passage } from '../../blocks/classifyBlocks';
 import { getContentStems } from '../../language/contentWords';
+import { isPlural } from '../../language/inflection';
+import { getWordReadings } from '../../language/wordReadings';
 import { splitSentences } from '../../language/splitSentences';
 import { tagWords } from '../../language/tagWords';
 import type { SourceSpan } from '../../types';
@@ -16,12 +18,20 @@ const DOUBLE_QUOTATION =
 const SINGLE_QUOTATION =
   /(?<=^|[\s(—-])[‘'](?!(?:tis|twas|em)\b).*?(?:(?<=[,.!?;:–— -])[’'](?!\p{L})|(?<!s|in)[’'](?=[ ,.])|$)|^(?:(?![‘]| ').)*?[,.!?][’'](?= |$)/gu;
 
-/** Returns the pattern of the quotation marks that the story uses most. */
-function selectQuotationPattern(passages: readonly Passage[]): RegExp {
-  const text = passages.map(({ block }) => block.text).join('\n');
+const CAPITALIZED_WORD = /\b(\p{Lu}\p{Ll}+)(?= (\p{Ll}+))/gu;
+
+function hasMoreSingleMarks(text: string): boolean {
   const countMatches = (opener: RegExp): number => text.match(opener)?.length ?? 0;
-  const usesSingleMarks = countMatches(/(?<=^|\s)[‘']\p{L}/gmu) > countMatches(/(?<=^|\s)[“"]/gm);
-  return usesSingleMarks ? SINGLE_QUOTATION : DOUBLE_QUOTATION;
+  return countMatches(/(?<=^|\s)[‘']\p{L}/gmu) > countMatches(/(?<=^|\s)[“"]/gm);
+}
+
+/** Returns the pattern of the marks that `blockText` uses. One story can mix both kinds. */
+function selectQuotationPattern(blockText: string, usesSingleMarks: boolean): RegExp {
+  const hasDoubleMarks = /[“”"]/.test(blockText);
+  return (hasMoreSingleMarks(blockText) && (usesSingleMarks || !hasDoubleMarks)) ||
+    (usesSingleMarks && !hasDoubleMarks)
+    ? SINGLE_QUOTATION
+    : DOUBLE_QUOTATION;
 }
 
 /** Returns the ranges of speech. A few quoted words inside a sentence are part of the narration. */
@@ -36,10 +46,23 @@ function findSpeech(text: string, pattern: RegExp): TextRange[] {
     .map(({ 0: quoted, index }) => ({ start: index, end: index + quoted.length }));
 }
 
+/** Returns the common nouns that a fable uses as names: "River was tired". */
+function findBareSubjects(passages: readonly Passage[]): string[] {
+  const isSingularNoun = (word: string): boolean =>
+    !isPlural(word) &&
+    getWordReadings(word.toLowerCase()).some(({ tag, cost }) => tag === 'noun' && cost < 1);
+  const isPastVerb = (word: string): boolean =>
+    getWordReadings(word).some(({ verbForm, cost }) => verbForm === 'past' && cost < 1);
+  const words = passages
+    .flatMap(({ block }) => [...block.text.matchAll(CAPITALIZED_WORD)])
+    .flatMap(([, word = '', next = '']) => (isSingularNoun(word) && isPastVerb(next) ? word : []));
+  return words.filter((word, index) => words.indexOf(word) !== index);
+}
+
 /** Splits `passages` into tagged sentences of narration, each linked to the speech beside it. */
 export function readStorySentences(passages: readonly Passage[]): StorySentence[] {
-  const pattern = selectQuotationPattern(passages);
-  const properWords = findProperWords(passages);
+  const usesSingleMarks = hasMoreSingleMarks(passages.map(({ block }) => block.text).join('\n'));
+  const properWords = new Set([...findProperWords(passages), ...findBareSubjects(passages)]);
   const sentences: StorySentence[] = [];
   for (const { block, pageNumber, blockIndex } of passages) {
     const createSpan = (start: number, end: number): SourceSpan => ({
@@ -56,7 +79,7 @@ export function readStorySentences(passages: readonly Passage[]): StorySentence[
             source: createSpan(range.start, range.end),
           }
         : null;
-    const speech = findSpeech(block.text, pattern);
+    const speech = findSpeech(block.text, selectQuotationPattern(block.text, usesSingleMarks));
     for (let gapIndex = 0; gapIndex <= speech.length; gapIndex += 1) {
       const [before, after] = [speech[gapIndex - 1], speech[gapIndex]];
       const gap = block.text.slice(before?.end ?? 0, after?.start);

@@ -1,17 +1,25 @@
-import { joinSpans } from '../../analysis/clauses';
+import { findNounPhraseEnd } from '../../language/phrases';
 import { isWord, type Token } from '../../language/tokens';
-import type { Character, Mention, StoryClause, StoryEvent, StorySentence } from '../types';
+import type {
+  Actor,
+  Character,
+  Mention,
+  Referent,
+  StoryClause,
+  StoryEvent,
+  StorySentence,
+} from '../types';
 import { type Antecedent, findAntecedent } from './antecedents';
-import { getPronounGender, NARRATOR_LABEL } from './readReferences';
-import { resolveThing } from './resolveThings';
+import { getPronounGender } from './readReferences';
+import { resolveIt, resolvePair, resolveThey } from './resolveUngendered';
+import { resolveThing } from './resolveThing';
 
 const HISTORY_LENGTH = 60;
 /** A pronoun at a smaller offset after a speech belongs to the speech tag. */
 const SPEECH_TAG_LENGTH = 12;
+const MIN_OBJECT_MENTION_COUNT = 3;
 const MAX_NAMESAKE_RATIO = 4;
 const REFLEXIVE_PREPOSITIONS = 'with around round about behind before beside near'.split(' ');
-
-type Actor = Pick<StoryEvent, 'actor' | 'actorLabel' | 'source' | 'isActorCited'>;
 
 function findSubjectMention(
   { sentence, subject, link, verbs }: StoryClause,
@@ -26,56 +34,25 @@ function findSubjectMention(
       ({ start, end }) => end === nounEnd && !isWord(sentence.tokens[start - 1], 'of'),
     );
   }
-  // "The captain of the guard" and "Pip the mouse" are named by their first noun phrase.
-  const headIndex = subject.findIndex(
-    (_, index) => index === subject.length - 1 || isWord(subject[index + 1], 'of', 'the'),
-  );
-  const head = subject[headIndex];
-  const isCompound = subject.some(
-    (token) => isWord(token, 'and', 'or') || (token.tag === 'preposition' && token.lower !== 'of'),
-  );
-  return isCompound || head?.tag === 'possessive'
+  // "The captain of the guard", "a beggar in rags" and "Pip the mouse" are named by their first noun phrase.
+  const head = subject[findNounPhraseEnd(subject, 0) - 1];
+  const isCompound =
+    isWord(subject[findNounPhraseEnd(subject, 0)], 'and', 'or') ||
+    (subject.length > 1 && subject.at(-1)?.tag === 'pronoun');
+  const isOpener =
+    subject.length > findNounPhraseEnd(subject, 0) && isWord(subject[0], 'one', 'that', 'next');
+  return isCompound || isOpener
     ? undefined
     : mentions.find(({ end }) => sentence.tokens[end - 1] === head);
 }
 
-/** Returns the actor of "the hare and the fox ran", and of a "they" that directly follows a group. */
-function resolveGroup(
-  { subject, sentence }: StoryClause,
+function listObjects(
+  { complement, sentence }: StoryClause,
   mentions: readonly Mention[],
-  earlier: readonly StoryEvent[],
-): Actor | null {
-  const members = mentions.filter(({ end }) =>
-    subject.some((token) => token === sentence.tokens[end - 1]),
-  );
-  if (
-    members.length === 2 &&
-    subject.some((token) => isWord(token, 'and')) &&
-    members.every(({ character }) => character.label !== NARRATOR_LABEL)
-  ) {
-    const label = members.map(({ character }) => character.label).join(' and ');
-    const actor = earlier.find((event) => event.actorLabel === label)?.actor ?? {
-      label,
-      noun: null,
-      gender: 'plural',
-      mentionCount: 1,
-    };
-    return { actor, actorLabel: label, source: sentence.source, isActorCited: true };
-  }
-  const previous = earlier.at(-1);
-  if (subject.length !== 1 || !isWord(subject[0], 'they') || previous?.actor?.gender !== 'plural')
-    return null;
-  const source = joinSpans(previous.source, sentence.source);
-  const hasRival = previous.complement.some(
-    ({ tag, isPlural }) => tag === 'proper' || isPlural === true,
-  );
-  return source && !hasRival && sentence.index - previous.sentence.index <= 1
-    ? { actor: previous.actor, actorLabel: previous.actorLabel, source, isActorCited: true }
-    : null;
-}
-
-function isIn(tokens: readonly Token[], { end }: Mention, { sentence }: StoryClause): boolean {
-  return tokens.some((token) => token === sentence.tokens[end - 1]);
+): Character[] {
+  return mentions
+    .filter(({ end }) => complement.some((token) => token === sentence.tokens[end - 1]))
+    .map(({ character }) => character);
 }
 
 function getSubjectRole({ role }: StoryClause): Antecedent['role'] {
@@ -96,13 +73,18 @@ function listAntecedents(
     // "There lived a king" and "her name was Mina" introduce the topic of the next sentence.
     const before = tokens.slice(Math.max(0, mention.start - 3), mention.start);
     if (before.some((token) => isWord(token, 'there', 'name', 'named'))) return 'subject';
-    return before.at(-1)?.tag === 'verb' || isWord(before.at(-1), 'to') ? 'object' : 'other';
+    // "His son" keeps the attention on the owner.
+    const isOwned = getPronounGender(tokens[mention.start]) !== null;
+    return !isOwned && (before.at(-1)?.tag === 'verb' || isWord(before.at(-1), 'to'))
+      ? 'object'
+      : 'other';
   };
   // "A kind man" in "he was a kind man" is nobody new.
   const isPredicate = ({ start }: Mention): boolean =>
-    isWord(tokens[start], 'a', 'an') &&
-    (isWord(tokens[start - 1], 'like', 'as') ||
-      (tokens[start - 1]?.lemma === 'be' && !isWord(tokens[start - 2], 'there')));
+    (isWord(tokens[start], 'a', 'an') && isWord(tokens[start - 1], 'like', 'as')) ||
+    (tokens[start]?.tag === 'determiner' &&
+      tokens[start - 1]?.lemma === 'be' &&
+      !isWord(tokens[start - 2], 'there', 'it'));
   return mentions
     .filter((mention) => !isPredicate(mention))
     .map((mention) => ({
@@ -127,7 +109,14 @@ function resolvePronoun(
   const gender = getPronounGender(token) ?? 'unknown';
   const isSubject = subject.includes(token);
   const isNewTurn = sentence.quotationBefore?.source.start === 0 && token.start < SPEECH_TAG_LENGTH;
-  const query = { gender, sentence, offset: token.start, excluded, isNewTurn };
+  const isDependent = isSubject && (clause.role === 'result' || clause.role === 'reason');
+  const governor = isDependent
+    ? (history.findLast(
+        (other) =>
+          other.sentence === sentence && other.role === 'subject' && other.offset < token.start,
+      )?.character ?? null)
+    : null;
+  const query = { governor, gender, sentence, offset: token.start, excluded, isNewTurn };
   const antecedent = findAntecedent(query, history);
   history.push({
     ...(antecedent ?? { character: null, label: '', namingSentence: sentence }),
@@ -145,7 +134,7 @@ function resolveSubject(
   mentions: readonly Mention[],
   history: Antecedent[],
 ): Actor {
-  const { sentence, subject, complement } = clause;
+  const { sentence, subject } = clause;
   const [first] = subject;
   const gender = subject.length === 1 ? getPronounGender(first) : null;
   // In "When she woke, Mina ran" the pronoun points forwards.
@@ -157,34 +146,39 @@ function resolveSubject(
   const named = {
     actor: mention?.character ?? null,
     actorLabel: mention?.label ?? '',
-    source: sentence.source,
-    isActorCited: true,
+    namingSentence: sentence,
   };
   if (!first || !gender || mention?.character.gender === gender) return named;
-  const objects = mentions
-    .filter((other) => isIn(complement, other, clause))
-    .map(({ character }) => character);
-  const antecedent = resolvePronoun(first, clause, objects, history);
-  const source = antecedent && joinSpans(antecedent.namingSentence.source, sentence.source);
+
+  const antecedent = resolvePronoun(first, clause, listObjects(clause, mentions), history);
+
   return {
     actor: antecedent?.character ?? null,
     actorLabel: antecedent?.label ?? '',
-    source: source ?? sentence.source,
-    isActorCited: source !== null,
+    namingSentence: antecedent?.namingSentence ?? sentence,
   };
 }
 
-/** Returns the complement with "him" or "her" replaced by the character's label, where known. */
-function resolveObjects(event: StoryEvent, history: Antecedent[]): Token[] {
-  return event.complement.map((token, index): Token => {
-    if (token.tag !== 'pronoun' || !isWord(token, 'him', 'her')) return token;
-    // In "she took the key with her" the pronoun is the actor.
-    if (isWord(event.complement[index - 1], ...REFLEXIVE_PREPOSITIONS)) return token;
-    const object = resolvePronoun(token, event, [event.actor], history);
-    return event.actor && object?.gender === getPronounGender(token)
-      ? { ...token, tag: 'proper', text: object.label, lower: object.label.toLowerCase() }
-      : token;
-  });
+/** Returns the referent of the object pronoun `token` of `event`, where it is certain. */
+function resolveObject(
+  token: Token,
+  event: StoryEvent,
+  previous: StoryEvent | undefined,
+  mentions: readonly Mention[],
+  history: Antecedent[],
+): Referent | null {
+  if (isWord(token, 'it', 'them')) return resolveThing(token, event, previous);
+  if (token.tag !== 'pronoun' || !isWord(token, 'him', 'her')) return null;
+  // In "she took the key with her" the pronoun is the actor.
+  const isReflexive = isWord(
+    event.complement[event.complement.indexOf(token) - 1],
+    ...REFLEXIVE_PREPOSITIONS,
+  );
+  const object = isReflexive
+    ? null
+    : resolvePronoun(token, event, [event.actor, ...listObjects(event, mentions)], history);
+  const isEstablished = (object?.character?.mentionCount ?? 0) >= MIN_OBJECT_MENTION_COUNT;
+  return event.actor && isEstablished && object?.gender === getPronounGender(token) ? object : null;
 }
 
 /** True for a label such as "the son" in a story with an eldest and a second son. */
@@ -206,7 +200,8 @@ function isAmbiguous({ actor, actorLabel }: StoryEvent, characters: readonly Cha
 export function resolveActors(
   clauses: readonly StoryClause[],
   allMentions: readonly Mention[][],
-): StoryEvent[] {
+): { events: StoryEvent[]; referents: Map<Token, Referent> } {
+  const referents = new Map<Token, Referent>();
   const events = new Map<StoryClause, StoryEvent>();
   let history: Antecedent[] = [];
   let previous: StoryEvent | undefined;
@@ -216,17 +211,27 @@ export function resolveActors(
     history = [...history.slice(-HISTORY_LENGTH), ...listAntecedents(sentence, siblings, mentions)];
     siblings.forEach((clause, index) => {
       const shared = clause.subjectClause && events.get(clause.subjectClause);
-      const group = shared ? null : resolveGroup(clause, mentions, [...events.values()]);
-      const { actor, actorLabel, source, isActorCited } =
-        shared ?? group ?? resolveSubject(clause, siblings[index + 1], mentions, history);
-      const event = { ...clause, actor, actorLabel, source, isActorCited };
-      event.complement = resolveThing(event, previous);
-      previous = { ...event, complement: resolveObjects(event, history) };
-      events.set(clause, previous);
+      const earlier = [...events.values()];
+      const { actor, actorLabel, namingSentence } =
+        shared ??
+        resolvePair(clause, mentions, earlier) ??
+        resolveThey(clause, earlier) ??
+        resolveIt(clause, previous) ??
+        resolveSubject(clause, siblings[index + 1], mentions, history);
+      const event = { ...clause, actor, actorLabel, namingSentence };
+      for (const token of event.complement) {
+        const referent = resolveObject(token, event, previous, mentions, history);
+        if (referent) referents.set(token, referent);
+      }
+      events.set(clause, event);
+      previous = event;
     });
   }
   const characters = [...new Set(allMentions.flat().map(({ character }) => character))];
-  return [...events.values()].map((event) =>
-    isAmbiguous(event, characters) ? { ...event, actor: null, actorLabel: '' } : event,
-  );
+  return {
+    events: [...events.values()].map((event) =>
+      isAmbiguous(event, characters) ? { ...event, actor: null, actorLabel: '' } : event,
+    ),
+    referents,
+  };
 }

@@ -24,8 +24,11 @@ const COORDINATORS = createWordSet('and but then yet');
 /** What someone knows or notices is true. */
 const FACTIVE_VERBS = createWordSet('know realise realize notice discover');
 const TIME_LINKS = createWordSet('when while after before as whenever until till once');
+const COMPOUND_LINKS: Record<string, string> = { 'as as': 'when', 'so that': 'so that' };
 const PREPOSITION_LINKS = createWordSet('after before for once until since');
-const TIME_NOUNS = createWordSet('day morning night evening time afternoon while');
+const TIME_NOUNS = createWordSet(
+  'day morning night evening time afternoon while last breakfast lunch dinner year week moment',
+);
 
 function findVerbsEnd(tokens: readonly Token[], start: number): number {
   const last = tokens[start];
@@ -77,10 +80,22 @@ function findSubject(tokens: readonly Token[], verbIndex: number): Token[] {
   const isCoordinated =
     isWord(tokens[start - 1], 'and', 'or') ||
     (tokens[start - 1]?.tag === 'preposition' && !isWord(tokens[start], 'he', 'she', 'i'));
-  if (start >= end || isCoordinated) return tokens.slice(0, end);
-  // In "one day Mina ran" the opener and the name form one noun phrase.
+  // In "in the evening Mina ran" and "one day Mina ran" the opener and the name form one noun phrase.
   const timeIndex = tokens.slice(0, end - 1).findLastIndex(({ lower }) => TIME_NOUNS.has(lower));
-  return tokens.slice(Math.max(start, timeIndex + 1), end);
+  if (timeIndex >= 0 && findSubjectEnd(tokens, timeIndex + 1) === end)
+    return tokens.slice(timeIndex + 1, end);
+  // So they do in "after years of this work Mina left".
+  const nameStart = tokens.slice(0, end).findLastIndex(({ tag }) => tag !== 'proper') + 1;
+  const noun = tokens[nameStart - 1];
+  if (
+    nameStart < end &&
+    noun?.tag === 'noun' &&
+    tokens.slice(0, nameStart).some(({ tag }) => tag === 'preposition') &&
+    !isWord(noun, 'friend', 'brother', 'sister')
+  )
+    return tokens.slice(nameStart, end);
+  if (start >= end || isCoordinated) return tokens.slice(0, end);
+  return tokens.slice(start, end);
 }
 
 /** Reads "said the miller" after a quotation. */
@@ -163,7 +178,7 @@ export function splitClauses(sentence: StorySentence): StoryClause[] {
     const tokens = piece.tokens.slice(bodyStart);
     // In "after a while she left" the first word is a preposition, not a link.
     const isOpener = PREPOSITION_LINKS.has(linkWord) && !startsClause(tokens, 0);
-    const link = isOpener ? '' : linkWord;
+    const link = isOpener ? '' : (COMPOUND_LINKS[links.join(' ')] ?? linkWord);
     const inverted = readInvertedTag(sentence, tokens);
     const firstIndex = skipAdverbs(tokens, 0);
     const continuesSubject =
@@ -191,6 +206,13 @@ export function splitClauses(sentence: StorySentence): StoryClause[] {
     const resumesSubject = continuesSubject && link === '' && pendingSubject.length > 0;
     const subject = resumesSubject ? pendingSubject : findSubject(tokens, verbIndex);
     if (resumesSubject || (subject.length > 0 && COORDINATORS.has(link))) pendingSubject = [];
+    // In "she left, delighted with the gift" the second verb is a participle.
+    const isParticiple =
+      !resumesSubject &&
+      subject.length === 0 &&
+      link === '' &&
+      isWord(tokens[verbIndex + 1], 'with', 'by', 'at', 'of');
+    if (isParticiple) continue;
     const role = resumesSubject ? 'main' : getRole(link, piece, previous, subject.length > 0);
     const verbsStart = tokens.slice(0, verbIndex).findLastIndex(({ tag }) => tag !== 'adverb') + 1;
     const verbsEnd = findVerbsEnd(tokens, verbIndex);
@@ -199,7 +221,11 @@ export function splitClauses(sentence: StorySentence): StoryClause[] {
       (token, index, all) => token.verbForm === 'participle' && isNoun(all[index - 1]),
     );
     const sharesSubject =
-      subject.length === 0 && !followsParticiple && !SUBORDINATORS.has(link) && link !== 'that';
+      subject.length === 0 &&
+      !isWord(tokens[verbsStart], 'there') &&
+      !followsParticiple &&
+      !SUBORDINATORS.has(link) &&
+      link !== 'that';
     clauses.push(
       undoInversion(
         {

@@ -1,6 +1,6 @@
 import { getVerbReadings } from '../../language/inflection';
 import { findNounPhraseEnd } from '../../language/phrases';
-import { createWordSet, findTokenIndex, isWord, type Token } from '../../language/tokens';
+import { createWordSet, findTokenIndex, isNoun, isWord, type Token } from '../../language/tokens';
 
 export const SUBORDINATORS =
   createWordSet(`when while whenever because if unless although though whether
@@ -48,6 +48,17 @@ function startsPiece(tokens: readonly Token[], index: number, piece: readonly To
     return !piece.every(({ lower }) => OPTIONAL_LINKS.has(lower) || lower === 'just');
   const hasVerb = piece.some(isFiniteVerb);
   if (!hasVerb) return false;
+  // In "men who were passing the wood found him" the relative clause ends at the main verb.
+  const isInSubject =
+    isWord(piece[0], 'who', 'which') &&
+    tokens.slice(0, index - piece.length).every((other) => !other.isFinite);
+  if (isInSubject && isNoun(tokens[index - 1]) && token.verbForm === 'past') return true;
+  if (isInSubject && token.tag === 'determiner') return false;
+  if (isWord(token, 'so') && isWord(tokens[index + 1], 'that')) return true;
+  // "So" before an adjective is a degree, and "that" can be followed by an opener: "that at last he left".
+  if (isWord(token, 'so') && tokens[index + 1]?.tag === 'adjective') return false;
+  if (isWord(token, 'that') && isWord(tokens[index + 1], 'at') && startsClause(tokens, index + 3))
+    return true;
   const nextIndex = skipAdverbs(tokens, index + 1);
   if (
     isWord(token, 'and', 'but', 'or', 'then') &&

@@ -1,0 +1,122 @@
+import { describe, expect, it } from 'vitest';
+
+import { createInput } from '../../segments/__tests__/createInput';
+import { readPlot } from '../plot/readPlot';
+import { formatClause } from '../plot/statements';
+import { readStory } from '../reading/readStory';
+
+function readParagraphs(...paragraphs: string[]) {
+  return readPlot(readStory(createInput(paragraphs).pages, false));
+}
+
+/** Returns the actor of the last clause whose verb is `verb`, or an empty string when it is unknown. */
+function findActorLabel(text: string, verb: string) {
+  return readParagraphs(text).events.findLast(({ verbs }) => verbs.at(-1).lower === verb)
+    .actorLabel;
+}
+
+function listClauses(text: string) {
+  return readParagraphs(text).statements.map((statement) => formatClause(statement));
+}
+
+describe('the actor of a clause', () => {
+  it.each([
+    ['after an opener', 'Nia waved. In the evening Nia sold the goat.', 'Nia'],
+    ['with a phrase after its noun', 'A beggar in rags sold the goat.', 'the beggar'],
+    [
+      'before a relative clause',
+      'The soldiers who were passing the wood sold the goat.',
+      'the soldiers',
+    ],
+    [
+      'in a result clause',
+      'Mr. Gale waved. The priest was so poor that he sold the goat.',
+      'the priest',
+    ],
+    [
+      'named by a common noun',
+      'River was tired. River yawned. River smiled. River sold the goat.',
+      'River',
+    ],
+    ['behind “they”', 'The farmers came to the fair. They sold the goat.', 'the farmers'],
+    ['printed in syllables', 'The old wom-an sold the goat.', 'the old woman'],
+    ['beside a namesake', 'An old man bought a drum. A young man sold the goat.', 'the young man'],
+  ])('is found %s', (_, text, label) => {
+    expect(findActorLabel(text, 'sold')).toBe(label);
+  });
+
+  it.each([
+    ['two men', 'Mr. Fox met Mr. Gale. He sold the goat.'],
+    [
+      'an owner and her sister',
+      'Odile smiled, and she waved. When Odile’s sister left, she sold the goat.',
+    ],
+    ['a rider and his horse', 'The horse fell, and he sold the goat.'],
+    [
+      'a woman and an animal of unknown gender',
+      'The woman waved. The ox refused. So she sold the goat.',
+    ],
+  ])('is never the wrong one of %s', (_, text) => {
+    expect(['', 'the woman']).toContain(findActorLabel(text, 'sold'));
+  });
+
+  it('is not the subject of an earlier clause', () => {
+    expect(
+      findActorLabel('Odile clapped, and two bakers, red in the face, sold the goat.', 'sold'),
+    ).not.toBe('Odile');
+  });
+
+  it('does not take the name in “the woman called Nia”', () => {
+    expect(
+      findActorLabel('The woman called Nia. The woman sold the goat. Nia smiled.', 'sold'),
+    ).toBe('the woman');
+  });
+});
+
+describe('a statement', () => {
+  it.each([
+    ['Nia took the jar and hid it.', 'Nia hid the jar'],
+    ['Nia bought figs, nuts and honey.', 'Nia bought figs, nuts and honey'],
+    ['Nia knew that the bridge was broken.', 'Nia knew that the bridge was broken'],
+    ['Nia sold this goat again.', 'Nia sold the goat'],
+    ['Nia ran too fast.', 'Nia ran too fast'],
+  ])('restates “%s” as “%s”', (text, clause) => {
+    expect(listClauses(text)).toContain(clause);
+  });
+
+  it.each([
+    ['“home” for “it”', 'Nia went home and lost it in the snow.', 'the home'],
+    [
+      'another noun for a repeated “it”',
+      'Nia wiped the mud from it and put it in a sack.',
+      'put the mud',
+    ],
+    ['a participle for a verb', 'Nia went on her way, delighted with the gift.', 'Nia delighted'],
+    ['an earlier subject for “there was”', 'Nia looked, but there was no food.', 'Nia there'],
+  ])('does not take %s', (_, text, wrongWords) => {
+    expect(listClauses(text).join()).not.toContain(wrongWords);
+  });
+});
+
+describe('a spoken line', () => {
+  it('joins the halves around its tag', () => {
+    const { spokenLines } = readParagraphs(
+      '“We know,” said Mr. Gale, “that the bridge is broken.”',
+    );
+    expect(spokenLines.map(({ text }) => text)).toEqual(['We know that the bridge is broken']);
+  });
+
+  it('loses the name of the listener', () => {
+    const { spokenLines } = readParagraphs(
+      'Mrs. Finch waved.',
+      '“Mrs. Finch, the bridge is broken,” said Mr. Gale.',
+    );
+    expect(spokenLines.map(({ text }) => text)).toEqual(['The bridge is broken']);
+  });
+
+  it('is not given to a character who only hears it', () => {
+    expect(readParagraphs('Mr. Gale listened. “The old bridge is broken.”').spokenLines).toEqual(
+      [],
+    );
+  });
+});

@@ -1,0 +1,84 @@
+import { countShared, getContentStems } from '../../language/contentWords';
+import { isNoun } from '../../language/tokens';
+import { SPEECH_VERBS } from '../reading/splitClauses';
+import type { Quotation, Story, StoryEvent } from '../types';
+import { getVerbLemma, isNegated } from './events';
+
+const OPEN_TAG = /(?:[,:]|\b(?:said|says|asked|replied))$/;
+/** After one of these, the speech is someone else's. */
+const LISTENING_VERB =
+  /^(?:hear|listen|read|remember|see|notice|wake|turn|stop|jump|look|be|feel)$/;
+/** Words that continue a clause, so that the comma before the tag is no part of the speech. */
+const CONTINUATION = /^.(?:that|where|what|must|is|was|are|will|has|have|to)\b/;
+
+/** Returns the speech on either side of the tag `event`. */
+function listTaggedSpeech(event: StoryEvent, story: Story): Quotation[] {
+  const { sentence, complement, actor } = event;
+  const { quotationBefore, quotationAfter, text } = sentence;
+  const siblings = story.eventsBySentence[sentence.index] ?? [];
+  const isOpenEnded = /^\p{Ll}/u.test(text) || /,\W*$/.test(quotationBefore?.text ?? '');
+  const isShortTag =
+    /[!?]\W*$/.test(quotationBefore?.text ?? '') && complement.length <= 1 && text.endsWith('.');
+  const followsSpeech = siblings[0] === event && (isOpenEnded || isShortTag);
+  // After a tag with a full stop, the speaker goes on only in a paragraph that the speech opened.
+  const continuesSpeech =
+    followsSpeech &&
+    siblings.length === 1 &&
+    (!text.endsWith('.') || quotationBefore?.source.start === 0);
+  const introducesSpeech = siblings.at(-1) === event && actor !== null && OPEN_TAG.test(text);
+  return [
+    followsSpeech ? quotationBefore : null,
+    introducesSpeech || continuesSpeech ? quotationAfter : null,
+  ].filter((quotation) => quotation !== null);
+}
+
+/** True for "Pip frowned. “…”" as a whole paragraph, where by convention the speech is Pip's. */
+function isActionBeat(event: StoryEvent, story: Story): boolean {
+  const { sentence, subject, actor, actorLabel } = event;
+  const { quotationAfter, index, source } = sentence;
+  const siblings = story.eventsBySentence[index] ?? [];
+  const isWholeParagraph =
+    source.start === 0 &&
+    story.sentences[index + 1]?.quotationBefore?.text !== quotationAfter?.text;
+  return (
+    quotationAfter !== null &&
+    isWholeParagraph &&
+    siblings[0] === event &&
+    subject.some(isNoun) &&
+    siblings.every((other) => other.actor === actor && !LISTENING_VERB.test(getVerbLemma(other))) &&
+    (story.mentions[index] ?? []).every(({ character }) => character === actor) &&
+    countShared(getContentStems(actorLabel), quotationAfter.stems) === 0
+  );
+}
+
+/** Joins the halves of a sentence that its speech tag interrupts: “Go,” she said, “and hide.” */
+function joinSplitSpeech(quotations: Quotation[], { sentence }: StoryEvent): Quotation[] {
+  const [first, second] = quotations;
+  if (
+    !first ||
+    !second ||
+    !/,.$/.test(first.text) ||
+    sentence.text.endsWith('.') ||
+    !/^.(?:\p{Ll}|I\b)/u.test(second.text)
+  )
+    return quotations;
+  const hasComma = !CONTINUATION.test(second.text) || first.text.split(' ').length > 3;
+  const text = `${first.text.slice(0, hasComma ? -1 : -2)} ${second.text.slice(1)}`;
+  return [
+    { text, stems: getContentStems(text), source: { ...first.source, end: second.source.end } },
+  ];
+}
+
+/** Returns the speech that `event` attributes to its actor. */
+export function listAttributedSpeech(event: StoryEvent, story: Story): Quotation[] {
+  const isTag =
+    SPEECH_VERBS.has(getVerbLemma(event)) &&
+    event.role !== 'time' &&
+    !isNegated(event) &&
+    event.verbs.every(({ tag }) => tag !== 'modal');
+  const tagged = isTag ? joinSplitSpeech(listTaggedSpeech(event, story), event) : [];
+  const { quotationAfter } = event.sentence;
+  return tagged.length === 0 && quotationAfter && isActionBeat(event, story)
+    ? [quotationAfter]
+    : tagged;
+}

@@ -1,0 +1,24 @@
+import { getEventKey } from '../plot/events';
+import type { Occasion } from '../plot/occasions';
+import type { Statement } from '../plot/statements';
+import type { Options, QuestionForm, StoryQuestion } from '../types';
+import { explainEvent } from './explanations';
+
+/** Returns a question on `statement`. Its stem is `words`, then the text of `occasion`. */
+export function createQuestion(
+  form: QuestionForm,
+  statement: Statement,
+  words: readonly string[],
+  options: Options,
+  occasion: Occasion | null = null,
+): StoryQuestion {
+  return {
+    form,
+    question: `${[...words, occasion?.text].filter(Boolean).join(' ')}?`.replace(/\?”\?$/, '?”'),
+    ...options,
+    explanation: explainEvent(statement.event),
+    evidence: [...statement.evidence, ...(occasion?.evidence ?? [])],
+    key: getEventKey(statement.event),
+    significance: statement.significance,
+  };
+}

@@ -1,0 +1,151 @@
+import { findNounPhraseEnd } from '../../language/phrases';
+import { createWordSet, isNoun, isWord, joinTokens } from '../../language/tokens';
+import { getSemanticClass } from '../../terms/semanticClass';
+import { readNounOptions } from '../options/nounOptions';
+import { findNounSet } from '../options/nounSets';
+import { readNumberOptions } from '../options/numberOptions';
+import { readObjectOptions } from '../options/objectOptions';
+import { readPlaceOptions } from '../options/placeOptions';
+import { getVerbLemma } from '../plot/events';
+import { PARTICLES } from '../plot/listComplements';
+import type { Plot } from '../plot/readPlot';
+import { getProminence, isBackgroundNoun, isPlotEvent } from '../plot/significance';
+import type { Statement } from '../plot/statements';
+import type { Options, QuestionForm } from '../types';
+
+/** Verbs whose object is incidental or easy to guess: songs are sung and doors opened. */
+const UNASKED_VERBS =
+  createWordSet(`be keep start see hear empty read tell sing light ring open close
+  shut blow wear mount climb enter reach leave say ask thank`);
+/** Any portable thing fits these verbs, so the story's other things are the distractors. */
+const OPEN_VERBS = createWordSet(
+  'give offer lend send bring sell buy hand find discover steal lose win receive borrow want need hide choose',
+);
+const INSTRUMENT_VERBS = createWordSet(
+  'fill cover hit strike tie cut decorate make mix pay stuff reward feed dig catch kill wrap',
+);
+/** Verbs whose place tells where the subject went or was. */
+const MOVING_VERBS = createWordSet(`go run walk hurry rush fly swim ride drive sail travel flee come
+  jump leap fall creep crawl climb dive land hide sleep work stay`);
+/** Verbs whose place tells where the object went or was. */
+const PLACING_VERBS = createWordSet(`hide find keep bury meet lose plant build lock put place throw
+  drop take carry bring lead drag pour hang leave stick shut send`);
+const MIN_COUNTED_PROMINENCE = 0.7;
+const MAIN_MENTION_COUNT = 4;
+
+/** The range of a complement that a question asks for, with the options that could fill it. */
+export interface Gap extends Options {
+  form: QuestionForm;
+  questionWords: string;
+  start: number;
+  end: number;
+  /** How much the story dwells on the answer, from 0 to 1. */
+  prominence: number;
+}
+
+function startsDirectObject({ complement }: Statement, index: number): boolean {
+  const previous = complement[index - 1];
+  const followsRecipient =
+    findNounPhraseEnd(complement, 0) === index && complement[index]?.tag === 'determiner';
+  const followsParticle = index === 1 && isWord(previous, 'up', 'out', 'off', 'away', 'back');
+  const followsInfinitive =
+    previous?.verbForm === 'base' &&
+    complement.findIndex(({ tag }) => tag === 'infinitive') === index - 2;
+  return index === 0 || followsRecipient || followsParticle || followsInfinitive;
+}
+
+function startsPrepositionalObject({ event, complement }: Statement, index: number): boolean {
+  const previous = complement[index - 1];
+  const isFirstPhrase = complement
+    .slice(0, index - 1)
+    .every(({ tag }) => tag !== 'preposition' && tag !== 'verb');
+  const isInstrument = isWord(previous, 'with') && INSTRUMENT_VERBS.has(getVerbLemma(event));
+  return isFirstPhrase && (isInstrument || isWord(previous, 'for', 'into'));
+}
+
+/** False for a person, a place and a main character, which "what" does not ask for. */
+function isThing(noun: string, verb: string, plot: Plot): boolean {
+  const set = findNounSet(noun);
+  if (set?.kind === 'place')
+    return set.isPortable === true || (verb === 'build' && getSemanticClass(noun) === 'artefact');
+  const isCharacter = plot.characters.some(
+    (other) => other.noun === noun && other.mentionCount >= MAIN_MENTION_COUNT,
+  );
+  return set?.kind !== 'role' && set?.kind !== 'rank' && !isCharacter;
+}
+
+/** False in "gave the dog a bone" and "saw a fox run", where the phrase before `end` is no whole object. */
+function endsObject({ complement }: Statement, end: number): boolean {
+  const next = complement[end];
+  return !next || (['preposition', 'infinitive'].includes(next.tag) && !isWord(next, 'of'));
+}
+
+function findObjectGap(statement: Statement, start: number, plot: Plot): Gap | null {
+  const { event, complement } = statement;
+  const previous = complement[start - 1];
+  const verb = previous?.tag === 'verb' ? previous.lemma : getVerbLemma(event);
+  const isDirect = startsDirectObject(statement, start);
+  if (UNASKED_VERBS.has(verb) || !(isDirect || startsPrepositionalObject(statement, start)))
+    return null;
+  const options =
+    (isDirect && OPEN_VERBS.has(verb) ? readObjectOptions(complement, start, event, plot) : null) ??
+    readNounOptions(complement, start, event, plot);
+  if (
+    !options ||
+    isBackgroundNoun(options.head) ||
+    !isThing(options.head.lemma, verb, plot) ||
+    !endsObject(statement, options.end)
+  )
+    return null;
+  return {
+    ...options,
+    form: 'object',
+    questionWords: 'what',
+    start,
+    prominence: getProminence([options.head], plot),
+  };
+}
+
+function findPlaceGap({ event, complement }: Statement, index: number, plot: Plot): Gap | null {
+  const verb = getVerbLemma(event);
+  const before = complement.slice(0, index);
+  const isMove = MOVING_VERBS.has(verb) && before.every(({ lower }) => PARTICLES.has(lower));
+  const isPlacing =
+    PLACING_VERBS.has(verb) && isNoun(before.at(-1)) && findNounPhraseEnd(before, 0) === index;
+  const options = isMove || isPlacing ? readPlaceOptions(complement, index, event, plot) : null;
+  // Everyone goes to a house.
+  if (!options || options.answer.endsWith('house')) return null;
+  return {
+    ...options,
+    form: 'place',
+    questionWords: 'where',
+    start: isMove ? 0 : index,
+    // Of what follows the place, only a purpose belongs in the question.
+    end: complement[options.end]?.tag === 'infinitive' ? options.end : complement.length,
+    prominence: getProminence(complement.slice(index, options.end), plot),
+  };
+}
+
+function findCountGap({ event, complement }: Statement, plot: Plot): Gap | null {
+  const start = isWord(complement[0], 'only') ? 1 : 0;
+  const options = readNumberOptions(complement, start);
+  const end = findNounPhraseEnd(complement, start);
+  const head = complement[end - 1];
+  if (!options || !head?.isPlural || isWord(complement[end], 'of', 'old')) return null;
+  const prominence = getProminence([head], plot);
+  if (
+    prominence < MIN_COUNTED_PROMINENCE ||
+    !(isPlotEvent(event) || /^(?:have|lay|take)$/.test(getVerbLemma(event)))
+  )
+    return null;
+  const questionWords = `how many ${joinTokens(complement.slice(options.end, end))}`;
+  return { ...options, form: 'count', questionWords, start: 0, end, prominence };
+}
+
+/** Returns the objects, places and counts of `statement` that have distractors. */
+export function findGaps(statement: Statement, plot: Plot): Gap[] {
+  const phraseGaps = [...statement.complement.keys()].flatMap((index) =>
+    [findObjectGap, findPlaceGap].map((findGap) => findGap(statement, index, plot)),
+  );
+  return [findCountGap(statement, plot), ...phraseGaps].filter((gap) => gap !== null);
+}

@@ -1,0 +1,49 @@
+import { isAnimal, isNamedIn, selectCharacterLabels } from '../options/characterOptions';
+import { formatOptions } from '../options/formatOptions';
+import { isPast } from '../plot/events';
+import type { Plot } from '../plot/readPlot';
+import { getLineKey, isSpoken, quoteLine, type SpokenLine } from '../plot/speech';
+import type { Character, StoryQuestion } from '../types';
+import { explainPronoun } from './explanations';
+
+const MAX_TAG_LENGTH = 160;
+
+function canSpeak(character: Character, plot: Plot): boolean {
+  const speakers = plot.spokenLines.map(({ speaker }) => speaker);
+  return (
+    speakers.includes(character) ||
+    (!plot.isReport && (!isAnimal(character) || speakers.some(isAnimal)))
+  );
+}
+
+function askSpeaker(line: SpokenLine, plot: Plot): StoryQuestion[] {
+  const { speaker, event, text, evidence, significance } = line;
+  if (!line.isDistinctive || isNamedIn(speaker, text)) return [];
+  const distractors = selectCharacterLabels(
+    speaker,
+    plot,
+    (other) => !isNamedIn(other, text) && canSpeak(other, plot),
+  );
+  const [present, past] = isSpoken(line) ? ['says', 'said'] : ['thinks', 'thought'];
+  const tag = event.sentence.text.replace(/[,:.]$/, '');
+  const pointer =
+    tag.length <= MAX_TAG_LENGTH
+      ? ` The words beside the speech show who is speaking: “${tag}”.${explainPronoun(event)}`
+      : '';
+  return [
+    {
+      form: 'speaker',
+      question: `who ${isPast(event) ? past : present} this? ${quoteLine(text)}`,
+      ...formatOptions({ answer: event.actorLabel, distractors }),
+      explanation: `These are the words of ${event.actorLabel}, not ${distractors[0]}.${pointer}`,
+      evidence,
+      key: getLineKey(line),
+      significance,
+    },
+  ];
+}
+
+/** Asks who said a line. */
+export function writeSpeakerQuestions(plot: Plot): StoryQuestion[] {
+  return plot.spokenLines.flatMap((line) => askSpeaker(line, plot));
+}
