@@ -1,5 +1,6 @@
 import { countShared, getContentStems, getOverlap } from '../language/contentWords';
-import type { QuestionForm, StoryQuestion } from './types';
+import { MIN_DISTRACTOR_COUNT } from './options/formatOptions';
+import type { QuestionForm, Story, StoryQuestion } from './types';
 
 interface FormLimits {
   /** The model-labelled approvable share on the development stories. */
@@ -22,7 +23,9 @@ const FORM_LIMITS: Record<QuestionForm, FormLimits> = {
   actor: { approvableShare: 0.75, maxCount: 3, minSignificance: 0.58 },
 };
 const MAX_QUESTION_COUNT = 13;
-const MIN_DISTRACTOR_COUNT = 2;
+
+/** A story of this length gets twice as many questions. */
+const LONG_STORY_SENTENCE_COUNT = 250;
 const MAX_COUNT_PER_CHARACTER = 3;
 const MAX_WORDING_OVERLAP = 0.75;
 /** A question of this significance has its form's approvable share as its confidence. */
@@ -86,17 +89,18 @@ export function getConfidence({ form, significance }: StoryQuestion): number {
 /** Returns the most confident distinct `questions`, with only a few of each form. */
 export function rankQuestions<Question extends StoryQuestion>(
   questions: readonly Question[],
-  title: string,
+  story: Story,
 ): Question[] {
+  const scale = story.sentences.length >= LONG_STORY_SENTENCE_COUNT ? 2 : 1;
   const usable = questions
-    .filter((question) => isUsable(question, title))
+    .filter((question) => isUsable(question, story.title ?? ''))
     .sort((first, second) => getConfidence(second) - getConfidence(first));
   const ranked: Question[] = [];
   for (const question of usable) {
     const sameForm = ranked.filter(({ form }) => form === question.form);
     const hasRoom =
-      ranked.length < MAX_QUESTION_COUNT &&
-      sameForm.length < FORM_LIMITS[question.form].maxCount &&
+      ranked.length < MAX_QUESTION_COUNT * scale &&
+      sameForm.length < FORM_LIMITS[question.form].maxCount * scale &&
       sameForm.filter(({ answer }) => answer === question.answer).length < MAX_COUNT_PER_CHARACTER;
     if (hasRoom && !ranked.some((other) => isDuplicate(question, other))) ranked.push(question);
   }

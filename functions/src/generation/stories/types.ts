@@ -79,6 +79,7 @@ export interface Actor {
 /** A whole sentence as printed, with any speech in it. */
 export interface StoryLine {
   text: string;
+  stems: ReadonlySet<string>;
   source: SourceSpan;
 }
 

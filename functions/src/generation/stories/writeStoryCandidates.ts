@@ -59,7 +59,7 @@ export function writeStoryCandidates({ pages }: GenerationInput): Candidate[] {
       return source ? { ...question, source } : [];
     });
 
-  return rankQuestions(citedQuestions, title ?? '').map((question) => {
+  return rankQuestions(citedQuestions, plot).map((question) => {
     const concept = `${topic}: ${CHARACTER_FORMS.includes(question.form) ? 'characters' : 'plot'}`;
     return {
       stem: collapseSpaces(`${opening}, ${question.question}`),

@@ -1,123 +1,60 @@
 import { getWordStem, splitWords } from '../../language/contentWords';
-import { shuffleSeeded } from '../../language/seededRandom';
 import { capitalize, toPlural } from '../../language/inflection';
+import { shuffleSeeded } from '../../language/seededRandom';
 import { createWordSet } from '../../language/tokens';
-import { isKindOf } from '../../terms/semanticClass';
 import { NARRATOR_LABEL } from '../reading/readReferences';
 import type { Character, Gender, Story } from '../types';
-import { DISTRACTOR_COUNT } from './formatOptions';
+import { areDistinct, arePartners, hasKnownKind, isAnimal, isGeneral } from './areDistinct';
+import { DISTRACTOR_COUNT, MIN_DISTRACTOR_COUNT } from './formatOptions';
 import { findNounSet } from './nounSets';
 
-const MIN_DISTRACTOR_COUNT = 2;
-const NAME_PREFIX_LENGTH = 3;
+const MAJOR_MENTION_COUNT = 3;
+const MIN_NARRATOR_MENTION_COUNT = 6;
 const OUTSIDERS = ['neighbour', 'traveller', 'farmer'];
-const RELATIVES = {
-  male: ['brother', 'uncle', 'grandfather', 'father'],
-  female: ['sister', 'aunt', 'grandmother', 'mother'],
-};
+const MALE_RELATIVES = ['brother', 'uncle', 'grandfather', 'father'];
+const FEMALE_RELATIVES = ['sister', 'aunt', 'grandmother', 'mother'];
+/** People whom a reader remembers from one mention. */
+const FAMILIAR_NOUNS = createWordSet(
+  'mother father parent uncle aunt grandmother grandfather villager teacher',
+);
+const ALIAS_NOUNS = createWordSet('man woman boy girl lad lassie lady fellow youth maiden child');
 /** A capitalised noise, such as "Grrr", can pass for a name. */
 const SOUND_WORD = /(\p{L})\1\1/u;
-const RULERS = createWordSet('king raja sultan emperor tsar pharaoh chief ruler');
-/** Nouns by which a story may refer to any other character. */
-const GENERAL_NOUNS =
-  createWordSet(`man woman boy girl child fellow lady lad youth maiden stranger friend
-  visitor guest son daughter brother sister wife husband bride lass lassie maid creature mother father master bird animal beast narrator stepmother witch gentleman`);
-
-function isGeneral({ noun }: Character): boolean {
-  return GENERAL_NOUNS.has(noun ?? '');
-}
-
-export function isAnimal({ noun, label }: Character): boolean {
-  return findNounSet(noun ?? label.toLowerCase())?.kind === 'animal';
-}
-
-function isKin({ noun }: Character): boolean {
-  return /^(?:mother|father|parent|uncle|aunt|grandmother|grandfather|villager|teacher)$/.test(
-    noun ?? '',
-  );
-}
-
-function hasKnownKind({ noun }: Character): boolean {
-  return ['animal', 'role', 'rank'].includes(findNounSet(noun ?? '')?.kind ?? '');
-}
-
-/** True for "the miller" and "the fox", but not for "the horse" and "the steed". */
-function haveDifferentKinds(first: Character, second: Character): boolean {
-  const [firstNoun, secondNoun] = [first.noun ?? '', second.noun ?? ''];
-  const isSameKind =
-    findNounSet(firstNoun)?.groups.some(
-      (group) => group.includes(firstNoun) && group.includes(secondNoun),
-    ) === true ||
-    isKindOf(firstNoun, secondNoun) ||
-    isKindOf(secondNoun, firstNoun);
-  return (
-    !isSameKind && ([first, second].every(hasKnownKind) || isAnimal(first) !== isAnimal(second))
-  );
-}
-
-/** True for "the mother" beside "the mother goat", and "the king" beside "Sultan Omar". */
-function sharesWord({ noun }: Character, { label }: Character): boolean {
-  const words = splitWords(label.toLowerCase().replace(/^.*['’]s /, ''));
-  return (
-    noun !== null &&
-    (words.includes(noun) || (RULERS.has(noun) && words.some((word) => RULERS.has(word))))
-  );
-}
-
-/** True only when the story shows that `first` and `second` are not one character under two names. */
-function areDistinct(first: Character, second: Character, story: Story): boolean {
-  const ages = [first, second].map(({ label }) => /\b(?:old|young)\b/.exec(label)?.[0]);
-  if (first.noun === second.noun && ages.includes('old') && ages.includes('young')) return true;
-  if (first === second || (first.noun !== null && first.noun === second.noun)) return false;
-  if (sharesWord(first, second) || sharesWord(second, first)) return false;
-  const genders = [first.gender, second.gender];
-  if (first.gender !== second.gender && !genders.includes('unknown')) return true;
-  const isPlainName = ({ noun, label }: Character): boolean =>
-    noun === null && !label.startsWith('the ');
-  if (
-    first.noun === null &&
-    second.noun === null &&
-    (story.partners.get(first)?.has(second) || [first, second].every(isPlainName))
-  ) {
-    return !splitWords(first.label).some(
-      // "Tim" is short for "Timothy".
-      (word) =>
-        word !== 'the' &&
-        splitWords(second.label).some(
-          (other) => other.slice(0, NAME_PREFIX_LENGTH) === word.slice(0, NAME_PREFIX_LENGTH),
-        ),
-    );
-  }
-  // "The old man" often turns out to be one of the others in disguise.
-  const isStranger = ({ noun }: Character): boolean =>
-    /^(?:man|woman|stranger|fellow)$/.test(noun ?? '');
-  if (
-    [first, second].some(isStranger) &&
-    [first, second].every((character) => character.noun !== null && !isAnimal(character))
-  )
-    return false;
-  const areSpecific = [first, second].every(
-    (character) => character.noun !== null && !isGeneral(character),
-  );
-  const isOwner = first.label.startsWith(second.label) || second.label.startsWith(first.label);
-
-  if (isOwner || (areSpecific && haveDifferentKinds(first, second))) return true;
-  return story.partners.get(first)?.has(second) ?? false;
-}
 
 /** True for "the old man" in a story that names a man who could be him. */
 function isPossibleAlias(character: Character, story: Story): boolean {
   return (
-    /^(?:man|woman|boy|girl|lad|lassie|lady|fellow|youth|maiden|child)$/.test(
-      character.noun ?? '',
-    ) &&
+    ALIAS_NOUNS.has(character.noun ?? '') &&
     story.characters.some(
       (other) =>
         other.noun === null &&
         other.mentionCount > character.mentionCount &&
         other.gender === character.gender &&
-        !story.partners.get(character)?.has(other),
+        !arePartners(character, other, story),
     )
+  );
+}
+
+/** True when a reader would remember `character`, who is then a plausible option. */
+function isMemorable(character: Character, story: Story): boolean {
+  const { label, noun, mentionCount } = character;
+  if (label === NARRATOR_LABEL) return mentionCount >= MIN_NARRATOR_MENTION_COUNT;
+  if (SOUND_WORD.test(label)) return false;
+  if (mentionCount >= MAJOR_MENTION_COUNT || FAMILIAR_NOUNS.has(noun ?? '')) return true;
+  const isRecognisable =
+    mentionCount > 1 ||
+    hasKnownKind(character) ||
+    (story.partners.has(character) && !isGeneral(character));
+  return isRecognisable && story.events.some(({ actor }) => actor === character);
+}
+
+/** True when `other` may be one of `group`: what "the children" did, Pip may have done too. */
+function isPossibleMember(other: Character, group: Character, story: Story): boolean {
+  return (
+    group.gender === 'plural' &&
+    other.gender !== 'plural' &&
+    !hasKnownKind(group) &&
+    !arePartners(group, other, story)
   );
 }
 
@@ -125,56 +62,47 @@ function isPossibleAlias(character: Character, story: Story): boolean {
 export function listOtherCharacters(
   character: Character,
   story: Story,
-  isEligible: (other: Character) => boolean = () => true,
+  isEligible: (other: Character) => boolean,
 ): Character[] {
   if (isPossibleAlias(character, story)) return [];
-  const actors = new Set(story.events.map(({ actor }) => actor));
   const chosen: Character[] = [];
-  const ranked = story.characters
-    .filter(
-      (other) =>
-        !isPossibleAlias(other, story) &&
-        (other.mentionCount > 2 ||
-          isKin(other) ||
-          (actors.has(other) &&
-            (other.mentionCount > 1 ||
-              hasKnownKind(other) ||
-              (story.partners.has(other) && !isGeneral(other))))) &&
-        !SOUND_WORD.test(other.label) &&
-        // What "the children" did, Pip may have done as one of them.
-        (character.gender !== 'plural' ||
-          other.gender === 'plural' ||
-          hasKnownKind(character) ||
-          story.partners.get(character)?.has(other) === true),
-    )
-    .filter((other) => other.label !== NARRATOR_LABEL || other.mentionCount > 5)
-    .sort((first, second) => second.mentionCount - first.mentionCount);
-  for (const other of ranked) {
+  for (const other of story.characters.toSorted(
+    (first, second) => second.mentionCount - first.mentionCount,
+  )) {
     if (chosen.length === DISTRACTOR_COUNT) break;
-    if (
-      isEligible(other) &&
-      [character, ...chosen].every((known) => areDistinct(known, other, story))
-    )
+    const isUsable =
+      isMemorable(other, story) &&
+      !isPossibleAlias(other, story) &&
+      !isPossibleMember(other, character, story) &&
+      isEligible(other);
+    if (isUsable && [character, ...chosen].every((known) => areDistinct(known, other, story)))
       chosen.push(other);
   }
   return chosen;
 }
 
-/** Returns someone like `character` whom the story never mentions: another animal, trade or relative. */
-function inventCharacter(character: Character, gender: Gender, story: Story): string | undefined {
-  const isAbsent = (noun: string): boolean => !story.stemCounts.has(getWordStem(noun));
-  const set = findNounSet(character.noun ?? character.label.toLowerCase());
-  if (character.gender !== 'plural' && set && set.kind !== 'thing' && set.kind !== 'place') {
+function isAbsent(noun: string, story: Story): boolean {
+  return !story.stemCounts.has(getWordStem(noun));
+}
+
+/** Returns someone like `model` whom the story never mentions: another animal, trade or relative. */
+function inventCharacter(model: Character, gender: Gender, story: Story): string | undefined {
+  const set = findNounSet(model.noun ?? model.label.toLowerCase());
+  if (model.gender !== 'plural' && set && (hasKnownKind(model) || isAnimal(model))) {
     const [noun] =
-      shuffleSeeded(set.groups, character.label).find((group) => group.every(isAbsent)) ?? [];
-    return noun && (character.noun ? `the ${noun}` : capitalize(noun));
+      shuffleSeeded(set.groups, model.label).find((group) =>
+        group.every((word) => isAbsent(word, story)),
+      ) ?? [];
+    return noun && (model.noun ? `the ${noun}` : capitalize(noun));
   }
-  const relatives = gender === 'female' ? RELATIVES.female : RELATIVES.male;
-  const relative = relatives.find(isAbsent);
-  const isFirstName =
-    /^\p{Lu}\p{Ll}+$/u.test(character.label) &&
-    !story.characters.some((other) => isAnimal(other) && other.mentionCount > 2);
-  return relative && isFirstName ? `${character.label}’s ${relative}` : undefined;
+  const relative = (gender === 'female' ? FEMALE_RELATIVES : MALE_RELATIVES).find((noun) =>
+    isAbsent(noun, story),
+  );
+  const isFable = story.characters.some(
+    (other) => isAnimal(other) && other.mentionCount >= MAJOR_MENTION_COUNT,
+  );
+  const isFirstName = /^\p{Lu}\p{Ll}+$/u.test(model.label);
+  return relative && isFirstName && !isFable ? `${model.label}’s ${relative}` : undefined;
 }
 
 /** Returns the labels of other characters, with an invented one when the story has just one other. */
@@ -185,23 +113,21 @@ export function selectCharacterLabels(
 ): string[] {
   const others = listOtherCharacters(character, story, isEligible);
   const labels = others.map(({ label }) => label);
-  const [other] = others;
-  if (!other || others.length >= MIN_DISTRACTOR_COUNT || story.isReport) return labels;
-  const [invented] = [other, character]
+  if (others.length !== MIN_DISTRACTOR_COUNT - 1 || story.isReport) return labels;
+  const lookalikes = [...others, character]
     .sort((first, second) => second.mentionCount - first.mentionCount)
     .flatMap((model) => inventCharacter(model, character.gender, story) ?? []);
-  const outsider = OUTSIDERS.find((noun) => !story.stemCounts.has(getWordStem(noun)));
-  const fallback = outsider && `the ${outsider}${character.gender === 'plural' ? 's' : ''}`;
-  return [...labels, invented ?? fallback ?? []].flat();
+  const outsiders = OUTSIDERS.filter((noun) => isAbsent(noun, story)).map(
+    (noun) => `the ${character.gender === 'plural' ? toPlural(noun) : noun}`,
+  );
+  return [...labels, ...lookalikes, ...outsiders].slice(0, MIN_DISTRACTOR_COUNT);
 }
 
 /** True when `text` names `character`, which rules the character out as an option. */
 export function isNamedIn(character: Character, text: string): boolean {
   const words = splitWords(text.toLowerCase()).map((word) => word.replace(/['’]s$/, ''));
-  const nameWords = character.noun ? [character.noun] : splitWords(character.label.toLowerCase());
-  return nameWords.some(
-    (word) =>
-      !['the', 'mr', 'mrs'].includes(word) &&
-      (words.includes(word) || words.includes(toPlural(word))),
-  );
+  const nameWords = character.noun
+    ? [character.noun, toPlural(character.noun)]
+    : splitWords(character.label.toLowerCase());
+  return nameWords.some((word) => !['the', 'mr', 'mrs'].includes(word) && words.includes(word));
 }

@@ -3,8 +3,9 @@ import { shuffleSeeded } from '../../language/seededRandom';
 import { isNoun, isWord, type Token } from '../../language/tokens';
 import { getNearbyStems, isNegated } from '../plot/events';
 import type { Story, StoryEvent } from '../types';
+import { DISTRACTOR_COUNT } from './formatOptions';
 
-/** Feelings that often go together, by valence. The first two of a group serve as distractors. */
+/** Feelings that often go together, by valence. The first of a group serves as a distractor. */
 const FEELING_GROUPS = [
   {
     isPleasant: true,
@@ -72,9 +73,12 @@ export function selectOtherFeelings(
   const contrasting = groups.filter(
     (group) => group.isPleasant !== isPleasant || group.words[0] === 'bored',
   );
-  const perGroupCount = contrasting.length >= 3 ? 1 : 2;
-  const words = contrasting.flatMap((group) =>
-    group.words.slice(0, group.words[0] === 'happy' ? perGroupCount : 1),
-  );
+  // A second pleasant word makes up the number when few groups contrast.
+  const words = [
+    ...contrasting.map((group) => group.words[0] ?? ''),
+    ...(contrasting.length < DISTRACTOR_COUNT && contrasting[0] === FEELING_GROUPS[0]
+      ? ['proud']
+      : []),
+  ];
   return shuffleSeeded(words, event.sentence.text);
 }

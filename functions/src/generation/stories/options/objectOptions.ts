@@ -3,7 +3,7 @@ import { findExtendedPhraseEnd } from '../../language/phrases';
 import { isWord, joinTokens, type Token } from '../../language/tokens';
 import { getNearbyStems, getVerbLemma } from '../plot/events';
 import { getSemanticClass } from '../../terms/semanticClass';
-import { isBackgroundNoun } from '../plot/significance';
+import { isBackgroundNoun } from '../plot/wordClasses';
 import type { Options, Story, StoryEvent } from '../types';
 import { sortByLengthGap } from './formatOptions';
 import { findNounSet } from './nounSets';

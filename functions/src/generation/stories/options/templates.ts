@@ -3,10 +3,11 @@ import { getVerbReadings } from '../../language/inflection';
 import { shuffleSeeded } from '../../language/seededRandom';
 import templates from '../data/templates.json';
 import { getNearbyStems, getPronoun, isPast } from '../plot/events';
-import type { Story, StoryEvent } from '../types';
-import { isAnimal, isNamedIn, listOtherCharacters } from './characterOptions';
+import type { Plot } from '../plot/readPlot';
+import type { StoryEvent } from '../types';
+import { isNamedIn, listOtherCharacters } from './characterOptions';
+import { isAnimal } from './areDistinct';
 import { sortByLengthGap } from './formatOptions';
-import { findNounSet } from './nounSets';
 
 /** Words that support one another: "to eat grass" is also "to look for food". */
 const RELATED_STEMS = [
@@ -51,23 +52,6 @@ function isSupported(template: string, nearbyStems: ReadonlySet<string>): boolea
   return [stems, ...related].some((group) => countShared(group, nearbyStems) > 0);
 }
 
-/** Returns the portable thing that the story mentions most, if it does so more than once. */
-function findKeyThing(story: Story, excludedStems: ReadonlySet<string>): string | undefined {
-  const getCount = (noun: string): number => story.stemCounts.get(getWordStem(noun)) ?? 0;
-  return story.sentences
-    .flatMap(({ tokens }) =>
-      tokens.filter(
-        ({ tag, lemma }) =>
-          tag === 'noun' &&
-          findNounSet(lemma)?.isPortable &&
-          !/^(?:water|leaf|grass|stone|rock|branch|sand|mud|soil|wood)$/.test(lemma),
-      ),
-    )
-    .map(({ lower }) => lower)
-    .filter((noun) => getCount(noun) > 1 && !excludedStems.has(getWordStem(noun)))
-    .sort((first, second) => getCount(second) - getCount(first))[0];
-}
-
 /**
  * Returns the templates of `listName` that nothing near `event` supports, nearest in length to `answer` first.
  * "{character}" and "{thing}" are filled from the story, so that the answer is not the only option
@@ -77,18 +61,18 @@ export function fillTemplates(
   listName: TemplateListName,
   answer: string,
   event: StoryEvent,
-  story: Story,
+  plot: Plot,
 ): string[] {
-  const nearbyStems = new Set([...getNearbyStems(event, story), ...getContentStems(answer)]);
+  const nearbyStems = new Set([...getNearbyStems(event, plot), ...getContentStems(answer)]);
   const { actor } = event;
   // A person does not write to a dog.
   const others = actor
-    ? listOtherCharacters(actor, story, (other) => isAnimal(actor) || !isAnimal(other))
+    ? listOtherCharacters(actor, plot, (other) => isAnimal(actor) || !isAnimal(other))
     : [];
   const character =
     others.find((other) => isNamedIn(other, answer)) ??
     others.find(({ mentionCount }) => mentionCount > 2);
-  const thing = findKeyThing(story, nearbyStems);
+  const thing = plot.keyThings.find((noun) => !nearbyStems.has(getWordStem(noun)));
   const usable = shuffleSeeded(templates[listName], answer).filter(
     (template) => !isSupported(template, nearbyStems),
   );
@@ -122,9 +106,9 @@ export function selectOtherClauses(
   listName: TemplateListName,
   answer: string,
   event: StoryEvent,
-  story: Story,
+  plot: Plot,
 ): string[] {
-  return fillTemplates(listName, answer, event, story)
+  return fillTemplates(listName, answer, event, plot)
     .map((text) =>
       text
         .replace('{actor}', getPronoun(event.actor) ?? event.actorLabel)

@@ -4,7 +4,7 @@ import type { SourceSpan } from '../../types';
 import type { StorySentence } from '../types';
 import { getSiblings, isNegated, isPast } from './events';
 import { getStatement, type Plot } from './readPlot';
-import { isBackgroundNoun } from './significance';
+import { isBackgroundNoun } from './wordClasses';
 import { isSpoken } from './speech';
 import { formatClause, isAction, type Statement } from './statements';
 

@@ -1,15 +1,13 @@
 import { isPlural, toSingular } from '../../language/inflection';
 import { createWordSet, isNoun, isWord, type Token } from '../../language/tokens';
-import { getPronounGender, isAnimateNoun, NARRATOR_LABEL } from '../reading/readReferences';
+import { NARRATOR_LABEL } from '../reading/readReferences';
 import type { Character, Referent, Story, StoryEvent, StorySentence } from '../types';
+import { DEMONSTRATIVES, isSelfContained } from './isSelfContained';
 
-/** Words that refer to something outside the clause. */
-const DEICTIC_WORDS = createWordSet(`we us our you your yours here such others same both each either
-  else ones former latter so thus instead likewise mine hers theirs another`);
 const FILLER_ADVERBS =
   createWordSet(`again then also just really soon now still even quite indeed once
   however suddenly finally presently actually therefore accordingly thereupon eventually`);
-const DEMONSTRATIVES = createWordSet('this that these those');
+const TIME_NOUNS = createWordSet('time day way night morning moment evening');
 
 /** A phrase that can be read without the text around it. */
 export interface Restatement {
@@ -18,20 +16,15 @@ export interface Restatement {
   namingSentences: StorySentence[];
 }
 
+function isFiller(token: Token, previous: Token | undefined, next: Token | undefined): boolean {
+  // These words carry meaning in "too fast", "lay still", "at once" and "again and again".
+  if (isWord(token, 'too')) return !['adjective', 'adverb', 'determiner'].includes(next?.tag ?? '');
+  const isIdiom = isWord(previous, 'and', 'at') || (isWord(token, 'still') && !next);
+  return token.tag === 'adverb' && FILLER_ADVERBS.has(token.lower) && !isIdiom;
+}
+
 export function removeFillers(tokens: readonly Token[]): Token[] {
-  return tokens.filter(
-    (token, index) =>
-      !(
-        FILLER_ADVERBS.has(token.lower) &&
-        token.tag === 'adverb' &&
-        !isWord(tokens[index - 1], 'and', 'at') &&
-        !(isWord(token, 'still') && !tokens[index + 1])
-      ) &&
-      !(
-        isWord(token, 'too') &&
-        !['adjective', 'adverb', 'determiner'].includes(tokens[index + 1]?.tag ?? '')
-      ),
-  );
+  return tokens.filter((token, index) => !isFiller(token, tokens[index - 1], tokens[index + 1]));
 }
 
 function replaceText(token: Token, text: string, tag = token.tag): Token {
@@ -66,58 +59,20 @@ function restateFirstPerson(token: Token, actor: Character | null): Token {
   return replaceText(token, NARRATOR_LABEL, 'proper');
 }
 
-function isPerson({ tag, lemma }: Token): boolean {
-  return tag === 'proper' || (tag === 'noun' && isAnimateNoun(lemma));
-}
-
-/** True when `token` is no pronoun, or one that `actor` or a noun of `before` explains. */
-export function isSelfContained(
+/** Returns `token` as it reads without the text around it, or null when it cannot. */
+function restateWord(
   token: Token,
+  next: Token | undefined,
   before: readonly Token[],
   actor: Character | null,
-): boolean {
-  const gender = getPronounGender(token);
-  if (gender) {
-    // In "feared that the fox would see him" the pronoun of the inner clause is the actor.
-    const isEmbedded = before.some(
-      (other) =>
-        other.isFinite === true ||
-        isWord(other, 'that') ||
-        (other.tag === 'infinitive' &&
-          before.indexOf(other) > 0 &&
-          isNoun(before[before.indexOf(other) - 1]) &&
-          before.some(isPerson)),
-    );
-    const isOwn =
-      (isEmbedded && actor?.gender === gender) ||
-      token.tag === 'determiner' ||
-      token.lower.endsWith('self') ||
-      isWord(before.at(-1), 'with', 'around', 'behind', 'after', 'before');
-    return (
-      isOwn && (actor?.gender === gender || actor?.gender === 'unknown' || before.some(isPerson))
-    );
-  }
-  const hasNoun = (isPlural: boolean): boolean =>
-    before.some((other) => other.tag === 'noun' && Boolean(other.isPlural) === isPlural);
-  if (isWord(token, 'they', 'their', 'themselves'))
-    return actor?.gender === 'plural' || hasNoun(true);
-  if (isWord(token, 'them')) return hasNoun(true);
-  if (isWord(token, 'its', 'itself')) return actor?.gender === 'unknown' && !hasNoun(false);
-  if (isWord(token, 'some', 'any', 'none', 'many') && token.tag === 'pronoun') return false;
-  if (isWord(token, 'it'))
-    return (
-      (hasNoun(false) && !isWord(before.at(-1), 'of', 'with', 'for', 'to', 'in')) ||
-      isWord(before.at(-1), 'that')
-    );
-  if (isWord(token, 'one')) return false;
-  if (isWord(token, 'more')) return !before.some((other) => isWord(other, 'once', 'any', 'no'));
-  if (isWord(token, 'there')) return isWord(before.at(-1), 'that') || before.length === 0;
-  if (DEMONSTRATIVES.has(token.lower))
-    return token.tag === 'relative' || token.tag === 'subordinator';
-  return (
-    !DEICTIC_WORDS.has(token.lower) &&
-    !/[_*'’]$|['’](?:d|ll|m|re|ve)$|^[^\p{L}\d,£$€]/u.test(token.lower.replace(/s['’]$/, ''))
-  );
+): Token | null {
+  const isDemonstrative = token.tag === 'determiner' && DEMONSTRATIVES.has(token.lower);
+  if (isDemonstrative && isNoun(next) && !TIME_NOUNS.has(next?.lemma ?? ''))
+    return replaceText(token, 'the');
+  if (isWord(token, 'so') && (next?.tag === 'adjective' || next?.verbForm === 'participle'))
+    return replaceText(token, 'very');
+  const isPartitive = isWord(next, 'of') && isWord(token, 'some', 'all', 'many', 'one');
+  return isPartitive || isSelfContained(token, before, actor) ? token : null;
 }
 
 /**
@@ -133,7 +88,6 @@ export function restatePhrase(
   const knownCharacters = [event.actor];
   const kept = removeFillers(tokens);
   for (const [index, token] of kept.entries()) {
-    const next = kept[index + 1];
     const referent = findReferent(token, event, story);
     const isKnown = referent?.character != null && knownCharacters.includes(referent.character);
     if (isWord(token, 'i', 'me', 'my')) {
@@ -143,26 +97,12 @@ export function restatePhrase(
       restatement.tokens.push(...toTokens(token, referent));
       restatement.namingSentences.push(referent.namingSentence);
       knownCharacters.push(referent.character);
-    } else if (
-      token.tag === 'determiner' &&
-      DEMONSTRATIVES.has(token.lower) &&
-      isNoun(next) &&
-      !/^(?:time|day|way|night|morning|moment|evening)$/.test(next?.lemma ?? '')
-    ) {
-      restatement.tokens.push(replaceText(token, 'the'));
-    } else if (
-      isWord(token, 'so') &&
-      (next?.tag === 'adjective' || next?.verbForm === 'participle')
-    ) {
-      restatement.tokens.push(replaceText(token, 'very'));
-    } else if (
-      isKnown ||
-      (isWord(next, 'of') && isWord(token, 'some', 'all', 'many', 'one')) ||
-      isSelfContained(token, restatement.tokens, event.actor)
-    ) {
-      restatement.tokens.push(token);
     } else {
-      return null;
+      const word = isKnown
+        ? token
+        : restateWord(token, kept[index + 1], restatement.tokens, event.actor);
+      if (!word) return null;
+      restatement.tokens.push(word);
     }
   }
   return restatement;

@@ -1,43 +1,10 @@
 import { countShared, getContentStems, getWordStem } from '../../language/contentWords';
-import { createWordSet, isNoun, isWord, joinTokens, type Token } from '../../language/tokens';
-import { getSenses } from '../../language/wordNet';
+import { createWordSet, isNoun, joinTokens, type Token } from '../../language/tokens';
 import type { Story, StoryEvent } from '../types';
 import { getVerbLemma } from './events';
+import { isBackgroundNoun, isIncidentalVerb, isLinkingVerb, isPlotVerb } from './wordClasses';
 
-/** Verbs that tend to move a plot on. */
-const PLOT_VERBS =
-  createWordSet(`abandon accuse admit adopt advise apologise apologize apply appoint arrest attack bake
-  banish beat become beg betray bind bite blame bless blind boil borrow break bring build
-  bully burn bury butt buy capture carve catch challenge chase cheat choose chop collect
-  comfort confess cook create crown crush cure curse cut decide declare defeat defend deliver
-  demand design destroy devour die dig discover disguise donate drag drink drown earn eat
-  elect enchant encourage escape exchange expel feed ferry fetch fight find fix flee flood
-  fool forget forgive free frighten fulfil give gobble grant guard guide harvest hatch haul
-  heal help hide hire hit hurt imprison inspire insult invent invite kick kidnap kill knit
-  learn lend loan lock lose lure marry meet melt mend mock mould nurse offer order organise
-  organize outrun outwit overtake owe paint pardon pay peck persuade plan plant pluck poison
-  pounce pour pretend promise protect punish rear rebuild receive refuse release repair rescue
-  revive reward roast rob ruin rule sail save scare scold seal seize sell send sew share
-  shatter shoot shrink sink slaughter slay smash smear snatch solve spill spin spoil stab
-  steal sting strangle strike suggest summon swallow swap teach tear tease tempt threaten
-  throw tie trade train trample transform trap trick uproot vanish visit warn weave whip win
-  wound wrap wreck write`);
-/** Verbs of posture, gesture and routine movement. */
-const INCIDENTAL_VERBS =
-  createWordSet(`look turn nod smile stand sit sigh shake stare glance pause open close shut pick lift
-  raise rub wave lean hold walk step wait watch listen laugh grin wipe scratch stretch bend lie rise
-  pass enter continue stop point touch pat peep peer gaze blink clap shrug move approach mount
-  keep seem appear remain stay get wake sleep finish repeat speak talk greet bow kneel do thank wear smell wink draw blow let press say`);
-/** WordNet's lexicographer file for verbs of motion. */
-const MOTION_FILE_NUMBER = 38;
-const LINKING_VERBS = createWordSet('see begin start try take pull push set expect chance happen');
-/** Nouns of idioms, settings and gestures, which a plot is seldom about. */
-const BACKGROUND_NOUNS =
-  createWordSet(`head hand arm leg foot eye face mouth back way time day night morning evening moment
-  minute hour side corner room door floor ground place thing end top bottom lot bit while air voice word
-  mind heart rest part sight glimpse hold breath finger shoulder lip knee nose ear neck direction
-  distance look smile cry sigh laugh scream shout start step matter course care fact kind sort middle
-  edge front surprise joy pace speed haste week year idea chair seat window fire sound noise tear attention notice use pair trouble chance turn effort attempt bed silence shine walk interest track`);
+const MEASURE_NOUNS = createWordSet('lot pair part bit end top bottom middle side');
 const TURNING_POINT_CUE = /\b(?:at last|finally|in the end|suddenly|so|but|one day|because)\b/i;
 /** Wishes, promises, requests and reasons carry a plot; remarks seldom do. */
 const INTENT_CUE =
@@ -47,11 +14,16 @@ const DEICTIC_CUE = /\b(?:it|this|that|these|those)\b/i;
 const PRONOUN_CUE = /^(?:Then|But)\b|\b(?:he|she|him|her|his|they|them)\b/i;
 /** By the number of sentences that use a noun. */
 const PROMINENCE_BY_COUNT = [0, 0.45, 0.7, 0.9];
+const VERB_WEIGHTS = { plot: 1, neutral: 0.45, linking: 0.1, incidental: -0.2 };
+const LINE_WEIGHTS = {
+  base: 0.25,
+  recurringWord: 0.1,
+  intent: 0.15,
+  length: 0.08,
+  deixis: -0.07,
+  pronoun: -0.1,
+};
 const WEIGHTS = { verb: 0.35, noun: 0.35, detail: 0.12, echo: 0.1, cue: 0.08 };
-
-export function isBackgroundNoun({ lemma }: Token): boolean {
-  return BACKGROUND_NOUNS.has(lemma);
-}
 
 /** Returns from 0 to 1 how much the story dwells on the things and people that `tokens` name. */
 export function getProminence(tokens: readonly Token[], story: Story): number {
@@ -70,19 +42,7 @@ function isGesture(complement: readonly Token[]): boolean {
   const head = complement.find(
     (token, index) => token.tag === 'noun' && !isNoun(complement[index + 1]),
   );
-  const isMeasure = isWord(
-    head,
-    'lot',
-    'lots',
-    'pair',
-    'part',
-    'bit',
-    'end',
-    'top',
-    'bottom',
-    'middle',
-    'side',
-  );
+  const isMeasure = MEASURE_NOUNS.has(head?.lemma ?? '');
   return (
     head !== undefined &&
     isBackgroundNoun(head) &&
@@ -94,25 +54,13 @@ function isGesture(complement: readonly Token[]): boolean {
 }
 
 export function isPlotEvent(event: StoryEvent): boolean {
-  return PLOT_VERBS.has(getVerbLemma(event)) && !isGesture(event.complement);
-}
-
-/** True for a verb of motion, or another that mostly links one scene to the next. */
-export function isLinkingVerb(verb: string): boolean {
-  return (
-    !PLOT_VERBS.has(verb) &&
-    (LINKING_VERBS.has(verb) || getSenses(verb, 'verb')[0]?.fileNumber === MOTION_FILE_NUMBER)
-  );
-}
-
-export function isIncidentalVerb(verb: string): boolean {
-  return INCIDENTAL_VERBS.has(verb);
+  return isPlotVerb(getVerbLemma(event)) && !isGesture(event.complement);
 }
 
 function getVerbWeight(verb: string): number {
-  if (PLOT_VERBS.has(verb)) return 1;
-  if (isIncidentalVerb(verb)) return -0.2;
-  return isLinkingVerb(verb) ? 0.1 : 0.45;
+  if (isPlotVerb(verb)) return VERB_WEIGHTS.plot;
+  if (isIncidentalVerb(verb)) return VERB_WEIGHTS.incidental;
+  return isLinkingVerb(verb) ? VERB_WEIGHTS.linking : VERB_WEIGHTS.neutral;
 }
 
 /** Returns from 0 to 1 how likely it is that `event`, told with `complement`, matters to the plot. */
@@ -124,8 +72,7 @@ export function getSignificance(
   const isIdiom = isGesture(complement);
   const stems = getContentStems(joinTokens([...event.verbs, ...complement]));
   // A story comes back to the events that matter, often in speech.
-  const echoCount =
-    story.lines.filter((line) => countShared(stems, getContentStems(line.text)) >= 2).length - 1;
+  const echoCount = story.lines.filter((line) => countShared(stems, line.stems) >= 2).length - 1;
   return Math.max(
     0,
     (isIdiom ? 0 : getVerbWeight(getVerbLemma(event))) * WEIGHTS.verb +
@@ -143,11 +90,11 @@ export function getLineSignificance(text: string, story: Story): number {
     (stem) => (story.stemCounts.get(stem) ?? 0) > 1 && !story.nameStems.has(stem),
   ).length;
   return (
-    0.25 +
-    Math.min(recurringCount, 3) * 0.1 +
-    Number(INTENT_CUE.test(text)) * 0.15 +
-    Number(stems.length >= 4) * 0.08 -
-    Number(DEICTIC_CUE.test(text)) * 0.07 -
-    Number(PRONOUN_CUE.test(text)) * 0.1
+    LINE_WEIGHTS.base +
+    Math.min(recurringCount, 3) * LINE_WEIGHTS.recurringWord +
+    Number(INTENT_CUE.test(text)) * LINE_WEIGHTS.intent +
+    Number(stems.length >= 4) * LINE_WEIGHTS.length +
+    Number(DEICTIC_CUE.test(text)) * LINE_WEIGHTS.deixis +
+    Number(PRONOUN_CUE.test(text)) * LINE_WEIGHTS.pronoun
   );
 }

@@ -10,7 +10,7 @@ import { listAttributedSpeech } from './attributeSpeech';
 import { getVerbLemma, listEvidence } from './events';
 import { getLineSignificance } from './significance';
 
-const WORD_COUNTS = { min: 4, max: 28 };
+const MAX_WORD_COUNT = 28;
 const VOCATIVE =
   /^(?:(?:Oh|O|Well|Now|Hello),? )?(?:[\p{L}.-]+ ){0,2}\p{Lu}[\p{L}-]+, (?!and )|, (?:\p{Lu}[\p{L}.-]+ ?){1,2}(?=[!?]?$)/gu;
 const LIGHT_STEMS = getContentStems(
@@ -50,10 +50,7 @@ function listLines({ text }: Quotation, event: StoryEvent, story: Story): string
         !DEPENDENT_LINE.test(line),
     )
     .map((line) => capitalize(removeVocative(line.replace(/[,;.]$/, ''), story)))
-    .filter(
-      (line) =>
-        splitWords(line).length >= WORD_COUNTS.min && splitWords(line).length <= WORD_COUNTS.max,
-    );
+    .filter((line) => splitWords(line).length <= MAX_WORD_COUNT);
 }
 
 /** One sentence of speech whose speaker is known. */

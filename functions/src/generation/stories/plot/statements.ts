@@ -16,7 +16,8 @@ import {
 } from './events';
 import { listComplements } from './listComplements';
 import { removeFillers, restatePhrase } from './restatePhrase';
-import { getSignificance, isBackgroundNoun, isPlotEvent } from './significance';
+import { getSignificance, isPlotEvent } from './significance';
+import { isBackgroundNoun } from './wordClasses';
 
 const MAX_SUBJECT_LENGTH = 6;
 const MANNER_ADVERB = /^(?:very|only)$|^(?!hardly|nearly|scarcely)\w{3,}ly$/;

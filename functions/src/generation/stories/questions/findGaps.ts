@@ -9,7 +9,8 @@ import { readPlaceOptions } from '../options/placeOptions';
 import { getVerbLemma } from '../plot/events';
 import { PARTICLES } from '../plot/listComplements';
 import type { Plot } from '../plot/readPlot';
-import { getProminence, isBackgroundNoun, isPlotEvent } from '../plot/significance';
+import { getProminence, isPlotEvent } from '../plot/significance';
+import { isBackgroundNoun } from '../plot/wordClasses';
 import type { Statement } from '../plot/statements';
 import type { Options, QuestionForm } from '../types';
 

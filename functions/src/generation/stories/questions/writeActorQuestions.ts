@@ -3,7 +3,8 @@ import { isNamedIn, selectCharacterLabels } from '../options/characterOptions';
 import { formatOptions } from '../options/formatOptions';
 import { getVerbLemma } from '../plot/events';
 import type { Plot } from '../plot/readPlot';
-import { isLinkingVerb, isPlotEvent } from '../plot/significance';
+import { isPlotEvent } from '../plot/significance';
+import { isLinkingVerb } from '../plot/wordClasses';
 import { isAction, isDeed, isFact, type Statement } from '../plot/statements';
 import type { Gender, StoryEvent, StoryQuestion } from '../types';
 import { createQuestion } from './createQuestion';
@@ -15,6 +16,7 @@ const MIN_NEUTRAL_SIGNIFICANCE = 0.62;
 const MIN_SIMILAR_SHARE = 0.6;
 /** A reader who knows nothing else guesses the main character. */
 const MAIN_CHARACTER_PENALTY = 0.06;
+const HABIT_CUE = /\b(?:sometimes|some days)\b/i;
 const COMPANY_CUE = /\b(?:with|together|too|also|both)\b/;
 
 /** Returns the gender that a pronoun in `predicate` gives away, if any. */
@@ -32,26 +34,31 @@ function listSimilarEvents({ event, stems }: Statement, plot: Plot): StoryEvent[
   );
 }
 
+/** True for an event whose doer a reader should remember. */
+function isWorthAsking(statement: Statement): boolean {
+  const { event, stems, significance, complement } = statement;
+  const isDetailed = stems.size >= MIN_STEM_COUNT;
+  if (!isDeed(statement) && complement.some(({ isFinite }) => isFinite)) return false;
+  if (isPlotEvent(event))
+    return (
+      isAction(statement) ||
+      (isFact(statement) && isDetailed && !HABIT_CUE.test(event.sentence.text))
+    );
+  return (
+    isAction(statement) &&
+    isDeed(statement) &&
+    isDetailed &&
+    !isLinkingVerb(getVerbLemma(event)) &&
+    significance >= MIN_NEUTRAL_SIGNIFICANCE
+  );
+}
+
 function askActor(action: Statement, plot: Plot): StoryQuestion[] {
   const { event, predicate, subject } = action;
-  const { actor } = event;
-  const isTelling =
-    isPlotEvent(event) ||
-    (isDeed(action) &&
-      !isLinkingVerb(getVerbLemma(event)) &&
-      action.stems.size >= MIN_STEM_COUNT &&
-      action.significance >= MIN_NEUTRAL_SIGNIFICANCE);
-
+  // A pair, such as "Pip and Mina", is not among the characters and would stand out as an option.
+  const actor = plot.characters.find((character) => character === event.actor);
   // "Their" would show that the answer is a group.
-  if (
-    !actor ||
-    /\btheir\b/.test(predicate) ||
-    !plot.characters.includes(actor) ||
-    !isTelling ||
-    isNamedIn(actor, predicate) ||
-    action.complement.some(({ isFinite }) => isFinite && !isDeed(action))
-  )
-    return [];
+  if (!actor || /\btheir\b/.test(predicate) || isNamedIn(actor, predicate)) return [];
   const similarEvents = listSimilarEvents(action, plot);
   if (
     similarEvents.some(
@@ -90,14 +97,5 @@ function askActor(action: Statement, plot: Plot): StoryQuestion[] {
 
 /** Asks who did an action. */
 export function writeActorQuestions(plot: Plot): StoryQuestion[] {
-  return plot.statements
-    .filter(
-      (statement) =>
-        isAction(statement) ||
-        (isFact(statement) &&
-          isPlotEvent(statement.event) &&
-          statement.stems.size >= MIN_STEM_COUNT &&
-          !/\b(?:sometimes|some days)\b/i.test(statement.event.sentence.text)),
-    )
-    .flatMap((action) => askActor(action, plot));
+  return plot.statements.filter(isWorthAsking).flatMap((action) => askActor(action, plot));
 }

@@ -3,7 +3,7 @@ import { formatOptions } from '../options/formatOptions';
 import { getVerbLemma } from '../plot/events';
 import { findTimeClause } from '../plot/occasions';
 import type { Plot } from '../plot/readPlot';
-import { isBackgroundNoun } from '../plot/significance';
+import { isBackgroundNoun } from '../plot/wordClasses';
 import { formatInversion, isFact, type Statement } from '../plot/statements';
 import type { StoryQuestion } from '../types';
 import { createQuestion } from './createQuestion';

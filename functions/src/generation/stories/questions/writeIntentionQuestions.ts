@@ -1,4 +1,5 @@
 import { getContentStems } from '../../language/contentWords';
+import { getBeForm } from '../../language/inflection';
 import { findNounPhraseEnd } from '../../language/phrases';
 import { createWordSet, isNoun, isWord, joinTokens, type Token } from '../../language/tokens';
 import { isNamedIn } from '../options/characterOptions';
@@ -56,9 +57,7 @@ function askInability(statement: Statement, plot: Plot): StoryQuestion[] {
       ...createQuestion(
         'intention',
         statement,
-        ['what was', subject, 'unable to do'].map((word) =>
-          event.actor?.gender === 'plural' ? word.replace('what was', 'what were') : word,
-        ),
+        ['what', getBeForm(event.actor.gender === 'plural', true), subject, 'unable to do'],
         options,
         findTimeClause(statement, plot),
       ),

@@ -1,6 +1,6 @@
 import { formatOptions } from '../options/formatOptions';
 import { getVerbLemma } from '../plot/events';
-import { isIncidentalVerb } from '../plot/significance';
+import { isIncidentalVerb } from '../plot/wordClasses';
 import type { Plot } from '../plot/readPlot';
 import { formatClause, type Statement } from '../plot/statements';
 import type { StoryQuestion } from '../types';

@@ -2,22 +2,36 @@ import { getContentStems, getWordStem } from '../../language/contentWords';
 import { isTransferable, listDistantActions, selectInventedDeeds } from '../options/deedOptions';
 import { DISTRACTOR_COUNT, formatOptions } from '../options/formatOptions';
 import { getDoForm, getPronoun, getSiblings, getVerbLemma, isPast } from '../plot/events';
-import { findOccasion } from '../plot/occasions';
+import { findOccasion, type Occasion } from '../plot/occasions';
 import { getStatement, type Plot } from '../plot/readPlot';
-import { isIncidentalVerb, isPlotEvent } from '../plot/significance';
+import { isPlotEvent } from '../plot/significance';
 import { formatClause, isAction, isDeed, type Statement } from '../plot/statements';
+import { isIncidentalVerb } from '../plot/wordClasses';
 import type { StoryQuestion } from '../types';
 import { createQuestion } from './createQuestion';
 import { explainEvent } from './explanations';
 
-const MIN_DISTRACTOR_COUNT = 2;
 const MAX_PREDICATE_LENGTH = 80;
-/** Two actions in a row are worth asking about only if one of them turns the plot. */
-const MIN_ANCHOR_SIGNIFICANCE = 0.7;
-const MIN_ACTION_SIGNIFICANCE = 0.46;
 const MAX_JOINED_LENGTH = 55;
+const MIN_ACTION_SIGNIFICANCE = 0.46;
+/** Two actions in a row are worth asking about only if one of them turns the plot. */
+const MIN_PREVIOUS_SIGNIFICANCE = 0.7;
+const OCCASION_WEIGHT = 0.2;
 /** A "when" clause or a speech ties two events together more firmly than their order does. */
-const TIME_CLAUSE_BONUS = 0.12;
+const EXPLICIT_LINK_BONUS = 0.12;
+
+function isWorthAsking({ event, predicate, significance }: Statement, occasion: Occasion): boolean {
+  const turnsPlot =
+    occasion.kind !== 'action' ||
+    isPlotEvent(event) ||
+    occasion.significance >= MIN_PREVIOUS_SIGNIFICANCE;
+  return (
+    turnsPlot &&
+    !isIncidentalVerb(getVerbLemma(event)) &&
+    significance >= MIN_ACTION_SIGNIFICANCE &&
+    predicate.length <= MAX_PREDICATE_LENGTH
+  );
+}
 
 /** Returns the predicate of `action`, with the one that "and" joins to it: "fell ill and died". */
 function extendPredicate(action: Statement, plot: Plot): string {
@@ -32,77 +46,85 @@ function extendPredicate(action: Statement, plot: Plot): string {
   return joined.length <= MAX_JOINED_LENGTH ? joined : action.predicate;
 }
 
-function askReaction(action: Statement, plot: Plot): StoryQuestion[] {
+/** Returns the actions of other scenes that fit the same question as `action`. */
+function listRivals(
+  action: Statement,
+  answer: string,
+  occasion: Occasion,
+  plot: Plot,
+): Statement[] {
+  const { actor } = action.event;
+  const isSameKind = (other: Statement): boolean =>
+    actor && isDeed(action)
+      ? isDeed(other) && (other.event.actor === actor || isTransferable(other, actor))
+      : other.event.actor !== null || !actor;
+  const isEligible = (other: Statement): boolean =>
+    isSameKind(other) && !occasion.stems.has(getWordStem(getVerbLemma(other.event)));
+  return listDistantActions(answer, action.event, plot, isEligible).slice(0, DISTRACTOR_COUNT);
+}
+
+function askDeed(
+  action: Statement,
+  answer: string,
+  rivals: readonly Statement[],
+  occasion: Occasion,
+  plot: Plot,
+): StoryQuestion {
   const { event, subject } = action;
-  const { actor } = event;
+  const distractors = [
+    ...rivals.map(({ predicate }) => predicate),
+    ...selectInventedDeeds(answer, event, plot),
+  ];
+  const options = formatOptions({ answer, distractors }, getPronoun(event.actor) ?? subject);
+  return createQuestion(
+    'reaction',
+    action,
+    ['what', getDoForm(event), subject, 'do'],
+    options,
+    occasion,
+  );
+}
+
+function askHappening(
+  action: Statement,
+  predicate: string,
+  rivals: readonly Statement[],
+  occasion: Occasion,
+): StoryQuestion {
+  const options = formatOptions({
+    answer: formatClause({ ...action, predicate }),
+    distractors: rivals.map((other) => formatClause(other)),
+  });
+  const words = ['what', isPast(action.event) ? 'happened' : 'happens'];
+  return createQuestion('reaction', action, words, options, {
+    ...occasion,
+    text: occasion.namedText,
+  });
+}
+
+function askReaction(action: Statement, plot: Plot): StoryQuestion[] {
   const occasion = findOccasion(action, plot);
+  if (!occasion || !isWorthAsking(action, occasion)) return [];
   const predicate = extendPredicate(action, plot);
-  if (
-    !occasion ||
-    isIncidentalVerb(getVerbLemma(event)) ||
-    action.significance < MIN_ACTION_SIGNIFICANCE ||
-    (occasion.kind === 'action' &&
-      !isPlotEvent(event) &&
-      occasion.significance < MIN_ANCHOR_SIGNIFICANCE) ||
-    predicate.length > MAX_PREDICATE_LENGTH
-  )
-    return [];
-  const isRevealing = (text: string): boolean =>
+  const rivals = listRivals(action, predicate, occasion, plot);
+  // A word of the stem in the answer alone would give it away.
+  const echoesStem = (text: string): boolean =>
     [...getContentStems(text)].some(
       (stem) => occasion.stems.has(stem) && !plot.nameStems.has(stem),
     );
-  const listRivals = (isEligible: (other: Statement) => boolean): Statement[] =>
-    listDistantActions(
-      predicate,
-      event,
-      plot,
-      (other) => isEligible(other) && !occasion.stems.has(getWordStem(getVerbLemma(other.event))),
-    ).slice(0, DISTRACTOR_COUNT);
-  const ownRivals =
-    actor && isDeed(action)
-      ? listRivals(
-          (other) => isDeed(other) && (other.event.actor === actor || isTransferable(other, actor)),
-        )
-      : [];
-  const deeds =
-    actor && isDeed(action)
-      ? [
-          ...ownRivals.map((other) => other.predicate),
-          ...selectInventedDeeds(predicate, event, plot),
-        ].slice(0, DISTRACTOR_COUNT)
-      : [];
-  const asksForDeed = deeds.length >= MIN_DISTRACTOR_COUNT;
-  const rivals = asksForDeed
-    ? ownRivals
-    : listRivals((other) => other.event.actor !== null || !actor);
-  // A word of the stem in the answer alone would give it away.
-  if (isRevealing(predicate) && !rivals.some((other) => isRevealing(other.predicate))) return [];
-  const question = asksForDeed
-    ? createQuestion(
-        'reaction',
-        action,
-        ['what', getDoForm(event), subject, 'do'],
-        formatOptions({ answer: predicate, distractors: deeds }, getPronoun(actor) ?? subject),
-        occasion,
-      )
-    : createQuestion(
-        'reaction',
-        action,
-        ['what', isPast(event) ? 'happened' : 'happens'],
-        formatOptions({
-          answer: `${subject} ${predicate}`,
-          distractors: rivals.map((other) => formatClause(other)),
-        }),
-        { ...occasion, text: occasion.namedText },
-      );
+  if (echoesStem(predicate) && !rivals.some((other) => echoesStem(other.predicate))) return [];
+  const question =
+    action.event.actor && isDeed(action)
+      ? askDeed(action, predicate, rivals, occasion, plot)
+      : askHappening(action, predicate, rivals, occasion);
   return [
     {
       ...question,
-      explanation: `${explainEvent(event)} The other options do not happen at this point of the story.`,
+      explanation: `${explainEvent(action.event)} The other options do not happen at this point of the story.`,
       significance:
-        action.significance * 0.8 +
-        occasion.significance * 0.2 +
-        (occasion.kind !== 'action' ? TIME_CLAUSE_BONUS : 0),
+        action.significance * (1 - OCCASION_WEIGHT) +
+        occasion.significance * OCCASION_WEIGHT +
+        (occasion.kind === 'action' ? 0 : EXPLICIT_LINK_BONUS),
     },
   ];
 }

@@ -1,4 +1,5 @@
-import { isAnimal, isNamedIn, selectCharacterLabels } from '../options/characterOptions';
+import { isNamedIn, selectCharacterLabels } from '../options/characterOptions';
+import { isAnimal } from '../options/areDistinct';
 import { formatOptions } from '../options/formatOptions';
 import { isPast } from '../plot/events';
 import type { Plot } from '../plot/readPlot';

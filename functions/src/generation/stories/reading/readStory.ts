@@ -99,6 +99,7 @@ function readLines(passages: readonly Passage[]): StoryLine[] {
   return passages.flatMap(({ block, pageNumber, blockIndex }) =>
     splitSentences(block.text).map(({ start, end }) => ({
       text: block.text.slice(start, end),
+      stems: getContentStems(block.text.slice(start, end)),
       source: { pageNumber, blockIndex, start, end },
     })),
   );
@@ -106,7 +107,7 @@ function readLines(passages: readonly Passage[]): StoryLine[] {
 
 function countStems(lines: readonly StoryLine[]): Map<string, number> {
   const counts = new Map<string, number>();
-  for (const stem of lines.flatMap(({ text }) => [...getContentStems(text)])) {
+  for (const stem of lines.flatMap(({ stems }) => [...stems])) {
     counts.set(stem, (counts.get(stem) ?? 0) + 1);
   }
   return counts;

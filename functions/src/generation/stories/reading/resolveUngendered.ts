@@ -25,17 +25,10 @@ export function resolvePair(
     labels.length === 2 &&
     labels[0] !== labels[1] &&
     subject.filter((token) => isWord(token, 'and', ',')).length === 1;
-  if (
-    !isPair ||
-    labels.includes(NARRATOR_LABEL) ||
-    (isWord(
-      sentence.tokens.find(({ end }) => end === (subject[0]?.start ?? 0) - 1),
-      ',',
-    ) &&
-      subject[0]?.tag === 'proper' &&
-      sentence.tokens[0]?.tag === 'proper')
-  )
-    return null;
+  // In "Ann, Ben and Cy ran" the pair is only the end of a list.
+  const before = sentence.tokens.filter(({ start }) => start < (subject[0]?.start ?? 0));
+  const isListEnd = isWord(before.at(-1), ',') && before.at(-2)?.tag === 'proper';
+  if (!isPair || labels.includes(NARRATOR_LABEL) || isListEnd) return null;
   const label = labels.join(' and ');
   const actor = earlier.find((event) => event.actorLabel === label)?.actor ?? {
     label,

@@ -1,0 +1,95 @@
+import { splitWords } from '../../language/contentWords';
+import { createWordSet } from '../../language/tokens';
+import { isKindOf } from '../../terms/semanticClass';
+import type { Character, Story } from '../types';
+import { findNounSet } from './nounSets';
+
+const NAME_PREFIX_LENGTH = 3;
+const RULERS = createWordSet('king raja sultan emperor tsar pharaoh chief ruler');
+/** Nouns by which a story may refer to any other character. */
+const GENERAL_NOUNS = createWordSet(`man woman boy girl child fellow lady lad youth maiden stranger
+  friend visitor guest son daughter brother sister wife husband bride lass lassie maid creature mother
+  father master bird animal beast narrator stepmother witch gentleman`);
+const STRANGER_NOUNS = createWordSet('man woman stranger fellow');
+
+export function isGeneral({ noun }: Character): boolean {
+  return GENERAL_NOUNS.has(noun ?? '');
+}
+
+export function isAnimal({ noun, label }: Character): boolean {
+  return findNounSet(noun ?? label.toLowerCase())?.kind === 'animal';
+}
+
+/** True for a character known by a species, a job or a rank. */
+export function hasKnownKind({ noun }: Character): boolean {
+  return ['animal', 'role', 'rank'].includes(findNounSet(noun ?? '')?.kind ?? '');
+}
+
+export function arePartners(first: Character, second: Character, story: Story): boolean {
+  return story.partners.get(first)?.has(second) ?? false;
+}
+
+/** True for "the miller" and "the fox", but not for "the horse" and "the steed". */
+function haveDifferentKinds(first: Character, second: Character): boolean {
+  const [firstNoun, secondNoun] = [first.noun ?? '', second.noun ?? ''];
+  const isSameKind =
+    findNounSet(firstNoun)?.groups.some(
+      (group) => group.includes(firstNoun) && group.includes(secondNoun),
+    ) === true ||
+    isKindOf(firstNoun, secondNoun) ||
+    isKindOf(secondNoun, firstNoun);
+  return (
+    !isSameKind && ([first, second].every(hasKnownKind) || isAnimal(first) !== isAnimal(second))
+  );
+}
+
+/** True for "the mother" beside "the mother goat", and "the king" beside "Sultan Omar". */
+function sharesWord({ noun }: Character, { label }: Character): boolean {
+  const words = splitWords(label.toLowerCase().replace(/^.*['’]s /, ''));
+  return (
+    noun !== null &&
+    (words.includes(noun) || (RULERS.has(noun) && words.some((word) => RULERS.has(word))))
+  );
+}
+
+function areDistinctNames(first: Character, second: Character, story: Story): boolean {
+  // "Tim" is short for "Timothy".
+  const [firstPrefixes = [], secondPrefixes = []] = [first, second].map(({ label }) =>
+    splitWords(label.replace(/^the |\b(?:Mr|Mrs|Miss)\b/g, '')).map((word) =>
+      word.slice(0, NAME_PREFIX_LENGTH),
+    ),
+  );
+  // "The Sky God" may be the title of any named character.
+  const hasTitle = [first, second].some(({ label }) => label.startsWith('the '));
+  return (
+    !firstPrefixes.some((prefix) => secondPrefixes.includes(prefix)) &&
+    (!hasTitle || arePartners(first, second, story))
+  );
+}
+
+function areDistinctNouns(first: Character, second: Character, story: Story): boolean {
+  const pair = [first, second];
+  // "The old man" often turns out to be one of the others in disguise.
+  if (pair.some(({ noun }) => STRANGER_NOUNS.has(noun ?? '')) && !pair.some(isAnimal)) return false;
+  return (
+    (!pair.some(isGeneral) && haveDifferentKinds(first, second)) ||
+    arePartners(first, second, story)
+  );
+}
+
+/** True only when the story shows that `first` and `second` are not one character under two labels. */
+export function areDistinct(first: Character, second: Character, story: Story): boolean {
+  if (first.noun !== null && first.noun === second.noun) {
+    const ages = [first, second].map(({ label }) => /\b(?:old|young)\b/.exec(label)?.[0]);
+    return ages.includes('old') && ages.includes('young');
+  }
+  if (first === second || sharesWord(first, second) || sharesWord(second, first)) return false;
+  if (first.gender !== second.gender && ![first.gender, second.gender].includes('unknown'))
+    return true;
+  if (first.noun === null && second.noun === null) return areDistinctNames(first, second, story);
+  const isOwner = first.label.startsWith(second.label) || second.label.startsWith(first.label);
+  if (isOwner) return true;
+  return first.noun !== null && second.noun !== null
+    ? areDistinctNouns(first, second, story)
+    : arePartners(first, second, story);
+}
