@@ -2,23 +2,30 @@ import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
 
 import type { ExtractedPage } from '../../extraction/types';
 import { joinSpans } from '../analysis/clauses';
-import { countShared, getContentStems } from '../language/contentWords';
 import { getExcerpt } from '../selection/validateCandidate';
 import type { SourceSpan } from '../types';
-import { hasCharacterAnswer } from './rankQuestions';
+import { isNamedIn } from './options/characterOptions';
 import { NARRATOR_LABEL } from './reading/readReferences';
-import type { StoryQuestion } from './types';
+import type { Story, StoryQuestion } from './types';
 
-/** False when the answer is a character whom `excerpt` calls something else. */
-function isAnswerNamed(question: StoryQuestion, excerpt: string): boolean {
-  const { answer } = question;
-  const isCharacter = hasCharacterAnswer(question) && answer.toLowerCase() !== NARRATOR_LABEL;
-  return !isCharacter || countShared(getContentStems(answer), getContentStems(excerpt)) > 0;
+/** False when `excerpt` calls a character of the question something else: "the little toad" for "Mod". */
+function namesCharacters(
+  { question, answer }: StoryQuestion,
+  excerpt: string,
+  story: Story,
+): boolean {
+  return story.characters
+    .filter(
+      (character) =>
+        character.label !== NARRATOR_LABEL && isNamedIn(character, `${question} ${answer}`),
+    )
+    .every((character) => isNamedIn(character, excerpt));
 }
 
 /** Returns the shortest span that covers the evidence of `question`, or null if no excerpt can. */
 export function citeQuestion(
   question: StoryQuestion,
+  story: Story,
   pages: readonly ExtractedPage[],
 ): SourceSpan | null {
   const { evidence } = question;
@@ -27,7 +34,8 @@ export function citeQuestion(
   const isOnOnePage = evidence.every(({ pageNumber }) => pageNumber === first?.pageNumber);
   const source = first && last && isOnOnePage ? joinSpans(first, last) : null;
   const excerpt = source ? getExcerpt(source, pages) : '';
-  return excerpt.length <= QUESTION_LIMITS.maxExcerptLength && isAnswerNamed(question, excerpt)
+  return excerpt.length <= QUESTION_LIMITS.maxExcerptLength &&
+    namesCharacters(question, excerpt, story)
     ? source
     : null;
 }

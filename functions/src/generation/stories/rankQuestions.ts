@@ -3,24 +3,24 @@ import { MIN_DISTRACTOR_COUNT } from './options/formatOptions';
 import type { QuestionForm, Story, StoryQuestion } from './types';
 
 interface FormLimits {
-  /** The model-labelled approvable share on the development stories. */
+  /** Estimated from model-labelled samples of the development stories. */
   approvableShare: number;
   maxCount: number;
   minSignificance: number;
 }
 
 const FORM_LIMITS: Record<QuestionForm, FormLimits> = {
-  feeling: { approvableShare: 0.88, maxCount: 3, minSignificance: 0.5 },
-  identity: { approvableShare: 0.86, maxCount: 4, minSignificance: 0.5 },
-  reason: { approvableShare: 0.84, maxCount: 4, minSignificance: 0.55 },
-  speaker: { approvableShare: 0.82, maxCount: 7, minSignificance: 0.42 },
-  intention: { approvableShare: 0.8, maxCount: 4, minSignificance: 0.45 },
-  object: { approvableShare: 0.8, maxCount: 4, minSignificance: 0.52 },
-  place: { approvableShare: 0.8, maxCount: 3, minSignificance: 0.52 },
-  count: { approvableShare: 0.8, maxCount: 1, minSignificance: 0.5 },
-  order: { approvableShare: 0.78, maxCount: 2, minSignificance: 0.54 },
-  reaction: { approvableShare: 0.75, maxCount: 3, minSignificance: 0.55 },
-  actor: { approvableShare: 0.75, maxCount: 3, minSignificance: 0.58 },
+  feeling: { approvableShare: 0.8, maxCount: 3, minSignificance: 0.5 },
+  identity: { approvableShare: 0.9, maxCount: 4, minSignificance: 0.5 },
+  reason: { approvableShare: 0.8, maxCount: 4, minSignificance: 0.55 },
+  speaker: { approvableShare: 0.8, maxCount: 7, minSignificance: 0.42 },
+  intention: { approvableShare: 0.7, maxCount: 4, minSignificance: 0.5 },
+  object: { approvableShare: 0.7, maxCount: 4, minSignificance: 0.56 },
+  place: { approvableShare: 0.65, maxCount: 3, minSignificance: 0.55 },
+  count: { approvableShare: 0.9, maxCount: 1, minSignificance: 0.5 },
+  order: { approvableShare: 0.7, maxCount: 2, minSignificance: 0.56 },
+  reaction: { approvableShare: 0.65, maxCount: 3, minSignificance: 0.58 },
+  actor: { approvableShare: 0.7, maxCount: 3, minSignificance: 0.63 },
 };
 const MAX_QUESTION_COUNT = 13;
 
@@ -32,7 +32,7 @@ const MAX_WORDING_OVERLAP = 0.75;
 const TYPICAL_SIGNIFICANCE = 0.7;
 const SIGNIFICANCE_WEIGHT = 0.2;
 
-export function hasCharacterAnswer({ form }: StoryQuestion): boolean {
+function hasCharacterAnswer({ form }: StoryQuestion): boolean {
   return form === 'speaker' || form === 'actor';
 }
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { findCandidate, writeCandidates } from './storyFixtures';
+import { findCandidate, findQuestion, writeCandidates } from './storyFixtures';
 
 describe('the forms of story question', () => {
   it('gives none for the opening alone', () => {
@@ -102,7 +102,7 @@ describe('the forms of story question', () => {
       'Why foxes have white tails',
     ],
   ])('asks of “%s”: %s', (paragraph, stemPart, answer) => {
-    expect(findCandidate(stemPart, paragraph)?.answer).toBe(answer);
+    expect(findQuestion(stemPart, paragraph)?.answer).toBe(answer);
   });
 
   it('asks for the order of three events that one excerpt shows', () => {
@@ -158,6 +158,15 @@ describe('the distractors of a story question', () => {
       'The king smiled. The king nodded.',
     ];
     expect(findCandidate('who said', ...paragraphs).distractors).not.toContain('The king');
+  });
+
+  it('hold no description that may be of the character who is the answer', () => {
+    const paragraphs = [
+      'Osman waved, and he ran. Osman knew what a young hunter needs, and he smiled.',
+      'The young hunter yawned, and he slept. The young hunter woke, and he sighed.',
+      '“The snow will break the roofs before night,” said Osman.',
+    ];
+    expect(findCandidate('who said', ...paragraphs).distractors).not.toContain('The young hunter');
   });
 
   it('hold no group that the question names', () => {

@@ -1,5 +1,8 @@
 import { createInput } from '../../segments/__tests__/createInput';
 import { getExcerpt } from '../../selection/validateCandidate';
+import { readPlot } from '../plot/readPlot';
+import { writeQuestions } from '../questions/writeQuestions';
+import { readStory } from '../reading/readStory';
 import { writeStoryCandidates } from '../writeStoryCandidates';
 
 /** Introduces a cast, and is long enough to count as a story. It gives no question itself. */
@@ -28,4 +31,10 @@ export function findCandidate(stemPart: string, ...paragraphs: string[]) {
 /** Returns each candidate as "stem answer". */
 export function listStatements(...paragraphs: string[]) {
   return writeCandidates(...paragraphs).map(({ stem, answer }) => `${stem} ${answer}`);
+}
+
+/** Looks among all questions, before ranking keeps one of those on the same event. */
+export function findQuestion(questionPart: string, paragraph: string) {
+  const plot = readPlot(readStory(createInput([...OPENING, paragraph]).pages, false));
+  return writeQuestions(plot).find(({ question }) => question.includes(questionPart));
 }

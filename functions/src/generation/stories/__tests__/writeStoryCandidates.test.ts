@@ -26,6 +26,14 @@ describe('writeStoryCandidates', () => {
     expect(findCandidate('decide', ...paragraphs)).toBeUndefined();
   });
 
+  it('asks nothing by a name that the excerpt lacks', () => {
+    const paragraphs = [
+      'There was a toad called Mod. Mod hopped. Mod croaked.',
+      'The toad decided to mend the chimneys.',
+    ];
+    expect(findCandidate('Mod decide', ...paragraphs)).toBeUndefined();
+  });
+
   it('does not start an excerpt at a speech tag', () => {
     const paragraph = '“Look,” said Mrs. Finch. “The snow will break the roofs before night.”';
     expect(findCandidate('who said', paragraph).excerpt).toBe(paragraph);

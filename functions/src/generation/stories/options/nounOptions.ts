@@ -98,7 +98,12 @@ export function readNounOptions(
   )
     return null;
 
-  const determiner = getDeterminer(phrase);
+  // "Money" reads better as an option than "the money".
+  const isPlain = set.kind === 'thing' && set.isMass === true;
+  const determiner = isPlain ? '' : getDeterminer(phrase);
+  // "Her garden" would make "her forest" a distractor.
+  if (set.kind === 'place' && !set.isPortable && /^(?:his|her|their)$/.test(determiner))
+    return null;
   const isCounted = !head.isPlural && !set.isMass;
   const formatOption = (noun: string): string =>
     `${determiner || (isCounted ? getIndefiniteArticle(noun) : '')} ${noun}`.trim();

@@ -20,6 +20,7 @@ import { getSignificance, isPlotEvent } from './significance';
 import { isBackgroundNoun } from './wordClasses';
 
 const MAX_SUBJECT_LENGTH = 6;
+const OBJECT_PRONOUNS = { male: 'him', female: 'her', plural: 'them', unknown: null };
 const MANNER_ADVERB = /^(?:very|only)$|^(?!hardly|nearly|scarcely)\w{3,}ly$/;
 const STATE_VERB =
   /^(?:be|have|live|love|like|want|need|know|think|feel|hope|wish|seem|hate|own|mean|believe|belong|enjoy|miss|trust|wonder|understand|use|do)$/;
@@ -162,12 +163,17 @@ export function isDeed({ event, verbs }: Statement): boolean {
   return verbs.length === 1 && !INVOLUNTARY_VERB.test(getVerbLemma(event));
 }
 
-/** Returns `statement` as a clause, with a pronoun subject if its actor is `knownActor`. */
+/** Returns `statement` as a clause, with pronouns for `knownActor`, whom the question has named. */
 export function formatClause(
   { event, subject, predicate }: Statement,
   knownActor: Character | null = null,
 ): string {
-  return `${(event.actor === knownActor ? getPronoun(knownActor) : null) ?? subject} ${predicate}`;
+  if (event.actor === knownActor) return `${getPronoun(knownActor) ?? subject} ${predicate}`;
+  const objectPronoun = knownActor && OBJECT_PRONOUNS[knownActor.gender];
+  const words = objectPronoun
+    ? `${predicate} `.replace(` ${knownActor.label} `, ` ${objectPronoun} `).trimEnd()
+    : predicate;
+  return `${subject} ${words}`;
 }
 
 /** Returns the subject and verbs of `statement` in the order of a question: "did Pip find". */

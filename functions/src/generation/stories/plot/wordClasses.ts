@@ -25,7 +25,9 @@ const INCIDENTAL_VERBS = createWordSet(`
   pause peep peer pick point press raise remain repeat rise rub say scratch seem shake shrug shut
   sigh sit sleep smell smile speak stand stare stay step stop stretch talk thank touch turn wait
   wake walk watch wave wear wink wipe`);
-const LINKING_VERBS = createWordSet('see begin start try take pull push set expect chance happen');
+const LINKING_VERBS = createWordSet(
+  'see begin start try take pull push perch set expect chance happen',
+);
 /** WordNet's lexicographer file for verbs of motion. */
 const MOTION_FILE_NUMBER = 38;
 /** Nouns of idioms, settings and gestures, which a plot is seldom about. */

@@ -17,7 +17,7 @@ import type { Options, QuestionForm } from '../types';
 /** Verbs whose object is incidental or easy to guess: songs are sung and doors opened. */
 const UNASKED_VERBS =
   createWordSet(`be keep start see hear empty read tell sing light ring open close
-  shut blow wear mount climb enter reach leave say ask thank`);
+  shut blow wear mount climb enter reach leave say ask thank spot spin`);
 /** Any portable thing fits these verbs, so the story's other things are the distractors. */
 const OPEN_VERBS = createWordSet(
   'give offer lend send bring sell buy hand find discover steal lose win receive borrow want need hide choose',
@@ -27,10 +27,10 @@ const INSTRUMENT_VERBS = createWordSet(
 );
 /** Verbs whose place tells where the subject went or was. */
 const MOVING_VERBS = createWordSet(`go run walk hurry rush fly swim ride drive sail travel flee come
-  jump leap fall creep crawl climb dive land hide sleep work stay`);
+  jump leap fall creep crawl climb dive land hide sleep stay`);
 /** Verbs whose place tells where the object went or was. */
 const PLACING_VERBS = createWordSet(`hide find keep bury meet lose plant build lock put place throw
-  drop take carry bring lead drag pour hang leave stick shut send`);
+  drop take carry bring lead drag pour hang stick shut send`);
 const MIN_COUNTED_PROMINENCE = 0.7;
 const MAIN_MENTION_COUNT = 4;
 

@@ -1,4 +1,5 @@
 import { countShared } from '../../language/contentWords';
+import { isWord } from '../../language/tokens';
 import { isNamedIn, selectCharacterLabels } from '../options/characterOptions';
 import { formatOptions } from '../options/formatOptions';
 import { getVerbLemma } from '../plot/events';
@@ -12,7 +13,7 @@ import { explainEvent } from './explanations';
 
 const MIN_STEM_COUNT = 3;
 /** For an action whose verb does not move a plot on by itself. */
-const MIN_NEUTRAL_SIGNIFICANCE = 0.62;
+const MIN_NEUTRAL_SIGNIFICANCE = 0.68;
 const MIN_SIMILAR_SHARE = 0.6;
 /** A reader who knows nothing else guesses the main character. */
 const MAIN_CHARACTER_PENALTY = 0.06;
@@ -38,7 +39,10 @@ function listSimilarEvents({ event, stems }: Statement, plot: Plot): StoryEvent[
 function isWorthAsking(statement: Statement): boolean {
   const { event, stems, significance, complement } = statement;
   const isDetailed = stems.size >= MIN_STEM_COUNT;
-  if (!isDeed(statement) && complement.some(({ isFinite }) => isFinite)) return false;
+  // Many characters meet or find someone, so those verbs need the thing that is found.
+  const isVague =
+    /^(?:meet|find)$/.test(getVerbLemma(event)) && !isWord(complement[0], 'a', 'an', 'the');
+  if (isVague || (!isDeed(statement) && complement.some(({ isFinite }) => isFinite))) return false;
   if (isPlotEvent(event))
     return (
       isAction(statement) ||
@@ -49,6 +53,7 @@ function isWorthAsking(statement: Statement): boolean {
     isDeed(statement) &&
     isDetailed &&
     !isLinkingVerb(getVerbLemma(event)) &&
+    getVerbLemma(event) !== 'put' &&
     significance >= MIN_NEUTRAL_SIGNIFICANCE
   );
 }

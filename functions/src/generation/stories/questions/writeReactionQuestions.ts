@@ -75,7 +75,7 @@ function askDeed(
     ...rivals.map(({ predicate }) => predicate),
     ...selectInventedDeeds(answer, event, plot),
   ];
-  const options = formatOptions({ answer, distractors }, getPronoun(event.actor) ?? subject);
+  const options = formatOptions({ answer, distractors }, getPronoun(event.actor) ?? '');
   return createQuestion(
     'reaction',
     action,
@@ -104,7 +104,9 @@ function askHappening(
 
 function askReaction(action: Statement, plot: Plot): StoryQuestion[] {
   const occasion = findOccasion(action, plot);
-  if (!occasion || !isWorthAsking(action, occasion)) return [];
+  // Without a pronoun, "what did the cat do when the cat …" repeats the label in every option.
+  const lacksPronoun = action.event.actor !== null && getPronoun(action.event.actor) === null;
+  if (!occasion || lacksPronoun || !isWorthAsking(action, occasion)) return [];
   const predicate = extendPredicate(action, plot);
   const rivals = listRivals(action, predicate, occasion, plot);
   // A word of the stem in the answer alone would give it away.

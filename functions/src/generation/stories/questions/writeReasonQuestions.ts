@@ -15,13 +15,11 @@ import { explainEvent } from './explanations';
 
 const PURPOSE_VERBS =
   createWordSet(`go come run walk hurry rush climb fly swim dive ride travel sail
-  return set crawl jump creep hang put buy build open leave stay dig chase follow hide drive sneak wake use stop send bring cut light make plant collect gather`);
+  return set crawl jump creep hang put buy build open leave stay dig chase follow hide drive sneak wake use stop bring cut light make plant collect gather`);
 const CAUSE_VERB =
   /^(?:be|feel|want|need|love|like|have|know|think|fear|hate|become|grow|get|wish)$/;
 /** A stated reason matters more than the action alone would. */
 const BASE_SIGNIFICANCE = 0.5;
-
-const OBJECT_PRONOUNS = { male: 'him', female: 'her', plural: 'them', unknown: null };
 
 interface Purpose {
   action: Token[];
@@ -97,12 +95,7 @@ function askCause(effect: Statement, plot: Plot): StoryQuestion[] {
     (SPEECH_VERBS.has(verb) && !isFact(effect) && complement.length > 0)
   )
     return [];
-  const objectPronoun = OBJECT_PRONOUNS[event.actor.gender];
-  // The question has already named the actor.
-  const predicate = objectPronoun
-    ? `${cause.predicate} `.replace(` ${effect.subject} `, ` ${objectPronoun} `).trimEnd()
-    : cause.predicate;
-  const answer = formatClause({ ...cause, predicate }, event.actor);
+  const answer = formatClause(cause, event.actor);
   const options = formatOptions(
     { answer, distractors: selectOtherReasons(answer, event, plot) },
     'because',

@@ -22,12 +22,16 @@ function listParticipants(
   return actor && isAction ? findIn(complement).map((object) => [actor, object]) : [];
 }
 
-/** Returns the pairs that one sentence mentions apart, by names or nouns too specific to be aliases. */
+/** Returns the pairs that one sentence mentions apart, by words too specific to be aliases. */
 function listCooccurrences(mentions: readonly Mention[]): [Character, Character][] {
   const specific = mentions.filter(({ character }) => !ALIAS_NOUN.test(character.noun ?? ''));
   return specific.flatMap((first) =>
     specific
-      .filter(({ start }) => start > first.end + 2)
+      .filter(
+        ({ start, character }) =>
+          start > first.end + 2 &&
+          (character.gender === 'unknown' || character.gender !== first.character.gender),
+      )
       .map((second): [Character, Character] => [first.character, second.character]),
   );
 }

@@ -1,0 +1,36 @@
+import type { Plot } from '../plot/readPlot';
+import type { StoryQuestion } from '../types';
+import { writeActorQuestions } from './writeActorQuestions';
+import { writeBackgroundQuestions } from './writeBackgroundQuestions';
+import { writeDetailQuestions } from './writeDetailQuestions';
+import { writeFeelingQuestions } from './writeFeelingQuestions';
+import { writeIntentionQuestions } from './writeIntentionQuestions';
+import { writeIntroductionQuestions } from './writeIntroductionQuestions';
+import { writeOrderQuestions } from './writeOrderQuestions';
+import { writeOriginQuestions } from './writeOriginQuestions';
+import { writeReactionQuestions } from './writeReactionQuestions';
+import { writeReasonQuestions } from './writeReasonQuestions';
+import { writeRequestQuestions } from './writeRequestQuestions';
+import { writeSpeakerQuestions } from './writeSpeakerQuestions';
+
+/** A report does not tell its events in the order of time, and stock distractors do not suit real people. */
+const REPORT_WRITERS = [writeIntroductionQuestions, writeSpeakerQuestions];
+const STORY_WRITERS = [
+  writeIntroductionQuestions,
+  writeBackgroundQuestions,
+  writeReasonQuestions,
+  writeOriginQuestions,
+  writeFeelingQuestions,
+  writeIntentionQuestions,
+  writeRequestQuestions,
+  writeSpeakerQuestions,
+  writeDetailQuestions,
+  writeReactionQuestions,
+  writeActorQuestions,
+  writeOrderQuestions,
+];
+
+/** Returns every question that a writer can make of `plot`, however weak. */
+export function writeQuestions(plot: Plot): StoryQuestion[] {
+  return (plot.isReport ? REPORT_WRITERS : STORY_WRITERS).flatMap((write) => write(plot));
+}
