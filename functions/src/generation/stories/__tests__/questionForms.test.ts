@@ -97,12 +97,43 @@ describe('the forms of story question', () => {
       'He repaired the roofs',
     ],
     [
+      'Mr. Gale was too lazy to clear the snow.',
+      'why didn’t Mr. Gale clear the snow?',
+      'Because he was too lazy',
+    ],
+    [
+      'Mr. Gale was sorry that he had lost the shovel.',
+      'why was Mr. Gale sorry?',
+      'Because he had lost the shovel',
+    ],
+    [
+      'Mr. Gale asked Miss Reed for a lantern.',
+      'what did Mr. Gale ask Miss Reed for?',
+      'A lantern',
+    ],
+    [
       'And that is why foxes have white tails to this day.',
       'the ending explain?',
       'Why foxes have white tails',
     ],
   ])('asks of “%s”: %s', (paragraph, stemPart, answer) => {
     expect(findQuestion(stemPart, paragraph)?.answer).toBe(answer);
+  });
+
+  it.each([
+    [
+      'a reason in “just as”',
+      'Mr. Gale took down the sword, but just as he had the sword out, the bell rang.',
+      'why',
+    ],
+    ['the home of only some men', 'Mr. Gale robbed the men who lived in great towers.', 'live?'],
+    [
+      'a plural for one thing',
+      'Mr. Gale sold one of the cows to Miss Reed.',
+      'what did Mr. Gale sell',
+    ],
+  ])('does not ask for %s', (_, paragraph, questionPart) => {
+    expect(findQuestion(questionPart, paragraph)).toBeUndefined();
   });
 
   it('asks for the order of three events that one excerpt shows', () => {

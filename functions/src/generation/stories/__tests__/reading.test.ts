@@ -73,6 +73,13 @@ describe('the actor of a clause', () => {
   });
 });
 
+describe('the characters', () => {
+  it('include no part of an animal', () => {
+    const { characters } = readParagraphs('The horse ran. The hooves rang on the road.');
+    expect(characters.map(({ label }) => label)).toEqual(['the horse']);
+  });
+});
+
 describe('a statement', () => {
   it.each([
     ['Nia took the jar and hid it.', 'Nia hid the jar'],

@@ -33,6 +33,14 @@ const FEELING_GROUPS = [
 /** Surprise goes with any other feeling, so it is never a distractor. */
 const SURPRISE_WORDS = 'surprised amazed astonished puzzled confused curious'.split(' ');
 const SURPRISE_DISTRACTORS = ['bored', 'lonely', 'jealous'];
+const STATE_GROUPS = [
+  'tired exhausted weary sleepy weak',
+  'frightened afraid scared nervous',
+  'shy embarrassed ashamed',
+  'ill sick weak',
+  'busy',
+  'proud',
+].map((group) => group.split(' '));
 const LINKING_VERBS = ['be', 'feel', 'become', 'grow', 'get'];
 
 export interface Feeling {
@@ -81,4 +89,12 @@ export function selectOtherFeelings(
       : []),
   ];
   return shuffleSeeded(words, event.sentence.text);
+}
+
+/** Returns states that could stop someone from acting, other than `state` and those near `event`. */
+export function selectOtherStates(state: string, event: StoryEvent, story: Story): string[] {
+  const nearbyStems = getNearbyStems(event, story);
+  return shuffleSeeded(STATE_GROUPS, state)
+    .filter((group) => !group.some((word) => nearbyStems.has(getWordStem(word))))
+    .map(([word = '']) => word);
 }

@@ -51,12 +51,11 @@ export function selectOtherNouns(
 /** Returns the index of "bread" in "a loaf of bread", or `start` when the phrase has no measure. */
 function skipMeasure(tokens: readonly Token[], start: number): number {
   const end =
-    isWord(tokens[start], 'some', 'one', 'all') && isWord(tokens[start + 1], 'of')
+    isWord(tokens[start], 'some', 'all') && isWord(tokens[start + 1], 'of')
       ? start + 1
       : findNounPhraseEnd(tokens, start);
   const isMeasure =
-    MEASURE_NOUNS.has(tokens[end - 1]?.lemma ?? '') ||
-    isWord(tokens[end - 1], 'some', 'one', 'all');
+    MEASURE_NOUNS.has(tokens[end - 1]?.lemma ?? '') || isWord(tokens[end - 1], 'some', 'all');
   return isMeasure && isWord(tokens[end], 'of') ? end + 1 : start;
 }
 

@@ -48,12 +48,13 @@ export function isIncidentalVerb(verb: string): boolean {
   return INCIDENTAL_VERBS.has(verb);
 }
 
+export function isMotionVerb(verb: string): boolean {
+  return getSenses(verb, 'verb')[0]?.fileNumber === MOTION_FILE_NUMBER;
+}
+
 /** True for a verb of motion, or another that mostly links one scene to the next. */
 export function isLinkingVerb(verb: string): boolean {
-  return (
-    !isPlotVerb(verb) &&
-    (LINKING_VERBS.has(verb) || getSenses(verb, 'verb')[0]?.fileNumber === MOTION_FILE_NUMBER)
-  );
+  return !isPlotVerb(verb) && (LINKING_VERBS.has(verb) || isMotionVerb(verb));
 }
 
 export function isBackgroundNoun({ lemma }: Token): boolean {

@@ -1,5 +1,5 @@
 import { findNounPhraseEnd } from '../../language/phrases';
-import { createWordSet, isNoun, isWord, joinTokens } from '../../language/tokens';
+import { createWordSet, isNoun, isWord, joinTokens, type Token } from '../../language/tokens';
 import { getSemanticClass } from '../../terms/semanticClass';
 import { readNounOptions } from '../options/nounOptions';
 import { findNounSet } from '../options/nounSets';
@@ -32,7 +32,7 @@ const MOVING_VERBS = createWordSet(`go run walk hurry rush fly swim ride drive s
 const PLACING_VERBS = createWordSet(`hide find keep bury meet lose plant build lock put place throw
   drop take carry bring lead drag pour hang stick shut send`);
 const MIN_COUNTED_PROMINENCE = 0.7;
-const MAIN_MENTION_COUNT = 4;
+const MAIN_MENTION_COUNT = 6;
 
 /** The range of a complement that a question asks for, with the options that could fill it. */
 export interface Gap extends Options {
@@ -52,7 +52,13 @@ function startsDirectObject({ complement }: Statement, index: number): boolean {
   const followsInfinitive =
     previous?.verbForm === 'base' &&
     complement.findIndex(({ tag }) => tag === 'infinitive') === index - 2;
-  return index === 0 || followsRecipient || followsParticle || followsInfinitive;
+  const hasSecondInfinitive = complement.slice(index).some(({ tag }) => tag === 'infinitive');
+  return (
+    index === 0 ||
+    followsRecipient ||
+    followsParticle ||
+    (followsInfinitive && !hasSecondInfinitive)
+  );
 }
 
 function startsPrepositionalObject({ event, complement }: Statement, index: number): boolean {
@@ -75,10 +81,22 @@ function isThing(noun: string, verb: string, plot: Plot): boolean {
   return set?.kind !== 'role' && set?.kind !== 'rank' && !isCharacter;
 }
 
+function startsRelativeClause(tokens: readonly Token[], index: number): boolean {
+  return (
+    isWord(tokens[index], 'which', 'that') ||
+    (isWord(tokens[index], 'he', 'she', 'they') && tokens[index + 1]?.isFinite === true)
+  );
+}
+
 /** False in "gave the dog a bone" and "saw a fox run", where the phrase before `end` is no whole object. */
 function endsObject({ complement }: Statement, end: number): boolean {
   const next = complement[end];
-  return !next || (['preposition', 'infinitive'].includes(next.tag) && !isWord(next, 'of'));
+  // A relative clause after the object is left out of the question.
+  return (
+    !next ||
+    startsRelativeClause(complement, end) ||
+    (['preposition', 'infinitive'].includes(next.tag) && !isWord(next, 'of'))
+  );
 }
 
 function findObjectGap(statement: Statement, start: number, plot: Plot): Gap | null {
@@ -86,7 +104,11 @@ function findObjectGap(statement: Statement, start: number, plot: Plot): Gap | n
   const previous = complement[start - 1];
   const verb = previous?.tag === 'verb' ? previous.lemma : getVerbLemma(event);
   const isDirect = startsDirectObject(statement, start);
-  if (UNASKED_VERBS.has(verb) || !(isDirect || startsPrepositionalObject(statement, start)))
+  const isRequest = verb === 'ask' && isWord(previous, 'for');
+  if (
+    (UNASKED_VERBS.has(verb) && !isRequest) ||
+    !(isDirect || startsPrepositionalObject(statement, start))
+  )
     return null;
   const options =
     (isDirect && OPEN_VERBS.has(verb) ? readObjectOptions(complement, start, event, plot) : null) ??
@@ -103,6 +125,7 @@ function findObjectGap(statement: Statement, start: number, plot: Plot): Gap | n
     form: 'object',
     questionWords: 'what',
     start,
+    end: startsRelativeClause(complement, options.end) ? complement.length : options.end,
     prominence: getProminence([options.head], plot),
   };
 }

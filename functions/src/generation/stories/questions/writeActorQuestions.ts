@@ -1,5 +1,6 @@
 import { countShared } from '../../language/contentWords';
 import { isWord } from '../../language/tokens';
+import { isAnimal } from '../options/areDistinct';
 import { isNamedIn, selectCharacterLabels } from '../options/characterOptions';
 import { formatOptions } from '../options/formatOptions';
 import { getVerbLemma } from '../plot/events';
@@ -80,6 +81,10 @@ function askActor(action: Statement, plot: Plot): StoryQuestion[] {
     plot,
     (other) =>
       !isNamedIn(other, involvedText) &&
+      // A farm animal is no plausible option for what a person did.
+      (isAnimal(actor) ||
+        !isAnimal(other) ||
+        plot.spokenLines.some(({ speaker }) => speaker === other)) &&
       (!gender || [gender, 'unknown'].includes(other.gender)) &&
       !similarEvents.some((similar) => similar.actor === other),
   );

@@ -40,7 +40,9 @@ type Draft = Options & { question: string };
 
 function askHome(event: StoryEvent, story: Story): Draft | null {
   const { sentence, complement, actorLabel } = event;
-  if (!/^(?:live|dwell)$/.test(getVerbLemma(event))) return null;
+  // "The men who lived in towers" are not all the men.
+  const isRestricted = event.link === 'who' && event.actor?.gender === 'plural';
+  if (isRestricted || !/^(?:live|dwell)$/.test(getVerbLemma(event))) return null;
   // In "In a cave there lived a bear" the place comes before the verb.
   const isFirst = story.eventsBySentence[sentence.index]?.[0] === event;
   const opener = sentence.tokens.filter(

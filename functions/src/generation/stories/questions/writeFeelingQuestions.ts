@@ -1,8 +1,8 @@
 import { isNoun, isWord, joinTokens } from '../../language/tokens';
 import { type Feeling, findFeeling, selectOtherFeelings } from '../options/feelingOptions';
 import { formatOptions } from '../options/formatOptions';
-import { getDoForm, getPronoun, isAsserted, isPast } from '../plot/events';
-import { findOccasion } from '../plot/occasions';
+import { getDoForm, getPronoun, getSiblings, isAsserted, isPast } from '../plot/events';
+import { findOccasion, findTimeClause } from '../plot/occasions';
 import type { Plot } from '../plot/readPlot';
 import type { Statement } from '../plot/statements';
 import type { StoryQuestion } from '../types';
@@ -40,10 +40,13 @@ function askFeeling(statement: Statement, plot: Plot): StoryQuestion[] {
   const feeling = findFeeling(event);
   if (!feeling || !event.actor || !isAsserted(event)) return [];
   const topic = describeTopic(statement, feeling);
+  // "Was cross with Pip when …" is about the occasion, not about Pip in general.
+  const timeClause = topic ? findTimeClause(statement, plot) : null;
+  if (topic && !timeClause && getSiblings(event, plot).after?.role === 'time') return [];
   const isBare = !event.complement.some(
     (token) => token.start > feeling.word.start && token.tag !== 'adverb',
   );
-  const occasion = !topic && isBare ? findOccasion(statement, plot) : null;
+  const occasion = !topic && isBare ? findOccasion(statement, plot) : timeClause;
   if (!topic && !occasion) return [];
   const options = formatOptions({
     answer: feeling.word.lower,

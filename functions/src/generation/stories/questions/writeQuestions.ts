@@ -8,6 +8,7 @@ import { writeIntentionQuestions } from './writeIntentionQuestions';
 import { writeIntroductionQuestions } from './writeIntroductionQuestions';
 import { writeOrderQuestions } from './writeOrderQuestions';
 import { writeOriginQuestions } from './writeOriginQuestions';
+import { writePurposeQuestions } from './writePurposeQuestions';
 import { writeReactionQuestions } from './writeReactionQuestions';
 import { writeReasonQuestions } from './writeReasonQuestions';
 import { writeRequestQuestions } from './writeRequestQuestions';
@@ -19,7 +20,9 @@ const STORY_WRITERS = [
   writeIntroductionQuestions,
   writeBackgroundQuestions,
   writeReasonQuestions,
+  writePurposeQuestions,
   writeOriginQuestions,
+
   writeFeelingQuestions,
   writeIntentionQuestions,
   writeRequestQuestions,

@@ -1,37 +1,28 @@
-import { createWordSet, isNoun, isWord, joinTokens, type Token } from '../../language/tokens';
-import type { SourceSpan } from '../../types';
-import { findFeeling } from '../options/feelingOptions';
+import { isWord, joinTokens } from '../../language/tokens';
+import { findFeeling, selectOtherStates } from '../options/feelingOptions';
 import { formatOptions } from '../options/formatOptions';
-import { fillTemplates, selectOtherClauses } from '../options/templates';
-import { getSiblings, getVerbLemma, isAsserted, isNegated } from '../plot/events';
+import { selectOtherClauses } from '../options/templates';
+import { getPronoun, getSiblings, getVerbLemma, isAsserted, isNegated } from '../plot/events';
 import { getStatement, type Plot } from '../plot/readPlot';
 import { getProminence } from '../plot/significance';
-import { isBackgroundNoun, isIncidentalVerb } from '../plot/wordClasses';
+import { isIncidentalVerb } from '../plot/wordClasses';
 import { formatClause, formatInversion, isFact, type Statement } from '../plot/statements';
 import { SPEECH_VERBS } from '../reading/splitClauses';
 import type { StoryEvent, StoryQuestion } from '../types';
 import { createQuestion } from './createQuestion';
 import { explainEvent } from './explanations';
 
-const PURPOSE_VERBS =
-  createWordSet(`go come run walk hurry rush climb fly swim dive ride travel sail
-  return set crawl jump creep hang put buy build open leave stay dig chase follow hide drive sneak wake use stop bring cut light make plant collect gather`);
-const CAUSE_VERB =
-  /^(?:be|feel|want|need|love|like|have|know|think|fear|hate|become|grow|get|wish)$/;
+const CAUSE_VERB = /^(?:be|feel|want|need|love|like|have|know|think|fear|hate|become|grow|wish)$/;
 /** A stated reason matters more than the action alone would. */
 const BASE_SIGNIFICANCE = 0.5;
-
-interface Purpose {
-  action: Token[];
-  /** The verb phrase, without "to". */
-  tokens: Token[];
-  evidence: SourceSpan[];
-}
 
 function isState(event: StoryEvent | undefined): boolean {
   return (
     event !== undefined &&
-    (CAUSE_VERB.test(getVerbLemma(event)) || isNegated(event) || findFeeling(event) !== null)
+    (CAUSE_VERB.test(getVerbLemma(event)) ||
+      isNegated(event) ||
+      findFeeling(event) !== null ||
+      event.verbs.at(-1)?.lower === 'getting')
   );
 }
 
@@ -61,7 +52,7 @@ function findCause(event: StoryEvent, plot: Plot): StoryEvent | undefined {
     after?.role === 'reason' ||
     (['as', 'since'].includes(after?.link ?? '') &&
       isState(after) &&
-      !/\bas \w+ as\b/.test(event.sentence.text))
+      !/\b(?:as \w+|just|but) as\b/.test(event.sentence.text))
   )
     return after;
   if (!before) return findEarlierCause(event, plot);
@@ -80,9 +71,9 @@ function selectOtherReasons(answer: string, event: StoryEvent, plot: Plot): stri
   return selectOtherClauses(isPleasant === null ? 'reasons' : feelingListName, answer, event, plot);
 }
 
-function askCause(effect: Statement, plot: Plot): StoryQuestion[] {
+function askWhy(effect: Statement, cause: Statement | undefined, plot: Plot): StoryQuestion[] {
   const { event, complement, stems } = effect;
-  const cause = getStatement(findCause(event, plot), plot);
+
   const verb = getVerbLemma(event);
   const isVague =
     (stems.size < 2 || (isIncidentalVerb(verb) && getProminence(complement, plot) === 0)) &&
@@ -116,70 +107,57 @@ function askCause(effect: Statement, plot: Plot): StoryQuestion[] {
   ];
 }
 
-/** Splits "went to the well to fetch water" into its action and its purpose. */
-function findInfinitivePurpose({ event, complement }: Statement): Purpose | null {
-  const index = complement.findIndex(
-    ({ tag }, position) => tag === 'infinitive' && complement[position + 1]?.tag === 'verb',
+/** Asks about "was too tired to climb the hill". */
+function askObstacle(statement: Statement, plot: Plot): StoryQuestion[] {
+  const { event, subject, verbs, complement } = statement;
+  const [be, too, state, to, ...action] = [...verbs, ...complement].filter(
+    (token) => !isWord(token, 'far', 'much'),
   );
-  const isMarked = isWord(complement[index - 1], 'order');
-  const action = complement.slice(0, isMarked ? index - 2 : index);
-  const verb = getVerbLemma(event);
-  // "Returned to find the door open" tells of a result.
-  const isResult =
-    isWord(complement[index + 1], 'be') ||
-    (isWord(complement[index + 1], 'find') && /^(?:return|come|wake)$/.test(verb));
-  const isPurpose = index > 0 && (isMarked || PURPOSE_VERBS.has(verb)) && !isResult;
-  const hasGoal =
-    action.some(isNoun) && !action.some(isBackgroundNoun) && !isWord(action.at(-1), 'as', 'enough');
-  return isPurpose && hasGoal
-    ? { action, tokens: complement.slice(index + 1), evidence: [] }
-    : null;
-}
-
-/** Finds the purpose in "stayed up late so that she could see the comet". */
-function findClausePurpose({ event, complement }: Statement, plot: Plot): Purpose | null {
-  const clause = getStatement(getSiblings(event, plot).after, plot);
-  const [modal, ...verbs] = clause?.verbs ?? [];
-  const isPurpose =
-    clause?.event.link === 'so that' &&
-    clause.event.actor === event.actor &&
-    isWord(modal, 'could', 'might', 'can') &&
-    !isNegated(clause.event);
-  return isPurpose
-    ? { action: complement, tokens: [...verbs, ...clause.complement], evidence: clause.evidence }
-    : null;
-}
-
-function askPurpose(statement: Statement, plot: Plot): StoryQuestion[] {
-  const { event } = statement;
-  const purpose =
-    event.actor && isFact(statement)
-      ? (findClausePurpose(statement, plot) ?? findInfinitivePurpose(statement))
-      : null;
-  if (!purpose?.tokens.some(isNoun)) return [];
-  const answer = `to ${joinTokens(purpose.tokens)}`;
-  const options = formatOptions({
-    answer,
-    distractors: fillTemplates('purposes', answer, event, plot),
-  });
+  const isObstacle =
+    isWord(be, 'was', 'were') &&
+    isWord(too, 'too') &&
+    isWord(to, 'to') &&
+    action[0]?.lemma !== 'be' &&
+    action.length >= 2;
+  if (!isObstacle || !state || !event.actor || !isFact(statement)) return [];
+  const prefix = `because ${getPronoun(event.actor) ?? subject} ${be?.lower} too`;
+  const options = formatOptions(
+    { answer: state.lower, distractors: selectOtherStates(state.lower, event, plot) },
+    prefix,
+  );
   return [
     {
-      ...createQuestion(
-        'reason',
-        statement,
-        ['why', formatInversion(statement), joinTokens(purpose.action)],
-        options,
-      ),
-      evidence: [...statement.evidence, ...purpose.evidence],
-      significance: BASE_SIGNIFICANCE + getProminence(purpose.tokens, plot) * 0.35,
+      ...createQuestion('reason', statement, ['why didn’t', subject, joinTokens(action)], options),
+      significance: BASE_SIGNIFICANCE + getProminence(action, plot) / 2,
     },
   ];
+}
+
+/** Asks about "was sorry that she had lost the key". */
+function askFeelingCause(statement: Statement, plot: Plot): StoryQuestion[] {
+  const { event, complement } = statement;
+  const feeling = findFeeling(event);
+  const cause = getStatement(getSiblings(event, plot).after, plot);
+  // "Was afraid that it would rain" tells what was feared, not what happened.
+  const isCause =
+    cause?.event.link === 'that' &&
+    cause.event.role === 'other' &&
+    cause.verbs.every(({ tag }) => tag !== 'modal') &&
+    cause.isFull;
+  if (!feeling || !isCause || /^(?:afraid|worried|scared|frightened)$/.test(feeling.word.lower))
+    return [];
+  return askWhy(
+    { ...statement, complement: complement.filter(({ start }) => start <= feeling.word.start) },
+    cause,
+    plot,
+  );
 }
 
 /** Asks why a character acted or felt so, only where the text says why. */
 export function writeReasonQuestions(plot: Plot): StoryQuestion[] {
   return plot.statements.flatMap((statement) => [
-    ...askCause(statement, plot),
-    ...askPurpose(statement, plot),
+    ...askWhy(statement, getStatement(findCause(statement.event, plot), plot), plot),
+    ...askFeelingCause(statement, plot),
+    ...askObstacle(statement, plot),
   ]);
 }

@@ -20,7 +20,7 @@ export interface PronounQuery {
   offset: number;
   /** The other participants of the pronoun's clause. */
   excluded: readonly (Character | null)[];
-  /** True in the tag of a speech that opens a paragraph, where the speaker usually changes. */
+  /** True in the tag of a speech that opens a paragraph after other speech, where the speaker usually changes. */
   isNewTurn: boolean;
   /** The subject of the clause that the pronoun's clause explains or follows from. */
   governor: Character | null;

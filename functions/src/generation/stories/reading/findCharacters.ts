@@ -9,6 +9,7 @@ import {
   FILE_NUMBERS,
   findPersonifiedNouns,
   getPronounGender,
+  isAnimalNoun,
   isAnimateNoun,
   NARRATOR_LABEL,
   readReferences,
@@ -151,6 +152,7 @@ export function findCharacters(
       : (noun !== null && !hasCommonerObjectSense(noun)) ||
         gender === 'male' ||
         gender === 'female' ||
+        isAnimalNoun(key.toLowerCase()) ||
         isActingName(key);
   const keys = new Set(
     [...new Map(allReferences.map((reference) => [reference.key, reference])).values()]

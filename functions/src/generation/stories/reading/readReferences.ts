@@ -3,6 +3,7 @@ import { findNounPhraseEnd } from '../../language/phrases';
 import { createWordSet, isNoun, isWord, joinTokens, type Token } from '../../language/tokens';
 import { getNounSynset, getSenses } from '../../language/wordNet';
 import { isFunctionWord } from '../../language/wordReadings';
+import { isKindOf } from '../../terms/semanticClass';
 import type { Gender, StoryClause, StorySentence } from '../types';
 import { SPEECH_VERBS } from './splitClauses';
 
@@ -28,7 +29,7 @@ const ANIMATE_VERBS = createWordSet(
   'feel know think want decide listen laugh smile reply march play dance sing eat talk thank agree like love promise',
 );
 const VAGUE_NOUNS = createWordSet(
-  'voice last latter former white black same have character member eldest youngest person one thing creature somebody rest dear great well whole back head hand',
+  'egg voice last latter former white black same have character member eldest youngest person one thing creature somebody rest dear great well whole back head hand',
 );
 const TIME_NAMES =
   /^(?:\w+day|january|february|march|july|august|\w+ber|christmas|easter|god|heaven|english|french)$/;
@@ -85,22 +86,20 @@ export function isAnimateNoun(noun: string): boolean {
       'robot',
       'people',
       'crowd',
+      'builder',
       'troll',
       'ogre',
       'ghost',
     ].includes(lemma)
   )
     return true;
-  const sense = getSenses(lemma, 'noun').find(
+  const senses = getSenses(lemma, 'noun').filter(
     ({ synsetOffset }) => !getNounSynset(synsetOffset).isInstance,
   );
-  const isLiving =
-    sense?.fileNumber === FILE_NUMBERS.animal || sense?.fileNumber === FILE_NUMBERS.person;
-  return (
-    isLiving &&
-    !VAGUE_NOUNS.has(lemma) &&
-    !/^(?:feather|wing|tail|egg|shell|paw|beak|horn|claw|fur)$/.test(lemma)
-  );
+  // WordNet files hooves and feathers with the animals.
+  const isAnimal = senses[0]?.fileNumber === FILE_NUMBERS.animal && isKindOf(lemma, 'animal');
+  const isPerson = senses[0]?.fileNumber === FILE_NUMBERS.person;
+  return (isAnimal || isPerson) && !VAGUE_NOUNS.has(lemma);
 }
 
 function readReference(

@@ -108,7 +108,15 @@ function resolvePronoun(
   const { sentence, subject } = clause;
   const gender = getPronounGender(token) ?? 'unknown';
   const isSubject = subject.includes(token);
-  const isNewTurn = sentence.quotationBefore?.source.start === 0 && token.start < SPEECH_TAG_LENGTH;
+  const lastSentence = history.findLast((other) => other.sentence !== sentence)?.sentence;
+  const followsSpeech =
+    lastSentence?.index !== sentence.index - 1 ||
+    (lastSentence.quotationBefore ?? lastSentence.quotationAfter) !== null ||
+    sentence.source.blockIndex - lastSentence.source.blockIndex !== 1;
+  const isNewTurn =
+    followsSpeech &&
+    sentence.quotationBefore?.source.start === 0 &&
+    token.start < SPEECH_TAG_LENGTH;
   const isDependent = isSubject && (clause.role === 'result' || clause.role === 'reason');
   const governor = isDependent
     ? (history.findLast(
