@@ -13,7 +13,7 @@ import type { StudyText } from './studyText';
 export const STRUCTURE_WORDS =
   createWordSet(`introduction introducing summary overview review vocabulary
   glossary key word term fact idea point knowledge organiser organizer chapter lesson unit section
-  module part big question background conclusion analysis abstraction presentation new discussion
+  module part reader aloud big question background conclusion analysis abstraction presentation new discussion
   note reading read learn learning more about important definition timeline date event people main
   example information sheet file recap starter plenary objective essential sticky takeaway grade year
   topic realm concept basic author what is it the and of to i we you need know a in did science history

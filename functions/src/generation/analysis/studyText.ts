@@ -1,5 +1,8 @@
 import { deriveClauses } from './derivedClauses';
 import { classifyBlocks, type Passage } from '../blocks/classifyBlocks';
+import type { CurriculumTopic } from '../curriculum/curriculumSchema';
+import { CURRICULUM_TOPICS } from '../curriculum/curriculumTopics';
+import { selectMaterialTopics } from '../curriculum/materialTopics';
 import { getContentStems, getTermKey } from '../language/contentWords';
 import { findNames, type Name } from '../terms/names';
 import type { GenerationInput } from '../types';
@@ -20,6 +23,8 @@ export interface StudyText {
   phraseCounts: ReadonlyMap<string, number>;
   /** The term keys of the bold phrases in running text. */
   boldKeys: ReadonlySet<string>;
+  /** The curriculum topics that the material may be about. */
+  curriculumTopics: CurriculumTopic[];
   schoolYear: number | null;
   subjectName: string | null;
 }
@@ -52,6 +57,7 @@ function countStems(sentences: readonly Sentence[]): Map<string, number> {
 export function analyzeText({ pages, schoolYear, subjectName }: GenerationInput): StudyText {
   const passages = classifyBlocks(pages);
   const contentPassages = passages.filter(({ role }) => role !== 'administration');
+  const content = contentPassages.map(({ block }) => block.text).join(' ');
   const properWords = findProperWords(contentPassages);
   const sentences = readSentences(passages, properWords);
   const names = findNames(sentences);
@@ -64,10 +70,11 @@ export function analyzeText({ pages, schoolYear, subjectName }: GenerationInput)
     clauses: readClauses(sentences, names).flatMap((clause) => [clause, ...deriveClauses(clause)]),
     names,
     properWords,
-    stems: getContentStems(contentPassages.map(({ block }) => block.text).join(' ')),
+    stems: getContentStems(content),
     stemCounts: countStems(sentences),
     phraseCounts: countPhrases(contentPassages),
     boldKeys: new Set(boldPhrases.map(getTermKey)),
+    curriculumTopics: selectMaterialTopics(content, CURRICULUM_TOPICS),
     schoolYear,
     subjectName,
   };

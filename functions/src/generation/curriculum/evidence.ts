@@ -59,34 +59,33 @@ export function containsEvidence(text: SearchableText, evidence: readonly string
   return getGroups(evidence).every((group) => containsGroup(text, group));
 }
 
-/** How much of a fact's evidence a text holds. */
-export interface EvidenceMatch {
-  /** The groups that the text lacks; never the answer, and never more than one. */
-  missingGroups: string[];
-  /** The number of words from the first piece of evidence to the last. */
-  spanWordCount: number;
-}
-
 /**
- * Returns the match if the groups of `evidence` occur close together, each in words of its own. Of
- * three or more groups, one may be missing, since a text often says "he" for a name.
+ * Returns the number of words from the first piece of `evidence` in `text` to the last, or null
+ * unless all its groups occur close together, each in words of its own.
  */
-export function matchEvidence(
+export function measureEvidenceSpan(
   text: SearchableText,
   evidence: readonly string[],
-): EvidenceMatch | null {
-  const groups = getGroups(evidence);
-  const isPresent = groups.map((group) => containsGroup(text, group));
-  const missingGroups = evidence.filter((_, index) => !isPresent[index]);
-  if (!isPresent[0] || missingGroups.length > Math.min(1, groups.length - 2)) return null;
+): number | null {
+  if (!containsEvidence(text, evidence)) return null;
   const ranges = chooseRanges(
-    groups
-      .filter((_, index) => isPresent[index])
-      .map((group) => findGroup(text, group).slice(0, MAX_OCCURRENCE_COUNT)),
+    getGroups(evidence).map((group) => findGroup(text, group).slice(0, MAX_OCCURRENCE_COUNT)),
     [],
   );
-  if (!ranges) return null;
-  const spanWordCount =
-    Math.max(...ranges.map(({ end }) => end)) - Math.min(...ranges.map(({ start }) => start));
-  return { missingGroups, spanWordCount };
+  return (
+    ranges &&
+    Math.max(...ranges.map(({ end }) => end)) - Math.min(...ranges.map(({ start }) => start))
+  );
+}
+
+/** Returns how many groups of `evidence` occur in `text` only as a paraphrase that `wording` lacks. */
+export function countParaphrases(
+  text: SearchableText,
+  wording: SearchableText,
+  evidence: readonly string[],
+): number {
+  return getGroups(evidence).filter(
+    (group) =>
+      !group.some((words) => containsGroup(text, [words]) && containsGroup(wording, [words])),
+  ).length;
 }

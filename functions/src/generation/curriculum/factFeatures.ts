@@ -1,66 +1,68 @@
 import type { StudyText } from '../analysis/studyText';
-import { countShared, getContentStems } from '../language/contentWords';
+import { countShared, getContentStems, getWordStem } from '../language/contentWords';
+import { tagWords } from '../language/tagWords';
+import type { Token } from '../language/tokens';
 import { bucket, flag } from '../ranking/features';
-import { containsEvidence } from './evidence';
+import { countParaphrases } from './evidence';
 import { createSearchableText } from './phraseSearch';
-import { isLoose, type StatedFact } from './statedFacts';
+import type { StatedFact } from './statedFacts';
 
 const NEGATION = /\b(not|no|never|cannot|without)\b|n['’]t\b/i;
 const DEFINING_STEM =
   /\bcalled\?$|^What (is|are) (an? )?[\w -]{3,25}\?$|\bmeans?\b|^What do we call/;
 const DEFINING_TEXT = /\b(called|known as|means?|n\.|(is|are) (an?|the))\b|: | [–|] /;
-const PRONOUN_OPENING = /^(\w+,? ){0,4}(he|she|it|they|this|these)\b/i;
+const REASON_TEXT = /\b(because|so|to|therefore|since|due|as|cause[ds]?)\b/i;
+const QUESTION_WORD = /^(why|how many|how|who|where|when|in which|which|what)\b/i;
 
+/** Returns the share of the content words of `wording` that `stems` hold. */
 function getCoverage(wording: string, stems: ReadonlySet<string>): number {
   const own = getContentStems(wording);
   return own.size === 0 ? 1 : countShared(own, stems) / own.size;
 }
 
+function getWordKind({ tag, lower }: Token): string {
+  return /^(\w{3,}est|first|most)$/.test(lower) && tag !== 'noun' ? 'superlative' : tag;
+}
+
+/** Names the kinds of word that the question has and the excerpt lacks, such as a name or a verb. */
+function listAbsenceFeatures({ fact, excerpt }: StatedFact, text: StudyText): string[] {
+  const blockStems = getContentStems(excerpt.passage.block.text);
+  const listAbsentKinds = (part: string, wording: string): string[] =>
+    tagWords(wording, { isFragment: true }).flatMap((token) => {
+      const stem = getWordStem(token.lower);
+      if (getContentStems(token.lower).size === 0 || excerpt.stems.has(stem)) return [];
+      const scope = blockStems.has(stem) ? 'excerpt' : text.stems.has(stem) ? 'block' : 'material';
+      return [`${part}_lacks:${getWordKind(token)}`, `${part}_word_not_in:${scope}`];
+    });
+  return [...listAbsentKinds('stem', fact.stem), ...listAbsentKinds('answer', fact.answer)];
+}
+
 /** Returns the features that show whether the excerpt states the fact, and not just its words. */
-function listSupportFeatures(statedFact: StatedFact): string[] {
-  const { fact, excerpt, support, missingGroups, spanWordCount } = statedFact;
-  const { wording, stems, passage, kind } = excerpt;
-  const blockText = `${passage.headings.join(' ')} ${passage.block.text}`;
-  const absentCount =
-    getContentStems(fact.stem).size - countShared(getContentStems(fact.stem), stems);
-  const isMissing = missingGroups.length > 0;
-  const isDefining = DEFINING_STEM.test(fact.stem);
+function listSupportFeatures({ fact, excerpt, support, spanWordCount }: StatedFact): string[] {
+  const { stem, answer, explanation, distractors, evidence } = fact;
+  const { wording, stems, kind } = excerpt;
+  const question = `${stem} ${answer}`;
+  const paraphraseCount = countParaphrases(excerpt.text, createSearchableText(question), evidence);
+  const namesOption = distractors.some((option) => getCoverage(option, stems) === 1);
   return [
     `excerpt:${kind}`,
-    `evidence:${fact.evidence.length}-${missingGroups.length}`,
-    bucket('support', support, [0.34, 0.45, 0.55, 0.67, 0.8, 1]),
-    bucket('answer_coverage', getCoverage(fact.answer, stems), [0.01, 0.51, 1]),
-    bucket('stem_coverage', getCoverage(fact.stem, stems), [0.01, 0.34, 0.51, 0.75, 1]),
-    bucket(
-      'stem_block_coverage',
-      getCoverage(fact.stem, getContentStems(blockText)),
-      [0.5, 0.75, 1],
-    ),
-    bucket('explanation_coverage', getCoverage(fact.explanation, stems), [0.15, 0.3, 0.5]),
+    `evidence:${evidence.length}`,
+    `opening:${QUESTION_WORD.exec(stem)?.[0].toLowerCase()}`,
+    bucket('paraphrases', paraphraseCount, [1, 2]),
+    bucket('support', support, [0.25, 0.34, 0.45, 0.55, 0.67, 0.8, 1]),
+    bucket('answer_coverage', getCoverage(answer, stems), [0.01, 0.51, 1]),
+    bucket('stem_coverage', getCoverage(stem, stems), [0.01, 0.34, 0.51, 0.75, 1]),
+    bucket('explanation_coverage', getCoverage(explanation, stems), [0.15, 0.3, 0.5]),
     bucket(
       'excerpt_coverage',
-      getCoverage(wording, getContentStems(`${fact.stem} ${fact.answer}`)),
+      getCoverage(wording, getContentStems(question)),
       [0.15, 0.25, 0.4, 0.6],
     ),
-    bucket('absent_stem_words', absentCount, [1, 2, 3, 4]),
     bucket('evidence_span', spanWordCount, [5, 9, 14, 21]),
-    ...flag(
-      'option_in_excerpt',
-      fact.distractors.some((option) => getCoverage(option, stems) === 1),
-    ),
-    ...flag(
-      'negation_differs',
-      NEGATION.test(wording) !== NEGATION.test(`${fact.stem} ${fact.answer}`),
-    ),
-    ...flag(`defining_stem:${DEFINING_TEXT.test(wording)}`, isDefining),
-    ...flag(
-      'missing_nearby',
-      isMissing && containsEvidence(createSearchableText(blockText), missingGroups),
-    ),
-    ...flag('missing_name', isMissing && /^\p{Lu}/u.test(missingGroups[0] ?? '')),
-    ...flag('missing_relation', isMissing && missingGroups[0] === fact.evidence.at(-1)),
-    ...flag('missing_with_pronoun', isMissing && PRONOUN_OPENING.test(wording)),
-    `opening:${/^(why|how many|how|who|where|when|in which|which|what)\b/i.exec(fact.stem)?.[0].toLowerCase()}`,
+    ...flag('option_in_excerpt', namesOption),
+    ...flag('negation_differs', NEGATION.test(wording) !== NEGATION.test(question)),
+    ...flag(`defining_stem:${DEFINING_TEXT.test(wording)}`, DEFINING_STEM.test(stem)),
+    ...flag(`why_stem:${REASON_TEXT.test(wording)}`, stem.startsWith('Why')),
   ];
 }
 
@@ -70,21 +72,19 @@ export function listFactFeatures(
   statedFacts: readonly StatedFact[],
   text: StudyText,
 ): string[] {
-  const { topic, fact, excerpt } = statedFact;
-  const topicFacts = statedFacts.filter(
-    (other) => other.topic.concept === topic.concept && other !== statedFact && !isLoose(other),
-  );
+  const { topic, excerpt } = statedFact;
+  const topicFacts = statedFacts.filter((other) => other.topic.concept === topic.concept);
   const headingStems = getContentStems(excerpt.passage.headings.join(' '));
-  const unknownNames = (fact.stem.slice(1).match(/\p{Lu}\p{Ll}+|\d{3,4}/gu) ?? []).filter(
-    (name) => getCoverage(name, text.stems) < 1,
-  );
   return [
     ...listSupportFeatures(statedFact),
-    bucket('topic_facts', topicFacts.length, [1, 2, 4, 8]),
-    bucket('years_ahead', topic.minSchoolYear - (text.schoolYear ?? topic.minSchoolYear), [1, 3]),
-    bucket('stem_material_coverage', getCoverage(fact.stem, text.stems), [0.6, 0.8, 1]),
-    bucket('topic_material_coverage', getCoverage(topic.concept, text.stems), [0.5, 1]),
+    ...listAbsenceFeatures(statedFact, text),
+    bucket('topic_facts', topicFacts.length, [2, 3, 5, 9]),
+    bucket(
+      'years_ahead',
+      topic.minSchoolYear - (text.schoolYear ?? topic.minSchoolYear),
+      [-4, 1, 3],
+    ),
+    bucket('topic_coverage', getCoverage(topic.concept, text.stems), [0.5, 1]),
     ...flag('topic_in_heading', getCoverage(topic.concept, headingStems) > 0),
-    ...flag('unknown_name', unknownNames.length > 0),
   ].map((feature) => `curriculum:${feature}`);
 }

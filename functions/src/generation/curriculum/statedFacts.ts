@@ -1,34 +1,33 @@
 import type { StudyText } from '../analysis/studyText';
 import { countShared, getContentStems } from '../language/contentWords';
 import type { CurriculumFact, CurriculumTopic } from './curriculumSchema';
-import { CURRICULUM_TOPICS } from './curriculumTopics';
-import { type EvidenceMatch, listAnswerWords, matchEvidence } from './evidence';
+import { listAnswerWords, measureEvidenceSpan } from './evidence';
 import { type Excerpt, type ExcerptIndex, indexExcerpts } from './excerpts';
-import {
-  createSearchableText,
-  findPhrase,
-  type SearchableText,
-  splitPlainWords,
-} from './phraseSearch';
+import { splitPlainWords } from './phraseSearch';
 
-const MIN_SUPPORT = 0.25;
-/** Evidence that is incomplete, or spread over unlinked sentences, often meets by chance. */
-const MIN_LOOSE_SUPPORT = 0.55;
-/** A complete match in one sentence is cited in preference to a loose one. */
-const LOOSENESS_COST = 0.25;
-const MIN_CONTEXT_OCCURRENCE_COUNT = 2;
+/** The support that an excerpt needs. Evidence in two sentences more often meets by chance. */
+const MIN_SUPPORTS = {
+  sentence: 0.15,
+  entry: 0.15,
+  linked_pair: 0.3,
+  adjacent_pair: 0.45,
+} as const;
+/** One sentence is cited in preference to two. */
+const PAIR_COST = 0.15;
 /** Of two excerpts with equal support, the shorter is cited. */
 const WORD_COST = 0.004;
 const MAX_TERM_WORD_COUNT = 1;
 /** Comparing a word's end lets "oesophagus" match "esophagus". */
 const COMPARED_LETTER_COUNT = 5;
 
-export interface StatedFact extends EvidenceMatch {
+export interface StatedFact {
   topic: CurriculumTopic;
   fact: CurriculumFact;
   excerpt: Excerpt;
   /** The share, from 0 to 1, of the question's and answer's content words that the excerpt has. */
   support: number;
+  /** The number of words from the first piece of evidence to the last. */
+  spanWordCount: number;
 }
 
 /**
@@ -47,15 +46,9 @@ function showsAnswer(excerpt: Excerpt, { answer, evidence }: CurriculumFact): bo
   );
 }
 
-export function isLoose({ excerpt, missingGroups }: StatedFact): boolean {
-  return excerpt.kind === 'adjacent_pair' || missingGroups.length > 0;
-}
-
-function getRank(statedFact: StatedFact): number {
-  const { support, excerpt } = statedFact;
-  return (
-    support - WORD_COST * excerpt.text.wordCount - LOOSENESS_COST * Number(isLoose(statedFact))
-  );
+function getRank({ support, excerpt }: StatedFact): number {
+  const pairCost = excerpt.kind === 'adjacent_pair' ? PAIR_COST : 0;
+  return support - WORD_COST * excerpt.text.wordCount - pairCost;
 }
 
 function findBestStatement(
@@ -64,34 +57,23 @@ function findBestStatement(
   excerptIndex: ExcerptIndex,
 ): StatedFact | undefined {
   const mentions = listAnswerWords(fact.evidence).flatMap((word) => excerptIndex.get(word) ?? []);
-  if (mentions.length === 0) return undefined;
-  const stems = getContentStems(`${fact.stem} ${fact.answer}`);
   return [...new Set(mentions)]
     .flatMap((excerpt) => {
+      const spanWordCount = measureEvidenceSpan(excerpt.text, fact.evidence);
+      if (spanWordCount === null) return [];
+      const stems = getContentStems(`${fact.stem} ${fact.answer}`);
       const support = countShared(stems, excerpt.stems) / stems.size;
-      const match = support >= MIN_SUPPORT && matchEvidence(excerpt.text, fact.evidence);
-      return match ? { ...match, topic, fact, excerpt, support } : [];
+      return { topic, fact, excerpt, support, spanWordCount };
     })
-    .filter((stated) => !isLoose(stated) || stated.support >= MIN_LOOSE_SUPPORT)
-    .filter(({ excerpt, missingGroups }) => excerpt.kind !== 'adjacent_pair' || !missingGroups[0])
+    .filter(({ excerpt, support }) => support >= MIN_SUPPORTS[excerpt.kind])
     .filter(({ excerpt }) => showsAnswer(excerpt, fact))
     .sort((left, right) => getRank(right) - getRank(left))[0];
 }
 
-function isAboutTopic({ contextWords }: CurriculumTopic, material: SearchableText): boolean {
-  const occurrences = contextWords.flatMap((word) => findPhrase(material, splitPlainWords(word)));
-  return occurrences.length >= MIN_CONTEXT_OCCURRENCE_COUNT;
-}
-
-/** Returns each curriculum fact that the material seems to state, best supported first. */
-export function findStatedFacts(
-  text: StudyText,
-  topics: readonly CurriculumTopic[] = CURRICULUM_TOPICS,
-): StatedFact[] {
-  const material = createSearchableText(text.passages.map(({ block }) => block.text).join('\n'));
+/** Returns each fact of the material's topics that it seems to state, best supported first. */
+export function findStatedFacts(text: StudyText): StatedFact[] {
   const excerptIndex = indexExcerpts(text);
-  return topics
-    .filter((topic) => isAboutTopic(topic, material))
+  return text.curriculumTopics
     .flatMap((topic) =>
       topic.facts.flatMap((fact) => findBestStatement(topic, fact, excerptIndex) ?? []),
     )

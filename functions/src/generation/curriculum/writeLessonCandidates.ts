@@ -7,7 +7,6 @@ import { writeExpositoryCandidates } from '../questions/writeExpositoryCandidate
 import { estimateApproval } from '../ranking/approvalModel';
 import { listFeatures } from '../ranking/candidateFeatures';
 import type { Candidate, UnratedCandidate } from '../types';
-import type { CurriculumTopic } from './curriculumSchema';
 import { listFactFeatures } from './factFeatures';
 import { findStatedFacts, type StatedFact } from './statedFacts';
 
@@ -37,12 +36,9 @@ function toCandidate(
  * Returns the question of each curriculum fact that the material seems to state, and the questions
  * written from its own sentences, each rated by the approval model.
  */
-export function writeLessonCandidates(
-  text: StudyText,
-  topics?: readonly CurriculumTopic[],
-): Candidate[] {
+export function writeLessonCandidates(text: StudyText): Candidate[] {
   const expository = writeExpositoryCandidates(text);
-  const facts = findStatedFacts(text, topics);
+  const facts = findStatedFacts(text);
   const mainConcept =
     findMostFrequent(expository.map((item) => item.broaderConcepts?.at(-1) ?? item.concept)) ??
     findMostFrequent(facts.map(({ topic }) => topic.concept));

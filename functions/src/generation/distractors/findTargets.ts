@@ -1,4 +1,4 @@
-import { getContentStems } from '../language/contentWords';
+import { getContentStems, getTermKey } from '../language/contentWords';
 import { findNounPhraseEnd } from '../language/phrases';
 import { isNoun, isWord, joinTokens, type Token } from '../language/tokens';
 import { getQuestionCategory } from '../questions/questionWords';
@@ -6,15 +6,12 @@ import { bucket, flag } from '../ranking/features';
 import { findKeyTerm, type Knowledge } from '../terms/keyTerms';
 import { getLexiconEntries } from '../terms/lexiconMatches';
 import { findName, findNameEnd } from '../terms/names';
+import { findCurriculumRivals } from './curriculumRivals';
 import { getSpelling, writeGlossSentence } from './lexiconDistractors';
 import type { Target, TargetContext } from './targets';
 import { findTermOptions } from './termDistractors';
-import {
-  findModifierTarget,
-  findNameTarget,
-  findNounTarget,
-  findVerbTarget,
-} from './thesaurusTargets';
+import { findNameTarget, findNounTarget } from './thesaurusTargets';
+import { selectUsable } from './usableDistractors';
 
 const MAX_TERM_LENGTH = 3;
 
@@ -22,6 +19,7 @@ function isKnownTerm(term: string, knowledge: Knowledge): boolean {
   return (
     getLexiconEntries(term).length > 0 ||
     findKeyTerm(term, knowledge) !== undefined ||
+    knowledge.curriculumFacts.has(getTermKey(term)) ||
     findName(term, knowledge.text.names) !== undefined ||
     knowledge.siblingGroups.some((group) => group.includes(term))
   );
@@ -44,13 +42,13 @@ function findTermTarget(
     {
       words,
       wordClass,
+      source,
       alternatives: distractors,
       category: getQuestionCategory(options),
       gloss: match && writeGlossSentence(match, getSpelling(match.member, knowledge.text)),
       isTerm: wordClass === 'noun',
       set: match?.set,
       features: [
-        `source:${source}:${wordClass}`,
         `name_kind:${name?.kind ?? ''}`,
         bucket('gloss_overlap', match?.glossOverlapCount ?? 0, [1, 2, 3]),
         bucket('match_score', match?.score ?? 0, [1, 4, 6]),
@@ -58,6 +56,30 @@ function findTermTarget(
         ...flag('key_term', findKeyTerm(term, knowledge) !== undefined),
         ...flag('classification', match?.set.isClassification),
       ],
+    },
+  ];
+}
+
+/** Returns the target for `words` with the wrong options of a curriculum fact that has that answer. */
+function findCurriculumTarget(
+  words: Token[],
+  wordClass: Target['wordClass'],
+  { passage, tokens }: TargetContext,
+  knowledge: Knowledge,
+): Target[] {
+  const term = joinTokens(words);
+  const claim = joinTokens(tokens.filter((token) => !words.includes(token)));
+  const rivals = findCurriculumRivals(term, claim, knowledge);
+  if (!rivals) return [];
+  return [
+    {
+      words,
+      wordClass,
+      source: 'curriculum',
+      alternatives: selectUsable(rivals.distractors, { term, claim, passage }, knowledge),
+      category: rivals.category,
+      isTerm: wordClass === 'noun',
+      features: [bucket('fact_overlap', rivals.overlapCount, [1, 2, 3])],
     },
   ];
 }
@@ -79,6 +101,7 @@ function findNameTargets(
   if (isModified && tokens[nameStart - 1]?.tag !== 'verb') return [];
   return [
     ...findTermTarget(words, 'name', context, knowledge),
+    ...findCurriculumTarget(words, 'name', context, knowledge),
     ...findNameTarget(words, context, knowledge.text),
   ];
 }
@@ -104,38 +127,20 @@ function findNounTargets(
   const isPinned = tokens[start - 1]?.tag === 'proper' || isWord(tokens[headIndex + 1], 'of');
   return [
     ...(term ? findTermTarget(term, 'noun', context, knowledge) : []),
+    ...(term ? findCurriculumTarget(term, 'noun', context, knowledge) : []),
     ...(isPinned ? [] : findNounTarget(words, context, knowledge.text)),
   ];
 }
 
-function findAdjectiveTargets(word: Token, context: TargetContext, knowledge: Knowledge): Target[] {
-  const isTerm = getLexiconEntries(word.text).some(({ set }) => set.termType === 'adjective');
-  return [
-    ...(isTerm ? findTermTarget([word], 'adjective', context, knowledge) : []),
-    ...findModifierTarget(word, context, knowledge.text),
-  ];
-}
-
-/** Returns every word or term of `tokens` that has wrong options, once for each source of them. */
+/** Returns every noun or name of `tokens` that has wrong options, once for each source of them. */
 export function findTargets(
   tokens: readonly Token[],
   context: TargetContext,
   knowledge: Knowledge,
 ): Target[] {
   return tokens.flatMap((token, index) => {
-    const next = tokens[index + 1];
-    if (token.tag === 'proper' && next?.tag === 'noun' && tokens[index - 1]?.tag !== 'proper')
-      return findModifierTarget(token, context, knowledge.text);
     if (token.tag === 'proper') return findNameTargets(tokens, index, context, knowledge);
-    if (token.tag === 'noun')
-      return isNoun(next) ? [] : findNounTargets(tokens, index, context, knowledge);
-    if (token.tag === 'adjective') return findAdjectiveTargets(token, context, knowledge);
-    if (token.tag === 'adverb') return findModifierTarget(token, context, knowledge.text);
-    if (token.tag !== 'verb' || next?.tag === 'infinitive' || next?.tag === 'verb') return [];
-    const modifiesNoun = !token.isFinite && tokens[index - 1]?.tag === 'determiner';
-    if (modifiesNoun) return [];
-    const isTransitive =
-      token.verbForm === 'participle' || findNounPhraseEnd(tokens, index + 1) > index + 1;
-    return findVerbTarget(token, isTransitive, context, knowledge.text);
+    const isHead = token.tag === 'noun' && !isNoun(tokens[index + 1]);
+    return isHead ? findNounTargets(tokens, index, context, knowledge) : [];
   });
 }

@@ -3,11 +3,13 @@ import type { Token } from '../language/tokens';
 import type { ContrastSet } from '../lexicon/types';
 import type { Distractor } from './types';
 
-/** A word or term of a statement that can be the point of a question, with its wrong options. */
+/** A noun or name of a statement that can be the point of a question, with its wrong options. */
 export interface Target {
   /** A name includes its "the"; a common noun has no article. */
   words: Token[];
-  wordClass: 'noun' | 'name' | 'adjective' | 'adverb' | 'verb';
+  wordClass: 'noun' | 'name';
+  /** Where the alternatives come from. */
+  source: 'lexicon' | 'curriculum' | 'material' | 'thesaurus';
   /** Inflected like `words`, so that each can replace them in the sentence. */
   alternatives: Distractor[];
   /** The singular noun that can follow "Which", or "person". */

@@ -19,6 +19,7 @@ import {
   findNeighbourRivals,
   isSharedProperty,
 } from './lexiconDistractors';
+import { findCurriculumRivals } from './curriculumRivals';
 import { findThesaurusTerms } from './thesaurusTerms';
 import type { Distractor, TermQuery } from './types';
 import { selectUsable } from './usableDistractors';
@@ -151,6 +152,7 @@ function listTermSources(
   return [
     findListed,
     () => findSimilarTerms(own, term, SAME_GENUS_SIMILARITY, knowledge),
+    () => (isDefinition && findCurriculumRivals(term, claim, knowledge)?.distractors) || [],
     () => findGenusDistractors(asAsked, claim, knowledge),
     () => (isDefinition && isCommonNoun ? findThesaurusTerms(term, claim) : []),
     () =>

@@ -1,17 +1,11 @@
 import { countMentions } from '../analysis/mentions';
 import type { StudyText } from '../analysis/studyText';
 import { containsKey, countShared, getContentStems, getTermKey } from '../language/contentWords';
-import {
-  findAdjectiveLemma,
-  gradeAdjective,
-  inflectVerb,
-  isPlural,
-  toPlural,
-} from '../language/inflection';
+import { isPlural, toPlural } from '../language/inflection';
 import { createWordSet, joinTokens, type Token } from '../language/tokens';
 import { getSenses } from '../language/wordNet';
 import { bucket, flag } from '../ranking/features';
-import { findThesaurusEntry, getThesaurusEntries } from '../thesaurus/thesaurus';
+import { findThesaurusEntry } from '../thesaurus/thesaurus';
 import { writeGloss } from '../thesaurus/writeGloss';
 import type { ThesaurusEntry } from '../thesaurus/thesaurusSchema';
 import type { Target, TargetContext } from './targets';
@@ -36,25 +30,24 @@ function createTarget(
   context: TargetContext,
   text: StudyText,
 ): Target {
-  const isThing = wordClass === 'noun' || wordClass === 'name';
-  const nearbyKey = getTermKey(isThing ? context.passage.block.text : joinTokens(context.tokens));
+  const nearbyKey = getTermKey(context.passage.block.text);
   const alternatives = entry.alternatives.filter(
     (alternative) => !containsKey(nearbyKey, getTermKey(alternative)),
   );
   const [headword = ''] = entry.words;
-  const senseCount = getSenses(headword, wordClass === 'name' ? 'noun' : wordClass).length;
+  const senseCount = getSenses(headword, 'noun').length;
   const mentionedCount = alternatives.filter((other) => countMentions(other, text) > 0).length;
   const glossCount = countShared(getContentStems(entry.gloss ?? ''), getContextStems(context));
   return {
     words,
     wordClass,
+    source: 'thesaurus',
     alternatives: alternatives.map((alternative) => ({ text: inflect(alternative) })),
     category: entry.category,
     isCategoryLoose: wordClass === 'noun' && !NATURAL_CATEGORIES.has(entry.category ?? ''),
     isTerm: entry.isUncountable,
     gloss: writeGloss(entry, joinTokens(words)),
     features: [
-      `source:thesaurus:${wordClass}`,
       `category:${entry.category}`,
       bucket(`senses:${wordClass}`, senseCount, [2, 3, 5, 9]),
       bucket(`mentioned_alternatives:${wordClass}`, mentionedCount, [1, 2]),
@@ -89,41 +82,4 @@ export function findNounTarget(words: Token[], context: TargetContext, text: Stu
 export function findNameTarget(words: Token[], context: TargetContext, text: StudyText): Target[] {
   const entry = findThesaurusEntry(joinTokens(words), 'name', getContextStems(context));
   return entry ? [createTarget(words, 'name', entry, (name) => name, context, text)] : [];
-}
-
-/** Returns the target for an adjective or an adverb, with its alternatives in the same degree. */
-export function findModifierTarget(word: Token, context: TargetContext, text: StudyText): Target[] {
-  const wordClass = word.tag === 'adverb' ? 'adverb' : 'adjective';
-  const findEntry = (lemma: string): ThesaurusEntry | undefined =>
-    findThesaurusEntry(lemma, wordClass, getContextStems(context));
-  const positive = findEntry(word.lower);
-  const entry = positive ?? findEntry(findAdjectiveLemma(word.lower) ?? '');
-  if (!entry) return [];
-  const inflect = (modifier: string): string =>
-    positive ? modifier : gradeAdjective(modifier, word.lower.endsWith('st') ? 'est' : 'er');
-  const alternatives = entry.alternatives.filter(
-    (other) => positive || !/^(huge|tiny|vast|endless|average|steady)$/.test(other),
-  );
-  const target = createTarget(
-    [word],
-    wordClass,
-    { ...entry, alternatives },
-    inflect,
-    context,
-    text,
-  );
-  return [{ ...target, features: [...target.features, ...flag('graded', !positive)] }];
-}
-
-export function findVerbTarget(
-  verb: Token,
-  isTransitive: boolean,
-  context: TargetContext,
-  text: StudyText,
-): Target[] {
-  const entry = getThesaurusEntries(verb.lemma, 'verb').find(
-    ({ category }) => category === (isTransitive ? 'transitive' : 'intransitive'),
-  );
-  const inflect = (lemma: string): string => inflectVerb(lemma, verb.verbForm ?? 'base');
-  return entry ? [createTarget([verb], 'verb', entry, inflect, context, text)] : [];
 }

@@ -1,4 +1,4 @@
-import { type Clause, getClauseTokens, joinSpans } from '../analysis/clauses';
+import { type Clause, getClauseTokens } from '../analysis/clauses';
 import { getContentStems } from '../language/contentWords';
 import { getMainVerb, getPredicate } from '../language/parseClauses';
 import { findMainVerbIndex, isComplete } from '../language/phrases';
@@ -12,29 +12,19 @@ import {
 } from '../language/tokens';
 import type { Statement } from './types';
 
-/** A statement with the reason, the purpose or the method that the material gives for it. */
+/** A statement with the reason or the purpose that the material gives for it. */
 export interface Cause extends Statement {
-  kind: 'reason' | 'purpose' | 'method';
+  kind: 'reason' | 'purpose';
   /** The statement without its explanation. */
   effect: Clause;
-  /** With its first word: "because it is less dense", "to carry goods", "by burning coal". */
+  /** With its first word: "because it is less dense", "to carry goods". */
   explanation: Token[];
 }
 
-/** Verbs after whose object "to …" completes the verb and gives no purpose. */
-const CONTROL_VERBS = createWordSet(`allow ask begin cause come continue decide enable encourage
-  expect fail force get go have help hope inspire invite lead learn like manage order persuade plan
-  prefer refuse require seek start teach tell tend try urge want be become agree promise prove turn`);
-const RESULT_CONNECTIVE =
-  /^(so|therefore|as a result|(this|that) is why|for this reason|because of this)$/;
-const BECAUSE: Token = {
-  text: 'because',
-  lower: 'because',
-  lemma: 'because',
-  tag: 'subordinator',
-  start: 0,
-  end: 0,
-};
+/** Verbs after whose object "to …" gives a purpose and does not complete the verb. */
+const PURPOSE_VERBS = createWordSet(`use need build make create dig design develop construct wear
+  grow keep raise breed add produce release store place bury write found establish introduce pass
+  migrate travel sail hunt burn offer perform carve invent`);
 
 function createCause(
   statement: Statement,
@@ -51,75 +41,49 @@ function createCause(
     : [];
 }
 
-function isFullReason(tokens: readonly Token[]): boolean {
-  return (
-    isWord(tokens[0], 'because') &&
-    (isWord(tokens[1], 'of') || findMainVerbIndex(tokens.slice(1)) < tokens.length - 1)
-  );
-}
-
-function getKind(before: readonly Token[], rest: Token[], clause: Clause): Cause['kind'] | null {
-  const [first, second] = rest;
-  if (isFullReason(rest)) return 'reason';
-  if (isWord(first, 'by') && second?.verbForm === 'gerund') return 'method';
-  if (isWord(first, 'so') && isWord(second, 'that')) return 'purpose';
-  if (isWord(first, 'in') && isWord(second, 'order')) return 'purpose';
-  const verb = getMainVerb(clause);
-  const isPassive = clause.verbGroup.length > 1 && verb?.verbForm === 'participle';
-  const takesPurpose =
-    !CONTROL_VERBS.has(verb?.lemma ?? '') &&
-    (isPassive || before.length > 0) &&
-    !before.some((token) => isWord(token, 'enough', 'too', 'ability', 'way', 'first', 'right'));
-  return first?.tag === 'infinitive' && takesPurpose ? 'purpose' : null;
-}
-
-/** Finds an explanation after the verb: "Cork floats because …", "Birds migrate to find food". */
-function findTrailingCause(statement: Statement): Cause[] {
+function findReason(statement: Statement): Cause[] {
   const { clause } = statement;
-  const { complement } = clause;
-  const findKind = (index: number): Cause['kind'] | null =>
-    getKind(complement.slice(0, index), complement.slice(index), clause);
-  const index = findTokenIndex(complement, (_, tokenIndex) => findKind(tokenIndex) !== null);
-  const kind = findKind(index);
-  const before = trimPunctuation(complement.slice(0, index)).filter(
-    (token) => !isWord(token, 'partly', 'mainly', 'largely'),
-  );
+  const { lead, complement } = clause;
+  const isFullReason = (tokens: readonly Token[]): boolean =>
+    isWord(tokens[0], 'because') && findMainVerbIndex(tokens.slice(1)) < tokens.length - 1;
+  if (isFullReason(lead)) return createCause(statement, 'reason', { ...clause, lead: [] }, lead);
+  const index = findTokenIndex(complement, (token) => isWord(token, 'because'));
+  const before = trimPunctuation(complement.slice(0, index));
   const isEmbedded = before.some(({ tag }) => tag === 'relative' || tag === 'subordinator');
-  if (!kind || isEmbedded || (kind === 'purpose' && before.at(-1)?.tag === 'verb')) return [];
-  const explanation = complement.slice(isWord(complement[index], 'in') ? index + 2 : index);
-  return createCause(statement, kind, { ...clause, complement: before }, explanation);
+  if (isEmbedded || !isFullReason(complement.slice(index)) || clause.tail.length > 0) return [];
+  const effect = {
+    ...clause,
+    complement: before.filter((token) => !isWord(token, 'partly', 'mainly', 'largely')),
+  };
+  return createCause(statement, 'reason', effect, complement.slice(index));
 }
 
-/** Finds an explanation before the subject: "Because …, cork floats", "To find food, birds migrate". */
-function findLeadingCause(statement: Statement): Cause[] {
+function findPurpose(statement: Statement): Cause[] {
   const { clause } = statement;
-  const kind = getKind(clause.subject, clause.lead, clause);
-  return kind ? createCause(statement, kind, { ...clause, lead: [] }, clause.lead) : [];
+  const { complement, verbGroup } = clause;
+  const index = findTokenIndex(complement, ({ tag }) => tag === 'infinitive');
+  const isMarked = isWord(complement[index - 1], 'order');
+  const before = complement.slice(0, isMarked ? index - 2 : index);
+  const verb = getMainVerb(clause);
+  const isPassive =
+    verbGroup.length > 1 &&
+    verb?.verbForm === 'participle' &&
+    verbGroup.some(({ lemma }) => lemma === 'be');
+  const isPlain =
+    before.every(({ tag }) => !['relative', 'subordinator', 'verb'].includes(tag)) &&
+    !before.some((token) => isWord(token, 'enough', 'too', 'ability', 'way', 'it'));
+  const takesPurpose =
+    isMarked || (PURPOSE_VERBS.has(verb?.lemma ?? '') && (isPassive || before.length > 0));
+  if (index === complement.length || !isPlain || !takesPurpose) return [];
+  return createCause(
+    statement,
+    'purpose',
+    { ...clause, complement: before },
+    complement.slice(index),
+  );
 }
 
-/** Finds a reason in a neighbouring clause: "Cork is light, so it floats", "… This is because …". */
-function findLinkedReason(statement: Statement, clauses: readonly Clause[]): Cause[] {
-  const { clause } = statement;
-  const next = clauses.find(({ previous }) => previous?.verbGroup === clause.verbGroup);
-  const isExplainedNext = next && /^(this|that) is because$/.test(next.connective);
-  const previous = RESULT_CONNECTIVE.test(clause.connective) ? clause.previous : null;
-  const reason = isExplainedNext ? next : previous;
-  if (!reason || statement.setting?.kind === 'sentence') return [];
-  const source = isExplainedNext
-    ? joinSpans(statement.source, reason.source)
-    : joinSpans(reason.source, statement.source);
-  const explanation = [BECAUSE, ...reason.subject, ...getPredicate(reason)];
-  const sentence = `${statement.statement.slice(0, -1)} ${joinTokens(explanation)}.`;
-  return source
-    ? createCause({ ...statement, source, statement: sentence }, 'reason', clause, explanation)
-    : [];
-}
-
-/** Returns the reasons, purposes and methods that the material gives for `statements`. */
-export function findCauses(statements: readonly Statement[], clauses: readonly Clause[]): Cause[] {
-  return statements.flatMap((statement) => [
-    ...findLeadingCause(statement),
-    ...findTrailingCause(statement),
-    ...findLinkedReason(statement, clauses),
-  ]);
+/** Returns the reasons and purposes that `statements` give. */
+export function findCauses(statements: readonly Statement[]): Cause[] {
+  return statements.flatMap((statement) => [...findReason(statement), ...findPurpose(statement)]);
 }

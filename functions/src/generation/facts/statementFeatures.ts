@@ -8,7 +8,6 @@ import { bucket, flag } from '../ranking/features';
 import { getSemanticClass } from '../terms/semanticClass';
 import { hasSuperlative, isOpinion } from './meanings';
 import { findVagueReferences, hasName, isTaughtTerm, needsTopic } from './references';
-import type { Setting } from './types';
 
 const NOTABLE_WORDS = `some many most all only often usually also even still can will must had
   we you our your other another like than very such one`.split(/\s+/);
@@ -22,20 +21,16 @@ function getSubjectKind(clause: Clause, text: StudyText): string {
   return first?.tag === 'determiner' ? first.lower : `bare_${first?.tag}`;
 }
 
-/** Returns the approval model's features of a clause that is framed by `setting`. */
-export function listStatementFeatures(
-  clause: Clause,
-  setting: Setting | undefined,
-  text: StudyText,
-): string[] {
+/** Returns the approval model's features of a clause that a question is written from. */
+export function listStatementFeatures(clause: Clause, text: StudyText): string[] {
   const { lead, subject, verbGroup, complement, tail, connective } = clause;
   const tokens = getClauseTokens(clause);
   const tense = isPastTense(clause) ? 'past' : 'present';
-  const framing = setting?.kind ?? (needsTopic(clause, text) ? 'missing' : 'none');
+  const framing = needsTopic(clause, text) ? 'labelled' : 'unlabelled';
   const head = getHead(subject)?.lemma ?? '';
   const vagueCount = findVagueReferences(clause, text).length;
   return [
-    `setting:${framing}:${tense}`,
+    `${framing}:${tense}`,
     `subject:${getSubjectKind(clause, text)}:${tense}`,
     `subject_class:${getSemanticClass(head)}`,
     `verb:${getMainVerb(clause)?.lemma}`,

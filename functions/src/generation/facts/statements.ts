@@ -6,14 +6,16 @@ import { isComplete } from '../language/phrases';
 import { isSelfContained } from '../language/selfContainment';
 import { createWordSet, isNoun, isWord, type Token } from '../language/tokens';
 import { getSemanticClass } from '../terms/semanticClass';
-import { createFramingFinder } from './settings';
+import { needsTopic } from './references';
 import { listStatementFeatures } from './statementFeatures';
+import { createLabelFinder } from './topicLabels';
 import type { Statement } from './types';
 
 const HEDGES = createWordSet(`may might could would should perhaps maybe possibly probably sometimes
   seem seems seemed appear appears suppose imagine if`);
 const NEGATIONS = /^(not|never|no|cannot|nor|neither|hardly|rarely)$|n't$/;
 const RELATIVE_TIME = createWordSet('now next afterwards earlier meanwhile');
+const UNSPECIFIC_DETERMINERS = createWordSet('some several few one many both another other not');
 const MAX_CLAUSE_LENGTH = 30;
 const MAX_LEAD_LENGTH = 11;
 
@@ -45,11 +47,19 @@ function removeLinkingLead(clause: Clause): Clause {
       !lead.some(({ tag }) => tag === 'number') &&
       (lead.at(-1)?.tag === 'proper' || isWord(lead[0], 'according') || isWord(lead[1], 'legend')));
   const isBackground =
-    isPastTense(clause) && !isSetting && !isWord(lead[0], 'because', 'if', 'when', 'to');
+    isPastTense(clause) && !isSetting && !isWord(lead[0], 'because', 'if', 'when');
   return isAside || isShortLink || isBackground ? { ...clause, lead: [] } : clause;
 }
 
-/** Returns whether `clause` asserts something complete. */
+function hasDefiniteSubject({ subject }: Clause): boolean {
+  const [first] = subject;
+  return (
+    isWord(first, 'there') ||
+    (first?.tag !== 'pronoun' && !UNSPECIFIC_DETERMINERS.has(first?.lower ?? ''))
+  );
+}
+
+/** Returns whether `clause` asserts something complete that needs no other sentence. */
 function isAssertion(clause: Clause): boolean {
   const tokens = getClauseTokens(clause);
   const main = [...clause.subject, ...clause.verbGroup];
@@ -79,6 +89,8 @@ function isAssertion(clause: Clause): boolean {
     !/example|instance/.test(clause.connective) &&
     tokens.length <= MAX_CLAUSE_LENGTH &&
     isComplete(getPredicate(clause)) &&
+    isSelfContained(tokens) &&
+    hasDefiniteSubject(clause) &&
     ![...clause.lead, ...main].some(({ lower, text }) => HEDGES.has(lower) && text !== 'May') &&
     !main.some(({ lower }) => RELATIVE_TIME.has(lower)) &&
     !tokens.some(({ text }) => /^["“”]$/.test(text))
@@ -92,25 +104,20 @@ function listShorterForms(clause: Clause): Clause[] {
   return [clause, { ...clause, complement }, ...(canDropLead ? [{ ...clause, lead: [] }] : [])];
 }
 
-/** Returns the clauses that state a fact, once for each way to make it clear without the page. */
+/** Returns the clauses that state a fact about something that the reader can identify. */
 export function findStatements(text: StudyText): Statement[] {
-  const findFramings = createFramingFinder(text);
-  const toStatements = (clause: Clause): Statement[] =>
-    findFramings(clause).map(({ setting, source }) => ({
-      clause,
-      passage: clause.sentence.passage,
-      source,
-      setting,
-      statement: writeStatement(clause),
-      features: listStatementFeatures(clause, setting, text),
-    }));
-  return text.clauses.flatMap(
-    (clause) =>
-      listShorterForms(removeLinkingLead(clause))
-        .filter(isAssertion)
-        .map(toStatements)
-        .find(({ length }) => length > 0) ?? [],
-  );
+  const findLabel = createLabelFinder(text);
+  return text.clauses
+    .flatMap((clause) => listShorterForms(removeLinkingLead(clause)).find(isAssertion) ?? [])
+    .flatMap((clause) => {
+      const { passage } = clause.sentence;
+      const isUnclear = needsTopic(clause, text);
+      const topicLabel = isUnclear ? findLabel(passage.headings) : undefined;
+      if (isUnclear && !topicLabel) return [];
+      const statement = writeStatement(clause);
+      const features = listStatementFeatures(clause, text);
+      return { clause, passage, source: clause.source, topicLabel, statement, features };
+    });
 }
 
 /**

@@ -10,17 +10,10 @@ export interface Fact {
   source: SourceSpan;
   /** The fact as a sentence that can open an explanation. */
   statement: string;
-  /** What a stem must say first, when the fact makes no sense by itself. */
-  setting?: Setting;
+  /** The topic that a stem must name first, when the fact is unclear without it. */
+  topicLabel?: string;
   /** What the approval model may weigh about the fact. */
   features?: string[];
-}
-
-/** The topic of the material, or the sentence before a fact. */
-export interface Setting {
-  kind: 'topic' | 'sentence';
-  /** Ends with its punctuation: "The Inca:" or "The Inca built roads." */
-  text: string;
 }
 
 /** A term with its meaning. */

@@ -121,13 +121,10 @@ function toSuffixBase(word: string): string {
   return doublesConsonant.test(word) && !isUnstressed ? word + word.slice(-1) : word;
 }
 
-/** Adds "ed", "er" or "est" to `word`. */
-function addSuffix(word: string, suffix: string): string {
-  return (
-    toSuffixBase(word)
-      .replace(/e$/, '')
-      .replace(/(?<=[^aeiou])y$/, 'i') + suffix
-  );
+function toRegularPast(verb: string): string {
+  return `${toSuffixBase(verb)
+    .replace(/e$/, '')
+    .replace(/(?<=[^aeiou])y$/, 'i')}ed`;
 }
 
 /** Returns `form` of the verb `lemma`, which may have a particle: "give up" gives "gave up". */
@@ -139,15 +136,8 @@ export function inflectVerb(lemma: string, form: VerbForm): string {
       return `${toSuffixBase(verb)
         .replace(/ie$/, 'y')
         .replace(/(?<!e)e$/, '')}ing`;
-    return IRREGULAR_VERBS.find(({ base }) => base === verb)?.[form] ?? addSuffix(verb, 'ed');
+    return IRREGULAR_VERBS.find(({ base }) => base === verb)?.[form] ?? toRegularPast(verb);
   });
-}
-
-/** Returns the comparative ("er") or superlative ("est") of `adjective`. */
-export function gradeAdjective(adjective: string, suffix: 'er' | 'est'): string {
-  const isShort = /^[^aeiou]*[aeiou]+[^aeiou]*[ey]?$|^(narrow|shallow|quiet)$/.test(adjective);
-  if (isShort && !/...ed$/.test(adjective)) return addSuffix(adjective, suffix);
-  return `${suffix === 'er' ? 'more' : 'most'} ${adjective}`;
 }
 
 /** Returns the positive degree of a comparative or superlative, or null for another word. */

@@ -1,20 +1,25 @@
+import { isOpinion } from '../facts/meanings';
 import { getClauseTokens } from '../analysis/clauses';
-import { findTargets } from '../distractors/findTargets';
+import { findOpposite, replaceWord } from '../distractors/opposites';
 import type { Distractor } from '../distractors/types';
 import type { Cause } from '../facts/causes';
-import { isNegated } from '../facts/statements';
-import type { Statement } from '../facts/types';
 import { countShared, getContentStems } from '../language/contentWords';
-import { getMainVerb, getPredicate, isPastTense } from '../language/parseClauses';
+import { getMainVerb } from '../language/parseClauses';
 import { isSelfContained } from '../language/selfContainment';
 import { isNoun, isWord, joinTokens } from '../language/tokens';
-import type { Knowledge } from '../terms/keyTerms';
 import { type Draft, getFactKey } from './draft';
-import type { Gap } from './gaps/gap';
-import { writeGapDraft } from './statementQuestions';
 import { writeInvertedQuestion } from './wording';
 
-const MAX_EXPLANATION_WORD_COUNT = 13;
+const MAX_EXPLANATION_WORD_COUNT = 15;
+
+/** Returns the explanation with one word replaced by its opposite, for each word that has one. */
+function findReversedExplanations({ explanation }: Cause): Distractor[] {
+  return explanation.flatMap((_, index) => {
+    const opposite = findOpposite(explanation, index);
+    const isRepeated = explanation.some(({ lower }) => lower === opposite);
+    return opposite && !isRepeated ? [{ text: replaceWord(explanation, index, opposite) }] : [];
+  });
+}
 
 /** Returns the explanations that the material gives for unrelated things. */
 function findOtherExplanations(cause: Cause, causes: readonly Cause[]): Distractor[] {
@@ -51,60 +56,33 @@ function findOtherExplanations(cause: Cause, causes: readonly Cause[]): Distract
     );
 }
 
-function writeCauseStem({ kind, effect }: Cause): string | null {
-  const isUse =
-    kind === 'purpose' &&
-    getMainVerb(effect)?.lemma === 'use' &&
-    !effect.complement.some((token) => isWord(token, 'for', 'with'));
-  const questionWord = isUse ? 'what' : kind === 'method' ? 'how' : 'why';
-  const question = writeInvertedQuestion(questionWord, effect, effect.complement);
-  return question && isUse ? question.replace(/\?$/, ' for?') : question;
-}
-
-/** Returns a draft for each word of the gap's phrase that wrong options can replace. */
-function writeAlteredDrafts(statement: Statement, gap: Gap, knowledge: Knowledge): Draft[] {
-  const { passage, clause } = statement;
-  const tokens = [...new Set([...getClauseTokens(clause), ...gap.phrase])];
-  return isNegated(gap.phrase) || gap.phrase.length > MAX_EXPLANATION_WORD_COUNT
-    ? []
-    : findTargets(gap.phrase, { passage, tokens }, knowledge).map((target) =>
-        writeGapDraft(statement, gap, target, knowledge),
-      );
-}
-
-/** Returns questions that ask why or how something happens, or what something is for. */
-export function writeCauseDrafts(causes: readonly Cause[], knowledge: Knowledge): Draft[] {
+/** Returns questions that ask why something happens, or what something is for. */
+export function writeCauseDrafts(causes: readonly Cause[]): Draft[] {
   return causes.flatMap((cause) => {
-    const { effect, explanation, kind, setting } = cause;
-    const stem = writeCauseStem(cause);
-    const isClear = setting?.kind === 'sentence' || isSelfContained(getClauseTokens(effect));
-    if (!stem || !isClear || explanation.length > MAX_EXPLANATION_WORD_COUNT) return [];
-    return [
-      ...writeAlteredDrafts(cause, { stem, form: kind, phrase: explanation }, knowledge),
-      {
-        fact: cause,
-        stem,
-        answer: joinTokens(explanation),
-        distractors: findOtherExplanations(cause, causes),
-        factKey: getFactKey(cause),
-        form: kind,
-        features: [`other_explanations:${kind}`],
-      },
-    ];
-  });
-}
-
-/** Returns "What happens when …?" for each statement that opens with its condition. */
-export function writeOutcomeDrafts(
-  statements: readonly Statement[],
-  knowledge: Knowledge,
-): Draft[] {
-  return statements.flatMap((statement) => {
-    const { clause } = statement;
-    if (!isWord(clause.lead[0], 'when', 'as', 'if') || !clause.lead.some((token) => token.isFinite))
+    const { effect, explanation, kind } = cause;
+    const isUse =
+      kind === 'purpose' &&
+      getMainVerb(effect)?.lemma === 'use' &&
+      !effect.complement.some((token) => isWord(token, 'for', 'with'));
+    const question = writeInvertedQuestion(isUse ? 'what' : 'why', effect, effect.complement);
+    const altered = kind === 'reason' ? findReversedExplanations(cause).slice(0, 2) : [];
+    const distractors = [...altered, ...findOtherExplanations(cause, causes)];
+    if (
+      !question ||
+      isOpinion(effect.complement) ||
+      explanation.length > MAX_EXPLANATION_WORD_COUNT ||
+      !isSelfContained(getClauseTokens(effect)) ||
+      (altered.length === 0 && distractors.length < 2)
+    )
       return [];
-    const stem = `What ${isPastTense(clause) ? 'happened' : 'happens'} ${joinTokens(clause.lead)}?`;
-    const phrase = [...clause.subject, ...getPredicate(clause)];
-    return writeAlteredDrafts(statement, { stem, form: 'outcome', phrase }, knowledge);
+    return {
+      fact: cause,
+      stem: isUse ? question.replace(/\?$/, ' for?') : question,
+      answer: joinTokens(explanation),
+      distractors,
+      factKey: getFactKey(cause),
+      form: kind,
+      features: [`reversed_reasons:${altered.length}`],
+    };
   });
 }

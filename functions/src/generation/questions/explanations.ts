@@ -49,7 +49,7 @@ function opensClearly({ tokens }: Sentence): boolean {
   return (
     isSelfContained(tokens) &&
     tokens[0]?.tag !== 'conjunction' &&
-    !isWord(tokens[0], 'so', 'then', 'instead', 'meanwhile')
+    !isWord(tokens[0], 'so', 'that', 'then', 'instead', 'meanwhile')
   );
 }
 
@@ -84,12 +84,10 @@ export function writeExplanation(
   distractors: readonly Distractor[],
   text: StudyText,
 ): Explanation {
-  const opening =
-    fact.setting?.kind === 'sentence' ? `${fact.setting.text} ${fact.statement}` : fact.statement;
   const follow = (sentences: (string | undefined)[]): string[] =>
     sentences.flatMap((sentence) =>
       sentence && isSuitable(sentence) && sentence !== fact.statement
-        ? `${opening} ${sentence}`
+        ? `${fact.statement} ${sentence}`
         : [],
     );
   const minStemCount = getContentStems(fact.statement).size + MIN_ADDED_STEM_COUNT;
@@ -108,5 +106,5 @@ export function writeExplanation(
     const fitting = write().find(({ length }) => length <= QUESTION_LIMITS.maxExplanationLength);
     if (fitting) return { text: fitting, addition };
   }
-  return { text: opening, addition: 'none' };
+  return { text: fact.statement, addition: 'none' };
 }

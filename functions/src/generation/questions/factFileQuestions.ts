@@ -44,9 +44,7 @@ function findAlternatives({ label, value }: Attribute): string[] {
   }
   const stems = getContentStems(label);
   const entry =
-    findThesaurusEntry(value, 'name', stems) ??
-    findThesaurusEntry(value, 'noun', stems) ??
-    findThesaurusEntry(value, 'adjective', stems);
+    findThesaurusEntry(value, 'name', stems) ?? findThesaurusEntry(value, 'noun', stems);
   return entry?.alternatives ?? [];
 }
 

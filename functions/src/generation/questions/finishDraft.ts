@@ -60,8 +60,8 @@ export function finishDraft(
   text: StudyText,
 ): UnratedCandidate | null {
   const distractors = chooseDistractors(draft);
-  const { setting } = draft.fact;
-  const stem = [setting?.text, capitalize(draft.stem)].filter(Boolean).join(' ');
+  const { topicLabel } = draft.fact;
+  const stem = (topicLabel ? `${topicLabel}: ` : '') + capitalize(draft.stem);
   const maxStemLength =
     (text.schoolYear ?? Infinity) <= LAST_LOWER_PRIMARY_YEAR
       ? MAX_PRIMARY_STEM_LENGTH

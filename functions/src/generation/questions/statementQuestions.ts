@@ -1,4 +1,4 @@
-import { getClauseTokens } from '../analysis/clauses';
+import { type Clause, getClauseTokens } from '../analysis/clauses';
 import { countMentions } from '../analysis/mentions';
 import { isBold } from '../analysis/sentences';
 import { findTargets } from '../distractors/findTargets';
@@ -6,35 +6,34 @@ import type { Target } from '../distractors/targets';
 import { isNegated } from '../facts/statements';
 import { readGivenName } from '../facts/termPhrases';
 import type { Statement } from '../facts/types';
-import { getPredicate, isPastTense, type ParsedClause } from '../language/parseClauses';
+import { isPastTense } from '../language/parseClauses';
 import { isSelfContained } from '../language/selfContainment';
-import { isWord, joinTokens } from '../language/tokens';
+import { joinTokens } from '../language/tokens';
 import { bucket, flag } from '../ranking/features';
 import type { Knowledge } from '../terms/keyTerms';
 import { type Draft, getFactKey } from './draft';
 import { findComplementGap } from './gaps/complementGaps';
 import { findCompletionGap } from './gaps/completionGaps';
 import { type Gap, writeOption } from './gaps/gap';
-import { findPredicateGap } from './gaps/predicateGaps';
 import { findSubjectGap } from './gaps/subjectGaps';
 
-function findGap(clause: ParsedClause, target: Target): Gap | null {
+function findGap(clause: Clause, target: Target): Gap | null {
   const isInSubject = clause.subject.some((token) => target.words.includes(token));
-  const whGap = isInSubject
-    ? findSubjectGap(clause, target)
-    : (findPredicateGap(clause, target) ?? findComplementGap(clause, target));
-  const canComplete = target.wordClass !== 'adverb' && !isWord(clause.subject[0], 'this', 'that');
-  return whGap ?? (canComplete ? findCompletionGap(clause, target.words) : null);
+  const whGap = isInSubject ? findSubjectGap(clause, target) : findComplementGap(clause, target);
+  // An everyday word in the middle of a sentence is seldom its point.
+  const isNotable = target.source !== 'thesaurus' || isBold(target.words, clause.sentence);
+  return whGap ?? (isNotable ? findCompletionGap(clause, target.words) : null);
 }
 
 /** Returns the draft that leaves `gap` in `statement`, with the target's alternatives as options. */
-export function writeGapDraft(
+function writeGapDraft(
   statement: Statement,
   { stem, form, phrase, features = [] }: Gap,
   target: Target,
   { text }: Knowledge,
 ): Draft {
   const { clause } = statement;
+  const { source, wordClass } = target;
   const answer = joinTokens(target.words);
   const rest = getClauseTokens(clause).filter((token) => !phrase.includes(token));
   const tense = isPastTense(clause) ? 'past' : 'present';
@@ -53,17 +52,19 @@ export function writeGapDraft(
     features: [
       ...features,
       ...target.features,
-      `form:${form}:${target.wordClass}`,
+      `form:${form}:${wordClass}`,
       `form:${form}:${tense}`,
-      `${target.features[0]}:${tense}`,
-      bucket(`target_mentions:${target.wordClass}`, countMentions(answer, text), [2, 3, 6, 12]),
+      `source:${source}:${wordClass}`,
+      `source:${source}:${tense}`,
+      `source:${source}:${form}`,
+      bucket(`target_mentions:${wordClass}`, countMentions(answer, text), [2, 3, 6, 12]),
       ...flag('bold_target', isBold(target.words, clause.sentence)),
-      ...flag('loses_antecedent', !statement.setting && !isSelfContained(rest)),
+      ...flag('loses_antecedent', !isSelfContained(rest)),
     ],
   };
 }
 
-/** Returns a question for each word or term of each statement that has wrong options. */
+/** Returns a question for each noun or name of each statement that has wrong options. */
 export function writeStatementDrafts(
   statements: readonly Statement[],
   knowledge: Knowledge,
@@ -73,7 +74,7 @@ export function writeStatementDrafts(
     const tokens = getClauseTokens(clause);
     // Nearly any wrong option makes a negative statement true as well.
     if (isNegated(tokens) || readGivenName(clause).length > 0) return [];
-    return [clause.subject, getPredicate(clause)]
+    return [clause.subject, clause.complement]
       .flatMap((part) => findTargets(part, { passage, tokens }, knowledge))
       .flatMap((target) => {
         const gap = findGap(clause, target);

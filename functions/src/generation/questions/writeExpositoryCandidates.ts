@@ -23,7 +23,7 @@ import { findStatements, removeReasonLead } from '../facts/statements';
 import { findTables } from '../facts/tables';
 import type { UnratedCandidate } from '../types';
 import { writeCategoryDrafts, writeSequenceDrafts } from './categoryQuestions';
-import { writeCauseDrafts, writeOutcomeDrafts } from './causeQuestions';
+import { writeCauseDrafts } from './causeQuestions';
 import { writeComparisonDrafts } from './comparisonQuestions';
 import { writeDateDrafts } from './dateQuestions';
 import { writeDefinitionDrafts } from './definitionQuestions';
@@ -60,8 +60,7 @@ function writeDrafts(text: StudyText): Draft[] {
       ...findDatedEvents(text, statements),
     ]),
     ...writeQuantityDrafts(findQuantities(statements)),
-    ...writeCauseDrafts(findCauses(explainedStatements, text.clauses), knowledge),
-    ...writeOutcomeDrafts(statements, knowledge),
+    ...writeCauseDrafts(findCauses(explainedStatements)),
     ...writeComparisonDrafts(findComparisons(statements)),
     ...writeAbbreviationDrafts(findAbbreviations(text)),
     ...writeCategoryDrafts(findCategories(text), knowledge),

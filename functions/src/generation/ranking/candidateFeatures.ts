@@ -7,6 +7,7 @@ import { bucket, flag } from './features';
 
 /** The forms whose answer is the term or the meaning of a definition. */
 const DEFINITION_FORM = /_from_/;
+const MIN_ECHO_LENGTH = 4;
 const POINTING_WORDS = /\b(it|its|they|them|their|he|him|his|she|her|this|these|there)\b/i;
 
 function getFamily({ form = '' }: UnratedCandidate): string {
@@ -18,14 +19,26 @@ function getHeadWord(option: string): string {
   return splitWords(option.toLowerCase()).at(-1) ?? '';
 }
 
+/** Returns whether `option` has a part of a word of `stem`, as "sandstone" has "sand". */
+function echoesStem(option: string, stem: string): boolean {
+  const sharesPart = (first: string, second: string): boolean =>
+    second.length >= MIN_ECHO_LENGTH && first.includes(second.slice(0, MIN_ECHO_LENGTH + 1));
+  return [...getContentStems(option)].some((word) =>
+    [...getContentStems(stem)].some((other) => sharesPart(word, other) || sharesPart(other, word)),
+  );
+}
+
 /** Returns the features that show whether the wrong options look like the answer. */
-function listOptionFeatures({ answer, distractors }: UnratedCandidate, text: StudyText): string[] {
+function listOptionFeatures(
+  { stem, answer, distractors }: UnratedCandidate,
+  text: StudyText,
+): string[] {
   const countUnlike = (describe: (option: string) => unknown): number =>
     distractors.filter((other) => describe(other) !== describe(answer)).length;
   const meanLength = distractors.join('').length / distractors.length;
   const answerStems = getContentStems(answer);
   const isMentioned = (option: string): boolean =>
-    [...getContentStems(option)].every((stem) => answerStems.has(stem) || text.stems.has(stem));
+    [...getContentStems(option)].every((word) => answerStems.has(word) || text.stems.has(word));
   return [
     `options:${distractors.length + 1}`,
     bucket('answer_words', splitWords(answer).length, [2, 3, 5, 9]),
@@ -35,6 +48,10 @@ function listOptionFeatures({ answer, distractors }: UnratedCandidate, text: Stu
       'other_classes',
       countUnlike((option) => getSemanticClass(getHeadWord(option))),
       [1, 2, 3],
+    ),
+    ...flag(
+      'only_answer_echoes',
+      echoesStem(answer, stem) && !distractors.some((other) => echoesStem(other, stem)),
     ),
     ...flag('other_number', countUnlike(isPlural) > 0),
     ...flag('other_article', countUnlike((option) => /^(the|an?) /i.test(option)) > 0),

@@ -2,6 +2,7 @@ import { findSiblingGroups } from './siblingGroups';
 import type { StudyText } from '../analysis/studyText';
 import type { Passage } from '../blocks/classifyBlocks';
 import type { WordClass } from '../blocks/labels';
+import type { CurriculumFact } from '../curriculum/curriculumSchema';
 import { getGenus } from '../facts/meanings';
 import type { Definition, Naming } from '../facts/types';
 import { getTermKey } from '../language/contentWords';
@@ -26,6 +27,8 @@ export interface Knowledge {
   definitions: Definition[];
   keyTerms: KeyTerm[];
   siblingGroups: string[][];
+  /** The facts of the material's curriculum topics, by the term key of their answer. */
+  curriculumFacts: ReadonlyMap<string, CurriculumFact[]>;
 }
 
 function collectKeyTerms(
@@ -69,6 +72,15 @@ export function findKeyTerm(term: string, { keyTerms }: Knowledge): KeyTerm | un
   return keyTerms.find(({ text }) => getTermKey(text) === key);
 }
 
+function indexCurriculumFacts({ curriculumTopics }: StudyText): Map<string, CurriculumFact[]> {
+  const index = new Map<string, CurriculumFact[]>();
+  for (const fact of curriculumTopics.flatMap(({ facts }) => facts)) {
+    const key = getTermKey(fact.answer);
+    index.set(key, [...(index.get(key) ?? []), fact]);
+  }
+  return index;
+}
+
 export function collectKnowledge(
   text: StudyText,
   definitions: Definition[],
@@ -79,5 +91,6 @@ export function collectKnowledge(
     definitions,
     keyTerms: collectKeyTerms(definitions, namings),
     siblingGroups: findSiblingGroups(text),
+    curriculumFacts: indexCurriculumFacts(text),
   };
 }

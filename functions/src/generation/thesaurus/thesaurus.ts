@@ -1,19 +1,13 @@
-import adjectives from '../data/thesaurus/adjectives.json';
-import adverbs from '../data/thesaurus/adverbs.json';
 import names from '../data/thesaurus/names.json';
 import nouns from '../data/thesaurus/nouns.json';
-import verbs from '../data/thesaurus/verbs.json';
 import { countShared, getContentStems, getTermKey } from '../language/contentWords';
 import { memoize } from '../language/memoize';
 import type { ThesaurusEntry } from './thesaurusSchema';
 
-/** Everyday words and names, each with alternatives. The data is model-written; a test validates it. */
+/** Everyday nouns and names, each with alternatives. The data is model-written; a test validates it. */
 export const THESAURUS = {
   noun: nouns,
   name: names,
-  adjective: adjectives,
-  adverb: adverbs,
-  verb: verbs,
 } satisfies Record<string, ThesaurusEntry[]>;
 
 export type ThesaurusSection = keyof typeof THESAURUS;
@@ -29,7 +23,7 @@ const getSectionIndex = memoize((section) => {
 });
 
 /** Returns the entries for `phrase`, in the singular or the plural: one for each of its senses. */
-export function getThesaurusEntries(phrase: string, section: ThesaurusSection): ThesaurusEntry[] {
+function getThesaurusEntries(phrase: string, section: ThesaurusSection): ThesaurusEntry[] {
   return getSectionIndex(section).get(getTermKey(phrase)) ?? [];
 }
 

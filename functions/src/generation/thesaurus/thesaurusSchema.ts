@@ -5,10 +5,7 @@ const textSchema = z.string().min(1);
 export const thesaurusEntrySchema = z.strictObject({
   /** Uninflected: the British spelling first, then other spellings and short forms. */
   words: textSchema.array().min(1),
-  /**
-   * For a noun, a name or an adjective, the noun that can follow "Which" or "What": "crop", "river",
-   * "colour". For a verb, "transitive" or "intransitive".
-   */
+  /** The kind of thing: "crop", "river", "person". */
   category: textSchema.optional(),
   /** Words that fit the same slot in a sentence and make the sentence false. */
   alternatives: textSchema.array().min(2),

@@ -1,6 +1,5 @@
 import { getFirstComplement } from '../../analysis/derivedClauses';
 import type { Target } from '../../distractors/targets';
-import { hasSuperlative } from '../../facts/meanings';
 import { isPlural } from '../../language/inflection';
 import { getMainVerb, isCopular, type ParsedClause } from '../../language/parseClauses';
 import { createWordSet, isWord, joinTokens, type Token } from '../../language/tokens';
@@ -8,7 +7,7 @@ import { bucket, flag } from '../../ranking/features';
 import { getSemanticClass } from '../../terms/semanticClass';
 import { writeCategoryWords } from '../questionWords';
 import { writeInvertedQuestion } from '../wording';
-import { findPhrase, type Gap, isHead, type Phrase, trimOption } from './gap';
+import { findPhrase, type Gap, type Phrase, trimOption } from './gap';
 
 /** A noun phrase of the complement, with the words on each side of it. */
 interface Slot {
@@ -64,82 +63,35 @@ function getAdverbialWord(preposition: Token, target: Target): 'where' | 'when' 
 function findAdverbialGap(clause: ParsedClause, slot: Slot, target: Target): Gap | null {
   const { phrase, before, after } = slot;
   const preposition = before.at(-1);
-  const word = preposition && isHead(phrase, target) && getAdverbialWord(preposition, target);
+  const word = preposition && getAdverbialWord(preposition, target);
   const hasOtherPlace = [...before.slice(0, -1), ...after].some(({ lower }) =>
     PLACE_PREPOSITIONS.has(lower),
   );
-  if (!word || phrase.isList || (word === 'where' && hasOtherPlace && before.length > 1))
-    return null;
+  if (!word || (word === 'where' && hasOtherPlace && before.length > 1)) return null;
   const stem = writeInvertedQuestion(word, clause, [...before.slice(0, -1), ...after]);
   const isPlain = target.wordClass === 'name' && isWord(preposition, 'in');
   const option = trimOption(phrase, { ...target, isTerm: false });
   return stem ? { stem, form: word, phrase: isPlain ? option : [preposition, ...option] } : null;
 }
 
-/** Returns whether `words` only measure what follows their "of": "lots of rain". */
-function isQuantified(words: readonly Token[]): boolean {
-  return /^(an? )?(lots?|plenty|type|kind|form|layer|piece|lack|group|source)s? of (?!.* of )/.test(
-    joinTokens(words),
-  );
-}
-
-function getObjectForm(clause: ParsedClause, { before }: Slot): string {
-  if (before.length === 0) return isCopular(clause) ? 'identity' : 'object';
-  if (before.at(-1)?.tag === 'verb') return 'embedded_object';
-  return before.length === 1 ? 'verb_preposition' : 'late_preposition';
-}
-
+/** Returns "What do bees collect?" or "What is glass made from?". */
 function findObjectGap(clause: ParsedClause, slot: Slot, target: Target): Gap | null {
   const { phrase, before, after } = slot;
-  const previous = before.at(-1);
-  const isStranded = previous?.tag === 'preposition' && after[0]?.tag === 'preposition';
-  const isSecondObject = previous && !['preposition', 'verb', 'adverb'].includes(previous.tag);
-  // In "They built a road on a ridge", "What did they build a road on?" is as deep as reads well.
-  const isDeep = before.filter(({ tag }) => tag === 'preposition' || tag === 'verb').length > 2;
-  const isLooseIdentity = isCopular(clause) && before.length === 0 && after.length > 0;
-  const isAskable = isHead(phrase, target) || isQuantified(phrase.words);
-  if (!isAskable || isLooseIdentity || hasSuperlative(phrase.words)) return null;
-  if (isSecondObject || isDeep || (isStranded && before.length > 1)) return null;
+  const isIdentity = isCopular(clause) && before.length === 0;
+  const followsVerb =
+    before.length === 0 || (before.length === 1 && before[0]?.tag === 'preposition');
+  if (!followsVerb || (isIdentity && after.length > 0)) return null;
   const option = trimOption(phrase, target);
-  const hasOwner = option.some((token) => isWord(token, 'of') && !target.words.includes(token));
   const rest = [...before, ...after];
   const categoryWords = writeCategoryWords(
-    isHead(phrase, target) && !isCopular(clause) && !target.isCategoryLoose
-      ? target.category
-      : undefined,
+    isCopular(clause) || target.isCategoryLoose ? undefined : target.category,
     isPlural(joinTokens(target.words)) && target.wordClass !== 'name',
     joinTokens([...clause.subject, ...rest]),
   );
-  const stem = writeInvertedQuestion(
-    phrase.isList ? 'which of these' : (categoryWords ?? 'what'),
-    clause,
-    rest,
-  );
-  if (!stem) return null;
-  const form = getObjectForm(clause, slot);
-  return {
-    stem,
-    form: phrase.isList ? `${form}_item` : form,
-    phrase: option,
-    features: [
-      ...flag('object_trimmed', option.length < phrase.words.length),
-      ...flag(isHead(phrase, target) ? 'of_phrase' : 'inner_target', hasOwner),
-    ],
-  };
-}
-
-/** Returns "What kind of climate does Peru have?". */
-function findKindGap(clause: ParsedClause, slot: Slot, target: Target): Gap | null {
-  const { phrase, before, after } = slot;
-  const noun = phrase.words.slice(phrase.words.indexOf(target.words[0] as Token) + 1);
-  const isOnlyModifier = noun.every(({ tag }) => tag === 'noun') && noun.length > 0;
-  if (phrase.isList || !isOnlyModifier || before.length > 1 || phrase.headEnd < phrase.end)
-    return null;
-  const stem = writeInvertedQuestion(`what kind of ${joinTokens(noun)}`, clause, [
-    ...before,
-    ...after,
-  ]);
-  return stem ? { stem, form: 'kind', phrase: target.words } : null;
+  const stem = writeInvertedQuestion(categoryWords ?? 'what', clause, rest);
+  const form = isIdentity ? 'identity' : before.length === 0 ? 'object' : 'verb_preposition';
+  const features = flag('object_trimmed', option.length < phrase.words.length);
+  return stem ? { stem, form, phrase: option, features } : null;
 }
 
 /** Returns a wh-question whose answer is the noun phrase of the complement that holds `target`. */
@@ -147,10 +99,7 @@ export function findComplementGap(clause: ParsedClause, target: Target): Gap | n
   const slot = findSlot(getFirstComplement(clause), target);
   if (!slot || isWord(clause.subject[0], 'there')) return null;
   const { before, after } = slot;
-  const gap =
-    target.wordClass === 'adjective'
-      ? findKindGap(clause, slot, target)
-      : (findAdverbialGap(clause, slot, target) ?? findObjectGap(clause, slot, target));
+  const gap = findAdverbialGap(clause, slot, target) ?? findObjectGap(clause, slot, target);
   const preposition = before.at(-1)?.tag === 'preposition' ? before.at(-1)?.lower : '';
   const features = [
     `preposition:${preposition}`,

@@ -1,6 +1,7 @@
 import type { Target } from '../../distractors/targets';
+import { hasSuperlative } from '../../facts/meanings';
 import { getIndefiniteArticle, toSingular } from '../../language/inflection';
-import { findExtendedPhraseEnd, findNounPhraseEnd, readList } from '../../language/phrases';
+import { findNounPhraseEnd, readList } from '../../language/phrases';
 import { createWordSet, isWord, joinTokens, type Token } from '../../language/tokens';
 import { findNameEnd } from '../../terms/names';
 
@@ -21,39 +22,34 @@ export interface Gap {
 export interface Phrase {
   start: number;
   end: number;
-  /** The index after the phrase's head noun. */
-  headEnd: number;
-  /** True when `start` and `end` cover a list, of which the target's phrase is one item. */
-  isList: boolean;
   words: Token[];
 }
 
-/** Returns the outermost noun phrase of `tokens` that holds `target`, if one does. */
-export function findPhrase(tokens: readonly Token[], { words }: Target): Phrase | null {
-  const targetIndex = tokens.findIndex((token) => token === words.at(-1));
+/** Returns whether `target` is the head of `words`, and not a part of an "of" phrase in them. */
+function isHead(words: readonly Token[], target: Target): boolean {
+  const headEnd = Math.max(findNounPhraseEnd(words, 0), findNameEnd(words, 0));
+  return target.words[0] === words[0] || target.words.includes(words[headEnd - 1] as Token);
+}
+
+/** Returns the noun phrase of `tokens` that `target` is the head of, unless it is in a list. */
+export function findPhrase(tokens: readonly Token[], target: Target): Phrase | null {
+  const targetIndex = tokens.findIndex((token) => token === target.words.at(-1));
   for (let start = 0; start <= targetIndex; start += 1) {
     if (tokens[start]?.tag === 'verb') continue;
-    const { items, end: listEnd } = readList(tokens, start);
+    const list = readList(tokens, start);
     const nameEnd = findNameEnd(tokens, isWord(tokens[start], 'the') ? start + 1 : start);
-    const end = Math.max(listEnd, findExtendedPhraseEnd(tokens, start), nameEnd);
+    const end = Math.max(list.end, nameEnd);
     if (end > targetIndex) {
-      const isList = items.length > 1;
-      const item = items.find((other) => other.some((token) => words.includes(token)));
-      const headEnd = Math.max(findNounPhraseEnd(tokens, start), nameEnd);
-      return { start, end, headEnd, isList, words: (isList && item) || tokens.slice(start, end) };
+      const words = tokens.slice(start, end);
+      const isAskable = list.items.length <= 1 && isHead(words, target) && !hasSuperlative(words);
+      return isAskable ? { start, end, words } : null;
     }
     start = Math.max(start, end - 1);
   }
   return null;
 }
 
-/** Returns whether `target` is the head of `phrase`, and not a part of an "of" phrase in it. */
-export function isHead({ words }: Phrase, target: Target): boolean {
-  const headEnd = Math.max(findNounPhraseEnd(words, 0), findNameEnd(words, 0));
-  return target.words[0] === words[0] || target.words.includes(words[headEnd - 1] as Token);
-}
-
-/** Returns the words of the option for a noun target, without modifiers that would fit it alone. */
+/** Returns the words of the option for `target`, without modifiers that would fit it alone. */
 export function trimOption({ words }: Phrase, target: Target): Token[] {
   if (words.at(-1) !== target.words.at(-1) || words.some((token) => isWord(token, 'of')))
     return words;
