@@ -39,6 +39,11 @@ describe('the actor of a clause', () => {
       'River',
     ],
     ['behind “they”', 'The farmers came to the fair. They sold the goat.', 'the farmers'],
+    [
+      'behind “he” after a job',
+      'Mr. Gale waved. Days passed. The snow fell. The farmer came. He sold the goat.',
+      'the farmer',
+    ],
     ['printed in syllables', 'The old wom-an sold the goat.', 'the old woman'],
     ['beside a namesake', 'An old man bought a drum. A young man sold the goat.', 'the young man'],
   ])('is found %s', (_, text, label) => {

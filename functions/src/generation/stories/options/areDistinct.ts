@@ -59,9 +59,14 @@ function areDistinctNames(first: Character, second: Character, story: Story): bo
       word.slice(0, NAME_PREFIX_LENGTH),
     ),
   );
+  // In "Sir Walter Raleigh", the title shows that "Sir Walter" is "Raleigh".
+  const isOneName = [`${first.label} ${second.label}`, `${second.label} ${first.label}`].some(
+    (name) => story.title?.includes(name),
+  );
   // "The Sky God" may be the title of any named character.
   const hasTitle = [first, second].some(({ label }) => label.startsWith('the '));
   return (
+    !isOneName &&
     !firstPrefixes.some((prefix) => secondPrefixes.includes(prefix)) &&
     (!hasTitle || arePartners(first, second, story))
   );

@@ -47,6 +47,13 @@ function findFullEnd(event: StoryEvent, story: Story): number | null {
   // A comma after an adjective or a quantity interrupts a phrase.
   if (next.text === ',' && tokens[end + 1]?.tag === 'adjective' && !isNoun(tokens[end - 1]))
     return null;
+  // In "knew that running away, was wrong" the comma splits a clause.
+  if (
+    next.text === ',' &&
+    tokens[end + 1]?.isFinite &&
+    event.complement.some((token) => isWord(token, 'that'))
+  )
+    return null;
   if (next.tag === 'punctuation') return /^["“‘']/.test(next.text) ? null : end;
   if (
     INDEPENDENT_LINKS.has(next.lower) ||
@@ -90,7 +97,11 @@ export function listComplements(
   const verb = getVerbLemma(event);
   const firstPhraseIndex = complement.findIndex(({ tag }) => tag === 'preposition');
   const shorterEnds = complement
-    .flatMap((token, index) => (startsAdjunct(token, complement[index - 1], verb) ? [index] : []))
+    .flatMap((token, index) =>
+      startsAdjunct(token, complement[index - 1], verb) && !isWord(complement[0], 'that')
+        ? [index]
+        : [],
+    )
     .filter(
       (index) =>
         !TWO_ARGUMENT_VERBS.has(verb) || (firstPhraseIndex >= 0 && index > firstPhraseIndex),

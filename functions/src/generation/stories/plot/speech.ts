@@ -19,7 +19,7 @@ const LIGHT_STEMS = getContentStems(
 const ADDRESS_STEMS = getContentStems('oh o well hello dear good little old friend');
 /** A line that depends on the one before, holds a quotation, or is only a subordinate clause. */
 const DEPENDENT_LINE =
-  /["“”_]|^(?:And|So|They|That|He|She|Besides|Or|Only|Not|Just because|Secondly|\w+ (?:who|which))\b|^(?:When|If|As|Because|While)\b[^,]*[,.]$/;
+  /["“”‘_]|^(?:And|So|They|That|He|She|Besides|Or|Only|Not|Just because|Secondly|\w+ (?:who|which))\b|^(?:When|If|As|Because|While)\b[^,]*[,.]$/;
 const MIN_CLAUSE_WORD_COUNT = 6;
 const MIN_STEM_COUNT = 3;
 const MAX_REPEATED_SHARE = 0.6;

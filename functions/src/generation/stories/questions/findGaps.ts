@@ -16,7 +16,7 @@ import type { Options, QuestionForm } from '../types';
 
 /** Verbs whose object is incidental or easy to guess: songs are sung and doors opened. */
 const UNASKED_VERBS =
-  createWordSet(`be keep start see hear empty read tell sing light ring open close
+  createWordSet(`be love like keep start see hear empty read tell sing light ring open close
   shut blow wear mount climb enter reach leave say ask thank spot spin`);
 /** Any portable thing fits these verbs, so the story's other things are the distractors. */
 const OPEN_VERBS = createWordSet(

@@ -39,7 +39,8 @@ function findInfinitivePurpose({ event, complement }: Statement): Purpose | null
   const isPurpose =
     index > 0 && (isMarked || isMotionVerb(verb) || PURPOSE_VERBS.has(verb)) && !isResult;
   // "Why did Pip send his son?" needs a destination.
-  const lacksDestination = verb === 'send' && action.every(({ tag }) => tag !== 'preposition');
+  const lacksDestination =
+    verb === 'send' && !action.some((token) => isWord(token, 'to', 'into', 'out', 'off'));
   const hasGoal =
     !lacksDestination &&
     action.some((token) => isNoun(token) || isWord(token, 'home', 'outside', 'upstairs')) &&

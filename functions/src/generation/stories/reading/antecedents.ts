@@ -123,6 +123,7 @@ export function findAntecedent(
     best.gender === 'unknown' &&
     getDistance(best) > 0 &&
     best.character.noun !== null &&
+    (query.gender === 'female' || isAnimalNoun(best.character.noun)) &&
     history.some(
       (other) =>
         other.gender === query.gender &&
