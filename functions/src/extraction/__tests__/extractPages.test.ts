@@ -154,6 +154,17 @@ describe('OCR', () => {
     expect(await measureFirstWord(extraction)).toBeLessThan(230);
   });
 
+  it('locates words on the upright image of a sideways scan', async () => {
+    const jpeg = await sharp(pageJpeg).rotate(90).jpeg({ quality: 92 }).toBuffer();
+    const pdf = await drawPdf(async (document) => {
+      const page = document.addPage([842, 595]);
+      page.drawImage(await document.embedJpg(Uint8Array.from(jpeg)), page.getSize());
+    });
+    const extraction = await extractPages([pdf]);
+    expect(await extraction.renderPageImage(1)).toMatchObject({ width: 990, height: 1400 });
+    expect(await measureFirstWord(extraction)).toBeLessThan(230);
+  });
+
   it('locates words on the upright image of a sideways photo', async () => {
     const photo = await sharp(pageJpeg)
       .rotate(90)

@@ -146,6 +146,21 @@ describe('sums', () => {
     expect((await recognizeScan([INTRODUCTION], svg)).lines[1]).toBe('7 × ____ = 21');
   });
 
+  it('does not read a low-resolution plus sign as a division sign', async () => {
+    const sums = Array.from(
+      { length: 20 },
+      (_, index) => `${37 * index + 5} + ${index + 2} = ____`,
+    );
+    const style = { fontFamily: 'Liberation Serif', fontSizePt: 11 };
+    const { lines } = await recognizeImage(await renderPage([INTRODUCTION, ...sums], style, 1200));
+    expect(lines.join(' ')).not.toContain('÷');
+  });
+
+  it('keeps the space between a sum and a word that starts with "i"', async () => {
+    const lines = [INTRODUCTION, 'We know that □ + 4 = 9 is true'];
+    expect((await recognizeScan(lines)).lines[1]).toBe('We know that ____ + 4 = 9 is true');
+  });
+
   it('marks a sum with a blotted operator as unreadable', async () => {
     const blot = '<circle cx="86" cy="104" r="5.5"/>';
     const { lines } = await recognizeScan([INTRODUCTION, '48 ÷ 6 = 8 is the first answer'], blot);
@@ -180,6 +195,22 @@ describe('typography', () => {
   it('keeps bullets', async () => {
     const lines = [INTRODUCTION, '• Copper is a metal', '• Rubber is not'];
     expect((await recognizeScan(lines)).lines).toEqual(lines);
+  });
+
+  it('reads a lone "o" as a letter and not as an answer box or a zero', async () => {
+    const lines = [
+      ...createProseLines(createRandom(5), 1, 52).slice(1, 5),
+      'o Rubber is not a metal',
+      'Come pan o queso',
+    ];
+    expect((await recognizeScan(lines)).lines.slice(-2)).toEqual(lines.slice(-2));
+  });
+
+  it('reads a page whose longest lines are rows of asterisks', async () => {
+    const prose = createProseLines(createRandom(6), 6, 60);
+    const lines = [...Array(3).fill(`print("${'*'.repeat(90)}")`), ...prose];
+    const { words } = await recognizeImage(await renderPage(lines, { fontSizePt: 10 }, 2400));
+    expect(words.map((word) => word.text)).toContain('volcano');
   });
 
   it('reads light text on a dark banner', async () => {

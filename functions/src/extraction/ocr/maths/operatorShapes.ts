@@ -17,6 +17,8 @@ const MIN_PLUS_STEM_RATIO = 0.86;
 const MAX_DIVISION_STEM_RATIO = 0.7;
 const MAX_PLUS_DIP = 0.18;
 const MIN_DIVISION_DIP = 0.25;
+const MIN_SPREAD_STEM_RATIO = 0.72;
+const MAX_SPREAD_STEM_DIP = 0.33;
 /** Ink above and below the middle of a bar, as a fraction of the bar's level. */
 const MAX_MINUS_STEM_LEVEL = 0.2;
 const MIN_STEM_LEVEL = 0.3;
@@ -83,16 +85,26 @@ function isMultiplicationSign(ink: RawGreyImage, glyph: Box): boolean {
   );
 }
 
-/** Returns the least ratio of the stem's level to the bar's at the same distance from the centre. */
-function measureStemRatio(sample: Sampler): number {
+/** Returns the least ratio of the stem's ink to the bar's at each of `distances` from the centre, summed over `offsets` across each. */
+function measureStemRatio(sample: Sampler, distances: number[], offsets: number[]): number {
   const sumArms = (getLevel: Sampler, distance: number): number =>
-    getSum(
-      SIDES.flatMap((side) => [-0.12, 0, 0.12].map((across) => getLevel(side * distance, across))),
-    );
+    getSum(SIDES.flatMap((side) => offsets.map((offset) => getLevel(side * distance, offset))));
   return Math.min(
-    ...getEvenlySpacedValues(0.25, 0.65, 7).map(
+    ...distances.map(
       (distance) => sumArms((y, x) => sample(x, y), distance) / sumArms(sample, distance),
     ),
+  );
+}
+
+/** A thin stem that straddles two pixel columns is pale, but across its whole width it holds the bar's ink. */
+function hasSpreadStem(sample: Sampler, stemDip: number): boolean {
+  const [distances, offsets] = [
+    getEvenlySpacedValues(0.45, 0.65, 5),
+    getEvenlySpacedValues(-0.36, 0.36, 7),
+  ];
+  return (
+    stemDip < MAX_SPREAD_STEM_DIP &&
+    measureStemRatio(sample, distances, offsets) > MIN_SPREAD_STEM_RATIO
   );
 }
 
@@ -116,7 +128,12 @@ function measureStemDip(sample: Sampler): number {
 
 /** Tells "+" from "÷". A pale stem alone does not decide, since a condensed "+" has one too. */
 function classifyCross(sample: Sampler, glyph: Box, centre: Point): OperatorShape | undefined {
-  const [stemRatio, stemDip] = [measureStemRatio(sample), measureStemDip(sample)];
+  const stemRatio = measureStemRatio(
+    sample,
+    getEvenlySpacedValues(0.25, 0.65, 7),
+    [-0.12, 0, 0.12],
+  );
+  const stemDip = measureStemDip(sample);
   const aspectRatio = getHeight(glyph) / getWidth(glyph);
   const isCondensedPlus = aspectRatio >= 1.1 && stemDip < MAX_PLUS_DIP && stemRatio > 0.66;
   if (stemRatio >= MIN_PLUS_STEM_RATIO || isCondensedPlus) {
@@ -127,7 +144,9 @@ function classifyCross(sample: Sampler, glyph: Box, centre: Point): OperatorShap
   }
   // Blur can fill the dips of a small "÷", which is then no taller than it is wide.
   const hasDots = stemDip >= MIN_DIVISION_DIP || aspectRatio <= 1;
-  return hasDots && stemRatio <= MAX_DIVISION_STEM_RATIO ? '÷' : 'ambiguous';
+  const isDivision =
+    hasDots && stemRatio <= MAX_DIVISION_STEM_RATIO && !hasSpreadStem(sample, stemDip);
+  return isDivision ? '÷' : 'ambiguous';
 }
 
 /** Tells "-", "+" and "÷" apart. It looks outside the box, since a faint dot may have been lost. */
