@@ -56,6 +56,11 @@ describe('the actor of a clause', () => {
       'an owner and her sister',
       'Odile smiled, and she waved. When Odile’s sister left, she sold the goat.',
     ],
+    ['a girl and her mother', 'Her mother was tall. She sold the goat.'],
+    [
+      'a man and a shop’s owner',
+      'Mr. Fox waved. In Mr. Gale’s shop it was late, but he sold the goat.',
+    ],
     ['a rider and his horse', 'The horse fell, and he sold the goat.'],
     [
       'a woman and an animal of unknown gender',
@@ -69,6 +74,12 @@ describe('the actor of a clause', () => {
     expect(
       findActorLabel('Odile clapped, and two bakers, red in the face, sold the goat.', 'sold'),
     ).not.toBe('Odile');
+  });
+
+  it('is not a noun from before a semicolon', () => {
+    const text =
+      'Nia shouted, and in fell the fox; so the farmer shut the gate, sold the goat, and left.';
+    expect(findActorLabel(text, 'sold')).toBe('the farmer');
   });
 
   it('does not take the name in “the woman called Nia”', () => {

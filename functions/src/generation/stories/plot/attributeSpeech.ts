@@ -43,6 +43,7 @@ function isActionBeat(event: StoryEvent, story: Story): boolean {
   return (
     quotationAfter !== null &&
     isWholeParagraph &&
+    !OPEN_TAG.test(sentence.text) &&
     siblings[0] === event &&
     subject.some(isNoun) &&
     siblings.every((other) => other.actor === actor && !LISTENING_VERB.test(getVerbLemma(other))) &&

@@ -72,13 +72,15 @@ export function getSignificance(
   const isIdiom = isGesture(complement);
   const stems = getContentStems(joinTokens([...event.verbs, ...complement]));
   // A story comes back to the events that matter, often in speech.
-  const echoCount = story.lines.filter((line) => countShared(stems, line.stems) >= 2).length - 1;
+  const isEchoed =
+    [...stems].filter((stem) => (story.stemCounts.get(stem) ?? 0) > 1).length >= 2 &&
+    story.lines.filter((line) => countShared(stems, line.stems) >= 2).length > 1;
   return Math.max(
     0,
     (isIdiom ? 0 : getVerbWeight(getVerbLemma(event))) * WEIGHTS.verb +
       getProminence(complement, story) * WEIGHTS.noun * (isIdiom ? 0.5 : 1) +
       Math.min(1, (stems.size - 1) / 3) * WEIGHTS.detail +
-      Number(echoCount > 0) * WEIGHTS.echo +
+      Number(isEchoed) * WEIGHTS.echo +
       Number(TURNING_POINT_CUE.test(event.sentence.text)) * WEIGHTS.cue,
   );
 }

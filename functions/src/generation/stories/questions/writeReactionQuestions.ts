@@ -20,16 +20,13 @@ const OCCASION_WEIGHT = 0.2;
 /** A "when" clause or a speech ties two events together more firmly than their order does. */
 const EXPLICIT_LINK_BONUS = 0.12;
 
-function isWorthAsking({ event, predicate, significance }: Statement, occasion: Occasion): boolean {
+function isWorthAsking({ event, predicate }: Statement, occasion: Occasion): boolean {
   const turnsPlot =
     occasion.kind !== 'action' ||
     isPlotEvent(event) ||
     occasion.significance >= MIN_PREVIOUS_SIGNIFICANCE;
   return (
-    turnsPlot &&
-    !isIncidentalVerb(getVerbLemma(event)) &&
-    significance >= MIN_ACTION_SIGNIFICANCE &&
-    predicate.length <= MAX_PREDICATE_LENGTH
+    turnsPlot && !isIncidentalVerb(getVerbLemma(event)) && predicate.length <= MAX_PREDICATE_LENGTH
   );
 }
 
@@ -133,5 +130,7 @@ function askReaction(action: Statement, plot: Plot): StoryQuestion[] {
 
 /** Asks what a character did, or what happened, at or straight after another event. */
 export function writeReactionQuestions(plot: Plot): StoryQuestion[] {
-  return plot.actions.flatMap((action) => askReaction(action, plot));
+  return plot.actions
+    .filter(({ significance }) => significance >= MIN_ACTION_SIGNIFICANCE)
+    .flatMap((action) => askReaction(action, plot));
 }

@@ -26,7 +26,14 @@ export interface PronounQuery {
   governor: Character | null;
 }
 
-const ROLE_WEIGHTS = { subject: 1, subordinate: 0.75, object: 0.55, other: 0.3, owner: 0.2 };
+const ROLE_WEIGHTS = {
+  subject: 1,
+  subordinate: 0.75,
+  object: 0.55,
+  other: 0.3,
+  owner: 0.2,
+  possessor: 0.8,
+};
 const SENTENCE_DECAY = 0.45;
 const MAX_SENTENCE_DISTANCE = 6;
 const TURN_DISTANCE = 3;
@@ -75,6 +82,7 @@ function findCertainAntecedent(
       (other.role === 'subject' && sentence.index - other.sentence.index <= MAX_SENTENCE_DISTANCE),
   );
   const latest = possible.at(-1);
+  if (compatible.at(-1)?.role === 'possessor') return undefined;
   return latest?.gender === gender &&
     possible.every(({ character }) => character === latest.character)
     ? latest
@@ -113,7 +121,9 @@ export function findAntecedent(
     other.character !== best.character &&
     (getSalience(other, query) * MIN_SALIENCE_RATIO > getSalience(best, query) ||
       // In "When Tom's father left, he cried", either of them may have cried.
-      (other.role === 'owner' && best.role === 'subordinate' && getDistance(other) === 0) ||
+      (other.role === 'owner' &&
+        getDistance(other) === 0 &&
+        (best.role === 'subordinate' || getDistance(best) > 0)) ||
       (query.isNewTurn &&
         getDistance(other) <= TURN_DISTANCE &&
         (other.gender !== 'unknown' || other.role === 'subject')));

@@ -1,3 +1,4 @@
+import { memoize } from '../../language/memoize';
 import { isNumberWord } from '../../language/numbers';
 import { findNounPhraseEnd } from '../../language/phrases';
 import { createWordSet, isNoun, isWord, joinTokens, type Token } from '../../language/tokens';
@@ -71,7 +72,7 @@ export function isAnimalNoun(noun: string): boolean {
   return getSenses(noun, 'noun')[0]?.fileNumber === FILE_NUMBERS.animal;
 }
 
-export function isAnimateNoun(noun: string): boolean {
+export const isAnimateNoun = memoize((noun): boolean => {
   const lemma = noun.replace(/.*-/, '');
   if (
     MALE_WORDS.has(lemma) ||
@@ -100,7 +101,7 @@ export function isAnimateNoun(noun: string): boolean {
   const isAnimal = senses[0]?.fileNumber === FILE_NUMBERS.animal && isKindOf(lemma, 'animal');
   const isPerson = senses[0]?.fileNumber === FILE_NUMBERS.person;
   return (isAnimal || isPerson) && !VAGUE_NOUNS.has(lemma);
-}
+});
 
 function readReference(
   { tokens, index: sentenceIndex }: StorySentence,

@@ -1,15 +1,7 @@
-import { findNounPhraseEnd } from '../../language/phrases';
 import { isWord, type Token } from '../../language/tokens';
-import type {
-  Actor,
-  Character,
-  Mention,
-  Referent,
-  StoryClause,
-  StoryEvent,
-  StorySentence,
-} from '../types';
+import type { Actor, Character, Mention, Referent, StoryClause, StoryEvent } from '../types';
 import { type Antecedent, findAntecedent } from './antecedents';
+import { findSubjectMention, getSubjectRole, listAntecedents } from './listAntecedents';
 import { getPronounGender } from './readReferences';
 import { resolveIt, resolvePair, resolveThey } from './resolveUngendered';
 import { resolveThing } from './resolveThing';
@@ -21,31 +13,6 @@ const MIN_OBJECT_MENTION_COUNT = 3;
 const MAX_NAMESAKE_RATIO = 4;
 const REFLEXIVE_PREPOSITIONS = 'with around round about behind before beside near'.split(' ');
 
-function findSubjectMention(
-  { sentence, subject, link, verbs }: StoryClause,
-  mentions: readonly Mention[],
-): Mention | undefined {
-  if (link === 'who' && subject.length === 0) {
-    const linkIndex = sentence.tokens.findLastIndex(
-      (token) => token.lower === 'who' && token.start < (verbs[0]?.start ?? 0),
-    );
-    const nounEnd = isWord(sentence.tokens[linkIndex - 1], ',') ? linkIndex - 1 : linkIndex;
-    return mentions.find(
-      ({ start, end }) => end === nounEnd && !isWord(sentence.tokens[start - 1], 'of'),
-    );
-  }
-  // "The captain of the guard", "a beggar in rags" and "Pip the mouse" are named by their first noun phrase.
-  const head = subject[findNounPhraseEnd(subject, 0) - 1];
-  const isCompound =
-    isWord(subject[findNounPhraseEnd(subject, 0)], 'and', 'or') ||
-    (subject.length > 1 && subject.at(-1)?.tag === 'pronoun');
-  const isOpener =
-    subject.length > findNounPhraseEnd(subject, 0) && isWord(subject[0], 'one', 'that', 'next');
-  return isCompound || isOpener
-    ? undefined
-    : mentions.find(({ end }) => sentence.tokens[end - 1] === head);
-}
-
 function listObjects(
   { complement, sentence }: StoryClause,
   mentions: readonly Mention[],
@@ -53,49 +20,6 @@ function listObjects(
   return mentions
     .filter(({ end }) => complement.some((token) => token === sentence.tokens[end - 1]))
     .map(({ character }) => character);
-}
-
-function getSubjectRole({ role }: StoryClause): Antecedent['role'] {
-  return role === 'main' || role === 'result' ? 'subject' : 'subordinate';
-}
-
-/** Returns the mentions of one sentence as antecedents. `clauses` are those of the sentence. */
-function listAntecedents(
-  sentence: StorySentence,
-  clauses: readonly StoryClause[],
-  mentions: readonly Mention[],
-): Antecedent[] {
-  const { tokens } = sentence;
-  const getRole = (mention: Mention): Antecedent['role'] => {
-    const clause = clauses.find((other) => findSubjectMention(other, mentions) === mention);
-    if (tokens[mention.end - 1]?.tag === 'possessive') return 'owner';
-    if (clause) return getSubjectRole(clause);
-    // "There lived a king" and "her name was Mina" introduce the topic of the next sentence.
-    const before = tokens.slice(Math.max(0, mention.start - 3), mention.start);
-    if (before.some((token) => isWord(token, 'there', 'name', 'named'))) return 'subject';
-    // "His son" keeps the attention on the owner.
-    const isOwned = getPronounGender(tokens[mention.start]) !== null;
-    return !isOwned && (before.at(-1)?.tag === 'verb' || isWord(before.at(-1), 'to'))
-      ? 'object'
-      : 'other';
-  };
-  // "A kind man" in "he was a kind man" is nobody new.
-  const isPredicate = ({ start }: Mention): boolean =>
-    (isWord(tokens[start], 'a', 'an') && isWord(tokens[start - 1], 'like', 'as')) ||
-    (tokens[start]?.tag === 'determiner' &&
-      tokens[start - 1]?.lemma === 'be' &&
-      !isWord(tokens[start - 2], 'there', 'it'));
-  return mentions
-    .filter((mention) => !isPredicate(mention))
-    .map((mention) => ({
-      character: mention.character,
-      label: mention.label,
-      gender: mention.character.gender,
-      sentence,
-      offset: tokens[mention.end - 1]?.start ?? 0,
-      role: getRole(mention),
-      namingSentence: sentence,
-    }));
 }
 
 /** Resolves the pronoun `token` of `clause`, and appends the result to `history`. */
@@ -211,15 +135,17 @@ export function resolveActors(
 ): { events: StoryEvent[]; referents: Map<Token, Referent> } {
   const referents = new Map<Token, Referent>();
   const events = new Map<StoryClause, StoryEvent>();
+  const earlier: StoryEvent[] = [];
   let history: Antecedent[] = [];
-  let previous: StoryEvent | undefined;
+
   for (const sentence of new Set(clauses.map((clause) => clause.sentence))) {
     const mentions = allMentions[sentence.index] ?? [];
     const siblings = clauses.filter((clause) => clause.sentence === sentence);
     history = [...history.slice(-HISTORY_LENGTH), ...listAntecedents(sentence, siblings, mentions)];
     siblings.forEach((clause, index) => {
+      const previous = earlier.at(-1);
       const shared = clause.subjectClause && events.get(clause.subjectClause);
-      const earlier = [...events.values()];
+
       const { actor, actorLabel, namingSentence } =
         shared ??
         resolvePair(clause, mentions, earlier) ??
@@ -232,12 +158,12 @@ export function resolveActors(
         if (referent) referents.set(token, referent);
       }
       events.set(clause, event);
-      previous = event;
+      earlier.push(event);
     });
   }
   const characters = [...new Set(allMentions.flat().map(({ character }) => character))];
   return {
-    events: [...events.values()].map((event) =>
+    events: earlier.map((event) =>
       isAmbiguous(event, characters) ? { ...event, actor: null, actorLabel: '' } : event,
     ),
     referents,

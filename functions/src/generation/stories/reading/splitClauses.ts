@@ -205,7 +205,8 @@ export function splitClauses(sentence: StorySentence): StoryClause[] {
     const previous = clauses.at(-1);
     const resumesSubject = continuesSubject && link === '' && pendingSubject.length > 0;
     const subject = resumesSubject ? pendingSubject : findSubject(tokens, verbIndex);
-    if (resumesSubject || (subject.length > 0 && COORDINATORS.has(link))) pendingSubject = [];
+    if (resumesSubject || (subject.length > 0 && (COORDINATORS.has(link) || piece.mark === ';')))
+      pendingSubject = [];
     // In "she left, delighted with the gift" the second verb is a participle.
     const isParticiple =
       !resumesSubject &&
