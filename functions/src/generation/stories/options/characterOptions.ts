@@ -1,5 +1,6 @@
 import { getWordStem, splitWords } from '../../language/contentWords';
 import { capitalize, toPlural } from '../../language/inflection';
+import { memoize } from '../../language/memoize';
 import { shuffleSeeded } from '../../language/seededRandom';
 import { createWordSet } from '../../language/tokens';
 import { NARRATOR_LABEL } from '../reading/readReferences';
@@ -123,11 +124,16 @@ export function selectCharacterLabels(
   return [...labels, ...lookalikes, ...outsiders].slice(0, MIN_DISTRACTOR_COUNT);
 }
 
+const getWordSet = memoize(
+  (text) => new Set(splitWords(text.toLowerCase()).map((word) => word.replace(/['’]s$/, ''))),
+);
+const listNounForms = memoize((noun) => [noun, toPlural(noun)]);
+const listNameWords = memoize((label) =>
+  splitWords(label.toLowerCase()).filter((word) => !['the', 'mr', 'mrs'].includes(word)),
+);
+
 /** True when `text` names `character`, which rules the character out as an option. */
-export function isNamedIn(character: Character, text: string): boolean {
-  const words = splitWords(text.toLowerCase()).map((word) => word.replace(/['’]s$/, ''));
-  const nameWords = character.noun
-    ? [character.noun, toPlural(character.noun)]
-    : splitWords(character.label.toLowerCase());
-  return nameWords.some((word) => !['the', 'mr', 'mrs'].includes(word) && words.includes(word));
+export function isNamedIn({ noun, label }: Character, text: string): boolean {
+  const words = getWordSet(text);
+  return (noun ? listNounForms(noun) : listNameWords(label)).some((word) => words.has(word));
 }
