@@ -77,7 +77,12 @@ test('review', async ({ page, context }) => {
     .waitFor();
   await captureScreen(page, 'review-pending');
 
+  await page.route('**/media/links/*', (route) => route.abort());
   await getButton(page, 'View page').first().click();
+  await getButton(page, 'Retry').waitFor();
+  await captureScreen(page, 'review-page-image-failed');
+  await page.unroute('**/media/links/*');
+  await getButton(page, 'Retry').click();
   await getByTestId(page, 'page-highlight').first().waitFor();
   await page.waitForFunction(() => [...document.images].every((image) => image.complete));
   await captureScreen(page, 'review-page-highlighted');

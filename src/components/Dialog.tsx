@@ -1,5 +1,5 @@
 import type { ErrorCode } from '@pagesprout/domain/errors';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,10 +23,7 @@ interface DialogProps {
   onConfirm: () => void;
   onCancel: () => void;
   isConfirming?: boolean;
-  isConfirmDisabled?: boolean;
   errorCode?: ErrorCode | null;
-  /** Between the message and the buttons, such as a text field. */
-  children?: ReactNode;
   /** A second choice, between the confirm and cancel buttons. */
   alternative?: { label: string; onPress: () => void };
 }
@@ -42,9 +39,7 @@ export function Dialog({
   onConfirm,
   onCancel,
   isConfirming = false,
-  isConfirmDisabled = false,
   errorCode = null,
-  children,
   alternative,
 }: DialogProps): ReactElement {
   const { t } = useTranslation();
@@ -84,14 +79,12 @@ export function Dialog({
             <Text color="secondary" isCentered>
               {message}
             </Text>
-            {children}
             <ErrorNotice errorCode={errorCode} />
             <View style={styles.actions}>
               <Button
                 label={confirmLabel}
                 tone={tone}
                 isLoading={isConfirming}
-                isDisabled={isConfirmDisabled}
                 onPress={onConfirm}
                 testID="dialog-confirm"
               />

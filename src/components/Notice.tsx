@@ -16,7 +16,6 @@ interface NoticeProps {
   icon?: IconName;
   /** Whether screen readers announce the message when it appears. */
   isAlert?: boolean;
-  testID?: string;
 }
 
 /** An inline message on a tinted background. */
@@ -25,7 +24,6 @@ export function Notice({
   tone = 'primary',
   icon = 'information-circle',
   isAlert = false,
-  testID,
 }: NoticeProps): ReactElement {
   const { tint } = useColors().tones[tone];
   useAnnouncement(isAlert ? message : null);
@@ -33,7 +31,6 @@ export function Notice({
     <View
       accessible
       role={isAlert ? 'alert' : undefined}
-      testID={testID}
       style={[styles.notice, { backgroundColor: tint }]}
     >
       <Icon name={icon} color={tone} />

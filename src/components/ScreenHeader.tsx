@@ -11,8 +11,6 @@ interface ScreenHeaderProps {
   title?: string;
   /** `back` on a pushed screen, `close` on a modal one, `none` on a root screen. */
   leadingAction?: 'back' | 'close' | 'none';
-  /** Replaces the leading action's default, which is to go back. */
-  onLeadingPress?: () => void;
   /** An `IconButton`. */
   trailing?: ReactNode;
 }
@@ -20,7 +18,6 @@ interface ScreenHeaderProps {
 export function ScreenHeader({
   title,
   leadingAction = 'back',
-  onLeadingPress,
   trailing,
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
@@ -32,7 +29,7 @@ export function ScreenHeader({
           <IconButton
             icon={leadingAction === 'back' ? 'chevron-back' : 'close'}
             label={t(`common.${leadingAction}`)}
-            onPress={onLeadingPress ?? navigation.goBack}
+            onPress={navigation.goBack}
           />
         )}
       </View>

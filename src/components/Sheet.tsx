@@ -15,7 +15,7 @@ import { createThemedStyles } from '../config/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-interface SheetProps {
+export interface SheetProps {
   title: string;
   onClose: () => void;
   children: ReactNode;

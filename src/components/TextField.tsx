@@ -4,7 +4,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 import { RADII, SPACING } from '../config/layout';
 import { createThemedStyles, useColors } from '../config/theme';
 import { getMaxFontScale, TEXT_STYLES } from '../config/typography';
-import { useAnnouncement } from '../hooks/useAnnouncement';
+import { FieldError } from './FieldError';
 import { Text } from './Text';
 
 export interface TextFieldProps extends TextInputProps {
@@ -20,16 +20,6 @@ export interface TextFieldProps extends TextInputProps {
   /** A control inside the field's end edge. */
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
-}
-
-export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
-  useAnnouncement(message ?? null);
-  if (message === undefined) return null;
-  return (
-    <Text variant="secondary" color="destructive" role="alert">
-      {message}
-    </Text>
-  );
 }
 
 export function TextField({

@@ -1,3 +1,4 @@
+import type { ErrorCode } from '@pagesprout/domain/errors';
 import {
   createContext,
   type ReactElement,
@@ -9,6 +10,7 @@ import {
 } from 'react';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { i18n } from '../i18n';
 import { useRequiredContext } from './useRequiredContext';
 
 const TOAST_DURATION_MS = 6000;
@@ -27,6 +29,10 @@ interface ToastActions {
 // Separate contexts, so that showing a toast re-renders only the hosts.
 const VisibleToastContext = createContext<Toast | null>(null);
 const ToastActionsContext = createContext<ToastActions | null>(null);
+
+export function createErrorToast(errorCode: ErrorCode): Toast {
+  return { message: i18n.t(`errors.${errorCode}`), isError: true };
+}
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);

@@ -1,3 +1,4 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 
@@ -17,4 +18,14 @@ export function formatRelativeDay(date: Date, now: Date = new Date()): string {
   if (dayCount === 1) return i18n.t('common.dates.yesterday');
   if (dayCount < DAYS_IN_WEEK) return i18n.t('common.dates.daysAgo', { count: dayCount });
   return i18n.t('common.dates.onDate', { date: formatDate(date, now) });
+}
+
+export function formatDayAndTime(date: Date): { day: string; time: string } {
+  return { day: formatRelativeDay(date), time: format(date, 'HH:mm') };
+}
+
+/** Returns `durationMs` as "8:36". */
+export function formatCountdown(durationMs: number): string {
+  const secondCount = Math.ceil(durationMs / millisecondsInSecond);
+  return `${Math.floor(secondCount / 60)}:${String(secondCount % 60).padStart(2, '0')}`;
 }

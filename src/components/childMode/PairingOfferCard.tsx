@@ -8,7 +8,7 @@ import QRCode from 'react-native-qrcode-svg';
 
 import { BRAND_COLORS } from '../../config/colors';
 import { RADII, SPACING } from '../../config/layout';
-import { formatCountdown } from '../../hooks/childMode/useCountdown';
+import { formatCountdown } from '../../lib/dates';
 import { Card } from '../Card';
 import { ProgressRing } from '../ProgressRing';
 import { Text } from '../Text';

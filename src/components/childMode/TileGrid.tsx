@@ -1,15 +1,15 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { CARD_GAP, MAX_CONTENT_WIDTH, SCREEN_PADDING } from '../../config/layout';
+import { CARD_GAP } from '../../config/layout';
+import { useWindowTraits } from '../../config/windowTraits';
 
 const MIN_TILE_WIDTH = 160;
 const MAX_COLUMN_COUNT = 2;
 
 /** Returns as many columns as the screen's width and the text size allow. */
 export function useTileColumnCount(): number {
-  const { width, fontScale } = useWindowDimensions();
-  const contentWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * SCREEN_PADDING;
+  const { contentWidth, fontScale } = useWindowTraits();
   const fittingCount = Math.floor(contentWidth / (MIN_TILE_WIDTH * fontScale));
   return Math.max(1, Math.min(MAX_COLUMN_COUNT, fittingCount));
 }

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { BRAND_COLORS } from '../../config/colors';
 import { RADII, SPACING } from '../../config/layout';
 import { createThemedStyles } from '../../config/theme';
+import { useWindowTraits } from '../../config/windowTraits';
 import type { SelectedFile } from '../../stores/materials/selectionStore';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -31,17 +32,20 @@ interface PdfPreviewProps {
 export function PdfPreview({ file, isDisabled, onOpen, onRemove }: PdfPreviewProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isLargeText } = useWindowTraits();
   return (
     <Card style={styles.card} testID="upload-preview">
-      <View aria-hidden style={styles.illustration}>
-        <View style={[styles.sheet, styles.backSheet]} />
-        <View style={styles.sheet}>
-          <View style={styles.titleLine} />
-          {LINE_WIDTHS.map((width, index) => (
-            <View key={index} style={[styles.line, { width }]} />
-          ))}
+      {!isLargeText && (
+        <View aria-hidden style={styles.illustration}>
+          <View style={[styles.sheet, styles.backSheet]} />
+          <View style={styles.sheet}>
+            <View style={styles.titleLine} />
+            {LINE_WIDTHS.map((width, index) => (
+              <View key={index} style={[styles.line, { width }]} />
+            ))}
+          </View>
         </View>
-      </View>
+      )}
       <View style={styles.details}>
         <View accessible style={styles.name}>
           <Text variant="bodyStrong" numberOfLines={2}>

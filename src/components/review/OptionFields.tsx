@@ -9,10 +9,11 @@ import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '../../config/layout';
 import { getValidationMessage } from '../../i18n/getValidationMessage';
 import { Button } from '../Button';
+import { FieldError } from '../FieldError';
 import { FormSection } from '../FormSection';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
-import { FieldError, TextField } from '../TextField';
+import { TextField } from '../TextField';
 import { Touchable } from '../Touchable';
 import { WRAPPING_FIELD_PROPS } from './wrappingFieldProps';
 

@@ -32,7 +32,7 @@ function getPraise(round: RoundState, step: RoundStep, playStyle: PlayStyle): st
   return phrases[Math.abs(round.startedAt + round.steps.length) % phrases.length] ?? '';
 }
 
-function Footnote({ icon, text }: { icon: IconName; text: string }): ReactElement {
+function FeedbackNote({ icon, text }: { icon: IconName; text: string }): ReactElement {
   return (
     <View style={styles.footnote}>
       <Icon name={icon} size={16} />
@@ -124,14 +124,14 @@ export function FeedbackPanel({
           onContentSizeChange={() => detailsRef.current?.flashScrollIndicators()}
           contentContainerStyle={styles.details}
         >
-          {isFlagged && <Footnote icon="flag" text={t('play.round.flagged')} />}
+          {isFlagged && <FeedbackNote icon="flag" text={t('play.round.flagged')} />}
           {!isRight && (
             <Text variant={isTablet ? 'title' : phoneVariant} weight="regular">
               {explanation || answerText}
             </Text>
           )}
           {getStepsWithComeback(round).includes(step) && (
-            <Footnote icon="refresh" text={t('play.round.comebackPromise')} />
+            <FeedbackNote icon="refresh" text={t('play.round.comebackPromise')} />
           )}
         </ScrollView>
       )}

@@ -2,7 +2,7 @@ import type { Question } from '@pagesprout/domain/question';
 import { useTranslation } from 'react-i18next';
 
 import { useChildScope } from '../../context/ParentContext';
-import { type Toast, useToast } from '../../context/ToastContext';
+import { createErrorToast, type Toast, useToast } from '../../context/ToastContext';
 import { fetchQuestions, type QuestionFilter } from '../../services/review/questionService';
 import {
   approveQuestions,
@@ -42,8 +42,7 @@ export function useApproveQuestions(childId: string): Action<[Question[]]> {
     const outcome = await undo.run(approved);
     if (outcome.status !== 'failed') return;
     showToast({
-      message: t(`errors.${outcome.errorCode}`),
-      isError: true,
+      ...createErrorToast(outcome.errorCode),
       action: { label: t('common.retry'), onPress: () => undoApproval(approved) },
     });
   }

@@ -1,11 +1,10 @@
-import type { ErrorCode } from '@pagesprout/domain/errors';
 import type { Question } from '@pagesprout/domain/question';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useChildScope } from '../../context/ParentContext';
 import { useServices } from '../../context/ServicesContext';
-import { useToast } from '../../context/ToastContext';
+import { createErrorToast, useToast } from '../../context/ToastContext';
 import { getErrorCode } from '../../lib/errors';
 import { reviewQuestion, undoReview, type Verdict } from '../../services/review/reviewService';
 
@@ -24,26 +23,24 @@ export function useSubmitVerdict(
 
   return useCallback(
     (question, verdict) => {
-      function showError(errorCode: ErrorCode): void {
-        showToast({ message: t(`errors.${errorCode}`), isError: true });
+      function showError(error: unknown): void {
+        showToast(createErrorToast(getErrorCode(error)));
       }
 
       function checkConnection(): boolean {
         const { isOffline } = connectivity.getState();
-        if (isOffline) showError('offline');
+        if (isOffline) showToast(createErrorToast('offline'));
         return !isOffline;
       }
 
       if (!checkConnection()) return false;
       const write = reviewQuestion(scope, question, verdict);
-      write.catch((error: unknown) => showError(getErrorCode(error)));
+      write.catch(showError);
 
       function undoVerdict(): void {
         if (!checkConnection()) return;
         // After a refused write the next revision is another phone's, which must not be undone.
-        write
-          .then(() => undoReview(scope, question))
-          .catch((error: unknown) => showError(getErrorCode(error)));
+        write.then(() => undoReview(scope, question)).catch(showError);
         showToast({ message: t('review.results.undone') });
       }
 

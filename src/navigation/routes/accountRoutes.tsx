@@ -22,7 +22,6 @@ export const accountRoutes = (
     <ParentStack.Screen name="Access" component={AccessScreen} options={MODAL_OPTIONS} />
     <ParentStack.Screen name="Export" component={ExportScreen} />
     <ParentStack.Screen name="DeleteFamily" component={DeleteFamilyScreen} />
-    {/* Modal, because on iOS a pushed screen would open beneath Access. */}
     <ParentStack.Screen name="Legal" component={LegalScreen} options={MODAL_OPTIONS} />
   </ParentStack.Group>
 );

@@ -5,12 +5,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button } from '../../components/Button';
 import { ChipRow } from '../../components/Chip';
 import { SubjectSuggestions } from '../../components/family/SubjectSuggestions';
+import { FormSheet } from '../../components/FormSheet';
 import { FormTextField } from '../../components/FormTextField';
-import { ErrorNotice } from '../../components/Notice';
-import { Sheet } from '../../components/Sheet';
 import { useSaveSubject } from '../../hooks/useSubjects';
 import { createFormResolver } from '../../lib/formResolver';
 
@@ -47,7 +45,14 @@ export function SubjectSheet({
   });
 
   return (
-    <Sheet title={t(subject ? 'family.subjects.rename' : 'family.subjects.add')} onClose={onClose}>
+    <FormSheet
+      title={t(subject ? 'family.subjects.rename' : 'family.subjects.add')}
+      onClose={onClose}
+      action={saveSubject}
+      submitLabel={t('common.save')}
+      onSubmit={submitForm}
+      submitTestID="subject-sheet-save"
+    >
       <FormTextField
         control={control}
         name="name"
@@ -66,13 +71,6 @@ export function SubjectSheet({
           />
         </ChipRow>
       )}
-      <ErrorNotice errorCode={saveSubject.errorCode} />
-      <Button
-        label={t('common.save')}
-        isLoading={saveSubject.isRunning}
-        onPress={submitForm}
-        testID="subject-sheet-save"
-      />
-    </Sheet>
+    </FormSheet>
   );
 }

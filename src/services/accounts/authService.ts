@@ -14,7 +14,7 @@ import {
   type User,
 } from 'firebase/auth';
 
-import { hasFirebaseCode } from '../../lib/hasFirebaseCode';
+import { hasErrorCode } from '../../lib/hasErrorCode';
 import type { FirebaseClient } from '../../lib/firebaseClient';
 import type { PlatformCredential, PlatformProvider, PlatformSignIn } from './platformSignIn';
 
@@ -90,7 +90,7 @@ export async function signInWithPlatform(
   try {
     await signInWithCredential(client.auth, platformCredential.credential);
   } catch (cause) {
-    if (!hasFirebaseCode(cause, 'auth/invalid-credential')) throw cause;
+    if (!hasErrorCode(cause, 'auth/invalid-credential')) throw cause;
     throw new AppError('platform_sign_in_failed', `The ${provider} token was refused`, { cause });
   }
 }
@@ -104,7 +104,7 @@ export async function sendPasswordReset(client: FirebaseClient, email: string): 
   try {
     await sendPasswordResetEmail(client.auth, email);
   } catch (error) {
-    if (!hasFirebaseCode(error, 'auth/user-not-found')) throw error;
+    if (!hasErrorCode(error, 'auth/user-not-found')) throw error;
   }
 }
 

@@ -4,6 +4,7 @@ import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypt
 import { GoogleAuthProvider, OAuthProvider } from 'firebase/auth';
 import { Platform } from 'react-native';
 
+import { hasErrorCode } from '../../lib/hasErrorCode';
 import type { PlatformCredential, PlatformSignIn } from './platformSignIn';
 
 interface GoogleClientIds {
@@ -24,7 +25,7 @@ async function requestAppleCredential(): Promise<PlatformCredential | null> {
       appleAuthorizationCode: authorizationCode,
     };
   } catch (error) {
-    if ((error as { code?: string }).code === 'ERR_REQUEST_CANCELED') return null;
+    if (hasErrorCode(error, 'ERR_REQUEST_CANCELED')) return null;
     throw error;
   }
 }

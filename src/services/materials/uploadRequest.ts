@@ -6,6 +6,7 @@ import {
 import { AppError, type ErrorCode } from '@pagesprout/domain/errors';
 
 import type { FirebaseClient } from '../../lib/firebaseClient';
+import { requireAccount } from '../accounts/authService';
 
 export interface UploadTarget {
   url: string;
@@ -20,13 +21,12 @@ export interface UploadResponse {
 const NO_CONTENT_STATUS = 204;
 
 export async function getUploadTarget(
-  { auth, functionsUrl }: FirebaseClient,
+  client: FirebaseClient,
   metadata: UploadMetadata,
 ): Promise<UploadTarget> {
-  if (!auth.currentUser) throw new AppError('unauthenticated', 'auth.currentUser is null');
   return {
-    url: `${functionsUrl}/${UPLOAD_FUNCTION_NAME}`,
-    headers: getUploadHeaders(await auth.currentUser.getIdToken(), metadata),
+    url: `${client.functionsUrl}/${UPLOAD_FUNCTION_NAME}`,
+    headers: getUploadHeaders(await requireAccount(client).getIdToken(), metadata),
   };
 }
 

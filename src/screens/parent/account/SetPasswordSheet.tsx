@@ -3,10 +3,8 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/Button';
-import { ErrorNotice } from '../../../components/Notice';
+import { FormSheet } from '../../../components/FormSheet';
 import { PasswordField } from '../../../components/PasswordField';
-import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useSetPassword } from '../../../hooks/accounts/useSetPassword';
 import { createFormResolver } from '../../../lib/formResolver';
@@ -33,7 +31,15 @@ export function SetPasswordSheet({ onDone, onClose }: SetPasswordSheetProps): Re
   });
 
   return (
-    <Sheet title={t('accounts.setPassword.title')} onClose={onClose} testID="set-password-sheet">
+    <FormSheet
+      title={t('accounts.setPassword.title')}
+      onClose={onClose}
+      testID="set-password-sheet"
+      action={setPassword}
+      submitLabel={t('accounts.setPassword.submit')}
+      onSubmit={submitForm}
+      submitTestID="set-password-submit"
+    >
       <Text color="secondary">{t('accounts.setPassword.message')}</Text>
       <PasswordField
         control={control}
@@ -45,13 +51,6 @@ export function SetPasswordSheet({ onDone, onClose }: SetPasswordSheetProps): Re
         onSubmitEditing={submitForm}
         testID="set-password-password"
       />
-      <ErrorNotice errorCode={setPassword.errorCode} />
-      <Button
-        label={t('accounts.setPassword.submit')}
-        isLoading={setPassword.isRunning}
-        onPress={submitForm}
-        testID="set-password-submit"
-      />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -2,18 +2,16 @@ import type { Child } from '@pagesprout/domain/child';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { PairingOfferCard } from '../../../components/childMode/PairingOfferCard';
 import { EmptyState } from '../../../components/EmptyState';
-import { Icon } from '../../../components/Icon';
+import { Footnote } from '../../../components/Footnote';
 import { LiveContent } from '../../../components/LiveContent';
 import { PendingScreen } from '../../../components/PendingScreen';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Text } from '../../../components/Text';
-import { SPACING } from '../../../config/layout';
 import { useHasPassword } from '../../../hooks/accounts/useHasPassword';
 import { useCountdown } from '../../../hooks/childMode/useCountdown';
 import {
@@ -50,12 +48,11 @@ function OpenOffer({ offer, child }: { offer: TimedPairingOffer; child: Child })
         <Text weight="semibold">{t('pairing.offer.instructionButton')}</Text>.
       </Text>
       <PairingOfferCard offer={offer} remainingMs={remainingMs} />
-      <View style={styles.note}>
-        <Icon name="lock-closed" size={16} color="secondary" />
-        <Text variant="secondary" color="secondary" style={styles.noteText}>
-          {t('pairing.offer.singleUse', { name })}
-        </Text>
-      </View>
+      <Footnote
+        icon="lock-closed"
+        tone="neutral"
+        message={t('pairing.offer.singleUse', { name })}
+      />
       <PlayHereButton child={child} variant="text" label={t('pairing.offer.playHere')} />
     </>
   );
@@ -124,8 +121,3 @@ export function PairDeviceScreen({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  note: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
-  noteText: { flexShrink: 1 },
-});

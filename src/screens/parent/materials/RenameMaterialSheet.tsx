@@ -5,10 +5,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button } from '../../../components/Button';
+import { FormSheet } from '../../../components/FormSheet';
 import { FormTextField } from '../../../components/FormTextField';
-import { ErrorNotice } from '../../../components/Notice';
-import { Sheet } from '../../../components/Sheet';
 import { useRenameMaterial } from '../../../hooks/materials/useMaterials';
 import { createFormResolver } from '../../../lib/formResolver';
 
@@ -31,7 +29,14 @@ export function RenameMaterialSheet({ material, onClose }: RenameMaterialSheetPr
   });
 
   return (
-    <Sheet title={t('materials.manage.rename')} onClose={onClose}>
+    <FormSheet
+      title={t('materials.manage.rename')}
+      onClose={onClose}
+      action={renameMaterial}
+      submitLabel={t('common.save')}
+      onSubmit={submitForm}
+      submitTestID="material-sheet-save"
+    >
       <FormTextField
         control={control}
         name="title"
@@ -42,13 +47,6 @@ export function RenameMaterialSheet({ material, onClose }: RenameMaterialSheetPr
         onSubmitEditing={submitForm}
         testID="material-sheet-title"
       />
-      <ErrorNotice errorCode={renameMaterial.errorCode} />
-      <Button
-        label={t('common.save')}
-        isLoading={renameMaterial.isRunning}
-        onPress={submitForm}
-        testID="material-sheet-save"
-      />
-    </Sheet>
+    </FormSheet>
   );
 }

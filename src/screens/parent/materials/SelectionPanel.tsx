@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Footnote } from '../../../components/Footnote';
 import { AccessDeniedCard } from '../../../components/materials/AccessDeniedCard';
-import { Footnote } from '../../../components/materials/Footnote';
 import { PdfPreview } from '../../../components/materials/PdfPreview';
 import { PhotoPreview } from '../../../components/materials/PhotoPreview';
 import { SourceOptions } from '../../../components/materials/SourceOptions';

@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../components/Card';
+import { Footnote } from '../../../components/Footnote';
 import { ConceptsCard } from '../../../components/materials/ConceptsCard';
-import { Footnote } from '../../../components/materials/Footnote';
 import { formatPageNumbers } from '../../../components/materials/formatting';
 import { StatusHeading } from '../../../components/materials/StatusHeading';
 import { StepChecklist } from '../../../components/materials/StepChecklist';

@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
 import { SPACING } from '../../../config/layout';
-import { useToast } from '../../../context/ToastContext';
+import { createErrorToast, useToast } from '../../../context/ToastContext';
 import { useApproveQuestions, useFetchQuestions } from '../../../hooks/review/useApproveAll';
 import type { QuestionFilter } from '../../../services/review/questionService';
 
@@ -61,9 +61,7 @@ export function ApproveAllButton({
   async function openConfirmation(): Promise<void> {
     const outcome = await fetchQuestions.run(filter);
     if (outcome.status === 'succeeded') setQuestions(outcome.result);
-    if (outcome.status === 'failed') {
-      showToast({ message: t(`errors.${outcome.errorCode}`), isError: true });
-    }
+    if (outcome.status === 'failed') showToast(createErrorToast(outcome.errorCode));
   }
 
   return (

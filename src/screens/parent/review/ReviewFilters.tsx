@@ -1,11 +1,12 @@
 import type { Subject, SubjectTotals } from '@pagesprout/domain/subject';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipRow } from '../../../components/Chip';
 import { ChoiceSheet } from '../../../components/ChoiceSheet';
-import { MAX_CONTENT_WIDTH, SCREEN_PADDING, SPACING } from '../../../config/layout';
+import { SPACING } from '../../../config/layout';
+import { useWindowTraits } from '../../../config/windowTraits';
 import { useMaterial } from '../../../hooks/materials/useMaterials';
 import { getListTotal } from '../../../hooks/review/useQuestionFilter';
 import { useProcessedMaterials } from '../../../hooks/review/useSources';
@@ -94,8 +95,7 @@ export function ReviewFilters({
   const { t } = useTranslation();
   const [openSheet, setOpenSheet] = useState<FilterChipProps['name'] | null>(null);
   const { childId, filter, onChange } = filterProps;
-  const { width, fontScale } = useWindowDimensions();
-  const contentWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * SCREEN_PADDING;
+  const { contentWidth, fontScale } = useWindowTraits();
   const rowWidth = Math.max(contentWidth, MIN_ROW_WIDTH * fontScale);
   const subjectName = subjects.find(({ id }) => id === filter.subjectId)?.name;
   const openMaterialSheet = (): void => setOpenSheet('material');

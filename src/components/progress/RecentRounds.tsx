@@ -1,20 +1,14 @@
-import type { Device } from '@pagesprout/domain/device';
 import type { RecordedRound } from '@pagesprout/domain/progressEntities';
-import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatRelativeDay } from '../../lib/dates';
+import { formatDayAndTime } from '../../lib/dates';
 import { Card } from '../Card';
 import { IconTile } from '../IconTile';
 import { ListRow } from '../ListRow';
 import { ProgressRing } from '../ProgressRing';
 import { SectionHeading } from '../SectionHeading';
 import { Text } from '../Text';
-
-function formatDayAndTime(date: Date): { day: string; time: string } {
-  return { day: formatRelativeDay(date), time: format(date, 'HH:mm') };
-}
 
 function RoundRow({ round }: { round: RecordedRound }): ReactElement {
   const { t } = useTranslation();
@@ -53,18 +47,5 @@ export function RecentRounds({ rounds }: { rounds: RecordedRound[] }): ReactElem
         ))}
       </Card>
     </>
-  );
-}
-
-/** Says how current the figures are, since a device can play offline. */
-export function LastSync({ devices }: { devices: Device[] }): ReactElement {
-  const { t } = useTranslation();
-  const lines = devices.map(({ label, lastSeenAt }) =>
-    t('progress.lastSync', { label, ...formatDayAndTime(lastSeenAt) }),
-  );
-  return (
-    <Text variant="caption" color="secondary" isCentered testID="progress-last-sync">
-      {lines.join('\n') || t('progress.noDevice')}
-    </Text>
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Tone } from '../../config/colors';
-import { SPACING } from '../../config/layout';
-import { Icon, type IconName } from '../Icon';
-import { Text } from '../Text';
+import type { Tone } from '../config/colors';
+import { SPACING } from '../config/layout';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
 
 interface FootnoteProps {
   icon: IconName;
