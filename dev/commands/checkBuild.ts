@@ -1,9 +1,10 @@
-import { CommandError, runCommand } from '../launcher/command';
+import { runCommand } from '../launcher/command';
+import { selectNames } from '../launcher/selectNames';
 import { checkDeployedFunctions } from '../release/deployedFunctions';
 import { checkNativeProjects } from '../release/nativeProjects';
 import { checkPhoneBundle, PLATFORMS } from '../release/phoneBundles';
 
-const CHECKS: Record<string, () => unknown> = {
+const CHECKS = {
   bundles: () => PLATFORMS.forEach(checkPhoneBundle),
   native: checkNativeProjects,
   functions: checkDeployedFunctions,
@@ -11,13 +12,9 @@ const CHECKS: Record<string, () => unknown> = {
 
 // Usage, after `npm run build`: npm run build:check [-- CHECK...]
 runCommand(async () => {
-  const checkNames = Object.keys(CHECKS);
-  for (const name of process.argv.length > 2 ? process.argv.slice(2) : checkNames) {
-    const runCheck = CHECKS[name];
-    if (!runCheck) {
-      throw new CommandError(`Unknown check "${name}": expected ${checkNames.join(', ')}.`);
-    }
-    await runCheck();
+  const checkNames = Object.keys(CHECKS) as (keyof typeof CHECKS)[];
+  for (const name of selectNames(checkNames, process.argv.slice(2))) {
+    await CHECKS[name]();
     console.log(`Passed: ${name}`);
   }
 });

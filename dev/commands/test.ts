@@ -4,6 +4,7 @@ import { CommandError, runCommand } from '../launcher/command';
 import { startPreview } from '../launcher/expo';
 import { findChromium } from '../launcher/prerequisites';
 import { runProcess } from '../launcher/processes';
+import { selectNames } from '../launcher/selectNames';
 
 /** The runner and arguments of each suite, in running order. */
 const SUITES = {
@@ -16,17 +17,10 @@ const SUITES = {
 
 type SuiteName = keyof typeof SUITES;
 
-function selectSuites(suiteName: string | undefined): SuiteName[] {
-  const suiteNames = Object.keys(SUITES) as SuiteName[];
-  if (suiteName === undefined) return suiteNames;
-  if (suiteName in SUITES) return [suiteName as SuiteName];
-  throw new CommandError(`Unknown suite "${suiteName}": expected ${suiteNames.join(', ')}.`);
-}
-
 // Usage: npm test [-- SUITE [RUNNER_ARGUMENTS...]]
 runCommand(async () => {
   const [suiteName, ...runnerArguments] = process.argv.slice(2);
-  const suites = selectSuites(suiteName);
+  const suites = selectNames(Object.keys(SUITES) as SuiteName[], suiteName ? [suiteName] : []);
   // Ports apart from those of `npm run dev`, so that both can run at once.
   process.env.PAGESPROUT_BASE_PORT ??= `${DEFAULT_BASE_PORT + 20}`;
 

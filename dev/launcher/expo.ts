@@ -7,9 +7,9 @@ import { getRuntimeDirectory } from './backend';
 import { ROOT_DIRECTORY } from './command';
 import { startProcess, waitUntilReady } from './processes';
 
-const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
+export const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
 const DEV_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev');
-const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 function getStartArguments(hostType: 'lan' | 'localhost'): string[] {
   return [EXPO_CLI_PATH, 'start', `--${hostType}`, '--port', `${getConfiguredPorts().expo}`];

@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { setTimeout as sleep } from 'node:timers/promises';
 
 import {
   deleteFamilyContract,
@@ -22,8 +21,7 @@ import { signInTestParent } from '../testing/clients';
 import { createSubjectInNewFamily } from '../testing/records';
 import { uploadAndProcess } from '../testing/uploads';
 import { waitForTriggers } from '../testing/waitForTriggers';
-
-const POLL_INTERVAL_MS = 250;
+import { waitUntil } from '../testing/waitUntil';
 
 const PHOTO_LINES = [
   '# Parts of a plant',
@@ -57,7 +55,7 @@ async function checkExport(scope: SubjectScope, expectedFiles: Uint8Array[]): Pr
   const { exportJobId } = await callFunction(scope.client, requestExportContract, {});
   const jobs = admin.firestore.collection(getFamilyCollectionPath(scope, 'exportJobs'));
   const readJob = async (): Promise<ExportJob> => readEntity(await jobs.doc(exportJobId).get());
-  while ((await readJob()).status === 'queued') await sleep(POLL_INTERVAL_MS);
+  await waitUntil('the export', async () => (await readJob()).status !== 'queued');
 
   const [volume] = (await readJob()).volumes;
   assert(volume, 'The export has no volume');
@@ -72,9 +70,9 @@ async function checkExport(scope: SubjectScope, expectedFiles: Uint8Array[]): Pr
 async function checkDeletion({ client }: SubjectScope): Promise<void> {
   const input = { confirmation: DELETION_CONFIRMATION, appleAuthorizationCode: null } as const;
   await callFunction(client, deleteFamilyContract, input);
-  while ((await admin.firestore.listCollections()).some(({ id }) => id !== 'deletionJobs')) {
-    await sleep(POLL_INTERVAL_MS);
-  }
+  await waitUntil('the deletion', async () =>
+    (await admin.firestore.listCollections()).every(({ id }) => id === 'deletionJobs'),
+  );
 }
 
 /** Processes a PDF and a photo, then exports and deletes the family. The caller sets a timeout. */

@@ -4,6 +4,7 @@ import { cp, readFile, symlink } from 'node:fs/promises';
 import path from 'node:path';
 
 import { ROOT_DIRECTORY } from '../launcher/command';
+import { EXPO_CLI_PATH } from '../launcher/expo';
 import { getSampleEnvironment } from './sampleEnvironment';
 import { createTemporaryDirectory } from './temporaryDirectory';
 
@@ -27,7 +28,7 @@ export async function checkNativeProjects(): Promise<void> {
     await cp(path.join(ROOT_DIRECTORY, name), path.join(directory, name), { recursive: true });
   }
   await symlink(path.join(ROOT_DIRECTORY, 'node_modules'), path.join(directory, 'node_modules'));
-  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'prebuild', '--no-install'], {
+  execFileSync(process.execPath, [EXPO_CLI_PATH, 'prebuild', '--no-install'], {
     cwd: directory,
     stdio: 'inherit',
     env: { ...getSampleEnvironment(), CI: 'true' },

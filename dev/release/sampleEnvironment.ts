@@ -1,4 +1,5 @@
 import type { Environment } from '../../src/config/environment';
+import { EXPO_ENVIRONMENT } from '../launcher/expo';
 
 /** Well-formed settings of no real project, for builds that are only measured and inspected. */
 const SAMPLE_SETTINGS: Environment = {
@@ -12,5 +13,5 @@ const SAMPLE_SETTINGS: Environment = {
 
 /** Returns the environment variables of an offline Expo build with `SAMPLE_SETTINGS`. */
 export function getSampleEnvironment(): NodeJS.ProcessEnv {
-  return { ...process.env, ...SAMPLE_SETTINGS, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+  return { ...process.env, ...SAMPLE_SETTINGS, ...EXPO_ENVIRONMENT };
 }

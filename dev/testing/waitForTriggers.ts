@@ -1,5 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import {
   type ChildCollection,
   type ChildKey,
@@ -8,9 +6,7 @@ import {
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 import { admin } from './admin';
-
-const POLL_INTERVAL_MS = 200;
-const TIMEOUT_MS = 120_000;
+import { waitUntil } from './waitUntil';
 
 async function isEverythingRecorded(child: ChildKey): Promise<boolean> {
   async function readAll(name: ChildCollection): Promise<QueryDocumentSnapshot[]> {
@@ -28,12 +24,6 @@ async function isEverythingRecorded(child: ChildKey): Promise<boolean> {
 }
 
 /** Waits until the child's totals include each question's status, each attempt and each round. */
-export async function waitForTriggers(child: ChildKey): Promise<void> {
-  const deadline = Date.now() + TIMEOUT_MS;
-  while (!(await isEverythingRecorded(child))) {
-    if (Date.now() > deadline) {
-      throw new Error(`The triggers of childId ${child.childId} took over ${TIMEOUT_MS} ms`);
-    }
-    await sleep(POLL_INTERVAL_MS);
-  }
+export function waitForTriggers(child: ChildKey): Promise<void> {
+  return waitUntil(`the triggers of childId ${child.childId}`, () => isEverythingRecorded(child));
 }
