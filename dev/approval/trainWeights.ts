@@ -7,7 +7,7 @@ export interface Example {
 
 /** A rarer feature would be fitted to a few questions. */
 const MIN_FEATURE_COUNT = 12;
-const L2_PENALTY = 4;
+const L2_PENALTY = 10;
 const LEARNING_RATE = 0.1;
 const ITERATION_COUNT = 400;
 const MIN_WEIGHT = 0.02;

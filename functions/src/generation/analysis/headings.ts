@@ -55,7 +55,12 @@ function isTopicPhrase(phrase: string, text: StudyText): boolean {
   const isDiscussed =
     isGlossary(text) ||
     topicWords.filter((word) => countMentions(word, text) > 1).length * 2 >= topicWords.length;
-  return tokens.some(isNoun) && !isClause && tokens[0]?.tag !== 'preposition' && isDiscussed;
+  return (
+    tokens.some(isNoun) &&
+    !isClause &&
+    !/preposition|conjunction/.test(tokens[0]?.tag ?? '') &&
+    isDiscussed
+  );
 }
 
 /** Returns the topic that `heading` names, or null if it is a sentence, a joke or page furniture. */

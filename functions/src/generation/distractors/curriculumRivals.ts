@@ -4,6 +4,9 @@ import { isUsuallyCapitalized } from '../language/tagWords';
 import type { Knowledge } from '../terms/keyTerms';
 import type { Distractor } from './types';
 
+/** With less in common, the fact often uses the term in another sense. */
+const MIN_OVERLAP_COUNT = 2;
+
 export interface CurriculumRivals {
   distractors: Distractor[];
   /** "person" when the fact asks who. */
@@ -35,5 +38,5 @@ export function findCurriculumRivals(
       overlapCount: countShared(claimStems, getContentStems(`${stem} ${explanation}`)),
     }))
     .sort((first, second) => second.overlapCount - first.overlapCount);
-  return closest && closest.overlapCount > 0 ? closest : undefined;
+  return closest && closest.overlapCount >= MIN_OVERLAP_COUNT ? closest : undefined;
 }

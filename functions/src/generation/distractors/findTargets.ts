@@ -77,9 +77,9 @@ function findCurriculumTarget(
       wordClass,
       source: 'curriculum',
       alternatives: selectUsable(rivals.distractors, { term, claim, passage }, knowledge),
-      category: rivals.category,
+      category: rivals.category ?? findName(term, knowledge.text.names)?.kind,
       isTerm: wordClass === 'noun',
-      features: [bucket('fact_overlap', rivals.overlapCount, [1, 2, 3])],
+      features: [bucket('fact_overlap', rivals.overlapCount, [3, 4])],
     },
   ];
 }
@@ -123,8 +123,9 @@ function findNounTargets(
       (ending, index) =>
         words[index - 1]?.tag !== 'noun' && isKnownTerm(joinTokens(ending), knowledge),
     );
-  // An everyday noun that a name or an "of" phrase pins down has no plausible alternative.
-  const isPinned = tokens[start - 1]?.tag === 'proper' || isWord(tokens[headIndex + 1], 'of');
+  // A noun that a name or an "of" phrase pins down has no plausible alternative.
+  if (tokens[start - 1]?.tag === 'proper') return [];
+  const isPinned = isWord(tokens[headIndex + 1], 'of');
   return [
     ...(term ? findTermTarget(term, 'noun', context, knowledge) : []),
     ...(term ? findCurriculumTarget(term, 'noun', context, knowledge) : []),

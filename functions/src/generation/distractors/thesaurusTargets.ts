@@ -16,6 +16,7 @@ type WordClass = Target['wordClass'];
 const NATURAL_CATEGORIES =
   createWordSet(`person group animal bird insect crop metal gas organ disease
   nutrient rock fuel force sport season weapon tool material planet plant fruit mineral`);
+const VAGUE_NAME_CATEGORIES = createWordSet('document place event landmark');
 
 function getContextStems({ passage }: TargetContext): ReadonlySet<string> {
   return getContentStems(`${passage.headings.join(' ')} ${passage.block.text}`);
@@ -34,6 +35,7 @@ function createTarget(
   const alternatives = entry.alternatives.filter(
     (alternative) => !containsKey(nearbyKey, getTermKey(alternative)),
   );
+  const { category = '' } = entry;
   const [headword = ''] = entry.words;
   const senseCount = getSenses(headword, 'noun').length;
   const mentionedCount = alternatives.filter((other) => countMentions(other, text) > 0).length;
@@ -44,7 +46,10 @@ function createTarget(
     source: 'thesaurus',
     alternatives: alternatives.map((alternative) => ({ text: inflect(alternative) })),
     category: entry.category,
-    isCategoryLoose: wordClass === 'noun' && !NATURAL_CATEGORIES.has(entry.category ?? ''),
+    isCategoryLoose:
+      wordClass === 'noun'
+        ? !NATURAL_CATEGORIES.has(category)
+        : VAGUE_NAME_CATEGORIES.has(category),
     isTerm: entry.isUncountable,
     gloss: writeGloss(entry, joinTokens(words)),
     features: [

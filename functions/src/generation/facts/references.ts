@@ -11,6 +11,9 @@ const UNIQUE_NOUNS = createWordSet(`world body air ground sea soil sky weather e
   heat wind rain water past government army church people public law throne sun moon earth land
   north south east west globe day night year`);
 
+const ABSTRACT_NOUNS = createWordSet(`process system structure region area realm cycle site period
+  rest event result problem idea change group`);
+
 export function hasName(tokens: readonly Token[]): boolean {
   return tokens.some(({ text }) => /^\p{Lu}/u.test(text));
 }
@@ -60,4 +63,11 @@ export function needsTopic(clause: Clause, text: StudyText): boolean {
   const vagueWords = findVagueReferences(clause, text).flat();
   if (clause.subject.some((token) => vagueWords.includes(token))) return true;
   return !hasName(getClauseTokens(clause)) && (isPastTense(clause) || vagueWords.length > 0);
+}
+
+/** Returns whether `clause` has a phrase such as "the process", which not even the topic explains. */
+export function hasAbstractReference(clause: Clause, text: StudyText): boolean {
+  return findVagueReferences(clause, text).some((phrase) =>
+    ABSTRACT_NOUNS.has(phrase.at(-1)?.lemma ?? ''),
+  );
 }

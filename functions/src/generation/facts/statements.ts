@@ -6,7 +6,7 @@ import { isComplete } from '../language/phrases';
 import { isSelfContained } from '../language/selfContainment';
 import { createWordSet, isNoun, isWord, type Token } from '../language/tokens';
 import { getSemanticClass } from '../terms/semanticClass';
-import { needsTopic } from './references';
+import { hasAbstractReference, needsTopic } from './references';
 import { listStatementFeatures } from './statementFeatures';
 import { createLabelFinder } from './topicLabels';
 import type { Statement } from './types';
@@ -76,6 +76,9 @@ function isAssertion(clause: Clause): boolean {
     getSemanticClass(object.lemma) === 'person' &&
     !isNoun(clause.complement[1]) &&
     !['be', 'become'].includes(getMainVerb(clause)?.lemma ?? '');
+  const isCutList =
+    [clause.complement.at(-1), clause.tail[0]].every((token) => token?.tag === 'proper') &&
+    clause.tail.length > 2;
   const isIntroduction =
     clause.sentence.text.endsWith(':') ||
     (clause.complement.length === 0 && clause.tail.length > 0);
@@ -83,6 +86,7 @@ function isAssertion(clause: Clause): boolean {
     getMainVerb(clause)?.tag === 'verb' &&
     !isIntroduction &&
     !isTitle &&
+    !isCutList &&
     !isInterrupted &&
     !(isPastTense(clause) && tokens.some((token) => isWord(token, 'you'))) &&
     clause.lead.length <= MAX_LEAD_LENGTH &&
@@ -110,6 +114,7 @@ export function findStatements(text: StudyText): Statement[] {
   return text.clauses
     .flatMap((clause) => listShorterForms(removeLinkingLead(clause)).find(isAssertion) ?? [])
     .flatMap((clause) => {
+      if (hasAbstractReference(clause, text)) return [];
       const { passage } = clause.sentence;
       const isUnclear = needsTopic(clause, text);
       const topicLabel = isUnclear ? findLabel(passage.headings) : undefined;

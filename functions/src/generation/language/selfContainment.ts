@@ -68,6 +68,7 @@ function pointsOutside(token: Token, index: number, tokens: readonly Token[]): b
       !(token.lower === 'those' && tokens.slice(index).some(({ tag }) => tag === 'relative'))
     );
   if (isWord(token, 'another') && isWord(previous, 'is', 'was')) return true;
+  if (isWord(token, 'so')) return previous?.lemma === 'do';
   if (isWord(token, 'such')) return !isWord(next, 'as');
   if (isWord(token, 'there')) return next?.tag !== 'verb' && next?.tag !== 'modal';
   if (isWord(token, 'above', 'below')) return !next || next.tag === 'punctuation';

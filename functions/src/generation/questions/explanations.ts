@@ -72,18 +72,19 @@ function findSubjectGloss(fact: Fact | Statement, text: StudyText): string | und
 /** An explanation, and what it adds to the fact. */
 export interface Explanation {
   text: string;
-  addition: 'contrast' | 'context' | 'gloss' | 'none';
+  addition: 'contrast' | 'context' | 'gloss';
 }
 
 /**
  * Returns the fact followed by what the likeliest mistake really is. Where no distractor has a
- * meaning of its own, the material's context, a memory aid or a gloss follows instead.
+ * meaning of its own, the material's context, a memory aid or a gloss follows instead. Returns null
+ * when nothing can be added, as a bare repetition of the answer helps no child.
  */
 export function writeExplanation(
   { fact, answer, memoryAid }: Draft,
   distractors: readonly Distractor[],
   text: StudyText,
-): Explanation {
+): Explanation | null {
   const follow = (sentences: (string | undefined)[]): string[] =>
     sentences.flatMap((sentence) =>
       sentence && isSuitable(sentence) && sentence !== fact.statement
@@ -106,5 +107,5 @@ export function writeExplanation(
     const fitting = write().find(({ length }) => length <= QUESTION_LIMITS.maxExplanationLength);
     if (fitting) return { text: fitting, addition };
   }
-  return { text: fact.statement, addition: 'none' };
+  return null;
 }

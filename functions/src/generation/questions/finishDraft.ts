@@ -77,6 +77,7 @@ export function finishDraft(
   if (!concept || stem.length > maxStemLength || givesAnswerAway({ ...draft, stem }, distractors))
     return null;
   const explanation = writeExplanation(draft, distractors, text);
+  if (!explanation) return null;
   return {
     stem,
     answer: capitalize(draft.answer),

@@ -117,9 +117,10 @@ export function writeQuantityDrafts(quantities: readonly Quantity[]): Draft[] {
     const about = isApproximate ? 'about ' : '';
     const question =
       part === 'subject' ? writeSubjectStem(quantity, about) : writeComplementStem(quantity, about);
+    const isSmallCount = !unit && value <= MAX_SMALL_COUNT;
+    if (isSmallCount && !(question && isDefiningCount(quantity))) return [];
     const stem = question ?? findCompletionGap(clause, words)?.stem;
     if (!stem || getDigitCount(value) > MAX_DIGIT_COUNT) return [];
-    const isSmallCount = !unit && value <= MAX_SMALL_COUNT;
     return {
       fact: quantity,
       stem,
@@ -131,7 +132,7 @@ export function writeQuantityDrafts(quantities: readonly Quantity[]): Draft[] {
       features: [
         `unit:${unit ? (TIME_UNIT.test(unit) ? 'time' : 'measure') : 'count'}`,
         bucket('digits', getDigitCount(value), [2, 3]),
-        ...flag(isDefiningCount(quantity) ? 'defining_count' : 'small_count', isSmallCount),
+        ...flag('small_count', isSmallCount),
       ],
     };
   });

@@ -1,11 +1,13 @@
 import type { TermOptions } from '../distractors/termDistractors';
 import { countShared, getContentStems, getWordStem } from '../language/contentWords';
 import { toPlural } from '../language/inflection';
+import { createWordSet } from '../language/tokens';
 import type { LexiconMatch } from '../terms/lexiconMatches';
 import { isKindOf } from '../terms/semanticClass';
 
 const PARTITIVE = /^(type|kind|part|layer|stage|chamber|form|group|class|branch|source) of /;
-const PERSONAL_CATEGORY = /^(person|group|ruler|leader|explorer|scientist|writer|artist|thinker)$/;
+const PERSONAL_CATEGORIES = createWordSet(`person group ruler leader president hero explorer
+  scientist inventor writer artist composer thinker god goddess`);
 const MAX_CATEGORY_WORD_COUNT = 5;
 
 export function isPersonal({ name, match }: Pick<TermOptions, 'name' | 'match'>): boolean {
@@ -46,7 +48,7 @@ export function writeCategoryWords(
   claim: string,
 ): string | null {
   if (!category) return null;
-  if (PERSONAL_CATEGORY.test(category)) return 'who';
+  if (PERSONAL_CATEGORIES.has(category)) return 'who';
   if (category === 'people') return 'which people';
   const stems = getContentStems(category);
   if (countShared(stems, getContentStems(claim)) === stems.size) return null;

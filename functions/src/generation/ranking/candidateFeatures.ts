@@ -7,11 +7,13 @@ import { bucket, flag } from './features';
 
 /** The forms whose answer is the term or the meaning of a definition. */
 const DEFINITION_FORM = /_from_/;
+const LAYOUT_FORM = /^(table_|list_|fact_file|sequence|event)/;
 const MIN_ECHO_LENGTH = 4;
 const POINTING_WORDS = /\b(it|its|they|them|their|he|him|his|she|her|this|these|there)\b/i;
 
 function getFamily({ form = '' }: UnratedCandidate): string {
   if (form === 'curriculum') return form;
+  if (LAYOUT_FORM.test(form)) return 'layout';
   return DEFINITION_FORM.test(form) ? 'definition' : 'statement';
 }
 
@@ -75,7 +77,6 @@ function listRelevanceFeatures(candidate: UnratedCandidate, text: StudyText): st
   return [
     `block:${passage?.block.type}:${passage?.role}`,
     bucket('block_length', passage?.block.text.length ?? 0, [120, 250, 500, 900]),
-    bucket('material_words', text.stems.size, [120, 250, 400]),
     bucket('recurring_share', recurringShare, [0.25, 0.5, 0.75]),
     bucket('heading_words', countShared(getContentStems(stem), headingStems), [1, 2]),
     bucket('answer_mentions', answerCount, [1, 2, 4, 10]),

@@ -12,6 +12,8 @@ export function findCompletionGap(clause: ParsedClause, words: Token[]): Gap | n
   if (tokens.length > MAX_CLAUSE_LENGTH) return null;
   const index = tokens.indexOf(words[0] as Token);
   const [previous, next] = [tokens[index - 1], tokens[index + words.length]];
+  // The other items of a list are true too, and hint at the missing one.
+  if ([previous, next].some((token) => isWord(token, ',', 'and', 'or'))) return null;
   // An "a" or "an" would show the answer's first letter, so it moves into the options.
   const phrase = previous && isWord(previous, 'a', 'an') ? [previous, ...words] : words;
   const blankOut = (part: readonly Token[]): Token[] =>

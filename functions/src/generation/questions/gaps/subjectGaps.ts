@@ -34,7 +34,8 @@ export function findSubjectGap(clause: ParsedClause, target: Target): Gap | null
   const category = hasOwner || target.isCategoryLoose ? undefined : target.category;
   const questionWords = writeCategoryWords(category, isMany, claim) ?? 'what';
   // "Who" and "what" cannot take a verb that shows its plural.
-  const isChoice = isMany && !isPastTense(clause) && !questionWords.startsWith('which');
+  const isPluralShown = isMany && !isPastTense(clause) && !questionWords.startsWith('which');
+  const isChoice = isPluralShown || (questionWords === 'what' && target.wordClass === 'name');
   return {
     stem: writeQuestion(clause, `${isChoice ? 'which of these' : questionWords} ${claim}`),
     form: 'subject',
