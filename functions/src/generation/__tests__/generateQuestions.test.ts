@@ -82,8 +82,12 @@ describe('generateQuestions', () => {
 
   it('spreads the correct index evenly', () => {
     const counts = [0, 0, 0, 0];
-    for (let year = 1500; year < 1900; year += 1) {
-      counts[generateFrom(`The Northern League was founded in ${year}.`)[0].correctIndex] += 1;
+    for (let sheetIndex = 0; sheetIndex < 20; sheetIndex += 1) {
+      const sums = Array.from(
+        { length: 20 },
+        (_, index) => `${120 + sheetIndex} + ${35 + index} =`,
+      );
+      for (const { correctIndex } of generateFrom(...sums)) counts[correctIndex] += 1;
     }
     expect(Math.min(...counts)).toBeGreaterThan(75);
   });

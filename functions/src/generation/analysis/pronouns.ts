@@ -227,7 +227,8 @@ export function findHeadingAntecedent(clause: Clause): Antecedent | null {
   const opensSection = followsHeading && sentence.source.start <= 2;
   if (previous || !opensSection || !isWord(subject[0], 'it', 'its', 'they', 'their')) return null;
   const tokens = tagWords(heading, { isFragment: true });
-  const agrees = isPlural(heading) === isWord(subject[0], 'they', 'their');
+  const isBareName = tokens.every(({ tag }) => tag === 'proper');
+  const agrees = (isPlural(heading) && !isBareName) === isWord(subject[0], 'they', 'their');
   if (!agrees || isPlaceholder(clause) || findNounPhraseEnd(tokens, 0) < tokens.length) return null;
   const source = { pageNumber, blockIndex: blockIndex - 1, start: 0, end: heading.length };
   return replacePronoun(subject, tokens, { source });

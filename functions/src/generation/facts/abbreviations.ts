@@ -19,6 +19,7 @@ function spellsOut(words: readonly string[], letters: string): boolean {
 /** Returns the abbreviations that the material spells out: "random access memory (RAM)". */
 export function findAbbreviations(studyText: StudyText): Abbreviation[] {
   return studyText.sentences.flatMap(({ text, passage, source }) => {
+    if (!/\p{Lu}{2}/u.test(text)) return [];
     const pairs = [
       ...[...text.matchAll(EXPANSION_FIRST)].map(([, phrase = '', letters = '']) => ({
         letters,

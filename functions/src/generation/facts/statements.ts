@@ -16,6 +16,8 @@ const HEDGES = createWordSet(`may might could would should perhaps maybe possibl
 const NEGATIONS = /^(not|never|no|cannot|nor|neither|hardly|rarely)$|n't$/;
 const RELATIVE_TIME = createWordSet('now next afterwards earlier meanwhile');
 const UNSPECIFIC_DETERMINERS = createWordSet('some several few one many both another other not');
+/** "The second part" is second only in the material's own list. */
+const ENUMERATING_WORDS = ['second', 'third', 'fourth', 'fifth', 'further', 'similar'];
 const MAX_CLAUSE_LENGTH = 30;
 const MAX_LEAD_LENGTH = 11;
 
@@ -52,7 +54,8 @@ function removeLinkingLead(clause: Clause): Clause {
 }
 
 function hasDefiniteSubject({ subject }: Clause): boolean {
-  const [first] = subject;
+  const [first, second, third] = subject;
+  if (isWord(second, ...ENUMERATING_WORDS) && third?.tag === 'noun') return false;
   return (
     isWord(first, 'there') ||
     (first?.tag !== 'pronoun' && !UNSPECIFIC_DETERMINERS.has(first?.lower ?? ''))

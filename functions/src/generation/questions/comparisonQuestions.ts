@@ -44,7 +44,8 @@ function writeContrast({ clause, wordIndex, opposite }: Comparison): Wording | n
   const isAboutPeople = subject.every(
     ({ tag, lower }) => tag === 'proper' && getLexiconEntries(lower).length === 0,
   );
-  if (!isPlain || (isAboutPeople && !isPastTense(clause))) return null;
+  const isEmbedded = degree.some(({ tag }) => tag === 'subordinator' || tag === 'verb');
+  if (!isPlain || isEmbedded || (isAboutPeople && !isPastTense(clause))) return null;
   const verb = joinTokens(clause.verbGroup);
   const choices = [joinTokens(subject), other].sort().join(' or ');
   const reversed = replaceWord(degree, wordIndex, opposite);

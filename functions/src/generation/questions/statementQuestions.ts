@@ -6,9 +6,10 @@ import type { Target } from '../distractors/targets';
 import { isNegated } from '../facts/statements';
 import { readGivenName } from '../facts/termPhrases';
 import type { Statement } from '../facts/types';
-import { isPastTense } from '../language/parseClauses';
+import { getTermKey } from '../language/contentWords';
+import { isCopular, isPastTense } from '../language/parseClauses';
 import { isSelfContained } from '../language/selfContainment';
-import { joinTokens } from '../language/tokens';
+import { isWord, joinTokens } from '../language/tokens';
 import { bucket, flag } from '../ranking/features';
 import type { Knowledge } from '../terms/keyTerms';
 import { type Draft, getFactKey } from './draft';
@@ -36,6 +37,7 @@ function writeGapDraft(
   const { source, wordClass } = target;
   const answer = joinTokens(target.words);
   const rest = getClauseTokens(clause).filter((token) => !phrase.includes(token));
+  const isDefining = isCopular(clause) && isWord(clause.complement[0], 'a', 'an');
   const tense = isPastTense(clause) ? 'past' : 'present';
   return {
     fact: statement,
@@ -45,7 +47,9 @@ function writeGapDraft(
       ...alternative,
       text: writeOption(phrase, target, alternative.text),
     })),
-    factKey: getFactKey(statement),
+    factKey: isDefining
+      ? `definition:${getTermKey(joinTokens(clause.subject))}`
+      : getFactKey(statement),
     form,
     memoryAid: target.gloss,
     set: target.set,

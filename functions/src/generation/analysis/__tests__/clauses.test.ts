@@ -58,10 +58,24 @@ describe('pronoun resolution', () => {
     );
   });
 
-  it('does not look into the previous block', () => {
-    expect(listStatements('The liver is a large organ.', 'It makes bile.')).toContain(
-      'It makes bile.',
+  it('looks into the line above', () => {
+    expect(listStatements('• The liver is a large organ.', '• It makes bile.')).toContain(
+      'The liver makes bile.',
     );
+  });
+
+  it('does not look into a long paragraph above', () => {
+    const paragraph = `${'Many organs help digestion. '.repeat(8)}The liver is a large organ.`;
+
+    expect(listStatements(paragraph, 'It makes bile.')).toContain('It makes bile.');
+  });
+
+  it('replaces the first pronoun under a heading with the heading', () => {
+    expect(listStatements('# Mars', 'It has two moons.')).toEqual(['Mars has two moons.']);
+  });
+
+  it('leaves a pronoun that differs in number from its heading', () => {
+    expect(listStatements('# Mars', 'They have two moons.')).toEqual(['They have two moons.']);
   });
 });
 
@@ -75,6 +89,12 @@ describe('derived clauses', () => {
   it('turns a relative clause into a statement', () => {
     expect(listStatements('The pancreas releases insulin, which lowers blood sugar.')).toContain(
       'Insulin lowers blood sugar.',
+    );
+  });
+
+  it('turns a reason into a statement', () => {
+    expect(listStatements('Because the soil was poor, the farmers left.')).toContain(
+      'The soil was poor.',
     );
   });
 

@@ -2,8 +2,10 @@ import { getComparisonKey } from '@pagesprout/domain/text';
 import { describe, expect, it } from 'vitest';
 
 import { analyzeBlocks } from '../../__tests__/studyMaterial';
+import { selectCandidates } from '../../selection/selectCandidates';
 import { curriculumTopicSchema } from '../curriculumSchema';
 import { CURRICULUM_TOPICS } from '../curriculumTopics';
+import { selectMaterialTopics } from '../materialTopics';
 import { createSearchableText, findPhrase, splitPlainWords } from '../phraseSearch';
 import { findStatedFacts } from '../statedFacts';
 import { writeLessonCandidates } from '../writeLessonCandidates';
@@ -18,9 +20,14 @@ const NECTAR_FACT = {
 const TOPICS = [{ concept: 'Bees', minSchoolYear: 2, contextWords: ['bee'], facts: [NECTAR_FACT] }];
 const INTRODUCTION = 'A bee is busy all summer. Each bee lives in a hive.';
 
+function analyzeWithTopics(...blocks) {
+  const curriculumTopics = selectMaterialTopics(blocks.join(' '), TOPICS);
+  return { ...analyzeBlocks(...blocks), curriculumTopics };
+}
+
 function findExcerpts(...blocks) {
-  const text = analyzeBlocks(...blocks);
-  return findStatedFacts(text, TOPICS).map(({ excerpt: { source } }) =>
+  const text = analyzeWithTopics(...blocks);
+  return findStatedFacts(text).map(({ excerpt: { source } }) =>
     text.passages[source.blockIndex].block.text.slice(source.start, source.end),
   );
 }
@@ -58,10 +65,14 @@ describe('findStatedFacts', () => {
     expect(findExcerpts(INTRODUCTION, sentences)).toEqual([sentences]);
   });
 
-  it('ignores evidence that is spread over unconnected sentences', () => {
-    expect(findExcerpts(`${INTRODUCTION} Flowers make nectar. Children collect shells.`)).toEqual(
-      [],
-    );
+  it('ignores evidence that is spread over more than two sentences', () => {
+    const sentences = 'Bees sleep. Flowers make nectar. Children collect shells.';
+
+    expect(findExcerpts(INTRODUCTION, sentences)).toEqual([]);
+  });
+
+  it('ignores a sentence that lacks one evidence group', () => {
+    expect(findExcerpts(INTRODUCTION, 'Bees like the nectar of flowers.')).toEqual([]);
   });
 
   it('ignores evidence in a phrase of contrast', () => {
@@ -70,31 +81,12 @@ describe('findStatedFacts', () => {
     expect(findExcerpts(INTRODUCTION, sentence)).toEqual([]);
   });
 
-  it('needs more support for two evidence groups in two sentences', () => {
-    const looseFact = {
-      ...NECTAR_FACT,
-      stem: 'What do bees sip from spring blossom?',
-      evidence: ['nectar', 'bee'],
-    };
-    const hiveFact = {
-      ...NECTAR_FACT,
-      stem: 'Where does a bee live?',
-      answer: 'A hive',
-      evidence: ['hive', 'bee'],
-    };
-    const text = analyzeBlocks(INTRODUCTION, 'Bees chase moths. These like nectar.');
-
-    const stated = findStatedFacts(text, [{ ...TOPICS[0], facts: [looseFact, hiveFact] }]);
-
-    expect(stated.map(({ fact }) => fact)).toEqual([hiveFact]);
-  });
-
-  it('does not let weakly supported facts establish a topic', () => {
+  it('ignores evidence in two sentences that share few words with the question', () => {
     const stem = 'Which sweet liquid do bees sip from spring blossom?';
-    const facts = [stem, `${stem} Why?`].map((text) => ({ ...NECTAR_FACT, stem: text }));
-    const text = analyzeBlocks(INTRODUCTION, 'Bees gather nectar.');
+    const facts = [{ ...NECTAR_FACT, stem, evidence: ['nectar', 'bee'] }];
+    const text = analyzeBlocks(INTRODUCTION, 'Bees chase moths. Moths like nectar.');
 
-    expect(findStatedFacts(text, [{ ...TOPICS[0], facts }])).toEqual([]);
+    expect(findStatedFacts({ ...text, curriculumTopics: [{ ...TOPICS[0], facts }] })).toEqual([]);
   });
 
   it('ignores a true-or-false item', () => {
@@ -112,19 +104,31 @@ describe('findStatedFacts', () => {
   });
 });
 
-it('writes no second question about a stated fact', () => {
-  const text = analyzeBlocks(
-    INTRODUCTION,
-    '**Nectar** is a sweet liquid that bees collect from flowers.',
-    '**Pollen** is a fine powder that flowers make.',
-    '**Wax** is a soft solid that forms the honeycomb.',
-  );
+describe('writeLessonCandidates', () => {
+  function rateFact(sentence) {
+    return writeLessonCandidates(analyzeWithTopics(INTRODUCTION, sentence)).find(
+      ({ form }) => form === 'curriculum',
+    ).confidence;
+  }
 
-  const stems = writeLessonCandidates(text, TOPICS)
-    .filter(({ source }) => source.blockIndex === 1)
-    .map(({ stem }) => stem);
+  it('rates a plain statement of a fact above a chance meeting of its words', () => {
+    expect(rateFact('Bees collect nectar from flowers.')).toBeGreaterThan(
+      rateFact('Children who gather berries never disturb a honeybee or spill the nectar drink.'),
+    );
+  });
 
-  expect(stems).toEqual([NECTAR_FACT.stem]);
+  it('leads to one question about a stated fact', () => {
+    const text = analyzeWithTopics(
+      INTRODUCTION,
+      '**Nectar** is a sweet liquid that bees collect from flowers.',
+      '**Pollen** is a fine powder that flowers make.',
+      '**Wax** is a soft solid that forms the honeycomb.',
+    );
+
+    const questions = selectCandidates(writeLessonCandidates(text));
+
+    expect(questions.filter(({ source }) => source.blockIndex === 1)).toHaveLength(1);
+  });
 });
 
 describe('the curriculum data', () => {

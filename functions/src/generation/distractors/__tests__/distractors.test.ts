@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { analyzeBlocks, generateFrom } from '../../__tests__/studyMaterial';
+import { analyzeBlocks, generateFrom, writeCandidatesFrom } from '../../__tests__/studyMaterial';
 import { collectKnowledge } from '../../terms/keyTerms';
 import { findTermOptions } from '../termDistractors';
 
@@ -88,25 +88,29 @@ describe('findTermOptions', () => {
 });
 
 describe('number distractors', () => {
+  function findDistractors(form, ...blocks) {
+    return writeCandidatesFrom(...blocks).find((candidate) => candidate.form === form).distractors;
+  }
+
   it('gives three other years, none in the future, for any year', () => {
     fc.assert(
       fc.property(fc.integer({ min: 1000, max: 2024 }), (year) => {
-        const [question] = generateFrom(`The Northern League was founded in ${year}.`);
-        expect(question?.answer).toBe(String(year));
-        expect(new Set(question?.options).size).toBe(4);
-        expect(Math.max(...(question?.options ?? []).map(Number))).toBeLessThanOrEqual(2024);
+        const years = findDistractors('date', `The Northern League was founded in ${year}.`);
+        expect(new Set([String(year), ...years]).size).toBe(4);
+        expect(Math.max(...years.map(Number))).toBeLessThanOrEqual(2024);
       }),
       { seed: 4, numRuns: 40 },
     );
   });
 
   it('keeps every percentage below 100', () => {
-    const [question] = generateFrom('# Water', 'Water covers about 71% of Earth.');
-    expect(Math.max(...(question?.options ?? ['100']).map(parseFloat))).toBeLessThan(100);
+    const percentages = findDistractors('quantity', '# Water', 'Water covers about 71% of Earth.');
+    expect(Math.max(...percentages.map(parseFloat))).toBeLessThan(100);
   });
 
   it('keeps the era of the answer', () => {
-    const [question] = generateFrom('Julius Caesar invaded Britain in 55 BC.');
-    expect(question?.distractors).toEqual(Array(3).fill(expect.stringMatching(/^\d+ BC$/)));
+    expect(findDistractors('date', 'Julius Caesar invaded Britain in 55 BC.')).toEqual(
+      Array(3).fill(expect.stringMatching(/^\d+ BC$/)),
+    );
   });
 });

@@ -1,6 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
-import { getIndefiniteArticle, getVerbReadings, toPlural, toSingular } from '../inflection';
+import {
+  getIndefiniteArticle,
+  getVerbReadings,
+  inflectVerb,
+  toPlural,
+  toSingular,
+} from '../inflection';
 import { formatLargeNumber, parseNumber } from '../numbers';
 
 const NOUN_FORMS = [
@@ -64,5 +70,17 @@ describe('numbers', () => {
 
   it('writes millions with a scale word', () => {
     expect(formatLargeNumber(12_500_000)).toBe('12.5 million');
+  });
+});
+
+describe('inflectVerb', () => {
+  it.each([
+    ['carry', 'past', 'carried'],
+    ['stop', 'gerund', 'stopping'],
+    ['bake', 'gerund', 'baking'],
+    ['give up', 'participle', 'given up'],
+    ['catch', 'third_person', 'catches'],
+  ])('inflects "%s" as %s', (lemma, form, expected) => {
+    expect(inflectVerb(lemma, form)).toBe(expected);
   });
 });

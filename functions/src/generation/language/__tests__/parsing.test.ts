@@ -82,6 +82,18 @@ describe('parseClauses', () => {
     ]);
   });
 
+  it.each([
+    ['When the kettle boils the whistle blows.', 'when the kettle boils'],
+    ['A week into the trip, Anna lost a boot.', 'a week into the trip'],
+    ['Today the mill makes flour.', 'today'],
+  ])('finds the lead of "%s"', (sentence, lead) => {
+    expect(parse(sentence)[0]?.split(' | ')[0]).toBe(lead);
+  });
+
+  it('reads "living" before a noun as an adjective', () => {
+    expect(parse('Ferns are living things.')).toEqual([' | ferns | are | living things | ']);
+  });
+
   it('drops a linking word and a bracketed aside', () => {
     expect(parse('However, bats (see page 4) are also mammals.')).toEqual([
       ' | bats | are | mammals | ',

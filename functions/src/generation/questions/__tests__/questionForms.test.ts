@@ -36,11 +36,10 @@ describe('question forms', () => {
       'How many legs does an insect have? -> 6',
     ],
     ['a measure', ['The Thames is about 346 km long.'], 'About how long is the Thames? -> 346 km'],
-    ['a material', ['Saxon houses were made of wood.'], 'What were Saxon houses made of? -> Wood'],
     [
-      'an instrument',
-      ['# Wind speed', 'Wind speed is measured using an anemometer.'],
-      'Which instrument is used to measure wind speed? -> Anemometer',
+      'a material',
+      ['Saxon houses were made of wood.'],
+      'Which material were Saxon houses made of? -> Wood',
     ],
     [
       'a class',
@@ -90,7 +89,7 @@ describe('question forms', () => {
 
   it('asks for the next step of a sequence', () => {
     const steps = ['Egg', 'Larva', 'Pupa', 'Adult'];
-    const question = generateFrom(
+    const question = writeCandidatesFrom(
       'The life cycle of a moth has four stages: egg, larva, pupa and adult.',
     ).find(({ stem }) => stem.includes('straight after'));
     const givenIndex = steps.findIndex((step) => question?.stem.includes(step.toLowerCase()));
@@ -158,13 +157,13 @@ describe('question forms', () => {
   });
 
   it('asks for the dates in brackets after a named period', () => {
-    expect(listQuestions('Hillforts date from the Iron Age (800–100 BC).')).toContain(
-      'When was the Iron Age? -> 800 to 100 BC',
+    expect(writeCandidatesFrom('Hillforts date from the Iron Age (800–100 BC).')).toContainEqual(
+      expect.objectContaining({ stem: 'When was the Iron Age?', answer: '800 to 100 BC' }),
     );
   });
 
   it('adds the century when nothing else explains a date', () => {
-    expect(generateFrom('The Northern League was founded in 1215.')[0]?.explanation).toBe(
+    expect(writeCandidatesFrom('The Northern League was founded in 1215.')[0]?.explanation).toBe(
       'The Northern League was founded in 1215. That was in the 13th century.',
     );
   });

@@ -4,7 +4,7 @@ import { createPage } from '../../__tests__/studyMaterial';
 import type { Candidate } from '../../types';
 import { groupConcepts } from '../groupConcepts';
 import { selectCandidates } from '../selectCandidates';
-import { validateCandidate } from '../validateCandidate';
+import { getExcerpt, validateCandidate } from '../validateCandidate';
 
 const PAGES = [createPage(['Owls hunt at night.'])];
 
@@ -131,4 +131,16 @@ describe('groupConcepts', () => {
   it('reuses an existing tag with its spelling, even for one question', () => {
     expect(groupConcepts(createGroup(1, 'Owls'), ['OWL'])).toEqual(['OWL']);
   });
+});
+
+it('cites the earlier blocks that a span starts in', () => {
+  const pages = [createPage(['Birds sleep. Owls wake.', 'They hunt. Mice hide.'])];
+  const contextStart = { blockIndex: 0, start: 13 };
+
+  const excerpt = getExcerpt(
+    { pageNumber: 1, blockIndex: 1, start: 0, end: 10, contextStart },
+    pages,
+  );
+
+  expect(excerpt).toBe('Owls wake.\nThey hunt.');
 });
