@@ -1,5 +1,7 @@
 import type { ExtractedPage } from '../extraction/types';
 import { analyzeText } from './analysis/studyText';
+import { classifyArticle } from './articles/classifyArticle';
+import { writeArticleCandidates } from './articles/writeArticleCandidates';
 import { writeLessonCandidates } from './curriculum/writeLessonCandidates';
 import { getSeededIndex } from './language/seededRandom';
 import { writeMathsCandidates } from './maths/writeMathsCandidates';
@@ -17,21 +19,29 @@ const ERA_DATE = /\d ?(BCE?|CE)\b|\bAD ?\d/;
 const MIN_ERA_DATE_COUNT = 2;
 const MIN_PRACTICE_COUNT = 3;
 const MIN_LESSON_FACT_COUNTS = { story: 4, other: 2 } as const;
+/** With more lesson facts than this, a text is a lesson even if it reads like an article. */
+const MAX_ARTICLE_FACT_COUNTS = { news: 6, history: 4 } as const;
+
+function countFacts(candidates: readonly Candidate[], minConfidence: number): number {
+  const facts = candidates.filter(({ confidence }) => confidence >= minConfidence);
+  return new Set(facts.map(({ factKey }) => factKey)).size;
+}
 
 function writeProseCandidates(input: GenerationInput): Candidate[] {
   if (isForeignLanguage(input.pages)) return [];
-  const expository = writeLessonCandidates(analyzeText(input));
+  const text = analyzeText(input);
+  const expository = writeLessonCandidates(text);
+  const articleKind = classifyArticle(input.pages, text);
+  if (articleKind && countFacts(expository, MIN_CONFIDENCE) <= MAX_ARTICLE_FACT_COUNTS[articleKind])
+    return [...writeArticleCandidates(input, text, articleKind), ...expository];
   // A lesson can hold a story, so narrative text counts as a lesson if it has enough sure facts.
   const isStory = isNarrative(input.pages);
-  const facts = expository.filter(
-    ({ confidence }) => confidence >= (isStory ? HIGH_CONFIDENCE : MIN_CONFIDENCE),
-  );
   const isLesson =
-    new Set(facts.map(({ factKey }) => factKey)).size >=
+    countFacts(expository, isStory ? HIGH_CONFIDENCE : MIN_CONFIDENCE) >=
     MIN_LESSON_FACT_COUNTS[isStory ? 'story' : 'other'];
   const isHistory =
-    input.pages.flatMap(({ blocks }) => blocks).filter(({ text }) => ERA_DATE.test(text)).length >=
-    MIN_ERA_DATE_COUNT;
+    input.pages.flatMap(({ blocks }) => blocks).filter((block) => ERA_DATE.test(block.text))
+      .length >= MIN_ERA_DATE_COUNT;
   if (isLesson || isHistory) return expository;
   return [...writeStoryCandidates(input), ...(isStory ? [] : expository)];
 }

@@ -65,7 +65,7 @@ function toTitleCase(text: string): string {
     .join(' ');
 }
 
-function findTitle(pages: readonly ExtractedPage[]): string | null {
+export function findTitle(pages: readonly ExtractedPage[]): string | null {
   for (const { type, text } of pages[0]?.blocks.slice(0, TITLE_BLOCK_COUNT) ?? []) {
     const isUpperCase = text === text.toUpperCase();
     const title = text.replace(

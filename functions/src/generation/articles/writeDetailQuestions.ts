@@ -1,0 +1,185 @@
+import { type Clause, getClauseTokens } from '../analysis/clauses';
+import type { Sentence } from '../analysis/sentences';
+import { MAX_SMALL_COUNT } from '../distractors/numberDistractors';
+import { findQuantities } from '../facts/quantities';
+import { isNegated } from '../facts/statements';
+import { capitalize } from '../language/inflection';
+import { getMainVerb, getPredicate, isPastTense } from '../language/parseClauses';
+import { findMainVerbIndex, isComplete } from '../language/phrases';
+import {
+  findTokenIndex,
+  isWord,
+  joinTokens,
+  type Token,
+  trimPunctuation,
+} from '../language/tokens';
+import { writeQuantityDrafts } from '../questions/quantityQuestions';
+import { writeInvertedQuestion } from '../questions/wording';
+import { type Detail, findDetails } from './findDetails';
+import { countRecurringStems, isAskable } from './readArticle';
+import type { Article, ArticleQuestion } from './types';
+
+type Wording = Pick<ArticleQuestion, 'form' | 'question' | 'answer' | 'distractors'>;
+
+const MIN_RECURRING_COUNT = 1;
+const LINKING_WORDS = ['but', 'and', 'so', 'yet', 'however', 'then', 'meanwhile', 'also'];
+/** "More than 200" makes every smaller option true as well. */
+const LOWER_BOUND = /\b(more than|at least) (?=____)/;
+const COMMA: Token = { text: ',', lower: ',', lemma: ',', tag: 'punctuation', start: 0, end: 0 };
+
+/** Undoes the capital that the shared wording gives a question, since an opening precedes it here. */
+function uncapitalize(question: string): string {
+  return question.charAt(0).toLowerCase() + question.slice(1);
+}
+
+function hasEmbeddedClause(tokens: readonly Token[]): boolean {
+  return tokens.some(({ tag }) => ['verb', 'relative', 'subordinator'].includes(tag));
+}
+
+function askQuantity(clause: Clause, { words }: Detail): Wording | undefined {
+  const { sentence, source, lead } = clause;
+  const statement = {
+    clause: { ...clause, lead: [] },
+    passage: sentence.passage,
+    source,
+    statement: sentence.text,
+  };
+  const draft = writeQuantityDrafts(
+    findQuantities([statement]).filter((quantity) => quantity.words[0] === words[0]),
+  ).find(({ form }) => form === 'quantity');
+  if (!draft || (lead.length > 0 && (lead[0]?.tag !== 'preposition' || hasEmbeddedClause(lead))))
+    return undefined;
+  const ending = lead.length > 0 ? ` ${joinTokens(lead)}?` : '?';
+  return {
+    form: 'figure',
+    question: uncapitalize(draft.stem).replace(/\?$/, ending),
+    answer: draft.answer,
+    distractors: draft.distractors.map(({ text }) => text),
+  };
+}
+
+/** Asks "in which year" for an "in" phrase that modifies the main verb. */
+function askYear(clause: Clause, detail: Detail): Wording | undefined {
+  const { kind, words, answer, distractors } = detail;
+  if (kind !== 'date' || !isPastTense(clause)) return undefined;
+  const part = clause.lead.includes(words[0] as Token) ? clause.lead : clause.complement;
+  const index = part.indexOf(words[0] as Token);
+  const start = part[index - 1]?.tag === 'proper' ? index - 2 : index - 1;
+  const [before, after] = [part.slice(0, start), part.slice(index + words.length)];
+  const isLead = part === clause.lead;
+  if (index < 0 || !isWord(part[start], 'in') || hasEmbeddedClause(before)) return undefined;
+  const isMovable = isLead
+    ? before.length + after.length === 0
+    : after.length === 0 || after[0]?.tag === 'preposition';
+  if (!isMovable || isNegated(getPredicate(clause)) || (!isLead && clause.lead.length > 0))
+    return undefined;
+  const complement = isLead ? clause.complement : trimPunctuation([...before, ...after]);
+  if (!isComplete([...clause.verbGroup, ...complement])) return undefined;
+  const question = writeInvertedQuestion('in which year', { ...clause, lead: [] }, complement);
+  return question
+    ? { form: kind, question: uncapitalize(question), answer, distractors }
+    : undefined;
+}
+
+/** Returns whether a question would be garbled: it holds a second value, or a stranded word. */
+function isAwkward({ question }: Wording, clause: Clause): boolean {
+  return (
+    /\band (\w+ )?(in |\d)|\b(but|only)\b|\b(in|of|at|to|by|from)\?$/.test(question) ||
+    (getMainVerb(clause)?.lemma === 'be' && /^(in which|how many (?!.* there))/.test(question))
+  );
+}
+
+function askDirectly(clause: Clause, article: Article): ArticleQuestion[] {
+  const { sentence, source } = clause;
+  return findDetails(getClauseTokens(clause), article).flatMap((detail) => {
+    const wording = (detail.kind === 'figure' ? askQuantity : askYear)(clause, detail);
+    const isCentral =
+      wording && countRecurringStems(wording.question, article) >= MIN_RECURRING_COUNT;
+    return isCentral && !isAwkward(wording, clause) ? { ...wording, sentence, source } : [];
+  });
+}
+
+/** Returns a question for each detail of `tokens`, which quotes them with the detail left blank. */
+function askCompletions(
+  tokens: readonly Token[],
+  origin: Pick<Clause, 'sentence' | 'source'>,
+  article: Article,
+): ArticleQuestion[] {
+  const details = findDetails(tokens, article).filter(
+    ({ words, answer }) =>
+      !isWord(tokens[tokens.indexOf(words[0] as Token) - 1], '(') &&
+      !(Number(answer) <= MAX_SMALL_COUNT),
+  );
+  return details.map(({ kind, words, answer, distractors, category }) => {
+    const gapped = tokens.flatMap((token) => {
+      if (token === words[0]) return { text: '____' };
+      return words.includes(token) ? [] : token;
+    });
+    const noun = category ?? (kind === 'date' ? 'year' : 'figure');
+    const question =
+      `which ${noun} goes in the gap? ${capitalize(joinTokens(gapped).replace(LOWER_BOUND, 'about '))}.`.replace(
+        '.”.',
+        '.”',
+      );
+    return {
+      form: `${kind}_completion`,
+      question,
+      answer,
+      distractors,
+      sentence: origin.sentence,
+      source: origin.source,
+    };
+  });
+}
+
+/** Returns the longest start of the sentence that stands alone, without its linking word or speech tag. */
+function readStandalonePart({ tokens: printed, text }: Sentence): Token[] {
+  const opened = printed.slice(isWord(printed[0], '“') ? 1 : 0);
+  const isQuotation =
+    opened.length < printed.length || text.split('”').length > text.split('“').length;
+  const tokens = isQuotation
+    ? opened.slice(
+        0,
+        findTokenIndex(opened, (token) => isWord(token, '”')),
+      )
+    : opened;
+  const words = trimPunctuation(
+    tokens.slice(isWord(tokens[0], ...LINKING_WORDS) && !isWord(tokens[1], 'far') ? 1 : 0),
+  );
+  const ends = words.flatMap((token, index) =>
+    isWord(token, '–', ';', ':') ||
+    (isWord(token, ',') && isWord(words[index + 1], 'and', 'but', 'which', 'so'))
+      ? index
+      : [],
+  );
+  const isStandalone = (part: Token[]): boolean =>
+    findMainVerbIndex(part) < part.length &&
+    isAskable(part) &&
+    part.filter((token) => isWord(token, '–')).length % 2 === 0 &&
+    !part.some((token) => isWord(token, ':'));
+  const parts = [words.length, ...ends.toReversed()].map((end) => words.slice(0, end));
+  return /^[“\p{Lu}\d[][^?_]*[.!]”?$/u.test(text) ? (parts.find(isStandalone) ?? []) : [];
+}
+
+/** Asks for the figures, years and places in the article's clauses. */
+export function writeDetailQuestions(article: Article): ArticleQuestion[] {
+  const { clauses, sentences } = article;
+  return [
+    ...clauses.flatMap((clause) => askDirectly(clause, article)),
+    ...sentences.flatMap((sentence) =>
+      askCompletions(readStandalonePart(sentence), { sentence, source: sentence.source }, article),
+    ),
+    ...clauses.flatMap((clause) =>
+      askCompletions(
+        [
+          ...clause.lead,
+          ...(clause.lead.length > 0 ? [COMMA] : []),
+          ...clause.subject,
+          ...getPredicate(clause),
+        ],
+        clause,
+        article,
+      ),
+    ),
+  ];
+}
