@@ -2,7 +2,7 @@ import type { ExtractedPage } from '../../extraction/types';
 import type { StudyText } from '../analysis/studyText';
 import { splitWords } from '../language/contentWords';
 import { isPastTense } from '../language/parseClauses';
-import { classifyGenre } from '../stories/isNarrative';
+import { classifyGenre, type Genre } from '../stories/isNarrative';
 import { selectStoryPassages } from '../stories/reading/readStory';
 import type { ArticleKind } from './types';
 
@@ -10,11 +10,19 @@ const MIN_WORD_COUNT = 150;
 const MIN_PROSE_SHARE = 0.6;
 const MIN_PAST_SHARE = 0.6;
 const MIN_YEAR_COUNT = 2;
-/** Attributions per 100 words. */
-const MIN_ATTRIBUTION_RATE = 0.35;
-const MIN_UNATTRIBUTED_CUE_COUNT = 5;
-/** Fiction has speech tags too, so text that reads like a story needs more evidence. */
-const MIN_CUE_COUNTS = { story: 3, report: 1, other: 3 } as const;
+/** Any one pair suffices. Fiction has speech tags too, so a story needs several cues. */
+const NEWS_THRESHOLDS: Record<Genre, [attributionsPer100Words: number, cueCount: number][]> = {
+  story: [[0.35, 3]],
+  report: [
+    [0.35, 1],
+    [0.1, 5],
+  ],
+  other: [
+    [1, 2],
+    [0.35, 3],
+    [0.1, 5],
+  ],
+};
 const ATTRIBUTION = /\b(?:said|says|told|according to)\b/gi;
 const NEWS_CUES = [
   /\baccording to\b/i,
@@ -44,9 +52,11 @@ export function classifyArticle(
   const genre = classifyGenre(pages);
   const countMatches = (pattern: RegExp): number => prose.match(pattern)?.length ?? 0;
   const cueCount = NEWS_CUES.filter((cue) => cue.test(prose)).length;
-  const isAttributed = (countMatches(ATTRIBUTION) * 100) / wordCount >= MIN_ATTRIBUTION_RATE;
-  if (cueCount >= (isAttributed ? MIN_CUE_COUNTS[genre] : MIN_UNATTRIBUTED_CUE_COUNT))
-    return 'news';
+  const attributionRate = (countMatches(ATTRIBUTION) * 100) / wordCount;
+  const isNews = NEWS_THRESHOLDS[genre].some(
+    ([minRate, minCueCount]) => attributionRate >= minRate && cueCount >= minCueCount,
+  );
+  if (isNews) return 'news';
   const isPast = clauses.filter(isPastTense).length >= clauses.length * MIN_PAST_SHARE;
   const isDated = genre === 'other' && isPast && countMatches(YEAR) >= MIN_YEAR_COUNT;
   return genre === 'report' || isDated ? 'history' : null;

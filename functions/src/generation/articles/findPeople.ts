@@ -123,7 +123,7 @@ function readPerson(
   const titleIndex =
     end - runStart > 2 &&
     isRoleNoun(tokens[end - 3]) &&
-    /(er|or|ent|ist)$/.test(tokens[end - 3]?.lower ?? '')
+    /(er|or|ent|ist|cian|naut)$/.test(tokens[end - 3]?.lower ?? '')
       ? end - 3
       : -1;
   const start = titleIndex >= 0 ? titleIndex + 1 : runStart;

@@ -1,7 +1,7 @@
 import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
 
 import type { StudyText } from '../analysis/studyText';
-import { containsKey, getTermKey } from '../language/contentWords';
+import { containsKey, getContentStems, getOverlap, getTermKey } from '../language/contentWords';
 import { findTitle } from '../stories/reading/readStory';
 import type { Candidate, GenerationInput } from '../types';
 import { countRecurringStems, readArticle } from './readArticle';
@@ -24,6 +24,7 @@ const CONFIDENCES: Record<ArticleForm, number> = {
 const MAX_QUESTION_COUNT = 13;
 const MAX_FORM_COUNT = 6;
 const MIN_SALIENCE = 1;
+const MAX_OVERLAP = 0.8;
 const LEAD_SENTENCE_COUNT = 4;
 const MIN_DISTRACTOR_COUNT = 2;
 
@@ -36,11 +37,16 @@ function getSalience({ question, answer, sentence }: ArticleQuestion, article: A
 
 /** Two questions on one sentence reveal each other's answers, unless one is about a person's role. */
 function repeatsQuestion(first: ArticleQuestion, second: ArticleQuestion): boolean {
+  const overlap = getOverlap(getContentStems(first.question), getContentStems(second.question));
+  const forms = [first.form, second.form];
+  const isQuotedGap =
+    forms.includes('quotation') && forms.some((form) => form.endsWith('completion'));
+  if (isQuotedGap && overlap >= MAX_OVERLAP) return true;
   if (first.answer === second.answer)
     return (
       first.form === second.form || first.sentence === second.sentence || /\d/.test(first.answer)
     );
-  return first.sentence === second.sentence && ![first.form, second.form].includes('role_holder');
+  return first.sentence === second.sentence && !forms.includes('role_holder');
 }
 
 /** Returns the most salient questions: one for a sentence, and a few of each form. */

@@ -66,6 +66,12 @@ describe('article questions', () => {
     expect(listQuestions(sentence)).toContain(expected);
   });
 
+  it('keeps a job title out of the name', () => {
+    const sentence =
+      'Politician Hugo Brandt said that the otters have brought visitors to the river.';
+    expect(writeCandidates(sentence).map(({ answer }) => answer)).toContain('Hugo Brandt');
+  });
+
   it('asks for the country in the lead', () => {
     expect(writeCandidates().map(({ answer }) => answer)).toEqual(['Portugal']);
   });
