@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { renderPage } from '../../../../../dev/fixtures/photoPage';
+import { connectRuns, mergeComponents } from '../image/components';
 import { toGreyImage, toSharp } from '../image/greyImage';
 import { createInkMap, findInkComponents } from '../image/inkMap';
 import { createWord } from '../lines/glyphReader';
@@ -44,6 +45,15 @@ async function matchAfterLearning(
   return templates.matchWord(words.at(-1).glyphs, words.at(-1).metrics);
 }
 
+/** Cuts `glyph` along its middle column, as a faint hairline does. */
+function splitGlyph({ left, right, runs }) {
+  const middle = Math.round((left + right) / 2);
+  return [
+    runs.map((run) => ({ ...run, end: Math.min(run.end, middle) })),
+    runs.map((run) => ({ ...run, start: Math.max(run.start, middle + 1) })),
+  ].map((half) => mergeComponents(connectRuns(half.filter(({ start, end }) => start < end))));
+}
+
 describe('glyph templates', () => {
   it('spells a new word from learnt letters at any sub-pixel offset', async () => {
     await fc.assert(
@@ -71,6 +81,27 @@ describe('glyph templates', () => {
 
   it('leaves a word that is not in the dictionary to Tesseract', async () => {
     expect(await matchAfterLearning(['heart'], 'thrae')).toBeUndefined();
+  });
+
+  it('matches a letter that has broken in two', async () => {
+    const { ink, words } = await printWords(['then', 'hen']);
+    const templates = createGlyphTemplates(ink);
+    templates.learnWord(createWord('then', 96, words[0].glyphs), words[0].metrics);
+    const [first, ...others] = words[1].glyphs;
+    const glyphs = [...splitGlyph(first), ...others];
+    expect(templates.matchWord(glyphs, words[1].metrics)).toBe('hen');
+  });
+
+  it('learns nothing from a word with one broken letter and one touching pair', async () => {
+    const { ink, words } = await printWords(['burn', 'burn']);
+    const [first, second] = words.map(({ glyphs: [b, u, ...others] }) => [
+      b,
+      ...splitGlyph(u),
+      mergeComponents(others),
+    ]);
+    const templates = createGlyphTemplates(ink);
+    templates.learnWord(createWord('burn', 96, first), words[0].metrics);
+    expect(templates.matchWord(second, words[1].metrics)).toBeUndefined();
   });
 
   it('learns nothing from an uncertain reading', async () => {

@@ -157,8 +157,13 @@ describe('sums', () => {
   });
 
   it('keeps the space between a sum and a word that starts with "i"', async () => {
-    const lines = [INTRODUCTION, 'We know that □ + 4 = 9 is true'];
-    expect((await recognizeScan(lines)).lines[1]).toBe('We know that ____ + 4 = 9 is true');
+    const lines = [INTRODUCTION, 'So 5 + 4 = 9 is true'];
+    expect((await recognizeScan(lines)).lines).toEqual(lines);
+  });
+
+  it('keeps the last number of a sum that a word follows', async () => {
+    const lines = [INTRODUCTION, 'So 7 + 5 = 12 is true'];
+    expect((await recognizeScan(lines)).lines).toEqual(lines);
   });
 
   it('marks a sum with a blotted operator as unreadable', async () => {
@@ -206,10 +211,12 @@ describe('typography', () => {
     expect((await recognizeScan(lines)).lines.slice(-2)).toEqual(lines.slice(-2));
   });
 
-  it('reads a page whose longest lines are rows of asterisks', async () => {
-    const prose = createProseLines(createRandom(6), 6, 60);
-    const lines = [...Array(3).fill(`print("${'*'.repeat(90)}")`), ...prose];
-    const { words } = await recognizeImage(await renderPage(lines, { fontSizePt: 10 }, 2400));
+  it('reads a page whose longest lines are rows of symbols', async () => {
+    const prose = createProseLines(createRandom(6), 6, 54);
+    const lines = [...Array(3).fill('#'.repeat(75)), ...prose];
+    const { words } = await recognizeImage(
+      await renderPage(lines, { fontFamily: 'DejaVu Sans Mono', fontSizePt: 10 }, 2400),
+    );
     expect(words.map((word) => word.text)).toContain('volcano');
   });
 

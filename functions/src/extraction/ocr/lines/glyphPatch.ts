@@ -14,7 +14,7 @@ export interface GlyphPatch extends RawGreyImage {
 }
 
 /** Lengths in pixels. */
-const HALO_RADIUS = 1;
+const HALO_RADIUS = 2;
 const PADDING = 3;
 const MAX_SIZE_DIFFERENCE = 2;
 const MAX_ELEVATION_DIFFERENCE = 3;

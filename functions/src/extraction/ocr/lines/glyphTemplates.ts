@@ -1,9 +1,12 @@
 import { isEnglishWord } from '../../../generation/wordLists/dictionary';
-import { getSum } from '../../statistics';
+import { getUnion, getWidth } from '../../geometry';
+import { getMedian, getSum } from '../../statistics';
+import { mergeComponents, type Component } from '../image/components';
 import type { RawGreyImage } from '../image/greyImage';
 import { arePatchesAlike, createGlyphPatch, type GlyphPatch } from './glyphPatch';
 import type { LineWord } from './glyphReader';
-import type { Glyph, LineMetrics } from './glyphs';
+import { getGaps, type Glyph, type LineMetrics } from './glyphs';
+import { getRelativeWidth } from './wordAlignment';
 
 /** The shapes that Tesseract has read confidently on one page. Comparing them costs far less than it does. */
 export interface GlyphTemplates {
@@ -27,8 +30,14 @@ const MAX_MATCH_DIFFERENCE = 0.3;
 const MAX_DUPLICATE_DIFFERENCE = 0.2;
 /** Outvotes the rare template whose label belongs to the glyph beside it. */
 const MIN_VOTE_SHARE = 0.8;
+/** The width of a glyph against the typical width of its label. */
+const MIN_WIDTH_RATIO = 0.65;
+const MAX_WIDTH_RATIO = 1.35;
+/** A faint hairline can break "m" into this many glyphs, which lie at most this many pixels apart. */
+const MAX_FRAGMENT_COUNT = 3;
+const MAX_FRAGMENT_GAP = 3;
 /** No dictionary can confirm a digit, an operator or a variable, so those are left to Tesseract. */
-const MATCHABLE_WORD = /^([ao]|[A-Za-z][a-z]+)[.,]?$/;
+const MATCHABLE_WORD = /^([Aao]|[A-Za-z][a-z]+)[.,]?$/;
 
 function countVotes(templates: readonly Template[]): number {
   return getSum(templates.map(({ voteCount }) => voteCount));
@@ -70,6 +79,38 @@ function assignLabels(
     : [];
 }
 
+/** One broken letter and one touching pair leave the count of glyphs right, but not their widths. */
+function haveExpectedWidths(glyphs: readonly Glyph[], labels: readonly string[]): boolean {
+  const gap = getMedian(getGaps(glyphs));
+  const unitWidth = (getWidth(getUnion(glyphs)) + gap) / getRelativeWidth(labels.join(''));
+  return labels.every((label, index) => {
+    const ratio = (getWidth(glyphs[index]!) + gap) / (unitWidth * getRelativeWidth(label));
+    return ratio > MIN_WIDTH_RATIO && ratio < MAX_WIDTH_RATIO;
+  });
+}
+
+/** Returns the labels of `glyphs`. Where single glyphs fail, neighbours are tried as one broken letter. */
+function spellGlyphs(
+  glyphs: readonly Glyph[],
+  getLabel: (shape: Component) => string | undefined,
+): string | undefined {
+  const failedStarts = new Set<number>();
+  function spellFrom(start: number): string | undefined {
+    if (start === glyphs.length) return '';
+    if (failedStarts.has(start)) return undefined;
+    for (let end = start + 1; end <= Math.min(glyphs.length, start + MAX_FRAGMENT_COUNT); end++) {
+      const fragments = glyphs.slice(start, end);
+      if (getGaps(fragments).some((gap) => gap > MAX_FRAGMENT_GAP)) break;
+      const label = getLabel(mergeComponents(fragments));
+      const rest = label && spellFrom(end);
+      if (label && rest !== undefined) return label + rest;
+    }
+    failedStarts.add(start);
+    return undefined;
+  }
+  return spellFrom(0);
+}
+
 function isMatchable(text: string): boolean {
   const letters = MATCHABLE_WORD.exec(text)?.[1];
   return letters !== undefined && (letters.length === 1 || isEnglishWord(letters));
@@ -83,18 +124,15 @@ export function createGlyphTemplates(ink: RawGreyImage): GlyphTemplates {
     learnWord({ text, confidence, glyphs }, metrics) {
       if (confidence < MIN_LEARNING_CONFIDENCE || matchedGlyphs.has(glyphs[0]!)) return;
       const patches = glyphs.map((glyph) => createGlyphPatch(ink, glyph, metrics));
-      assignLabels(text, patches, templates).forEach((label, index) =>
-        addVote(patches[index]!, label, templates),
-      );
+      const labels = assignLabels(text, patches, templates);
+      if (haveExpectedWidths(glyphs, labels))
+        labels.forEach((label, index) => addVote(patches[index]!, label, templates));
     },
     matchWord(glyphs, metrics) {
-      let text = '';
-      for (const glyph of glyphs) {
-        const label = findLabel(createGlyphPatch(ink, glyph, metrics), templates);
-        if (label === undefined) return undefined;
-        text += label;
-      }
-      if (!isMatchable(text)) return undefined;
+      const text = spellGlyphs(glyphs, (shape) =>
+        findLabel(createGlyphPatch(ink, shape, metrics), templates),
+      );
+      if (text === undefined || !isMatchable(text)) return undefined;
       matchedGlyphs.add(glyphs[0]!);
       return text;
     },

@@ -16,6 +16,8 @@ const WIDTH_SCALE = 0.88;
 /** A space is at least this many ascents wide, and this many times the gap between letters. */
 const MIN_SPACE_WIDTH = 0.28;
 const MIN_SPACE_RATIO = 2.6;
+/** As a fraction of the narrowest space. Tesseract judges any wider gap, as in "in to" or "into". */
+const MAX_LETTER_GAP = 0.8;
 /** Tesseract reads a word of up to this many glyphs unreliably without the words beside it. */
 const MAX_SHORT_WORD_LENGTH = 3;
 
@@ -30,7 +32,8 @@ export function findWordCandidates(line: TextLine, templates: GlyphTemplates): W
     printedGlyphs,
     (glyph, run) => glyph.left - getLast(run).right >= minSpaceWidth,
   ).map((glyphs) => {
-    const text = templates.matchWord(glyphs, line);
+    const mayHoldSpace = Math.max(...getGaps(glyphs)) > MAX_LETTER_GAP * minSpaceWidth;
+    const text = mayHoldSpace ? undefined : templates.matchWord(glyphs, line);
     return text ? { glyphs, match: createCertainWord(text, glyphs) } : { glyphs };
   });
 }
