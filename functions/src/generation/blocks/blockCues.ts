@@ -19,14 +19,15 @@ const UNTAUGHT_LIST_CUE =
 const EXERCISE_HEADING =
   /^(?:[\dA-Z][.)\d]* )?(activit(y|ies)|tasks?|exercises?|(\w+ ){0,2}questions|question \d|quiz|test|assessment|practi[cs]e|homework|worksheet|challenge|check your|self[- ]check|try (it|this)|your turn|multiple choice|investigation|experiment|method|procedure|materials needed|instructions|answer key|answers|what i (know|can do|have learned)|what['’]s more)\b/i;
 const ADMINISTRATION_HEADING =
-  /^((learning|lesson) (objectives?|outcomes?|goals?|intentions?)|objectives?|success criteria|references|bibliography|acknowledge?ments|(table of )?contents|further reading|external links|see also|credits|(media )?attributions?|sources|index|licen[cs]e)\b/i;
+  /^((learning|lesson) (objectives?|outcomes?|goals?|intentions?)|objectives?|success criteria|references|bibliography|acknowledge?ments|(table of )?contents|further reading|external links|see also|credits|(media )?attributions?|sources(?! of (?!information|images|text))|index|licen[cs]e)\b/i;
 const ADMINISTRATION_TEXT =
   /©|\bcopyright (\d|by)|all rights reserved|creative commons|\bCC[ -]BY\b|https?:|www\.|\bISBN\b|photocopiable|^(name|date|class|score|teacher)\s*(:|_|$)|^(page )?\d+$|^(by the end of|in this (lesson|unit|chapter|module|section)|I can\b|(LO|WALT|WILF)\b)/i;
 const CAPTION =
   /^\[?((fig(ure|\.)?|table|diagram|map|image|plate) ?\d|(photo|illustration|image|picture|source|credit)( credit)?s?:)/i;
 const WORKED_EXAMPLE = /^(worked example|example \d|solution(:| \d|$)|sample problem)/i;
 const ANSWER_SPACE = /_{3,}|\.{5,}|…{2,}|[☐□]/;
-const PRINTED_OPTION = /^\(?[a-dA-D][.)]\s|\b[aA][.)] .{1,120} [bB][.)] /;
+const PRINTED_OPTION =
+  /^(?!c\. (AD |\d{3,4} ?(BC|AD|CE|[:|–—-])))\(?[a-dA-D][.)]\s|\b[aA][.)] .{1,120} [bB][.)] /;
 const CHOICE = /\p{L}{3} ?\/ ?\p{L}{3}/u;
 const WRITTEN_ANSWER = /^(my )?(answer|ans|a)\s*[:=]/i;
 

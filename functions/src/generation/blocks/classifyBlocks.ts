@@ -44,6 +44,11 @@ type Zone = 'teaching' | 'exercise' | 'untaught_list' | 'unreliable' | 'administ
 const MIN_PROSE_WORD_COUNT = 30;
 const MAX_INSTRUCTION_WORD_COUNT = 45;
 
+/** Returns whether both passages are on one page and under the same innermost heading. */
+export function isSameSection(first: Passage, second: Passage): boolean {
+  return first.pageNumber === second.pageNumber && first.headings.at(-1) === second.headings.at(-1);
+}
+
 function isProse(block: Block): boolean {
   return (
     block.type !== 'table_row' &&

@@ -1,9 +1,11 @@
+import { isSameSection } from '../blocks/classifyBlocks';
 import { couldBeSameName } from '../terms/names';
 import { createWordSet } from '../language/tokens';
 import { countShared, getContentStems, getTermKey } from '../language/contentWords';
 import { isPlural, toPlural, toSingular } from '../language/inflection';
 import { CONTRAST_SETS } from '../lexicon/lexicon';
 import { memoize } from '../language/memoize';
+import { areSynonyms } from '../language/wordNet';
 import type { KeyTerm, Knowledge } from '../terms/keyTerms';
 import { getLexiconEntries, isMentioned } from '../terms/lexiconMatches';
 import { getSemanticClass, isKindOf } from '../terms/semanticClass';
@@ -21,6 +23,8 @@ export const SAME_GENUS_SIMILARITY = 3.1;
 
 /** How many key terms before and after a term are considered as its rivals. */
 const MAX_TERM_DISTANCE = 30;
+/** A longer section is a book's glossary, whose entries have little in common. */
+const MAX_SECTION_TERM_COUNT = 12;
 export const BROAD_GENERA =
   createWordSet(`person people solid building process event term structure object substance system device material
  part place group word period stage line action movement method model unit quantity property`);
@@ -34,7 +38,6 @@ function getSimilarity(first: KeyTerm, second: KeyTerm): number {
   const [firstKinds, secondKinds] = [getKinds(first), getKinds(second)];
   const sharedKindCount = firstKinds.filter((kind) => secondKinds.includes(kind)).length;
   const getHeadWord = ({ text }: KeyTerm): string | undefined => getTermKey(text).split(' ').at(-1);
-  const isSameSection = first.passage.headings.at(-1) === second.passage.headings.at(-1);
   return (
     (first.genus && first.genus === second.genus ? 3 : 0) +
     (getHeadWord(first) === getHeadWord(second) ? 3 : 0) +
@@ -43,7 +46,7 @@ function getSimilarity(first: KeyTerm, second: KeyTerm): number {
       sharedKindCount * 0.75,
       firstKinds.at(-1) && firstKinds.at(-1) === secondKinds.at(-1) ? 1 : 0,
     ) +
-    (isSameSection ? 0.3 : 0) +
+    (isSameSection(first.passage, second.passage) ? 0.3 : 0) +
     (isPlural(first.text) === isPlural(second.text) ? 0.25 : 0)
   );
 }
@@ -53,7 +56,7 @@ function isProper({ text }: KeyTerm): boolean {
 }
 
 function areRelated(first: string, second: string): boolean {
-  return isKindOf(first, second) || isKindOf(second, first);
+  return isKindOf(first, second) || isKindOf(second, first) || areSynonyms(first, second);
 }
 
 /** Returns the material's other key terms, most like `own` first, in the number of `answer`. */
@@ -94,6 +97,7 @@ export function findKeyTermDistractors(
       (other) =>
         !isProper(own) ||
         other.passage.role === 'glossary' ||
+        other.passage.role === 'table' ||
         getSimilarity(own, other) >= SAME_GENUS_SIMILARITY,
     )
     .map((other) => {
@@ -111,6 +115,20 @@ export function findKeyTermDistractors(
       };
     })
     .sort((first, second) => second.similarity - first.similarity);
+}
+
+/** Returns the other headwords of the box or table that holds `own`, if there are at least two. */
+export function findSectionDistractors(
+  own: KeyTerm,
+  answer: string,
+  knowledge: Knowledge,
+): Distractor[] {
+  const keyTerms = knowledge.keyTerms.filter(
+    ({ passage }) => passage.role === own.passage.role && isSameSection(passage, own.passage),
+  );
+  if (keyTerms.length > MAX_SECTION_TERM_COUNT) return [];
+  const distractors = findKeyTermDistractors(own, answer, { ...knowledge, keyTerms });
+  return distractors.length > 1 ? distractors : [];
 }
 
 const getCategoryHead = memoize((category): string => {

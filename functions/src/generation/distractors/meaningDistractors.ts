@@ -1,3 +1,4 @@
+import { isSameSection } from '../blocks/classifyBlocks';
 import { getHead } from '../language/phrases';
 import { getGenus, isDistinctive } from '../facts/meanings';
 import type { Definition } from '../facts/types';
@@ -9,6 +10,7 @@ import { areSynonyms } from '../language/wordNet';
 import type { Knowledge } from '../terms/keyTerms';
 import type { LexiconEntry } from '../terms/lexiconMatches';
 import { getSemanticClass, isKindOf } from '../terms/semanticClass';
+import { isParaphrase } from './usableDistractors';
 import { findGlossedRivals, writeGlossedContrast } from './glossedTerms';
 import { findRivalMembers, writeGlossSentence } from './lexiconDistractors';
 import type { TermOptions } from './termDistractors';
@@ -74,6 +76,7 @@ function findStatedMeanings(
     Math.abs(joinTokens(other.meaning).length - length) / MAX_MEANING_LENGTH +
     getSeededFraction(definition.term + other.term) / 4 -
     Number(isRival(other)) * 2 -
+    Number(isSameSection(other.passage, definition.passage)) -
     Number(isMeaningPlural(other) === isMeaningPlural(definition)) * 2 -
     Number(getKind(other) === getKind(definition));
   return definitions
@@ -86,7 +89,10 @@ function findStatedMeanings(
       ({ form, term }) => form !== 'predicate' || isPlural(term) === isPlural(definition.term),
     )
     .filter((other) => !other.isPerson === !definition.isPerson)
-    .filter((other) => other.isPerson || (needsRival ? isRival(other) : !isName(other)))
+    .filter(
+      (other) =>
+        other.isPerson || (needsRival ? isRival(other) : isName(other) === isName(definition)),
+    )
     .filter(
       (other) =>
         other.evidence !== 'outline' ||
@@ -98,6 +104,7 @@ function findStatedMeanings(
       (other) => !containsKey(getTermKey(joinTokens(other.meaning)), getTermKey(definition.term)),
     )
     .filter((other) => !isConfusable(definition, other.term, other.meaning))
+    .filter((other) => !isParaphrase(definition, other))
     .map((other) => ({ other, order: getOrder(other) }))
     .sort((first, second) => first.order - second.order)
     .map(({ other }) => other)

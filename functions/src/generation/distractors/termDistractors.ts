@@ -11,6 +11,7 @@ import {
   BROAD_GENERA,
   findGenusDistractors,
   findKeyTermDistractors,
+  findSectionDistractors,
   SAME_GENUS_SIMILARITY,
   SAME_KIND_SIMILARITY,
 } from './keyTermDistractors';
@@ -42,6 +43,8 @@ const ENOUGH_DISTRACTORS = 2;
 /** These include many other peoples, so they are often true along with the answer. */
 const BROAD_PEOPLES = /^the (Europeans|Africans|Asians|Indians|Americans|Christians|Muslims)$/;
 const MAX_POOL_SIZE = 8;
+/** The entries under such a heading are of many kinds, unlike those under "Tools". */
+const MIXED_BOX_HEADING = /vocab|glossary|words?\b|\bterm|definitions/i;
 
 /** Returns the material's other names of the same kind, nearest in length first. */
 function findOtherNames(name: Name, { passage }: TermQuery, { text }: Knowledge): Distractor[] {
@@ -139,6 +142,10 @@ function listNameSources(name: Name, query: TermQuery, knowledge: Knowledge): Di
   ];
 }
 
+function isEntry({ passage: { role } }: KeyTerm): boolean {
+  return role === 'glossary' || role === 'table';
+}
+
 function listTermSources(
   own: KeyTerm | undefined,
   query: TermQuery,
@@ -147,14 +154,19 @@ function listTermSources(
   const { term, claim, isDefinition } = query;
   const findListed: DistractorSource = () => findSiblings(term, knowledge);
   if (!own) return [findListed];
+  const { headings } = own.passage;
+  const isBoxed = isDefinition && isEntry(own) && headings.length > 1;
+  const isOfOneKind = !MIXED_BOX_HEADING.test(headings.at(-1) ?? '');
   const asAsked = { ...own, text: term };
   const isCommonNoun = own.wordClass === 'noun' && !/^\p{Lu}/u.test(term);
   return [
     findListed,
     () => findSimilarTerms(own, term, SAME_GENUS_SIMILARITY, knowledge),
     () => (isDefinition && findCurriculumRivals(term, claim, knowledge)?.distractors) || [],
+    () => (isBoxed && isOfOneKind ? findSectionDistractors(own, term, knowledge) : []),
     () => findGenusDistractors(asAsked, claim, knowledge),
     () => (isDefinition && isCommonNoun ? findThesaurusTerms(term, claim) : []),
+    () => (isBoxed ? findSectionDistractors(own, term, knowledge) : []),
     () =>
       own.genus && !BROAD_GENERA.has(own.genus)
         ? findGlossedTerms(own, query, knowledge, own.genus)
@@ -202,12 +214,11 @@ export function findTermOptions(query: TermQuery, knowledge: Knowledge): TermOpt
       ),
     );
   // Between the entries of one glossary, or words that nobody knows, any other entry is a fair guess.
-  const isOpen =
-    own?.passage.role === 'glossary' ||
-    own?.passage.role === 'table' ||
-    getSemanticClass(term) === null;
+  const isOpen = (own && isEntry(own)) || getSemanticClass(term) === null;
   if (own && own.wordClass === 'noun') addFrom(() => findGlossedTerms(own, query, knowledge));
   const sameKindCount = distractors.length;
+  if (own && query.isDefinition && isEntry(own))
+    addFrom(() => findSectionDistractors(own, term, knowledge));
   if (own && query.isDefinition && isOpen)
     addFrom(() => findSimilarTerms(own, term, 0, knowledge).slice(0, ENOUGH_DISTRACTORS + 1));
   if (own && own.wordClass !== 'noun') addFrom(() => findGlossedTerms(own, query, knowledge));

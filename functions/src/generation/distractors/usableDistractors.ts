@@ -1,4 +1,6 @@
 import { getGenus } from '../facts/meanings';
+import type { Definition } from '../facts/types';
+import { createWordSet } from '../language/tokens';
 import { tagWords } from '../language/tagWords';
 import type { Sentence } from '../analysis/sentences';
 import {
@@ -12,6 +14,7 @@ import type { Knowledge } from '../terms/keyTerms';
 import type { Distractor, TermQuery } from './types';
 
 const MAX_CLAIM_COVERAGE = 0.7;
+const INTENSIFIERS = createWordSet('a an the very extremely really full of');
 
 /** Returns whether a sentence like the claim is about the rival, alone or listed beside the term. */
 function isClaimedOf(
@@ -26,6 +29,16 @@ function isClaimedOf(
     ({ key }) =>
       containsKey(key, rivalKey) && (!containsKey(key, termKey) || listPattern.test(key)),
   );
+}
+
+/** Returns whether two meanings differ only in intensifiers: "full of danger", "very dangerous". */
+export function isParaphrase(first: Definition, second: Definition): boolean {
+  const getKey = ({ meaning }: Definition): string =>
+    meaning
+      .filter(({ lower }) => !INTENSIFIERS.has(lower))
+      .map(({ lower }) => lower.replace(/(ous|ful)$/, ''))
+      .join(' ');
+  return getKey(first) === getKey(second);
 }
 
 /** Returns the distractors of `pool` that are distinct and not also true; those that the claim names come last. */
@@ -50,6 +63,12 @@ export function selectUsable(
   const isDefinedApart = (key: string): boolean =>
     query.isDefinition === true &&
     knowledge.definitions.some(({ term }) => getTermKey(term) === key);
+  const own = knowledge.definitions.find(({ term }) => getTermKey(term) === termKey);
+  const isSynonym = (key: string): boolean =>
+    own !== undefined &&
+    knowledge.definitions.some(
+      (other) => getTermKey(other.term) === key && isParaphrase(own, other),
+    );
   const keys = pool.map(({ text }) => getTermKey(text));
   const usable = pool.filter(({ text }, index) => {
     const key = getTermKey(text);
@@ -64,6 +83,7 @@ export function selectUsable(
     return (
       keys.indexOf(key) === index &&
       !isVariant &&
+      !isSynonym(key) &&
       (query.isDefinition ? key !== genus : !isInClaim) &&
       (isDefinedApart(key) || !isClaimedOf(key, termKey, similarSentences))
     );

@@ -32,7 +32,7 @@ export interface DatedEvent extends Fact {
 }
 
 const MONTH =
-  '(?:January|February|March|April|May|June|July|August|September|October|November|December)';
+  '(?:January|February|March|April|May|June|July|August|September|October|November|December|Jan|Feb|Mar|Apr|Jun|Jul|Aug|Sept?|Oct|Nov|Dec)';
 const DAY = String.raw`(?:(?:the )?\d{1,2}(?:st|nd|rd|th)? (?:of )?${MONTH},? |${MONTH} (?:\d{1,2}(?:st|nd|rd|th)?,? |of )?)`;
 const ERA = String.raw`(?:BCE?|AD|CE|B\.C\.(?:E\.)?|A\.D\.|C\.E\.)`;
 const YEAR = String.raw`(?:${ERA} ?\d{1,4}|(?:\d{1,2},\d{3}|\d{1,5}) ?${ERA}|1\d{3}|20[0-3]\d|[3-9]\d{2})`;

@@ -12,7 +12,16 @@ import { getGenus } from './meanings';
 import type { Definition } from './types';
 
 const FULL_NAME = /^\p{Lu}\S* (\S+ )*\p{Lu}\S*( \(.*\))?$/u;
-const PEOPLE_HEADING = /\b(key|important|significant|famous) (people|figures|individuals)\b/i;
+const LIFE_SPAN = /^[^(]+\(\d{3,4} ?[-–] ?\d{3,4}\)/;
+const PEOPLE_HEADING =
+  /\b(key|important|significant|famous) (people|figures|individuals)\b|^(people|who['’]s who\??)$|^((key|main|famous|great|stock|\w+n|greek|norse) )?(characters|leaders|rulers|monarchs|emperors|pharaohs|engineers|scientists?|inventors|explorers|artists|composers|thinkers|gods( and goddesses)?)$/i;
+const PERSON_COLUMN =
+  /^(person|character|leader|ruler|monarch|king|queen|emperor|pharaoh|god(dess)?|(key )?(artist|composer|author|scientist|inventor|explorer|founder))$/i;
+
+/** Returns whether the cells under `columnName` are the names of people. */
+export function isPersonColumn(columnName: string): boolean {
+  return PERSON_COLUMN.test(columnName);
+}
 
 function getBodyText({ passage, body }: Entry): string {
   return passage.block.text.slice(body.start, body.end);
@@ -62,14 +71,21 @@ export function explainsHeading(
 export function isPersonEntry(entry: Entry, meaning: readonly Token[]): boolean {
   const { headword, passage, title } = entry;
   const isFullName = FULL_NAME.test(headword);
+  if (isPersonColumn(entry.columnName ?? '')) return true;
   if (!title && PEOPLE_HEADING.test(passage.headings.at(-1) ?? '')) {
-    return isFullName || !isPlural(headword);
+    return /^\p{Lu}/u.test(headword) && (isFullName || !isPlural(headword));
   }
   const isPersonal =
     /^s?he /i.test(getBodyText(entry)) ||
+    LIFE_SPAN.test(passage.block.text.slice(0, entry.body.start)) ||
     getSemanticClass(getGenus(meaning)?.lemma ?? '') === 'person';
   const isRole = [headword, headword.split(' ').at(-1) ?? ''].some(
     (noun) => getSemanticClass(noun) === 'person',
   );
-  return isFullName && isPersonal && !isRole;
+  return (
+    isFullName &&
+    isPersonal &&
+    !isRole &&
+    !/\b(war|age|era|period|dynasty|empire|revolution)\b/i.test(headword)
+  );
 }

@@ -16,8 +16,15 @@ export interface Attribute {
 }
 
 const ATTRIBUTE_LABEL =
-  /^(born|died|(place|date) of birth|birthplace|nationality|occupation|job|(famous|known) for|capital( city)?|continent|location|currency|religion|climate|habitat|diet|prey|predators?|life ?span|diameter|(\w+ )?(population|area|languages?|height|length|weight|depth|speed|temperature|exports?)|(\w+est|main) \w+|number of \w+|(melting|boiling) point)$/i;
+  /^(born|died|(place|date) of birth|birthplace|nationality|occupation|job|(famous|known) for|capital( city)?|continent|location|currency|religion|climate|founder|author|genre|setting|origin|(scientific|full) name|holy book|place of worship|national \w+|animal group|habitat|diet|prey|predators?|life ?span|diameter|(\w+ )?(population|area|languages?|height|length|weight|depth|speed|temperature|exports?)|(\w+est|main) \w+|number of \w+|(melting|boiling) point)$/i;
+const GENERIC_HEADING = /^(\w+ facts|record breakers|background|profile|statistics)$/i;
+const NAMING_HEADING =
+  /^(?:(?:RE|case study|\w+ focus): (?=.+$)|(?=.+ revision$))(.+?)(?: revision)?$/i;
 const MIN_ATTRIBUTE_COUNT = 2;
+
+export function isAttributeLabel(label: string): boolean {
+  return ATTRIBUTE_LABEL.test(label);
+}
 
 function readLabelledValue({ block, role }: Passage): Pick<Attribute, 'label' | 'value'> | null {
   const cells = role === 'table' ? block.text.split(' | ') : [];
@@ -35,6 +42,13 @@ function readLabelledValue({ block, role }: Passage): Pick<Attribute, 'label' | 
     : null;
 }
 
+/** Returns what `heading` names: "Peru" for "Peru Fact File", "Hokusai" for "Artist focus: Hokusai". */
+function readEntity(heading: string, text: StudyText): string | null {
+  if (GENERIC_HEADING.test(heading)) return null;
+  const [, name] = NAMING_HEADING.exec(heading) ?? [];
+  return name ?? toTopic(heading, text);
+}
+
 /** Returns the labelled values that describe the thing that their heading names. */
 export function findAttributes(text: StudyText): Attribute[] {
   const sections: { heading: Passage; lines: Omit<Attribute, 'entity' | 'source'>[] }[] = [];
@@ -45,11 +59,15 @@ export function findAttributes(text: StudyText): Attribute[] {
   }
   return sections.flatMap(({ heading, lines }) => {
     if (lines.length < MIN_ATTRIBUTE_COUNT) return [];
-    const entity = heading.headings.map((title) => toTopic(title, text)).findLast(Boolean);
+    const entity =
+      lines.find(({ label }) => label === 'full name')?.value ??
+      heading.headings.map((title) => readEntity(title, text)).findLast(Boolean);
     if (!entity) return [];
-    return lines.map((line) => {
-      const span = createBlockSpan(line.passage);
-      return { ...line, entity, source: joinSpans(createBlockSpan(heading), span) ?? span };
-    });
+    return lines
+      .filter(({ label }) => label !== 'full name')
+      .map((line) => {
+        const span = createBlockSpan(line.passage);
+        return { ...line, entity, source: joinSpans(createBlockSpan(heading), span) ?? span };
+      });
   });
 }

@@ -1,31 +1,25 @@
-import { isComplete, readList } from '../language/phrases';
+import { isComplete } from '../language/phrases';
 import { restoreCase } from '../terms/casing';
 import { joinSpans } from '../analysis/clauses';
 import { createBlockSpan, createSpan } from '../analysis/sentences';
 import type { StudyText } from '../analysis/studyText';
 import type { WordClass } from '../blocks/labels';
-import { getContentStems } from '../language/contentWords';
+import { isSameSection } from '../blocks/classifyBlocks';
+import { isDictionaryWord } from '../language/wordReadings';
+import { splitWords } from '../language/contentWords';
 import { capitalize, getVerbReadings, isPlural } from '../language/inflection';
-import { parseClauses, removeAsides } from '../language/parseClauses';
-import { isSelfContained } from '../language/selfContainment';
+import { parseClauses } from '../language/parseClauses';
 import { splitSentences } from '../language/splitSentences';
 import { tagWords } from '../language/tagWords';
-import {
-  findTokenIndex,
-  isWord,
-  joinTokens,
-  type Token,
-  trimPunctuation,
-} from '../language/tokens';
+import { isWord, joinTokens, type Token } from '../language/tokens';
 import { getFrequency } from '../language/wordNet';
 import { flag } from '../ranking/features';
+import { getLexiconEntries } from '../terms/lexiconMatches';
 import { explainsHeading, isPersonEntry } from './entryEvidence';
+import { isClearMeaning, isDescriptive, isInNoteForm, readMeaning } from './entryMeanings';
 import { getMeaningForm, type MeaningForm } from './meanings';
 import { type Entry, findEntries } from './glossaryEntries';
 import type { Definition } from './types';
-
-const MAX_FULL_MEANING_LENGTH = 110;
-const MIN_SHORTENED_LENGTH = 6;
 
 function guessWordClass(term: string, meaning: readonly Token[]): WordClass {
   if (meaning[0]?.tag === 'infinitive') return 'verb';
@@ -36,70 +30,31 @@ function guessWordClass(term: string, meaning: readonly Token[]): WordClass {
     : 'noun';
 }
 
-/** Returns a long meaning without a final ", consisting of …" or ", with …". */
-function shortenMeaning(meaning: Token[]): Token[] {
-  const end = meaning.findIndex(
-    (token, index) =>
-      isWord(token, ',') &&
-      index >= MIN_SHORTENED_LENGTH &&
-      (meaning[index + 1]?.verbForm === 'gerund' ||
-        meaning[index + 1]?.verbForm === 'participle' ||
-        isWord(meaning[index + 1], 'with', 'such', 'which')),
-  );
-  return end > 0 && joinTokens(meaning).length > MAX_FULL_MEANING_LENGTH
-    ? meaning.slice(0, end)
-    : meaning;
-}
-
-function readMeaning(sentence: string, text: StudyText): Token[] {
-  const tokens = removeAsides(
-    tagWords(sentence, { properWords: text.properWords, isFragment: true }),
-  );
-  const end = findTokenIndex(
-    tokens,
-    (token) =>
-      isWord(token, ';', ':', 'e.g.', 'i.e.', '–', '—') ||
-      isWord(token, 'especially') ||
-      (token.lower === 'for' && isWord(tokens[tokens.indexOf(token) + 1], 'example')),
-  );
-  const isIntroduced =
-    isWord(tokens[0], 'this', 'it', 'these', 'they', 'he', 'she') &&
-    tokens[2]?.tag !== 'verb' &&
-    isWord(tokens[1], 'is', 'are', 'was', 'were', 'means');
-  const hasPronounSubject =
-    isWord(tokens[0], 'it', 'they', 'he', 'she', 'this', 'these') && tokens[1]?.isFinite;
-  return shortenMeaning(
-    trimPunctuation(tokens.slice(isIntroduced ? 2 : hasPronounSubject ? 1 : 0, end)),
-  );
-}
-
-/** Returns whether `meaning` describes something, as a bare value, name or list does not. */
-function isDescriptive(meaning: readonly Token[]): boolean {
-  const commonWords = meaning.filter(({ tag }) => ['noun', 'verb', 'adjective'].includes(tag));
-  const isValue = meaning.length <= 5 && meaning.some(({ tag }) => tag === 'number');
-  const isList =
-    readList(meaning, 0).items.length > 2 ||
-    meaning.some(({ text }) => text === '&' || text === '•');
-  return (
-    commonWords.length > 0 && getContentStems(joinTokens(meaning)).size >= 2 && !isValue && !isList
-  );
-}
-
 /** Also reads "release energy" after a plural term as a predicate, though "release" can be a noun. */
 function getEntryForm(term: string, meaning: readonly Token[]): MeaningForm | null {
   const form = getMeaningForm(meaning);
   const first = meaning[0]?.lower ?? '';
   const isVerb =
     getFrequency(first, 'verb') > getFrequency(first, 'noun') + getFrequency(first, 'adjective');
+  const isThirdPerson = getVerbReadings(first).some(
+    (reading) =>
+      reading.form === 'third_person' &&
+      getFrequency(reading.lemma, 'verb') > getFrequency(reading.lemma, 'noun'),
+  );
+  const isModified = /^(of|and|that|in|\w+(ing|ed))$/.test(meaning[1]?.lower ?? '');
+  if (form && isThirdPerson && !isPlural(term) && !isModified) return 'predicate';
   return form && isPlural(term) && isVerb && meaning[1]?.tag !== 'preposition' ? 'predicate' : form;
 }
 
 /** A dictionary entry is a meaning whatever its form; a full sentence is one if it is all that the label has. */
 function getFallbackForm(
-  { wordClass, title, passage, body }: Entry,
+  { wordClass, title, passage, body, isVocabulary }: Entry,
   meaning: readonly Token[],
 ): MeaningForm | null {
-  if (!isComplete(meaning)) return null;
+  // A vocabulary box holds whole meanings, even those that end in "out" or "another".
+  const isWhole =
+    isVocabulary && !/^(an?|the|and|or|of|to|that|which)$/.test(meaning.at(-1)?.lower ?? 'a');
+  if (!isWhole && !isComplete(meaning)) return null;
   if (wordClass) return 'gloss';
   const isOnlySentence =
     splitSentences(passage.block.text.slice(body.start, body.end)).length === 1;
@@ -107,7 +62,8 @@ function getFallbackForm(
     parseClauses(meaning).length > 0 &&
     !isWord(meaning[0], 'you', 'some', 'there') &&
     meaning.length >= 5;
-  return !title && isOnlySentence && isStatement ? 'sentence' : null;
+  if (title || !isOnlySentence) return null;
+  return isStatement ? 'sentence' : isWhole ? 'gloss' : null;
 }
 
 function writeEntryStatement(term: string, meaning: string, form: MeaningForm): string {
@@ -136,11 +92,16 @@ function toDefinition(entry: Entry, text: StudyText, isCaseMeant: boolean): Defi
     : (getEntryForm(term, meaning) ?? getFallbackForm(entry, meaning));
   const form =
     parsedForm && parsedForm !== 'sentence' && wordClass !== 'noun' ? 'gloss' : parsedForm;
-  const isSubstantial = entry.wordClass !== undefined || isPerson || isDescriptive(meaning);
+  const isSynonym =
+    entry.isVocabulary &&
+    meaning.length <= 2 &&
+    /^[\p{L} -]+$/u.test(sentenceText.replace(/\.$/, ''));
+  const isSubstantial =
+    entry.wordClass !== undefined || isPerson || isSynonym || isDescriptive(meaning);
   if (!form || !isSubstantial) return [];
   if (entry.title && !isPerson && !explainsHeading(entry, { term, meaning, form }, text)) return [];
   const context = form === 'sentence' ? [] : tagWords(term);
-  if (!entry.wordClass && !isSelfContained(meaning, context)) return [];
+  if (!isClearMeaning(entry, meaning, context)) return [];
   const isPast = isDeed || meaning.some(({ verbForm }) => verbForm === 'past');
   const statement = writeEntryStatement(term, joinTokens(meaning), form);
   const span = createSpan(passage, { start: 0, end: body.start + sentence.end });
@@ -161,6 +122,8 @@ function toDefinition(entry: Entry, text: StudyText, isCaseMeant: boolean): Defi
       features: [
         ...flag('entry_under_heading', entry.title !== undefined),
         ...flag('person_entry', isPerson),
+        ...flag('vocabulary_entry', entry.isVocabulary),
+        ...flag('entry_in_note_form', isInNoteForm(meaning)),
         ...flag('entry_continues', sentence.end < bodyText.length),
       ],
     },
@@ -174,5 +137,15 @@ export function findGlossaryDefinitions(text: StudyText): Definition[] {
   const labelled = entries.filter(({ title }) => !title);
   const isCaseMeant =
     labelled.filter(({ headword }) => /^\p{Ll}/u.test(headword)).length * 2 > labelled.length;
-  return entries.flatMap((entry) => toDefinition(entry, text, isCaseMeant));
+  return entries.flatMap((entry) => {
+    // Another box of the same sheet may capitalise every headword.
+    const isCapitalizedBox =
+      !/ \p{Lu}/u.test(entry.headword) &&
+      (splitWords(entry.headword.toLowerCase()).every(isDictionaryWord) ||
+        getLexiconEntries(entry.headword).length > 0) &&
+      labelled
+        .filter(({ passage }) => isSameSection(passage, entry.passage))
+        .every(({ headword }) => /^\p{Lu}/u.test(headword));
+    return toDefinition(entry, text, isCaseMeant && !isCapitalizedBox);
+  });
 }

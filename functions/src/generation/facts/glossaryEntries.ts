@@ -1,12 +1,12 @@
 import type { TextRange } from '../../extraction/types';
 import type { StudyText } from '../analysis/studyText';
-import type { Passage } from '../blocks/classifyBlocks';
+import { isSameSection, type Passage } from '../blocks/classifyBlocks';
 import { isHeadwordLine, isStackedEntry, splitLabel, type WordClass } from '../blocks/labels';
 import { getTermKey, splitWords } from '../language/contentWords';
 import { getListMarkerLength } from '../language/splitSentences';
 import { createWordSet } from '../language/tokens';
 import { getLexiconEntries } from '../terms/lexiconMatches';
-import { findAttributes } from './factFiles';
+import { findAttributes, isAttributeLabel } from './factFiles';
 import { findTables, type TableRow } from './tables';
 
 /** A headword and the range of the text beside it. */
@@ -17,6 +17,10 @@ export interface Entry {
   wordClass?: WordClass;
   /** The heading or bold line that holds the headword, if the layout only suggests an entry. */
   title?: Passage;
+  /** The header of the headword's column. */
+  columnName?: string;
+  /** True when a header or a heading declares the text to be a meaning, however short it is. */
+  isVocabulary?: boolean;
 }
 
 /** Labels that organise a page rather than name something that it teaches. */
@@ -26,11 +30,15 @@ const ORGANIZING_WORDS = createWordSet(`note example tip hint name date remember
   part section page fact focus challenge extension homework author credit definition meaning
   vocabulary keyword word term key purpose location born died advantage disadvantage cause effect
   correct incorrect right wrong important problem reason idea introduction overview review think explanation week day
-  size colour
+  size colour nb plenary starter next bring cost common mistake exam top positive negative www ebi period
+  technique performed written command
   benefit use feature function main article also see`);
+const MAX_VALUE_WORD_COUNT = 4;
 const TERM_HEADER = /\b(name|person|people|words?|terms?|vocabulary|keywords?|concepts?)\b/i;
 const MEANING_HEADER =
-  /\b(definitions?|meanings?|means|descriptions?|explanations?|functions?|roles?|jobs?|what (it|they))\b/i;
+  /\b(definitions?|meanings?|means|descriptions?|explanations?|functions?|roles?|jobs?|what (it|they)|who (were|are) they|english)\b/i;
+const VOCABULARY_TITLE =
+  /\b(vocabulary|glossary|definitions?|meanings?|(key ?|new |tricky )(words|terms)|words to know|terminology|^english$)\b/i;
 
 function isHeadword({ headword, wordClass }: Entry): boolean {
   const words = splitWords(headword.toLowerCase());
@@ -39,7 +47,7 @@ function isHeadword({ headword, wordClass }: Entry): boolean {
   const keyWords = getTermKey(headword).split(' ');
   if (keyWords.every((word) => ORGANIZING_WORDS.has(word) || /^(\d+|.)$/.test(word))) return false;
   if (/\b(example|fact|tip|question|objective|credit)$/.test(keyWords.join(' '))) return false;
-  return !/^(how|what|why|when|where|who|did|for|in|by|on)$/.test(words[0] ?? '');
+  return !/^(how|what|why|when|where|who|did|for|from|in|by|on)$/.test(words[0] ?? '');
 }
 
 function findLabelledEntries({ passages }: StudyText): Entry[] {
@@ -64,12 +72,13 @@ function findLabelledEntries({ passages }: StudyText): Entry[] {
       headword: label.text,
       body: { start: label.bodyStart, end: passage.block.text.length },
       wordClass: label.wordClass,
+      isVocabulary: VOCABULARY_TITLE.test(passage.headings.at(-1) ?? ''),
     }));
 }
 
 function findTableEntries(text: StudyText): Entry[] {
   return findTables(text).flatMap(({ header, rows, isComparison }) => {
-    if (isComparison) return [];
+    if (isComparison || /^symbol$/i.test(header?.[0] ?? '')) return [];
     const namedColumn =
       header?.findIndex((cell, index) => index > 0 && MEANING_HEADER.test(cell)) ?? -1;
     const isExplained = ({ cells: [term = '', meaning = ''] }: TableRow): boolean =>
@@ -79,9 +88,16 @@ function findTableEntries(text: StudyText): Entry[] {
       rows.filter(isExplained).length >= rows.length * 0.7 &&
       (!header || TERM_HEADER.test(header[0] ?? ''));
     const column = namedColumn < 0 && isWordList ? 1 : namedColumn;
-    return rows.flatMap(({ passage, cells }) => {
-      const body = passage.block.table?.cells[column];
-      return body ? [{ passage, headword: cells[0] ?? '', body }] : [];
+    const meaningName = header?.[column] ?? '';
+    return rows.flatMap(({ passage, cells: [headword = '', ...cells], ranges }) => {
+      const body = ranges[column];
+      const isVocabulary = VOCABULARY_TITLE.test(meaningName || (passage.headings.at(-1) ?? ''));
+      // Under "Function", "to carry oxygen" is a purpose and not the meaning of a verb.
+      const isPurpose =
+        /function|role|job/i.test(meaningName) && /^to /i.test(cells[column - 1] ?? '');
+      return body && !isPurpose
+        ? [{ passage, headword, body, columnName: header?.[0], isVocabulary }]
+        : [];
     });
   });
 }
@@ -120,6 +136,20 @@ function findHeadedEntries({ passages }: StudyText): Entry[] {
   return entries;
 }
 
+/** Returns whether the entry is a short value with a fact file's label, or in a fact file's section. */
+function isFactFileLine(
+  { passage, body, headword, isVocabulary }: Entry,
+  attributePassages: ReadonlySet<Passage>,
+): boolean {
+  const value = passage.block.text.slice(body.start, body.end);
+  return (
+    splitWords(value).length <= MAX_VALUE_WORD_COUNT &&
+    !/^(an?|the) /i.test(value) &&
+    ((isAttributeLabel(headword) && !isVocabulary) ||
+      [...attributePassages].some((other) => isSameSection(other, passage)))
+  );
+}
+
 /** Returns the headwords that the layout pairs with a text: glossary lines, word tables and cards. */
 export function findEntries(text: StudyText): Entry[] {
   const attributePassages = new Set(findAttributes(text).map(({ passage }) => passage));
@@ -128,5 +158,10 @@ export function findEntries(text: StudyText): Entry[] {
     ...findStackedEntries(text),
     ...findTableEntries(text),
     ...findHeadedEntries(text),
-  ].filter((entry) => isHeadword(entry) && !attributePassages.has(entry.passage));
+  ].filter(
+    (entry) =>
+      isHeadword(entry) &&
+      !attributePassages.has(entry.passage) &&
+      !isFactFileLine(entry, attributePassages),
+  );
 }

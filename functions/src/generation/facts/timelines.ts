@@ -2,8 +2,8 @@ import { joinSpans } from '../analysis/clauses';
 import { createBlockSpan, createSpan } from '../analysis/sentences';
 import type { StudyText } from '../analysis/studyText';
 import type { Passage } from '../blocks/classifyBlocks';
-import { capitalize } from '../language/inflection';
-import { parseClauses, removeAsides } from '../language/parseClauses';
+import { capitalize, getVerbReadings } from '../language/inflection';
+import { type ParsedClause, parseClauses, removeAsides } from '../language/parseClauses';
 import { isComplete } from '../language/phrases';
 import { isSelfContained } from '../language/selfContainment';
 import { getListMarkerLength, splitSentences } from '../language/splitSentences';
@@ -40,7 +40,8 @@ function getFirstSentenceEnd(text: string): number {
 /** Reads "1066: event", "event – 1066", and an event below a date that has a line of its own. */
 function readLine(passage: Passage, previous: Passage | undefined): TimelineLine[] {
   if (!['exposition', 'glossary', 'table'].includes(passage.role)) return [];
-  const start = getListMarkerLength(passage.block.text);
+  // The "c." of an approximate date looks like a list marker.
+  const start = LEADING_DATE.test(passage.block.text) ? 0 : getListMarkerLength(passage.block.text);
   const line = passage.block.text.slice(start);
   const leading = LEADING_DATE.exec(line);
   const stacked = BARE_DATE.exec(previous?.block.text ?? '');
@@ -74,6 +75,15 @@ function readLifeEvent({ entity, label, value, passage, source }: Attribute): Ti
   return match && verb ? [{ match, body: `${entity} ${verb}`, passage, source }] : [];
 }
 
+/** Returns whether `clause` may be a passive without its auxiliary: "Rosetta Stone found". */
+function mayBePassive({ verbGroup, complement: [next] }: ParsedClause): boolean {
+  return (
+    verbGroup.length === 1 &&
+    getVerbReadings(verbGroup[0]?.lower ?? '').some(({ form }) => form === 'participle') &&
+    (next === undefined || ['preposition', 'infinitive', 'adverb'].includes(next.tag))
+  );
+}
+
 function toEvent({ match, body, passage, source }: TimelineLine, text: StudyText): DatedEvent[] {
   const tokens = trimPunctuation(removeAsides(tagWords(body, { ...text, isFragment: true })));
   const entry = capitalize(joinTokens(tokens));
@@ -81,7 +91,8 @@ function toEvent({ match, body, passage, source }: TimelineLine, text: StudyText
   if (!isSelfContained(tokens) || !isComplete(tokens)) return [];
   const date = toDate(match);
   const clauses = parseClauses(tokens);
-  const [clause = null] = clauses.length === 1 && tokens.length > 2 ? clauses : [];
+  const [clause = null] =
+    clauses.length === 1 && tokens.length > 2 && !clauses.some(mayBePassive) ? clauses : [];
   return [
     { date, clause, entry, passage, source, statement: `${capitalize(date.text)}: ${entry}.` },
   ];

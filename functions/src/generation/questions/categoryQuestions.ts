@@ -42,7 +42,8 @@ export function writeCategoryDrafts(
 /** Returns questions that ask for the first step of a sequence and for the step after another. */
 export function writeSequenceDrafts(sequences: readonly Sequence[]): Draft[] {
   return sequences.flatMap((sequence) => {
-    const { name, steps } = sequence;
+    const { name, steps, topicLabel } = sequence;
+    const opening = topicLabel ? 'which step' : `In ${name}, what`;
     const givenIndex = getSeededIndex(name, steps.length - 1);
     const createDraft = (stem: string, answerIndex: number, excludedIndex: number): Draft => ({
       fact: sequence,
@@ -56,12 +57,12 @@ export function writeSequenceDrafts(sequences: readonly Sequence[]): Draft[] {
       form: 'sequence',
     });
     const next = createDraft(
-      `In ${name}, what comes straight after “${steps[givenIndex]}”?`,
+      `${opening} comes straight after “${steps[givenIndex]}”?`,
       givenIndex + 1,
       givenIndex,
     );
     return /cycle/i.test(name) && steps.length > 3
       ? [next]
-      : [createDraft(`In ${name}, what comes first?`, 0, 0), next];
+      : [createDraft(`${opening} comes first?`, 0, 0), next];
   });
 }

@@ -18,14 +18,18 @@ const QUESTION_WORDS = {
   period: 'when',
 } as const;
 const ORDINAL_SUFFIXES: Record<string, string> = { one: 'st', two: 'nd', few: 'rd' };
+const TITLED_EVENT = /^(?:The )?((?:Battle|Siege) of [\p{L} ]+)$/u;
+const LAW = /^(?:The )?((?:\p{Lu}\p{L}+ )+Act|Treaty of(?: \p{Lu}\p{L}+)+)(?:$| [–—-] |: )/u;
 const MAX_EVENT_OPTION_LENGTH = 80;
 
 function writeDateStem({ clause, date, entry, name }: DatedEvent): string | null {
   if (name) return `When ${getBeForm(isPlural(name), true)} ${name}?`;
   const questionWords = QUESTION_WORDS[date.precision];
   const quoted = entry ? `${questionWords} did this happen: “${entry}”?` : null;
-  const [, battle] = /^(?:The )?((?:Battle|Siege) of [\p{L} ]+)$/u.exec(entry ?? '') ?? [];
-  if (battle && !clause) return `${questionWords} was the ${battle}?`;
+  const [, title] = TITLED_EVENT.exec(entry ?? '') ?? [];
+  if (title && !clause) return `${questionWords} was the ${title}?`;
+  const [, law] = LAW.exec(entry ?? '') ?? [];
+  if (law) return `${questionWords} was the ${law} ${law.endsWith('Act') ? 'passed' : 'signed'}?`;
   if (!clause) return quoted;
   const complement = getFirstComplement(clause);
   const words = [...clause.subject, ...clause.verbGroup, ...complement];

@@ -33,6 +33,15 @@ function getBeVerb(definition: Definition): string {
   return getBeForm(isPlural(isName(definition) ? (getGenus(meaning)?.text ?? term) : term), isPast);
 }
 
+/** Returns whether an entry's meaning omits its article, as "tower of a mosque" does. */
+function lacksArticle({ meaning, passage }: Definition): boolean {
+  return (
+    passage.role !== 'exposition' &&
+    !['determiner', 'pronoun', 'number'].includes(meaning[0]?.tag ?? '') &&
+    !isPlural(getGenus(meaning)?.text ?? '')
+  );
+}
+
 function writeTermStem(
   definition: Definition,
   options: TermOptions,
@@ -45,18 +54,23 @@ function writeTermStem(
     (option) => !option.includes(' '),
   );
   const wordStem = `Which ${isPrimary && isSingleWord ? 'word' : 'term'} means “${meaning}”?`;
-  if (form === 'sentence') return `“${capitalize(meaning)}.” Which term does this describe?`;
+  if (form === 'sentence' && !definition.isPerson)
+    return `“${capitalize(meaning)}.” Which term does this describe?`;
   if (form === 'condition') return `What is it called ${meaning}?`;
   const isPerson = definition.isPerson || isPersonal(options);
   if (isPerson && form === 'predicate') return `Who ${meaning}?`;
   // A note such as "Leader of the army" has no article to follow "Who was".
-  if (isPerson && !/^(an?|the|\S+( \S+)?['’]s) /.test(meaning))
+  if (isPerson && (form === 'sentence' || !/^(an?|the|\S+( \S+)?['’]s) /.test(meaning)))
     return `“${capitalize(meaning)}.” Who does this describe?`;
   if (form === 'predicate')
     return `${getQuestionWords(options, isPlural(term), meaning)} ${meaning}?`;
   if (form === 'gloss')
     return meaning.startsWith('where ') ? `What do we call a place ${meaning}?` : wordStem;
   if (isPerson) return `Who ${getBeVerb(definition)} ${meaning}?`;
+  if (lacksArticle(definition))
+    return isName(definition)
+      ? `“${capitalize(meaning)}.” Which of these does this describe?`
+      : wordStem;
   if (evidence === 'description' || isName(definition))
     return `Which of these ${getBeVerb(definition)} ${meaning}?`;
   const lacksDeterminer =
@@ -66,7 +80,7 @@ function writeTermStem(
 }
 
 function writeMeaningStem(definition: Definition, options: TermOptions | null): string {
-  const { term, article, form, wordClass } = definition;
+  const { term, article, form, wordClass, passage } = definition;
   const listed =
     options?.match && !isPlural(term) && !options.match.suffix
       ? writeWithArticle(options.match, term)
@@ -82,6 +96,8 @@ function writeMeaningStem(definition: Definition, options: TermOptions | null): 
       : `Which of these describes “${term}”?`;
   }
   if (options && isPersonal(options)) return `Who ${getBeVerb(definition)} ${term}?`;
+  if (isName(definition) && passage.role !== 'exposition' && !subject)
+    return `Which of these describes ${term}?`;
   const canAskDirectly = subject && wordClass === 'noun' && form === 'noun_phrase';
   return canAskDirectly ? `What ${getBeVerb(definition)} ${subject}?` : `What does “${term}” mean?`;
 }

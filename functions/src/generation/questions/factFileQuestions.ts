@@ -8,13 +8,13 @@ import { restoreCase } from '../terms/casing';
 import { findThesaurusEntry } from '../thesaurus/thesaurus';
 import type { Draft } from './draft';
 
-const MEASUREMENT = /^((?:about|around|up to|over) )?(\d[\d,]*(?:\.\d+)?)(\D*)$/i;
+const MEASUREMENT = /^((?:about|around|approx\.|up to|over) )?(\d[\d,]*(?:\.\d+)?)(\D*)$/i;
 /** Nobody is expected to remember more significant digits than this. */
 const MAX_DIGIT_COUNT = 4;
 const LIFE_DATE_LABEL = /^(born|died|date of birth)$/;
 
 function writeEntity({ entity, label }: Attribute, text: StudyText): string {
-  const isAnimal = /^(habitat|diet|prey|predators?|life ?span)$/.test(label);
+  const isAnimal = /^(habitat|diet|prey|predators?|life ?span|animal group)$/.test(label);
   const words = restoreCase(entity, text);
   const isCommon = /^(?!the )\p{Ll}/u.test(words) || (isAnimal && !/^the /.test(words));
   return isCommon && !isPlural(words) ? `the ${words}` : words;
@@ -25,6 +25,9 @@ function writeStem(label: string, entity: string): string {
   if (label.endsWith(' for')) return `What is ${entity} ${label}?`;
   if (label === 'continent') return `Which continent is ${entity} in?`;
   if (/^(job|occupation|nationality)$/.test(label)) return `What was ${entity}'s ${label}?`;
+  if (/^(founder|author)$/.test(label)) return `Who was the ${label} of ${entity}?`;
+  const [, counted] = /^number of (.+)$/.exec(label) ?? [];
+  if (counted) return `How many ${counted} ${isPlural(entity) ? 'do' : 'does'} ${entity} have?`;
   const preposition = /^\w+est /.test(label) ? 'in' : 'of';
   return `What ${isPlural(label) ? 'are' : 'is'} the ${label} ${preposition} ${entity}?`;
 }
@@ -60,7 +63,9 @@ export function writeFactFileDrafts(attributes: readonly Attribute[], text: Stud
         .filter((other) => other.label === label && other.entity !== entity)
         .filter((other) => getOverlap(getContentStems(value), getContentStems(other.value)) <= 0.5)
         .map((other) => ({ text: other.value, contrast: describe(other) }));
+      const otherLine = attributes.find((other) => other.entity === entity && other !== attribute);
       return {
+        memoryAid: otherLine && describe(otherLine),
         fact: { passage, source, statement: describe(attribute) },
         stem: writeStem(label, writeEntity(attribute, text)),
         answer: value,

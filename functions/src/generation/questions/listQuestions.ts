@@ -4,9 +4,11 @@ import type { Distractor } from '../distractors/types';
 import { joinList } from '../facts/categories';
 import type { ItemList } from '../facts/lists';
 import type { Sequence } from '../facts/sequences';
-import { containsKey, getTermKey } from '../language/contentWords';
+import { containsKey, countShared, getContentStems, getTermKey } from '../language/contentWords';
 import { getIndefiniteArticle, toSingular } from '../language/inflection';
 import { getSeededIndex } from '../language/seededRandom';
+import type { ContrastSet } from '../lexicon/types';
+import { getLexiconEntries } from '../terms/lexiconMatches';
 import { flag } from '../ranking/features';
 import type { Knowledge } from '../terms/keyTerms';
 import { getSemanticClass } from '../terms/semanticClass';
@@ -31,12 +33,15 @@ export function writeMemberStem(name: string): string {
 /** Asks for a member, against the items of an adjacent list that shares none with this one. */
 function writeMemberDrafts(list: ItemList, neighbours: readonly (ItemList | undefined)[]): Draft[] {
   const { name, items, passage } = list;
-  const distractors = neighbours
+  const isParallel = (other: ItemList): boolean =>
+    countShared(getContentStems(name), getContentStems(other.name)) > 0;
+  const [rivalList] = neighbours
     .flatMap((other) => (other?.passage.pageNumber === passage.pageNumber ? other : []))
     .filter((other) => other.features?.[0] === list.features?.[0] && !other.isNumbered)
-    .map((other) => other.items.map((text) => ({ text, contrast: other.statement })))
-    .find((rivals) => rivals.every((rival) => isOutside(list, rival)));
-  if (!distractors || list.isNumbered) return [];
+    .filter((other) => other.items.every((text) => isOutside(list, { text })))
+    .sort((first, second) => Number(isParallel(second)) - Number(isParallel(first)));
+  if (!rivalList || list.isNumbered) return [];
+  const distractors = rivalList.items.map((text) => ({ text, contrast: rivalList.statement }));
   const getClasses = (phrases: readonly string[]): (string | null)[] =>
     phrases.map((phrase) => getSemanticClass(phrase.split(' ').at(-1) ?? ''));
   const isAlike = getClasses(distractors.map(({ text }) => text)).some((other) =>
@@ -50,9 +55,18 @@ function writeMemberDrafts(list: ItemList, neighbours: readonly (ItemList | unde
       distractors,
       factKey: `list:${name}`,
       form: 'list_member',
-      features: flag('unlike_lists', !isAlike),
+      features: [
+        ...flag('unlike_lists', !isAlike),
+        ...flag('parallel_lists', isParallel(rivalList)),
+      ],
     },
   ];
+}
+
+function isSetOfList(set: ContrastSet, { items }: ItemList): boolean {
+  return (
+    items.filter((item) => getLexiconEntries(item).some((entry) => entry.set === set)).length > 1
+  );
 }
 
 /** Gives all the items but one and asks for that one. */
@@ -63,7 +77,10 @@ function writeCompletionDrafts(list: ItemList, knowledge: Knowledge): Draft[] {
     const term = item.replace(/^(an?|the) /, '');
     const article = item.startsWith('the ') ? 'the ' : '';
     const options = findTermOptions({ term, claim: name, passage }, knowledge);
-    const rivals = [...(options?.distractors ?? []), ...findThesaurusTerms(term, name)];
+    // A merely similar term may belong to an open list too: "leather" among natural fibres.
+    const rivals = isComplete
+      ? [...(options?.distractors ?? []), ...findThesaurusTerms(term, name)]
+      : (options?.distractors ?? []).filter(({ set }) => set && isSetOfList(set, list));
     const others = items.filter((other) => other !== item);
     return {
       fact: list,
@@ -79,12 +96,15 @@ function writeCompletionDrafts(list: ItemList, knowledge: Knowledge): Draft[] {
   });
 }
 
-/** Returns the numbered lists of stages as sequences. */
+/** Returns the numbered lists of stages that a sentence introduces, as sequences. */
 export function toSequences(lists: readonly ItemList[]): Sequence[] {
   return lists.flatMap((list) => {
     const [, name] = /\b(?:stages|steps|phases) of (.+)$/.exec(list.name) ?? [];
     const statement = `The order is: ${list.items.join(', then ')}.`;
-    return name && list.isNumbered ? { ...list, name, steps: list.items, statement } : [];
+    const isIntroduced = !list.features?.includes('list_under:heading');
+    return name && list.isNumbered && isIntroduced
+      ? { ...list, name, steps: list.items, statement }
+      : [];
   });
 }
 

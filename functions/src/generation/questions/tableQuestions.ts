@@ -4,10 +4,20 @@ import type { StudyText } from '../analysis/studyText';
 import { restoreCase } from '../terms/casing';
 import type { Table, TableRow } from '../facts/tables';
 import { joinSpans } from '../analysis/clauses';
-import { containsKey, getContentStems, getOverlap, getTermKey } from '../language/contentWords';
+import {
+  containsKey,
+  getContentStems,
+  getOverlap,
+  getTermKey,
+  splitWords,
+} from '../language/contentWords';
 import { capitalize, getIndefiniteArticle, isPlural, toSingular } from '../language/inflection';
-import { tagWords } from '../language/tagWords';
-import { isFunctionWord } from '../language/wordReadings';
+import type { Passage } from '../blocks/classifyBlocks';
+import { isPersonColumn } from '../facts/entryEvidence';
+import { flag } from '../ranking/features';
+import { findTitle } from '../analysis/headings';
+import { isListHeader, isNounPhrase, writeCellStem } from './cellStems';
+import { isDictionaryWord, isFunctionWord } from '../language/wordReadings';
 import { writeWithArticle } from '../distractors/lexiconDistractors';
 import { getLexiconEntries } from '../terms/lexiconMatches';
 import type { Draft } from './draft';
@@ -16,108 +26,147 @@ import { writeMemberStem } from './listQuestions';
 /** One value of a table: an attribute of an entity. */
 interface Cell {
   row: TableRow;
+  headerPassage: Passage;
+  /** Counted from the first column of values. */
+  columnIndex: number;
+  /** True when the header says that `entity` is a proper name. */
+  isName: boolean;
+  topicLabel?: string;
   entity: string;
   attribute: string;
   value: string;
 }
 
 const MAX_VALUE_LENGTH = 90;
+/** The labels under such a header are everyday words that need the table's heading: "Wind", "Red". */
+const CONTEXTUAL_HEADER = /^(method|colou?r|stage|level|zone)$/i;
 const FEATURE_HEADER = /^(|features?|property|properties|characteristics?|aspect|factor)$/i;
 const SKIPPED_HEADER =
-  /\b(notes?|comments?|picture|image|diagram|page|answers?|observations?|results?|marks?|definitions?|meanings?|dates?|events?|facts?|details?|information|english|translation)\b|^number$|\d|\?/i;
-const LIST_HEADER =
-  /^(examples?|uses?|sources?|advantages?|disadvantages?|features?|adaptations?|effects?|causes?|symptoms?)$/i;
+  /\b(notes?|comments?|picture|image|diagram|page|answers?|observations?|results?|marks?|definitions?|meanings?|dates?|events?|facts?|details?|information|english|translation)\b|^(number|year)$|\d|\?/i;
+/** The headers of columns that hold one objective value for each row. */
+const EXACT_HEADER =
+  /\b(function|role|job|unit|symbol|formula|capital|source|name|type|pathogen|movement|habitat|diet|language|currency)$/i;
 
 /** Adds the column's noun to an adjective: "constructive" under "Boundary" is "a constructive boundary". */
-function completeLabel(label: string, columnHeader: string): string {
-  const isAdjective = getFrequency(label, 'adjective') > getFrequency(label, 'noun');
-  const noun = toSingular(columnHeader.toLowerCase().replace(/^(type|kind) of | type$/, ''));
+function completeLabel({ cells: [label = ''], passage }: TableRow, columnName: string): string {
+  if (/^invention$/i.test(columnName) && !/^the /i.test(label)) return `the ${label}`;
+  const isAdjective =
+    getFrequency(label, 'adjective') > getFrequency(label, 'noun') &&
+    !CONTEXTUAL_HEADER.test(columnName);
+  const title = /^(type|kind)$/i.test(columnName) ? (passage.headings.at(-1) ?? '') : columnName;
+  const noun = toSingular(title.toLowerCase().replace(/^(type|kind)s? of | types?$/, ''));
   return isAdjective ? `${getIndefiniteArticle(label)} ${label.toLowerCase()} ${noun}` : label;
 }
 
-function readCells({ header, rows }: Table): Cell[] {
+function readCells({ header, rows, firstPassage }: Table): Cell[] {
   if (!header) return [];
-  const isTransposed = FEATURE_HEADER.test(header[0] ?? '') && header.length > 2;
+  const [columnName = '', ...columnLabels] = header;
+  const isTransposed = FEATURE_HEADER.test(columnName) && header.length > 2;
+  const isName =
+    isPersonColumn(columnName) || /^(planet|country|city|\w+n name)$/i.test(columnName);
   return rows.flatMap((row) =>
-    row.cells.slice(1).map((value, index) => {
-      const [rowLabel = '', columnLabel = ''] = [row.cells[0], header[index + 1]];
-      return isTransposed
-        ? { row, entity: columnLabel, attribute: rowLabel, value }
-        : { row, entity: completeLabel(rowLabel, header[0] ?? ''), attribute: columnLabel, value };
-    }),
+    columnLabels.map((columnLabel, columnIndex) => ({
+      row,
+      headerPassage: firstPassage,
+      columnIndex,
+      isName,
+      topicLabel: CONTEXTUAL_HEADER.test(columnName) ? row.passage.headings.at(-1) : undefined,
+      entity: isTransposed
+        ? columnLabel
+        : isName
+          ? (row.cells[0] ?? '')
+          : completeLabel(row, columnName),
+      attribute: isTransposed ? (row.cells[0] ?? '') : columnLabel,
+      value: row.cells[columnIndex + 1]?.replace(/\.$/, '') ?? '',
+    })),
   );
 }
 
-function isNounPhrase(label: string): boolean {
-  const tokens = tagWords(label.toLowerCase(), { isFragment: true });
-  return (
-    tokens.length <= 5 &&
-    getFrequency(tokens.at(-1)?.lemma ?? '', 'noun') > 0 &&
-    tokens.at(-1)?.tag !== 'preposition' &&
-    tokens.every(
-      ({ isFinite, tag }) =>
-        !isFinite && !['relative', 'subordinator', 'pronoun', 'punctuation'].includes(tag),
-    )
+function writeEntity(entity: string, text: StudyText, isName = false): string {
+  // A capitalised word that no dictionary has is a name.
+  const isUnknown = splitWords(entity).some(
+    (word) => /^\p{Lu}\p{Ll}+$/u.test(word) && !isDictionaryWord(word.toLowerCase()),
   );
-}
-
-function writeEntity(entity: string, text: StudyText): string {
+  const [entry] = getLexiconEntries(entity);
+  if (isName || (isUnknown && !entry)) return entity;
   const words = restoreCase(entity, text);
-  const [entry] = isPlural(words) ? [] : getLexiconEntries(words);
-  return entry && !/^(the|an?) /i.test(words) ? writeWithArticle(entry, words) : words;
+  const isSingular = entry && !isPlural(words) && words.toLowerCase() !== `${entry.member.term}s`;
+  return isSingular && !/^(the|an?) /i.test(words) ? writeWithArticle(entry, words) : words;
+}
+
+/** Returns whether `other` repeats enough of `value` to be true of the same row. */
+function isOverlapping(value: string, other: string): boolean {
+  const splitItems = (list: string): string[] => list.split(/, | and /).map(getTermKey);
+  if (/^[\d.,]+ ?\D*$/.test(value)) return value === other;
+  return (
+    splitItems(value).some((item) => splitItems(other).includes(item)) ||
+    getOverlap(getContentStems(value), getContentStems(other)) > 0.5
+  );
+}
+
+function isUsable({ value }: Cell): boolean {
+  // An option is capitalised, which would turn the symbol "m" into "M".
+  const isLowerCaseSymbol = /^\p{Ll}$/u.test(value);
+  return (
+    value.length <= MAX_VALUE_LENGTH &&
+    /[\p{L}\d]/u.test(value) &&
+    !/_{2}|^(yes|no|n\/a|varies)$/i.test(value) &&
+    !isLowerCaseSymbol
+  );
 }
 
 function toDraft(cell: Cell, cells: readonly Cell[], text: StudyText): Draft[] {
   const [, label = '', unit] = /^(.*?)(?: \((.+)\))?$/.exec(cell.attribute) ?? [];
-  const isUsable = ({ value }: Cell): boolean =>
-    value.length <= MAX_VALUE_LENGTH &&
-    /[\p{L}\d]/u.test(value) &&
-    !/_{2}|^(yes|no|n\/a)$/i.test(value);
   if (
     !isUsable(cell) ||
     SKIPPED_HEADER.test(label) ||
-    !isNounPhrase(label.replace(/ of$/, '')) ||
     !/^\p{L}[\p{L}\d '’-]+$/u.test(cell.entity) ||
+    /\b\d+\b/.test(cell.entity.replace(/\d+$/, '')) ||
     isFunctionWord(cell.entity.toLowerCase()) ||
     cell.entity.split(' ').length > 4
   )
     return [];
   const attribute = restoreCase(label, text);
-  const describe = (other: Cell): string =>
-    `${capitalize(attribute.replace(/ of$/, ''))}${label.endsWith(' of') ? ',' : ' of'} ${writeEntity(other.entity, text)}: ${other.value.replace(/\.$/, '')}${unit ? ` (${unit})` : ''}.`;
-  const ownStems = getContentStems(cell.value);
-  const distractors = cells
-    .filter(
-      (other) =>
-        other.attribute === cell.attribute &&
-        getTermKey(other.entity) !== getTermKey(cell.entity) &&
-        isUsable(other),
-    )
-    .filter(
-      (other) =>
-        other.value !== cell.value &&
-        (/^[\d.,]+ ?\D*$/.test(cell.value) ||
-          getOverlap(ownStems, getContentStems(other.value)) <= 0.5),
-    )
-    .map((other) => ({ text: other.value.replace(/\.$/, ''), contrast: describe(other) }));
-  const isList = LIST_HEADER.test(label) || isPlural(label);
-  const subject = `${attribute} of ${writeEntity(cell.entity, text)}${unit ? ` (${unit})` : ''}`;
+  const entity = writeEntity(cell.entity, text, cell.isName);
+  const stem = writeCellStem({ attribute, entity, value: cell.value, unit });
+  if (!stem) return [];
+  const describe = (other: Cell): string => {
+    const owner = writeEntity(other.entity, text, other.isName);
+    const subject = isNounPhrase(label)
+      ? `${attribute} of ${owner}`
+      : `${owner}, ${label.toLowerCase()}`;
+    return `${capitalize(subject)}: ${other.value}${unit ? ` (${unit})` : ''}.`;
+  };
+  const column = cells.filter((other) => other.attribute === cell.attribute);
+  const distractors = column
+    .filter((other) => getTermKey(other.entity) !== getTermKey(cell.entity) && isUsable(other))
+    .filter((other) => !isOverlapping(cell.value, other.value))
+    .map((other) => ({ text: other.value, contrast: describe(other) }));
   const { passage } = cell.row;
+  const span = createBlockSpan(passage);
+  const source = joinSpans(createBlockSpan(cell.headerPassage), span) ?? span;
   return [
     {
-      fact: { passage, source: createBlockSpan(passage), statement: describe(cell) },
-      stem: isList
-        ? `Which of these ${isPlural(label) ? 'are' : 'is'} ${isPlural(label) ? '' : /^[aeiou]/.test(attribute) ? 'an ' : 'a '}${subject}?`
-        : label.endsWith(' of')
-          ? `What is ${writeEntity(cell.entity, text)} the ${label.toLowerCase()}?`
-          : `What is the ${subject}?`,
-      answer: cell.value.replace(/\.$/, ''),
+      fact: { passage, source, statement: describe(cell), topicLabel: cell.topicLabel },
+      stem,
+      answer: cell.value,
       distractors,
       factKey: /^(function|role|job|description)$/i.test(label)
         ? `definition:${getTermKey(cell.entity)}`
         : `cell:${cell.entity}:${cell.attribute}`,
       form: 'table_cell',
-      features: [isList ? 'table:list' : 'table:value'],
+      features: [
+        isListHeader(label) ? 'table:list' : 'table:value',
+        ...flag('table:exact_column', EXACT_HEADER.test(label)),
+        ...flag('table:verb_header', !isNounPhrase(label)),
+        ...flag('table:number', /^\d/.test(cell.value)),
+        ...flag('table:several_items', cell.value.includes(', ')),
+        ...flag(
+          'table:repeated_values',
+          new Set(column.map(({ value }) => value)).size < column.length,
+        ),
+        ...flag('table:late_column', cell.columnIndex > 1),
+      ],
     },
   ];
 }
@@ -129,6 +178,7 @@ function writeComparisonDrafts({ header, rows, firstPassage }: Table, text: Stud
       row.cells.map((value, index) => ({
         row,
         entity: writeEntity(header?.[index] ?? '', text),
+        columnIndex: index,
         value: value.replace(/\.$/, ''),
       })),
     )
@@ -136,7 +186,8 @@ function writeComparisonDrafts({ header, rows, firstPassage }: Table, text: Stud
     .filter(
       ({ value }) => !header?.some((name) => containsKey(getTermKey(value), getTermKey(name))),
     );
-  return cells.flatMap(({ row, entity, value }) => {
+  const isOfTerms = header?.every((name) => getLexiconEntries(name).length > 0);
+  return cells.flatMap(({ row, entity, value, columnIndex }) => {
     const source = joinSpans(createBlockSpan(firstPassage), createBlockSpan(row.passage));
     const ownValues = cells.filter((other) => other.entity === entity).map((other) => other.value);
     const isExample = ownValues.every(
@@ -149,14 +200,23 @@ function writeComparisonDrafts({ header, rows, firstPassage }: Table, text: Stud
         text: other.value,
         contrast: `“${other.value}” goes with ${other.entity}.`,
       }));
-    if (!source) return [];
+    const isShared = cells.some((other) => other.entity !== entity && other.value === value);
+    if (!source || isShared) return [];
+    const termStem = isExample ? writeMemberStem(entity) : `Which of these describes ${entity}?`;
+    const pairStem = `Which of these goes with “${header?.[columnIndex]}” rather than “${header?.[1 - columnIndex]}”?`;
     return {
-      fact: { passage: row.passage, source, statement: `“${value}” goes with ${entity}.` },
-      stem: isExample ? writeMemberStem(entity) : `Which of these describes ${entity}?`,
+      fact: {
+        passage: row.passage,
+        source,
+        statement: `“${value}” goes with ${entity}.`,
+        topicLabel: isOfTerms ? undefined : findTitle(text),
+      },
+      stem: isOfTerms ? termStem : pairStem,
       answer: value,
       distractors,
       factKey: `cell:${entity}`,
       form: 'table_column',
+      features: flag('table:contrasting_pair', !isOfTerms),
     };
   });
 }

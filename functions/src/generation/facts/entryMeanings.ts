@@ -1,0 +1,115 @@
+import type { StudyText } from '../analysis/studyText';
+import { getContentStems } from '../language/contentWords';
+import { removeAsides } from '../language/parseClauses';
+import { readList } from '../language/phrases';
+import { isSelfContained } from '../language/selfContainment';
+import { tagWords } from '../language/tagWords';
+import {
+  createWordSet,
+  findTokenIndex,
+  isNoun,
+  isWord,
+  joinTokens,
+  type Token,
+  trimPunctuation,
+} from '../language/tokens';
+import type { Entry } from './glossaryEntries';
+
+const SINGLE_QUOTED = /(?<=^| )['‘]([^'’]+)['’](?!\p{L})/gu;
+const MAX_FULL_MEANING_LENGTH = 110;
+const MIN_SHORTENED_LENGTH = 6;
+const MAX_NOTE_WORD_COUNT = 4;
+/** After a noun, these are participles far more often than past tenses: "money paid to the king". */
+const PASSIVE_VERBS = createWordSet(
+  'used made found paid sold built carried caused covered filled preserved raised kept',
+);
+/** In prose these often refer to the page or to an earlier sentence, but not in a meaning. */
+const GENERIC_WORDS = createWordSet('itself themselves another other same');
+
+/** Returns `tokens` with the verb of a reduced relative clause tagged as a participle. */
+function tagParticiples(tokens: readonly Token[]): Token[] {
+  return tokens.map((token, index) => {
+    const isReduced =
+      PASSIVE_VERBS.has(token.lower) &&
+      (isNoun(tokens[index - 1]) || isWord(tokens[index - 1], 'something')) &&
+      ['preposition', 'infinitive', 'subordinator'].includes(tokens[index + 1]?.tag ?? '') &&
+      !tokens.slice(0, index).some(({ tag }) => tag === 'relative' || tag === 'subordinator');
+    return isReduced ? { ...token, isFinite: false, verbForm: 'participle' } : token;
+  });
+}
+
+/** Returns whether `meaning` is clear without the page, to a reader who has met `context`. */
+export function isClearMeaning(
+  entry: Entry,
+  meaning: readonly Token[],
+  context: readonly Token[],
+): boolean {
+  if (entry.wordClass) return true;
+  if (entry.title) return isSelfContained(meaning, context);
+  const isChecked = ({ lower, lemma }: Token): boolean =>
+    !GENERIC_WORDS.has(lower) &&
+    !(entry.isVocabulary && (lemma === 'picture' || /^(it|its|they|them|their)$/.test(lower)));
+  return isSelfContained(meaning.filter(isChecked), context);
+}
+
+/** Returns a long meaning without a final ", consisting of …" or ", with …". */
+function shortenMeaning(meaning: Token[]): Token[] {
+  const end = meaning.findIndex(
+    (token, index) =>
+      isWord(token, ',') &&
+      index >= MIN_SHORTENED_LENGTH &&
+      (meaning[index + 1]?.verbForm === 'gerund' ||
+        meaning[index + 1]?.verbForm === 'participle' ||
+        isWord(meaning[index + 1], 'with', 'such', 'which')),
+  );
+  return end > 0 && joinTokens(meaning).length > MAX_FULL_MEANING_LENGTH
+    ? meaning.slice(0, end)
+    : meaning;
+}
+
+export function readMeaning(sentence: string, text: StudyText): Token[] {
+  const tokens = removeAsides(
+    tagWords(sentence.replace(SINGLE_QUOTED, '“$1”'), {
+      properWords: text.properWords,
+      isFragment: true,
+    }),
+  );
+  const end = findTokenIndex(
+    tokens,
+    (token) =>
+      isWord(token, ';', ':', 'e.g.', 'i.e.', '–', '—') ||
+      isWord(token, 'especially') ||
+      (token.lower === 'for' && isWord(tokens[tokens.indexOf(token) + 1], 'example')),
+  );
+  const isIntroduced =
+    isWord(tokens[0], 'this', 'it', 'these', 'they', 'he', 'she') &&
+    tokens[2]?.tag !== 'verb' &&
+    isWord(tokens[1], 'is', 'are', 'was', 'were', 'means');
+  const hasPronounSubject =
+    isWord(tokens[0], 'it', 'they', 'he', 'she', 'this', 'these') && tokens[1]?.isFinite;
+  return shortenMeaning(
+    tagParticiples(
+      trimPunctuation(tokens.slice(isIntroduced ? 2 : hasPronounSubject ? 1 : 0, end)),
+    ),
+  );
+}
+
+/** Returns whether `meaning` describes something, as a bare value, name or list does not. */
+export function isDescriptive(meaning: readonly Token[]): boolean {
+  const commonWords = meaning.filter(({ tag }) => ['noun', 'verb', 'adjective'].includes(tag));
+  const isValue =
+    meaning.length <= 5 &&
+    meaning.some(({ text, tag }) => tag === 'number' && (/\d/.test(text) || meaning.length < 4));
+  const isList =
+    readList(meaning, 0).items.length > 2 ||
+    meaning.some(({ text }) => text === '&' || text === '•');
+  return (
+    commonWords.length > 0 && getContentStems(joinTokens(meaning)).size >= 2 && !isValue && !isList
+  );
+}
+
+/** Returns whether `meaning` is a run of short notes, such as "six legs, three body parts". */
+export function isInNoteForm(meaning: readonly Token[]): boolean {
+  const notes = joinTokens(meaning).split(', ');
+  return notes.length > 1 && notes.every((note) => note.split(' ').length <= MAX_NOTE_WORD_COUNT);
+}
