@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 
 import { analyzeText } from '../analysis/studyText';
 import { generateQuestions } from '../generateQuestions';
-import { writeExpositoryCandidates } from '../questions/writeExpositoryCandidates';
+import { writeLessonCandidates } from '../curriculum/writeLessonCandidates';
 import { createInput, createPage, generateFrom } from './studyMaterial';
 
 const DEFINITIONS = [
@@ -70,8 +70,8 @@ describe('generateQuestions', () => {
       const input = createInput(['**Friction** is the force that slows two rubbing surfaces.'], {
         schoolYear,
       });
-      return writeExpositoryCandidates(analyzeText(input)).find(
-        ({ answer }) => answer === 'Friction',
+      return writeLessonCandidates(analyzeText(input)).find(
+        ({ form }) => form === 'term_from_meaning',
       )?.stem;
     };
     expect([getStem(4), getStem(9)]).toEqual([

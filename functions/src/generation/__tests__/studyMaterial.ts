@@ -1,9 +1,9 @@
-import { writeExpositoryCandidates } from '../questions/writeExpositoryCandidates';
 import type { Block, ExtractedPage } from '../../extraction/types';
 import { analyzeText, type StudyText } from '../analysis/studyText';
+import { writeLessonCandidates } from '../curriculum/writeLessonCandidates';
 import { generateQuestions } from '../generateQuestions';
 import { createBlock } from '../segments/__tests__/createInput';
-import type { UnratedCandidate, GenerationInput } from '../types';
+import type { Candidate, GenerationInput } from '../types';
 
 /** Adds "**bold**", "## " subheadings and "• " or "1. " list items to the markup of createBlock. */
 function createStyledBlock(markup: string): Block {
@@ -53,9 +53,11 @@ export function listQuestions(...blocks: string[]): string[] {
   return generateFrom(...blocks).map(({ stem, answer }) => `${stem} -> ${answer}`);
 }
 
-/** Returns the usable candidates for one page, before ranking chooses among them. */
-export function writeCandidatesFrom(...blocks: string[]): UnratedCandidate[] {
-  return writeExpositoryCandidates(analyzeBlocks(...blocks));
+/** Returns the candidates written from one page's own words, before ranking chooses among them. */
+export function writeCandidatesFrom(...blocks: string[]): Candidate[] {
+  return writeLessonCandidates(analyzeBlocks(...blocks)).filter(
+    ({ form }) => form !== 'curriculum',
+  );
 }
 
 /** Returns "stem -> answer" for each candidate of one page. */

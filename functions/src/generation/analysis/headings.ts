@@ -13,7 +13,7 @@ import type { StudyText } from './studyText';
 export const STRUCTURE_WORDS =
   createWordSet(`introduction introducing summary overview review vocabulary
   glossary key word term fact idea point knowledge organiser organizer chapter lesson unit section
-  module part reader aloud big question background conclusion analysis abstraction presentation new discussion
+  module part group type reader aloud big question background conclusion analysis abstraction presentation new discussion
   note reading read learn learning more about important definition timeline date event people main
   example information sheet file recap starter plenary objective essential sticky takeaway grade year
   topic realm concept basic author what is it the and of to i we you need know a in did science history
@@ -32,7 +32,7 @@ function removeFraming(heading: string): string {
 }
 
 /** A glossary lists the terms of its topic and seldom repeats the topic's name. */
-function isGlossary({ passages }: StudyText): boolean {
+export function isGlossary({ passages }: StudyText): boolean {
   return (
     passages.filter(({ role }) => role === 'glossary').length >=
     passages.length * MIN_GLOSSARY_SHARE
@@ -41,7 +41,7 @@ function isGlossary({ passages }: StudyText): boolean {
 
 function isTopicPhrase(phrase: string, text: StudyText): boolean {
   const words = splitWords(getTermKey(phrase));
-  const topicWords = words.filter((word) => !STRUCTURE_WORDS.has(word) && !/^\d+$/.test(word));
+  const topicWords = words.filter((word) => !STRUCTURE_WORDS.has(word) && !/^(\d+|\w)$/.test(word));
   const isShort =
     words.length <= MAX_HEADING_WORD_COUNT && phrase.length <= QUESTION_LIMITS.maxConceptLength;
   const isFurniture =

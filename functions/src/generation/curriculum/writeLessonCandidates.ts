@@ -1,33 +1,33 @@
 import type { StudyText } from '../analysis/studyText';
-import { countShared, getContentStems } from '../language/contentWords';
-import { memoize } from '../language/memoize';
-import { findMostFrequent } from '../language/mostFrequent';
-import { findUnrelatedTopic } from '../questions/topics';
-import { writeExpositoryCandidates } from '../questions/writeExpositoryCandidates';
+import { finishDraft } from '../questions/finishDraft';
+import { createTopicFinder, type Taggable, toTaggable } from '../questions/topics';
+import { writeDrafts } from '../questions/writeDrafts';
 import { estimateApproval } from '../ranking/approvalModel';
 import { listFeatures } from '../ranking/candidateFeatures';
 import type { Candidate, UnratedCandidate } from '../types';
 import { listFactFeatures } from './factFeatures';
 import { findStatedFacts, type StatedFact } from './statedFacts';
 
+const FORM = 'curriculum';
+
+function toTaggableFact({ topic: { concept }, fact, excerpt }: StatedFact): Taggable {
+  const wording = `${fact.stem} ${fact.answer}`;
+  return { passage: excerpt.passage, wording, form: FORM, curriculum: { concept, topic: concept } };
+}
+
 function toCandidate(
-  { topic, fact, excerpt }: StatedFact,
-  mainConcept: string,
+  { fact, excerpt, topic }: StatedFact,
+  [concept = topic.concept, ...broaderConcepts]: string[],
   features: string[],
 ): UnratedCandidate {
-  const { stem, answer, distractors, explanation, evidence } = fact;
-  const isMainTopic = countShared(getContentStems(topic.concept), getContentStems(mainConcept)) > 0;
+  const factKey = `${FORM}:${fact.stem}`;
   return {
-    stem,
-    answer,
-    distractors,
-    explanation,
-    concept: isMainTopic ? mainConcept : topic.concept,
-    broaderConcepts: isMainTopic ? [] : [mainConcept],
+    ...fact,
+    concept,
+    broaderConcepts,
     source: excerpt.source,
-    factKey: `curriculum:${stem}`,
-    form: 'curriculum',
-    evidence,
+    factKey,
+    form: FORM,
     features,
   };
 }
@@ -37,23 +37,18 @@ function toCandidate(
  * written from its own sentences, each rated by the approval model.
  */
 export function writeLessonCandidates(text: StudyText): Candidate[] {
-  const expository = writeExpositoryCandidates(text);
   const facts = findStatedFacts(text);
-  const mainConcept =
-    findMostFrequent(expository.map((item) => item.broaderConcepts?.at(-1) ?? item.concept)) ??
-    findMostFrequent(facts.map(({ topic }) => topic.concept));
-  if (mainConcept === undefined) return [];
-  const findSectionConcept = memoize(
-    (heading) => findUnrelatedTopic(heading, mainConcept, text) ?? mainConcept,
+  const drafts = writeDrafts(text);
+  const findTopics = createTopicFinder(
+    [...facts.map(toTaggableFact), ...drafts.map(toTaggable)],
+    text,
   );
-  const curriculum = facts.map((fact) =>
-    toCandidate(
-      fact,
-      findSectionConcept(fact.excerpt.passage.headings[0] ?? ''),
-      listFactFeatures(fact, facts, text),
+  return [
+    ...facts.map((fact) =>
+      toCandidate(fact, findTopics(toTaggableFact(fact)), listFactFeatures(fact, facts, text)),
     ),
-  );
-  return [...curriculum, ...expository].map((candidate) => {
+    ...drafts.flatMap((draft) => finishDraft(draft, findTopics(toTaggable(draft)), text) ?? []),
+  ].map((candidate) => {
     const features = listFeatures(candidate, text);
     return { ...candidate, features, confidence: estimateApproval(features) };
   });

@@ -53,7 +53,7 @@ export function joinTokens(tokens: readonly Pick<Token, 'text'>[]): string {
   return tokens
     .map((token) => token.text)
     .join(' ')
-    .replace(/ (?=[,.;:!?)”%])|(?<=[(“]) /g, '');
+    .replace(/ (?=[,.;:!?)”’%])|(?<=[(“‘°]) /g, '');
 }
 
 export function isNoun(token: Token | undefined): boolean {

@@ -4,8 +4,9 @@ import type { Name } from '../terms/names';
 import { memoize } from '../language/memoize';
 import { findMostFrequent } from '../language/mostFrequent';
 import type { ContrastSet } from '../lexicon/types';
-import { findTitle, STRUCTURE_WORDS, toTopic } from '../analysis/headings';
+import { findTitle, isGlossary, STRUCTURE_WORDS, toTopic } from '../analysis/headings';
 import type { StudyText } from '../analysis/studyText';
+import type { Passage } from '../blocks/classifyBlocks';
 import { countShared, getContentStems, getTermKey } from '../language/contentWords';
 import { capitalize } from '../language/inflection';
 import { isNoun, type Token } from '../language/tokens';
@@ -20,6 +21,17 @@ const FACETS: Record<string, string> = {
   event: 'key dates',
 };
 const UNTITLED_TOPIC = 'Key facts';
+const MIN_TOPIC_QUESTION_COUNT = 4;
+
+/** What decides the concept tags of a question. */
+export interface Taggable {
+  passage: Passage;
+  /** The stem and the answer. */
+  wording: string;
+  form: string;
+  /** The narrow and the wide name that the data files give the question's subject. */
+  curriculum?: Pick<ContrastSet, 'concept' | 'topic'>;
+}
 
 function findMainNoun(text: StudyText): string | undefined {
   const isTopicWord = ({ text: word, lemma }: Token): boolean =>
@@ -43,12 +55,13 @@ function findMainNoun(text: StudyText): string | undefined {
   return form && capitalize(form);
 }
 
-/** Returns the curriculum topic that many drafts share, or else the material's main noun. */
-function findMainTopic(drafts: readonly Draft[], text: StudyText): string | undefined {
-  const topics = drafts.flatMap(({ set }) => (isCurriculumSet(set) ? set.topic : []));
+/** Returns the curriculum topic that many questions share, or else the material's main noun. */
+function findMainTopic(questions: readonly Taggable[], text: StudyText): string | undefined {
+  const topics = questions.flatMap(({ curriculum }) => curriculum?.topic ?? []);
   const topic = findMostFrequent(topics);
-  const isDominant = topics.filter((other) => other === topic).length * 3 >= drafts.length;
-  return isDominant ? topic : (findMainNoun(text) ?? topic);
+  const count = topics.filter((other) => other === topic).length;
+  const isDominant = count >= Math.min(MIN_TOPIC_QUESTION_COUNT, questions.length / 3);
+  return isDominant || (topic && isGlossary(text)) ? topic : (findMainNoun(text) ?? topic);
 }
 
 /** Returns false for a set of names, whose concept ("World rivers") is seldom the material's. */
@@ -56,59 +69,60 @@ function isCurriculumSet(set: ContrastSet | undefined): set is ContrastSet {
   return ['noun', 'adjective', 'verb'].includes(set?.termType ?? '');
 }
 
+export function toTaggable({ set, fact, stem, answer, form }: Draft): Taggable {
+  const curriculum = isCurriculumSet(set) ? set : undefined;
+  return { passage: fact.passage, wording: `${stem} ${answer}`, form, curriculum };
+}
+
 function isAbout(topic: string, stems: ReadonlySet<string>): boolean {
   return countShared(getContentStems(topic), stems) * 2 >= getContentStems(topic).size;
+}
+
+/** Returns whether `topic` adds no word to `widerTopic`. */
+function isRewording(topic: string, widerTopic: string): boolean {
+  const stems = getContentStems(topic);
+  return countShared(stems, getContentStems(widerTopic)) === stems.size;
 }
 
 /**
  * Returns the topic of the outermost `heading` when its section is not about `mainTopic`, as in a
  * revision sheet with one section for each subject. Returns null when the main topic covers it.
  */
-export function findUnrelatedTopic(
-  heading: string,
-  mainTopic: string,
-  text: StudyText,
-): string | null {
+function findUnrelatedTopic(heading: string, mainTopic: string, text: StudyText): string | null {
   const section = text.passages.filter(({ headings }) => headings[0] === heading);
   const stems = getContentStems(section.map(({ block }) => block.text).join(' '));
   return isAbout(mainTopic, stems) ? null : toTopic(heading, text);
 }
 
-/** Returns a function that gives the concept tags that fit a draft, narrowest first. */
+/** Returns a function that gives the concept tags that fit one of `questions`, narrowest first. */
 export function createTopicFinder(
-  drafts: readonly Draft[],
+  questions: readonly Taggable[],
   text: StudyText,
-): (draft: Draft) => string[] {
+): (question: Taggable) => string[] {
   const title = findTitle(text);
-  const curriculumName = drafts.find(
-    ({ set }) => title && set && getTermKey(set.topic) === getTermKey(title),
-  )?.set?.topic;
+  const curriculumName = questions.find(
+    ({ curriculum }) => title && curriculum && getTermKey(curriculum.topic) === getTermKey(title),
+  )?.curriculum?.topic;
   const mainTopic =
-    curriculumName ?? title ?? findMainTopic(drafts, text) ?? text.subjectName ?? UNTITLED_TOPIC;
+    curriculumName ?? title ?? findMainTopic(questions, text) ?? text.subjectName ?? UNTITLED_TOPIC;
   const findOwnTopic = memoize((heading) => findUnrelatedTopic(heading, mainTopic, text));
   const findTopic = memoize((heading) => toTopic(heading, text));
-  return ({ set, fact: { passage }, stem, answer, form }) => {
-    const stems = getContentStems(`${stem} ${answer} ${passage.block.text} ${set?.concept ?? ''}`);
-    const [chapter = null, ...sections] = passage.headings.map(findTopic);
-    // A main topic that is only guessed does not cover a question from another curriculum topic.
+  return ({ passage, wording, form, curriculum }) => {
+    const stems = getContentStems(`${wording} ${passage.block.text} ${curriculum?.concept ?? ''}`);
+    // A main topic that is only guessed does not cover a term from another curriculum topic.
     const isOtherTopic =
-      !title && isCurriculumSet(set) && set.topic !== mainTopic && !isAbout(mainTopic, stems);
+      !title && curriculum && form !== 'curriculum' && !isAbout(mainTopic, stems);
     const widest = isOtherTopic
-      ? set.topic
+      ? curriculum.topic
       : (findOwnTopic(passage.headings[0] ?? '') ?? mainTopic);
-    const facet = FACETS[form] ? `${widest}: ${FACETS[form]}` : undefined;
-    const topics: (string | null | undefined)[] = [
-      isCurriculumSet(set) ? set.concept : undefined,
-      ...[chapter, ...sections]
-        .reverse()
-        .filter(
-          (topic) => topic && getTermKey(topic) !== getTermKey(widest) && isAbout(topic, stems),
-        ),
-      facet && facet.length <= QUESTION_LIMITS.maxConceptLength ? facet : undefined,
-      widest,
-    ];
-    return topics.flatMap((topic, index) =>
-      topic && topics.lastIndexOf(topic) === index ? topic : [],
+    const sections = passage.headings
+      .flatMap((heading) => findTopic(heading) ?? [])
+      .filter((topic) => isAbout(topic, stems))
+      .reverse();
+    const facet = FACETS[form] ? [`${widest}: ${FACETS[form]}`] : [];
+    const narrower = [...(curriculum ? [curriculum.concept] : []), ...sections, ...facet].filter(
+      (topic) => topic.length <= QUESTION_LIMITS.maxConceptLength && !isRewording(topic, widest),
     );
+    return [...new Set([...narrower, widest])];
   };
 }

@@ -1,0 +1,75 @@
+import { findAbbreviations } from '../facts/abbreviations';
+import { writeAbbreviationDrafts } from './abbreviationQuestions';
+import { findGlossedMentions } from '../facts/glossedMentions';
+import { writeGlossDrafts } from './glossQuestions';
+import { writeClassificationDrafts } from './classificationQuestions';
+import type { StudyText } from '../analysis/studyText';
+import { collectKnowledge } from '../terms/keyTerms';
+import { findAppositionDefinitions } from '../facts/appositions';
+import { findCategories } from '../facts/categories';
+import { findCauses } from '../facts/causes';
+import { findComparisons } from '../facts/comparisons';
+import { findDatedEvents } from '../facts/dates';
+import { findExplainedWords } from '../facts/explainedWords';
+import { findAttributes } from '../facts/factFiles';
+import { findLists } from '../facts/lists';
+import { findTimelineEvents } from '../facts/timelines';
+import { findGlossaryDefinitions } from '../facts/glossaryDefinitions';
+import { findNamings } from '../facts/namings';
+import { findNumberedSteps } from '../facts/numberedSteps';
+import { findProseDefinitions } from '../facts/proseDefinitions';
+import { findQuantities } from '../facts/quantities';
+import { findSequences } from '../facts/sequences';
+import { findStatements, removeReasonLead } from '../facts/statements';
+import { findTables } from '../facts/tables';
+import { writeCategoryDrafts, writeSequenceDrafts } from './categoryQuestions';
+import { writeCauseDrafts } from './causeQuestions';
+import { writeComparisonDrafts } from './comparisonQuestions';
+import { writeDateDrafts } from './dateQuestions';
+import { writeDefinitionDrafts } from './definitionQuestions';
+import type { Draft } from './draft';
+import { writeFactFileDrafts } from './factFileQuestions';
+import { toSequences, writeListDrafts } from './listQuestions';
+import { writeNamingDrafts } from './namingQuestions';
+import { writeQuantityDrafts } from './quantityQuestions';
+import { writeStatementDrafts } from './statementQuestions';
+import { writeTableDrafts } from './tableQuestions';
+
+/** Returns a draft of every question that the facts of non-fiction material support. */
+export function writeDrafts(text: StudyText): Draft[] {
+  const definitions = [
+    ...findGlossaryDefinitions(text),
+    ...findProseDefinitions(text),
+    ...findAppositionDefinitions(text),
+  ];
+  const namings = [...findNamings(text), ...findExplainedWords(text)];
+  const explainedStatements = findStatements(text);
+  const statements = explainedStatements.map(removeReasonLead);
+  const attributes = findAttributes(text);
+  const lists = findLists(text);
+  const knowledge = collectKnowledge(text, definitions, namings);
+  return [
+    ...writeDefinitionDrafts(knowledge),
+    ...writeNamingDrafts(namings, knowledge),
+    ...writeGlossDrafts(findGlossedMentions(text), knowledge),
+    ...writeStatementDrafts(statements, knowledge),
+    ...writeClassificationDrafts(statements, knowledge),
+    ...writeDateDrafts([
+      ...findTimelineEvents(text, attributes),
+      ...findDatedEvents(text, statements),
+    ]),
+    ...writeQuantityDrafts(findQuantities(statements)),
+    ...writeCauseDrafts(findCauses(explainedStatements)),
+    ...writeComparisonDrafts(findComparisons(statements)),
+    ...writeAbbreviationDrafts(findAbbreviations(text)),
+    ...writeCategoryDrafts(findCategories(text), knowledge),
+    ...writeSequenceDrafts([
+      ...findSequences(text),
+      ...findNumberedSteps(text),
+      ...toSequences(lists),
+    ]),
+    ...writeListDrafts(lists, knowledge),
+    ...writeFactFileDrafts(attributes, text),
+    ...writeTableDrafts(findTables(text), text),
+  ];
+}

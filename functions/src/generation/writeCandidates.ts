@@ -1,0 +1,63 @@
+import { analyzeText } from './analysis/studyText';
+import { classifyArticle } from './articles/classifyArticle';
+import { writeArticleCandidates } from './articles/writeArticleCandidates';
+import { writeLessonCandidates } from './curriculum/writeLessonCandidates';
+import { writeMathsCandidates } from './maths/writeMathsCandidates';
+import { isForeignLanguage } from './selection/refusals';
+import { MIN_CONFIDENCE, selectCandidates } from './selection/selectCandidates';
+import { isNarrative } from './stories/isNarrative';
+import { writeStoryCandidates } from './stories/writeStoryCandidates';
+import type { Candidate, GenerationInput } from './types';
+import { writeWordListCandidates } from './wordLists/writeWordListCandidates';
+
+const HIGH_CONFIDENCE = 0.85;
+const ERA_DATE = /\d ?(BCE?|CE)\b|\bAD ?\d/;
+const MIN_ERA_DATE_COUNT = 2;
+const MIN_PRACTICE_COUNT = 3;
+const MIN_LESSON_FACT_COUNTS = { story: 4, other: 2 } as const;
+/** With more lesson facts than this, a text is a lesson even if it reads like an article. */
+const MAX_ARTICLE_FACT_COUNTS = { news: 6, history: 4 } as const;
+
+function countFacts(candidates: readonly Candidate[], minConfidence: number): number {
+  return selectCandidates(candidates.filter(({ confidence }) => confidence >= minConfidence))
+    .length;
+}
+
+function writeProseCandidates(input: GenerationInput): Candidate[] {
+  if (isForeignLanguage(input.pages)) return [];
+  const text = analyzeText(input);
+  const expository = writeLessonCandidates(text);
+  const articleKind = classifyArticle(input.pages, text);
+  if (
+    articleKind &&
+    countFacts(expository, MIN_CONFIDENCE) <= MAX_ARTICLE_FACT_COUNTS[articleKind]
+  ) {
+    const article = writeArticleCandidates(input, text, articleKind);
+    const concept = article[0]?.concept;
+    const toArticleConcept = (candidate: Candidate): Candidate =>
+      concept ? { ...candidate, concept, broaderConcepts: [] } : candidate;
+    return [...article, ...expository.map(toArticleConcept)];
+  }
+  // A lesson can hold a story, so narrative text counts as a lesson if it has enough sure facts.
+  const isStory = isNarrative(input.pages);
+  const isLesson =
+    countFacts(expository, isStory ? HIGH_CONFIDENCE : MIN_CONFIDENCE) >=
+    MIN_LESSON_FACT_COUNTS[isStory ? 'story' : 'other'];
+  const isHistory =
+    input.pages.flatMap(({ blocks }) => blocks).filter((block) => ERA_DATE.test(block.text))
+      .length >= MIN_ERA_DATE_COUNT;
+  if (isLesson || isHistory) return expository;
+  return [...writeStoryCandidates(input), ...(isStory ? [] : expository)];
+}
+
+/** Returns the candidates of every writer that suits the material. */
+export function writeCandidates(input: GenerationInput): Candidate[] {
+  const practice = [...writeMathsCandidates(input), ...writeWordListCandidates(input)];
+  // The sentences and tables on a page of sums or words belong to its problems, not to a lesson.
+  const isOnPracticePage = ({ source: { pageNumber } }: Candidate): boolean =>
+    practice.filter(({ source }) => source.pageNumber === pageNumber).length >= MIN_PRACTICE_COUNT;
+  const prose = writeProseCandidates(input).filter(
+    (candidate) => candidate.confidence >= HIGH_CONFIDENCE || !isOnPracticePage(candidate),
+  );
+  return [...practice, ...prose];
+}
