@@ -160,7 +160,7 @@ describe('timelines and steps of a knowledge organiser', () => {
   });
 
   it('reads "c." before a year as an approximation', () => {
-    expect(findCandidate(timeline, '1200')?.stem).toMatch(/^About when/);
+    expect(findCandidate(timeline, '1200')?.stem).toMatch(/^Our town: About when/);
   });
 
   const steps = [
@@ -189,4 +189,17 @@ describe('lists of a knowledge organiser', () => {
 
     expect(writeCandidatesFrom(...blocks).map(({ form }) => form)).not.toContain('list_completion');
   });
+});
+
+it('explains a table value in a sentence', () => {
+  const rows = [
+    '**Mineral** | **Needed for**',
+    'Iron | Red blood',
+    'Calcium | Strong bones',
+    'Iodine | Steady growth',
+  ];
+
+  const candidate = writeCandidatesFrom(...rows).find(({ answer }) => answer === 'Strong bones');
+
+  expect(candidate.explanation).toMatch(/^Calcium is needed for strong bones\./);
 });

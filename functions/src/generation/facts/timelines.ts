@@ -1,3 +1,5 @@
+import { findTitle } from '../analysis/headings';
+import { getContentStems, getOverlap } from '../language/contentWords';
 import { joinSpans } from '../analysis/clauses';
 import { createBlockSpan, createSpan } from '../analysis/sentences';
 import type { StudyText } from '../analysis/studyText';
@@ -107,5 +109,12 @@ export function findTimelineEvents(
     ...text.passages.flatMap((passage, index) => readLine(passage, text.passages[index - 1])),
     ...attributes.flatMap(readLifeEvent),
   ];
-  return lines.length >= MIN_ENTRY_COUNT ? lines.flatMap((line) => toEvent(line, text)) : [];
+  if (lines.length < MIN_ENTRY_COUNT) return [];
+  // An entry such as "Independence declared" relies on the title to say whose.
+  const title = findTitle(text);
+  const findLabel = ({ statement }: DatedEvent): string | undefined =>
+    getOverlap(getContentStems(title ?? ''), getContentStems(statement)) > 0 ? undefined : title;
+  return lines
+    .flatMap((line) => toEvent(line, text))
+    .map((event) => ({ ...event, topicLabel: findLabel(event) }));
 }

@@ -1,7 +1,10 @@
 import { isPersonColumn } from '../facts/entryEvidence';
-import { getIndefiniteArticle, isPlural, toSingular } from '../language/inflection';
-import { tagWords } from '../language/tagWords';
+import { splitWords } from '../language/contentWords';
+import { capitalize, getIndefiniteArticle, isPlural, toSingular } from '../language/inflection';
+import { isUsuallyCapitalized, tagWords } from '../language/tagWords';
 import { getFrequency } from '../language/wordNet';
+import { isDictionaryWord } from '../language/wordReadings';
+import { getSemanticClass } from '../terms/semanticClass';
 
 /** What a question about one cell of a table is written from. */
 export interface CellWording {
@@ -14,6 +17,8 @@ export interface CellWording {
 
 const LIST_HEADER =
   /^(\w+ )?(examples?|uses?|advantages?|disadvantages?|drawbacks?|features?|adaptations?|effects?|causes?|symptoms?|properties|hazards?)$/i;
+const OWNED_HEADER =
+  /\b(function|role|job|purpose|unit|symbol|formula|capital|city|source|name|habitat|diet|language|currency|population|author|point)$/i;
 const PASSIVE_HEADER = /^(\w{2,}ed|found|known|spread|made|famous) (for|by|in|from|of)$/i;
 const MANNER_HEADER = /^(how|why|where|when) (?:it is|they are|it['’]s) (\w+)$/i;
 const ACTIVE_HEADER = /^(what|how|where) it (\w+?)s$/i;
@@ -36,9 +41,21 @@ export function isListHeader(attribute: string): boolean {
   return LIST_HEADER.test(attribute);
 }
 
+/** Returns whether "the <attribute> of something" is idiomatic, as it is for a measure or a purpose. */
+function isOwnedHeader(attribute: string): boolean {
+  return (
+    OWNED_HEADER.test(attribute) ||
+    getSemanticClass(attribute.split(' ').at(-1) ?? '') === 'attribute'
+  );
+}
+
+function isManyThings(entity: string): boolean {
+  return isPlural(entity) && !/^\p{Lu}/u.test(entity);
+}
+
 /** Returns the question for a header that is worded with a verb: "Needed for", "How it is formed". */
 function writeVerbStem({ attribute, entity }: CellWording): string | null {
-  const isMany = isPlural(entity) && !/^\p{Lu}/u.test(entity);
+  const isMany = isManyThings(entity);
   const beVerb = isMany ? 'are' : 'is';
   const header = attribute.toLowerCase();
   if (PASSIVE_HEADER.test(header)) return `What ${beVerb} ${entity} ${header}?`;
@@ -60,7 +77,7 @@ export function writeCellStem(wording: CellWording): string | null {
   if (/^(reign|lifetime)$/i.test(attribute)) return `When was the ${attribute} of ${entity}?`;
   const [, counted = attribute] = /^number of (.+)$/i.exec(attribute) ?? [];
   if (isPlural(counted) && /^\d+$/.test(value) && !unit)
-    return `How many ${counted} ${isPlural(entity) && !/^\p{Lu}/u.test(entity) ? 'do' : 'does'} ${entity} have?`;
+    return `How many ${counted} ${isManyThings(entity) ? 'do' : 'does'} ${entity} have?`;
   const owner = `of ${entity}${unit ? ` (${unit})` : ''}`;
   if (isListHeader(attribute)) {
     const singular = toSingular(attribute);
@@ -68,7 +85,24 @@ export function writeCellStem(wording: CellWording): string | null {
       ? `Which of these are ${attribute} ${owner}?`
       : `Which of these is ${getIndefiniteArticle(singular)} ${singular} ${owner}?`;
   }
-  return isPlural(attribute)
-    ? `Which of these describes the ${attribute} ${owner}?`
-    : `What is the ${attribute} ${owner}?`;
+  if (/^(type|kind|description)$/i.test(attribute)) return `Which of these describes ${entity}?`;
+  if (isPlural(attribute)) return `Which of these describes the ${attribute} ${owner}?`;
+  return unit || isOwnedHeader(attribute)
+    ? `What is the ${attribute} ${owner}?`
+    : `Which ${attribute} goes with ${entity}?`;
+}
+
+/** Returns a sentence that gives a cell's value. */
+export function writeCellStatement({ attribute, entity, value, unit }: CellWording): string {
+  const [firstWord = ''] = splitWords(value);
+  const isCommonWord =
+    isDictionaryWord(firstWord.toLowerCase()) && !isUsuallyCapitalized(firstWord);
+  const words = isCommonWord && !/^.+\p{Lu}/u.test(value) ? value.toLowerCase() : value;
+  if (PASSIVE_HEADER.test(attribute)) {
+    return `${capitalize(entity)} ${isManyThings(entity) ? 'are' : 'is'} ${attribute.toLowerCase()} ${words}.`;
+  }
+  const isAmountOrName = /^[\p{Lu}\d]/u.test(words) || words.split(' ').length <= 2;
+  return isOwnedHeader(attribute) && isAmountOrName
+    ? `The ${attribute} of ${entity} is ${words}${unit ? ` (${unit})` : ''}.`
+    : `“${capitalize(value)}” goes with ${entity}.`;
 }

@@ -42,6 +42,14 @@ function lacksArticle({ meaning, passage }: Definition): boolean {
   );
 }
 
+/** Returns whether an entry describes its noun without defining it: "Soft body, no legs". */
+function isListOfFeatures(definition: Definition): boolean {
+  const { form, wordClass, meaning } = definition;
+  const hasComma = meaning.some(({ text }) => text === ',');
+  const isNote = form === 'gloss' ? !isWord(meaning[0], 'where', 'to') : hasComma;
+  return wordClass === 'noun' && form !== 'predicate' && isNote && lacksArticle(definition);
+}
+
 function writeTermStem(
   definition: Definition,
   options: TermOptions,
@@ -54,7 +62,7 @@ function writeTermStem(
     (option) => !option.includes(' '),
   );
   const wordStem = `Which ${isPrimary && isSingleWord ? 'word' : 'term'} means “${meaning}”?`;
-  if (form === 'sentence' && !definition.isPerson)
+  if ((form === 'sentence' || isListOfFeatures(definition)) && !definition.isPerson)
     return `“${capitalize(meaning)}.” Which term does this describe?`;
   if (form === 'condition') return `What is it called ${meaning}?`;
   const isPerson = definition.isPerson || isPersonal(options);
@@ -98,6 +106,7 @@ function writeMeaningStem(definition: Definition, options: TermOptions | null): 
   if (options && isPersonal(options)) return `Who ${getBeVerb(definition)} ${term}?`;
   if (isName(definition) && passage.role !== 'exposition' && !subject)
     return `Which of these describes ${term}?`;
+  if (isListOfFeatures(definition)) return `Which of these describes ${subject ?? `“${term}”`}?`;
   const canAskDirectly = subject && wordClass === 'noun' && form === 'noun_phrase';
   return canAskDirectly ? `What ${getBeVerb(definition)} ${subject}?` : `What does “${term}” mean?`;
 }

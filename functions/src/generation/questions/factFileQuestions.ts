@@ -3,9 +3,10 @@ import { findOtherValues, getDigitCount, writeQuantity } from '../distractors/nu
 import type { Distractor } from '../distractors/types';
 import type { Attribute } from '../facts/factFiles';
 import { getContentStems, getOverlap } from '../language/contentWords';
-import { capitalize, isPlural } from '../language/inflection';
+import { isPlural } from '../language/inflection';
 import { restoreCase } from '../terms/casing';
 import { findThesaurusEntry } from '../thesaurus/thesaurus';
+import { writeCellStatement } from './cellStems';
 import type { Draft } from './draft';
 
 const MEASUREMENT = /^((?:about|around|approx\.|up to|over) )?(\d[\d,]*(?:\.\d+)?)(\D*)$/i;
@@ -54,7 +55,11 @@ function findAlternatives({ label, value }: Attribute): string[] {
 /** Returns questions on the lines of fact files. Other files' values for the label come first. */
 export function writeFactFileDrafts(attributes: readonly Attribute[], text: StudyText): Draft[] {
   const describe = (attribute: Attribute): string =>
-    `${capitalize(attribute.entity)}, ${attribute.label}: ${attribute.value}.`;
+    writeCellStatement({
+      attribute: attribute.label,
+      entity: writeEntity(attribute, text),
+      value: attribute.value,
+    });
   return attributes
     .filter(({ label }) => !LIFE_DATE_LABEL.test(label))
     .map((attribute) => {

@@ -11,12 +11,12 @@ import {
   getTermKey,
   splitWords,
 } from '../language/contentWords';
-import { capitalize, getIndefiniteArticle, isPlural, toSingular } from '../language/inflection';
+import { getIndefiniteArticle, isPlural, toSingular } from '../language/inflection';
 import type { Passage } from '../blocks/classifyBlocks';
 import { isPersonColumn } from '../facts/entryEvidence';
 import { flag } from '../ranking/features';
 import { findTitle } from '../analysis/headings';
-import { isListHeader, isNounPhrase, writeCellStem } from './cellStems';
+import { isListHeader, isNounPhrase, writeCellStatement, writeCellStem } from './cellStems';
 import { isDictionaryWord, isFunctionWord } from '../language/wordReadings';
 import { writeWithArticle } from '../distractors/lexiconDistractors';
 import { getLexiconEntries } from '../terms/lexiconMatches';
@@ -130,13 +130,13 @@ function toDraft(cell: Cell, cells: readonly Cell[], text: StudyText): Draft[] {
   const entity = writeEntity(cell.entity, text, cell.isName);
   const stem = writeCellStem({ attribute, entity, value: cell.value, unit });
   if (!stem) return [];
-  const describe = (other: Cell): string => {
-    const owner = writeEntity(other.entity, text, other.isName);
-    const subject = isNounPhrase(label)
-      ? `${attribute} of ${owner}`
-      : `${owner}, ${label.toLowerCase()}`;
-    return `${capitalize(subject)}: ${other.value}${unit ? ` (${unit})` : ''}.`;
-  };
+  const describe = (other: Cell): string =>
+    writeCellStatement({
+      attribute,
+      entity: writeEntity(other.entity, text, other.isName),
+      value: other.value,
+      unit,
+    });
   const column = cells.filter((other) => other.attribute === cell.attribute);
   const distractors = column
     .filter((other) => getTermKey(other.entity) !== getTermKey(cell.entity) && isUsable(other))
