@@ -14,11 +14,9 @@ function namesCharacters(
   excerpt: string,
   story: Story,
 ): boolean {
+  const wording = `${question} ${answer}`;
   return story.characters
-    .filter(
-      (character) =>
-        character.label !== NARRATOR_LABEL && isNamedIn(character, `${question} ${answer}`),
-    )
+    .filter((character) => character.label !== NARRATOR_LABEL && isNamedIn(character, wording))
     .every((character) => isNamedIn(character, excerpt));
 }
 

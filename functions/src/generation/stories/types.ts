@@ -85,7 +85,6 @@ export interface StoryLine {
 
 export interface Story {
   title: string | null;
-
   lines: StoryLine[];
   /** True for a news article or a biography. */
   isReport: boolean;
@@ -100,6 +99,8 @@ export interface Story {
   referents: ReadonlyMap<Token, Referent>;
   /** For each character, those that the story shows to be someone else. */
   partners: ReadonlyMap<Character, ReadonlySet<Character>>;
+  /** The events whose verb is "become". */
+  transformations: StoryEvent[];
   /** How often each content stem occurs, in narration and speech. */
   stemCounts: ReadonlyMap<string, number>;
   /** The content stems of the characters' labels. */
@@ -118,6 +119,8 @@ export type QuestionForm =
   | 'intention'
   | 'reason'
   | 'feeling'
+  | 'completion'
+  | 'deed'
   | 'identity';
 
 export interface Options {
@@ -135,6 +138,8 @@ export interface StoryQuestion extends Options {
   evidence: SourceSpan[];
   /** Questions about the same sentence or quotation share a key. */
   key: string;
-  /** From 0 to 1: how likely the answer is to matter to the plot. */
-  significance: number;
+  /** The clause that the question is about, if it is about one. */
+  event?: StoryEvent;
+  /** What only the writer knows of the question, for the approval model. */
+  features: string[];
 }

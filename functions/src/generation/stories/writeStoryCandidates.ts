@@ -1,46 +1,93 @@
 import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
 
+import { getContentStems } from '../language/contentWords';
+import { estimateApproval } from '../ranking/approvalModel';
+import { MIN_CONFIDENCE } from '../selection/selectCandidates';
+import { getExcerpt } from '../selection/validateCandidate';
 import type { Candidate, GenerationInput } from '../types';
 import { citeQuestion } from './citeQuestion';
 import { classifyGenre } from './isNarrative';
+import { MIN_DISTRACTOR_COUNT } from './options/formatOptions';
 import { readPlot } from './plot/readPlot';
 import { writeQuestions } from './questions/writeQuestions';
-import { getConfidence, rankQuestions } from './rankQuestions';
 import { readStory } from './reading/readStory';
-import type { QuestionForm } from './types';
+import { hasCharacterAnswer, selectDistinct } from './selectDistinct';
+import { listStoryFeatures } from './storyFeatures';
+import type { QuestionForm, Story, StoryQuestion } from './types';
 
 const CHARACTER_FORMS: readonly QuestionForm[] = ['speaker', 'actor', 'feeling', 'identity'];
+
+/** A story with fewer questions than this also gets those rated from `MIN_RESERVE_CONFIDENCE`. */
+const TARGET_QUESTION_COUNT = 12;
+const MIN_RESERVE_CONFIDENCE = 0.5;
+
+export interface RatedQuestion extends StoryQuestion {
+  candidate: Candidate;
+}
 
 /** Removes the padding that `joinSyllables` leaves. */
 function collapseSpaces(text: string): string {
   return text.replace(/ {2,}/g, ' ');
 }
 
-/** Writes comprehension questions for a story, a news article or a biography. */
-export function writeStoryCandidates({ pages }: GenerationInput): Candidate[] {
+/** True when the words that set the answer apart from the distractors are all in the stem. */
+function isGivenAway(question: StoryQuestion, title: string): boolean {
+  const distractorStems = getContentStems(question.distractors.join(' '));
+  const ownStems = [...getContentStems(question.answer)].filter(
+    (stem) => !distractorStems.has(stem),
+  );
+  const questionStems = getContentStems(`${title} ${question.question}`);
+  // A title such as "The Honeybird" gives away "honey".
+  const isShown = (stem: string): boolean =>
+    questionStems.has(stem) || (stem.length > 3 && title.toLowerCase().includes(stem));
+  return !hasCharacterAnswer(question) && ownStems.length > 0 && ownStems.every(isShown);
+}
+
+function rateQuestion(
+  question: StoryQuestion,
+  story: Story,
+  pages: GenerationInput['pages'],
+): RatedQuestion[] {
+  const { title, isReport } = story;
+  const isUsable =
+    question.distractors.length >= MIN_DISTRACTOR_COUNT && !isGivenAway(question, title ?? '');
+  const source = isUsable ? citeQuestion(question, story, pages) : null;
+  if (!source) return [];
+  const opening = title ? `In “${title}”` : `In the ${isReport ? 'article' : 'story'}`;
+  const topic = title ?? 'Reading comprehension';
+  const concept = `${topic}: ${CHARACTER_FORMS.includes(question.form) ? 'characters' : 'plot'}`;
+  const features = listStoryFeatures(question, getExcerpt(source, pages), story);
+  const candidate = {
+    stem: collapseSpaces(`${opening}, ${question.question}`),
+    answer: collapseSpaces(question.answer),
+    distractors: question.distractors.map(collapseSpaces),
+    explanation: collapseSpaces(question.explanation),
+    concept: concept.length <= QUESTION_LIMITS.maxConceptLength ? concept : topic,
+    broaderConcepts: [topic],
+    source,
+    factKey: `story:${question.key}`,
+    features,
+    confidence: estimateApproval(features),
+  };
+  return [{ ...question, candidate }];
+}
+
+/** Returns every question on a narrative that can be cited, with the approval model's rating. */
+export function rateStoryQuestions({ pages }: GenerationInput): RatedQuestion[] {
   const genre = classifyGenre(pages);
   if (genre === 'other') return [];
   const plot = readPlot(readStory(pages, genre === 'report'));
-  const { title } = plot;
-  const opening = title ? `In “${title}”` : `In the ${plot.isReport ? 'article' : 'story'}`;
-  const topic = title ?? 'Reading comprehension';
-  const citedQuestions = writeQuestions(plot).flatMap((question) => {
-    const source = citeQuestion(question, plot, pages);
-    return source ? { ...question, source } : [];
-  });
+  return writeQuestions(plot).flatMap((question) => rateQuestion(question, plot, pages));
+}
 
-  return rankQuestions(citedQuestions, plot).map((question) => {
-    const concept = `${topic}: ${CHARACTER_FORMS.includes(question.form) ? 'characters' : 'plot'}`;
-    return {
-      stem: collapseSpaces(`${opening}, ${question.question}`),
-      answer: collapseSpaces(question.answer),
-      distractors: question.distractors.map(collapseSpaces),
-      explanation: collapseSpaces(question.explanation),
-      concept: concept.length <= QUESTION_LIMITS.maxConceptLength ? concept : topic,
-      broaderConcepts: [topic],
-      source: question.source,
-      factKey: `story:${question.key}`,
-      confidence: getConfidence(question),
-    };
+/** Writes comprehension questions for a story, a news article or a biography. */
+export function writeStoryCandidates(input: GenerationInput): Candidate[] {
+  const questions = rateStoryQuestions(input)
+    .filter(({ candidate }) => candidate.confidence >= MIN_RESERVE_CONFIDENCE)
+    .sort((first, second) => second.candidate.confidence - first.candidate.confidence);
+  return selectDistinct(questions).flatMap(({ candidate }, index) => {
+    if (candidate.confidence >= MIN_CONFIDENCE) return [candidate];
+    // A reserve question gets the lowest confidence that `selectCandidates` keeps.
+    return index < TARGET_QUESTION_COUNT ? [{ ...candidate, confidence: MIN_CONFIDENCE }] : [];
   });
 }

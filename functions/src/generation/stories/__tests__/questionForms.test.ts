@@ -111,6 +111,21 @@ describe('the forms of story question', () => {
       'what did Mr. Gale ask Miss Reed for?',
       'A lantern',
     ],
+    ['Mr. Gale was very greedy.', 'how is Mr. Gale described?', 'Greedy'],
+    ['A cruel giant came. The giant roared. The giant left.', 'giant described?', 'Cruel'],
+    ['Mr. Gale rescued Miss Reed from the river.', 'who did Mr. Gale rescue', 'Miss Reed'],
+    [
+      'Mr. Gale repaired the roofs of the school.',
+      'which of these did Mr. Gale do',
+      'He repaired the roofs of the school',
+    ],
+    [
+      'Mr. Gale nodded. He hid the money under an old drum.',
+      'Mr. Gale hid the money under an old _____',
+      'Drum',
+    ],
+    ['At noon Miss Reed baked seven pies for the miller.', 'baked _____ pies', '7'],
+    ['“We must find the old lantern before night,” said Mr. Gale.', 'the old _____', 'Lantern'],
     [
       'And that is why foxes have white tails to this day.',
       'the ending explain?',
@@ -124,6 +139,18 @@ describe('the forms of story question', () => {
     [
       'a reason in “just as”',
       'Mr. Gale took down the sword, but just as he had the sword out, the bell rang.',
+      'why',
+    ],
+    [
+      'a denied trait',
+      'The giant roared. The giant left. The giant could not have been an honest giant.',
+      'described?',
+    ],
+    ['a word of an instruction', 'Tie the sticks together with a long rope.', '_____'],
+    ['half of a number', 'Mr. Gale sold four and twenty pies at noon.', 'and _____'],
+    [
+      'the purpose of another',
+      'Mr. Gale put the dishes on the table for Miss Reed to wash in the kitchen.',
       'why',
     ],
     ['the home of only some men', 'Mr. Gale robbed the men who lived in great towers.', 'live?'],
@@ -198,6 +225,14 @@ describe('the distractors of a story question', () => {
       '“The snow will break the roofs before night,” said Osman.',
     ];
     expect(findCandidate('who said', ...paragraphs).distractors).not.toContain('The young hunter');
+  });
+
+  it('hold no earlier description of a character who became the answer', () => {
+    const { distractors } = findQuestion(
+      'who said',
+      'The knight waved. The knight rode. The knight became a beggar. “The snow will break the roofs before night,” said the beggar.',
+    );
+    expect(distractors).not.toContain('The knight');
   });
 
   it('hold no group that the question names', () => {

@@ -56,6 +56,10 @@ describe('the actor of a clause', () => {
       'an owner and her sister',
       'Odile smiled, and she waved. When Odile’s sister left, she sold the goat.',
     ],
+    [
+      'a man and the one he talks to',
+      'The priest, who was passing, looked at the miller and talked to him. He sold the goat.',
+    ],
     ['a girl and her mother', 'Her mother was tall. She sold the goat.'],
     [
       'a man and a shop’s owner',
@@ -115,6 +119,11 @@ describe('a statement', () => {
       'put the mud',
     ],
     ['a participle for a verb', 'Nia went on her way, delighted with the gift.', 'Nia delighted'],
+    [
+      'another man for the actor’s own “him”',
+      'Mr. Fox waved. Mr. Fox sang. Mr. Fox ran. Mr. Gale asked the girl to lead him to the mill.',
+      'lead Mr. Fox',
+    ],
     ['an earlier subject for “there was”', 'Nia looked, but there was no food.', 'Nia there'],
   ])('does not take %s', (_, text, wrongWords) => {
     expect(listClauses(text).join()).not.toContain(wrongWords);

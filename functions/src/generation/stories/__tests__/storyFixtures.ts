@@ -3,7 +3,7 @@ import { getExcerpt } from '../../selection/validateCandidate';
 import { readPlot } from '../plot/readPlot';
 import { writeQuestions } from '../questions/writeQuestions';
 import { readStory } from '../reading/readStory';
-import { writeStoryCandidates } from '../writeStoryCandidates';
+import { rateStoryQuestions } from '../writeStoryCandidates';
 
 /** Introduces a cast, and is long enough to count as a story. It gives no question itself. */
 const OPENING = [
@@ -15,10 +15,10 @@ const OPENING = [
   'Miss Reed nodded. Mrs. Finch nodded. Mr. Gale nodded. The lane was quiet and the chimneys smoked.',
 ];
 
-/** Returns the candidates, each with its excerpt, of a story that goes on with `paragraphs`. */
+/** Returns the unselected candidates, each with its excerpt, of a story that goes on with `paragraphs`. */
 export function writeCandidates(...paragraphs: string[]) {
   const input = createInput([...OPENING, ...paragraphs]);
-  return writeStoryCandidates(input).map((candidate) => ({
+  return rateStoryQuestions(input).map(({ candidate }) => ({
     ...candidate,
     excerpt: getExcerpt(candidate.source, input.pages),
   }));
@@ -33,7 +33,7 @@ export function listStatements(...paragraphs: string[]) {
   return writeCandidates(...paragraphs).map(({ stem, answer }) => `${stem} ${answer}`);
 }
 
-/** Looks among all questions, before ranking keeps one of those on the same event. */
+/** Looks among all questions, including those that cannot be cited. */
 export function findQuestion(questionPart: string, paragraph: string) {
   const plot = readPlot(readStory(createInput([...OPENING, paragraph]).pages, false));
   return writeQuestions(plot).find(({ question }) => question.includes(questionPart));

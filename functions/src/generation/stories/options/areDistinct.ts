@@ -74,11 +74,20 @@ function areDistinctNames(first: Character, second: Character, story: Story): bo
 
 function areDistinctNouns(first: Character, second: Character, story: Story): boolean {
   const pair = [first, second];
+  if (turnsInto(first, second, story) || turnsInto(second, first, story)) return false;
   // "The old man" often turns out to be one of the others in disguise.
   if (pair.some(({ noun }) => STRANGER_NOUNS.has(noun ?? '')) && !pair.some(isAnimal)) return false;
   return (
     (!pair.some(isGeneral) && haveDifferentKinds(first, second)) ||
     arePartners(first, second, story)
+  );
+}
+
+/** True when the story says that `first` became `second`: "the knight became a miser". */
+function turnsInto(first: Character, second: Character, story: Story): boolean {
+  return story.transformations.some(
+    ({ actor, complement }) =>
+      actor === first && complement.some(({ lemma }) => lemma === second.noun),
   );
 }
 

@@ -54,8 +54,10 @@ function isPossibleMember(other: Character, group: Character, story: Story): boo
   return (
     group.gender === 'plural' &&
     other.gender !== 'plural' &&
-    !hasKnownKind(group) &&
-    !arePartners(group, other, story)
+    // A named character may be one of "the squirrels", even when they meet as separate parties.
+    (isAnimal(group)
+      ? other.noun === null && !hasKnownKind(other)
+      : !hasKnownKind(group) && !arePartners(group, other, story))
   );
 }
 

@@ -27,13 +27,15 @@ export function selectOtherNouns(
   event: StoryEvent,
   story: Story,
 ): string[] {
-  const sameVerbStems = story.events
-    .filter(
-      (other) =>
-        getVerbLemma(other) === getVerbLemma(event) && [null, event.actor].includes(other.actor),
-    )
-    .flatMap(({ sentence }) => [...sentence.stems]);
-  const excludedStems = new Set([...getNearbyStems(event, story), ...sameVerbStems]);
+  const verb = getVerbLemma(event);
+  const sameVerbEvents = story.events.filter(
+    (other) =>
+      (other.actor === null || other.actor === event.actor) && getVerbLemma(other) === verb,
+  );
+  const nearbyStems = getNearbyStems(event, story);
+  const isExcluded = (stem: string): boolean =>
+    nearbyStems.has(stem) ||
+    (story.stemCounts.has(stem) && sameVerbEvents.some(({ sentence }) => sentence.stems.has(stem)));
   const sentenceNouns = event.sentence.tokens.filter(({ tag }) => tag === 'noun');
   // "A hat" is also true of a bonnet, and "a meal" of food.
   const isImplied = (noun: string): boolean =>
@@ -41,7 +43,7 @@ export function selectOtherNouns(
   const groups = set.groups.filter(
     (group) =>
       !isImplied(group[0] ?? '') &&
-      !group.some((noun) => noun === lemma || excludedStems.has(getWordStem(noun))),
+      !group.some((noun) => noun === lemma || isExcluded(getWordStem(noun))),
   );
   const isInStory = (noun: string): boolean => story.stemCounts.has(getWordStem(noun));
   const nouns = shuffleSeeded(groups, lemma).map(([noun = '']) => noun);

@@ -38,6 +38,17 @@ export function isNarrated(event: StoryEvent, story: Story): boolean {
   return !SUPPOSITION_CUE.test(text) && !isCutOff && (isPast(event) || !story.isPastTense);
 }
 
+/** True when the narration states `event` of a character, without a negation or a modal. */
+export function isStated(event: StoryEvent, story: Story): boolean {
+  return (
+    event.actor !== null &&
+    isAsserted(event) &&
+    isNarrated(event, story) &&
+    !isNegated(event) &&
+    event.verbs.every(({ tag }) => tag !== 'modal')
+  );
+}
+
 /** Returns the clauses directly before and after `event` in its sentence. */
 export function getSiblings(
   event: StoryEvent,

@@ -9,7 +9,7 @@ import { isSpoken } from './speech';
 import { formatClause, isAction, type Statement } from './statements';
 
 const TIME_LINKS = ['when', 'while', 'after', 'as'];
-const MIN_PREVIOUS_SIGNIFICANCE = 0.5;
+const MIN_PREVIOUS_SIGNIFICANCE = 0.35;
 const MAX_LINE_LENGTH = 110;
 const MAX_REPEATED_SHARE = 0.8;
 
@@ -17,8 +17,6 @@ const MAX_REPEATED_SHARE = 0.8;
 export interface Occasion {
   kind: 'clause' | 'action' | 'speech';
   stems: ReadonlySet<string>;
-  significance: number;
-
   /** "when she heard the bell", ready to end a question about the other event. */
   text: string;
   /** The same with a name in place of the pronoun. */
@@ -47,12 +45,11 @@ function createOccasion(
   statement: Statement,
   target: Statement,
 ): Occasion {
-  const { stems, significance, evidence } = statement;
+  const { stems, evidence } = statement;
   const text = `${link} ${formatClause(statement, target.event.actor)}`;
   return {
     kind,
     stems,
-    significance,
     text,
     namedText: `${link} ${formatClause(statement)}`,
     evidence,
@@ -144,7 +141,6 @@ function findPreviousSpeech(target: Statement, plot: Plot): Occasion | null {
   return {
     kind: 'speech',
     stems: line.stems,
-    significance: line.significance,
     text,
     namedText: text,
     evidence: line.evidence,

@@ -5,7 +5,9 @@ import type { Story, StoryEvent } from '../types';
 import { listSpokenLines, type SpokenLine } from './speech';
 import { isAction, readStatements, type Statement } from './statements';
 
-const SCENERY_NOUNS = createWordSet('water leaf grass stone rock branch sand mud soil wood');
+const SCENERY_NOUNS = createWordSet(
+  'water food pocket leaf grass stone rock branch sand mud soil wood',
+);
 
 /** A story with its narration and speech in the forms that questions use. */
 export interface Plot extends Story {

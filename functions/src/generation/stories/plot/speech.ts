@@ -8,7 +8,6 @@ import type { SourceSpan } from '../../types';
 import type { Character, Quotation, Story, StoryEvent } from '../types';
 import { listAttributedSpeech } from './attributeSpeech';
 import { getVerbLemma, listEvidence } from './events';
-import { getLineSignificance } from './significance';
 
 const MAX_WORD_COUNT = 28;
 const VOCATIVE =
@@ -20,8 +19,8 @@ const ADDRESS_STEMS = getContentStems('oh o well hello dear good little old frie
 /** A line that depends on the one before, holds a quotation, or is only a subordinate clause. */
 const DEPENDENT_LINE =
   /["“”‘_]|^(?:And|So|They|That|He|She|Besides|Or|Only|Not|Just because|Secondly|\w+ (?:who|which))\b|^(?:When|If|As|Because|While)\b[^,]*[,.]$/;
-const MIN_CLAUSE_WORD_COUNT = 6;
-const MIN_STEM_COUNT = 3;
+const MIN_CLAUSE_WORD_COUNT = 5;
+const MIN_STEM_COUNT = 2;
 const MAX_REPEATED_SHARE = 0.6;
 
 /** Removes the name in "Pip, come here" and "Come here, Pip", which would show who is not speaking. */
@@ -66,7 +65,6 @@ interface AttributedLine {
 export interface SpokenLine extends AttributedLine {
   /** True when the line has enough content to recognise, and no other character says the like. */
   isDistinctive: boolean;
-  significance: number;
 }
 
 function listAttributedLines(story: Story): AttributedLine[] {
@@ -121,7 +119,6 @@ export function listSpokenLines(story: Story): SpokenLine[] {
       line.stems.size - countShared(line.stems, LIGHT_STEMS) >= MIN_STEM_COUNT &&
       isClause(line.text) &&
       !isSaidByOthers(line, lines, quotations),
-    significance: getLineSignificance(line.text, story),
   }));
 }
 
@@ -130,9 +127,8 @@ export function quoteLine(text: string): string {
   return `“${text}${/[!?]$/.test(text) ? '' : '.'}”`;
 }
 
-/** Returns a key that the lines of one speech share. */
-export function getLineKey({ event }: SpokenLine): string {
-  return `speech:${event.sentence.index}`;
+export function getLineKey({ text }: SpokenLine): string {
+  return `line:${text}`;
 }
 
 /** Returns the character whom the speech tag or the speech names, or else the one who replies. */

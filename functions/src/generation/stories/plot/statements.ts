@@ -51,6 +51,12 @@ export interface Statement {
 function describeSubject(event: StoryEvent, story: Story): string | null {
   // "I walk" would need another verb form after "the narrator".
   if (event.actorLabel === NARRATOR_LABEL && !isPast(event)) return null;
+  // The possessives of "I lost my hat" have no form that suits "the narrator".
+  if (
+    event.actorLabel === NARRATOR_LABEL &&
+    event.complement.some((token) => isWord(token, 'my', 'me'))
+  )
+    return null;
   if (event.actor) return event.actorLabel;
   if (event.link === 'whose') return null;
   const { subject, complement } = event;

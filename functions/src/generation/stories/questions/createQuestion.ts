@@ -1,6 +1,7 @@
 import { getEventKey } from '../plot/events';
 import type { Occasion } from '../plot/occasions';
 import type { Statement } from '../plot/statements';
+import { listStatementFeatures } from '../storyFeatures';
 import type { Options, QuestionForm, StoryQuestion } from '../types';
 import { explainEvent } from './explanations';
 
@@ -10,6 +11,7 @@ export function createQuestion(
   statement: Statement,
   words: readonly string[],
   options: Options,
+  features: readonly string[],
   occasion: Occasion | null = null,
 ): StoryQuestion {
   return {
@@ -19,6 +21,11 @@ export function createQuestion(
     explanation: explainEvent(statement.event),
     evidence: [...statement.evidence, ...(occasion?.evidence ?? [])],
     key: getEventKey(statement.event),
-    significance: statement.significance,
+    event: statement.event,
+    features: [
+      ...listStatementFeatures(statement),
+      `occasion:${occasion?.kind ?? 'none'}`,
+      ...features,
+    ],
   };
 }

@@ -9,15 +9,15 @@ import { readPlaceOptions } from '../options/placeOptions';
 import { getVerbLemma } from '../plot/events';
 import { PARTICLES } from '../plot/listComplements';
 import type { Plot } from '../plot/readPlot';
-import { getProminence, isPlotEvent } from '../plot/significance';
 import { isBackgroundNoun } from '../plot/wordClasses';
 import type { Statement } from '../plot/statements';
+import { listNounFeatures } from '../storyFeatures';
 import type { Options, QuestionForm } from '../types';
 
 /** Verbs whose object is incidental or easy to guess: songs are sung and doors opened. */
-const UNASKED_VERBS =
-  createWordSet(`be love like keep start see hear empty read tell sing light ring open close
-  shut blow wear mount climb enter reach leave say ask thank spot spin`);
+const UNASKED_VERBS = createWordSet(
+  `be start empty read tell sing light ring open close shut blow mount enter leave say ask thank spin`,
+);
 /** Any portable thing fits these verbs, so the story's other things are the distractors. */
 const OPEN_VERBS = createWordSet(
   'give offer lend send bring sell buy hand find discover steal lose win receive borrow want need hide choose',
@@ -31,7 +31,6 @@ const MOVING_VERBS = createWordSet(`go run walk hurry rush fly swim ride drive s
 /** Verbs whose place tells where the object went or was. */
 const PLACING_VERBS = createWordSet(`hide find keep bury meet lose plant build lock put place throw
   drop take carry bring lead drag pour hang stick shut send`);
-const MIN_COUNTED_PROMINENCE = 0.7;
 const MAIN_MENTION_COUNT = 6;
 
 /** The range of a complement that a question asks for, with the options that could fill it. */
@@ -40,8 +39,7 @@ export interface Gap extends Options {
   questionWords: string;
   start: number;
   end: number;
-  /** How much the story dwells on the answer, from 0 to 1. */
-  prominence: number;
+  features: string[];
 }
 
 function startsDirectObject({ complement }: Statement, index: number): boolean {
@@ -126,7 +124,7 @@ function findObjectGap(statement: Statement, start: number, plot: Plot): Gap | n
     questionWords: 'what',
     start,
     end: startsRelativeClause(complement, options.end) ? complement.length : options.end,
-    prominence: getProminence([options.head], plot),
+    features: listNounFeatures(options.head, plot),
   };
 }
 
@@ -146,7 +144,7 @@ function findPlaceGap({ event, complement }: Statement, index: number, plot: Plo
     start: isMove ? 0 : index,
     // Of what follows the place, only a purpose belongs in the question.
     end: complement[options.end]?.tag === 'infinitive' ? options.end : complement.length,
-    prominence: getProminence(complement.slice(index, options.end), plot),
+    features: [],
   };
 }
 
@@ -155,15 +153,17 @@ function findCountGap({ event, complement }: Statement, plot: Plot): Gap | null 
   const options = readNumberOptions(complement, start);
   const end = findNounPhraseEnd(complement, start);
   const head = complement[end - 1];
-  if (!options || !head?.isPlural || isWord(complement[end], 'of', 'old')) return null;
-  const prominence = getProminence([head], plot);
-  if (
-    prominence < MIN_COUNTED_PROMINENCE ||
-    !(isPlotEvent(event) || /^(?:have|lay|take)$/.test(getVerbLemma(event)))
-  )
+  if (!options || !head?.isPlural || isBackgroundNoun(head) || isWord(complement[end], 'of', 'old'))
     return null;
   const questionWords = `how many ${joinTokens(complement.slice(options.end, end))}`;
-  return { ...options, form: 'count', questionWords, start: 0, end, prominence };
+  return {
+    ...options,
+    form: 'count',
+    questionWords,
+    start: 0,
+    end,
+    features: listNounFeatures(head, plot),
+  };
 }
 
 /** Returns the objects, places and counts of `statement` that have distractors. */

@@ -1,23 +1,25 @@
 import { countShared } from '../../language/contentWords';
-import { isWord } from '../../language/tokens';
+import { findNounPhraseEnd } from '../../language/phrases';
+import { isWord, joinTokens } from '../../language/tokens';
+import { flag } from '../../ranking/features';
 import { isAnimal } from '../options/areDistinct';
 import { isNamedIn, selectCharacterLabels } from '../options/characterOptions';
 import { formatOptions } from '../options/formatOptions';
 import { getVerbLemma } from '../plot/events';
 import type { Plot } from '../plot/readPlot';
 import { isPlotEvent } from '../plot/significance';
-import { isLinkingVerb } from '../plot/wordClasses';
-import { isAction, isDeed, isFact, type Statement } from '../plot/statements';
+import { formatInversion, isAction, isDeed, isFact, type Statement } from '../plot/statements';
 import type { Gender, StoryEvent, StoryQuestion } from '../types';
 import { createQuestion } from './createQuestion';
 import { explainEvent } from './explanations';
 
 const MIN_STEM_COUNT = 3;
-/** For an action whose verb does not move a plot on by itself. */
-const MIN_NEUTRAL_SIGNIFICANCE = 0.68;
+/** A subject that is mentioned once may be a sound or a thing that passed for a name. */
+const MIN_MENTION_COUNT = 2;
+const MIN_OBJECT_MENTION_COUNT = 3;
+/** Verbs that a character may do to several others, or whose object is no other person. */
+const UNSPECIFIC_VERB = /^(?:see|watch|meet|reach|become|mount|give|smell|stop)$/;
 const MIN_SIMILAR_SHARE = 0.6;
-/** A reader who knows nothing else guesses the main character. */
-const MAIN_CHARACTER_PENALTY = 0.06;
 const HABIT_CUE = /\b(?:sometimes|some days)\b/i;
 const COMPANY_CUE = /\b(?:with|together|too|also|both)\b/;
 
@@ -36,9 +38,9 @@ function listSimilarEvents({ event, stems }: Statement, plot: Plot): StoryEvent[
   );
 }
 
-/** True for an event whose doer a reader should remember. */
-function isWorthAsking(statement: Statement): boolean {
-  const { event, stems, significance, complement } = statement;
+/** True for an event that its predicate alone identifies. */
+function isIdentifiable(statement: Statement): boolean {
+  const { event, stems, complement } = statement;
   const isDetailed = stems.size >= MIN_STEM_COUNT;
   // Many characters meet or find someone, so those verbs need the thing that is found.
   const isVague =
@@ -49,14 +51,7 @@ function isWorthAsking(statement: Statement): boolean {
       isAction(statement) ||
       (isFact(statement) && isDetailed && !HABIT_CUE.test(event.sentence.text))
     );
-  return (
-    isAction(statement) &&
-    isDeed(statement) &&
-    isDetailed &&
-    !isLinkingVerb(getVerbLemma(event)) &&
-    getVerbLemma(event) !== 'put' &&
-    significance >= MIN_NEUTRAL_SIGNIFICANCE
-  );
+  return isAction(statement) && isDetailed;
 }
 
 function askActor(action: Statement, plot: Plot): StoryQuestion[] {
@@ -64,7 +59,13 @@ function askActor(action: Statement, plot: Plot): StoryQuestion[] {
   // A pair, such as "Pip and Mina", is not among the characters and would stand out as an option.
   const actor = plot.characters.find((character) => character === event.actor);
   // "Their" would show that the answer is a group.
-  if (!actor || /\btheir\b/.test(predicate) || isNamedIn(actor, predicate)) return [];
+  if (
+    !actor ||
+    actor.mentionCount < MIN_MENTION_COUNT ||
+    /\btheir\b/.test(predicate) ||
+    isNamedIn(actor, predicate)
+  )
+    return [];
   const similarEvents = listSimilarEvents(action, plot);
   if (
     similarEvents.some(
@@ -88,9 +89,6 @@ function askActor(action: Statement, plot: Plot): StoryQuestion[] {
       (!gender || [gender, 'unknown'].includes(other.gender)) &&
       !similarEvents.some((similar) => similar.actor === other),
   );
-  const isMainCharacter = plot.characters.every(
-    ({ mentionCount }) => mentionCount <= actor.mentionCount,
-  );
   return [
     {
       ...createQuestion(
@@ -98,14 +96,57 @@ function askActor(action: Statement, plot: Plot): StoryQuestion[] {
         action,
         ['who', predicate],
         formatOptions({ answer: subject, distractors }),
+        [],
       ),
       explanation: `It was ${subject}, not ${distractors[0]}. ${explainEvent(event)}`,
-      significance: action.significance - (isMainCharacter ? MAIN_CHARACTER_PENALTY : 0),
     },
   ];
 }
 
-/** Asks who did an action. */
+/** Asks for the character who is the object of `action`: "who did Pip meet at the well?". */
+function askObject(action: Statement, plot: Plot): StoryQuestion[] {
+  const { event, complement, predicate, subject } = action;
+  const { tokens, index, text } = event.sentence;
+  const end = findNounPhraseEnd(complement, 0);
+  const mention = plot.mentions[index]?.find(
+    (other) => tokens[other.end - 1]?.start === complement[end - 1]?.start,
+  );
+  const rest = complement.slice(end);
+  const isWholeObject =
+    ['preposition', 'infinitive', undefined].includes(rest[0]?.tag) &&
+    !isWord(rest[0], 'of') &&
+    rest.every(({ isFinite, tag }) => !isFinite && tag !== 'conjunction');
+  const verb = getVerbLemma(event);
+  if (!mention || !event.actor || !isWholeObject || UNSPECIFIC_VERB.test(verb)) return [];
+  if (
+    mention.character.mentionCount < MIN_OBJECT_MENTION_COUNT ||
+    isNamedIn(mention.character, subject)
+  )
+    return [];
+  // The actor may do the same to another character in another scene.
+  const sameVerbText = plot.events
+    .filter((other) => getVerbLemma(other) === verb)
+    .map(({ sentence }) => sentence.text)
+    .join(' ');
+  const distractors = selectCharacterLabels(
+    mention.character,
+    plot,
+    (other) => other !== event.actor && !isNamedIn(other, `${text} ${predicate} ${sameVerbText}`),
+  );
+  const words = ['who', formatInversion(action), joinTokens(rest)];
+  const options = formatOptions({ answer: mention.label, distractors });
+  return [
+    createQuestion('actor', action, words, options, [
+      'variant:object',
+      ...flag('bare_object', rest.length === 0),
+    ]),
+  ];
+}
+
+/** Asks who did an action, and to whom. */
 export function writeActorQuestions(plot: Plot): StoryQuestion[] {
-  return plot.statements.filter(isWorthAsking).flatMap((action) => askActor(action, plot));
+  return [
+    ...plot.statements.filter(isIdentifiable).flatMap((action) => askActor(action, plot)),
+    ...plot.actions.flatMap((action) => askObject(action, plot)),
+  ];
 }

@@ -13,9 +13,6 @@ import { findGaps, type Gap } from './findGaps';
 const SPECIFIC_VERBS = createWordSet(`steal lose win borrow buy sell eat drink bake cook build catch
   plant grow sew knit invent collect hide bury discover harvest break swallow choose receive paint
   find make sleep work land chase kill rescue want need`);
-/** No answer is prominent enough to lift a weaker statement into the ranking. */
-const MIN_STATEMENT_SIGNIFICANCE = 0.33;
-const PROMINENCE_WEIGHT = 0.25;
 
 /** False when `gap` is inside a further clause or a list, from which no question can move it. */
 function canFront({ complement }: Statement, { start, end }: Gap): boolean {
@@ -55,13 +52,7 @@ function askGap(statement: Statement, gap: Gap, plot: Plot): StoryQuestion[] {
     gap.form === 'place' ? inversion.replace(/ come$/, ' go') : inversion,
     joinTokens(context),
   ];
-  return [
-    {
-      ...createQuestion(gap.form, statement, words, formatOptions(gap), occasion),
-      significance:
-        statement.significance * (1 - PROMINENCE_WEIGHT) + gap.prominence * PROMINENCE_WEIGHT,
-    },
-  ];
+  return [createQuestion(gap.form, statement, words, formatOptions(gap), gap.features, occasion)];
 }
 
 /** Asks for an object, a place or a count in a statement. */
@@ -69,7 +60,6 @@ export function writeDetailQuestions(plot: Plot): StoryQuestion[] {
   return plot.statements
     .filter(
       (statement) =>
-        statement.significance >= MIN_STATEMENT_SIGNIFICANCE &&
         isFact(statement) &&
         statement.event.actor !== null &&
         getVerbLemma(statement.event) !== 'be' &&

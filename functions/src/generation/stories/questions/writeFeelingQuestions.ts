@@ -8,7 +8,6 @@ import type { Statement } from '../plot/statements';
 import type { StoryQuestion } from '../types';
 import { createQuestion } from './createQuestion';
 
-const SIGNIFICANCE = { stated: 0.8, adjacent: 0.68 };
 const PAST_FORMS: Record<string, string> = {
   see: 'saw',
   hear: 'heard',
@@ -52,20 +51,8 @@ function askFeeling(statement: Statement, plot: Plot): StoryQuestion[] {
     answer: feeling.word.lower,
     distractors: selectOtherFeelings(feeling, event, plot),
   });
-
-  return [
-    {
-      ...createQuestion(
-        'feeling',
-        statement,
-        ['how', getDoForm(event), subject, 'feel', topic ?? ''],
-        options,
-        occasion,
-      ),
-      significance:
-        occasion && occasion.kind !== 'clause' ? SIGNIFICANCE.adjacent : SIGNIFICANCE.stated,
-    },
-  ];
+  const words = ['how', getDoForm(event), subject, 'feel', topic ?? ''];
+  return [createQuestion('feeling', statement, words, options, [], occasion)];
 }
 
 /** Asks how a character felt, where the story says so and says when or about what. */

@@ -1,7 +1,7 @@
 import { getContentStems } from '../../language/contentWords';
 import { getBeForm } from '../../language/inflection';
 import { findNounPhraseEnd } from '../../language/phrases';
-import { createWordSet, isNoun, isWord, joinTokens, type Token } from '../../language/tokens';
+import { createWordSet, isNoun, isWord, joinTokens } from '../../language/tokens';
 import { isNamedIn } from '../options/characterOptions';
 import { selectOtherDeeds } from '../options/deedOptions';
 import { formatOptions } from '../options/formatOptions';
@@ -10,7 +10,6 @@ import { getVerbLemma, isAsserted } from '../plot/events';
 import { REQUEST_VERBS } from '../plot/listComplements';
 import { findTimeClause } from '../plot/occasions';
 import type { Plot } from '../plot/readPlot';
-import { getProminence } from '../plot/significance';
 import { formatInversion, isFact, type Statement } from '../plot/statements';
 import type { StoryQuestion } from '../types';
 import { createQuestion } from './createQuestion';
@@ -20,11 +19,6 @@ const INTENTION_VERBS =
   resolve forget threaten learn love intend have try fail manage pretend`);
 /** In tokens. A longer answer stands out among the distractors. */
 const MAX_DEED_LENGTH = 10;
-const BASE_SIGNIFICANCE = 0.45;
-
-function getDeedSignificance(deed: readonly Token[], plot: Plot): number {
-  return BASE_SIGNIFICANCE + getProminence(deed, plot) * 0.35;
-}
 
 /** Returns the index of "to" in "the fox to leave" or in "to leave", or null without an infinitive. */
 function findInfinitive({ event, complement }: Statement): number | null {
@@ -53,16 +47,14 @@ function askInability(statement: Statement, plot: Plot): StoryQuestion[] {
     distractors: fillTemplates('deeds', answer, event, plot),
   });
   return [
-    {
-      ...createQuestion(
-        'intention',
-        statement,
-        ['what', getBeForm(event.actor.gender === 'plural', true), subject, 'unable to do'],
-        options,
-        findTimeClause(statement, plot),
-      ),
-      significance: getDeedSignificance(complement, plot),
-    },
+    createQuestion(
+      'intention',
+      statement,
+      ['what', getBeForm(event.actor.gender === 'plural', true), subject, 'unable to do'],
+      options,
+      ['variant:inability'],
+      findTimeClause(statement, plot),
+    ),
   ];
 }
 
@@ -93,10 +85,14 @@ function askIntention(statement: Statement, plot: Plot): StoryQuestion[] {
     'to do',
   ];
   return [
-    {
-      ...createQuestion('intention', statement, words, options, findTimeClause(statement, plot)),
-      significance: getDeedSignificance(deed, plot),
-    },
+    createQuestion(
+      'intention',
+      statement,
+      words,
+      options,
+      ['variant:infinitive'],
+      findTimeClause(statement, plot),
+    ),
   ];
 }
 

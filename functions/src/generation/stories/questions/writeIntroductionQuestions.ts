@@ -2,6 +2,7 @@ import { getIndefiniteArticle } from '../../language/inflection';
 import { findNounPhraseEnd } from '../../language/phrases';
 import { shuffleSeeded } from '../../language/seededRandom';
 import { isWord, type Token } from '../../language/tokens';
+import { bucket } from '../../ranking/features';
 import { listOtherCharacters } from '../options/characterOptions';
 import { formatOptions } from '../options/formatOptions';
 import { selectOtherNouns } from '../options/nounOptions';
@@ -152,7 +153,10 @@ function askAboutIntroduction(introduction: Introduction, story: Story): StoryQu
         explanation: quoteSentence(sentence),
         evidence: [sentence.source],
         key: `identity:${name.character.label}`,
-        significance: name.character.mentionCount >= MAIN_MENTION_COUNT ? 0.8 : 0.45,
+        features: [
+          'variant:introduction',
+          bucket('subject_mentions', name.character.mentionCount, [MAIN_MENTION_COUNT]),
+        ],
       },
     ];
   });

@@ -1,14 +1,16 @@
+import { bucket, flag } from '../../ranking/features';
 import { formatOptions } from '../options/formatOptions';
 import { getVerbLemma } from '../plot/events';
 import { isIncidentalVerb } from '../plot/wordClasses';
 import type { Plot } from '../plot/readPlot';
 import { formatClause, type Statement } from '../plot/statements';
+import { SIGNIFICANCE_THRESHOLDS } from '../storyFeatures';
 import type { StoryQuestion } from '../types';
 
 const EVENT_COUNT = 3;
 /** The excerpt has to show all the events, so they lie close together. */
 const MAX_SENTENCE_SPAN = 9;
-const MIN_SIGNIFICANCE = 0.42;
+const MIN_SIGNIFICANCE = 0.25;
 const MAX_CLAUSE_LENGTH = 90;
 const SIMULTANEITY_CUE = /\b(?:meanwhile|while|at the same time|before|had)\b/i;
 
@@ -20,6 +22,7 @@ function isOrderable({ event, stems, significance }: Statement, plot: Plot): boo
   );
   return (
     event.role !== 'other' &&
+    event.actor !== null &&
     significance >= MIN_SIGNIFICANCE &&
     !isRepeated &&
     !/^(?:see|hear|remember|try|check|help)$/.test(verb) &&
@@ -46,7 +49,6 @@ function askOrder(sequence: readonly Statement[], plot: Plot): StoryQuestion[] {
   const [first, middle, last] = sequence.map((action) => formatClause(action));
   const [firstIndex = 0, , lastIndex = 0] = sequence.map(({ event }) => event.sentence.index);
   if (!first || !middle || !last || lastIndex - firstIndex > MAX_SENTENCE_SPAN) return [];
-  // Each half of the story gets one question, so that the two seldom share an event.
   const isEarly = firstIndex + lastIndex < plot.sentences.length;
   return [
     {
@@ -59,8 +61,24 @@ function askOrder(sequence: readonly Statement[], plot: Plot): StoryQuestion[] {
       ),
       explanation: `First, ${first}. Then ${middle}. After that, ${last}.`,
       evidence: sequence.flatMap(({ evidence }) => evidence),
-      key: `order:${isEarly}`,
-      significance: sequence.reduce((sum, { significance }) => sum + significance, 0) / EVENT_COUNT,
+      key: `order:${firstIndex}`,
+      features: [
+        bucket(
+          'min_significance',
+          Math.min(...sequence.map(({ significance }) => significance)),
+          SIGNIFICANCE_THRESHOLDS,
+        ),
+        bucket(
+          'max_significance',
+          Math.max(...sequence.map(({ significance }) => significance)),
+          SIGNIFICANCE_THRESHOLDS,
+        ),
+        bucket('order_span', lastIndex - firstIndex, [3, 5]),
+        ...flag(
+          'order_fragment',
+          sequence.some(({ isFull, stems }) => !isFull || stems.size < 3),
+        ),
+      ],
     },
   ];
 }

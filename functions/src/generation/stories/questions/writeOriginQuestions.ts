@@ -60,7 +60,7 @@ function askOrigin({ text, source }: StoryLine, story: Story): StoryQuestion[] {
       form: 'reason',
       evidence: [source],
       key: 'origin',
-      significance: 1,
+      features: ['variant:origin'],
     },
   ];
 }

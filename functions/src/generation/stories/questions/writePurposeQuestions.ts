@@ -4,7 +4,6 @@ import { formatOptions } from '../options/formatOptions';
 import { fillTemplates } from '../options/templates';
 import { getSiblings, getVerbLemma, isNegated } from '../plot/events';
 import { getStatement, type Plot } from '../plot/readPlot';
-import { getProminence } from '../plot/significance';
 import { formatInversion, isFact, type Statement } from '../plot/statements';
 import { isBackgroundNoun, isMotionVerb } from '../plot/wordClasses';
 import type { StoryQuestion } from '../types';
@@ -14,8 +13,6 @@ import { createQuestion } from './createQuestion';
 const PURPOSE_VERBS = createWordSet(
   'set hang put buy build open stay dig hide wake use stop bring cut light make plant collect gather sail flee chase',
 );
-const BASE_SIGNIFICANCE = 0.5;
-const PROMINENCE_WEIGHT = 0.35;
 
 interface Purpose {
   action: Token[];
@@ -36,8 +33,13 @@ function findInfinitivePurpose({ event, complement }: Statement): Purpose | null
   const isResult =
     isWord(complement[index + 1], 'be') ||
     (isWord(complement[index + 1], 'find') && /^(?:return|come|wake|arrive)$/.test(verb));
+  // In "left the dishes for Pip to wash" the infinitive has its own subject.
+  const hasOwnSubject = isWord(action.at(-2), 'for');
   const isPurpose =
-    index > 0 && (isMarked || isMotionVerb(verb) || PURPOSE_VERBS.has(verb)) && !isResult;
+    index > 0 &&
+    !hasOwnSubject &&
+    (isMarked || isMotionVerb(verb) || PURPOSE_VERBS.has(verb)) &&
+    !isResult;
   // "Why did Pip send his son?" needs a destination.
   const lacksDestination =
     verb === 'send' && !action.some((token) => isWord(token, 'to', 'into', 'out', 'off'));
@@ -84,9 +86,9 @@ function askPurpose(statement: Statement, plot: Plot): StoryQuestion[] {
         statement,
         ['why', formatInversion(statement), joinTokens(purpose.action)],
         options,
+        ['variant:purpose'],
       ),
       evidence: [...statement.evidence, ...purpose.evidence],
-      significance: BASE_SIGNIFICANCE + getProminence(purpose.tokens, plot) * PROMINENCE_WEIGHT,
     },
   ];
 }

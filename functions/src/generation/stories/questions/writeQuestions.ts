@@ -2,6 +2,8 @@ import type { Plot } from '../plot/readPlot';
 import type { StoryQuestion } from '../types';
 import { writeActorQuestions } from './writeActorQuestions';
 import { writeBackgroundQuestions } from './writeBackgroundQuestions';
+import { writeCompletionQuestions } from './writeCompletionQuestions';
+import { writeDeedQuestions } from './writeDeedQuestions';
 import { writeDetailQuestions } from './writeDetailQuestions';
 import { writeFeelingQuestions } from './writeFeelingQuestions';
 import { writeIntentionQuestions } from './writeIntentionQuestions';
@@ -13,16 +15,17 @@ import { writeReactionQuestions } from './writeReactionQuestions';
 import { writeReasonQuestions } from './writeReasonQuestions';
 import { writeRequestQuestions } from './writeRequestQuestions';
 import { writeSpeakerQuestions } from './writeSpeakerQuestions';
+import { writeTraitQuestions } from './writeTraitQuestions';
 
 /** A report does not tell its events in the order of time, and stock distractors do not suit real people. */
 const REPORT_WRITERS = [writeIntroductionQuestions, writeSpeakerQuestions];
 const STORY_WRITERS = [
   writeIntroductionQuestions,
   writeBackgroundQuestions,
+  writeTraitQuestions,
   writeReasonQuestions,
   writePurposeQuestions,
   writeOriginQuestions,
-
   writeFeelingQuestions,
   writeIntentionQuestions,
   writeRequestQuestions,
@@ -31,6 +34,8 @@ const STORY_WRITERS = [
   writeReactionQuestions,
   writeActorQuestions,
   writeOrderQuestions,
+  writeDeedQuestions,
+  writeCompletionQuestions,
 ];
 
 /** Returns every question that a writer can make of `plot`, however weak. */

@@ -4,31 +4,13 @@ import { DISTRACTOR_COUNT, formatOptions } from '../options/formatOptions';
 import { getDoForm, getPronoun, getSiblings, getVerbLemma, isPast } from '../plot/events';
 import { findOccasion, type Occasion } from '../plot/occasions';
 import { getStatement, type Plot } from '../plot/readPlot';
-import { isPlotEvent } from '../plot/significance';
 import { formatClause, isAction, isDeed, type Statement } from '../plot/statements';
-import { isIncidentalVerb } from '../plot/wordClasses';
 import type { StoryQuestion } from '../types';
 import { createQuestion } from './createQuestion';
 import { explainEvent } from './explanations';
 
 const MAX_PREDICATE_LENGTH = 80;
 const MAX_JOINED_LENGTH = 55;
-const MIN_ACTION_SIGNIFICANCE = 0.46;
-/** Two actions in a row are worth asking about only if one of them turns the plot. */
-const MIN_PREVIOUS_SIGNIFICANCE = 0.7;
-const OCCASION_WEIGHT = 0.2;
-/** A "when" clause or a speech ties two events together more firmly than their order does. */
-const EXPLICIT_LINK_BONUS = 0.12;
-
-function isWorthAsking({ event, predicate }: Statement, occasion: Occasion): boolean {
-  const turnsPlot =
-    occasion.kind !== 'action' ||
-    isPlotEvent(event) ||
-    occasion.significance >= MIN_PREVIOUS_SIGNIFICANCE;
-  return (
-    turnsPlot && !isIncidentalVerb(getVerbLemma(event)) && predicate.length <= MAX_PREDICATE_LENGTH
-  );
-}
 
 /** Returns the predicate of `action`, with the one that "and" joins to it: "fell ill and died". */
 function extendPredicate(action: Statement, plot: Plot): string {
@@ -56,7 +38,12 @@ function listRivals(
       ? isDeed(other) && (other.event.actor === actor || isTransferable(other, actor))
       : other.event.actor !== null || !actor;
   const isEligible = (other: Statement): boolean =>
-    isSameKind(other) && !occasion.stems.has(getWordStem(getVerbLemma(other.event)));
+    isSameKind(other) &&
+    // A present-tense verb agrees with its own subject only.
+    (isPast(other.event)
+      ? isPast(action.event)
+      : !isPast(action.event) && other.event.actor === actor) &&
+    !occasion.stems.has(getWordStem(getVerbLemma(other.event)));
   return listDistantActions(answer, action.event, plot, isEligible).slice(0, DISTRACTOR_COUNT);
 }
 
@@ -78,6 +65,7 @@ function askDeed(
     action,
     ['what', getDoForm(event), subject, 'do'],
     options,
+    ['variant:deed'],
     occasion,
   );
 }
@@ -93,7 +81,7 @@ function askHappening(
     distractors: rivals.map((other) => formatClause(other)),
   });
   const words = ['what', isPast(action.event) ? 'happened' : 'happens'];
-  return createQuestion('reaction', action, words, options, {
+  return createQuestion('reaction', action, words, options, ['variant:happening'], {
     ...occasion,
     text: occasion.namedText,
   });
@@ -103,7 +91,7 @@ function askReaction(action: Statement, plot: Plot): StoryQuestion[] {
   const occasion = findOccasion(action, plot);
   // Without a pronoun, "what did the cat do when the cat …" repeats the label in every option.
   const lacksPronoun = action.event.actor !== null && getPronoun(action.event.actor) === null;
-  if (!occasion || lacksPronoun || !isWorthAsking(action, occasion)) return [];
+  if (!occasion || lacksPronoun || action.predicate.length > MAX_PREDICATE_LENGTH) return [];
   const predicate = extendPredicate(action, plot);
   const rivals = listRivals(action, predicate, occasion, plot);
   // A word of the stem in the answer alone would give it away.
@@ -120,17 +108,11 @@ function askReaction(action: Statement, plot: Plot): StoryQuestion[] {
     {
       ...question,
       explanation: `${explainEvent(action.event)} The other options do not happen at this point of the story.`,
-      significance:
-        action.significance * (1 - OCCASION_WEIGHT) +
-        occasion.significance * OCCASION_WEIGHT +
-        (occasion.kind === 'action' ? 0 : EXPLICIT_LINK_BONUS),
     },
   ];
 }
 
 /** Asks what a character did, or what happened, at or straight after another event. */
 export function writeReactionQuestions(plot: Plot): StoryQuestion[] {
-  return plot.actions
-    .filter(({ significance }) => significance >= MIN_ACTION_SIGNIFICANCE)
-    .flatMap((action) => askReaction(action, plot));
+  return plot.actions.flatMap((action) => askReaction(action, plot));
 }

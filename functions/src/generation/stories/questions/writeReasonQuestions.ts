@@ -13,8 +13,6 @@ import { createQuestion } from './createQuestion';
 import { explainEvent } from './explanations';
 
 const CAUSE_VERB = /^(?:be|feel|want|need|love|like|have|know|think|fear|hate|become|grow|wish)$/;
-/** A stated reason matters more than the action alone would. */
-const BASE_SIGNIFICANCE = 0.5;
 
 function isState(event: StoryEvent | undefined): boolean {
   return (
@@ -99,10 +97,10 @@ function askWhy(effect: Statement, cause: Statement | undefined, plot: Plot): St
         effect,
         ['why', formatInversion(effect), joinTokens(complement)],
         options,
+        ['variant:cause'],
       ),
       explanation: explainEvent(first.event),
       evidence: [...effect.evidence, ...cause.evidence],
-      significance: BASE_SIGNIFICANCE + Math.max(effect.significance, cause.significance) / 2,
     },
   ];
 }
@@ -126,10 +124,9 @@ function askObstacle(statement: Statement, plot: Plot): StoryQuestion[] {
     prefix,
   );
   return [
-    {
-      ...createQuestion('reason', statement, ['why didn’t', subject, joinTokens(action)], options),
-      significance: BASE_SIGNIFICANCE + getProminence(action, plot) / 2,
-    },
+    createQuestion('reason', statement, ['why didn’t', subject, joinTokens(action)], options, [
+      'variant:obstacle',
+    ]),
   ];
 }
 

@@ -1,4 +1,3 @@
-import { getContentStems } from '../../language/contentWords';
 import { getVerbReadings } from '../../language/inflection';
 import { isComplete } from '../../language/phrases';
 import { tagWords } from '../../language/tagWords';
@@ -10,7 +9,6 @@ import { getDoForm, getPronoun, isPast } from '../plot/events';
 import type { Plot } from '../plot/readPlot';
 import { removeFillers } from '../plot/restatePhrase';
 import { isSelfContained } from '../plot/isSelfContained';
-import { getProminence } from '../plot/significance';
 import { findListener, getLineKey, quoteLine, type SpokenLine } from '../plot/speech';
 import type { Character, StoryQuestion } from '../types';
 
@@ -29,7 +27,6 @@ const CLAUSE_END =
   / (?:if|because|when|while|so|for (?=I )|and (?=I |you |we |then )|but|or|until|till|before|as)\b.*| please$|(?<!\b(?:to|for|with|of)) my (?:dear |good )?(?:friend|dear|child|son)$/;
 const POSSESSIVES = { male: 'his', female: 'her', plural: 'their', unknown: 'the' };
 const MAX_TOKEN_COUNT = 12;
-const BASE_SIGNIFICANCE = 0.48;
 
 /** Returns the verb phrase `text` as the narrator would report it, or null when it is unclear. */
 function reportDeed(
@@ -125,10 +122,8 @@ function askSpeechAct(line: SpokenLine, plot: Plot): StoryQuestion[] {
       explanation: `The text gives the words of ${event.actorLabel}: ${quoteLine(text)}`,
       evidence: needsListener ? [...evidence, listener.source] : evidence,
       key: getLineKey(line),
-      significance:
-        BASE_SIGNIFICANCE +
-        getProminence(deed, plot) * 0.35 +
-        Number(getContentStems(answer).size > 2) * 0.08,
+      event,
+      features: [`variant:${act.isRequest ? 'request' : 'plan'}`],
     },
   ];
 }

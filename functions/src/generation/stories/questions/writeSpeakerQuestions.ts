@@ -3,7 +3,8 @@ import { isAnimal } from '../options/areDistinct';
 import { formatOptions } from '../options/formatOptions';
 import { isPast } from '../plot/events';
 import type { Plot } from '../plot/readPlot';
-import { getLineKey, isSpoken, quoteLine, type SpokenLine } from '../plot/speech';
+import { isSpoken, quoteLine, type SpokenLine } from '../plot/speech';
+import { listLineFeatures } from '../storyFeatures';
 import type { Character, StoryQuestion } from '../types';
 import { explainPronoun } from './explanations';
 
@@ -18,7 +19,7 @@ function canSpeak(character: Character, plot: Plot): boolean {
 }
 
 function askSpeaker(line: SpokenLine, plot: Plot): StoryQuestion[] {
-  const { speaker, event, text, evidence, significance } = line;
+  const { speaker, event, text, evidence } = line;
   if (!line.isDistinctive || isNamedIn(speaker, text)) return [];
   const distractors = selectCharacterLabels(
     speaker,
@@ -38,8 +39,10 @@ function askSpeaker(line: SpokenLine, plot: Plot): StoryQuestion[] {
       ...formatOptions({ answer: event.actorLabel, distractors }),
       explanation: `These are the words of ${event.actorLabel}, not ${distractors[0]}.${pointer}`,
       evidence,
-      key: getLineKey(line),
-      significance,
+      // One speech gives one speaker question.
+      key: `speech:${event.sentence.index}`,
+      event,
+      features: listLineFeatures(line, plot),
     },
   ];
 }

@@ -41,7 +41,8 @@ export function listAntecedents(
 ): Antecedent[] {
   const { tokens } = sentence;
   const getRole = (mention: Mention): Antecedent['role'] => {
-    const clause = clauses.find((other) => findSubjectMention(other, mentions) === mention);
+    // The main clause of "the priest, who was passing, looked up" comes after the relative one.
+    const clause = clauses.findLast((other) => findSubjectMention(other, mentions) === mention);
     if (tokens[mention.end - 1]?.tag === 'possessive') return 'owner';
     if (clause) return getSubjectRole(clause);
     // "There lived a king" and "her name was Mina" introduce the topic of the next sentence.

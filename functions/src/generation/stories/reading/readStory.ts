@@ -137,6 +137,7 @@ export function readStory(pages: readonly ExtractedPage[], isReport: boolean): S
     ),
     referents,
     partners: findPartners(events, mentions),
+    transformations: events.filter(({ verbs }) => verbs.at(-1)?.lemma === 'become'),
     stemCounts: countStems(lines),
     nameStems: getContentStems(characters.map(({ label }) => label).join(' ')),
     isPastTense: pastCount >= events.length * MIN_PAST_SHARE,

@@ -1,4 +1,4 @@
-import { isWord, type Token } from '../../language/tokens';
+import { isNoun, isWord, type Token } from '../../language/tokens';
 import type { Actor, Character, Mention, Referent, StoryClause, StoryEvent } from '../types';
 import { type Antecedent, findAntecedent } from './antecedents';
 import { findSubjectMention, getSubjectRole, listAntecedents } from './listAntecedents';
@@ -106,9 +106,15 @@ function resolveObject(
     event.complement[event.complement.indexOf(token) - 1],
     ...REFLEXIVE_PREPOSITIONS,
   );
-  const object = isReflexive
-    ? null
-    : resolvePronoun(token, event, [event.actor, ...listObjects(event, mentions)], history);
+  // In "he asked his sister to lead him" the pronoun may be the actor too.
+  const before = event.complement.slice(0, event.complement.indexOf(token));
+  const isInInfinitive = before.some(
+    ({ tag }, index) => tag === 'infinitive' && isNoun(before[index - 1]),
+  );
+  const object =
+    isReflexive || (isInInfinitive && event.actor?.gender === getPronounGender(token))
+      ? null
+      : resolvePronoun(token, event, [event.actor, ...listObjects(event, mentions)], history);
   const isEstablished = (object?.character?.mentionCount ?? 0) >= MIN_OBJECT_MENTION_COUNT;
   return event.actor && isEstablished && object?.gender === getPronounGender(token) ? object : null;
 }

@@ -1,0 +1,38 @@
+import { describe, expect, it } from 'vitest';
+
+import { selectDistinct } from '../selectDistinct';
+
+function createQuestion(form, question, answer, overrides = {}) {
+  return {
+    form,
+    question,
+    answer,
+    distractors: [],
+    key: question,
+    explanation: '',
+    evidence: [],
+    features: [],
+    ...overrides,
+  };
+}
+
+describe('selectDistinct', () => {
+  it('keeps the first of two questions on one event', () => {
+    const first = createQuestion('actor', 'who sold the goat?', 'Nia', { key: 'sale' });
+    const second = createQuestion('place', 'where did the miller go?', 'To town', { key: 'sale' });
+    expect(selectDistinct([first, second])).toEqual([first]);
+  });
+
+  it('keeps three questions of one form whose answer is one character', () => {
+    const questions = ['sold goats', 'baked pies', 'dug wells', 'sang songs'].map((deed) =>
+      createQuestion('actor', `who ${deed}?`, 'Nia'),
+    );
+    expect(selectDistinct(questions)).toHaveLength(3);
+  });
+
+  it.each(['order', 'deed'])('keeps one of two %s questions that share an option', (form) => {
+    const first = createQuestion(form, 'early?', 'Nia sold goats', { distractors: ['Nia swam'] });
+    const second = createQuestion(form, 'late?', 'Osman baked pies', { distractors: ['Nia swam'] });
+    expect(selectDistinct([first, second])).toEqual([first]);
+  });
+});

@@ -1,0 +1,52 @@
+import { countShared, getContentStems, getOverlap } from '../language/contentWords';
+import type { StoryQuestion } from './types';
+
+/** Enough for `selectCandidates` to spread its choice over a long story. */
+const MAX_SELECTED_COUNT = 60;
+const MAX_COUNT_PER_CHARACTER = 3;
+const MAX_COUNT_PER_STEM = 2;
+const MAX_WORDING_OVERLAP = 0.75;
+
+export function hasCharacterAnswer({ form }: StoryQuestion): boolean {
+  return form === 'speaker' || form === 'actor';
+}
+
+/** True when the two test the same knowledge. */
+function isDuplicate(first: StoryQuestion, second: StoryQuestion): boolean {
+  const sharesOption = [first.answer, ...first.distractors].some(
+    (option) => option === second.answer || second.distractors.includes(option),
+  );
+  // The order of events is other knowledge than the events themselves.
+  if (first.form === 'order' || second.form === 'order') return sharesOption;
+  // A stock deed that is offered twice is plainly the wrong option.
+  if (first.form === 'deed' && second.form === 'deed' && sharesOption) return true;
+  if (first.key === second.key || first.question === second.question) return true;
+  const [firstStems, secondStems] = [getContentStems(first.answer), getContentStems(second.answer)];
+  const isSameAnswer =
+    first.answer === second.answer ||
+    countShared(firstStems, secondStems) >=
+      Math.max(1, firstStems.size, secondStems.size) * MAX_WORDING_OVERLAP;
+  const getWording = ({ question, answer }: StoryQuestion): ReadonlySet<string> =>
+    getContentStems(`${question} ${answer}`);
+  return (
+    (isSameAnswer && !hasCharacterAnswer(first)) ||
+    getOverlap(getWording(first), getWording(second)) >= MAX_WORDING_OVERLAP
+  );
+}
+
+/** Returns those of `questions`, which are sorted best first, that repeat no earlier one. */
+export function selectDistinct<Question extends StoryQuestion>(
+  questions: readonly Question[],
+): Question[] {
+  const selected: Question[] = [];
+  for (const question of questions) {
+    if (selected.length === MAX_SELECTED_COUNT) break;
+    const sameForm = selected.filter(({ form }) => form === question.form);
+    const isFresh =
+      sameForm.filter((other) => other.question === question.question).length <
+        MAX_COUNT_PER_STEM &&
+      sameForm.filter(({ answer }) => answer === question.answer).length < MAX_COUNT_PER_CHARACTER;
+    if (isFresh && !selected.some((other) => isDuplicate(question, other))) selected.push(question);
+  }
+  return selected;
+}

@@ -1,0 +1,154 @@
+import { countShared, getContentStems, getWordStem, splitWords } from '../language/contentWords';
+import type { Token } from '../language/tokens';
+import { bucket, flag } from '../ranking/features';
+import { arePartners } from './options/areDistinct';
+import { findNounSet } from './options/nounSets';
+import { getVerbLemma } from './plot/events';
+import { classifyVerb } from './plot/significance';
+import type { SpokenLine } from './plot/speech';
+import type { Statement } from './plot/statements';
+import type { Character, Story, StoryEvent, StoryQuestion } from './types';
+
+export const SIGNIFICANCE_THRESHOLDS = [0.35, 0.5, 0.65, 0.8];
+
+/** Wishes, promises, requests and reasons carry a plot; remarks seldom do. */
+const INTENT_CUE =
+  /\b(?:will|shall|must|want|need|wish|promise|give|please|because|if|help|let|cannot|can['’]t|sorry|never)\b|['’]ll\b/i;
+const DEICTIC_CUE = /\b(?:it|this|that|these|those|there|here)\b/i;
+const PRONOUN_CUE = /\b(?:he|she|him|they|them)\b/i;
+
+/** Returns the number of sentences that use each content stem of `text`, without the characters' names. */
+function listStemCounts(text: string, story: Story): number[] {
+  return [...getContentStems(text)]
+    .filter((stem) => !story.nameStems.has(stem))
+    .map((stem) => story.stemCounts.get(stem) ?? 0);
+}
+
+export function listStatementFeatures({ event, significance, isFull, stems }: Statement): string[] {
+  return [
+    bucket('significance', significance, SIGNIFICANCE_THRESHOLDS),
+    bucket('predicate_stems', stems.size, [3, 4, 6]),
+    `verb:${getVerbLemma(event)}`,
+    `verb_class:${classifyVerb(getVerbLemma(event))}`,
+    `clause:${event.role}`,
+    ...flag('truncated', !isFull),
+  ];
+}
+
+export function listLineFeatures({ text, stems }: SpokenLine, story: Story): string[] {
+  const recurringCount = listStemCounts(text, story).filter((count) => count > 1).length;
+  return [
+    bucket('line_stems', stems.size, [3, 4, 6]),
+    bucket('line_recurring_stems', recurringCount, [1, 2, 3]),
+    ...flag('line_intent', INTENT_CUE.test(text)),
+    ...flag('line_deixis', DEICTIC_CUE.test(text)),
+    ...flag('line_pronoun', PRONOUN_CUE.test(text)),
+    ...flag('line_question', text.endsWith('?')),
+    ...flag('line_first_person', /\b(?:I|my|me)\b/.test(text)),
+  ];
+}
+
+export function listNounFeatures({ lemma, lower }: Token, story: Story): string[] {
+  const set = findNounSet(lemma);
+  return [
+    `noun_kind:${set?.kind ?? 'none'}${set?.isPortable ? ':portable' : ''}`,
+    `noun_set:${set?.groups[0]?.[0]}`,
+    bucket('noun_mentions', story.stemCounts.get(getWordStem(lower)) ?? 0, [2, 3, 6]),
+  ];
+}
+
+/** Returns how the actor of `event` was resolved, and how central that character is. */
+function listActorFeatures(event: StoryEvent, story: Story): string[] {
+  const { actor, sentence, namingSentence, subjectClause } = event;
+  if (!actor) return ['actor:none'];
+  const isPronoun = (subjectClause ?? event).subject[0]?.tag === 'pronoun';
+  const rank = story.characters.filter((other) => other.mentionCount > actor.mentionCount).length;
+  return [
+    isPronoun
+      ? bucket('actor:pronoun', sentence.index - namingSentence.index, [1, 2])
+      : 'actor:named',
+    bucket('actor_rank', rank, [1, 3]),
+    bucket('actor_mentions', actor.mentionCount, [2, 4, 10]),
+    ...flag('actor_shared', subjectClause !== null),
+    ...flag('actor_plural', actor.gender === 'plural'),
+  ];
+}
+
+/** Returns where the options come from, and whether they look like the answer. */
+function listOptionFeatures(
+  { question, answer, distractors }: StoryQuestion,
+  story: Story,
+): string[] {
+  const isInvented = (option: string): boolean =>
+    [...getContentStems(option)].some((stem) => !story.stemCounts.has(stem));
+  const findCharacter = (option: string): Character | undefined =>
+    story.characters.find(({ label }) => label.toLowerCase() === option.toLowerCase());
+  const character = findCharacter(answer);
+  const rivals = distractors.flatMap((option) => findCharacter(option) ?? []);
+  const stemWords = getContentStems(`${story.title ?? ''} ${question}`);
+  const echoesStem = (option: string): boolean =>
+    countShared(getContentStems(option), stemWords) > 0;
+  const namesCharacter = (option: string): boolean =>
+    countShared(getContentStems(option), story.nameStems) > 0;
+  const meanLength = distractors.join('').length / distractors.length;
+  return [
+    `options:${distractors.length + 1}`,
+    bucket('invented_options', distractors.filter(isInvented).length, [1, 2, 3]),
+    bucket('length_ratio', answer.length / meanLength, [0.65, 1.3, 1.7]),
+    bucket('answer_mentions', Math.max(0, ...listStemCounts(answer, story)), [1, 2, 4]),
+    ...flag(
+      'answer_in_title',
+      countShared(getContentStems(answer), getContentStems(story.title ?? '')) > 0,
+    ),
+    ...flag(
+      'outsider_option',
+      distractors.some((option) => /^The (?:neighbour|traveller)/.test(option)),
+    ),
+    ...flag(
+      'minor_character_option',
+      rivals.some(({ mentionCount }) => mentionCount < 3),
+    ),
+    // A character who never meets the answer may be the same one under another name.
+    ...flag(
+      'unmet_character_option',
+      character && rivals.some((rival) => !arePartners(character, rival, story)),
+    ),
+    ...flag('only_answer_echoes', echoesStem(answer) && !distractors.some(echoesStem)),
+    ...flag('only_answer_names', namesCharacter(answer) && !distractors.some(namesCharacter)),
+    ...flag(
+      'option_deixis',
+      [answer, ...distractors].some((option) => DEICTIC_CUE.test(option)),
+    ),
+  ];
+}
+
+/** Returns every feature of a story question that the approval model weighs. */
+export function listStoryFeatures(
+  question: StoryQuestion,
+  excerpt: string,
+  story: Story,
+): string[] {
+  const { form, event } = question;
+  const meanSentenceLength =
+    story.sentences.reduce((sum, { tokens }) => sum + tokens.length, 0) / story.sentences.length;
+  const formFeatures = [
+    ...question.features,
+    ...listOptionFeatures(question, story),
+    bucket('stem_words', splitWords(question.question).length, [7, 11, 16, 23]),
+  ];
+  const eventFeatures = event
+    ? [
+        ...listActorFeatures(event, story),
+        bucket('position', event.sentence.index / story.sentences.length, [0.15, 0.5, 0.85]),
+        bucket('sentence_tokens', event.sentence.tokens.length, [8, 16, 30]),
+      ]
+    : [];
+  return [
+    `form:${form}`,
+    ...formFeatures,
+    ...formFeatures.map((feature) => `${form}:${feature}`),
+    ...eventFeatures,
+    bucket('excerpt_length', excerpt.length, [80, 160, 300]),
+    bucket('mean_sentence_tokens', meanSentenceLength, [10, 14, 19]),
+  ].map((feature) => `story:${feature}`);
+}
