@@ -166,6 +166,16 @@ describe('sums', () => {
     expect((await recognizeScan(lines)).lines).toEqual(lines);
   });
 
+  it('separates a sum from the short words beside it when the spaces are narrow', async () => {
+    const sums = ['So 11 ÷ 1 = 11 is true', 'As 6 - 5 = 1 it is', 'If 4 × 10 = 40 in all'];
+    const svg = sums
+      .map((sum, index) => `<text x="56" y="${120 + 27 * index}" word-spacing="-0.5">${sum}</text>`)
+      .join('');
+    const style = { fontFamily: 'Liberation Serif', svg: `<g font-size="18">${svg}</g>` };
+    const { lines } = await recognizeImage(await renderPage([INTRODUCTION], style, 1500));
+    expect(lines.slice(1)).toEqual(sums);
+  });
+
   it('marks a sum with a blotted operator as unreadable', async () => {
     const blot = '<circle cx="86" cy="104" r="5.5"/>';
     const { lines } = await recognizeScan([INTRODUCTION, '48 ÷ 6 = 8 is the first answer'], blot);
@@ -192,9 +202,40 @@ describe('typography', () => {
     ).toEqual(['magma', 'vent']);
   });
 
+  it('writes a long answer line between two lines of text as a blank', async () => {
+    const svg = `<g font-size="14"><text x="56" y="140">Write the name of each part of the plant on its line.</text>
+      <text x="56" y="160">Root</text><text x="56" y="180">Then colour the leaves green and the stem brown.</text></g>
+      <rect x="100" y="161" width="260" height="1"/>`;
+    expect((await recognizeScan([INTRODUCTION], svg)).lines[2]).toBe('Root ____');
+  });
+
+  it('does not write a divider in the next column as a blank', async () => {
+    const prose = createProseLines(createRandom(7), 2, 26).filter((line) => /^[^#*]+$/.test(line));
+    const createText = (x, row) =>
+      `<text x="${x}" y="${140 + 20 * row}" font-size="14">${prose[row]}</text>`;
+    const svg = [
+      ...[0, 1, 3, 4].map((row) => createText(56, row)),
+      ...[0, 1, 2, 3, 4].map((row) => createText(256, row)),
+      '<rect x="56" y="178" width="184" height="1"/>',
+    ].join('');
+    expect((await recognizeScan([INTRODUCTION], svg)).lines[3]).toBe(prose[2]);
+  });
+
   it('keeps accents', async () => {
     const lines = [INTRODUCTION, 'una montaña, la canción, mère, über'];
     expect((await recognizeScan(lines)).lines).toEqual(lines);
+  });
+
+  it('distinguishes a blurred circumflex from an acute accent', async () => {
+    const lines = [
+      INTRODUCTION,
+      'Learn the words below before the next lesson.',
+      'the head is la tête and the forest is la forêt',
+      'the school is une école',
+    ];
+    const style = { ...LARGE_PRINT, fontFamily: 'Liberation Serif' };
+    const photo = await createPagePhoto(lines, style, { ...SMALL_PHOTO, blur: 0.7 });
+    expect((await recognizeImage(photo)).lines).toEqual(lines);
   });
 
   it('keeps bullets', async () => {

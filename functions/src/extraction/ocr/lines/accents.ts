@@ -81,6 +81,7 @@ function splitAccentedGlyph(
   return isAccented ? { body, marks } : undefined;
 }
 
+/** Returns the accent of `glyph`, which Tesseract read as the lower-case `letter`. */
 function findAccent(letter: string, glyph: Glyph, metrics: LineMetrics): Accent | undefined {
   const parts = splitAccentedGlyph(glyph, metrics);
   if (!parts) return undefined;
@@ -92,7 +93,12 @@ function findAccent(letter: string, glyph: Glyph, metrics: LineMetrics): Accent 
   if (getWidth(mark) > 2.4 * getHeight(mark) && getCoverage(mark) > 0.75) return 'macron';
   const slant = measureSlant(mark);
   if (Math.abs(slant) >= MIN_SLANT) return slant < 0 ? 'acute' : 'grave';
-  return isCircumflex(mark) ? 'circumflex' : undefined;
+  // Blur fills in a circumflex, which Tesseract then reads as an acute accent.
+  const isBlurredCircumflex =
+    letter === 'é' &&
+    getWidth(mark) > MIN_WIDE_ACCENT_WIDTH * metrics.ascent &&
+    Math.abs(slant) < MIN_SLANT / 2;
+  return isBlurredCircumflex || isCircumflex(mark) ? 'circumflex' : undefined;
 }
 
 /** Reads `word` again without its wide accents, since "ñ" reads as "fi" and "ü" as "ti". */
@@ -127,7 +133,7 @@ export async function restoreAccents(
   const accented = characters.map((character, index) => {
     const letter = character.replace('é', 'e');
     const accent = /[aeioun]/i.test(letter)
-      ? findAccent(letter.toLowerCase(), word.glyphs[index]!, metrics)
+      ? findAccent(character.toLowerCase(), word.glyphs[index]!, metrics)
       : undefined;
     return accent ? (letter + COMBINING_MARKS[accent]).normalize('NFC') : character;
   });

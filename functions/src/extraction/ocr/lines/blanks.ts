@@ -16,14 +16,38 @@ import { findMinimum } from '../../statistics';
 const MIN_LEADER_DOT_COUNT = 5;
 /** In ascents. */
 const MIN_BOX_SPACING = 0.22;
+/** In letter heights. */
+const MIN_DIVIDER_LENGTH = 12;
+const MAX_DIVIDER_TEXT_DISTANCE = 5;
+const MIN_GUTTER_WIDTH = 1;
 
-/** Tells an answer line from an underline or a divider, which has letters standing on it. */
-export function isAnswerLine(rule: Box, letters: readonly Box[], letterHeight: number): boolean {
-  return !letters.some(
+/** Matches a rule that spans its column, with text above and below and a gutter or margin at each end. */
+function isDivider(rule: Box, letters: readonly Box[], letterHeight: number): boolean {
+  if (getWidth(rule) < MIN_DIVIDER_LENGTH * letterHeight) return false;
+  const gutterWidth = MIN_GUTTER_WIDTH * letterHeight;
+  const nearbyLetters = letters.filter(
+    (letter) =>
+      getOverlapX(rule, letter) > -gutterWidth &&
+      Math.abs(getCentreY(letter) - getCentreY(rule)) < MAX_DIVIDER_TEXT_DISTANCE * letterHeight,
+  );
+  return (
+    nearbyLetters.every((letter) => getOverlapX(rule, letter) > 0) &&
+    nearbyLetters.some(({ bottom }) => bottom < rule.top) &&
+    nearbyLetters.some(({ top }) => top > rule.bottom)
+  );
+}
+
+/** Matches a rule that has letters standing on it. */
+function isUnderline(rule: Box, letters: readonly Box[], letterHeight: number): boolean {
+  return letters.some(
     (letter) =>
       getOverlapX(rule, letter) > 0.8 * getWidth(letter) &&
       Math.abs(getCentreY(rule) - letter.bottom) < 0.7 * letterHeight,
   );
+}
+
+export function isAnswerLine(rule: Box, letters: readonly Box[], letterHeight: number): boolean {
+  return !isUnderline(rule, letters, letterHeight) && !isDivider(rule, letters, letterHeight);
 }
 
 /** Returns the city-block distance from each corner of the box of `glyph` to its nearest pixel. */

@@ -4,7 +4,6 @@ import { getOverlapX } from '../../geometry';
 import { splitIntoRuns } from '../../sequences';
 import type { RawGreyImage } from '../image/greyImage';
 import {
-  createCertainWord,
   createWord,
   getMeanConfidence,
   SHAPE_CONFIDENCE,
@@ -13,6 +12,7 @@ import {
 } from '../lines/glyphReader';
 import { getGaps, type LineMetrics } from '../lines/glyphs';
 import { getGlyphRoles, type GlyphRole } from './glyphRoles';
+import { getMinSpaceWidth, readJoinedWords, type ReadToken, type TokenReader } from './joinedWords';
 import { readExponent, readOperand, type Reading } from './operands';
 import { SPACED_ROLES, splitIntoTokens, type GlyphRoles, type Token } from './tokens';
 
@@ -93,7 +93,7 @@ async function readExpression(
     .flatMap((word) => word.glyphs)
     .filter((glyph) => roles.get(glyph) !== 'speck');
   const lineText = words.map((word) => word.text).join(' ');
-  async function readToken({ role, glyphs: tokenGlyphs }: Token): Promise<Reading | undefined> {
+  async function getReading({ role, glyphs: tokenGlyphs }: Token): Promise<Reading | undefined> {
     if (role === 'ambiguous') return undefined;
     if (role === 'character') {
       const separators = new Set(tokenGlyphs.filter((glyph) => roles.get(glyph) === 'separator'));
@@ -103,24 +103,26 @@ async function readExpression(
     return text === undefined ? undefined : { text, confidence: SHAPE_CONFIDENCE };
   }
 
-  const result: LineWord[] = [];
-  for (const tokens of splitIntoRuns(
-    splitIntoTokens(glyphs, roles, metrics.ascent),
-    (token) => token.isAfterSpace,
-  )) {
-    const word = createCertainWord(
-      '',
-      tokens.flatMap((token) => token.glyphs),
-    );
-    for (const token of tokens) {
-      const reading = await readToken(token);
-      if (!reading) return [createWord(UNREADABLE_MARK, getMeanConfidence(words), glyphs)];
-      word.text += reading.text;
-      word.confidence = Math.min(word.confidence, reading.confidence);
-    }
-    result.push(word);
+  const readToken: TokenReader = async (token) => {
+    const reading = await getReading(token);
+    return reading && { ...token, ...reading };
+  };
+
+  const tokens = splitIntoTokens(glyphs, roles, metrics.ascent);
+  const minSpaceWidth = getMinSpaceWidth(tokens, metrics.ascent);
+  const readTokens: ReadToken[] = [];
+  for (const token of tokens) {
+    const parts = await readJoinedWords(token, minSpaceWidth, readToken);
+    if (!parts) return [createWord(UNREADABLE_MARK, getMeanConfidence(words), glyphs)];
+    readTokens.push(...parts);
   }
-  return result;
+  return splitIntoRuns(readTokens, (token) => token.isAfterSpace).map((run) =>
+    createWord(
+      run.map(({ text }) => text).join(''),
+      Math.min(SHAPE_CONFIDENCE, ...run.map(({ confidence }) => confidence)),
+      run.flatMap((token) => token.glyphs),
+    ),
+  );
 }
 
 /**
