@@ -8,6 +8,7 @@ import { listChildEntities } from '../../dev/testing/entities';
 import {
   createTestChild,
   createTestFamily,
+  createTestMaterial,
   createSubjectInNewFamily,
 } from '../../dev/testing/records';
 import { startTcpProxy } from '../../dev/testing/tcpProxy';
@@ -17,7 +18,13 @@ import {
   playQuestions,
   pullToRefresh,
 } from './helpers/childMode';
-import { fillField, openChildTab, pressButton, pressTestId } from './helpers/interactions';
+import {
+  fillField,
+  openChildTab,
+  pressButton,
+  pressTestId,
+  pressText,
+} from './helpers/interactions';
 import { openPageImage, openReview, pressOnCard, readQuestion } from './helpers/review';
 import { launchParentPhone } from './helpers/testPhone';
 import { createPdf, openUpload, submitPdf } from './helpers/upload';
@@ -151,6 +158,22 @@ describe('unreachable Firestore', () => {
 
     expect(await screen.findByText('2 questions approved')).toBeOnTheScreen();
   });
+
+  it('fails the Undo of "Approve all shown", which succeeds on Retry', async () => {
+    const { proxy, phoneOptions } = await startProxy('firestore');
+    await openReview([{}, {}], phoneOptions);
+    await pressButton('Approve all shown');
+    await pressButton('Approve 2');
+    await screen.findByText('2 questions approved');
+    proxy.disconnectAt('request', 'reviewedAt');
+    await pressButton('Undo');
+    expect(await screen.findByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
+
+    proxy.reconnect();
+    await pressButton('Retry');
+
+    expect(await screen.findByText('2 questions returned to review')).toBeOnTheScreen();
+  });
 });
 
 describe('unreachable functions', () => {
@@ -195,6 +218,27 @@ describe('unreachable functions', () => {
     await pressTestId('dialog-confirm');
 
     expect(await screen.findByText('Add your first child')).toBeOnTheScreen();
+  });
+
+  it("lose the response to a material's deletion, keep its dialog and confirm it", async () => {
+    const { proxy, phoneOptions } = await startProxy('functions');
+    await launchParentPhone(
+      await createTestMaterial(await createSubjectInNewFamily()),
+      phoneOptions,
+    );
+    await openChildTab('Mia', 'subjects');
+    await pressText('Science');
+    await pressText('The Water Cycle');
+    await pressButton('Delete schoolwork');
+    proxy.disconnectAt('response');
+    await pressTestId('dialog-confirm');
+    await screen.findByText('No schoolwork yet', { includeHiddenElements: true });
+    expect(await screen.findByText(UNREACHABLE_MESSAGE)).toBeOnTheScreen();
+
+    proxy.reconnect();
+    await pressTestId('dialog-confirm');
+
+    expect(await screen.findByText('No schoolwork yet')).toBeOnTheScreen();
   });
 
   it("fail a child's sync, keep the round and send it on refresh", async () => {

@@ -9,7 +9,7 @@ import type { Firestore, Query } from 'firebase-admin/firestore';
 
 import type { Dependencies } from '../dependencies';
 import { deleteQueryResults } from '../lib/bulkDeletion';
-import { assertExists } from '../lib/documents';
+import { assertExists, readEntities } from '../lib/documents';
 import { recountRounds } from '../progress/recountRounds';
 import { deleteMaterial } from './deleteMaterial';
 
@@ -58,9 +58,25 @@ export async function runSubjectDeletion(
   await firestore.collection(SUBJECT_DELETIONS).doc(deletion.id).delete();
 }
 
-/** Deletes a subject with its materials, questions, rounds and progress. */
+async function findUnfinishedDeletion(
+  firestore: Firestore,
+  { familyId, childId, subjectId }: SubjectKey,
+): Promise<SubjectDeletion | undefined> {
+  const deletions = await firestore
+    .collection(SUBJECT_DELETIONS)
+    .where('familyId', '==', familyId)
+    .where('childId', '==', childId)
+    .where('subjectId', '==', subjectId)
+    .get();
+  return readEntities<SubjectDeletion>(deletions)[0];
+}
+
+/** Deletes a subject with its materials, questions, rounds and progress, or resumes doing so. */
 export async function deleteSubject(dependencies: Dependencies, key: SubjectKey): Promise<void> {
   const { firestore } = dependencies;
+  const unfinishedDeletion = await findUnfinishedDeletion(firestore, key);
+  if (unfinishedDeletion) return runSubjectDeletion(dependencies, unfinishedDeletion);
+
   const subject = firestore.collection(getChildCollectionPath(key, 'subjects')).doc(key.subjectId);
   assertExists(await subject.get());
 

@@ -8,20 +8,21 @@ export interface Deletable<Data> {
   deletion: Action<[]>;
 }
 
-/** Keeps `liveData` as it was once its deletion starts, so that its screen closes without an error. */
+/**
+ * Keeps `liveData` as it was once its deletion starts, so that its screen closes without an error.
+ * It is also kept while a failure is shown, since only the deletion's response may have been lost.
+ */
 export function useDeletable<Data>(
   liveData: LiveData<Data>,
   deleteData: () => Promise<void>,
 ): Deletable<Data> {
   const [retainedData, setRetainedData] = useState<LiveData<Data> | null>(null);
+  const [isDeleted, setIsDeleted] = useState(false);
   const deletion = useAction(async () => {
-    setRetainedData(liveData);
-    try {
-      await deleteData();
-    } catch (error) {
-      setRetainedData(null);
-      throw error;
-    }
+    if (liveData.status === 'ready') setRetainedData(liveData);
+    await deleteData();
+    setIsDeleted(true);
   });
-  return { liveData: retainedData ?? liveData, deletion };
+  const isRetained = deletion.isRunning || deletion.errorCode !== null || isDeleted;
+  return { liveData: isRetained && retainedData ? retainedData : liveData, deletion };
 }

@@ -58,6 +58,17 @@ describe('deleting a subject', () => {
     });
   });
 
+  it('is resumed by a retry after a crash', async () => {
+    const job = await queueJob();
+    const { familyId, childId, subjectId } = job;
+    await firestore.collection(getChildCollectionPath(job, 'subjects')).doc(subjectId).delete();
+    await firestore.collection(SUBJECT_DELETIONS).add({ familyId, childId, subjectId });
+
+    await deleteSubject(dependencies, { familyId, childId, subjectId });
+
+    expect(await readMaterial(job)).toBeNull();
+  });
+
   it('is resumed by the sweep after a crash', async () => {
     const job = await queueJob();
     const { familyId, childId, subjectId } = job;
