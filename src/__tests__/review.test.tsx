@@ -11,6 +11,7 @@ import { QuestionCard } from '../components/review/QuestionCard';
 import { fillField, pressButton, pressTestId, pressText } from './helpers/interactions';
 import {
   changeQuestionElsewhere,
+  flagQuestion,
   openPageImage,
   openReview,
   pressOnCard,
@@ -90,6 +91,21 @@ describe('the review queue', () => {
 
     await waitForQuestion(material, questions[0], { status: 'pending', revision: 2 });
     expect(await screen.findByText(questions[0].stem)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['one approval', ['Approve']],
+    ['Approve all shown', ['Approve all shown', 'Approve 1']],
+  ])("keeps a child's new flag when it undoes %s", async (_action, buttonNames) => {
+    const { material, questions } = await openReview([{}]);
+    for (const name of buttonNames) await pressButton(name);
+    await waitForQuestion(material, questions[0], { status: 'approved' });
+    await flagQuestion(material, questions[0]);
+
+    await pressButton('Undo');
+
+    await waitForQuestion(material, questions[0], { status: 'pending' });
+    expect((await readQuestion(material, questions[0])).flaggedAt).not.toBeNull();
   });
 
   it('stores the reason for a rejection', async () => {

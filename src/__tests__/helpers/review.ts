@@ -60,6 +60,11 @@ export async function waitForQuestion(child, question, expectedFields) {
   );
 }
 
+/** Flags the question, as a child's synced round would. */
+export async function flagQuestion(child, question) {
+  await getQuestionReference(child, question).update({ flaggedAt: new Date() });
+}
+
 /** Edits the question's stem, as the parent's other phone would. */
 export async function changeQuestionElsewhere(child, question) {
   const stem = 'Was this edited on another phone?';

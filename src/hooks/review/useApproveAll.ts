@@ -10,6 +10,7 @@ import {
   returnQuestionsToReview,
 } from '../../services/review/reviewService';
 import { type Action, useAction } from '../useAction';
+import { usePrepareRetry } from '../usePrepareRetry';
 
 export function useFetchQuestions(childId: string): Action<[QuestionFilter], Question[]> {
   const scope = useChildScope(childId);
@@ -21,6 +22,7 @@ export function useApproveQuestions(childId: string): Action<[Question[]]> {
   const { t } = useTranslation();
   const { showToast } = useToast();
   const scope = useChildScope(childId);
+  const prepareRetry = usePrepareRetry();
 
   function createResultToast(
     key: 'approvedMany' | 'returnedMany',
@@ -41,9 +43,14 @@ export function useApproveQuestions(childId: string): Action<[Question[]]> {
   async function undoApproval(approved: QuestionRevision[]): Promise<void> {
     const outcome = await undo.run(approved);
     if (outcome.status !== 'failed') return;
+    // The toast outlives this hook's component, so `undo` does not keep its error code.
+    const retryUndo = (): Promise<void> => {
+      prepareRetry(outcome.errorCode);
+      return undoApproval(approved);
+    };
     showToast({
       ...createErrorToast(outcome.errorCode),
-      action: { label: t('common.retry'), onPress: () => undoApproval(approved) },
+      action: { label: t('common.retry'), onPress: retryUndo },
     });
   }
 

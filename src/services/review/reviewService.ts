@@ -21,6 +21,11 @@ function getVerdictFields({ status, rejectReason }: Verdict): DocumentData {
   return { status, rejectReason, reviewedAt: status === 'pending' ? null : serverTimestamp() };
 }
 
+/** Returns the fields of a verdict on a question that the parent has seen, which clears its flag. */
+function getReviewFields(verdict: Verdict): DocumentData {
+  return { ...getVerdictFields(verdict), flaggedAt: null };
+}
+
 function getNextRevision({ id, revision }: QuestionRevision): QuestionRevision {
   return { id, revision: revision + 1 };
 }
@@ -35,7 +40,6 @@ async function writeNextRevisions(
   for (const { id, revision } of questions) {
     batch.update(getChildDocument(scope, 'questions', id), {
       ...fields,
-      flaggedAt: null,
       revision: revision + 1,
       updatedAt: serverTimestamp(),
     });
@@ -55,50 +59,53 @@ export function reviewQuestion(
   question: QuestionRevision,
   verdict: Verdict,
 ): Promise<void> {
-  return writeNextRevisions(scope, [question], getVerdictFields(verdict));
+  return writeNextRevisions(scope, [question], getReviewFields(verdict));
 }
 
-/** Restores the verdict that `question` had before one `reviewQuestion` call. */
+/**
+ * Restores the verdict that `question` had before one `reviewQuestion` call. Keeps a flag that a
+ * child has raised since, which does not change the revision.
+ */
 export function undoReview(scope: ChildScope, question: Question): Promise<void> {
-  return reviewQuestion(scope, getNextRevision(question), question);
+  return writeNextRevisions(scope, [getNextRevision(question)], getVerdictFields(question));
 }
 
 /** A write that timed out stays queued and can commit later, which makes its retry stale. */
 async function hasVerdictCommitted(
   scope: ChildScope,
   question: QuestionRevision,
-  verdict: Verdict,
+  fields: DocumentData,
 ): Promise<boolean> {
   const stored = await fetchQuestion(scope, question.id);
-  return stored?.revision === question.revision + 1 && stored.status === verdict.status;
+  return stored?.revision === question.revision + 1 && stored.status === fields.status;
 }
 
 /**
- * Returns the new revision of each question that now has `verdict`. A refused batch is halved until
+ * Returns the new revision of each question that now has `fields`. A refused batch is halved until
  * its stale questions are isolated.
  */
 async function reviewQuestions(
   scope: ChildScope,
   questions: readonly QuestionRevision[],
-  verdict: Verdict,
+  fields: DocumentData,
 ): Promise<QuestionRevision[]> {
   if (questions.length <= BATCH_SIZE) {
     try {
-      await writeNextRevisions(scope, questions, getVerdictFields(verdict));
+      await writeNextRevisions(scope, questions, fields);
       return questions.map(getNextRevision);
     } catch (error) {
       if (getErrorCode(error) !== 'question_changed') throw error;
       const [question] = questions;
       if (question && questions.length === 1) {
-        const hasCommitted = await hasVerdictCommitted(scope, question, verdict);
+        const hasCommitted = await hasVerdictCommitted(scope, question, fields);
         return hasCommitted ? [getNextRevision(question)] : [];
       }
     }
   }
   const middleIndex = Math.ceil(questions.length / 2);
   return [
-    ...(await reviewQuestions(scope, questions.slice(0, middleIndex), verdict)),
-    ...(await reviewQuestions(scope, questions.slice(middleIndex), verdict)),
+    ...(await reviewQuestions(scope, questions.slice(0, middleIndex), fields)),
+    ...(await reviewQuestions(scope, questions.slice(middleIndex), fields)),
   ];
 }
 
@@ -106,14 +113,15 @@ export function approveQuestions(
   scope: ChildScope,
   questions: readonly QuestionRevision[],
 ): Promise<QuestionRevision[]> {
-  return reviewQuestions(scope, questions, APPROVAL);
+  return reviewQuestions(scope, questions, getReviewFields(APPROVAL));
 }
 
+/** Undoes `approveQuestions`, and keeps any flag that a child has raised since. */
 export function returnQuestionsToReview(
   scope: ChildScope,
   questions: readonly QuestionRevision[],
 ): Promise<QuestionRevision[]> {
-  return reviewQuestions(scope, questions, RETURN_TO_REVIEW);
+  return reviewQuestions(scope, questions, getVerdictFields(RETURN_TO_REVIEW));
 }
 
 function writeContent(
@@ -123,7 +131,7 @@ function writeContent(
 ): Promise<void> {
   return writeNextRevisions(scope, [question], {
     ...content,
-    ...getVerdictFields(RETURN_TO_REVIEW),
+    ...getReviewFields(RETURN_TO_REVIEW),
     editedByParent: true,
     answerKeyVersion: question.answerKeyVersion + Number(hasAnswerKeyChanged(question, content)),
   });
