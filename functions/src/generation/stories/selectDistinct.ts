@@ -3,7 +3,7 @@ import type { StoryQuestion } from './types';
 
 /** Enough for `selectCandidates` to spread its choice over a long story. */
 const MAX_SELECTED_COUNT = 60;
-const MAX_COUNT_PER_CHARACTER = 3;
+const MAX_COUNT_PER_CHARACTER = 4;
 const MAX_COUNT_PER_STEM = 2;
 const MAX_WORDING_OVERLAP = 0.75;
 

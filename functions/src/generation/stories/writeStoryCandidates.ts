@@ -17,10 +17,6 @@ import type { QuestionForm, Story, StoryQuestion } from './types';
 
 const CHARACTER_FORMS: readonly QuestionForm[] = ['speaker', 'actor', 'feeling', 'identity'];
 
-/** A story with fewer questions than this also gets those rated from `MIN_RESERVE_CONFIDENCE`. */
-const TARGET_QUESTION_COUNT = 12;
-const MIN_RESERVE_CONFIDENCE = 0.5;
-
 export interface RatedQuestion extends StoryQuestion {
   candidate: Candidate;
 }
@@ -83,11 +79,7 @@ export function rateStoryQuestions({ pages }: GenerationInput): RatedQuestion[] 
 /** Writes comprehension questions for a story, a news article or a biography. */
 export function writeStoryCandidates(input: GenerationInput): Candidate[] {
   const questions = rateStoryQuestions(input)
-    .filter(({ candidate }) => candidate.confidence >= MIN_RESERVE_CONFIDENCE)
+    .filter(({ candidate }) => candidate.confidence >= MIN_CONFIDENCE)
     .sort((first, second) => second.candidate.confidence - first.candidate.confidence);
-  return selectDistinct(questions).flatMap(({ candidate }, index) => {
-    if (candidate.confidence >= MIN_CONFIDENCE) return [candidate];
-    // A reserve question gets the lowest confidence that `selectCandidates` keeps.
-    return index < TARGET_QUESTION_COUNT ? [{ ...candidate, confidence: MIN_CONFIDENCE }] : [];
-  });
+  return selectDistinct(questions).map(({ candidate }) => candidate);
 }

@@ -147,6 +147,11 @@ describe('the forms of story question', () => {
       'described?',
     ],
     ['a word of an instruction', 'Tie the sticks together with a long rope.', '_____'],
+    [
+      'a pair of speakers',
+      'Mr. Gale and Miss Reed said, “The snow will break the roofs before night.”',
+      'who said',
+    ],
     ['half of a number', 'Mr. Gale sold four and twenty pies at noon.', 'and _____'],
     [
       'the purpose of another',
@@ -233,6 +238,11 @@ describe('the distractors of a story question', () => {
       'The knight waved. The knight rode. The knight became a beggar. “The snow will break the roofs before night,” said the beggar.',
     );
     expect(distractors).not.toContain('The knight');
+  });
+
+  it('hold no second speaker of the line', () => {
+    const paragraph = '“The snow will break the roofs before night,” said Mr. Gale and Miss Reed.';
+    expect(findQuestion('who said', paragraph).distractors).not.toContain('Miss Reed');
   });
 
   it('hold no group that the question names', () => {

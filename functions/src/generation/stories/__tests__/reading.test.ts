@@ -44,6 +44,7 @@ describe('the actor of a clause', () => {
       'Mr. Gale waved. Days passed. The snow fell. The farmer came. He sold the goat.',
       'the farmer',
     ],
+    ['with an owner after a time', 'One day Nia’s mother sold the goat.', 'Nia’s mother'],
     ['printed in syllables', 'The old wom-an sold the goat.', 'the old woman'],
     ['beside a namesake', 'An old man bought a drum. A young man sold the goat.', 'the young man'],
   ])('is found %s', (_, text, label) => {
@@ -144,6 +145,16 @@ describe('a spoken line', () => {
       '“Mrs. Finch, the bridge is broken,” said Mr. Gale.',
     );
     expect(spokenLines.map(({ text }) => text)).toEqual(['The bridge is broken']);
+  });
+
+  it('is not read from speech that lacks its closing quotation mark', () => {
+    const text = 'Mr. Gale said, "We must dig a well. Miss Reed agreed. Mr. Gale said, "';
+    expect(readParagraphs(text).spokenLines).toEqual([]);
+  });
+
+  it('is not given to a character who only adds to it', () => {
+    const { spokenLines } = readParagraphs('“Open the gate,” and Mr. Gale added, “Bring the dog.”');
+    expect(spokenLines.map(({ text }) => text)).toEqual(['Bring the dog']);
   });
 
   it('is not given to a character who only hears it', () => {

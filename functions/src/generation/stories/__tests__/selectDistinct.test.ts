@@ -23,11 +23,11 @@ describe('selectDistinct', () => {
     expect(selectDistinct([first, second])).toEqual([first]);
   });
 
-  it('keeps three questions of one form whose answer is one character', () => {
-    const questions = ['sold goats', 'baked pies', 'dug wells', 'sang songs'].map((deed) =>
-      createQuestion('actor', `who ${deed}?`, 'Nia'),
+  it('keeps four questions of one form whose answer is one character', () => {
+    const questions = ['sold goats', 'baked pies', 'dug wells', 'sang songs', 'lit lamps'].map(
+      (deed) => createQuestion('actor', `who ${deed}?`, 'Nia'),
     );
-    expect(selectDistinct(questions)).toHaveLength(3);
+    expect(selectDistinct(questions)).toHaveLength(4);
   });
 
   it.each(['order', 'deed'])('keeps one of two %s questions that share an option', (form) => {

@@ -19,7 +19,8 @@ function listTaggedSpeech(event: StoryEvent, story: Story): Quotation[] {
   const isOpenEnded = /^\p{Ll}/u.test(text) || /,\W*$/.test(quotationBefore?.text ?? '');
   const isShortTag =
     /[!?]\W*$/.test(quotationBefore?.text ?? '') && complement.length <= 1 && text.endsWith('.');
-  const followsSpeech = siblings[0] === event && (isOpenEnded || isShortTag);
+  // In “Open,” and Kate added, “for me too” the first speech is another character's.
+  const followsSpeech = siblings[0] === event && !/^and /.test(text) && (isOpenEnded || isShortTag);
   // After a tag with a full stop, the speaker goes on only in a paragraph that the speech opened.
   const continuesSpeech =
     followsSpeech &&

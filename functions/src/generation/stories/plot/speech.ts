@@ -37,6 +37,8 @@ function removeVocative(line: string, story: Story): string {
 /** Returns the sentences of a speech that can be quoted alone, without a final comma or full stop. */
 function listLines({ text }: Quotation, event: StoryEvent, story: Story): string[] {
   const speech = text.replace(/^["“‘']\s*|\s*["”’']$/g, '');
+  // Speech that ends in a tag has run on into the narration, for lack of a closing quotation mark.
+  if (/\b(?:said|asked|replied),$/.test(speech)) return [];
   // Speech in lower case continues an earlier part, unless its tag opens the sentence.
   const opensSpeech = event.sentence.quotationBefore === null;
   const isClosed = /["”’']$/.test(text);

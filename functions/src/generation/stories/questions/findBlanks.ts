@@ -13,7 +13,7 @@ import { listNounFeatures } from '../storyFeatures';
 import type { Options, StoryEvent } from '../types';
 
 const MISLEADING_NOUN =
-  /^(?:water|pocket|house|branch(?:es)?|rocks?|roofs?|toast|dance|engine|.+ing|.+-.+)$/;
+  /^(?:waters?|cattle|pocket|house|branch(?:es)?|rocks?|roofs?|toast|watch|dance|engine|.+ing|.+-.+)$/;
 const DETERMINER = /^(?:.*['’]s|an?|the|his|her|their) /;
 
 /** A range of a sentence's text, with the options that could fill it. */

@@ -18,7 +18,8 @@ const MIN_STEM_COUNT = 3;
 const MIN_MENTION_COUNT = 2;
 const MIN_OBJECT_MENTION_COUNT = 3;
 /** Verbs that a character may do to several others, or whose object is no other person. */
-const UNSPECIFIC_VERB = /^(?:see|watch|meet|reach|become|mount|give|smell|stop)$/;
+const UNSPECIFIC_VERB =
+  /^(?:see|watch|meet|reach|become|mount|give|name|remember|pass|describe|call|smell|stop)$/;
 const MIN_SIMILAR_SHARE = 0.6;
 const HABIT_CUE = /\b(?:sometimes|some days)\b/i;
 const COMPANY_CUE = /\b(?:with|together|too|also|both)\b/;
@@ -45,7 +46,13 @@ function isIdentifiable(statement: Statement): boolean {
   // Many characters meet or find someone, so those verbs need the thing that is found.
   const isVague =
     /^(?:meet|find)$/.test(getVerbLemma(event)) && !isWord(complement[0], 'a', 'an', 'the');
-  if (isVague || (!isDeed(statement) && complement.some(({ isFinite }) => isFinite))) return false;
+  // In "the ring that he had thrown away" the object is outside the clause.
+  const lacksObject =
+    statement.verbs[0]?.lemma === 'have' &&
+    statement.verbs.length > 1 &&
+    complement[0]?.tag === 'preposition';
+  if (isVague || lacksObject || (!isDeed(statement) && complement.some(({ isFinite }) => isFinite)))
+    return false;
   if (isPlotEvent(event))
     return (
       isAction(statement) ||
@@ -147,6 +154,8 @@ function askObject(action: Statement, plot: Plot): StoryQuestion[] {
 export function writeActorQuestions(plot: Plot): StoryQuestion[] {
   return [
     ...plot.statements.filter(isIdentifiable).flatMap((action) => askActor(action, plot)),
-    ...plot.actions.flatMap((action) => askObject(action, plot)),
+    ...plot.actions
+      .filter(({ verbs }) => verbs.length === 1)
+      .flatMap((action) => askObject(action, plot)),
   ];
 }

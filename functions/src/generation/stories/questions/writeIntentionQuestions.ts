@@ -69,7 +69,7 @@ function askIntention(statement: Statement, plot: Plot): StoryQuestion[] {
   if (
     getContentStems(answer).size < 2 ||
     deed.length > MAX_DEED_LENGTH ||
-    isWord(deed[0], 'know', 'have', 'do')
+    isWord(deed[0], 'know', 'have', 'do', 'believe')
   )
     return [];
   const listener = joinTokens(complement.slice(0, index));

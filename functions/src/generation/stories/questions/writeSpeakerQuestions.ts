@@ -20,11 +20,15 @@ function canSpeak(character: Character, plot: Plot): boolean {
 
 function askSpeaker(line: SpokenLine, plot: Plot): StoryQuestion[] {
   const { speaker, event, text, evidence } = line;
-  if (!line.isDistinctive || isNamedIn(speaker, text)) return [];
+  // A pair, such as "Pip and Mina", stands out as an option, and either member is right too.
+  if (!line.isDistinctive || !plot.characters.includes(speaker) || isNamedIn(speaker, text))
+    return [];
+  // In "said Pip and Mina" only the first name is read as the speaker.
+  const joinedText = /\band\b.*/.exec(event.sentence.text)?.[0] ?? '';
   const distractors = selectCharacterLabels(
     speaker,
     plot,
-    (other) => !isNamedIn(other, text) && canSpeak(other, plot),
+    (other) => !isNamedIn(other, `${text} ${joinedText}`) && canSpeak(other, plot),
   );
   const [present, past] = isSpoken(line) ? ['says', 'said'] : ['thinks', 'thought'];
   const tag = event.sentence.text.replace(/[,:.]$/, '');

@@ -19,6 +19,7 @@ const FEMALE_WORDS =
   widow stepmother godmother bride hen duchess mistress landlady amma ammi ma aunty nani dadi ajji didi gogo rani
   goddess granddaughter`);
 /** Modifiers that tell two characters with the same noun apart. */
+const TIMES_OF_DAY = createWordSet('day night morning afternoon evening');
 const ORDINALS = createWordSet(
   'first second third fourth eldest oldest elder older youngest younger middle other',
 );
@@ -192,13 +193,20 @@ export function readReferences(
     }
     const phraseEnd = findNounPhraseEnd(tokens, start);
     if (phraseEnd === start || tokens[start]?.tag === 'verb') continue;
+    // In "one day Pip's aunt" the time is no part of the reference.
+    const timeIndex = tokens
+      .slice(start, phraseEnd - 1)
+      .findIndex(({ lower }) => TIMES_OF_DAY.has(lower));
+    if (timeIndex >= 0 && tokens[start + timeIndex + 1]?.tag === 'possessive') {
+      start += timeIndex;
+      continue;
+    }
     // An owner and a name after a common noun are references of their own: "Pip's aunt", "one day Pip".
     const splitIndex = tokens.findIndex(
       (token, index) =>
         index >= start &&
         index < phraseEnd - 1 &&
-        ((token.tag === 'possessive' &&
-          !isWord(tokens[index + 1], 'day', 'night', 'morning', 'evening')) ||
+        ((token.tag === 'possessive' && !TIMES_OF_DAY.has(tokens[index + 1]?.lower ?? '')) ||
           (token.tag === 'noun' && tokens[index + 1]?.tag === 'proper')),
     );
     const isOwner = tokens[splitIndex]?.tag === 'possessive';
