@@ -1,6 +1,7 @@
 import type { Block, ExtractedPage, TextRange } from '../../../extraction/types';
 import { splitSegments } from '../../segments/splitSegments';
 import type { SheetItem } from '../types';
+import { getItemNumberLength } from './itemNumbers';
 import { type MarkedRange, splitAtMarkers } from './markers';
 import { normalizeNotation } from './normalizeNotation';
 import { replaceNumberWords } from './numberWords';
@@ -50,20 +51,6 @@ function isInstruction(text: string): boolean {
     !/^(?:length|width|base|height|side|radius|diameter)\b.*\d/i.test(text) &&
     !/^\d+[ □=.]*$/.test(replaceNumberWords(text))
   );
-}
-
-function readLeadingNumber(block: Block | undefined): number {
-  return Number(/^\d{1,2}(?= (?![+−×÷=x–-]))/.exec(block?.text ?? '')?.[0]);
-}
-
-/** Returns the length of a bare item number, as in "7 25 + 18", in sequence with a neighbour's. */
-function getItemNumberLength(blocks: readonly Block[], index: number): number {
-  const [previous, number, next] = [-1, 0, 1].map((offset) =>
-    readLeadingNumber(blocks[index + offset]),
-  );
-  const isInSequence = Number(previous) + 1 === number || Number(next) - 1 === number;
-  const prefix = /^\d{1,2} (?=\d+(?![\d/])|\p{Lu}\p{Ll})/u.exec(blocks[index]?.text ?? '')?.[0];
-  return isInSequence && prefix ? prefix.length : 0;
 }
 
 function splitParts(block: Block, start: number, instruction: string): Part[] {
