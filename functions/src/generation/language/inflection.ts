@@ -171,7 +171,10 @@ export function toPlural(phrase: string): string {
   return inflectLastWord(phrase, (word) => {
     const irregular = IRREGULAR_PLURALS.get(word);
     if (irregular) return irregular;
-    if (/(lf|eaf|oaf|ife)$/.test(word)) return word.replace(/fe?$/, 'ves');
+    if (/^(deer|reindeer|sheep|\w*fish|species|series|\w*craft)$/.test(word)) return word;
+    if (/(s|er|ce|wo|ch)man$/.test(word) && word !== 'german') return word.replace(/man$/, 'men');
+    if (/(lf|eaf|oaf|ife|arf|ief)$/.test(word) && !/(chief|belief|gulf)$/.test(word))
+      return word.replace(/fe?$/, 'ves');
     return /(o|stomach|monarch)$/.test(word) ? `${word}s` : toThirdPerson(word);
   });
 }

@@ -12,6 +12,10 @@ import { formatLargeNumber, parseNumber } from '../numbers';
 const NOUN_FORMS = [
   ['leaf', 'leaves'],
   ['gas', 'gases'],
+  ['scarf', 'scarves'],
+  ['chief', 'chiefs'],
+  ['deer', 'deer'],
+  ['fisherman', 'fishermen'],
   ['nucleus', 'nuclei'],
   ['volcano', 'volcanoes'],
   ['blood cell', 'blood cells'],
