@@ -3,18 +3,24 @@ import path from 'node:path';
 
 import { extractPages } from '@pagesprout/functions/extraction/extractPages';
 import { analyzeText } from '@pagesprout/functions/generation/analysis/studyText';
-import { writeLessonCandidates } from '@pagesprout/functions/generation/curriculum/writeLessonCandidates';
 import { getExcerpt } from '@pagesprout/functions/generation/selection/validateCandidate';
+import { rateStoryQuestions } from '@pagesprout/functions/generation/stories/writeStoryCandidates';
+import { writeLessonCandidates } from '@pagesprout/functions/generation/writeLessonCandidates';
 
 import { exitWithError, resolveArgumentPath } from '../evaluation/commandLine';
 import { readManifest } from '../evaluation/manifest';
 
 const USAGE = 'Usage: npm run -s approval:candidates -- DOCUMENT_DIRECTORY';
 
+/** Returns the lesson and story candidates of one document, including those rated too low to keep. */
 async function listCandidates(filePath: string, schoolYear: number | null): Promise<object[]> {
   const { pages } = await extractPages([await readFile(filePath)]);
-  const text = analyzeText({ pages, schoolYear, subjectName: null, existingConcepts: [] });
-  return writeLessonCandidates(text).map((candidate) => ({
+  const input = { pages, schoolYear, subjectName: null, existingConcepts: [] };
+  const candidates = [
+    ...writeLessonCandidates(analyzeText(input)),
+    ...rateStoryQuestions(input).map(({ candidate }) => candidate),
+  ];
+  return candidates.map((candidate) => ({
     file: path.basename(filePath),
     ...candidate,
     excerpt: getExcerpt(candidate.source, pages),

@@ -1,7 +1,7 @@
 import { analyzeText } from './analysis/studyText';
 import { classifyArticle } from './articles/classifyArticle';
 import { writeArticleCandidates } from './articles/writeArticleCandidates';
-import { writeLessonCandidates } from './curriculum/writeLessonCandidates';
+import { writeLessonCandidates } from './writeLessonCandidates';
 import { writeMathsCandidates } from './maths/writeMathsCandidates';
 import { isForeignLanguage } from './selection/refusals';
 import { MIN_CONFIDENCE, selectCandidates } from './selection/selectCandidates';

@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 
 import { analyzeText } from '../analysis/studyText';
 import { generateQuestions } from '../generateQuestions';
-import { writeLessonCandidates } from '../curriculum/writeLessonCandidates';
+import { writeLessonCandidates } from '../writeLessonCandidates';
 import { createInput, createPage, generateFrom } from './studyMaterial';
 
 const DEFINITIONS = [

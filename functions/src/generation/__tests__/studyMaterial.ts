@@ -1,6 +1,6 @@
 import type { Block, ExtractedPage } from '../../extraction/types';
 import { analyzeText, type StudyText } from '../analysis/studyText';
-import { writeLessonCandidates } from '../curriculum/writeLessonCandidates';
+import { writeLessonCandidates } from '../writeLessonCandidates';
 import { generateQuestions } from '../generateQuestions';
 import { createBlock } from '../segments/__tests__/createInput';
 import type { Candidate, GenerationInput } from '../types';

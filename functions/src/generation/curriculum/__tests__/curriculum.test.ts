@@ -8,7 +8,7 @@ import { CURRICULUM_TOPICS } from '../curriculumTopics';
 import { selectMaterialTopics } from '../materialTopics';
 import { createSearchableText, findPhrase, splitPlainWords } from '../phraseSearch';
 import { findStatedFacts } from '../statedFacts';
-import { writeLessonCandidates } from '../writeLessonCandidates';
+import { writeLessonCandidates } from '../../writeLessonCandidates';
 
 const NECTAR_FACT = {
   stem: 'What do bees collect from flowers?',
