@@ -86,8 +86,6 @@ export interface StoryLine {
 export interface Story {
   title: string | null;
   lines: StoryLine[];
-  /** True for a news article or a biography. */
-  isReport: boolean;
   sentences: StorySentence[];
   /** The mentions of each sentence, by sentence index. */
   mentions: Mention[][];

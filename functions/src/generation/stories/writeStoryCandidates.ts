@@ -6,7 +6,7 @@ import { MIN_CONFIDENCE } from '../selection/selectCandidates';
 import { getExcerpt } from '../selection/validateCandidate';
 import type { Candidate, GenerationInput } from '../types';
 import { citeQuestion } from './citeQuestion';
-import { classifyGenre } from './isNarrative';
+import { isNarrative } from './isNarrative';
 import { MIN_DISTRACTOR_COUNT } from './options/formatOptions';
 import { readPlot } from './plot/readPlot';
 import { writeQuestions } from './questions/writeQuestions';
@@ -44,12 +44,12 @@ function rateQuestion(
   story: Story,
   pages: GenerationInput['pages'],
 ): RatedQuestion[] {
-  const { title, isReport } = story;
+  const { title } = story;
   const isUsable =
     question.distractors.length >= MIN_DISTRACTOR_COUNT && !isGivenAway(question, title ?? '');
   const source = isUsable ? citeQuestion(question, story, pages) : null;
   if (!source) return [];
-  const opening = title ? `In “${title}”` : `In the ${isReport ? 'article' : 'story'}`;
+  const opening = title ? `In “${title}”` : 'In the story';
   const topic = title ?? 'Reading comprehension';
   const concept = `${topic}: ${CHARACTER_FORMS.includes(question.form) ? 'characters' : 'plot'}`;
   const features = listStoryFeatures(question, getExcerpt(source, pages), story);
@@ -70,13 +70,12 @@ function rateQuestion(
 
 /** Returns every question on a narrative that can be cited, with the approval model's rating. */
 export function rateStoryQuestions({ pages }: GenerationInput): RatedQuestion[] {
-  const genre = classifyGenre(pages);
-  if (genre === 'other') return [];
-  const plot = readPlot(readStory(pages, genre === 'report'));
+  if (!isNarrative(pages)) return [];
+  const plot = readPlot(readStory(pages));
   return writeQuestions(plot).flatMap((question) => rateQuestion(question, plot, pages));
 }
 
-/** Writes comprehension questions for a story, a news article or a biography. */
+/** Writes comprehension questions for a story: those that the approval model rates highest. */
 export function writeStoryCandidates(input: GenerationInput): Candidate[] {
   const questions = rateStoryQuestions(input)
     .filter(({ candidate }) => candidate.confidence >= MIN_CONFIDENCE)

@@ -6,7 +6,7 @@ import { formatClause } from '../plot/statements';
 import { readStory } from '../reading/readStory';
 
 function readParagraphs(...paragraphs: string[]) {
-  return readPlot(readStory(createInput(paragraphs).pages, false));
+  return readPlot(readStory(createInput(paragraphs).pages));
 }
 
 /** Returns the actor of the last clause whose verb is `verb`, or an empty string when it is unknown. */

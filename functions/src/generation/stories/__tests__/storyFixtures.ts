@@ -35,6 +35,6 @@ export function listStatements(...paragraphs: string[]) {
 
 /** Looks among all questions, including those that cannot be cited. */
 export function findQuestion(questionPart: string, paragraph: string) {
-  const plot = readPlot(readStory(createInput([...OPENING, paragraph]).pages, false));
+  const plot = readPlot(readStory(createInput([...OPENING, paragraph]).pages));
   return writeQuestions(plot).find(({ question }) => question.includes(questionPart));
 }

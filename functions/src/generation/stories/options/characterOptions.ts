@@ -116,7 +116,7 @@ export function selectCharacterLabels(
 ): string[] {
   const others = listOtherCharacters(character, story, isEligible);
   const labels = others.map(({ label }) => label);
-  if (others.length !== MIN_DISTRACTOR_COUNT - 1 || story.isReport) return labels;
+  if (others.length !== MIN_DISTRACTOR_COUNT - 1) return labels;
   const lookalikes = [...others, character]
     .sort((first, second) => second.mentionCount - first.mentionCount)
     .flatMap((model) => inventCharacter(model, character.gender, story) ?? []);

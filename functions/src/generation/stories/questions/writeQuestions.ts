@@ -17,9 +17,7 @@ import { writeRequestQuestions } from './writeRequestQuestions';
 import { writeSpeakerQuestions } from './writeSpeakerQuestions';
 import { writeTraitQuestions } from './writeTraitQuestions';
 
-/** A report does not tell its events in the order of time, and stock distractors do not suit real people. */
-const REPORT_WRITERS = [writeIntroductionQuestions, writeSpeakerQuestions];
-const STORY_WRITERS = [
+const WRITERS = [
   writeIntroductionQuestions,
   writeBackgroundQuestions,
   writeTraitQuestions,
@@ -40,5 +38,5 @@ const STORY_WRITERS = [
 
 /** Returns every question that a writer can make of `plot`, however weak. */
 export function writeQuestions(plot: Plot): StoryQuestion[] {
-  return (plot.isReport ? REPORT_WRITERS : STORY_WRITERS).flatMap((write) => write(plot));
+  return WRITERS.flatMap((write) => write(plot));
 }

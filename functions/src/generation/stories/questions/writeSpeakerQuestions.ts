@@ -12,10 +12,7 @@ const MAX_TAG_LENGTH = 160;
 
 function canSpeak(character: Character, plot: Plot): boolean {
   const speakers = plot.spokenLines.map(({ speaker }) => speaker);
-  return (
-    speakers.includes(character) ||
-    (!plot.isReport && (!isAnimal(character) || speakers.some(isAnimal)))
-  );
+  return speakers.includes(character) || !isAnimal(character) || speakers.some(isAnimal);
 }
 
 function askSpeaker(line: SpokenLine, plot: Plot): StoryQuestion[] {

@@ -113,7 +113,7 @@ function countStems(lines: readonly StoryLine[]): Map<string, number> {
   return counts;
 }
 
-export function readStory(pages: readonly ExtractedPage[], isReport: boolean): Story {
+export function readStory(pages: readonly ExtractedPage[]): Story {
   const passages = joinSyllables(selectStoryPassages(pages));
   const lines = readLines(passages);
   const sentences = readStorySentences(passages);
@@ -125,9 +125,7 @@ export function readStory(pages: readonly ExtractedPage[], isReport: boolean): S
   ).length;
   return {
     title: findTitle(pages),
-
     lines,
-    isReport,
     sentences,
     mentions,
     characters,
