@@ -1,3 +1,4 @@
+import { countOccurrences } from '@pagesprout/functions/generation/language/occurrences';
 import { estimateApproval } from '@pagesprout/functions/generation/ranking/approvalModel';
 
 export interface Example {
@@ -13,10 +14,7 @@ const ITERATION_COUNT = 400;
 const MIN_WEIGHT = 0.02;
 
 function listCommonFeatures(examples: readonly Example[]): string[] {
-  const counts = new Map<string, number>();
-  for (const feature of examples.flatMap(({ features }) => features)) {
-    counts.set(feature, (counts.get(feature) ?? 0) + 1);
-  }
+  const counts = countOccurrences(examples.flatMap(({ features }) => features));
   return [...counts].flatMap(([feature, count]) => (count >= MIN_FEATURE_COUNT ? feature : []));
 }
 

@@ -18,7 +18,7 @@ export interface SourceSpan extends TextRange {
   contextStart?: { blockIndex: number; start: number };
 }
 
-/** A question proposed by a writer, before validation, ranking and option ordering. */
+/** A question proposed by a writer, before validation, selection and option ordering. */
 export interface Candidate {
   stem: string;
   answer: string;
@@ -31,11 +31,11 @@ export interface Candidate {
   source: SourceSpan;
   /** Candidates that test the same knowledge share a key; at most one of them is kept. */
   factKey: string;
-  /** The writer's estimate, from 0 to 1, that a parent approves the question unedited. */
+  /** The probability of unedited approval: the approval model's if there are `features`, else the writer's. */
   confidence: number;
-  /** Names the question's form, so that ranking can mix forms. */
+  /** Names the question's form, so that selection can mix forms. */
   form?: string;
-  /** What the approval model may weigh, besides the wording. Only lesson questions have these. */
+  /** What the approval model may weigh, besides the wording. Only lesson and story questions have these. */
   features?: string[];
   /** For a curriculum question, what any wording of its fact must say. */
   evidence?: readonly string[];

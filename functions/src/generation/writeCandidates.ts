@@ -26,28 +26,25 @@ function countFacts(candidates: readonly Candidate[], minConfidence: number): nu
 function writeProseCandidates(input: GenerationInput): Candidate[] {
   if (isForeignLanguage(input.pages)) return [];
   const text = analyzeText(input);
-  const expository = writeLessonCandidates(text);
+  const lesson = writeLessonCandidates(text);
   const articleKind = classifyArticle(input.pages, text);
-  if (
-    articleKind &&
-    countFacts(expository, MIN_CONFIDENCE) <= MAX_ARTICLE_FACT_COUNTS[articleKind]
-  ) {
+  if (articleKind && countFacts(lesson, MIN_CONFIDENCE) <= MAX_ARTICLE_FACT_COUNTS[articleKind]) {
     const article = writeArticleCandidates(input, text, articleKind);
     const concept = article[0]?.concept;
     const toArticleConcept = (candidate: Candidate): Candidate =>
       concept ? { ...candidate, concept, broaderConcepts: [] } : candidate;
-    return [...article, ...expository.map(toArticleConcept)];
+    return [...article, ...lesson.map(toArticleConcept)];
   }
-  // A lesson can hold a story, so narrative text counts as a lesson if it has enough sure facts.
+  // A lesson can hold a story, so narrative text counts as a lesson if it has enough high-confidence facts.
   const isStory = isNarrative(input.pages);
   const isLesson =
-    countFacts(expository, isStory ? HIGH_CONFIDENCE : MIN_CONFIDENCE) >=
+    countFacts(lesson, isStory ? HIGH_CONFIDENCE : MIN_CONFIDENCE) >=
     MIN_LESSON_FACT_COUNTS[isStory ? 'story' : 'other'];
   const isHistory =
     input.pages.flatMap(({ blocks }) => blocks).filter((block) => ERA_DATE.test(block.text))
       .length >= MIN_ERA_DATE_COUNT;
-  if (isLesson || isHistory) return expository;
-  return [...writeStoryCandidates(input), ...(isStory ? [] : expository)];
+  if (isLesson || isHistory) return lesson;
+  return [...writeStoryCandidates(input), ...(isStory ? [] : lesson)];
 }
 
 /** Returns the candidates of every writer that suits the material. */

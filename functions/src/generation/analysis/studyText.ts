@@ -1,3 +1,4 @@
+import { countOccurrences } from '../language/occurrences';
 import { deriveClauses } from './derivedClauses';
 import { classifyBlocks, type Passage } from '../blocks/classifyBlocks';
 import type { CurriculumTopic } from '../curriculum/curriculumSchema';
@@ -46,14 +47,6 @@ function countPhrases(passages: readonly Passage[]): Map<string, number> {
   return counts;
 }
 
-function countStems(sentences: readonly Sentence[]): Map<string, number> {
-  const counts = new Map<string, number>();
-  for (const { stems } of sentences) {
-    for (const stem of stems) counts.set(stem, (counts.get(stem) ?? 0) + 1);
-  }
-  return counts;
-}
-
 export function analyzeText({ pages, schoolYear, subjectName }: GenerationInput): StudyText {
   const passages = classifyBlocks(pages);
   const contentPassages = passages.filter(({ role }) => role !== 'administration');
@@ -71,7 +64,7 @@ export function analyzeText({ pages, schoolYear, subjectName }: GenerationInput)
     names,
     properWords,
     stems: getContentStems(content),
-    stemCounts: countStems(sentences),
+    stemCounts: countOccurrences(sentences.flatMap(({ stems }) => [...stems])),
     phraseCounts: countPhrases(contentPassages),
     boldKeys: new Set(boldPhrases.map(getTermKey)),
     curriculumTopics: selectMaterialTopics(content, CURRICULUM_TOPICS),

@@ -1,5 +1,6 @@
 import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
 
+import { MIN_DISTRACTOR_COUNT } from '../distractors/distractorCounts';
 import type { StudyText } from '../analysis/studyText';
 import { containsKey, getContentStems, getOverlap, getTermKey } from '../language/contentWords';
 import { findTitle } from '../stories/reading/readStory';
@@ -26,7 +27,6 @@ const MAX_FORM_COUNT = 6;
 const MIN_SALIENCE = 1;
 const MAX_OVERLAP = 0.8;
 const LEAD_SENTENCE_COUNT = 4;
-const MIN_DISTRACTOR_COUNT = 2;
 
 /** Returns a score that rises with the question's recurring words and its nearness to the lead. */
 function getSalience({ question, answer, sentence }: ArticleQuestion, article: Article): number {

@@ -25,6 +25,11 @@ function isKnownTerm(term: string, knowledge: Knowledge): boolean {
   );
 }
 
+/** Returns the text of a statement's `tokens` without the target's `words`. */
+function getClaim(tokens: readonly Token[], words: readonly Token[]): string {
+  return joinTokens(tokens.filter((token) => !words.includes(token)));
+}
+
 /** Returns the target for `words` with alternatives from the lexicon or from the material itself. */
 function findTermTarget(
   words: Token[],
@@ -33,7 +38,7 @@ function findTermTarget(
   knowledge: Knowledge,
 ): Target[] {
   const term = joinTokens(words).replace(/^the /, '');
-  const claim = joinTokens(tokens.filter((token) => !words.includes(token)));
+  const claim = getClaim(tokens, words);
   const options = findTermOptions({ term, claim, passage }, knowledge);
   if (!options || options.isLoose) return [];
   const { match, name, distractors } = options;
@@ -68,7 +73,7 @@ function findCurriculumTarget(
   knowledge: Knowledge,
 ): Target[] {
   const term = joinTokens(words);
-  const claim = joinTokens(tokens.filter((token) => !words.includes(token)));
+  const claim = getClaim(tokens, words);
   const rivals = findCurriculumRivals(term, claim, knowledge);
   if (!rivals) return [];
   return [

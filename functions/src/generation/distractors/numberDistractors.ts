@@ -1,3 +1,4 @@
+import { DISTRACTOR_COUNT } from './distractorCounts';
 import { memoize } from '../language/memoize';
 import type { DatedEvent, HistoricalDate } from '../facts/dates';
 import type { Quantity } from '../facts/quantities';
@@ -5,7 +6,6 @@ import { formatLargeNumber } from '../language/numbers';
 import { getSeededIndex } from '../language/seededRandom';
 import type { Distractor } from './types';
 
-const DISTRACTOR_COUNT = 3;
 const NEAREST_EVENT_COUNT = 12;
 const MAX_YEAR_DISTANCE = 200;
 const LATEST_YEAR = 2024;

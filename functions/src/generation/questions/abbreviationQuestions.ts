@@ -1,3 +1,4 @@
+import { DISTRACTOR_COUNT } from '../distractors/distractorCounts';
 import type { Abbreviation } from '../facts/abbreviations';
 import { getWordStem } from '../language/contentWords';
 import { capitalize } from '../language/inflection';
@@ -14,7 +15,6 @@ const HEADS = `area array base block code circuit data device element engine for
   platform query record route signal service table test unit update value version web window`.split(
   /\s+/,
 );
-const DISTRACTOR_COUNT = 3;
 /** A longer word would stand out among its replacements. */
 const MAX_WORD_LENGTH = 13;
 

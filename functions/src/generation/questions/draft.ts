@@ -2,7 +2,7 @@ import type { Distractor } from '../distractors/types';
 import type { Fact, Statement } from '../facts/types';
 import type { ContrastSet } from '../lexicon/types';
 
-/** An expository question before its options, explanation and concept are settled. */
+/** A lesson question before its options, explanation and concept are settled. */
 export interface Draft {
   fact: Fact;
   stem: string;

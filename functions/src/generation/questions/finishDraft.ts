@@ -1,5 +1,6 @@
 import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
 
+import { DISTRACTOR_COUNT, MIN_DISTRACTOR_COUNT } from '../distractors/distractorCounts';
 import { countMentions } from '../analysis/mentions';
 import type { StudyText } from '../analysis/studyText';
 import { writeExplanation } from './explanations';
@@ -10,14 +11,12 @@ import { isSuitable } from '../selection/suitability';
 import type { UnratedCandidate } from '../types';
 import type { Draft } from './draft';
 
-const DISTRACTOR_COUNT = QUESTION_LIMITS.maxOptionCount - 1;
 const MAX_STEM_LENGTH = 230;
 const MAX_PRIMARY_STEM_LENGTH = 170;
 const LAST_LOWER_PRIMARY_YEAR = 4;
 const MAX_LENGTH_RATIO = 1.3;
 const MIN_LENGTH_RATIO = 0.25;
 const LENGTH_TOLERANCE = 12;
-const MIN_DISTRACTOR_COUNT = 2;
 
 /** Returns the best distractors, with a longer one swapped in if the answer would be the longest. */
 function chooseDistractors({ answer, distractors }: Draft): Distractor[] {

@@ -2,7 +2,7 @@ import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
 
 import type { Name } from '../terms/names';
 import { memoize } from '../language/memoize';
-import { findMostFrequent } from '../language/mostFrequent';
+import { findMostFrequent } from '../language/occurrences';
 import type { ContrastSet } from '../lexicon/types';
 import { findTitle, isGlossary, STRUCTURE_WORDS, toTopic } from '../analysis/headings';
 import type { StudyText } from '../analysis/studyText';

@@ -1,5 +1,6 @@
 import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
 
+import { MIN_DISTRACTOR_COUNT } from '../distractors/distractorCounts';
 import { getContentStems } from '../language/contentWords';
 import { estimateApproval } from '../ranking/approvalModel';
 import { MIN_CONFIDENCE } from '../selection/selectCandidates';
@@ -7,7 +8,6 @@ import { getExcerpt } from '../selection/validateCandidate';
 import type { Candidate, GenerationInput } from '../types';
 import { citeQuestion } from './citeQuestion';
 import { isNarrative } from './isNarrative';
-import { MIN_DISTRACTOR_COUNT } from './options/formatOptions';
 import { readPlot } from './plot/readPlot';
 import { writeQuestions } from './questions/writeQuestions';
 import { readStory } from './reading/readStory';

@@ -64,7 +64,7 @@ export function isKindOf(specific: string, general: string): boolean {
 }
 
 /** Returns the dictionary sense of `noun` that shares most words with `description`, and how many. */
-export function findClosestSense(
+function findClosestSense(
   noun: string,
   description: string,
 ): { synset: Synset; overlapCount: number } | undefined {

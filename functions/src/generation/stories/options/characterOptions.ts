@@ -1,3 +1,4 @@
+import { DISTRACTOR_COUNT, MIN_DISTRACTOR_COUNT } from '../../distractors/distractorCounts';
 import { getWordStem, splitWords } from '../../language/contentWords';
 import { capitalize, toPlural } from '../../language/inflection';
 import { memoize } from '../../language/memoize';
@@ -6,7 +7,6 @@ import { createWordSet } from '../../language/tokens';
 import { NARRATOR_LABEL } from '../reading/readReferences';
 import type { Character, Gender, Story } from '../types';
 import { areDistinct, arePartners, hasKnownKind, isAnimal, isGeneral } from './areDistinct';
-import { DISTRACTOR_COUNT, MIN_DISTRACTOR_COUNT } from './formatOptions';
 import { findNounSet } from './nounSets';
 
 const MAJOR_MENTION_COUNT = 3;

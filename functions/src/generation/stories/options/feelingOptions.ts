@@ -1,9 +1,9 @@
+import { DISTRACTOR_COUNT } from '../../distractors/distractorCounts';
 import { getWordStem } from '../../language/contentWords';
 import { shuffleSeeded } from '../../language/seededRandom';
 import { isNoun, isWord, type Token } from '../../language/tokens';
 import { getNearbyStems, isNegated } from '../plot/events';
 import type { Story, StoryEvent } from '../types';
-import { DISTRACTOR_COUNT } from './formatOptions';
 
 /** Feelings that often go together, by valence. The first of a group serves as a distractor. */
 const FEELING_GROUPS = [

@@ -1,8 +1,7 @@
+import { DISTRACTOR_COUNT } from '../../distractors/distractorCounts';
 import { capitalize } from '../../language/inflection';
 import type { Options } from '../types';
 
-export const DISTRACTOR_COUNT = 3;
-export const MIN_DISTRACTOR_COUNT = 2;
 /** Options within this many characters of each other count as equally long. */
 const LENGTH_STEP = 10;
 

@@ -1,5 +1,5 @@
 import { createWordSet, isNoun, isWord, type Token } from '../../language/tokens';
-import { getPronounGender, isAnimateNoun } from '../reading/readReferences';
+import { getPronounGender, isAnimateNoun } from '../reading/animacy';
 import type { Character, Gender } from '../types';
 
 /** Words that refer to something outside the clause. */

@@ -8,7 +8,8 @@ import { formatOptions } from '../options/formatOptions';
 import { selectOtherNouns } from '../options/nounOptions';
 import { findNounSet } from '../options/nounSets';
 import { isNaming } from '../reading/groupReferences';
-import { isAnimateNoun, NARRATOR_LABEL } from '../reading/readReferences';
+import { isAnimateNoun } from '../reading/animacy';
+import { NARRATOR_LABEL } from '../reading/readReferences';
 import type { Mention, Options, Story, StoryQuestion, StorySentence } from '../types';
 import { quoteSentence } from './explanations';
 

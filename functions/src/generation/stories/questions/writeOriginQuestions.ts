@@ -1,10 +1,10 @@
+import { DISTRACTOR_COUNT } from '../../distractors/distractorCounts';
 import { getContentStems } from '../../language/contentWords';
 import { findNounPhraseEnd } from '../../language/phrases';
 import { shuffleSeeded } from '../../language/seededRandom';
 import { tagWords } from '../../language/tagWords';
 import { isNoun, joinTokens } from '../../language/tokens';
-import { DISTRACTOR_COUNT } from '../options/formatOptions';
-import { isAnimateNoun } from '../reading/readReferences';
+import { isAnimateNoun } from '../reading/animacy';
 import type { Story, StoryLine, StoryQuestion } from '../types';
 
 const ENDING_LINE_COUNT = 6;

@@ -1,6 +1,7 @@
+import { DISTRACTOR_COUNT } from '../../distractors/distractorCounts';
 import { getContentStems, getWordStem } from '../../language/contentWords';
 import { isTransferable, listDistantActions, selectInventedDeeds } from '../options/deedOptions';
-import { DISTRACTOR_COUNT, formatOptions } from '../options/formatOptions';
+import { formatOptions } from '../options/formatOptions';
 import { getDoForm, getPronoun, getSiblings, getVerbLemma, isPast } from '../plot/events';
 import { findOccasion, type Occasion } from '../plot/occasions';
 import { getStatement, type Plot } from '../plot/readPlot';

@@ -1,5 +1,6 @@
 import type { Character, Gender, StorySentence } from '../types';
-import { isAnimalNoun, NARRATOR_LABEL } from './readReferences';
+import { isAnimalNoun } from './animacy';
+import { NARRATOR_LABEL } from './readReferences';
 
 /** A character, or an unidentified "he" or "she", that a later pronoun may refer to. */
 export interface Antecedent {

@@ -1,16 +1,13 @@
 import { isWord } from '../../language/tokens';
-import { findMostFrequent } from '../../language/mostFrequent';
+import { findMostFrequent } from '../../language/occurrences';
 import { isUsuallyCapitalized } from '../../language/tagWords';
 import { isDictionaryWord } from '../../language/wordReadings';
 import { getSenses } from '../../language/wordNet';
 import type { Character, Gender, Mention, StoryClause, StorySentence } from '../types';
 import { groupReferences } from './groupReferences';
+import { FILE_NUMBERS, getPronounGender, isAnimalNoun, isAnimateNoun } from './animacy';
 import {
-  FILE_NUMBERS,
   findPersonifiedNouns,
-  getPronounGender,
-  isAnimalNoun,
-  isAnimateNoun,
   NARRATOR_LABEL,
   readReferences,
   type Reference,

@@ -1,6 +1,7 @@
 import { isWord, type Token } from '../../language/tokens';
 import type { StorySentence } from '../types';
-import { isAnimalNoun, isAnimateNoun, type Reference } from './readReferences';
+import { isAnimalNoun, isAnimateNoun } from './animacy';
+import { type Reference } from './readReferences';
 
 const NAMING_GAP = /^(?:, )?(?:(?:who was )?(?:called|named)|(?:whose|and (?:his|her)) name was)$/;
 const NAMING_OPENING = /^(?:his|her) name (?:was|is)$/;

@@ -2,7 +2,7 @@ import { findNounPhraseEnd } from '../../language/phrases';
 import { isWord } from '../../language/tokens';
 import type { Mention, StoryClause, StorySentence } from '../types';
 import type { Antecedent } from './antecedents';
-import { getPronounGender } from './readReferences';
+import { getPronounGender } from './animacy';
 
 export function findSubjectMention(
   { sentence, subject, link, verbs }: StoryClause,

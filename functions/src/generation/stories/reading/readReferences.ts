@@ -1,25 +1,13 @@
-import { memoize } from '../../language/memoize';
+import { getWordGender, isAnimateNoun, VAGUE_NOUNS } from './animacy';
 import { isNumberWord } from '../../language/numbers';
 import { findNounPhraseEnd } from '../../language/phrases';
-import { createWordSet, isNoun, isWord, joinTokens, type Token } from '../../language/tokens';
-import { getNounSynset, getSenses } from '../../language/wordNet';
+import { createWordSet, isNoun, isWord, joinTokens } from '../../language/tokens';
 import { isFunctionWord } from '../../language/wordReadings';
-import { isKindOf } from '../../terms/semanticClass';
 import type { Gender, StoryClause, StorySentence } from '../types';
 import { SPEECH_VERBS } from './splitClauses';
 
-const MALE_WORDS =
-  createWordSet(`mr. mr sir lord king prince emperor man boy father dad daddy papa son
-  brother uncle grandfather grandpa grandad husband nephew lad fellow gentleman master landlord
-  wizard monk raja sultan boyfriend parson duke rooster cock bull fisherman huntsman policeman postman headmaster
-  appa abba abbu baba dada ajja thatha bhaiya stepfather grandson`);
-const FEMALE_WORDS =
-  createWordSet(`mrs. mrs miss ms lady queen princess empress woman girl mother mum
-  mom mummy mama daughter sister aunt auntie grandmother grandma granny wife niece lass lassie girlfriend maiden maid witch
-  widow stepmother godmother bride hen duchess mistress landlady amma ammi ma aunty nani dadi ajji didi gogo rani
-  goddess granddaughter`);
-/** Modifiers that tell two characters with the same noun apart. */
 const TIMES_OF_DAY = createWordSet('day night morning afternoon evening');
+/** Modifiers that tell two characters with the same noun apart. */
 const ORDINALS = createWordSet(
   'first second third fourth eldest oldest elder older youngest younger middle other',
 );
@@ -30,20 +18,8 @@ const LASTING_MODIFIERS = createWordSet(
 const ANIMATE_VERBS = createWordSet(
   'feel know think want decide listen laugh smile reply march play dance sing eat talk thank agree like love promise',
 );
-const VAGUE_NOUNS = createWordSet(
-  'egg voice last latter former white black same have character member eldest youngest person one thing creature somebody rest dear great well whole back head hand',
-);
 const TIME_NAMES =
   /^(?:\w+day|january|february|march|july|august|\w+ber|christmas|easter|god|heaven|english|french)$/;
-export const FILE_NUMBERS = {
-  animal: 5,
-  artifact: 6,
-  food: 13,
-  group: 14,
-  location: 15,
-  object: 17,
-  person: 18,
-};
 export const NARRATOR_LABEL = 'the narrator';
 
 /** A noun phrase that may refer to a character, before phrases are grouped. */
@@ -56,53 +32,6 @@ export interface Reference {
   noun: string | null;
   gender: Gender;
 }
-
-export function getPronounGender(token: Token | undefined): Gender | null {
-  if (isWord(token, 'he', 'him', 'his', 'himself')) return 'male';
-  return isWord(token, 'she', 'her', 'herself') ? 'female' : null;
-}
-
-function getWordGender(tokens: readonly Token[]): Gender {
-  if (tokens.some(({ lemma }) => MALE_WORDS.has(lemma.replace(/.*-/, '')))) return 'male';
-  return tokens.some(({ lemma }) => FEMALE_WORDS.has(lemma.replace(/.*-/, '')))
-    ? 'female'
-    : 'unknown';
-}
-
-export function isAnimalNoun(noun: string): boolean {
-  return getSenses(noun, 'noun')[0]?.fileNumber === FILE_NUMBERS.animal;
-}
-
-export const isAnimateNoun = memoize((noun): boolean => {
-  const lemma = noun.replace(/.*-/, '');
-  if (
-    MALE_WORDS.has(lemma) ||
-    FEMALE_WORDS.has(lemma) ||
-    [
-      'giant',
-      'dragon',
-      'monster',
-      'fairy',
-      'tiger',
-      'chicken',
-      'robot',
-      'people',
-      'crowd',
-      'builder',
-      'troll',
-      'ogre',
-      'ghost',
-    ].includes(lemma)
-  )
-    return true;
-  const senses = getSenses(lemma, 'noun').filter(
-    ({ synsetOffset }) => !getNounSynset(synsetOffset).isInstance,
-  );
-  // WordNet files hooves and feathers with the animals.
-  const isAnimal = senses[0]?.fileNumber === FILE_NUMBERS.animal && isKindOf(lemma, 'animal');
-  const isPerson = senses[0]?.fileNumber === FILE_NUMBERS.person;
-  return (isAnimal || isPerson) && !VAGUE_NOUNS.has(lemma);
-});
 
 function readReference(
   { tokens, index: sentenceIndex }: StorySentence,

@@ -1,3 +1,4 @@
+import { countOccurrences } from '../../language/occurrences';
 import type { ExtractedPage } from '../../../extraction/types';
 import { isAdministration, isExerciseHeading, isTask } from '../../blocks/blockCues';
 import { classifyBlocks, type Passage } from '../../blocks/classifyBlocks';
@@ -105,14 +106,6 @@ function readLines(passages: readonly Passage[]): StoryLine[] {
   );
 }
 
-function countStems(lines: readonly StoryLine[]): Map<string, number> {
-  const counts = new Map<string, number>();
-  for (const stem of lines.flatMap(({ stems }) => [...stems])) {
-    counts.set(stem, (counts.get(stem) ?? 0) + 1);
-  }
-  return counts;
-}
-
 export function readStory(pages: readonly ExtractedPage[]): Story {
   const passages = joinSyllables(selectStoryPassages(pages));
   const lines = readLines(passages);
@@ -136,7 +129,7 @@ export function readStory(pages: readonly ExtractedPage[]): Story {
     referents,
     partners: findPartners(events, mentions),
     transformations: events.filter(({ verbs }) => verbs.at(-1)?.lemma === 'become'),
-    stemCounts: countStems(lines),
+    stemCounts: countOccurrences(lines.flatMap(({ stems }) => [...stems])),
     nameStems: getContentStems(characters.map(({ label }) => label).join(' ')),
     isPastTense: pastCount >= events.length * MIN_PAST_SHARE,
   };

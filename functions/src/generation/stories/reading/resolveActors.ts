@@ -2,7 +2,7 @@ import { isNoun, isWord, type Token } from '../../language/tokens';
 import type { Actor, Character, Mention, Referent, StoryClause, StoryEvent } from '../types';
 import { type Antecedent, findAntecedent } from './antecedents';
 import { findSubjectMention, getSubjectRole, listAntecedents } from './listAntecedents';
-import { getPronounGender } from './readReferences';
+import { getPronounGender } from './animacy';
 import { resolveIt, resolvePair, resolveThey } from './resolveUngendered';
 import { resolveThing } from './resolveThing';
 

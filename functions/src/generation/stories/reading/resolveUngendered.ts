@@ -1,6 +1,7 @@
 import { isWord } from '../../language/tokens';
 import type { Actor, Mention, StoryClause, StoryEvent } from '../types';
-import { getPronounGender, isAnimalNoun, isAnimateNoun, NARRATOR_LABEL } from './readReferences';
+import { getPronounGender, isAnimalNoun, isAnimateNoun } from './animacy';
+import { NARRATOR_LABEL } from './readReferences';
 
 const MAX_SENTENCE_DISTANCE = 2;
 const IMPERSONAL_VERB =

@@ -1,0 +1,71 @@
+import { describe, expect, it } from 'vitest';
+
+import { findCandidate, findQuestion, writeCandidates } from './storyFixtures';
+
+describe('the distractors of a story question', () => {
+  it('are the gifts of other scenes', () => {
+    const { distractors } = findCandidate(
+      'what did the potter give',
+      'The miller gave Mr. Gale a drum. Days passed. The snow stayed.',
+      'The potter gave Mr. Gale a lantern. Days passed. The snow stayed.',
+      'The tailor gave Mr. Gale a scarf.',
+    );
+    expect(distractors).toEqual(expect.arrayContaining(['A drum', 'A scarf']));
+  });
+
+  it('hold no purpose that the true one implies', () => {
+    const { distractors } = findCandidate('why did', 'Mr. Gale went to the market to eat a pie.');
+    expect(distractors.join()).not.toContain('food');
+  });
+
+  it('give each home its own preposition', () => {
+    const { distractors } = findCandidate('live?', 'Mr. Gale lived on a farm.');
+    expect(distractors.filter((option) => option.startsWith('On '))).toEqual([]);
+  });
+
+  it('hold no feeling that could go with the true one', () => {
+    const { distractors } = findCandidate(
+      'feel',
+      'Mr. Gale was angry when he found the broken window pane.',
+    );
+    expect(distractors.join()).not.toMatch(/Sad|Frightened/);
+  });
+
+  it('hold no title of the character who is the answer', () => {
+    const paragraphs = [
+      '“The snow will break the roofs before night,” said Sultan Karim.',
+      'The king smiled. The king nodded.',
+    ];
+    expect(findCandidate('who said', ...paragraphs).distractors).not.toContain('The king');
+  });
+
+  it('hold no description that may be of the character who is the answer', () => {
+    const paragraphs = [
+      'Osman waved, and he ran. Osman knew what a young hunter needs, and he smiled.',
+      'The young hunter yawned, and he slept. The young hunter woke, and he sighed.',
+      '“The snow will break the roofs before night,” said Osman.',
+    ];
+    expect(findCandidate('who said', ...paragraphs).distractors).not.toContain('The young hunter');
+  });
+
+  it('hold no earlier description of a character who became the answer', () => {
+    const { distractors } = findQuestion(
+      'who said',
+      'The knight waved. The knight rode. The knight became a beggar. “The snow will break the roofs before night,” said the beggar.',
+    );
+    expect(distractors).not.toContain('The knight');
+  });
+
+  it('hold no second speaker of the line', () => {
+    const paragraph = '“The snow will break the roofs before night,” said Mr. Gale and Miss Reed.';
+    expect(findQuestion('who said', paragraph).distractors).not.toContain('Miss Reed');
+  });
+
+  it('hold no group that the question names', () => {
+    const paragraph =
+      'Miss Reed taught the women to mend the roofs. The women smiled. The women nodded.';
+    expect(writeCandidates(paragraph).flatMap(({ distractors }) => distractors)).not.toContain(
+      'The women',
+    );
+  });
+});
