@@ -9,7 +9,7 @@ const TASK_VERBS = createWordSet(`answer arrange ask calculate choose circle cla
 
 /** Announces statements that may be false, shuffled or incomplete on purpose. */
 const UNRELIABLE_TEXT_CUE =
-  /\b(true\s*(or|\/|and|,)\s*false|t\s*\/\s*f|fact or (fiction|opinion|myth|bluff)|agree or disagree|(write|if it is) (true|false|incorrect)|(spot|find|correct|fix|underline) (the|all the|any|each|\w+) (mistakes?|errors?)|odd one out|unscramble|jumbled|mixed up|misconceptions?|myths? (or|about)|(right|correct) order|draw (a )?lines?)\b|^(\w{1,12}( \w{1,3})?[:.] )?match(ing)?\b/i;
+  /\b(true\s*(or|\/|and|,)\s*false|t\s*\/\s*f|fact or (fiction|opinion|myth|bluff)|agree or disagree|(write|if it is) (true|false|incorrect)|(spot|find|correct|fix|underline) (the|all the|any|each|\w+) (mistakes?|errors?)|odd one out|unscramble|jumbled|mixed up|misconceptions?|myths? (or|about)|(right|correct) order|draw (a )?lines?|(ruler|lines?|arrows?) to (connect|join|link|match)|which one fits)\b|^(\w{1,12}( \w{1,3})?[:.] )?match(ing)?\b/i;
 /** Is a cue only in a task or a question, or when it refers to printed statements. */
 const TRUTH_CUE = /\b(are|is) (true|false|incorrect)\b/i;
 const MULTIPLE_CHOICE_STEM = /^which of the following .* is (true|false)\?$/i;

@@ -240,3 +240,11 @@ describe('a sheet', () => {
     expect(writeMathsCandidates(input)).toEqual([]);
   });
 });
+
+it('asks nothing about the later steps of a worked solution', () => {
+  expect(listAnswers(['so | 3y = 21', 'and | 2y + y = 21'])).toEqual([]);
+});
+
+it('skips a decimal that a fraction follows', () => {
+  expect(listAnswers(['Convert 0.2 3/8 to a decimal.'])).toEqual([]);
+});

@@ -3,6 +3,8 @@ import type { NumberLiteral, SheetItem } from '../types';
 
 const MAX_LIST_LENGTH = 12;
 const WRITTEN_ANSWER = / ?(?:[=≈→⇒]|\bis\b).*$| □$/;
+/** "0.5 1/4" is one number to some books and two to others. */
+const DECIMAL_WITH_FRACTION = /\d\.\d+ \d+\/\d/;
 const LONE_NUMBER = new RegExp(
   `^\\D*? (?<!(?:question|activity|task|page|year|part) )(${SIGNED_NUMBER})(?: [a-z ]*)?[.?]?$`,
   'i',
@@ -15,6 +17,7 @@ export interface Task {
 }
 
 function readNumbers(text: string): NumberLiteral[] {
+  if (DECIMAL_WITH_FRACTION.test(text)) return [];
   const numbers = parseNumberList(text.replace(/^\D*?(?=−?[£$€]?\d)/, ''));
   const [, loneNumber] = LONE_NUMBER.exec(` ${text}`) ?? [];
   return numbers.length === 0 && loneNumber ? [parseNumberLiteral(loneNumber)] : numbers;

@@ -12,6 +12,8 @@ const TITLE_HEADING_COUNT = 3;
 const ASIDE =
   /^(?:show |remember|hint|e\.g\.|for example|example|answer|the first |you (?:may|can|must)|do not|don['’]t|use (?:a|the|your) (?!sign|symbol|correct)|give your|write your|choose your|check )|\bmarks?\)?$/i;
 
+/** A later line of a worked solution, which is no problem of its own. */
+const WORKING_STEP = /^(?:then|and|or|so|therefore|hence|thus)(?: \|)? [^ ]*\d?[a-z]? ?[=+−]/;
 const HEADER_CELL = /^(?:\p{L}[\p{L} ]{2,}|(?:to the )?nearest .+|[1-4] ?[ds]\.?[pf]\.?)$/iu;
 
 interface Part extends MarkedRange {
@@ -90,6 +92,7 @@ export function readSheetItems(pages: readonly ExtractedPage[]): SheetItem[] {
   let instructions = [''];
   for (const { pageNumber, blocks } of pages) {
     blocks.forEach((block, blockIndex) => {
+      if (WORKING_STEP.test(block.text)) return;
       const parts = splitParts(block, getItemNumberLength(blocks, blockIndex), instructions.join());
       if (block.table && parts.length > 1 && parts.every(({ text }) => HEADER_CELL.test(text))) {
         instructions = [...parts.map(({ text }) => text), instructions.at(-1) ?? ''];

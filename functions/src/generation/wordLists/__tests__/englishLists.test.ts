@@ -172,3 +172,14 @@ it('does not take the prefix “un” for an article', () => {
 
   expect(findCandidate(rows, '“un-”')?.answer).toBe('not');
 });
+
+it('takes no collective noun from a phrase that is split over two columns', () => {
+  const rows = [
+    'a pride of | ships',
+    'a fleet of | geese',
+    'a gaggle of | flowers',
+    'a bouquet of | lions',
+  ];
+
+  expect(writeCandidates(['# Collective nouns', ...rows])).toEqual([]);
+});

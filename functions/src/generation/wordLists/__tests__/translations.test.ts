@@ -251,3 +251,17 @@ it('cites a span inside its block for arbitrary lines', () => {
     { seed: 4 },
   );
 });
+
+it('takes no pair from columns that the child is to connect with a ruler', () => {
+  const rows = [
+    'le chat | the dog',
+    'le chien | the horse',
+    'le cheval | the cow',
+    'la vache | the pig',
+    'le cochon | the cat',
+  ];
+
+  expect(
+    writeCandidates(['# French', 'Use a ruler to connect each word to its meaning.', ...rows]),
+  ).toEqual([]);
+});

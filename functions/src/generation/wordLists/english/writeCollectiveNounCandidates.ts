@@ -6,7 +6,8 @@ import { type ListLine, sliceSpan } from '../reading/readListLines';
 import { selectNeighbours } from '../selectNeighbours';
 import { MAX_PAIR_COUNT, MEANING_CONFIDENCE, MIN_PAIR_COUNT } from './limits';
 
-const PHRASE = /\b[Aa]n? ([a-z]+(?:\/[a-z]+)*) (?:\| )?of (?:\| )?([a-z]+)(?:\/[a-z]+)*/g;
+/** A phrase that is split over two columns is left out, since such columns are usually shuffled. */
+const PHRASE = /\b[Aa]n? ([a-z]+(?:\/[a-z]+)*) of ([a-z]+)(?:\/[a-z]+)*/g;
 /** Collective nouns that fit almost anything, so they are never a wrong option. */
 const GENERAL_NOUNS = createWordSet(
   'group set bunch collection series lot number host pile gang crowd army band family pack tribe',

@@ -42,7 +42,7 @@ function getFeatures({ term, meaning, wordClass, heading }: Translation): Featur
   const form = [
     wordClass,
     wordClass !== 'phrase' && determiner !== undefined,
-    wordClass === 'phrase' && meaning.endsWith('?'),
+    wordClass === 'phrase' && /[?!…]$/.exec(meaning)?.[0],
     isNoun && isPlural(meaning),
     fileNumber === PERSON_FILE_NUMBER,
   ];
