@@ -1,7 +1,6 @@
 import { analyzeText } from './analysis/studyText';
 import { classifyArticle } from './articles/classifyArticle';
 import { writeArticleCandidates } from './articles/writeArticleCandidates';
-import { writeLessonCandidates } from './writeLessonCandidates';
 import { writeMathsCandidates } from './maths/writeMathsCandidates';
 import { isForeignLanguage } from './selection/refusals';
 import { MIN_CONFIDENCE, selectCandidates } from './selection/selectCandidates';
@@ -9,6 +8,7 @@ import { isNarrative } from './stories/isNarrative';
 import { writeStoryCandidates } from './stories/writeStoryCandidates';
 import type { Candidate, GenerationInput } from './types';
 import { writeWordListCandidates } from './wordLists/writeWordListCandidates';
+import { writeLessonCandidates } from './writeLessonCandidates';
 
 const HIGH_CONFIDENCE = 0.85;
 const ERA_DATE = /\d ?(BCE?|CE)\b|\bAD ?\d/;

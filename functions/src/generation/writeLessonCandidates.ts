@@ -1,12 +1,12 @@
 import type { StudyText } from './analysis/studyText';
+import { listFactFeatures } from './curriculum/factFeatures';
+import { findStatedFacts, type StatedFact } from './curriculum/statedFacts';
 import { finishDraft } from './questions/finishDraft';
 import { createTopicFinder, type Taggable, toTaggable } from './questions/topics';
 import { writeDrafts } from './questions/writeDrafts';
 import { estimateApproval } from './ranking/approvalModel';
 import { listFeatures } from './ranking/candidateFeatures';
 import type { Candidate, UnratedCandidate } from './types';
-import { listFactFeatures } from './curriculum/factFeatures';
-import { findStatedFacts, type StatedFact } from './curriculum/statedFacts';
 
 const FORM = 'curriculum';
 

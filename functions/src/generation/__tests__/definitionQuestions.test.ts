@@ -36,7 +36,7 @@ describe('wording that defines a term', () => {
   });
 });
 
-describe('a term without rivals', () => {
+describe('a term without alternatives', () => {
   it('gets the meanings of other verbs if it is a verb', () => {
     expect(findWrongMeanings('**moor, v.** to tie a boat to the shore')).toEqual([
       expect.stringMatching(/^To /),

@@ -1,9 +1,9 @@
 import type { Block, ExtractedPage } from '../../extraction/types';
 import { analyzeText, type StudyText } from '../analysis/studyText';
-import { writeLessonCandidates } from '../writeLessonCandidates';
 import { generateQuestions } from '../generateQuestions';
 import { createBlock } from '../segments/__tests__/createInput';
 import type { Candidate, GenerationInput } from '../types';
+import { writeLessonCandidates } from '../writeLessonCandidates';
 
 /** Adds "**bold**", "## " subheadings and "• " or "1. " list items to the markup of createBlock. */
 function createStyledBlock(markup: string): Block {

@@ -135,16 +135,19 @@ function refersToSubject(clause: ParsedClause, previous: Clause, names: readonly
     (rest.some(isNaming) && !isPeople)
   )
     return false;
-  const rivals = rest.filter((token) => isNoun(token) && isPlural(token.text) === isPronounPlural);
+  const alternatives = rest.filter(
+    (token) => isNoun(token) && isPlural(token.text) === isPronounPlural,
+  );
   if (clause.complement.some(({ lemma }) => lemma === head?.lemma)) return false;
   const isDescribed =
     isCopular(previous) &&
-    (previous.complement[0]?.tag === 'determiner' || rivals.every(({ tag }) => tag !== 'proper'));
-  if (isDescribed || rivals.length === 0) return true;
+    (previous.complement[0]?.tag === 'determiner' ||
+      alternatives.every(({ tag }) => tag !== 'proper'));
+  if (isDescribed || alternatives.length === 0) return true;
   const isPassive = clause.verbGroup.some(({ lemma }) => lemma === 'be');
   const isOnlyAgent =
     (isPeople || getSemanticClass(head?.lemma ?? '') === 'person') &&
-    rivals.every(
+    alternatives.every(
       ({ lemma, tag }) =>
         tag !== 'proper' && !/person|organism/.test(getSemanticClass(lemma) ?? ''),
     );

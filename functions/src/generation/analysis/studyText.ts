@@ -1,13 +1,13 @@
-import { countOccurrences } from '../language/occurrences';
-import { deriveClauses } from './derivedClauses';
 import { classifyBlocks, type Passage } from '../blocks/classifyBlocks';
 import type { CurriculumTopic } from '../curriculum/curriculumSchema';
 import { CURRICULUM_TOPICS } from '../curriculum/curriculumTopics';
 import { selectMaterialTopics } from '../curriculum/materialTopics';
 import { getContentStems, getTermKey } from '../language/contentWords';
+import { countOccurrences } from '../language/occurrences';
 import { findNames, type Name } from '../terms/names';
 import type { GenerationInput } from '../types';
 import { type Clause, readClauses } from './clauses';
+import { deriveClauses } from './derivedClauses';
 import { findProperWords, readSentences, type Sentence } from './sentences';
 
 /** The material after block classification and parsing: what every fact extractor reads. */

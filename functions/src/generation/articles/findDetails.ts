@@ -139,12 +139,12 @@ function readPlace(tokens: readonly Token[], start: number, article: Article): D
     return [];
   const entry = findThesaurusEntry(answer, 'name', new Set(stemCounts.keys()));
   if (!entry?.category || !PLACE_CATEGORIES.includes(entry.category)) return [];
-  const isGivenAway = tokens.some(
+  const isAnswerRevealed = tokens.some(
     (token, index) => (index < start || index >= end) && token.text.startsWith(answer.slice(0, 4)),
   );
   const isInLead = sentences.slice(0, 2).some(({ text }) => text.includes(answer));
   const isSetting = isInLead || countSentences(answer, article) >= MIN_SETTING_COUNT;
-  if (isGivenAway || !isSetting) return [];
+  if (isAnswerRevealed || !isSetting) return [];
   const distractors = entry.alternatives.filter(
     (other) =>
       !other.startsWith('the ') &&

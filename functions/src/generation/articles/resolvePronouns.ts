@@ -6,7 +6,7 @@ import type { Person } from './types';
 
 const MAX_CONTEXT_SENTENCE_COUNT = 3;
 
-function findSubjectEnd(tokens: readonly Token[]): number {
+function findFiniteVerbIndex(tokens: readonly Token[]): number {
   return findTokenIndex(tokens, ({ isFinite }) => isFinite === true);
 }
 
@@ -17,7 +17,7 @@ function isOtherPerson({ tag, isPlural, lemma }: Token): boolean {
 /** Returns the person who is the subject of `sentence`, unless it mentions anyone else. */
 function findSolePerson({ text, tokens }: Sentence, people: readonly Person[]): Person | undefined {
   const [person, other] = people.filter(({ surname }) => text.includes(surname));
-  const subjectEnd = findSubjectEnd(tokens);
+  const subjectEnd = findFiniteVerbIndex(tokens);
   const isSubject = tokens.slice(0, subjectEnd).some((token) => token.text === person?.surname);
   return isSubject && !other && !tokens.slice(subjectEnd).some(isOtherPerson) ? person : undefined;
 }
@@ -31,7 +31,7 @@ export function resolvePronouns(
   return sentences.map((sentence, index) => {
     const { tokens, text } = sentence;
     const pronoun = tokens
-      .slice(0, findSubjectEnd(tokens))
+      .slice(0, findFiniteVerbIndex(tokens))
       .find((token) => isWord(token, 'he', 'she'));
     const current = focus && index - focus.index <= MAX_CONTEXT_SENTENCE_COUNT ? focus : undefined;
     const person = findSolePerson(sentence, people);

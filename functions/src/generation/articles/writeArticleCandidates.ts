@@ -1,7 +1,7 @@
 import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
 
-import { MIN_DISTRACTOR_COUNT } from '../distractors/distractorCounts';
 import type { StudyText } from '../analysis/studyText';
+import { MIN_DISTRACTOR_COUNT } from '../distractors/distractorCounts';
 import { containsKey, getContentStems, getOverlap, getTermKey } from '../language/contentWords';
 import { findTitle } from '../stories/reading/readStory';
 import type { Candidate, GenerationInput } from '../types';

@@ -2,7 +2,7 @@ import type { StudyText } from '../analysis/studyText';
 import { countShared, getContentStems, getWordStem } from '../language/contentWords';
 import { tagWords } from '../language/tagWords';
 import type { Token } from '../language/tokens';
-import { bucket, flag } from '../ranking/features';
+import { toBucketFeature, toFlagFeatures } from '../ranking/features';
 import { countParaphrases } from './evidence';
 import { createSearchableText } from './phraseSearch';
 import type { StatedFact } from './statedFacts';
@@ -48,21 +48,21 @@ function listSupportFeatures({ fact, excerpt, support, spanWordCount }: StatedFa
     `excerpt:${kind}`,
     `evidence:${evidence.length}`,
     `opening:${QUESTION_WORD.exec(stem)?.[0].toLowerCase()}`,
-    bucket('paraphrases', paraphraseCount, [1, 2]),
-    bucket('support', support, [0.25, 0.34, 0.45, 0.55, 0.67, 0.8, 1]),
-    bucket('answer_coverage', getCoverage(answer, stems), [0.01, 0.51, 1]),
-    bucket('stem_coverage', getCoverage(stem, stems), [0.01, 0.34, 0.51, 0.75, 1]),
-    bucket('explanation_coverage', getCoverage(explanation, stems), [0.15, 0.3, 0.5]),
-    bucket(
+    toBucketFeature('paraphrases', paraphraseCount, [1, 2]),
+    toBucketFeature('support', support, [0.25, 0.34, 0.45, 0.55, 0.67, 0.8, 1]),
+    toBucketFeature('answer_coverage', getCoverage(answer, stems), [0.01, 0.51, 1]),
+    toBucketFeature('stem_coverage', getCoverage(stem, stems), [0.01, 0.34, 0.51, 0.75, 1]),
+    toBucketFeature('explanation_coverage', getCoverage(explanation, stems), [0.15, 0.3, 0.5]),
+    toBucketFeature(
       'excerpt_coverage',
       getCoverage(wording, getContentStems(question)),
       [0.15, 0.25, 0.4, 0.6],
     ),
-    bucket('evidence_span', spanWordCount, [5, 9, 14, 21]),
-    ...flag('option_in_excerpt', namesOption),
-    ...flag('negation_differs', NEGATION.test(wording) !== NEGATION.test(question)),
-    ...flag(`defining_stem:${DEFINING_TEXT.test(wording)}`, DEFINING_STEM.test(stem)),
-    ...flag(`why_stem:${REASON_TEXT.test(wording)}`, stem.startsWith('Why')),
+    toBucketFeature('evidence_span', spanWordCount, [5, 9, 14, 21]),
+    ...toFlagFeatures('option_in_excerpt', namesOption),
+    ...toFlagFeatures('negation_differs', NEGATION.test(wording) !== NEGATION.test(question)),
+    ...toFlagFeatures(`defining_stem:${DEFINING_TEXT.test(wording)}`, DEFINING_STEM.test(stem)),
+    ...toFlagFeatures(`why_stem:${REASON_TEXT.test(wording)}`, stem.startsWith('Why')),
   ];
 }
 
@@ -78,13 +78,13 @@ export function listFactFeatures(
   return [
     ...listSupportFeatures(statedFact),
     ...listAbsenceFeatures(statedFact, text),
-    bucket('topic_facts', topicFacts.length, [2, 3, 5, 9]),
-    bucket(
+    toBucketFeature('topic_facts', topicFacts.length, [2, 3, 5, 9]),
+    toBucketFeature(
       'years_ahead',
       topic.minSchoolYear - (text.schoolYear ?? topic.minSchoolYear),
       [-4, 1, 3],
     ),
-    bucket('topic_coverage', getCoverage(topic.concept, text.stems), [0.5, 1]),
-    ...flag('topic_in_heading', getCoverage(topic.concept, headingStems) > 0),
+    toBucketFeature('topic_coverage', getCoverage(topic.concept, text.stems), [0.5, 1]),
+    ...toFlagFeatures('topic_in_heading', getCoverage(topic.concept, headingStems) > 0),
   ].map((feature) => `curriculum:${feature}`);
 }

@@ -2,11 +2,11 @@ import { getContentStems, getTermKey } from '../language/contentWords';
 import { findNounPhraseEnd } from '../language/phrases';
 import { isNoun, isWord, joinTokens, type Token } from '../language/tokens';
 import { getQuestionCategory } from '../questions/questionWords';
-import { bucket, flag } from '../ranking/features';
+import { toBucketFeature, toFlagFeatures } from '../ranking/features';
 import { findKeyTerm, type Knowledge } from '../terms/keyTerms';
 import { getLexiconEntries } from '../terms/lexiconMatches';
 import { findName, findNameEnd } from '../terms/names';
-import { findCurriculumRivals } from './curriculumRivals';
+import { findCurriculumAlternatives } from './curriculumAlternatives';
 import { getSpelling, writeGlossSentence } from './lexiconDistractors';
 import type { Target, TargetContext } from './targets';
 import { findTermOptions } from './termDistractors';
@@ -55,11 +55,11 @@ function findTermTarget(
       set: match?.set,
       features: [
         `name_kind:${name?.kind ?? ''}`,
-        bucket('gloss_overlap', match?.glossOverlapCount ?? 0, [1, 2, 3]),
-        bucket('match_score', match?.score ?? 0, [1, 4, 6]),
-        bucket(`claim_words:${source}`, getContentStems(claim).size, [3, 5, 8]),
-        ...flag('key_term', findKeyTerm(term, knowledge) !== undefined),
-        ...flag('classification', match?.set.isClassification),
+        toBucketFeature('gloss_overlap', match?.glossOverlapCount ?? 0, [1, 2, 3]),
+        toBucketFeature('match_score', match?.score ?? 0, [1, 4, 6]),
+        toBucketFeature(`claim_words:${source}`, getContentStems(claim).size, [3, 5, 8]),
+        ...toFlagFeatures('key_term', findKeyTerm(term, knowledge) !== undefined),
+        ...toFlagFeatures('classification', match?.set.isClassification),
       ],
     },
   ];
@@ -74,17 +74,17 @@ function findCurriculumTarget(
 ): Target[] {
   const term = joinTokens(words);
   const claim = getClaim(tokens, words);
-  const rivals = findCurriculumRivals(term, claim, knowledge);
-  if (!rivals) return [];
+  const alternatives = findCurriculumAlternatives(term, claim, knowledge);
+  if (!alternatives) return [];
   return [
     {
       words,
       wordClass,
       source: 'curriculum',
-      alternatives: selectUsable(rivals.distractors, { term, claim, passage }, knowledge),
-      category: rivals.category ?? findName(term, knowledge.text.names)?.kind,
+      alternatives: selectUsable(alternatives.distractors, { term, claim, passage }, knowledge),
+      category: alternatives.category ?? findName(term, knowledge.text.names)?.kind,
       isTerm: wordClass === 'noun',
-      features: [bucket('fact_overlap', rivals.overlapCount, [3, 4])],
+      features: [toBucketFeature('fact_overlap', alternatives.overlapCount, [3, 4])],
     },
   ];
 }

@@ -32,7 +32,7 @@ export interface GlossQuery {
   genus: string | null;
 }
 
-const MAX_RIVAL_COUNT = 8;
+const MAX_ALTERNATIVE_COUNT = 8;
 const MAX_SCHOOL_YEAR_GAP = 2;
 const MIN_CONTEXT_SHARE = 0.5;
 /** Semantic classes whose members are alike enough to be each other's wrong options. */
@@ -122,7 +122,7 @@ function isPlausible(
 }
 
 /** Returns glossed terms of the same broad kind as the query's: same genus first, then same topic. */
-export function findGlossedRivals(query: GlossQuery, text: StudyText): GlossedTerm[] {
+export function findGlossedAlternatives(query: GlossQuery, text: StudyText): GlossedTerm[] {
   const { term, meaning, wordClass, genus } = query;
   const semanticClass = wordClass === 'noun' ? getSemanticClass(genus ?? term) : null;
   const getScore = (other: GlossedTerm): number => {
@@ -138,11 +138,11 @@ export function findGlossedRivals(query: GlossQuery, text: StudyText): GlossedTe
     .filter((other) => isPlausible(other, query, text))
     .map((other) => ({ other, score: getScore(other) }))
     .sort((first, second) => second.score - first.score)
-    .slice(0, MAX_RIVAL_COUNT * 2)
+    .slice(0, MAX_ALTERNATIVE_COUNT * 2)
     .map(({ other }) => other)
     .filter((other, index, all) => all.findIndex((first) => first.term === other.term) === index)
     .filter((other) => !isConfusable(query, other))
-    .slice(0, MAX_RIVAL_COUNT);
+    .slice(0, MAX_ALTERNATIVE_COUNT);
 }
 
 export function writeGlossedContrast({ term, gloss }: GlossedTerm): string {

@@ -1,13 +1,13 @@
 import { isSameSection } from '../blocks/classifyBlocks';
-import { couldBeSameName } from '../terms/names';
-import { createWordSet } from '../language/tokens';
 import { countShared, getContentStems, getTermKey } from '../language/contentWords';
 import { isPlural, toPlural, toSingular } from '../language/inflection';
-import { CONTRAST_SETS } from '../lexicon/lexicon';
 import { memoize } from '../language/memoize';
+import { createWordSet } from '../language/tokens';
 import { areSynonyms } from '../language/wordNet';
+import { CONTRAST_SETS } from '../lexicon/lexicon';
 import type { KeyTerm, Knowledge } from '../terms/keyTerms';
 import { getLexiconEntries, isMentioned } from '../terms/lexiconMatches';
+import { couldBeSameName } from '../terms/names';
 import { getSemanticClass, isKindOf } from '../terms/semanticClass';
 import { toDistractor } from './lexiconDistractors';
 import type { Distractor } from './types';
@@ -21,7 +21,7 @@ export const SAME_KIND_SIMILARITY = 2;
 /** From this similarity on, two terms share their genus or their head word. */
 export const SAME_GENUS_SIMILARITY = 3.1;
 
-/** How many key terms before and after a term are considered as its rivals. */
+/** How many key terms before and after a term are considered as its alternatives. */
 const MAX_TERM_DISTANCE = 30;
 /** A longer section is a book's glossary, whose entries have little in common. */
 const MAX_SECTION_TERM_COUNT = 12;

@@ -1,5 +1,3 @@
-import { CONTRAST_SETS } from '../lexicon/lexicon';
-import { getSemanticClass, isKindOf } from '../terms/semanticClass';
 import { countMentions } from '../analysis/mentions';
 import type { StudyText } from '../analysis/studyText';
 import { countShared, getContentStems } from '../language/contentWords';
@@ -10,6 +8,7 @@ import {
   isPlural,
   toPlural,
 } from '../language/inflection';
+import { CONTRAST_SETS } from '../lexicon/lexicon';
 import type { LexiconTerm } from '../lexicon/types';
 import {
   getSpellings,
@@ -17,6 +16,7 @@ import {
   type LexiconEntry,
   type LexiconMatch,
 } from '../terms/lexiconMatches';
+import { getSemanticClass, isKindOf } from '../terms/semanticClass';
 import type { Distractor } from './types';
 
 /** Returns the spelling of `member` that the material uses, or else the lexicon's own. */
@@ -50,7 +50,7 @@ export function isSharedProperty(claim: string, { set }: LexiconEntry): boolean 
 }
 
 /** Returns the other members of the match's set that `claim` does not describe, taught ones first. */
-export function findRivalMembers(
+export function findAlternativeMembers(
   match: LexiconMatch,
   claim: string,
   text: StudyText,
@@ -76,7 +76,7 @@ export function findRivalMembers(
     .sort((first, second) => Number(isMentioned(second, text)) - Number(isMentioned(first, text)));
 }
 
-/** Returns the rival members as distractors in the number and form of `answer`. */
+/** Returns the alternative members as distractors in the number and form of `answer`. */
 export function findLexiconDistractors(
   answer: string,
   match: LexiconMatch,
@@ -85,7 +85,7 @@ export function findLexiconDistractors(
   isDefinition = false,
 ): Distractor[] {
   const { set, suffix } = match;
-  return findRivalMembers(match, claim, text, isDefinition).map((member) => {
+  return findAlternativeMembers(match, claim, text, isDefinition).map((member) => {
     const distractor = toDistractor({ set, member }, suffix ? '' : answer, text);
     return suffix ? { ...distractor, text: `${distractor.text} ${suffix}` } : distractor;
   });
@@ -111,7 +111,7 @@ export function toDistractor(
 }
 
 /** Returns terms from the other sets of the match's concept, to make a third option for a pair. */
-export function findNeighbourRivals(
+export function findNeighbourAlternatives(
   answer: string,
   match: LexiconMatch,
   claim: string,

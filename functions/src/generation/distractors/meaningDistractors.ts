@@ -1,20 +1,20 @@
 import { isSameSection } from '../blocks/classifyBlocks';
-import { getHead } from '../language/phrases';
 import { getGenus, isDistinctive } from '../facts/meanings';
 import type { Definition } from '../facts/types';
 import { containsKey, countShared, getContentStems, getTermKey } from '../language/contentWords';
 import { isPlural } from '../language/inflection';
+import { getHead } from '../language/phrases';
 import { getSeededFraction } from '../language/seededRandom';
 import { joinTokens, type Token } from '../language/tokens';
 import { areSynonyms } from '../language/wordNet';
 import type { Knowledge } from '../terms/keyTerms';
 import type { LexiconEntry } from '../terms/lexiconMatches';
 import { getSemanticClass, isKindOf } from '../terms/semanticClass';
-import { isParaphrase } from './usableDistractors';
-import { findGlossedRivals, writeGlossedContrast } from './glossedTerms';
-import { findRivalMembers, writeGlossSentence } from './lexiconDistractors';
+import { findGlossedAlternatives, writeGlossedContrast } from './glossedTerms';
+import { findAlternativeMembers, writeGlossSentence } from './lexiconDistractors';
 import type { TermOptions } from './termDistractors';
 import { findThesaurusMeanings, type WrongMeaning } from './thesaurusTerms';
+import { isParaphrase } from './usableDistractors';
 
 /** How the term of a wrong meaning relates to the defined term, closest first. */
 const RELATIONS = ['rival', 'taught', 'same_genus', 'same_class', 'unrelated'] as const;
@@ -59,7 +59,7 @@ function isConfusable(
   );
 }
 
-/** Returns the material's other meanings of the same form: rival terms' first, then like lengths. */
+/** Returns the material's other meanings of the same form: alternative terms' first, then like lengths. */
 function findStatedMeanings(
   definition: Definition,
   options: TermOptions | null,
@@ -67,15 +67,17 @@ function findStatedMeanings(
 ): Definition[] {
   const length = joinTokens(definition.meaning).length;
   const maxPageDistance = definitions.length > MANY_DEFINITIONS ? 1 : Infinity;
-  const rivalKeys = options?.distractors.map((rival) => getTermKey(rival.text)) ?? [];
-  const isRival = (other: Definition): boolean => rivalKeys.includes(getTermKey(other.term));
-  const needsRival =
+  const alternativeKeys =
+    options?.distractors.map((alternative) => getTermKey(alternative.text)) ?? [];
+  const isAlternative = (other: Definition): boolean =>
+    alternativeKeys.includes(getTermKey(other.term));
+  const needsAlternative =
     (isName(definition) && definition.passage.role !== 'glossary') ||
     (options?.match !== undefined && options.distractors.length > 1);
   const getOrder = (other: Definition): number =>
     Math.abs(joinTokens(other.meaning).length - length) / MAX_MEANING_LENGTH +
     getSeededFraction(definition.term + other.term) / 4 -
-    Number(isRival(other)) * 2 -
+    Number(isAlternative(other)) * 2 -
     Number(isSameSection(other.passage, definition.passage)) -
     Number(isMeaningPlural(other) === isMeaningPlural(definition)) * 2 -
     Number(getKind(other) === getKind(definition));
@@ -91,7 +93,8 @@ function findStatedMeanings(
     .filter((other) => !other.isPerson === !definition.isPerson)
     .filter(
       (other) =>
-        other.isPerson || (needsRival ? isRival(other) : isName(other) === isName(definition)),
+        other.isPerson ||
+        (needsAlternative ? isAlternative(other) : isName(other) === isName(definition)),
     )
     .filter(
       (other) =>
@@ -118,8 +121,8 @@ function toGlossOption(entry: LexiconEntry): WrongMeaning {
   return { term: entry.member.term, text: entry.member.gloss, contrast: writeGlossSentence(entry) };
 }
 
-/** Returns the glosses of the term's rivals in the lexicon or the thesaurus. */
-function findRivalGlosses(
+/** Returns the glosses of the term's alternatives in the lexicon or the thesaurus. */
+function findAlternativeGlosses(
   definition: Definition,
   options: TermOptions | null,
   { text }: Knowledge,
@@ -127,7 +130,7 @@ function findRivalGlosses(
   const meaning = joinTokens(definition.meaning);
   const match = options?.match;
   return match
-    ? findRivalMembers(match, meaning, text, true).map((member) =>
+    ? findAlternativeMembers(match, meaning, text, true).map((member) =>
         toGlossOption({ set: match.set, member }),
       )
     : findThesaurusMeanings(definition.term, meaning);
@@ -139,14 +142,15 @@ function findSimilarGlosses(
   { text }: Knowledge,
 ): MeaningDistractor[] {
   const genus = wordClass === 'noun' ? (getGenus(meaning)?.lemma ?? null) : null;
-  return findGlossedRivals({ term, meaning: joinTokens(meaning), wordClass, genus }, text).map(
-    (other) => ({
-      term: other.term,
-      text: other.gloss,
-      contrast: writeGlossedContrast(other),
-      relation: other.genus === genus ? 'same_genus' : 'same_class',
-    }),
-  );
+  return findGlossedAlternatives(
+    { term, meaning: joinTokens(meaning), wordClass, genus },
+    text,
+  ).map((other) => ({
+    term: other.term,
+    text: other.gloss,
+    contrast: writeGlossedContrast(other),
+    relation: other.genus === genus ? 'same_genus' : 'same_class',
+  }));
 }
 
 function getRelation(
@@ -175,19 +179,20 @@ export function findMeaningDistractors(
   const takesSimilar = definition.wordClass !== 'noun' || (isSingularPhrase && !isName(definition));
   const statedKeys = stated.map(({ term }) => getTermKey(term));
   const glosses: MeaningDistractor[] = [
-    ...(isSingularPhrase ? findRivalGlosses(definition, options, knowledge) : []).map(
+    ...(isSingularPhrase ? findAlternativeGlosses(definition, options, knowledge) : []).map(
       (gloss): MeaningDistractor => ({ ...gloss, relation: 'rival' }),
     ),
     ...(takesSimilar ? findSimilarGlosses(definition, knowledge) : []),
   ];
   const termStems = getContentStems(definition.term);
-  const echoesTerm = (text: string): boolean => countShared(termStems, getContentStems(text)) > 0;
-  const isEchoed = echoesTerm(joinTokens(definition.meaning));
+  const repeatsTermWord = (text: string): boolean =>
+    countShared(termStems, getContentStems(text)) > 0;
+  const isRepeated = repeatsTermWord(joinTokens(definition.meaning));
   const minLength = joinTokens(definition.meaning).length * MIN_LENGTH_RATIO;
   // Where the correct meaning repeats a word of the term, wrong ones that do so too hide it.
   const getRank = ({ text, relation }: MeaningDistractor): number =>
     RELATIONS.indexOf(relation) -
-    (isEchoed && echoesTerm(text) ? RANK_STEP : 0) +
+    (isRepeated && repeatsTermWord(text) ? RANK_STEP : 0) +
     (text.length < minLength ? RANK_STEP : 0);
   const distractors = [
     ...stated.map((other) => ({

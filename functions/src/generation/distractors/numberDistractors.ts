@@ -1,9 +1,9 @@
-import { DISTRACTOR_COUNT } from './distractorCounts';
-import { memoize } from '../language/memoize';
 import type { DatedEvent, HistoricalDate } from '../facts/dates';
 import type { Quantity } from '../facts/quantities';
+import { memoize } from '../language/memoize';
 import { formatLargeNumber } from '../language/numbers';
 import { getSeededIndex } from '../language/seededRandom';
+import { DISTRACTOR_COUNT } from './distractorCounts';
 import type { Distractor } from './types';
 
 const NEAREST_EVENT_COUNT = 12;

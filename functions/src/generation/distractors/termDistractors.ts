@@ -1,20 +1,20 @@
+import { toBucketFeature, toFlagFeatures } from '../ranking/features';
+import { findKeyTerm, type Knowledge } from '../terms/keyTerms';
+import { findLexiconMatches, type LexiconMatch } from '../terms/lexiconMatches';
+import { findName, type Name } from '../terms/names';
+import { getSemanticClass } from '../terms/semanticClass';
 import { DISTRACTOR_COUNT, MIN_DISTRACTOR_COUNT } from './distractorCounts';
+import { findSectionDistractors, SAME_KIND_SIMILARITY } from './keyTermDistractors';
+import { findNeighbourAlternatives, isSharedProperty } from './lexiconDistractors';
 import {
   type DistractorSource,
   findGlossedTerms,
-  findSetRivals,
+  findSetAlternatives,
   findSimilarTerms,
   isEntry,
   listNameSources,
   listTermSources,
 } from './termSources';
-import { getSemanticClass } from '../terms/semanticClass';
-import { bucket, flag } from '../ranking/features';
-import { findKeyTerm, type Knowledge } from '../terms/keyTerms';
-import { findLexiconMatches, type LexiconMatch } from '../terms/lexiconMatches';
-import { findName, type Name } from '../terms/names';
-import { findSectionDistractors, SAME_KIND_SIMILARITY } from './keyTermDistractors';
-import { findNeighbourRivals, isSharedProperty } from './lexiconDistractors';
 import type { Distractor, TermQuery } from './types';
 import { selectUsable } from './usableDistractors';
 
@@ -62,13 +62,13 @@ export function findTermOptions(query: TermQuery, knowledge: Knowledge): TermOpt
       knowledge,
     );
   };
-  addFrom(() => findSetRivals(matches, query, knowledge));
+  addFrom(() => findSetAlternatives(matches, query, knowledge));
   (name && !own
     ? listNameSources(name, query, knowledge)
     : listTermSources(own, query, knowledge)
   ).forEach(addFrom);
   if (match && query.isDefinition && distractors.length === 1)
-    addFrom(() => findNeighbourRivals(term, match, claim, knowledge.text).slice(0, 1));
+    addFrom(() => findNeighbourAlternatives(term, match, claim, knowledge.text).slice(0, 1));
   const closeCount = distractors.length;
   if (own?.genus)
     addFrom(() =>
@@ -90,7 +90,7 @@ export function findTermOptions(query: TermQuery, knowledge: Knowledge): TermOpt
   if (distractors.length < MIN_DISTRACTOR_COUNT && !distractors[0]?.set) return null;
   return {
     answer,
-    distractors: distractors.map((rival) => withOwnContrast(rival, knowledge)),
+    distractors: distractors.map((alternative) => withOwnContrast(alternative, knowledge)),
     match,
     name,
     isLoose: distractors.length > closeCount,
@@ -108,10 +108,10 @@ export function listOptionSourceFeatures({
 }: TermOptions): string[] {
   const setCount = distractors.slice(0, 3).filter(({ set }) => set && set === match?.set).length;
   return [
-    bucket('terms_of_set', setCount, [1, 2]),
-    bucket('term_gloss_overlap', match?.glossOverlapCount ?? 0, [1, 2]),
-    ...flag('loose_terms', isLoose),
-    ...flag('mixed_terms', isMixed),
-    ...flag('named_term', name !== undefined),
+    toBucketFeature('terms_of_set', setCount, [1, 2]),
+    toBucketFeature('term_gloss_overlap', match?.glossOverlapCount ?? 0, [1, 2]),
+    ...toFlagFeatures('loose_terms', isLoose),
+    ...toFlagFeatures('mixed_terms', isMixed),
+    ...toFlagFeatures('named_term', name !== undefined),
   ];
 }

@@ -1,11 +1,11 @@
-import { getSemanticClass } from '../terms/semanticClass';
-import { isPlural, toPlural } from '../language/inflection';
-import { findGlossedRivals, writeGlossedContrast } from './glossedTerms';
 import { containsKey, getTermKey } from '../language/contentWords';
+import { isPlural, toPlural } from '../language/inflection';
 import { type KeyTerm, type Knowledge } from '../terms/keyTerms';
 import { type LexiconMatch } from '../terms/lexiconMatches';
 import { couldBeSameName, type Name } from '../terms/names';
-import { findWellKnownNames } from './wellKnownNames';
+import { getSemanticClass } from '../terms/semanticClass';
+import { findCurriculumAlternatives } from './curriculumAlternatives';
+import { findGlossedAlternatives, writeGlossedContrast } from './glossedTerms';
 import {
   BROAD_GENERA,
   findGenusDistractors,
@@ -14,9 +14,9 @@ import {
   SAME_GENUS_SIMILARITY,
 } from './keyTermDistractors';
 import { findLexiconDistractors } from './lexiconDistractors';
-import { findCurriculumRivals } from './curriculumRivals';
 import { findThesaurusTerms } from './thesaurusTerms';
 import type { Distractor, TermQuery } from './types';
+import { findWellKnownNames } from './wellKnownNames';
 
 /** Sources are tried in turn, and only until there are enough distractors. */
 export type DistractorSource = () => Distractor[];
@@ -57,7 +57,7 @@ function findSiblings(term: string, { siblingGroups }: Knowledge): Distractor[] 
   return (group ?? []).map((text) => ({ text }));
 }
 
-export function findSetRivals(
+export function findSetAlternatives(
   matches: readonly LexiconMatch[],
   { term, claim, isDefinition }: TermQuery,
   { text }: Knowledge,
@@ -90,7 +90,7 @@ export function findGlossedTerms(
 ): Distractor[] {
   if (!isDefinition || /^\p{Lu}/u.test(term)) return [];
   const ownClass = getSemanticClass(term);
-  return findGlossedRivals({ ...own, term, meaning: claim }, text)
+  return findGlossedAlternatives({ ...own, term, meaning: claim }, text)
     .filter((other) =>
       genus
         ? other.genus === genus
@@ -139,7 +139,7 @@ export function listTermSources(
   return [
     findListed,
     () => findSimilarTerms(own, term, SAME_GENUS_SIMILARITY, knowledge),
-    () => (isDefinition && findCurriculumRivals(term, claim, knowledge)?.distractors) || [],
+    () => (isDefinition && findCurriculumAlternatives(term, claim, knowledge)?.distractors) || [],
     () => (isBoxed && isOfOneKind ? findSectionDistractors(own, term, knowledge) : []),
     () => findGenusDistractors(asAsked, claim, knowledge),
     () => (isDefinition && isCommonNoun ? findThesaurusTerms(term, claim) : []),

@@ -4,10 +4,10 @@ import { containsKey, countShared, getContentStems, getTermKey } from '../langua
 import { isPlural, toPlural } from '../language/inflection';
 import { createWordSet, joinTokens, type Token } from '../language/tokens';
 import { getSenses } from '../language/wordNet';
-import { bucket, flag } from '../ranking/features';
+import { toBucketFeature, toFlagFeatures } from '../ranking/features';
 import { findThesaurusEntry } from '../thesaurus/thesaurus';
-import { writeGloss } from '../thesaurus/writeGloss';
 import type { ThesaurusEntry } from '../thesaurus/thesaurusSchema';
+import { writeGloss } from '../thesaurus/writeGloss';
 import type { Target, TargetContext } from './targets';
 
 type WordClass = Target['wordClass'];
@@ -54,12 +54,12 @@ function createTarget(
     gloss: writeGloss(entry, joinTokens(words)),
     features: [
       `category:${entry.category}`,
-      bucket(`senses:${wordClass}`, senseCount, [2, 3, 5, 9]),
-      bucket(`mentioned_alternatives:${wordClass}`, mentionedCount, [1, 2]),
-      bucket('gloss_words_nearby', glossCount, [1, 2]),
-      ...flag('nearby_alternatives', alternatives.length < entry.alternatives.length),
-      ...flag('cued_sense', entry.cueWords !== undefined),
-      ...flag('uncountable', entry.isUncountable),
+      toBucketFeature(`senses:${wordClass}`, senseCount, [2, 3, 5, 9]),
+      toBucketFeature(`mentioned_alternatives:${wordClass}`, mentionedCount, [1, 2]),
+      toBucketFeature('gloss_words_nearby', glossCount, [1, 2]),
+      ...toFlagFeatures('nearby_alternatives', alternatives.length < entry.alternatives.length),
+      ...toFlagFeatures('cued_sense', entry.cueWords !== undefined),
+      ...toFlagFeatures('uncountable', entry.isUncountable),
     ],
   };
 }

@@ -11,7 +11,10 @@ export interface WrongMeaning extends Distractor {
 }
 
 /** Returns the alternatives to a defined term, each with its own entry if it has one. */
-function findRivals(term: string, meaning: string): { word: string; entry?: ThesaurusEntry }[] {
+function findAlternatives(
+  term: string,
+  meaning: string,
+): { word: string; entry?: ThesaurusEntry }[] {
   const stems = getContentStems(meaning);
   return (findThesaurusEntry(term, 'noun', stems)?.alternatives ?? []).map((word) => ({
     word,
@@ -21,7 +24,7 @@ function findRivals(term: string, meaning: string): { word: string; entry?: Thes
 
 /** Returns wrong terms for the `meaning` of `term`. */
 export function findThesaurusTerms(term: string, meaning: string): Distractor[] {
-  return findRivals(term, meaning).map(({ word, entry }) => ({
+  return findAlternatives(term, meaning).map(({ word, entry }) => ({
     text: isPlural(term) && !isPlural(word) ? toPlural(word) : word,
     contrast: entry && writeGloss(entry, word),
   }));
@@ -29,7 +32,7 @@ export function findThesaurusTerms(term: string, meaning: string): Distractor[] 
 
 /** Returns wrong meanings for `term`: the glosses of its alternatives. */
 export function findThesaurusMeanings(term: string, meaning: string): WrongMeaning[] {
-  return findRivals(term, meaning).flatMap(({ word, entry }) =>
+  return findAlternatives(term, meaning).flatMap(({ word, entry }) =>
     entry?.gloss ? { term: word, text: entry.gloss, contrast: writeGloss(entry, word) } : [],
   );
 }

@@ -15,6 +15,6 @@ export interface TermQuery {
   /** What the stem says of the term. */
   claim: string;
   passage: Passage;
-  /** True when the claim defines the term. Definitions of rivals are alike on purpose. */
+  /** True when the claim defines the term. Definitions of alternatives are alike on purpose. */
   isDefinition?: boolean;
 }

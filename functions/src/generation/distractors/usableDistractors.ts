@@ -1,8 +1,6 @@
+import type { Sentence } from '../analysis/sentences';
 import { getGenus } from '../facts/meanings';
 import type { Definition } from '../facts/types';
-import { createWordSet } from '../language/tokens';
-import { tagWords } from '../language/tagWords';
-import type { Sentence } from '../analysis/sentences';
 import {
   containsKey,
   countShared,
@@ -10,24 +8,26 @@ import {
   getOverlap,
   getTermKey,
 } from '../language/contentWords';
+import { tagWords } from '../language/tagWords';
+import { createWordSet } from '../language/tokens';
 import type { Knowledge } from '../terms/keyTerms';
 import type { Distractor, TermQuery } from './types';
 
 const MAX_CLAIM_COVERAGE = 0.7;
 const INTENSIFIERS = createWordSet('a an the very extremely really full of');
 
-/** Returns whether a sentence like the claim is about the rival, alone or listed beside the term. */
+/** Returns whether a sentence like the claim is about the alternative, alone or listed beside the term. */
 function isClaimedOf(
-  rivalKey: string,
+  alternativeKey: string,
   termKey: string,
   similarSentences: readonly Sentence[],
 ): boolean {
   const listPattern = new RegExp(
-    `${termKey} (and |or )?${rivalKey}|${rivalKey} (and |or )?${termKey}`,
+    `${termKey} (and |or )?${alternativeKey}|${alternativeKey} (and |or )?${termKey}`,
   );
   return similarSentences.some(
     ({ key }) =>
-      containsKey(key, rivalKey) && (!containsKey(key, termKey) || listPattern.test(key)),
+      containsKey(key, alternativeKey) && (!containsKey(key, termKey) || listPattern.test(key)),
   );
 }
 

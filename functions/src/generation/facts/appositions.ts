@@ -1,14 +1,14 @@
-import { countDictionaryOverlap } from '../terms/semanticClass';
 import { isBold, type Sentence } from '../analysis/sentences';
 import type { StudyText } from '../analysis/studyText';
 import { capitalize } from '../language/inflection';
 import { findMainVerbIndex, findNounPhraseEnd, removeArticle } from '../language/phrases';
 import { isSelfContained } from '../language/selfContainment';
 import { findTokenIndex, isWord, joinTokens, type Token } from '../language/tokens';
-import { bucket } from '../ranking/features';
+import { toBucketFeature } from '../ranking/features';
 import { restoreCase } from '../terms/casing';
 import { findLexiconMatches, isTechnicalTerm } from '../terms/lexiconMatches';
 import { findName, findNameEnd, isKindOfName } from '../terms/names';
+import { countDictionaryOverlap } from '../terms/semanticClass';
 import {
   getGenus,
   getMeaningForm,
@@ -170,7 +170,7 @@ function findInSentence(sentence: Sentence, text: StudyText): Definition[] {
         passage,
         source,
         statement,
-        features: [bucket('apposition_words', meaning.length, [2, 3])],
+        features: [toBucketFeature('apposition_words', meaning.length, [2, 3])],
       },
     ];
   });

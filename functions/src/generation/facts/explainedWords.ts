@@ -12,7 +12,7 @@ import {
   type Token,
   trimPunctuation,
 } from '../language/tokens';
-import { flag } from '../ranking/features';
+import { toFlagFeatures } from '../ranking/features';
 import { getLexiconEntries } from '../terms/lexiconMatches';
 import type { Naming } from './types';
 
@@ -88,7 +88,7 @@ function findTrailingTerm(sentence: Sentence, previous: Sentence | undefined): N
       passage: sentence.passage,
       source,
       statement: `${capitalize(joinTokens(opening))}. ${explanation}`,
-      features: ['naming:which_means', ...flag('naming_unmarked', !isBold(term, origin))],
+      features: ['naming:which_means', ...toFlagFeatures('naming_unmarked', !isBold(term, origin))],
     },
   ];
 }

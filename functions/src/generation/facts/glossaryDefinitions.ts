@@ -1,24 +1,24 @@
-import { isComplete } from '../language/phrases';
-import { restoreCase } from '../terms/casing';
 import { joinSpans } from '../analysis/clauses';
 import { createBlockSpan, createSpan } from '../analysis/sentences';
 import type { StudyText } from '../analysis/studyText';
-import type { WordClass } from '../blocks/labels';
 import { isSameSection } from '../blocks/classifyBlocks';
-import { isDictionaryWord } from '../language/wordReadings';
+import type { WordClass } from '../blocks/labels';
 import { splitWords } from '../language/contentWords';
 import { capitalize, getVerbReadings, isPlural } from '../language/inflection';
 import { parseClauses } from '../language/parseClauses';
+import { isComplete } from '../language/phrases';
 import { splitSentences } from '../language/splitSentences';
 import { tagWords } from '../language/tagWords';
 import { isWord, joinTokens, type Token } from '../language/tokens';
 import { getFrequency } from '../language/wordNet';
-import { flag } from '../ranking/features';
+import { isDictionaryWord } from '../language/wordReadings';
+import { toFlagFeatures } from '../ranking/features';
+import { restoreCase } from '../terms/casing';
 import { getLexiconEntries } from '../terms/lexiconMatches';
 import { explainsHeading, isPersonEntry } from './entryEvidence';
 import { isClearMeaning, isDescriptive, isInNoteForm, readMeaning } from './entryMeanings';
-import { getMeaningForm, type MeaningForm } from './meanings';
 import { type Entry, findEntries } from './glossaryEntries';
+import { getMeaningForm, type MeaningForm } from './meanings';
 import type { Definition } from './types';
 
 function guessWordClass(term: string, meaning: readonly Token[]): WordClass {
@@ -120,11 +120,11 @@ function toDefinition(entry: Entry, text: StudyText, isCaseMeant: boolean): Defi
       source,
       statement,
       features: [
-        ...flag('entry_under_heading', entry.title !== undefined),
-        ...flag('person_entry', isPerson),
-        ...flag('vocabulary_entry', entry.isVocabulary),
-        ...flag('entry_in_note_form', isInNoteForm(meaning)),
-        ...flag('entry_continues', sentence.end < bodyText.length),
+        ...toFlagFeatures('entry_under_heading', entry.title !== undefined),
+        ...toFlagFeatures('person_entry', isPerson),
+        ...toFlagFeatures('vocabulary_entry', entry.isVocabulary),
+        ...toFlagFeatures('entry_in_note_form', isInNoteForm(meaning)),
+        ...toFlagFeatures('entry_continues', sentence.end < bodyText.length),
       ],
     },
   ];

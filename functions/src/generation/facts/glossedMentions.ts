@@ -1,9 +1,9 @@
 import { countMentions } from '../analysis/mentions';
 import type { Sentence } from '../analysis/sentences';
 import type { StudyText } from '../analysis/studyText';
+import { getSpelling, writeGlossSentence } from '../distractors/lexiconDistractors';
 import { countShared, getContentStems } from '../language/contentWords';
 import { joinTokens } from '../language/tokens';
-import { getSpelling, writeGlossSentence } from '../distractors/lexiconDistractors';
 import {
   findLexiconMatches,
   getLexiconEntries,
@@ -43,7 +43,11 @@ function findListedPhrases({ tokens }: Sentence): string[] {
   return phrases;
 }
 
-function getCoverage({ member }: LexiconEntry, term: string, stems: ReadonlySet<string>): number {
+function getGlossCoverage(
+  { member }: LexiconEntry,
+  term: string,
+  stems: ReadonlySet<string>,
+): number {
   const termStems = getContentStems(term);
   const glossStems = new Set(
     [...getContentStems(member.gloss)].filter((stem) => !termStems.has(stem)),
@@ -56,7 +60,7 @@ function findInSentence(sentence: Sentence, text: StudyText): GlossedMention[] {
   const { stems, passage, source } = sentence;
   return findListedPhrases(sentence).flatMap((term) => {
     const isCovered = (entry: LexiconEntry): boolean =>
-      getCoverage(entry, term, stems) >= MIN_GLOSS_COVERAGE;
+      getGlossCoverage(entry, term, stems) >= MIN_GLOSS_COVERAGE;
     if (!getLexiconEntries(term).some(isCovered) || countMentions(term, text) < 2) return [];
     const match = findLexiconMatches(term, sentence.text, passage, text).find(isCovered);
     const isGlossNegated = /\b(not?|never|without|cannot)\b/.test(match?.member.gloss ?? '');

@@ -4,7 +4,7 @@ import { capitalize, getBeForm, getIndefiniteArticle, isPlural } from '../langua
 import { getFiniteVerb, isPastTense, parsePredicate } from '../language/parseClauses';
 import { findExtendedPhraseEnd, getHead, removeArticle } from '../language/phrases';
 import { findTokenIndex, isNoun, isWord, joinTokens } from '../language/tokens';
-import { flag } from '../ranking/features';
+import { toFlagFeatures } from '../ranking/features';
 import { getSemanticClass } from '../terms/semanticClass';
 import { findBackReference } from './backReferences';
 import { getGenus, isDescription } from './meanings';
@@ -83,8 +83,8 @@ function findEmbeddedName(clause: Clause): Naming[] {
       statement: writeStatement(clause, joinTokens(tokens)),
       features: [
         'naming:embedded',
-        ...flag('naming_definite', !isIntroduced),
-        ...flag('naming_vague_subject', isSubjectVague),
+        ...toFlagFeatures('naming_definite', !isIntroduced),
+        ...toFlagFeatures('naming_vague_subject', isSubjectVague),
       ],
     },
   ];

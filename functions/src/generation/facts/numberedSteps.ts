@@ -3,7 +3,7 @@ import { findTitle } from '../analysis/headings';
 import { createBlockSpan } from '../analysis/sentences';
 import type { StudyText } from '../analysis/studyText';
 import type { Passage } from '../blocks/classifyBlocks';
-import { flag } from '../ranking/features';
+import { toFlagFeatures } from '../ranking/features';
 import type { Sequence } from './sequences';
 
 const PROCESS_HEADING =
@@ -48,7 +48,7 @@ export function findNumberedSteps(text: StudyText): Sequence[] {
       statement: `The order is: ${steps.join(' → ')}.`,
       features: [
         'numbered_steps',
-        ...flag(
+        ...toFlagFeatures(
           'practical_steps',
           lines.some(({ role }) => role === 'instruction'),
         ),

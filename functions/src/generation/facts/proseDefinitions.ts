@@ -1,17 +1,17 @@
-import { readAfterVerb, readGivenName, readTerm, removeQuotes } from './termPhrases';
-import { isPlural } from '../language/inflection';
-import { countDictionaryOverlap } from '../terms/semanticClass';
-import { getFirstComplement } from '../analysis/derivedClauses';
 import { type Clause, writeStatement } from '../analysis/clauses';
+import { getFirstComplement } from '../analysis/derivedClauses';
 import { isBold } from '../analysis/sentences';
 import type { StudyText } from '../analysis/studyText';
 import { getContentStems } from '../language/contentWords';
+import { isPlural } from '../language/inflection';
 import { getMainVerb, isCopular, isPastTense } from '../language/parseClauses';
 import { findExtendedPhraseEnd, getHead, removeArticle } from '../language/phrases';
 import { isSelfContained } from '../language/selfContainment';
 import { isNoun, isWord, joinTokens, type Token } from '../language/tokens';
 import { findLexiconMatches } from '../terms/lexiconMatches';
 import { findName } from '../terms/names';
+import { countDictionaryOverlap } from '../terms/semanticClass';
+import { findEvidence } from './definitionEvidence';
 import {
   getMeaningForm,
   hasSuperlative,
@@ -20,7 +20,7 @@ import {
   isOpinion,
   writeDefinitionStatement,
 } from './meanings';
-import { findEvidence } from './definitionEvidence';
+import { readAfterVerb, readGivenName, readTerm, removeQuotes } from './termPhrases';
 import type { Definition } from './types';
 
 const DEFINING_VERB =

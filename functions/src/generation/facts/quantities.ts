@@ -1,6 +1,6 @@
+import { parseNumber } from '../language/numbers';
 import { findNounPhraseEnd } from '../language/phrases';
 import { createWordSet, findTokenIndex, isWord, joinTokens, type Token } from '../language/tokens';
-import { parseNumber } from '../language/numbers';
 import type { Statement } from './types';
 
 /** A number in a statement's subject or complement, with the unit or noun that it counts. */

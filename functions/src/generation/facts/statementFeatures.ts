@@ -4,7 +4,7 @@ import type { StudyText } from '../analysis/studyText';
 import { getMainVerb, isPastTense } from '../language/parseClauses';
 import { getHead } from '../language/phrases';
 import { isWord } from '../language/tokens';
-import { bucket, flag } from '../ranking/features';
+import { toBucketFeature, toFlagFeatures } from '../ranking/features';
 import { getSemanticClass } from '../terms/semanticClass';
 import { hasSuperlative, isOpinion } from './meanings';
 import { findVagueReferences, hasName, isTaughtTerm, needsTopic } from './references';
@@ -38,17 +38,17 @@ export function listStatementFeatures(clause: Clause, text: StudyText): string[]
     `lead:${lead[0]?.lower ?? ''}`,
     `connective:${connective}`,
     `tail:${tail[0]?.tag ?? ''}`,
-    bucket('subject_length', subject.length, [2, 4, 7]),
-    bucket('subject_mentions', countMentions(head, text), [2, 4, 10]),
-    bucket(`vague_references:${framing}`, vagueCount, [1, 2]),
-    bucket('names', tokens.filter(({ tag }) => tag === 'proper').length, [1, 2, 4]),
-    bucket('verbs', complement.filter(({ tag }) => tag === 'verb').length, [1, 2]),
-    ...flag('resolved', clause.isResolved),
-    ...flag('derived', clause.isDerived),
-    ...flag('later_clause', clause.previous?.sentence === clause.sentence),
-    ...flag('auxiliary', verbGroup.length > 1),
-    ...flag('superlative', hasSuperlative(tokens)),
-    ...flag('opinion', isOpinion(complement)),
+    toBucketFeature('subject_length', subject.length, [2, 4, 7]),
+    toBucketFeature('subject_mentions', countMentions(head, text), [2, 4, 10]),
+    toBucketFeature(`vague_references:${framing}`, vagueCount, [1, 2]),
+    toBucketFeature('names', tokens.filter(({ tag }) => tag === 'proper').length, [1, 2, 4]),
+    toBucketFeature('verbs', complement.filter(({ tag }) => tag === 'verb').length, [1, 2]),
+    ...toFlagFeatures('resolved', clause.isResolved),
+    ...toFlagFeatures('derived', clause.isDerived),
+    ...toFlagFeatures('later_clause', clause.previous?.sentence === clause.sentence),
+    ...toFlagFeatures('auxiliary', verbGroup.length > 1),
+    ...toFlagFeatures('superlative', hasSuperlative(tokens)),
+    ...toFlagFeatures('opinion', isOpinion(complement)),
     ...NOTABLE_WORDS.filter((word) => tokens.some((token) => isWord(token, word))).map(
       (word) => `word:${word}`,
     ),

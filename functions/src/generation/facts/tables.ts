@@ -1,8 +1,8 @@
 import type { TextRange } from '../../extraction/types';
-import { createWordSet } from '../language/tokens';
 import type { StudyText } from '../analysis/studyText';
 import type { Passage } from '../blocks/classifyBlocks';
 import { getTermKey, splitWords } from '../language/contentWords';
+import { createWordSet } from '../language/tokens';
 import { getLexiconEntries } from '../terms/lexiconMatches';
 import { isAttributeLabel } from './factFiles';
 

@@ -1,9 +1,9 @@
-import { findTitle } from '../analysis/headings';
-import { getContentStems, getOverlap } from '../language/contentWords';
 import { joinSpans } from '../analysis/clauses';
+import { findTitle } from '../analysis/headings';
 import { createBlockSpan, createSpan } from '../analysis/sentences';
 import type { StudyText } from '../analysis/studyText';
 import type { Passage } from '../blocks/classifyBlocks';
+import { getContentStems, getOverlap } from '../language/contentWords';
 import { capitalize, getVerbReadings } from '../language/inflection';
 import { type ParsedClause, parseClauses, removeAsides } from '../language/parseClauses';
 import { isComplete } from '../language/phrases';

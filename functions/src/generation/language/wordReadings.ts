@@ -1,6 +1,6 @@
-import { isNumberWord } from './numbers';
 import { findAdjectiveLemma, getVerbReadings, toSingular, type VerbForm } from './inflection';
 import { memoize } from './memoize';
+import { isNumberWord } from './numbers';
 import { createWordSet, type Reading, type Tag } from './tokens';
 import { getFrequency } from './wordNet';
 

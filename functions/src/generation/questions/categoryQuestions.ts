@@ -1,10 +1,10 @@
 import { findTermOptions, listOptionSourceFeatures } from '../distractors/termDistractors';
-import { type Knowledge } from '../terms/keyTerms';
 import { type Category, joinList } from '../facts/categories';
 import type { Sequence } from '../facts/sequences';
 import { getTermKey } from '../language/contentWords';
 import { isPlural } from '../language/inflection';
 import { getSeededIndex } from '../language/seededRandom';
+import { type Knowledge } from '../terms/keyTerms';
 import { isKindOf } from '../terms/semanticClass';
 import type { Draft } from './draft';
 import { getQuestionWords } from './questionWords';

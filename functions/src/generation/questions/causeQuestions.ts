@@ -1,8 +1,8 @@
-import { isOpinion } from '../facts/meanings';
 import { getClauseTokens } from '../analysis/clauses';
 import { findOpposite, replaceWord } from '../distractors/opposites';
 import type { Distractor } from '../distractors/types';
 import type { Cause } from '../facts/causes';
+import { isOpinion } from '../facts/meanings';
 import { countShared, getContentStems } from '../language/contentWords';
 import { getMainVerb } from '../language/parseClauses';
 import { isSelfContained } from '../language/selfContainment';

@@ -1,11 +1,11 @@
-import { getBeForm, toSingular } from '../language/inflection';
 import { getFirstComplement } from '../analysis/derivedClauses';
 import { isSubjectPlural } from '../analysis/pronouns';
 import { findLexiconDistractors } from '../distractors/lexiconDistractors';
-import { readGivenName, readTerm } from '../facts/termPhrases';
 import { isNegated } from '../facts/statements';
+import { readGivenName, readTerm } from '../facts/termPhrases';
 import type { Statement } from '../facts/types';
 import { getTermKey } from '../language/contentWords';
+import { getBeForm, toSingular } from '../language/inflection';
 import { getMainVerb, isPastTense, type ParsedClause } from '../language/parseClauses';
 import { removeArticle } from '../language/phrases';
 import { findTokenIndex, isWord, joinTokens, type Token } from '../language/tokens';
@@ -74,9 +74,9 @@ export function writeClassificationDrafts(
     if (!match || match.set.category === 'word class') return [];
     const sentenceKey = ` ${getTermKey(joinTokens([...clause.subject, ...clause.complement]))} `;
     const distractors = findLexiconDistractors(answer, match, '', text).filter(
-      (rival) =>
-        !sentenceKey.includes(` ${getTermKey(rival.text)} `) &&
-        !isKindOf(joinTokens(removeArticle(clause.subject)), rival.text),
+      (alternative) =>
+        !sentenceKey.includes(` ${getTermKey(alternative.text)} `) &&
+        !isKindOf(joinTokens(removeArticle(clause.subject)), alternative.text),
     );
     return {
       fact: statement,

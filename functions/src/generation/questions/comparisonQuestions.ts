@@ -1,11 +1,11 @@
-import { replaceWord } from '../distractors/opposites';
-import { isPlural } from '../language/inflection';
-import { getLexiconEntries } from '../terms/lexiconMatches';
 import { isSubjectPlural } from '../analysis/pronouns';
+import { replaceWord } from '../distractors/opposites';
 import type { Comparison } from '../facts/comparisons';
+import { isPlural } from '../language/inflection';
 import { getMainVerb, isPastTense } from '../language/parseClauses';
 import { findExtendedPhraseEnd } from '../language/phrases';
 import { isWord, joinTokens } from '../language/tokens';
+import { getLexiconEntries } from '../terms/lexiconMatches';
 import { type Draft, getFactKey } from './draft';
 import { writeQuestion } from './wording';
 

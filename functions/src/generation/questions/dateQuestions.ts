@@ -1,14 +1,14 @@
-import { formatLargeNumber } from '../language/numbers';
-import { getBeForm, isPlural } from '../language/inflection';
-import { getMainVerb } from '../language/parseClauses';
 import { getFirstComplement } from '../analysis/derivedClauses';
 import { findDateDistractors } from '../distractors/numberDistractors';
 import type { DatedEvent, HistoricalDate } from '../facts/dates';
 import { isNegated } from '../facts/statements';
 import { getContentStems } from '../language/contentWords';
+import { getBeForm, isPlural } from '../language/inflection';
+import { formatLargeNumber } from '../language/numbers';
+import { getMainVerb } from '../language/parseClauses';
 import { isComplete } from '../language/phrases';
 import { isWord, joinTokens } from '../language/tokens';
-import { flag } from '../ranking/features';
+import { toFlagFeatures } from '../ranking/features';
 import type { Draft } from './draft';
 import { writeInvertedQuestion } from './wording';
 
@@ -123,7 +123,7 @@ export function writeDateDrafts(events: readonly DatedEvent[]): Draft[] {
         distractors: findDateDistractors(event, events),
         form: 'date',
         memoryAid: writeCenturyAid(date),
-        features: [`date:${date.precision}`, ...flag('timeline', event.entry !== null)],
+        features: [`date:${date.precision}`, ...toFlagFeatures('timeline', event.entry !== null)],
       });
     if (eventDraft)
       drafts.push({

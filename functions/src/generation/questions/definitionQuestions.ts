@@ -1,4 +1,3 @@
-import { countDictionaryOverlap } from '../terms/semanticClass';
 import { writeWithArticle } from '../distractors/lexiconDistractors';
 import {
   findMeaningDistractors,
@@ -16,9 +15,10 @@ import { getContentStems, getTermKey } from '../language/contentWords';
 import { capitalize, getBeForm, isPlural } from '../language/inflection';
 import { getSeededFraction } from '../language/seededRandom';
 import { isWord, joinTokens } from '../language/tokens';
-import { bucket, flag } from '../ranking/features';
+import { toBucketFeature, toFlagFeatures } from '../ranking/features';
 import type { Knowledge } from '../terms/keyTerms';
 import { isTechnicalTerm } from '../terms/lexiconMatches';
+import { countDictionaryOverlap } from '../terms/semanticClass';
 import type { Draft } from './draft';
 import { getQuestionWords, isPersonal } from './questionWords';
 
@@ -143,7 +143,7 @@ function isIncidental({ term, meaning }: Definition): boolean {
 }
 
 /** Returns whether the description may be true of the wrong options too. */
-function fitsRivals({ meaning, evidence }: Definition, options: TermOptions | null): boolean {
+function fitsAlternatives({ meaning, evidence }: Definition, options: TermOptions | null): boolean {
   if (evidence !== 'description' || !options) return false;
   const isPlace = /^(city|country|continent|state)$/.test(options.name?.kind ?? '');
   if (isPlace && !hasSuperlative(meaning) && !options.match?.glossOverlapCount) return true;
@@ -166,11 +166,11 @@ function listDefinitionFeatures(definition: Definition, { text }: Knowledge): st
     `definition:${evidence}:${passage.role}`,
     `meaning:${form}`,
     `defined:${wordClass}`,
-    bucket('dictionary_overlap', dictionaryCount ?? -1, [0, 1, 2]),
-    bucket('meaning_words', getContentStems(joinTokens(meaning)).size, [2, 3, 5, 8]),
-    bucket('term_words', term.split(' ').length, [2, 3]),
-    ...flag('bold_term', text.boldKeys.has(getTermKey(term))),
-    ...flag('past_definition', definition.isPast),
+    toBucketFeature('dictionary_overlap', dictionaryCount ?? -1, [0, 1, 2]),
+    toBucketFeature('meaning_words', getContentStems(joinTokens(meaning)).size, [2, 3, 5, 8]),
+    toBucketFeature('term_words', term.split(' ').length, [2, 3]),
+    ...toFlagFeatures('bold_term', text.boldKeys.has(getTermKey(term))),
+    ...toFlagFeatures('past_definition', definition.isPast),
   ];
 }
 
@@ -191,8 +191,8 @@ export function writeDefinitionDrafts(knowledge: Knowledge): Draft[] {
     };
     const features = [
       ...listDefinitionFeatures(definition, knowledge),
-      ...flag('passing_remark', isPassingRemark(definition, options)),
-      ...flag('fits_rivals', fitsRivals(definition, options)),
+      ...toFlagFeatures('passing_remark', isPassingRemark(definition, options)),
+      ...toFlagFeatures('fits_rivals', fitsAlternatives(definition, options)),
     ];
     if (options?.match) features.push(`defined_set:${options.match.set.termType}`);
     const drafts: Draft[] = [];
@@ -212,7 +212,7 @@ export function writeDefinitionDrafts(knowledge: Knowledge): Draft[] {
       !hasSuperlative(definition.meaning) &&
       !isTechnicalTerm(term);
     if (
-      !fitsRivals(definition, options) &&
+      !fitsAlternatives(definition, options) &&
       (definition.meaning.length > 2 || definition.wordClass !== 'noun') &&
       definition.form !== 'sentence' &&
       meaning.length <= MAX_MEANING_LENGTH &&
@@ -226,8 +226,8 @@ export function writeDefinitionDrafts(knowledge: Knowledge): Draft[] {
         form: isName(definition) ? 'identity_from_name' : 'meaning_from_term',
         features: [
           ...features,
-          ...flag('meanings_of_set', options?.match !== undefined),
-          ...flag('only_described', isOnlyDescribed),
+          ...toFlagFeatures('meanings_of_set', options?.match !== undefined),
+          ...toFlagFeatures('only_described', isOnlyDescribed),
           ...new Set(otherMeanings.slice(0, 3).map(({ relation }) => `wrong_meaning:${relation}`)),
         ],
       });

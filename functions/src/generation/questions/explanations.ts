@@ -1,18 +1,18 @@
 import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
 
-import { getSpelling, writeGlossSentence } from '../distractors/lexiconDistractors';
-import { removeArticle } from '../language/phrases';
-import { findLexiconMatches, getLexiconEntries } from '../terms/lexiconMatches';
 import type { Sentence } from '../analysis/sentences';
 import type { StudyText } from '../analysis/studyText';
+import { getSpelling, writeGlossSentence } from '../distractors/lexiconDistractors';
 import type { Distractor } from '../distractors/types';
 import type { Fact, Statement } from '../facts/types';
 import { countShared, getContentStems } from '../language/contentWords';
 import { capitalize } from '../language/inflection';
 import { removeAsides } from '../language/parseClauses';
+import { removeArticle } from '../language/phrases';
 import { isSelfContained } from '../language/selfContainment';
 import { isWord, joinTokens, trimPunctuation } from '../language/tokens';
 import { isSuitable } from '../selection/suitability';
+import { findLexiconMatches, getLexiconEntries } from '../terms/lexiconMatches';
 import type { Draft } from './draft';
 
 const MAX_CONTEXT_LENGTH = 300;

@@ -1,15 +1,15 @@
 import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
 
-import { DISTRACTOR_COUNT, MIN_DISTRACTOR_COUNT } from '../distractors/distractorCounts';
 import { countMentions } from '../analysis/mentions';
 import type { StudyText } from '../analysis/studyText';
-import { writeExplanation } from './explanations';
+import { DISTRACTOR_COUNT, MIN_DISTRACTOR_COUNT } from '../distractors/distractorCounts';
 import type { Distractor } from '../distractors/types';
 import { containsKey, countShared, getContentStems, getTermKey } from '../language/contentWords';
 import { capitalize } from '../language/inflection';
 import { isSuitable } from '../selection/suitability';
 import type { UnratedCandidate } from '../types';
 import type { Draft } from './draft';
+import { writeExplanation } from './explanations';
 
 const MAX_STEM_LENGTH = 230;
 const MAX_PRIMARY_STEM_LENGTH = 170;
@@ -33,7 +33,7 @@ function chooseDistractors({ answer, distractors }: Draft): Distractor[] {
 }
 
 /** Returns whether the answer stands out by its length, or by a word that the stem repeats. */
-function givesAnswerAway(
+function revealsAnswer(
   { stem, answer, namesOptions }: Draft,
   distractors: readonly Distractor[],
 ): boolean {
@@ -44,12 +44,15 @@ function givesAnswerAway(
   if (answer.includes(' ') && answer.length < shortestLength * MIN_LENGTH_RATIO) return true;
   const stemWords = getContentStems(stem);
   const answerWords = getContentStems(answer);
-  const echoCount = countShared(answerWords, stemWords);
-  if (echoCount === 0) return false;
-  const rivalEchoCounts = distractors.map(({ text }) =>
+  const repeatedWordCount = countShared(answerWords, stemWords);
+  if (repeatedWordCount === 0) return false;
+  const distractorRepeatedWordCounts = distractors.map(({ text }) =>
     countShared(getContentStems(text), stemWords),
   );
-  return echoCount === answerWords.size || rivalEchoCounts.every((count) => count < echoCount);
+  return (
+    repeatedWordCount === answerWords.size ||
+    distractorRepeatedWordCounts.every((count) => count < repeatedWordCount)
+  );
 }
 
 /** Returns `draft` as a candidate under `concepts` (narrowest first), or null if its wording fails. */
@@ -73,7 +76,7 @@ export function finishDraft(
     containsKey(getTermKey(concepts.at(-1) ?? ''), getTermKey(draft.answer)) &&
     countMentions(draft.answer, text) > 2;
   if (isAnswerTheTopic || distractors.length < (isPair ? 1 : MIN_DISTRACTOR_COUNT)) return null;
-  if (!concept || stem.length > maxStemLength || givesAnswerAway({ ...draft, stem }, distractors))
+  if (!concept || stem.length > maxStemLength || revealsAnswer({ ...draft, stem }, distractors))
     return null;
   const explanation = writeExplanation(draft, distractors, text);
   if (!explanation) return null;

@@ -27,7 +27,7 @@ export function writeGlossDrafts(
       stem: writeStem(mention),
       answer,
       distractors: findLexiconDistractors('', { ...match, suffix: '' }, '', text).filter(
-        (rival) => !claimKey.includes(` ${getTermKey(rival.text)} `),
+        (alternative) => !claimKey.includes(` ${getTermKey(alternative.text)} `),
       ),
       factKey: `definition:${getTermKey(mention.term)}`,
       form: 'term_from_meaning',

@@ -8,9 +8,9 @@ import { containsKey, countShared, getContentStems, getTermKey } from '../langua
 import { getIndefiniteArticle, toSingular } from '../language/inflection';
 import { getSeededIndex } from '../language/seededRandom';
 import type { ContrastSet } from '../lexicon/types';
-import { getLexiconEntries } from '../terms/lexiconMatches';
-import { flag } from '../ranking/features';
+import { toFlagFeatures } from '../ranking/features';
 import type { Knowledge } from '../terms/keyTerms';
+import { getLexiconEntries } from '../terms/lexiconMatches';
 import { getSemanticClass } from '../terms/semanticClass';
 import type { Draft } from './draft';
 
@@ -35,13 +35,16 @@ function writeMemberDrafts(list: ItemList, neighbours: readonly (ItemList | unde
   const { name, items, passage } = list;
   const isParallel = (other: ItemList): boolean =>
     countShared(getContentStems(name), getContentStems(other.name)) > 0;
-  const [rivalList] = neighbours
+  const [alternativeList] = neighbours
     .flatMap((other) => (other?.passage.pageNumber === passage.pageNumber ? other : []))
     .filter((other) => other.features?.[0] === list.features?.[0] && !other.isNumbered)
     .filter((other) => other.items.every((text) => isOutside(list, { text })))
     .sort((first, second) => Number(isParallel(second)) - Number(isParallel(first)));
-  if (!rivalList || list.isNumbered) return [];
-  const distractors = rivalList.items.map((text) => ({ text, contrast: rivalList.statement }));
+  if (!alternativeList || list.isNumbered) return [];
+  const distractors = alternativeList.items.map((text) => ({
+    text,
+    contrast: alternativeList.statement,
+  }));
   const getClasses = (phrases: readonly string[]): (string | null)[] =>
     phrases.map((phrase) => getSemanticClass(phrase.split(' ').at(-1) ?? ''));
   const isAlike = getClasses(distractors.map(({ text }) => text)).some((other) =>
@@ -56,8 +59,8 @@ function writeMemberDrafts(list: ItemList, neighbours: readonly (ItemList | unde
       factKey: `list:${name}`,
       form: 'list_member',
       features: [
-        ...flag('unlike_lists', !isAlike),
-        ...flag('parallel_lists', isParallel(rivalList)),
+        ...toFlagFeatures('unlike_lists', !isAlike),
+        ...toFlagFeatures('parallel_lists', isParallel(alternativeList)),
       ],
     },
   ];
@@ -78,7 +81,7 @@ function writeCompletionDrafts(list: ItemList, knowledge: Knowledge): Draft[] {
     const article = item.startsWith('the ') ? 'the ' : '';
     const options = findTermOptions({ term, claim: name, passage }, knowledge);
     // A merely similar term may belong to an open list too: "leather" among natural fibres.
-    const rivals = isComplete
+    const alternatives = isComplete
       ? [...(options?.distractors ?? []), ...findThesaurusTerms(term, name)]
       : (options?.distractors ?? []).filter(({ set }) => set && isSetOfList(set, list));
     const others = items.filter((other) => other !== item);
@@ -86,12 +89,15 @@ function writeCompletionDrafts(list: ItemList, knowledge: Knowledge): Draft[] {
       fact: list,
       stem: `${name} ${isComplete ? 'are' : 'include'} ${joinList([...others, 'which of these'])}?`,
       answer: article + term,
-      distractors: rivals
-        .filter((rival) => isOutside(list, rival))
-        .map((rival) => ({ ...rival, text: article + rival.text.replace(/^the /, '') })),
+      distractors: alternatives
+        .filter((alternative) => isOutside(list, alternative))
+        .map((alternative) => ({
+          ...alternative,
+          text: article + alternative.text.replace(/^the /, ''),
+        })),
       factKey: `list:${name}`,
       form: 'list_completion',
-      features: flag('open_list', !isComplete),
+      features: toFlagFeatures('open_list', !isComplete),
     };
   });
 }

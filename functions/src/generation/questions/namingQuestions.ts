@@ -1,7 +1,7 @@
 import { findTermOptions, listOptionSourceFeatures } from '../distractors/termDistractors';
-import { type Knowledge } from '../terms/keyTerms';
 import type { Naming } from '../facts/types';
 import { getTermKey } from '../language/contentWords';
+import { type Knowledge } from '../terms/keyTerms';
 import type { Draft } from './draft';
 
 /** Returns questions that repeat a description and ask for its name. */

@@ -1,4 +1,3 @@
-import { writeConversion } from './conversions';
 import { getFirstComplement } from '../analysis/derivedClauses';
 import {
   findQuantityDistractors,
@@ -11,7 +10,8 @@ import { isNegated } from '../facts/statements';
 import { getMainVerb, getPredicate, isCopular } from '../language/parseClauses';
 import { findExtendedPhraseEnd, findNounPhraseEnd, getHead } from '../language/phrases';
 import { createWordSet, isWord, joinTokens } from '../language/tokens';
-import { bucket, flag } from '../ranking/features';
+import { toBucketFeature, toFlagFeatures } from '../ranking/features';
+import { writeConversion } from './conversions';
 import { type Draft, getFactKey } from './draft';
 import { findCompletionGap } from './gaps/completionGaps';
 import { writeInvertedQuestion, writeQuestion } from './wording';
@@ -131,8 +131,8 @@ export function writeQuantityDrafts(quantities: readonly Quantity[]): Draft[] {
       memoryAid: writeConversion(value, unit),
       features: [
         `unit:${unit ? (TIME_UNIT.test(unit) ? 'time' : 'measure') : 'count'}`,
-        bucket('digits', getDigitCount(value), [2, 3]),
-        ...flag('small_count', isSmallCount),
+        toBucketFeature('digits', getDigitCount(value), [2, 3]),
+        ...toFlagFeatures('small_count', isSmallCount),
       ],
     };
   });

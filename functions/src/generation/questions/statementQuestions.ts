@@ -10,7 +10,7 @@ import { getTermKey } from '../language/contentWords';
 import { isCopular, isPastTense } from '../language/parseClauses';
 import { isSelfContained } from '../language/selfContainment';
 import { isWord, joinTokens } from '../language/tokens';
-import { bucket, flag } from '../ranking/features';
+import { toBucketFeature, toFlagFeatures } from '../ranking/features';
 import type { Knowledge } from '../terms/keyTerms';
 import { type Draft, getFactKey } from './draft';
 import { findComplementGap } from './gaps/complementGaps';
@@ -61,9 +61,9 @@ function writeGapDraft(
       `source:${source}:${wordClass}`,
       `source:${source}:${tense}`,
       `source:${source}:${form}`,
-      bucket(`target_mentions:${wordClass}`, countMentions(answer, text), [2, 3, 6, 12]),
-      ...flag('bold_target', isBold(target.words, clause.sentence)),
-      ...flag('loses_antecedent', !isSelfContained(rest)),
+      toBucketFeature(`target_mentions:${wordClass}`, countMentions(answer, text), [2, 3, 6, 12]),
+      ...toFlagFeatures('bold_target', isBold(target.words, clause.sentence)),
+      ...toFlagFeatures('loses_antecedent', !isSelfContained(rest)),
     ],
   };
 }

@@ -1,9 +1,11 @@
-import { getFrequency } from '../language/wordNet';
+import { joinSpans } from '../analysis/clauses';
+import { findTitle } from '../analysis/headings';
 import { createBlockSpan } from '../analysis/sentences';
 import type { StudyText } from '../analysis/studyText';
-import { restoreCase } from '../terms/casing';
+import type { Passage } from '../blocks/classifyBlocks';
+import { writeWithArticle } from '../distractors/lexiconDistractors';
+import { isPersonColumn } from '../facts/entryEvidence';
 import type { Table, TableRow } from '../facts/tables';
-import { joinSpans } from '../analysis/clauses';
 import {
   containsKey,
   getContentStems,
@@ -12,14 +14,12 @@ import {
   splitWords,
 } from '../language/contentWords';
 import { getIndefiniteArticle, isPlural, toSingular } from '../language/inflection';
-import type { Passage } from '../blocks/classifyBlocks';
-import { isPersonColumn } from '../facts/entryEvidence';
-import { flag } from '../ranking/features';
-import { findTitle } from '../analysis/headings';
-import { isListHeader, isNounPhrase, writeCellStatement, writeCellStem } from './cellStems';
+import { getFrequency } from '../language/wordNet';
 import { isDictionaryWord, isFunctionWord } from '../language/wordReadings';
-import { writeWithArticle } from '../distractors/lexiconDistractors';
+import { toFlagFeatures } from '../ranking/features';
+import { restoreCase } from '../terms/casing';
 import { getLexiconEntries } from '../terms/lexiconMatches';
+import { isListHeader, isNounPhrase, writeCellStatement, writeCellStem } from './cellStems';
 import type { Draft } from './draft';
 import { writeMemberStem } from './listQuestions';
 
@@ -157,15 +157,15 @@ function toDraft(cell: Cell, cells: readonly Cell[], text: StudyText): Draft[] {
       form: 'table_cell',
       features: [
         isListHeader(label) ? 'table:list' : 'table:value',
-        ...flag('table:exact_column', EXACT_HEADER.test(label)),
-        ...flag('table:verb_header', !isNounPhrase(label)),
-        ...flag('table:number', /^\d/.test(cell.value)),
-        ...flag('table:several_items', cell.value.includes(', ')),
-        ...flag(
+        ...toFlagFeatures('table:exact_column', EXACT_HEADER.test(label)),
+        ...toFlagFeatures('table:verb_header', !isNounPhrase(label)),
+        ...toFlagFeatures('table:number', /^\d/.test(cell.value)),
+        ...toFlagFeatures('table:several_items', cell.value.includes(', ')),
+        ...toFlagFeatures(
           'table:repeated_values',
           new Set(column.map(({ value }) => value)).size < column.length,
         ),
-        ...flag('table:late_column', cell.columnIndex > 1),
+        ...toFlagFeatures('table:late_column', cell.columnIndex > 1),
       ],
     },
   ];
@@ -216,7 +216,7 @@ function writeComparisonDrafts({ header, rows, firstPassage }: Table, text: Stud
       distractors,
       factKey: `cell:${entity}`,
       form: 'table_column',
-      features: flag('table:contrasting_pair', !isOfTerms),
+      features: toFlagFeatures('table:contrasting_pair', !isOfTerms),
     };
   });
 }

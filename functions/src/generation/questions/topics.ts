@@ -1,15 +1,15 @@
 import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
 
-import type { Name } from '../terms/names';
-import { memoize } from '../language/memoize';
-import { findMostFrequent } from '../language/occurrences';
-import type { ContrastSet } from '../lexicon/types';
 import { findTitle, isGlossary, STRUCTURE_WORDS, toTopic } from '../analysis/headings';
 import type { StudyText } from '../analysis/studyText';
 import type { Passage } from '../blocks/classifyBlocks';
 import { countShared, getContentStems, getTermKey } from '../language/contentWords';
 import { capitalize } from '../language/inflection';
+import { memoize } from '../language/memoize';
+import { findMostFrequent } from '../language/occurrences';
 import { isNoun, type Token } from '../language/tokens';
+import type { ContrastSet } from '../lexicon/types';
+import type { Name } from '../terms/names';
 import type { Draft } from './draft';
 
 /** Divides a topic with many questions by what they ask for. */

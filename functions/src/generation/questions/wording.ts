@@ -17,7 +17,7 @@ export function writeQuestion({ lead }: Pick<ParsedClause, 'lead'>, body: string
 }
 
 /** Returns the subject and verbs in question order: "does ice melt", "was Rome founded". */
-function invert(clause: ParsedClause, isHistoric: boolean): string | null {
+function invertSubjectAndVerb(clause: ParsedClause, isHistoric: boolean): string | null {
   const { subject, verbGroup } = clause;
   const finite = getFiniteVerb(clause);
   if (!finite) return null;
@@ -45,7 +45,7 @@ export function writeInvertedQuestion(
   complement: readonly Token[],
   isHistoric = false,
 ): string | null {
-  const inverted = invert(clause, isHistoric);
+  const inverted = invertSubjectAndVerb(clause, isHistoric);
   const hasSecondVerb =
     isWord(clause.complement[0], 'and', 'or', ',') ||
     findSecondPredicateIndex(complement) < complement.length;

@@ -3,12 +3,12 @@ import { countShared, getContentStems, splitWords } from '../language/contentWor
 import { isPlural } from '../language/inflection';
 import { getSemanticClass } from '../terms/semanticClass';
 import type { UnratedCandidate } from '../types';
-import { bucket, flag } from './features';
+import { toBucketFeature, toFlagFeatures } from './features';
 
 /** The forms whose answer is the term or the meaning of a definition. */
 const DEFINITION_FORM = /_from_/;
 const LAYOUT_FORM = /^(table_|list_|fact_file|sequence|event)/;
-const MIN_ECHO_LENGTH = 4;
+const MIN_SHARED_PART_LENGTH = 4;
 const POINTING_WORDS = /\b(it|its|they|them|their|he|him|his|she|her|this|these|there)\b/i;
 
 function getFamily({ form = '' }: UnratedCandidate): string {
@@ -22,9 +22,10 @@ function getHeadWord(option: string): string {
 }
 
 /** Returns whether `option` has a part of a word of `stem`, as "sandstone" has "sand". */
-function echoesStem(option: string, stem: string): boolean {
+function repeatsStemWord(option: string, stem: string): boolean {
   const sharesPart = (first: string, second: string): boolean =>
-    second.length >= MIN_ECHO_LENGTH && first.includes(second.slice(0, MIN_ECHO_LENGTH + 1));
+    second.length >= MIN_SHARED_PART_LENGTH &&
+    first.includes(second.slice(0, MIN_SHARED_PART_LENGTH + 1));
   return [...getContentStems(option)].some((word) =>
     [...getContentStems(stem)].some((other) => sharesPart(word, other) || sharesPart(other, word)),
   );
@@ -43,20 +44,20 @@ function listOptionFeatures(
     [...getContentStems(option)].every((word) => answerStems.has(word) || text.stems.has(word));
   return [
     `options:${distractors.length + 1}`,
-    bucket('answer_words', splitWords(answer).length, [2, 3, 5, 9]),
-    bucket('length_ratio', answer.length / meanLength, [0.6, 0.85, 1.3, 1.7]),
-    bucket('mentioned_options', distractors.filter(isMentioned).length, [1, 2, 3]),
-    bucket(
+    toBucketFeature('answer_words', splitWords(answer).length, [2, 3, 5, 9]),
+    toBucketFeature('length_ratio', answer.length / meanLength, [0.6, 0.85, 1.3, 1.7]),
+    toBucketFeature('mentioned_options', distractors.filter(isMentioned).length, [1, 2, 3]),
+    toBucketFeature(
       'other_classes',
       countUnlike((option) => getSemanticClass(getHeadWord(option))),
       [1, 2, 3],
     ),
-    ...flag(
+    ...toFlagFeatures(
       'only_answer_echoes',
-      echoesStem(answer, stem) && !distractors.some((other) => echoesStem(other, stem)),
+      repeatsStemWord(answer, stem) && !distractors.some((other) => repeatsStemWord(other, stem)),
     ),
-    ...flag('other_number', countUnlike(isPlural) > 0),
-    ...flag('other_article', countUnlike((option) => /^(the|an?) /i.test(option)) > 0),
+    ...toFlagFeatures('other_number', countUnlike(isPlural) > 0),
+    ...toFlagFeatures('other_article', countUnlike((option) => /^(the|an?) /i.test(option)) > 0),
   ];
 }
 
@@ -76,13 +77,13 @@ function listRelevanceFeatures(candidate: UnratedCandidate, text: StudyText): st
   );
   return [
     `block:${passage?.block.type}:${passage?.role}`,
-    bucket('block_length', passage?.block.text.length ?? 0, [120, 250, 500, 900]),
-    bucket('recurring_share', recurringShare, [0.25, 0.5, 0.75]),
-    bucket('heading_words', countShared(getContentStems(stem), headingStems), [1, 2]),
-    bucket('answer_mentions', answerCount, [1, 2, 4, 10]),
-    ...flag('answer_in_heading', countShared(getContentStems(answer), headingStems) > 0),
-    ...flag('opens_block', source.start <= 2),
-    ...flag('several_blocks', source.contextStart !== undefined),
+    toBucketFeature('block_length', passage?.block.text.length ?? 0, [120, 250, 500, 900]),
+    toBucketFeature('recurring_share', recurringShare, [0.25, 0.5, 0.75]),
+    toBucketFeature('heading_words', countShared(getContentStems(stem), headingStems), [1, 2]),
+    toBucketFeature('answer_mentions', answerCount, [1, 2, 4, 10]),
+    ...toFlagFeatures('answer_in_heading', countShared(getContentStems(answer), headingStems) > 0),
+    ...toFlagFeatures('opens_block', source.start <= 2),
+    ...toFlagFeatures('several_blocks', source.contextStart !== undefined),
   ];
 }
 
@@ -94,10 +95,13 @@ export function listFeatures(candidate: UnratedCandidate, text: StudyText): stri
   const general = [
     ...listOptionFeatures(candidate, text),
     ...listRelevanceFeatures(candidate, text),
-    bucket('stem_words', splitWords(stem).length, [6, 9, 13, 19, 27]),
-    bucket('stem_content', getContentStems(stem).size, [2, 3, 4, 6, 9]),
-    ...flag('pronoun_in_question', POINTING_WORDS.test(question)),
-    ...flag('ends_in_preposition', /\b(in|on|of|for|with|to|from|by|at|into)\?$/.test(stem)),
+    toBucketFeature('stem_words', splitWords(stem).length, [6, 9, 13, 19, 27]),
+    toBucketFeature('stem_content', getContentStems(stem).size, [2, 3, 4, 6, 9]),
+    ...toFlagFeatures('pronoun_in_question', POINTING_WORDS.test(question)),
+    ...toFlagFeatures(
+      'ends_in_preposition',
+      /\b(in|on|of|for|with|to|from|by|at|into)\?$/.test(stem),
+    ),
   ];
   return [
     `family:${family}`,

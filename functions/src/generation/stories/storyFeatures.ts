@@ -1,6 +1,6 @@
 import { countShared, getContentStems, getWordStem, splitWords } from '../language/contentWords';
 import type { Token } from '../language/tokens';
-import { bucket, flag } from '../ranking/features';
+import { toBucketFeature, toFlagFeatures } from '../ranking/features';
 import { arePartners } from './options/areDistinct';
 import { findNounSet } from './options/nounSets';
 import { getVerbLemma } from './plot/events';
@@ -26,25 +26,25 @@ function listStemCounts(text: string, story: Story): number[] {
 
 export function listStatementFeatures({ event, significance, isFull, stems }: Statement): string[] {
   return [
-    bucket('significance', significance, SIGNIFICANCE_THRESHOLDS),
-    bucket('predicate_stems', stems.size, [3, 4, 6]),
+    toBucketFeature('significance', significance, SIGNIFICANCE_THRESHOLDS),
+    toBucketFeature('predicate_stems', stems.size, [3, 4, 6]),
     `verb:${getVerbLemma(event)}`,
     `verb_class:${classifyVerb(getVerbLemma(event))}`,
     `clause:${event.role}`,
-    ...flag('truncated', !isFull),
+    ...toFlagFeatures('truncated', !isFull),
   ];
 }
 
 export function listLineFeatures({ text, stems }: SpokenLine, story: Story): string[] {
   const recurringCount = listStemCounts(text, story).filter((count) => count > 1).length;
   return [
-    bucket('line_stems', stems.size, [3, 4, 6]),
-    bucket('line_recurring_stems', recurringCount, [1, 2, 3]),
-    ...flag('line_intent', INTENT_CUE.test(text)),
-    ...flag('line_deixis', DEICTIC_CUE.test(text)),
-    ...flag('line_pronoun', PRONOUN_CUE.test(text)),
-    ...flag('line_question', text.endsWith('?')),
-    ...flag('line_first_person', /\b(?:I|my|me)\b/.test(text)),
+    toBucketFeature('line_stems', stems.size, [3, 4, 6]),
+    toBucketFeature('line_recurring_stems', recurringCount, [1, 2, 3]),
+    ...toFlagFeatures('line_intent', INTENT_CUE.test(text)),
+    ...toFlagFeatures('line_deixis', DEICTIC_CUE.test(text)),
+    ...toFlagFeatures('line_pronoun', PRONOUN_CUE.test(text)),
+    ...toFlagFeatures('line_question', text.endsWith('?')),
+    ...toFlagFeatures('line_first_person', /\b(?:I|my|me)\b/.test(text)),
   ];
 }
 
@@ -53,7 +53,7 @@ export function listNounFeatures({ lemma, lower }: Token, story: Story): string[
   return [
     `noun_kind:${set?.kind ?? 'none'}${set?.isPortable ? ':portable' : ''}`,
     `noun_set:${set?.groups[0]?.[0]}`,
-    bucket('noun_mentions', story.stemCounts.get(getWordStem(lower)) ?? 0, [2, 3, 6]),
+    toBucketFeature('noun_mentions', story.stemCounts.get(getWordStem(lower)) ?? 0, [2, 3, 6]),
   ];
 }
 
@@ -65,12 +65,12 @@ function listActorFeatures(event: StoryEvent, story: Story): string[] {
   const rank = story.characters.filter((other) => other.mentionCount > actor.mentionCount).length;
   return [
     isPronoun
-      ? bucket('actor:pronoun', sentence.index - namingSentence.index, [1, 2])
+      ? toBucketFeature('actor:pronoun', sentence.index - namingSentence.index, [1, 2])
       : 'actor:named',
-    bucket('actor_rank', rank, [1, 3]),
-    bucket('actor_mentions', actor.mentionCount, [2, 4, 10]),
-    ...flag('actor_shared', subjectClause !== null),
-    ...flag('actor_plural', actor.gender === 'plural'),
+    toBucketFeature('actor_rank', rank, [1, 3]),
+    toBucketFeature('actor_mentions', actor.mentionCount, [2, 4, 10]),
+    ...toFlagFeatures('actor_shared', subjectClause !== null),
+    ...toFlagFeatures('actor_plural', actor.gender === 'plural'),
   ];
 }
 
@@ -84,38 +84,44 @@ function listOptionFeatures(
   const findCharacter = (option: string): Character | undefined =>
     story.characters.find(({ label }) => label.toLowerCase() === option.toLowerCase());
   const character = findCharacter(answer);
-  const rivals = distractors.flatMap((option) => findCharacter(option) ?? []);
+  const alternatives = distractors.flatMap((option) => findCharacter(option) ?? []);
   const stemWords = getContentStems(`${story.title ?? ''} ${question}`);
-  const echoesStem = (option: string): boolean =>
+  const repeatsStemWord = (option: string): boolean =>
     countShared(getContentStems(option), stemWords) > 0;
   const namesCharacter = (option: string): boolean =>
     countShared(getContentStems(option), story.nameStems) > 0;
   const meanLength = distractors.join('').length / distractors.length;
   return [
     `options:${distractors.length + 1}`,
-    bucket('invented_options', distractors.filter(isInvented).length, [1, 2, 3]),
-    bucket('length_ratio', answer.length / meanLength, [0.65, 1.3, 1.7]),
-    bucket('answer_mentions', Math.max(0, ...listStemCounts(answer, story)), [1, 2, 4]),
-    ...flag(
+    toBucketFeature('invented_options', distractors.filter(isInvented).length, [1, 2, 3]),
+    toBucketFeature('length_ratio', answer.length / meanLength, [0.65, 1.3, 1.7]),
+    toBucketFeature('answer_mentions', Math.max(0, ...listStemCounts(answer, story)), [1, 2, 4]),
+    ...toFlagFeatures(
       'answer_in_title',
       countShared(getContentStems(answer), getContentStems(story.title ?? '')) > 0,
     ),
-    ...flag(
+    ...toFlagFeatures(
       'outsider_option',
       distractors.some((option) => /^The (?:neighbour|traveller)/.test(option)),
     ),
-    ...flag(
+    ...toFlagFeatures(
       'minor_character_option',
-      rivals.some(({ mentionCount }) => mentionCount < 3),
+      alternatives.some(({ mentionCount }) => mentionCount < 3),
     ),
     // A character who never meets the answer may be the same one under another name.
-    ...flag(
+    ...toFlagFeatures(
       'unmet_character_option',
-      character && rivals.some((rival) => !arePartners(character, rival, story)),
+      character && alternatives.some((alternative) => !arePartners(character, alternative, story)),
     ),
-    ...flag('only_answer_echoes', echoesStem(answer) && !distractors.some(echoesStem)),
-    ...flag('only_answer_names', namesCharacter(answer) && !distractors.some(namesCharacter)),
-    ...flag(
+    ...toFlagFeatures(
+      'only_answer_echoes',
+      repeatsStemWord(answer) && !distractors.some(repeatsStemWord),
+    ),
+    ...toFlagFeatures(
+      'only_answer_names',
+      namesCharacter(answer) && !distractors.some(namesCharacter),
+    ),
+    ...toFlagFeatures(
       'option_deixis',
       [answer, ...distractors].some((option) => DEICTIC_CUE.test(option)),
     ),
@@ -134,13 +140,17 @@ export function listStoryFeatures(
   const formFeatures = [
     ...question.features,
     ...listOptionFeatures(question, story),
-    bucket('stem_words', splitWords(question.question).length, [7, 11, 16, 23]),
+    toBucketFeature('stem_words', splitWords(question.question).length, [7, 11, 16, 23]),
   ];
   const eventFeatures = event
     ? [
         ...listActorFeatures(event, story),
-        bucket('position', event.sentence.index / story.sentences.length, [0.15, 0.5, 0.85]),
-        bucket('sentence_tokens', event.sentence.tokens.length, [8, 16, 30]),
+        toBucketFeature(
+          'position',
+          event.sentence.index / story.sentences.length,
+          [0.15, 0.5, 0.85],
+        ),
+        toBucketFeature('sentence_tokens', event.sentence.tokens.length, [8, 16, 30]),
       ]
     : [];
   return [
@@ -148,7 +158,7 @@ export function listStoryFeatures(
     ...formFeatures,
     ...formFeatures.map((feature) => `${form}:${feature}`),
     ...eventFeatures,
-    bucket('excerpt_length', excerpt.length, [80, 160, 300]),
-    bucket('mean_sentence_tokens', meanSentenceLength, [10, 14, 19]),
+    toBucketFeature('excerpt_length', excerpt.length, [80, 160, 300]),
+    toBucketFeature('mean_sentence_tokens', meanSentenceLength, [10, 14, 19]),
   ].map((feature) => `story:${feature}`);
 }

@@ -27,7 +27,7 @@ function collapseSpaces(text: string): string {
 }
 
 /** True when the words that set the answer apart from the distractors are all in the stem. */
-function isGivenAway(question: StoryQuestion, title: string): boolean {
+function isAnswerRevealed(question: StoryQuestion, title: string): boolean {
   const distractorStems = getContentStems(question.distractors.join(' '));
   const ownStems = [...getContentStems(question.answer)].filter(
     (stem) => !distractorStems.has(stem),
@@ -46,7 +46,7 @@ function rateQuestion(
 ): RatedQuestion[] {
   const { title } = story;
   const isUsable =
-    question.distractors.length >= MIN_DISTRACTOR_COUNT && !isGivenAway(question, title ?? '');
+    question.distractors.length >= MIN_DISTRACTOR_COUNT && !isAnswerRevealed(question, title ?? '');
   const source = isUsable ? citeQuestion(question, story, pages) : null;
   if (!source) return [];
   const opening = title ? `In “${title}”` : 'In the story';

@@ -1,8 +1,8 @@
 import type { StudyText } from '../analysis/studyText';
 import { capitalize } from '../language/inflection';
 import { isUsuallyCapitalized } from '../language/tagWords';
-import { isDictionaryWord, isFunctionWord } from '../language/wordReadings';
 import { getNounSynset, getSenses } from '../language/wordNet';
+import { isDictionaryWord, isFunctionWord } from '../language/wordReadings';
 import { getLexiconEntries, getSpellings } from './lexiconMatches';
 
 /** Returns how running text writes `phrase` after a lower-case word, if it has the phrase. */

@@ -1,4 +1,3 @@
-import { findSiblingGroups } from './siblingGroups';
 import type { StudyText } from '../analysis/studyText';
 import type { Passage } from '../blocks/classifyBlocks';
 import type { WordClass } from '../blocks/labels';
@@ -7,6 +6,7 @@ import { getGenus } from '../facts/meanings';
 import type { Definition, Naming } from '../facts/types';
 import { getTermKey } from '../language/contentWords';
 import { isPlural } from '../language/inflection';
+import { findSiblingGroups } from './siblingGroups';
 
 /** A term that the material defines or names. */
 export interface KeyTerm {

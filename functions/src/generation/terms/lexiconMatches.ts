@@ -1,9 +1,9 @@
-import { memoize } from '../language/memoize';
 import { countMentions } from '../analysis/mentions';
 import type { StudyText } from '../analysis/studyText';
 import type { Passage } from '../blocks/classifyBlocks';
 import { countShared, getContentStems, getTermKey } from '../language/contentWords';
 import { toSingular } from '../language/inflection';
+import { memoize } from '../language/memoize';
 import { getFrequency, getSenses } from '../language/wordNet';
 import { CONTRAST_SETS } from '../lexicon/lexicon';
 import type { ContrastSet, LexiconTerm } from '../lexicon/types';

@@ -1,9 +1,9 @@
 import nlp from 'compromise/two';
 
-import { isUsuallyCapitalized } from '../language/tagWords';
 import type { Sentence } from '../analysis/sentences';
 import { getTermKey } from '../language/contentWords';
 import { isPlural, toSingular } from '../language/inflection';
+import { isUsuallyCapitalized } from '../language/tagWords';
 import { createWordSet, findTokenIndex, isWord, joinTokens, type Token } from '../language/tokens';
 import { getAncestors, getNounSynset, getSenses, type Sense } from '../language/wordNet';
 import { isDictionaryWord } from '../language/wordReadings';

@@ -3,12 +3,12 @@ import { describe, expect, it } from 'vitest';
 
 import { analyzeBlocks } from '../../__tests__/studyMaterial';
 import { selectCandidates } from '../../selection/selectCandidates';
+import { writeLessonCandidates } from '../../writeLessonCandidates';
 import { curriculumTopicSchema } from '../curriculumSchema';
 import { CURRICULUM_TOPICS } from '../curriculumTopics';
 import { selectMaterialTopics } from '../materialTopics';
 import { createSearchableText, findPhrase, splitPlainWords } from '../phraseSearch';
 import { findStatedFacts } from '../statedFacts';
-import { writeLessonCandidates } from '../../writeLessonCandidates';
 
 const NECTAR_FACT = {
   stem: 'What do bees collect from flowers?',

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { analyzeBlocks, generateFrom, writeCandidatesFrom } from '../../__tests__/studyMaterial';
+import { analyzeBlocks, writeCandidatesFrom } from '../../__tests__/studyMaterial';
 import { collectKnowledge } from '../../terms/keyTerms';
 import { findTermOptions } from '../termDistractors';
 
@@ -35,7 +35,7 @@ describe('findTermOptions', () => {
     ).toEqual(['carnivores', 'omnivores']);
   });
 
-  it('leaves out a rival whose gloss fits a statement as well as the answer’s', () => {
+  it('leaves out an alternative whose gloss fits a statement as well as the answer’s', () => {
     expect(
       listDistractors(
         'herbivores',
@@ -65,7 +65,7 @@ describe('findTermOptions', () => {
     ).toContain('source');
   });
 
-  it('leaves out a rival of which the material says the same', () => {
+  it('leaves out an alternative of which the material says the same', () => {
     const blocks = [
       'Fat is a nutrient that can be burned as a reserve fuel.',
       'Protein can be burned as a reserve fuel.',

@@ -148,7 +148,7 @@ describe('question forms', () => {
     ]);
   });
 
-  it('finds rivals for a lone definition among terms that are defined alike', () => {
+  it('finds alternatives for a lone definition among terms that are defined alike', () => {
     const [question] = writeCandidatesFrom(
       '# Science of people',
       '**Demography** is the study of how human populations change over time.',

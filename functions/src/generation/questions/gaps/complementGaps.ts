@@ -3,7 +3,7 @@ import type { Target } from '../../distractors/targets';
 import { isPlural } from '../../language/inflection';
 import { getMainVerb, isCopular, type ParsedClause } from '../../language/parseClauses';
 import { createWordSet, isWord, joinTokens, type Token } from '../../language/tokens';
-import { bucket, flag } from '../../ranking/features';
+import { toBucketFeature, toFlagFeatures } from '../../ranking/features';
 import { getSemanticClass } from '../../terms/semanticClass';
 import { writeCategoryWords } from '../questionWords';
 import { writeInvertedQuestion } from '../wording';
@@ -90,7 +90,7 @@ function findObjectGap(clause: ParsedClause, slot: Slot, target: Target): Gap | 
   );
   const stem = writeInvertedQuestion(categoryWords ?? 'what', clause, rest);
   const form = isIdentity ? 'identity' : before.length === 0 ? 'object' : 'verb_preposition';
-  const features = flag('object_trimmed', option.length < phrase.words.length);
+  const features = toFlagFeatures('object_trimmed', option.length < phrase.words.length);
   return stem ? { stem, form, phrase: option, features } : null;
 }
 
@@ -105,7 +105,7 @@ export function findComplementGap(clause: ParsedClause, target: Target): Gap | n
     `preposition:${preposition}`,
     `frame:${getMainVerb(clause)?.lemma} ${preposition}`,
     `next:${after[0]?.lower ?? ''}`,
-    bucket('words_before', before.length, [1, 2, 4, 7]),
+    toBucketFeature('words_before', before.length, [1, 2, 4, 7]),
   ];
   return gap && { ...gap, features: [...features, ...(gap.features ?? [])] };
 }

@@ -5,7 +5,7 @@ import { isOneOfMany } from '../../facts/meanings';
 import { isPastTense, type ParsedClause } from '../../language/parseClauses';
 import { isComplete } from '../../language/phrases';
 import { findTokenIndex, isWord, joinTokens, type Token } from '../../language/tokens';
-import { flag } from '../../ranking/features';
+import { toFlagFeatures } from '../../ranking/features';
 import { writeCategoryWords } from '../questionWords';
 import { writeQuestion } from '../wording';
 import { findPhrase, type Gap, trimOption } from './gap';
@@ -41,8 +41,8 @@ export function findSubjectGap(clause: ParsedClause, target: Target): Gap | null
     form: 'subject',
     phrase: option,
     features: [
-      ...flag('subject_trimmed', option.length < phrase.words.length),
-      ...flag('of_phrase', hasOwner),
+      ...toFlagFeatures('subject_trimmed', option.length < phrase.words.length),
+      ...toFlagFeatures('of_phrase', hasOwner),
     ],
   };
 }

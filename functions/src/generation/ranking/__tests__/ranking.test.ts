@@ -5,15 +5,15 @@ import { analyzeBlocks } from '../../__tests__/studyMaterial';
 import weights from '../../data/approvalWeights.json';
 import { estimateApproval } from '../approvalModel';
 import { listFeatures } from '../candidateFeatures';
-import { bucket } from '../features';
+import { toBucketFeature } from '../features';
 
-describe('bucket', () => {
+describe('toBucketFeature', () => {
   it.each([
     [1, 'length<2'],
     [2, 'length>=2'],
     [9, 'length>=5'],
   ])('names the value %d "%s"', (value, expected) => {
-    expect(bucket('length', value, [2, 5])).toBe(expected);
+    expect(toBucketFeature('length', value, [2, 5])).toBe(expected);
   });
 });
 
@@ -38,7 +38,7 @@ describe('estimateApproval', () => {
   });
 });
 
-it('notes an answer that alone echoes a word of the stem', () => {
+it('flags an answer that alone repeats a word of the stem', () => {
   const candidate = {
     stem: 'Which rock is made of sand?',
     answer: 'Sandstone',

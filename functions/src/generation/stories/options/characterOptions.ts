@@ -117,13 +117,13 @@ export function selectCharacterLabels(
   const others = listOtherCharacters(character, story, isEligible);
   const labels = others.map(({ label }) => label);
   if (others.length !== MIN_DISTRACTOR_COUNT - 1) return labels;
-  const lookalikes = [...others, character]
+  const similarCharacters = [...others, character]
     .sort((first, second) => second.mentionCount - first.mentionCount)
     .flatMap((model) => inventCharacter(model, character.gender, story) ?? []);
   const outsiders = OUTSIDERS.filter((noun) => isAbsent(noun, story)).map(
     (noun) => `the ${character.gender === 'plural' ? toPlural(noun) : noun}`,
   );
-  return [...labels, ...lookalikes, ...outsiders].slice(0, MIN_DISTRACTOR_COUNT);
+  return [...labels, ...similarCharacters, ...outsiders].slice(0, MIN_DISTRACTOR_COUNT);
 }
 
 const getWordSet = memoize(

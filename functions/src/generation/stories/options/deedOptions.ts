@@ -5,8 +5,8 @@ import { getNearbyStems, getVerbLemma, isPast } from '../plot/events';
 import type { Plot } from '../plot/readPlot';
 import { isDeed, type Statement } from '../plot/statements';
 import type { Character, StoryEvent } from '../types';
-import { isNamedIn } from './characterOptions';
 import { isAnimal } from './areDistinct';
+import { isNamedIn } from './characterOptions';
 import { sortByLengthGap } from './formatOptions';
 import { fillTemplates } from './templates';
 

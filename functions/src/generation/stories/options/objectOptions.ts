@@ -1,8 +1,8 @@
 import { getWordStem } from '../../language/contentWords';
 import { findExtendedPhraseEnd } from '../../language/phrases';
 import { isWord, joinTokens, type Token } from '../../language/tokens';
-import { getNearbyStems, getVerbLemma } from '../plot/events';
 import { getSemanticClass } from '../../terms/semanticClass';
+import { getNearbyStems, getVerbLemma } from '../plot/events';
 import { isBackgroundNoun } from '../plot/wordClasses';
 import type { Options, Story, StoryEvent } from '../types';
 import { sortByLengthGap } from './formatOptions';

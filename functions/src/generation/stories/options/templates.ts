@@ -5,8 +5,8 @@ import templates from '../data/templates.json';
 import { getNearbyStems, getPronoun, isPast } from '../plot/events';
 import type { Plot } from '../plot/readPlot';
 import type { StoryEvent } from '../types';
-import { isNamedIn, listOtherCharacters } from './characterOptions';
 import { isAnimal } from './areDistinct';
+import { isNamedIn, listOtherCharacters } from './characterOptions';
 import { sortByLengthGap } from './formatOptions';
 
 /** Words that support one another: "to eat grass" is also "to look for food". */

@@ -4,9 +4,9 @@ import type { SourceSpan } from '../../types';
 import type { StorySentence } from '../types';
 import { getSiblings, isNegated, isPast } from './events';
 import { getStatement, type Plot } from './readPlot';
-import { isBackgroundNoun } from './wordClasses';
 import { isSpoken } from './speech';
 import { formatClause, isAction, type Statement } from './statements';
+import { isBackgroundNoun } from './wordClasses';
 
 const TIME_LINKS = ['when', 'while', 'after', 'as'];
 const MIN_PREVIOUS_SIGNIFICANCE = 0.35;

@@ -9,7 +9,7 @@ const TURNING_POINT_CUE = /\b(?:at last|finally|in the end|suddenly|so|but|one d
 /** By the number of sentences that use a noun. */
 const PROMINENCE_BY_COUNT = [0, 0.45, 0.7, 0.9];
 const VERB_WEIGHTS = { plot: 1, neutral: 0.45, linking: 0.1, incidental: -0.2 };
-const WEIGHTS = { verb: 0.35, noun: 0.35, detail: 0.12, echo: 0.1, cue: 0.08 };
+const WEIGHTS = { verb: 0.35, noun: 0.35, detail: 0.12, repetition: 0.1, cue: 0.08 };
 
 /** Returns from 0 to 1 how much the story dwells on the things and people that `tokens` name. */
 export function getProminence(tokens: readonly Token[], story: Story): number {
@@ -58,7 +58,7 @@ export function getSignificance(
   const isIdiom = isGesture(complement);
   const stems = getContentStems(joinTokens([...event.verbs, ...complement]));
   // A story comes back to the events that matter, often in speech.
-  const isEchoed =
+  const isRepeated =
     [...stems].filter((stem) => (story.stemCounts.get(stem) ?? 0) > 1).length >= 2 &&
     story.lines.filter((line) => countShared(stems, line.stems) >= 2).length > 1;
   return Math.max(
@@ -66,7 +66,7 @@ export function getSignificance(
     (isIdiom ? 0 : VERB_WEIGHTS[classifyVerb(getVerbLemma(event))]) * WEIGHTS.verb +
       getProminence(complement, story) * WEIGHTS.noun * (isIdiom ? 0.5 : 1) +
       Math.min(1, (stems.size - 1) / 3) * WEIGHTS.detail +
-      Number(isEchoed) * WEIGHTS.echo +
+      Number(isRepeated) * WEIGHTS.repetition +
       Number(TURNING_POINT_CUE.test(event.sentence.text)) * WEIGHTS.cue,
   );
 }

@@ -1,9 +1,9 @@
 import { countShared, getContentStems, splitWords } from '../../language/contentWords';
 import { capitalize } from '../../language/inflection';
 import { findNounPhraseEnd } from '../../language/phrases';
+import { splitSentences } from '../../language/splitSentences';
 import { tagWords } from '../../language/tagWords';
 import { isWord } from '../../language/tokens';
-import { splitSentences } from '../../language/splitSentences';
 import type { SourceSpan } from '../../types';
 import type { Character, Quotation, Story, StoryEvent } from '../types';
 import { listAttributedSpeech } from './attributeSpeech';

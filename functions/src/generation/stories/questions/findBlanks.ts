@@ -2,7 +2,7 @@ import { getWordStem } from '../../language/contentWords';
 import { getIndefiniteArticle } from '../../language/inflection';
 import { findNounPhraseEnd } from '../../language/phrases';
 import { isNoun, isWord, type Token } from '../../language/tokens';
-import { flag } from '../../ranking/features';
+import { toFlagFeatures } from '../../ranking/features';
 import { findFeeling, selectOtherFeelings } from '../options/feelingOptions';
 import { readNounOptions } from '../options/nounOptions';
 import { readNumberOptions } from '../options/numberOptions';
@@ -36,7 +36,7 @@ function findNounBlank(
   const { head } = options;
   const stem = getWordStem(head.lower);
   const isRepeated = tokens.some((other) => other !== head && getWordStem(other.lower) === stem);
-  // "Into the water" has no rival among the drinks, nor "dancing" among the nouns.
+  // "Into the water" has no alternative among the drinks, nor "dancing" among the nouns.
   if (isRepeated || isNoun(tokens[options.end]) || MISLEADING_NOUN.test(head.lower)) return null;
   // "A" or "an" goes into the blank, where it would otherwise rule out some options.
   const article = tokens[options.end - 2];
@@ -57,10 +57,10 @@ function findNounBlank(
       'blank:noun',
       `blank_after:${previous.tag === 'verb' ? `${classifyVerb(previous.lemma)}_verb` : previous.lower}`,
       ...listNounFeatures(head, plot),
-      ...flag('blank_list', isWord(tokens[options.end], 'and', 'or')),
-      ...flag('blank_final', options.end >= tokens.length - 1),
-      ...flag('blank_indefinite', isWord(first, 'a', 'an', 'some')),
-      ...flag('blank_character', plot.nameStems.has(stem)),
+      ...toFlagFeatures('blank_list', isWord(tokens[options.end], 'and', 'or')),
+      ...toFlagFeatures('blank_final', options.end >= tokens.length - 1),
+      ...toFlagFeatures('blank_indefinite', isWord(first, 'a', 'an', 'some')),
+      ...toFlagFeatures('blank_character', plot.nameStems.has(stem)),
     ],
   };
 }

@@ -9,8 +9,8 @@ import { readPlaceOptions } from '../options/placeOptions';
 import { getVerbLemma } from '../plot/events';
 import { PARTICLES } from '../plot/listComplements';
 import type { Plot } from '../plot/readPlot';
-import { isBackgroundNoun } from '../plot/wordClasses';
 import type { Statement } from '../plot/statements';
+import { isBackgroundNoun } from '../plot/wordClasses';
 import { listNounFeatures } from '../storyFeatures';
 import type { Options, QuestionForm } from '../types';
 

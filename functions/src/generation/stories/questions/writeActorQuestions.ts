@@ -1,7 +1,7 @@
 import { countShared } from '../../language/contentWords';
 import { findNounPhraseEnd } from '../../language/phrases';
 import { isWord, joinTokens } from '../../language/tokens';
-import { flag } from '../../ranking/features';
+import { toFlagFeatures } from '../../ranking/features';
 import { isAnimal } from '../options/areDistinct';
 import { isNamedIn, selectCharacterLabels } from '../options/characterOptions';
 import { formatOptions } from '../options/formatOptions';
@@ -145,7 +145,7 @@ function askObject(action: Statement, plot: Plot): StoryQuestion[] {
   return [
     createQuestion('actor', action, words, options, [
       'variant:object',
-      ...flag('bare_object', rest.length === 0),
+      ...toFlagFeatures('bare_object', rest.length === 0),
     ]),
   ];
 }

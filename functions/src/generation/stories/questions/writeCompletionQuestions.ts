@@ -2,7 +2,7 @@ import { splitWords } from '../../language/contentWords';
 import { capitalize } from '../../language/inflection';
 import { tagWords } from '../../language/tagWords';
 import { isWord, type Token } from '../../language/tokens';
-import { bucket, flag } from '../../ranking/features';
+import { toBucketFeature, toFlagFeatures } from '../../ranking/features';
 import { formatOptions } from '../options/formatOptions';
 import {
   getEventKey,
@@ -107,13 +107,13 @@ function askSentence(sentence: StorySentence, plot: Plot): StoryQuestion[] {
         features: [
           ...blank.features,
           `verb_class:${classifyVerb(getVerbLemma(event))}`,
-          bucket(
+          toBucketFeature(
             'significance',
             getStatement(event, plot)?.significance ?? 0,
             SIGNIFICANCE_THRESHOLDS,
           ),
-          ...flag('stem_pronoun', hasObjectPronoun),
-          ...flag('stem_without_character', plot.mentions[index]?.length === 0),
+          ...toFlagFeatures('stem_pronoun', hasObjectPronoun),
+          ...toFlagFeatures('stem_without_character', plot.mentions[index]?.length === 0),
         ],
       },
     ];

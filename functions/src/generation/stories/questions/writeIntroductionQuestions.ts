@@ -2,13 +2,13 @@ import { getIndefiniteArticle } from '../../language/inflection';
 import { findNounPhraseEnd } from '../../language/phrases';
 import { shuffleSeeded } from '../../language/seededRandom';
 import { isWord, type Token } from '../../language/tokens';
-import { bucket } from '../../ranking/features';
+import { toBucketFeature } from '../../ranking/features';
 import { listOtherCharacters } from '../options/characterOptions';
 import { formatOptions } from '../options/formatOptions';
 import { selectOtherNouns } from '../options/nounOptions';
 import { findNounSet } from '../options/nounSets';
-import { isNaming } from '../reading/groupReferences';
 import { isAnimateNoun } from '../reading/animacy';
+import { isNaming } from '../reading/groupReferences';
 import { NARRATOR_LABEL } from '../reading/readReferences';
 import type { Mention, Options, Story, StoryQuestion, StorySentence } from '../types';
 import { quoteSentence } from './explanations';
@@ -156,7 +156,7 @@ function askAboutIntroduction(introduction: Introduction, story: Story): StoryQu
         key: `identity:${name.character.label}`,
         features: [
           'variant:introduction',
-          bucket('subject_mentions', name.character.mentionCount, [MAIN_MENTION_COUNT]),
+          toBucketFeature('subject_mentions', name.character.mentionCount, [MAIN_MENTION_COUNT]),
         ],
       },
     ];

@@ -1,9 +1,9 @@
-import { bucket, flag } from '../../ranking/features';
+import { toBucketFeature, toFlagFeatures } from '../../ranking/features';
 import { formatOptions } from '../options/formatOptions';
 import { getVerbLemma } from '../plot/events';
-import { isIncidentalVerb } from '../plot/wordClasses';
 import type { Plot } from '../plot/readPlot';
 import { formatClause, type Statement } from '../plot/statements';
+import { isIncidentalVerb } from '../plot/wordClasses';
 import { SIGNIFICANCE_THRESHOLDS } from '../storyFeatures';
 import type { StoryQuestion } from '../types';
 
@@ -63,18 +63,18 @@ function askOrder(sequence: readonly Statement[], plot: Plot): StoryQuestion[] {
       evidence: sequence.flatMap(({ evidence }) => evidence),
       key: `order:${firstIndex}`,
       features: [
-        bucket(
+        toBucketFeature(
           'min_significance',
           Math.min(...sequence.map(({ significance }) => significance)),
           SIGNIFICANCE_THRESHOLDS,
         ),
-        bucket(
+        toBucketFeature(
           'max_significance',
           Math.max(...sequence.map(({ significance }) => significance)),
           SIGNIFICANCE_THRESHOLDS,
         ),
-        bucket('order_span', lastIndex - firstIndex, [3, 5]),
-        ...flag(
+        toBucketFeature('order_span', lastIndex - firstIndex, [3, 5]),
+        ...toFlagFeatures(
           'order_fragment',
           sequence.some(({ isFull, stems }) => !isFull || stems.size < 3),
         ),

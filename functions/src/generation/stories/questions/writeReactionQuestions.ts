@@ -27,7 +27,7 @@ function extendPredicate(action: Statement, plot: Plot): string {
 }
 
 /** Returns the actions of other scenes that fit the same question as `action`. */
-function listRivals(
+function listAlternatives(
   action: Statement,
   answer: string,
   occasion: Occasion,
@@ -51,13 +51,13 @@ function listRivals(
 function askDeed(
   action: Statement,
   answer: string,
-  rivals: readonly Statement[],
+  alternatives: readonly Statement[],
   occasion: Occasion,
   plot: Plot,
 ): StoryQuestion {
   const { event, subject } = action;
   const distractors = [
-    ...rivals.map(({ predicate }) => predicate),
+    ...alternatives.map(({ predicate }) => predicate),
     ...selectInventedDeeds(answer, event, plot),
   ];
   const options = formatOptions({ answer, distractors }, getPronoun(event.actor) ?? '');
@@ -74,12 +74,12 @@ function askDeed(
 function askHappening(
   action: Statement,
   predicate: string,
-  rivals: readonly Statement[],
+  alternatives: readonly Statement[],
   occasion: Occasion,
 ): StoryQuestion {
   const options = formatOptions({
     answer: formatClause({ ...action, predicate }),
-    distractors: rivals.map((other) => formatClause(other)),
+    distractors: alternatives.map((other) => formatClause(other)),
   });
   const words = ['what', isPast(action.event) ? 'happened' : 'happens'];
   return createQuestion('reaction', action, words, options, ['variant:happening'], {
@@ -94,17 +94,18 @@ function askReaction(action: Statement, plot: Plot): StoryQuestion[] {
   const lacksPronoun = action.event.actor !== null && getPronoun(action.event.actor) === null;
   if (!occasion || lacksPronoun || action.predicate.length > MAX_PREDICATE_LENGTH) return [];
   const predicate = extendPredicate(action, plot);
-  const rivals = listRivals(action, predicate, occasion, plot);
+  const alternatives = listAlternatives(action, predicate, occasion, plot);
   // A word of the stem in the answer alone would give it away.
-  const echoesStem = (text: string): boolean =>
+  const repeatsStemWord = (text: string): boolean =>
     [...getContentStems(text)].some(
       (stem) => occasion.stems.has(stem) && !plot.nameStems.has(stem),
     );
-  if (echoesStem(predicate) && !rivals.some((other) => echoesStem(other.predicate))) return [];
+  if (repeatsStemWord(predicate) && !alternatives.some((other) => repeatsStemWord(other.predicate)))
+    return [];
   const question =
     action.event.actor && isDeed(action)
-      ? askDeed(action, predicate, rivals, occasion, plot)
-      : askHappening(action, predicate, rivals, occasion);
+      ? askDeed(action, predicate, alternatives, occasion, plot)
+      : askHappening(action, predicate, alternatives, occasion);
   return [
     {
       ...question,

@@ -6,9 +6,9 @@ import { isNamedIn } from '../options/characterOptions';
 import { selectOtherDeeds } from '../options/deedOptions';
 import { formatOptions } from '../options/formatOptions';
 import { getDoForm, getPronoun, isPast } from '../plot/events';
+import { isSelfContained } from '../plot/isSelfContained';
 import type { Plot } from '../plot/readPlot';
 import { removeFillers } from '../plot/restatePhrase';
-import { isSelfContained } from '../plot/isSelfContained';
 import { findListener, getLineKey, quoteLine, type SpokenLine } from '../plot/speech';
 import type { Character, StoryQuestion } from '../types';
 

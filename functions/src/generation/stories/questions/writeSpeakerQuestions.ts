@@ -1,5 +1,5 @@
-import { isNamedIn, selectCharacterLabels } from '../options/characterOptions';
 import { isAnimal } from '../options/areDistinct';
+import { isNamedIn, selectCharacterLabels } from '../options/characterOptions';
 import { formatOptions } from '../options/formatOptions';
 import { isPast } from '../plot/events';
 import type { Plot } from '../plot/readPlot';

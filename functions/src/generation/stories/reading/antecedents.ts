@@ -118,7 +118,7 @@ export function findAntecedent(
     .sort((first, second) => getSalience(second, query) - getSalience(first, query));
   const [best] = candidates;
   if (!best?.character || isMinorAnimal(best.character)) return null;
-  const isRival = (other: Antecedent): boolean =>
+  const isAlternative = (other: Antecedent): boolean =>
     other.character !== best.character &&
     (getSalience(other, query) * MIN_SALIENCE_RATIO > getSalience(best, query) ||
       // In "When Tom's father left, he cried", either of them may have cried.
@@ -130,7 +130,7 @@ export function findAntecedent(
         (other.gender !== 'unknown' || other.role === 'subject')));
   const isWeak = best.gender === 'unknown' && (best.role !== 'subject' || getDistance(best) > 1);
   // After "the ox would not", "she" is more likely the woman of an earlier scene than the ox.
-  const hasGenderedRival =
+  const hasGenderedAlternative =
     best.gender === 'unknown' &&
     getDistance(best) > 0 &&
     best.character.noun !== null &&
@@ -141,7 +141,7 @@ export function findAntecedent(
         other.character !== null &&
         other.character !== best.character,
     );
-  if (hasGenderedRival || candidates.some(isRival) || (isWeak && getDistance(best) > 0))
+  if (hasGenderedAlternative || candidates.some(isAlternative) || (isWeak && getDistance(best) > 0))
     return null;
   return (
     history.findLast((other) => other.character === best.character && candidates.includes(other)) ??

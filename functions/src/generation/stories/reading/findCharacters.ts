@@ -1,11 +1,11 @@
-import { isWord } from '../../language/tokens';
 import { findMostFrequent } from '../../language/occurrences';
 import { isUsuallyCapitalized } from '../../language/tagWords';
-import { isDictionaryWord } from '../../language/wordReadings';
+import { isWord } from '../../language/tokens';
 import { getSenses } from '../../language/wordNet';
+import { isDictionaryWord } from '../../language/wordReadings';
 import type { Character, Gender, Mention, StoryClause, StorySentence } from '../types';
-import { groupReferences } from './groupReferences';
 import { FILE_NUMBERS, getPronounGender, isAnimalNoun, isAnimateNoun } from './animacy';
+import { groupReferences } from './groupReferences';
 import {
   findPersonifiedNouns,
   NARRATOR_LABEL,
@@ -43,10 +43,10 @@ function inferGender(
     const following = all.filter(
       (other) => other.sentenceIndex === sentenceIndex && other.gender !== 'plural',
     );
-    const rival = following.find((other) => other.key !== key && other.start >= end);
+    const alternative = following.find((other) => other.key !== key && other.start >= end);
     const isAlone = following.every((other) => other.key === key);
     const next = isAlone ? (sentences[sentenceIndex + 1]?.tokens.slice(0, 2) ?? []) : [];
-    const pronoun = [...tokens.slice(end, rival?.end), ...next].find(
+    const pronoun = [...tokens.slice(end, alternative?.end), ...next].find(
       (token) =>
         getPronounGender(token) && !(isWord(token, 'him', 'her') && token.tag === 'pronoun'),
     );

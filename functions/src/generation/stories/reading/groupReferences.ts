@@ -49,7 +49,7 @@ function isApposition(first: Reference, second: Reference, tokens: readonly Toke
 }
 
 /** True for "Pip was a grey cat". */
-function isCopular(name: Reference, noun: Reference, tokens: readonly Token[]): boolean {
+function isCopularPair(name: Reference, noun: Reference, tokens: readonly Token[]): boolean {
   return (
     name.sentenceIndex === noun.sentenceIndex &&
     noun.start === name.end + 1 &&
@@ -76,7 +76,7 @@ function mergeNamedNouns(
       isWord(tokens[noun.start], 'the') && isWord(tokens[noun.end], 'called', 'named');
     const isLinked =
       isApposition(first, second, tokens) ||
-      (first === name && isCopular(name, noun, tokens)) ||
+      (first === name && isCopularPair(name, noun, tokens)) ||
       (first === noun && !isDefinite && isNaming(noun, name, sentences));
     if (!isLinked || noun.gender === 'plural' || noun.noun === 'narrator') return;
     const isShared = (namesByKey.get(noun.key) ?? name.key) !== name.key;

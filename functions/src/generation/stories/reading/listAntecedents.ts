@@ -1,8 +1,8 @@
 import { findNounPhraseEnd } from '../../language/phrases';
 import { isWord } from '../../language/tokens';
 import type { Mention, StoryClause, StorySentence } from '../types';
-import type { Antecedent } from './antecedents';
 import { getPronounGender } from './animacy';
+import type { Antecedent } from './antecedents';
 
 export function findSubjectMention(
   { sentence, subject, link, verbs }: StoryClause,

@@ -1,9 +1,9 @@
-import { getWordGender, isAnimateNoun, VAGUE_NOUNS } from './animacy';
 import { isNumberWord } from '../../language/numbers';
 import { findNounPhraseEnd } from '../../language/phrases';
 import { createWordSet, isNoun, isWord, joinTokens } from '../../language/tokens';
 import { isFunctionWord } from '../../language/wordReadings';
 import type { Gender, StoryClause, StorySentence } from '../types';
+import { getWordGender, isAnimateNoun, VAGUE_NOUNS } from './animacy';
 import { SPEECH_VERBS } from './splitClauses';
 
 const TIMES_OF_DAY = createWordSet('day night morning afternoon evening');

@@ -1,9 +1,9 @@
-import { countOccurrences } from '../../language/occurrences';
 import type { ExtractedPage } from '../../../extraction/types';
 import { isAdministration, isExerciseHeading, isTask } from '../../blocks/blockCues';
 import { classifyBlocks, type Passage } from '../../blocks/classifyBlocks';
 import { getContentStems, splitWords } from '../../language/contentWords';
 import { capitalize } from '../../language/inflection';
+import { countOccurrences } from '../../language/occurrences';
 import { splitSentences } from '../../language/splitSentences';
 import { isFunctionWord } from '../../language/wordReadings';
 import { isEnglishWord, isRealWord } from '../../wordLists/dictionary';

@@ -3,9 +3,9 @@ import { findProperWords } from '../../analysis/sentences';
 import type { Passage } from '../../blocks/classifyBlocks';
 import { getContentStems } from '../../language/contentWords';
 import { isPlural } from '../../language/inflection';
-import { getWordReadings } from '../../language/wordReadings';
 import { splitSentences } from '../../language/splitSentences';
 import { tagWords } from '../../language/tagWords';
+import { getWordReadings } from '../../language/wordReadings';
 import type { SourceSpan } from '../../types';
 import type { Quotation, StorySentence } from '../types';
 

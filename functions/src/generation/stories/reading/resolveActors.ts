@@ -1,10 +1,10 @@
 import { isNoun, isWord, type Token } from '../../language/tokens';
 import type { Actor, Character, Mention, Referent, StoryClause, StoryEvent } from '../types';
+import { getPronounGender } from './animacy';
 import { type Antecedent, findAntecedent } from './antecedents';
 import { findSubjectMention, getSubjectRole, listAntecedents } from './listAntecedents';
-import { getPronounGender } from './animacy';
-import { resolveIt, resolvePair, resolveThey } from './resolveUngendered';
 import { resolveThing } from './resolveThing';
+import { resolveIt, resolvePair, resolveThey } from './resolveUngendered';
 
 const HISTORY_LENGTH = 60;
 /** A pronoun at a smaller offset after a speech belongs to the speech tag. */

@@ -52,7 +52,7 @@ export function resolveThey(clause: StoryClause, earlier: readonly StoryEvent[])
     clause.sentence.index - group.sentence.index > MAX_SENTENCE_DISTANCE
   )
     return null;
-  const hasRival = earlier
+  const hasAlternative = earlier
     .slice(index)
     .flatMap(({ complement }) => complement)
     .some(
@@ -63,7 +63,9 @@ export function resolveThey(clause: StoryClause, earlier: readonly StoryEvent[])
     );
   // "They" can take in a character who has acted since, unless that character is now the object.
   const hasOtherActor = earlier.slice(index + 1).some(({ actor }) => actor !== null);
-  return hasRival || (hasOtherActor && !getPronounGender(clause.complement[0])) ? null : group;
+  return hasAlternative || (hasOtherActor && !getPronounGender(clause.complement[0]))
+    ? null
+    : group;
 }
 
 /** Returns the animal that was the subject just before an "it" that acts. */

@@ -7,7 +7,7 @@ import type { Distractor } from './types';
 /** With less in common, the fact often uses the term in another sense. */
 const MIN_OVERLAP_COUNT = 2;
 
-export interface CurriculumRivals {
+export interface CurriculumAlternatives {
   distractors: Distractor[];
   /** "person" when the fact asks who. */
   category?: string;
@@ -24,11 +24,11 @@ function toRunningForm(option: string, term: string): string {
 }
 
 /** Returns the wrong options of the curriculum fact that has `term` as its answer and is most like `claim`. */
-export function findCurriculumRivals(
+export function findCurriculumAlternatives(
   term: string,
   claim: string,
   { curriculumFacts }: Knowledge,
-): CurriculumRivals | undefined {
+): CurriculumAlternatives | undefined {
   const claimStems = getContentStems(claim);
   const [closest] = (curriculumFacts.get(getTermKey(term)) ?? [])
     .filter(({ answer }) => isPlural(answer) === isPlural(term))
