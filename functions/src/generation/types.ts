@@ -37,6 +37,8 @@ export interface Candidate {
   form?: string;
   /** What the approval model may weigh, besides the wording. Only lesson and story questions have these. */
   features?: string[];
+  /** True when the question is about a term that the material lists for learning. */
+  isListedTerm?: boolean;
   /** For a curriculum question, what any wording of its fact must say. */
   evidence?: readonly string[];
 }

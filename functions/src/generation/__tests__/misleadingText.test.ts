@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { findTitle } from '../analysis/headings';
 import { analyzeBlocks, listQuestions, writeCandidatesFrom } from './studyMaterial';
 
 describe('text that supports no question', () => {
@@ -31,4 +32,20 @@ describe('text that supports no question', () => {
 
     expect(writeCandidatesFrom(...rows)).toEqual([]);
   });
+});
+
+it('does not take the label of an example for a definition', () => {
+  const candidates = writeCandidatesFrom('# Powers', 'The number 6 is called the **base**.');
+
+  expect(candidates.filter(({ form }) => form.includes('_from_'))).toEqual([]);
+});
+
+it('takes the title from below the name of the course', () => {
+  const text = analyzeBlocks(
+    '# Social Sciences',
+    '# Canals',
+    'Canals carried coal. Canals were slow.',
+  );
+
+  expect(findTitle(text)).toBe('Canals');
 });

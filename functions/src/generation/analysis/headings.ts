@@ -1,5 +1,6 @@
 import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
 
+import type { Block } from '../../extraction/types';
 import { isAdministrationHeading, isExerciseHeading, isTask } from '../blocks/blockCues';
 import { getTermKey, splitWords } from '../language/contentWords';
 import { capitalize } from '../language/inflection';
@@ -16,7 +17,7 @@ export const STRUCTURE_WORDS =
   module part group type reader aloud big question background conclusion analysis abstraction presentation new discussion
   note reading read learn learning more about important definition timeline date event people main
   example information sheet file recap starter plenary objective essential sticky takeaway grade year
-  topic realm concept basic author what is it the and of to i we you need know a in did science history
+  topic realm concept basic author what is it the and of to i we you need know a in did social natural study science history
   geography biology chemistry physics computing computer english gcse autumn spring summer`);
 const FRAMING = [
   /\b(chapter|lesson|unit|section|module|part|topic|year|grade|ks) ?(\d+\w?|[IVXL]+)\b\.?|^[\d.]+ /gi,
@@ -72,14 +73,20 @@ export function toTopic(heading: string, text: StudyText): string | null {
   return topic ? capitalize(topic) : null;
 }
 
-/** Returns the topic that the first top-level heading names, if it names one. */
+/**
+ * Returns the topic that the material's title names, if it names one. The title is the first
+ * top-level heading, or a later heading above the text when the first only names the course.
+ */
 export function findTitle(text: StudyText): string | undefined {
   const headings = text.passages.filter(({ role }) => role === 'heading').map(({ block }) => block);
   const topLevel = Math.min(...headings.map(({ headingLevel = 1 }) => headingLevel));
-  const [title] = headings
-    .slice(0, TITLE_HEADING_COUNT)
-    .filter(
-      (block) => (block.headingLevel ?? 1) === topLevel && removeFraming(block.text).trim() !== '',
-    );
-  return (title && toTopic(title.text, text)) ?? undefined;
+  const isTopLevel = ({ headingLevel = 1, text: heading }: Block): boolean =>
+    headingLevel === topLevel && removeFraming(heading).trim() !== '';
+  const textIndex = text.passages.findIndex(({ role }) => role !== 'heading');
+  const opensWithKeywords = /^key ?(words|terms)$/i.test(headings[0]?.text ?? '');
+  const titles = [
+    ...headings.slice(0, TITLE_HEADING_COUNT).filter(isTopLevel).slice(0, 1),
+    ...(opensWithKeywords ? [] : headings.slice(0, textIndex).filter(isTopLevel)),
+  ];
+  return titles.flatMap((title) => toTopic(title.text, text) ?? [])[0];
 }

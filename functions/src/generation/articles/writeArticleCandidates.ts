@@ -3,7 +3,8 @@ import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
 import type { StudyText } from '../analysis/studyText';
 import { MIN_DISTRACTOR_COUNT } from '../distractors/distractorCounts';
 import { containsKey, getContentStems, getOverlap, getTermKey } from '../language/contentWords';
-import { findTitle } from '../stories/reading/readStory';
+import { findMainNoun } from '../questions/topics';
+import { findStoryTitle } from '../stories/reading/findStoryTitle';
 import type { Candidate, GenerationInput } from '../types';
 import { countRecurringStems, readArticle } from './readArticle';
 import type { Article, ArticleForm, ArticleKind, ArticleQuestion } from './types';
@@ -85,7 +86,8 @@ export function writeArticleCandidates(
 ): Candidate[] {
   const noun = kind === 'news' ? 'article' : 'text';
   const article = readArticle(pages, text, kind);
-  const title = findTitle(pages);
+  const title = findStoryTitle(pages);
+  const concept = title ?? `Reading: ${findMainNoun(text) ?? 'articles'}`;
   const questions = [...writeDetailQuestions(article), ...writePeopleQuestions(article)].filter(
     ({ question, answer, distractors }) =>
       distractors.length >= MIN_DISTRACTOR_COUNT &&
@@ -97,7 +99,7 @@ export function writeArticleCandidates(
       answer,
       distractors,
       explanation: explanation ?? writeExplanation(sentence.text, contrast, noun),
-      concept: title ?? 'Reading comprehension',
+      concept,
       source,
       factKey: `article:${source.pageNumber}:${source.blockIndex}:${source.end}:${answer}`,
       confidence: CONFIDENCES[form],

@@ -76,10 +76,11 @@ export function readMeaning(sentence: string, text: StudyText): Token[] {
   );
   const end = findTokenIndex(
     tokens,
-    (token) =>
+    (token, index) =>
+      (isWord(token, ',') && isWord(tokens[index + 2], 'especially')) ||
       isWord(token, ';', ':', 'e.g.', 'i.e.', '–', '—') ||
       isWord(token, 'especially') ||
-      (token.lower === 'for' && isWord(tokens[tokens.indexOf(token) + 1], 'example')),
+      (token.lower === 'for' && isWord(tokens[index + 1], 'example')),
   );
   const isIntroduced =
     isWord(tokens[0], 'this', 'it', 'these', 'they', 'he', 'she') &&

@@ -201,6 +201,15 @@ function findEmbeddedDefinition(clause: Clause): Definition[] {
   });
 }
 
+/** Returns whether the sentence labels a part of an example: "The number 6 is called the base". */
+function isAboutExample({ term, meaning }: Definition): boolean {
+  const hasOtherNaming = meaning.some(
+    (token, index) => isWord(token, 'called') && meaning[index - 1]?.lemma === 'be',
+  );
+  const isNumeral = meaning.length <= 3 && meaning.at(-1)?.tag === 'number';
+  return hasOtherNaming || isNumeral || /^(first|second) (number|object|thing)$/.test(term);
+}
+
 /** Returns the definitions that running text states. */
 export function findProseDefinitions(text: StudyText): Definition[] {
   return text.clauses.flatMap((clause) => {
@@ -211,6 +220,6 @@ export function findProseDefinitions(text: StudyText): Definition[] {
       ...findInvertedDefinition(clause, text),
       ...findEmbeddedDefinition(clause),
     ];
-    return definitions.slice(0, 1);
+    return definitions.slice(0, 1).filter((definition) => !isAboutExample(definition));
   });
 }

@@ -90,6 +90,8 @@ export function finishDraft(
     source: draft.fact.source,
     factKey: draft.factKey,
     form: draft.form,
+    isListedTerm:
+      draft.factKey.startsWith('definition:') && draft.fact.passage.role !== 'exposition',
     features: [
       `explanation:${explanation.addition}`,
       ...(draft.features ?? []),

@@ -33,7 +33,8 @@ export interface Taggable {
   curriculum?: Pick<ContrastSet, 'concept' | 'topic'>;
 }
 
-function findMainNoun(text: StudyText): string | undefined {
+/** Returns the noun or name that the material uses most. */
+export function findMainNoun(text: StudyText): string | undefined {
   const isTopicWord = ({ text: word, lemma }: Token): boolean =>
     (!STRUCTURE_WORDS.has(lemma) || /(graphy|logy|istry)$/.test(lemma)) &&
     !/^(BCE?|AD|CE)$/.test(word) &&

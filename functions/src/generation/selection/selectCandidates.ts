@@ -3,7 +3,9 @@ import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
 import type { Candidate } from '../types';
 import { hasSameTermAnswer, isDuplicate, isSameBlock } from './duplicates';
 
-export const MIN_CONFIDENCE = 0.6;
+export const MIN_CONFIDENCE = 0.7;
+/** A term that a glossary lists is worth asking even when its wrong options are weaker. */
+const MIN_LISTED_TERM_CONFIDENCE = 0.6;
 
 /** What one more question costs for each chosen question that it resembles in this way. */
 const REPETITION_COSTS = { block: 0.02, page: 0.1, form: 0.008, answer: 0.08 } as const;
@@ -48,7 +50,10 @@ function compareByPosition({ source: first }: Candidate, { source: second }: Can
 
 /** Returns the best distinct candidates, spread over the material, in reading order. */
 export function selectCandidates(candidates: readonly Candidate[]): Candidate[] {
-  let remaining = candidates.filter(({ confidence }) => confidence >= MIN_CONFIDENCE);
+  let remaining = candidates.filter(
+    ({ confidence, isListedTerm }) =>
+      confidence >= (isListedTerm ? MIN_LISTED_TERM_CONFIDENCE : MIN_CONFIDENCE),
+  );
   const pageCount = new Set(remaining.map(({ source }) => source.pageNumber)).size;
   const chosen: Candidate[] = [];
   while (remaining.length > 0 && chosen.length < QUESTION_LIMITS.maxGeneratedCountPerMaterial) {

@@ -26,7 +26,7 @@ export function hasRateWord(text: string): boolean {
   return RATE_WORD.test(text);
 }
 
-export function hasRelationWord(text: string): boolean {
+function hasRelationWord(text: string): boolean {
   return RELATION_WORD.test(text);
 }
 

@@ -2,39 +2,24 @@ import type { ExtractedPage } from '../../../extraction/types';
 import { isAdministration, isExerciseHeading, isTask } from '../../blocks/blockCues';
 import { classifyBlocks, type Passage } from '../../blocks/classifyBlocks';
 import { getContentStems, splitWords } from '../../language/contentWords';
-import { capitalize } from '../../language/inflection';
 import { countOccurrences } from '../../language/occurrences';
 import { splitSentences } from '../../language/splitSentences';
-import { isFunctionWord } from '../../language/wordReadings';
 import { isEnglishWord, isRealWord } from '../../wordLists/dictionary';
 import type { Story, StoryLine } from '../types';
 import { findCharacters } from './findCharacters';
 import { findPartners } from './findPartners';
+import { findStoryTitle, isTitleCase } from './findStoryTitle';
 import { readStorySentences } from './readStorySentences';
 import { resolveActors } from './resolveActors';
 import { splitClauses } from './splitClauses';
 
-const TITLE_BLOCK_COUNT = 4;
 const MIN_PAST_SHARE = 0.7;
-const MAX_TITLE_LENGTH = 50;
-const NOT_A_TITLE =
-  /^(?:chapter|part|lesson|unit|week|year|name|date|by|written|illustrated)\b|comprehension|worksheet|reading|homework/i;
 
 /** Old readers mark syllables with hyphens, and the stressed one with an accent or an apostrophe. */
 const SYLLABIFIED_WORD =
   /(\p{L}+(?:(?:-|[´'](?=\p{Ll}+-))\p{Ll}+|(?<=-\p{L}+)[´']\p{Ll}{2,})+)\S*/gu;
 const BACK_MATTER =
   /^(?:you(?:['’]ll| will)? need:?$|find out more|try this|did you know\??$|make your own|(?:new|difficult) words|words used in|glossary$|about the author)/i;
-
-function isTitleCase(text: string): boolean {
-  const isLowerCase = (word: string): boolean => /^\p{Ll}/u.test(word) && !isFunctionWord(word);
-  return (
-    text.length <= MAX_TITLE_LENGTH &&
-    /^[\p{Lu}\d]/u.test(text) &&
-    !text.split(' ').some(isLowerCase) &&
-    !/\p{Ll}[.,]$/u.test(text)
-  );
-}
 
 /** Returns the running text, without headings and without the exercises that follow the story. */
 export function selectStoryPassages(pages: readonly ExtractedPage[]): Passage[] {
@@ -57,30 +42,6 @@ export function selectStoryPassages(pages: readonly ExtractedPage[]): Passage[] 
       !/^\S+(?: \S+)?: \p{Lu}/u.test(block.text);
     return isProse && !isInExercise && !(isShort && isAdministration(block.text));
   });
-}
-
-function toTitleCase(text: string): string {
-  const words = text.toLowerCase().split(' ');
-  return words
-    .map((word, index) => (index > 0 && isFunctionWord(word) ? word : capitalize(word)))
-    .join(' ');
-}
-
-export function findTitle(pages: readonly ExtractedPage[]): string | null {
-  for (const { type, text } of pages[0]?.blocks.slice(0, TITLE_BLOCK_COUNT) ?? []) {
-    const isUpperCase = text === text.toUpperCase();
-    const title = text.replace(
-      /^chapter (?:\d+|[IVXL]+|\w+(?=[:.]))[.:]? |^(?:\d+|[IVXL]+)\. |^reading comprehension ?[:–-] |\.$|^["“‘']|["”’']$/gi,
-      '',
-    );
-    const isTitle =
-      (type === 'heading' || isTitleCase(text)) &&
-      /\p{L}{3}/u.test(title) &&
-      title.length <= MAX_TITLE_LENGTH;
-    if (isTitle && !NOT_A_TITLE.test(title)) return isUpperCase ? toTitleCase(title) : title;
-    if (text.length > MAX_TITLE_LENGTH * 3) break;
-  }
-  return null;
 }
 
 /** Rejoins words printed as "wom-an", and pads with spaces so that later offsets stay the same. */
@@ -117,7 +78,7 @@ export function readStory(pages: readonly ExtractedPage[]): Story {
     verbs.some(({ verbForm }) => verbForm === 'past'),
   ).length;
   return {
-    title: findTitle(pages),
+    title: findStoryTitle(pages),
     lines,
     sentences,
     mentions,

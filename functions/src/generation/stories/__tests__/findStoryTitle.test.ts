@@ -1,0 +1,24 @@
+import { describe, expect, it } from 'vitest';
+
+import { createPage } from '../../__tests__/studyMaterial';
+import { findStoryTitle } from '../reading/findStoryTitle';
+
+describe('findStoryTitle', () => {
+  it('gives an upper-case heading in title case', () => {
+    expect(findStoryTitle([createPage(['# THE RED KITE'])])).toBe('The Red Kite');
+  });
+
+  it.each([
+    ['an instruction', '# Read and Think'],
+    ['a date', 'Monday, June 3, 2019'],
+    ['the name of a course', '# English Home Language'],
+  ])('skips %s', (_, line) => {
+    expect(findStoryTitle([createPage([line, '# The Red Kite'])])).toBe('The Red Kite');
+  });
+
+  it('takes no byline for the title of an article whose headline is too long to quote', () => {
+    const headline = '# Town council begins talks on whether to rebuild the old harbour wall';
+
+    expect(findStoryTitle([createPage([headline, 'Anna Lee'])])).toBeNull();
+  });
+});
