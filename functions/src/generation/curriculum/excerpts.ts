@@ -27,6 +27,11 @@ function isEquipmentItem(text: string): boolean {
   return /^\p{Ll}.*[^.]$/u.test(text);
 }
 
+/** A line with no verb, outside a list, is a subheading or the label of a picture. */
+function isLabel({ tokens, passage }: Sentence): boolean {
+  return passage.block.type !== 'list_item' && !tokens.some(({ isFinite }) => isFinite);
+}
+
 function isAdjacent(sentence: Sentence, previous: Sentence): boolean {
   return previous.passage === sentence.passage && previous.source.end + 1 >= sentence.source.start;
 }
@@ -42,8 +47,10 @@ function createExcerpt(
 /** Returns each statement, each pair of adjacent statements, and each glossary entry and table row. */
 function listExcerpts({ sentences, passages }: StudyText): Excerpt[] {
   const statements = sentences.filter(
-    ({ isStatement, text, passage }) =>
-      isStatement && (passage.role === 'glossary' || !isEquipmentItem(text)),
+    (sentence) =>
+      sentence.isStatement &&
+      (sentence.passage.role === 'glossary' ||
+        !(isEquipmentItem(sentence.text) || isLabel(sentence))),
   );
   const pairs = statements.flatMap((sentence, index) => {
     const previous = statements[index - 1];

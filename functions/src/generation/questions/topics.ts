@@ -58,10 +58,13 @@ export function findMainNoun(text: StudyText): string | undefined {
 
 /** Returns the curriculum topic that many questions share, or else the material's main noun. */
 function findMainTopic(questions: readonly Taggable[], text: StudyText): string | undefined {
-  const topics = questions.flatMap(({ curriculum }) => curriculum?.topic ?? []);
+  // A fact's topic is about one lesson wide, so it names a material better than a set's topic does.
+  const facts = questions.filter(({ form }) => form === 'curriculum');
+  const voters = facts.length >= MIN_TOPIC_QUESTION_COUNT ? facts : questions;
+  const topics = voters.flatMap(({ curriculum }) => curriculum?.topic ?? []);
   const topic = findMostFrequent(topics);
   const count = topics.filter((other) => other === topic).length;
-  const isDominant = count >= Math.min(MIN_TOPIC_QUESTION_COUNT, questions.length / 3);
+  const isDominant = count >= Math.min(MIN_TOPIC_QUESTION_COUNT, voters.length / 3);
   return isDominant || (topic && isGlossary(text)) ? topic : (findMainNoun(text) ?? topic);
 }
 

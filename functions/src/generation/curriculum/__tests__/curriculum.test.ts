@@ -89,6 +89,10 @@ describe('findStatedFacts', () => {
     expect(findStatedFacts({ ...text, curriculumTopics: [{ ...TOPICS[0], facts }] })).toEqual([]);
   });
 
+  it('ignores a line with no verb', () => {
+    expect(findExcerpts(INTRODUCTION, 'A bee collecting nectar from flowers')).toEqual([]);
+  });
+
   it('ignores a true-or-false item', () => {
     const exercise = ['Are these true or false?', '1. Bees collect nectar from flowers.'];
 
