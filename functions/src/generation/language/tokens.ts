@@ -53,6 +53,7 @@ export function joinTokens(tokens: readonly Pick<Token, 'text'>[]): string {
   return tokens
     .map((token) => token.text)
     .join(' ')
+    .replace(/" ([^"]+) "/g, '“$1”')
     .replace(/ (?=[,.;:!?)”’%])|(?<=[(“‘°]) /g, '');
 }
 

@@ -122,3 +122,7 @@ it('does not tag the capitalised conjunction of a line of verse as a name', () =
 
   expect(tokens.filter(({ tag }) => tag === 'proper').map(({ text }) => text)).toEqual(['Will']);
 });
+
+it('joins straight quotation marks to the words that they enclose', () => {
+  expect(joinTokens(tagWords('Similes use "like" or "as".'))).toBe('similes use “like” or “as”.');
+});
