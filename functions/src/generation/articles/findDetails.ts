@@ -23,6 +23,8 @@ const YEAR = /^(1\d|20)\d\d$/;
 const MONTH =
   /^(January|February|March|April|May|June|July|August|September|October|November|December)$/;
 const FIGURE = /^([£$€]?)(.+?)(%|(?<=\d)(?:m|bn|km|kg|cm|ft|mph|°?C))?$/;
+/** What follows the figure in "50 miles (80 km)", where the second value reveals the first. */
+const CONVERSION = /^(\p{L}+ ){0,3}\([^)]*\d/u;
 const PLACE_CATEGORIES = ['country', 'city'];
 const MIN_SETTING_COUNT = 3;
 const YEAR_STEP = 5;
@@ -89,7 +91,8 @@ function readFigure(tokens: readonly Token[], start: number): Detail[] {
     !(hasUnit || isAge)
   )
     return [];
-  if (getDigitCount(value) > MAX_DIGIT_COUNT) return [];
+  if (getDigitCount(value) > MAX_DIGIT_COUNT || CONVERSION.test(joinTokens(tokens.slice(end))))
+    return [];
   const unit = isWord(next, 'per', 'percent') ? '%' : currency + suffix;
   const isApproximate = isWord(
     previous,
@@ -153,10 +156,17 @@ function readPlace(tokens: readonly Token[], start: number, article: Article): D
   return [{ kind: 'place', words, answer, distractors, category: entry.category }];
 }
 
+function isInBrackets(tokens: readonly Token[], index: number): boolean {
+  return isWord(
+    tokens.slice(0, index).findLast((token) => isWord(token, '(', ')')),
+    '(',
+  );
+}
+
 /** Returns the figures, years and well-known places among `tokens`. */
 export function findDetails(tokens: readonly Token[], article: Article): Detail[] {
   return tokens.flatMap(({ tag, text }, index) => {
-    if (tag === tokens[index - 1]?.tag) return [];
+    if (tag === tokens[index - 1]?.tag || isInBrackets(tokens, index)) return [];
     if (tag === 'proper') return readPlace(tokens, index, article);
     if (tag !== 'number') return [];
     return YEAR.test(text) ? readYear(tokens, index) : readFigure(tokens, index);

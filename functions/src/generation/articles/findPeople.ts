@@ -92,7 +92,7 @@ function writeRole(role: readonly Token[]): string {
   const text = joinTokens(role).replace(/^\p{Lu}\p{Ll}+/u, (word) =>
     isDictionaryWord(word.toLowerCase()) &&
     role[0]?.start === 0 &&
-    role[1]?.tag !== 'proper' &&
+    !/^\p{Lu}/u.test(role[1]?.text ?? '') &&
     !isUsuallyCapitalized(word)
       ? word.toLowerCase()
       : word,

@@ -17,6 +17,7 @@ const MAX_TOKEN_COUNT = 40;
 const MIN_STEM_COUNT = 4;
 const MIN_ANTECEDENT_TOKEN_COUNT = 4;
 const MIN_RECURRING_COUNT = 3;
+const PRO_FORM = /\b(the|an?) (new|old|first|last|next) ones?\b/i;
 const CONTEXT_WORD =
   /^(([Ww]e|[Yy]ou|I|[Hh]e|[Ss]he|[Tt]hey)['’]\w+|we|our|us|you|your|others|another|further|subject)$/;
 
@@ -45,7 +46,8 @@ export function isAskable(tokens: readonly Token[]): boolean {
     isComplete(tokens) &&
     !['be', 'say'].includes(tokens.at(-1)?.lemma ?? '') &&
     isSelfContained(tokens.filter((token, index) => !isHarmless(token, index, tokens))) &&
-    !tokens.some(({ text }) => CONTEXT_WORD.test(text))
+    !tokens.some(({ text }) => CONTEXT_WORD.test(text)) &&
+    !PRO_FORM.test(joinTokens(tokens))
   );
 }
 

@@ -81,10 +81,11 @@ function askYear(clause: Clause, detail: Detail): Wording | undefined {
     : undefined;
 }
 
-/** Returns whether a question would be garbled: it holds a second value, or a stranded word. */
+/** Returns whether a question would be garbled: it holds a second value or a stranded word, or an age with no occasion. */
 function isAwkward({ question }: Wording, clause: Clause): boolean {
   return (
-    /\band (\w+ )?(in |\d)|\b(but|only)\b|\b(in|of|at|to|by|from)\?$/.test(question) ||
+    /\band (\w+ )?(in |\d)|\b(but|only)\b|\b(in|of|at|to|by|from|early|late)\?$/.test(question) ||
+    /^how old (was|were) (?!.*\b(when|in|at|on)\b)/.test(question) ||
     (getMainVerb(clause)?.lemma === 'be' && /^(in which|how many (?!.* there))/.test(question))
   );
 }
@@ -105,10 +106,10 @@ function askCompletions(
   origin: Pick<Clause, 'sentence' | 'source'>,
   article: Article,
 ): ArticleQuestion[] {
+  // A negative sentence is true of many values.
+  if (isNegated(tokens)) return [];
   const details = findDetails(tokens, article).filter(
-    ({ words, answer }) =>
-      !isWord(tokens[tokens.indexOf(words[0] as Token) - 1], '(') &&
-      !(Number(answer) <= MAX_SMALL_COUNT),
+    ({ answer }) => !(Number(answer) <= MAX_SMALL_COUNT),
   );
   return details.map(({ kind, words, answer, distractors, category }) => {
     const gapped = tokens.flatMap((token) => {

@@ -16,6 +16,8 @@ import type { Article, ArticleQuestion, Person } from './types';
 const SPEECH_TAG =
   /[,?!]” (?:(?:said|says) ([^“”]+)|([^“”]+) (?:said|says))\.$|^([^“”]+?),? (?:said|says)[:,] “/;
 const MIN_ROLE_STEM_COUNT = 2;
+/** A person whom fewer sentences name, outside the first, is an incidental office holder. */
+const MIN_CENTRAL_SENTENCE_COUNT = 3;
 const MIN_DEED_STEM_COUNT = 3;
 const MIN_OTHER_COUNT = 2;
 const QUOTATION_WORD_COUNTS = { min: 7, max: 28 };
@@ -50,12 +52,14 @@ function listOtherNames(person: Person, others: readonly Person[], article: Arti
 
 function askRoleHolder(person: Person, article: Article): ArticleQuestion[] {
   const { name, surname, role, roleNoun, sentence } = person;
-  const isRecurring = countSentences(surname, article) > 1;
-  const isSource = sentence.tokens.some(isReportingVerb) && /\p{Lu}/u.test(role);
+  const isCentral =
+    countSentences(surname, article) >= MIN_CENTRAL_SENTENCE_COUNT ||
+    article.sentences.indexOf(sentence) === 0;
   if (
+    /^an? /.test(role) ||
     getContentStems(role).size < MIN_ROLE_STEM_COUNT ||
     role.includes(surname) ||
-    !(isRecurring || isSource)
+    !isCentral
   )
     return [];
   const others = article.people.filter(
@@ -68,7 +72,7 @@ function askRoleHolder(person: Person, article: Article): ArticleQuestion[] {
   return [
     {
       form: 'role_holder',
-      question: `who ${/^an? /.test(role) ? 'is described as' : be} ${role}?`,
+      question: `who ${be} ${role}?`,
       answer: name,
       distractors: listOtherNames(person, others, article),
       sentence,

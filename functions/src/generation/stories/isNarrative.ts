@@ -1,5 +1,6 @@
 import type { ExtractedPage } from '../../extraction/types';
 import { splitWords } from '../language/contentWords';
+import { hasLessonForm } from './hasLessonForm';
 import { selectStoryPassages } from './reading/readStory';
 
 /** A report tells of real people in a news article or a biography, so it also states facts. */
@@ -48,5 +49,5 @@ export function classifyGenre(pages: readonly ExtractedPage[]): Genre {
 
 /** True for a story, whose sentences are events and not facts to learn. */
 export function isNarrative(pages: ExtractedPage[]): boolean {
-  return classifyGenre(pages) === 'story';
+  return classifyGenre(pages) === 'story' && !hasLessonForm(pages);
 }

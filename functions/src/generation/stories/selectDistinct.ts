@@ -18,8 +18,6 @@ function isDuplicate(first: StoryQuestion, second: StoryQuestion): boolean {
   );
   // The order of events is other knowledge than the events themselves.
   if (first.form === 'order' || second.form === 'order') return sharesOption;
-  // A stock deed that is offered twice is plainly the wrong option.
-  if (first.form === 'deed' && second.form === 'deed' && sharesOption) return true;
   if (first.key === second.key || first.question === second.question) return true;
   const [firstStems, secondStems] = [getContentStems(first.answer), getContentStems(second.answer)];
   const isSameAnswer =

@@ -118,7 +118,6 @@ export type QuestionForm =
   | 'reason'
   | 'feeling'
   | 'completion'
-  | 'deed'
   | 'identity';
 
 export interface Options {

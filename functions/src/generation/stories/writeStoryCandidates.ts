@@ -10,6 +10,7 @@ import { citeQuestion } from './citeQuestion';
 import { isNarrative } from './isNarrative';
 import { readPlot } from './plot/readPlot';
 import { writeQuestions } from './questions/writeQuestions';
+import { NARRATOR_LABEL } from './reading/readReferences';
 import { readStory } from './reading/readStory';
 import { hasCharacterAnswer, selectDistinct } from './selectDistinct';
 import { listStoryFeatures } from './storyFeatures';
@@ -26,8 +27,17 @@ function collapseSpaces(text: string): string {
   return text.replace(/ {2,}/g, ' ');
 }
 
-/** True when the words that set the answer apart from the distractors are all in the stem. */
+/** Returns the concept of an untitled story, which names its most mentioned character. */
+function describeUntitledStory({ characters }: Story): string {
+  const [main] = characters
+    .filter(({ label }) => !label.startsWith(NARRATOR_LABEL))
+    .sort((first, second) => second.mentionCount - first.mentionCount);
+  return main ? `The story of ${main.label}` : 'Reading comprehension';
+}
+
+/** True when the answer is `title`, or the words that set it apart from the distractors are all in the stem. */
 function isAnswerRevealed(question: StoryQuestion, title: string): boolean {
+  if (question.answer.toLowerCase() === title.toLowerCase()) return true;
   const distractorStems = getContentStems(question.distractors.join(' '));
   const ownStems = [...getContentStems(question.answer)].filter(
     (stem) => !distractorStems.has(stem),
@@ -50,7 +60,7 @@ function rateQuestion(
   const source = isUsable ? citeQuestion(question, story, pages) : null;
   if (!source) return [];
   const opening = title ? `In “${title}”` : 'In the story';
-  const topic = title ?? 'Reading comprehension';
+  const topic = title ?? describeUntitledStory(story);
   const concept = `${topic}: ${CHARACTER_FORMS.includes(question.form) ? 'characters' : 'plot'}`;
   const features = listStoryFeatures(question, getExcerpt(source, pages), story);
   const candidate = {

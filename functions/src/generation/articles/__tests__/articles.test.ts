@@ -47,7 +47,7 @@ describe('article questions', () => {
       'which figure goes in the gap? Cleaning the river for the otters cost the town ____. -> £40,000',
     ],
     [
-      'Nora Quist, the director of the Otter Trust, said nothing.',
+      'Nora Quist, the director of the Otter Trust, said nothing. Quist smiled. Quist left.',
       'who is the director of the Otter Trust? -> Nora Quist',
     ],
     [
@@ -72,6 +72,22 @@ describe('article questions', () => {
     expect(writeCandidates(sentence).map(({ answer }) => answer)).toContain('Hugo Brandt');
   });
 
+  it('takes the concept from a headline that is too long to quote', () => {
+    const input = createInput([
+      '# After many years of work by volunteers, wild otters return to a town that had lost them',
+      ...REPORT.slice(1),
+    ]);
+    expect(writeArticleCandidates(input, analyzeText(input), 'news')[0].concept).toBe(
+      'Wild otters',
+    );
+  });
+
+  it('leaves no conversion beside the gap for a figure', () => {
+    const sentence =
+      'The trip along the river took the otters about 50 miles (80 km) from the sea.';
+    expect(listQuestions(sentence).join()).not.toContain('(');
+  });
+
   it('asks for the country in the lead', () => {
     expect(writeCandidates().map(({ answer }) => answer)).toEqual(['Portugal']);
   });
@@ -83,6 +99,11 @@ describe('article questions', () => {
   });
 
   it.each([
+    [
+      'a gap in a negative sentence',
+      'Portugal is not a country that lets farmers hunt river otters.',
+    ],
+    ['an incidental office holder', 'Nora Quist, the director of the Otter Trust, said nothing.'],
     ['part of a ratio', 'Seven out of twenty otters in the river carry a radio tag.'],
     [
       'a sentence that needs the one before',

@@ -1,5 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
+import { createInput } from '../../segments/__tests__/createInput';
+import { readPlot } from '../plot/readPlot';
+import { writeSpeakerQuestions } from '../questions/writeSpeakerQuestions';
+import { readStory } from '../reading/readStory';
 import { findCandidate, findQuestion, writeCandidates } from './storyFixtures';
 
 describe('the distractors of a story question', () => {
@@ -54,6 +58,20 @@ describe('the distractors of a story question', () => {
       'The knight waved. The knight rode. The knight became a beggar. “The snow will break the roofs before night,” said the beggar.',
     );
     expect(distractors).not.toContain('The knight');
+  });
+
+  it('hold no mute pet and no invented character', () => {
+    const { pages } = createInput([
+      'Mr. Gale had a dog called Pip. Pip barked. Pip ran to Mr. Gale. Mrs. Finch smiled. Mrs. Finch waved. Mrs. Finch sat.',
+      '“The snow will break the roofs before night,” said Mr. Gale.',
+    ]);
+    const [question] = writeSpeakerQuestions(readPlot(readStory(pages)));
+    expect(question.distractors).toEqual(['Mrs. Finch']);
+  });
+
+  it('hold no broader noun for the answer', () => {
+    const paragraph = 'The pistol was old. “We must hide the pistol before night,” said Mr. Gale.';
+    expect(findQuestion('hide the _____', paragraph).distractors).not.toContain('Gun');
   });
 
   it('hold no second speaker of the line', () => {

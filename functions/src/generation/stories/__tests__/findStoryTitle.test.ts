@@ -16,6 +16,14 @@ describe('findStoryTitle', () => {
     expect(findStoryTitle([createPage([line, '# The Red Kite'])])).toBe('The Red Kite');
   });
 
+  it.each([
+    ['4 The Red Kite', 'The Red Kite'],
+    ['12 Odile', 'Odile'],
+    ['3 Little Goats', '3 Little Goats'],
+  ])('reads the numbered heading “%s” as “%s”', (heading, expected) => {
+    expect(findStoryTitle([createPage([`# ${heading}`])])).toBe(expected);
+  });
+
   it('takes no byline for the title of an article whose headline is too long to quote', () => {
     const headline = '# Town council begins talks on whether to rebuild the old harbour wall';
 

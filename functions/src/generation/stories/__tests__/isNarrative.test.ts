@@ -23,6 +23,28 @@ describe('isNarrative', () => {
     expect(isNarrative(repeatParagraph(STORY, 'This tale was first printed in 1902.'))).toBe(true);
   });
 
+  it('is true for a story in chapters', () => {
+    const blocks = ['The Mill', 'The Pie', 'The Fair', 'The Storm'].flatMap((heading) => [
+      `# ${heading}`,
+      STORY,
+    ]);
+    expect(isNarrative(createInput(blocks).pages)).toBe(true);
+  });
+
+  it('is false for narration among subheadings and activities', () => {
+    const blocks = ['Flour', 'Activity 1', 'Yeast', 'Activity 2'].flatMap((heading) => [
+      `# ${heading}`,
+      STORY,
+    ]);
+    expect(isNarrative(createInput([...blocks, '# Ovens', STORY]).pages)).toBe(false);
+  });
+
+  it('is false for a dialogue that explains facts', () => {
+    const dialogue =
+      'Odile looked at her uncle. “Yeast makes a gas that lifts the dough,” he said.';
+    expect(isNarrative(repeatParagraph(dialogue))).toBe(false);
+  });
+
   it.each([
     ['a textbook page', TEXTBOOK],
     ['a biography, whose dates are facts to learn', BIOGRAPHY],

@@ -95,6 +95,14 @@ describe('the actor of a clause', () => {
 });
 
 describe('the characters', () => {
+  it.each([
+    ['The Keepers of Gold came. The Keepers of Gold sang.', 'the Keepers of Gold'],
+    ['The two Princes came. The Princes sang. The princes left.', 'the Princes'],
+    ['Her Granny came. Her Granny sang.', 'Granny'],
+  ])('of “%s” are only %s', (text, expected) => {
+    expect(readParagraphs(text).characters.map(({ label }) => label)).toEqual([expected]);
+  });
+
   it('include no part of an animal', () => {
     const { characters } = readParagraphs('The horse ran. The hooves rang on the road.');
     expect(characters.map(({ label }) => label)).toEqual(['the horse']);
@@ -118,6 +126,13 @@ describe('a statement', () => {
       'another noun for a repeated “it”',
       'Nia wiped the mud from it and put it in a sack.',
       'put the mud',
+    ],
+    ['an unexplained “it”', 'Nia built a fence round it.', 'round it'],
+    ['another’s “her” for the actor’s', 'The goat ate corn from her basket.', 'her basket'],
+    [
+      'a guess at “he” in reported speech',
+      'Mr. Gale waved. The girls said that he lived far away.',
+      'that Mr. Gale',
     ],
     ['a participle for a verb', 'Nia went on her way, delighted with the gift.', 'Nia delighted'],
     [
@@ -155,6 +170,29 @@ describe('a spoken line', () => {
   it('is not given to a character who only adds to it', () => {
     const { spokenLines } = readParagraphs('“Open the gate,” and Mr. Gale added, “Bring the dog.”');
     expect(spokenLines.map(({ text }) => text)).toEqual(['Bring the dog']);
+  });
+
+  it('is not given to the previous speaker when it has a tag of its own', () => {
+    const { spokenLines } = readParagraphs(
+      '“The gate is shut,” said Miss Reed. “Then we must climb it,” said Mr. Gale.',
+    );
+    expect(spokenLines.map(({ speaker, text }) => [speaker.label, text])).toEqual([
+      ['Miss Reed', 'The gate is shut'],
+      ['Mr. Gale', 'Then we must climb it'],
+    ]);
+  });
+
+  it('is not attributed through a pronoun that a later subject may own', () => {
+    const { spokenLines } = readParagraphs(
+      'Mr. Gale waved.',
+      'But the Mill-wheel creaked.',
+      '“The old bridge is broken,” he whispered.',
+    );
+    expect(spokenLines.filter(({ speaker }) => speaker.label === 'Mr. Gale')).toEqual([]);
+  });
+
+  it('is not attributed without a speech tag', () => {
+    expect(readParagraphs('Mr. Gale frowned. “The old bridge is broken.”').spokenLines).toEqual([]);
   });
 
   it('is not given to a character who only hears it', () => {

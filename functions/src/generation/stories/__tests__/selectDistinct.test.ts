@@ -30,7 +30,8 @@ describe('selectDistinct', () => {
     expect(selectDistinct(questions)).toHaveLength(4);
   });
 
-  it.each(['order', 'deed'])('keeps one of two %s questions that share an option', (form) => {
+  it('keeps one of two order questions that share an option', () => {
+    const form = 'order';
     const first = createQuestion(form, 'early?', 'Nia sold goats', { distractors: ['Nia swam'] });
     const second = createQuestion(form, 'late?', 'Osman baked pies', { distractors: ['Nia swam'] });
     expect(selectDistinct([first, second])).toEqual([first]);

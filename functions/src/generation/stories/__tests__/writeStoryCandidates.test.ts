@@ -2,10 +2,58 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { createInput } from '../../segments/__tests__/createInput';
-import { writeStoryCandidates } from '../writeStoryCandidates';
+import { rateStoryQuestions, writeStoryCandidates } from '../writeStoryCandidates';
 import { findCandidate, listStatements, writeCandidates } from './storyFixtures';
 
+const UNTITLED_STORY = [
+  'Odile was nine years old. She lived in a village, and she loved her goat.',
+  '“The snow will break the roofs before night,” said Odile. Odile ran home, and she shut her door.',
+  '“Come in,” said Mrs. Finch. She smiled, and she poured her tea. Mrs. Finch nodded at Odile.',
+  '“It is cold,” said Mr. Gale. He rubbed his hands, and he shivered. Mr. Gale sat. Mr. Gale slept.',
+];
+
+function rateBlocks(blocks) {
+  return rateStoryQuestions(createInput(blocks)).map(({ candidate }) => candidate);
+}
+
 describe('writeStoryCandidates', () => {
+  it('names an untitled story after its main character', () => {
+    expect(rateBlocks(UNTITLED_STORY)[0].broaderConcepts).toEqual(['The story of Odile']);
+  });
+
+  it('asks for an age only at the start of the story', () => {
+    const stems = rateBlocks([...UNTITLED_STORY, 'Odile was twelve years old.']).map(
+      ({ stem }) => stem,
+    );
+    expect(stems.filter((stem) => stem.includes('how old'))).toEqual([
+      'In the story, how old was Odile at the start?',
+    ]);
+  });
+
+  it('gives no answer that repeats the title', () => {
+    const listAnswers = (title) =>
+      rateBlocks([title, ...UNTITLED_STORY]).map(({ answer }) => answer);
+    expect(listAnswers('# Winter')).toContain('Odile');
+    expect(listAnswers('# Odile')).not.toContain('Odile');
+  });
+
+  it.each([
+    ['a movement', 'Mr. Gale sailed across the frozen pond.', 'who sailed'],
+    ['a perception', 'Mr. Gale heard the old church bell.', 'who heard'],
+    [
+      'a thing mentioned once',
+      'Mr. Gale sat. Mr. Gale rose. Mr. Gale hid the snow under an old drum.',
+      'old _____',
+    ],
+    [
+      'a minor character’s sentence',
+      'The drum was red. The tailor hid the snow under an old drum.',
+      'old _____',
+    ],
+  ])('does not ask about %s', (_, paragraph, stemPart) => {
+    expect(findCandidate(stemPart, paragraph)).toBeUndefined();
+  });
+
   it('names the story in the stem', () => {
     expect(findCandidate('decide', 'Mrs. Finch decided to mend the chimneys.').stem).toMatch(
       /^In “A Cold Week”, /,

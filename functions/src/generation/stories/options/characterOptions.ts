@@ -1,19 +1,16 @@
-import { DISTRACTOR_COUNT, MIN_DISTRACTOR_COUNT } from '../../distractors/distractorCounts';
-import { getWordStem, splitWords } from '../../language/contentWords';
-import { capitalize, toPlural } from '../../language/inflection';
+import { DISTRACTOR_COUNT } from '../../distractors/distractorCounts';
+import { splitWords } from '../../language/contentWords';
+import { toPlural } from '../../language/inflection';
 import { memoize } from '../../language/memoize';
-import { shuffleSeeded } from '../../language/seededRandom';
 import { createWordSet } from '../../language/tokens';
+import type { Plot } from '../plot/readPlot';
+import { isAnimalNoun } from '../reading/animacy';
 import { NARRATOR_LABEL } from '../reading/readReferences';
-import type { Character, Gender, Story } from '../types';
+import type { Character, Story } from '../types';
 import { areDistinct, arePartners, hasKnownKind, isAnimal, isGeneral } from './areDistinct';
-import { findNounSet } from './nounSets';
 
 const MAJOR_MENTION_COUNT = 3;
 const MIN_NARRATOR_MENTION_COUNT = 6;
-const OUTSIDERS = ['neighbour', 'traveller', 'farmer'];
-const MALE_RELATIVES = ['brother', 'uncle', 'grandfather', 'father'];
-const FEMALE_RELATIVES = ['sister', 'aunt', 'grandmother', 'mother'];
 /** People whom a reader remembers from one mention. */
 const FAMILIAR_NOUNS = createWordSet(
   'mother father parent uncle aunt grandmother grandfather villager teacher',
@@ -84,46 +81,30 @@ export function listOtherCharacters(
   return chosen;
 }
 
-function isAbsent(noun: string, story: Story): boolean {
-  return !story.stemCounts.has(getWordStem(noun));
+/** True for an animal, named or not, that has no line of speech. */
+export function isMuteAnimal(character: Character, plot: Plot): boolean {
+  const hasAnimalNoun = plot.mentions.some((mentions, index) =>
+    mentions.some((mention) => {
+      const head =
+        mention.character === character
+          ? plot.sentences[index]?.tokens[mention.end - 1]
+          : undefined;
+      return head?.tag === 'noun' && isAnimalNoun(head.lemma);
+    }),
+  );
+  return (
+    (isAnimal(character) || hasAnimalNoun) &&
+    !plot.spokenLines.some(({ speaker }) => speaker === character)
+  );
 }
 
-/** Returns someone like `model` whom the story never mentions: another animal, trade or relative. */
-function inventCharacter(model: Character, gender: Gender, story: Story): string | undefined {
-  const set = findNounSet(model.noun ?? model.label.toLowerCase());
-  if (model.gender !== 'plural' && set && (hasKnownKind(model) || isAnimal(model))) {
-    const [noun] =
-      shuffleSeeded(set.groups, model.label).find((group) =>
-        group.every((word) => isAbsent(word, story)),
-      ) ?? [];
-    return noun && (model.noun ? `the ${noun}` : capitalize(noun));
-  }
-  const relative = (gender === 'female' ? FEMALE_RELATIVES : MALE_RELATIVES).find((noun) =>
-    isAbsent(noun, story),
-  );
-  const isFable = story.characters.some(
-    (other) => isAnimal(other) && other.mentionCount >= MAJOR_MENTION_COUNT,
-  );
-  const isFirstName = /^\p{Lu}\p{Ll}+$/u.test(model.label);
-  return relative && isFirstName && !isFable ? `${model.label}’s ${relative}` : undefined;
-}
-
-/** Returns the labels of other characters, with an invented one when the story has just one other. */
+/** Returns the labels of the characters that `listOtherCharacters` selects. */
 export function selectCharacterLabels(
   character: Character,
   story: Story,
   isEligible: (other: Character) => boolean,
 ): string[] {
-  const others = listOtherCharacters(character, story, isEligible);
-  const labels = others.map(({ label }) => label);
-  if (others.length !== MIN_DISTRACTOR_COUNT - 1) return labels;
-  const similarCharacters = [...others, character]
-    .sort((first, second) => second.mentionCount - first.mentionCount)
-    .flatMap((model) => inventCharacter(model, character.gender, story) ?? []);
-  const outsiders = OUTSIDERS.filter((noun) => isAbsent(noun, story)).map(
-    (noun) => `the ${character.gender === 'plural' ? toPlural(noun) : noun}`,
-  );
-  return [...labels, ...similarCharacters, ...outsiders].slice(0, MIN_DISTRACTOR_COUNT);
+  return listOtherCharacters(character, story, isEligible).map(({ label }) => label);
 }
 
 const getWordSet = memoize(

@@ -39,7 +39,9 @@ export function selectOtherNouns(
   const sentenceNouns = event.sentence.tokens.filter(({ tag }) => tag === 'noun');
   // "A hat" is also true of a bonnet, and "a meal" of food.
   const isImplied = (noun: string): boolean =>
-    isKindOf(noun, lemma) || sentenceNouns.some((token) => isKindOf(token.lemma, noun));
+    isKindOf(noun, lemma) ||
+    isKindOf(lemma, noun) ||
+    sentenceNouns.some((token) => isKindOf(token.lemma, noun));
   const groups = set.groups.filter(
     (group) =>
       !isImplied(group[0] ?? '') &&

@@ -1,15 +1,24 @@
-import { countShared, getContentStems } from '../../language/contentWords';
-import { isNoun } from '../../language/tokens';
+import { getContentStems } from '../../language/contentWords';
 import { SPEECH_VERBS } from '../reading/splitClauses';
-import type { Quotation, Story, StoryEvent } from '../types';
+import type { Quotation, Story, StoryEvent, StorySentence } from '../types';
 import { getVerbLemma, isNegated } from './events';
+import { isActorCertain } from './isActorCertain';
 
 const OPEN_TAG = /(?:[,:]|\b(?:said|says|asked|replied))$/;
-/** After one of these, the speech is someone else's. */
-const LISTENING_VERB =
-  /^(?:hear|listen|read|remember|see|notice|wake|turn|stop|jump|look|be|feel)$/;
 /** Words that continue a clause, so that the comma before the tag is no part of the speech. */
 const CONTINUATION = /^.(?:that|where|what|must|is|was|are|will|has|have|to)\b/;
+
+/** True when the speech after `sentence` has a tag of its own: “No,” said Pip. “Yes,” said Mina. */
+function isNextSpeechTagged({ index, quotationAfter }: StorySentence, story: Story): boolean {
+  const next = story.sentences[index + 1];
+  const [event] = story.eventsBySentence[index + 1] ?? [];
+  return (
+    event !== undefined &&
+    next?.quotationBefore?.text === quotationAfter?.text &&
+    /[,!?]\W*$/.test(quotationAfter?.text ?? '') &&
+    SPEECH_VERBS.has(getVerbLemma(event))
+  );
+}
 
 /** Returns the speech on either side of the tag `event`. */
 function listTaggedSpeech(event: StoryEvent, story: Story): Quotation[] {
@@ -29,28 +38,10 @@ function listTaggedSpeech(event: StoryEvent, story: Story): Quotation[] {
   const introducesSpeech = siblings.at(-1) === event && actor !== null && OPEN_TAG.test(text);
   return [
     followsSpeech ? quotationBefore : null,
-    introducesSpeech || continuesSpeech ? quotationAfter : null,
+    (introducesSpeech || continuesSpeech) && !isNextSpeechTagged(sentence, story)
+      ? quotationAfter
+      : null,
   ].filter((quotation) => quotation !== null);
-}
-
-/** True for "Pip frowned. “…”" as a whole paragraph, where by convention the speech is Pip's. */
-function isActionBeat(event: StoryEvent, story: Story): boolean {
-  const { sentence, subject, actor, actorLabel } = event;
-  const { quotationAfter, index, source } = sentence;
-  const siblings = story.eventsBySentence[index] ?? [];
-  const isWholeParagraph =
-    source.start === 0 &&
-    story.sentences[index + 1]?.quotationBefore?.text !== quotationAfter?.text;
-  return (
-    quotationAfter !== null &&
-    isWholeParagraph &&
-    !OPEN_TAG.test(sentence.text) &&
-    siblings[0] === event &&
-    subject.some(isNoun) &&
-    siblings.every((other) => other.actor === actor && !LISTENING_VERB.test(getVerbLemma(other))) &&
-    (story.mentions[index] ?? []).every(({ character }) => character === actor) &&
-    countShared(getContentStems(actorLabel), quotationAfter.stems) === 0
-  );
 }
 
 /** Joins the halves of a sentence that its speech tag interrupts: “Go,” she said, “and hide.” */
@@ -71,16 +62,14 @@ function joinSplitSpeech(quotations: Quotation[], { sentence }: StoryEvent): Quo
   ];
 }
 
-/** Returns the speech that `event` attributes to its actor. */
+/** Returns the speech that `event`, as a speech tag, attributes to its actor. */
 export function listAttributedSpeech(event: StoryEvent, story: Story): Quotation[] {
   const isTag =
     SPEECH_VERBS.has(getVerbLemma(event)) &&
     event.role !== 'time' &&
     !isNegated(event) &&
     event.verbs.every(({ tag }) => tag !== 'modal');
-  const tagged = isTag ? joinSplitSpeech(listTaggedSpeech(event, story), event) : [];
-  const { quotationAfter } = event.sentence;
-  return tagged.length === 0 && quotationAfter && isActionBeat(event, story)
-    ? [quotationAfter]
-    : tagged;
+  return isTag && isActorCertain(event, story)
+    ? joinSplitSpeech(listTaggedSpeech(event, story), event)
+    : [];
 }

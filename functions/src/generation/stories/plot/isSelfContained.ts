@@ -37,9 +37,9 @@ function hasGenderedReferent(
     token.tag === 'determiner' ||
     token.lower.endsWith('self') ||
     REFLEXIVE_PREPOSITIONS.has(before.at(-1)?.lower ?? '');
-  return (
-    canBeOwn && (actor?.gender === gender || actor?.gender === 'unknown' || before.some(isPerson))
-  );
+  const isOwn =
+    actor?.gender === gender || (actor?.gender === 'unknown' && token.lower.endsWith('self'));
+  return canBeOwn && (isOwn || before.some(isPerson));
 }
 
 function hasNoun(tokens: readonly Token[], isPlural: boolean): boolean {
@@ -63,7 +63,9 @@ export function isSelfContained(
   if (isWord(token, 'it'))
     return (
       isWord(previous, 'that') ||
-      (hasNoun(before, false) && !isWord(previous, 'of', 'with', 'for', 'to', 'in'))
+      (hasNoun(before, false) &&
+        previous?.tag !== 'preposition' &&
+        !isWord(previous, 'to', 'round', 'around'))
     );
   if (isWord(token, 'some', 'any', 'none', 'many')) return token.tag !== 'pronoun';
   if (isWord(token, 'more')) return !isWord(previous, 'once', 'any', 'no');

@@ -1,6 +1,7 @@
 import { isPlural, toSingular } from '../../language/inflection';
 import { createWordSet, isNoun, isWord, type Token } from '../../language/tokens';
 import { NARRATOR_LABEL } from '../reading/readReferences';
+import { SPEECH_VERBS } from '../reading/splitClauses';
 import type { Character, Referent, Story, StoryEvent, StorySentence } from '../types';
 import { DEMONSTRATIVES, isSelfContained } from './isSelfContained';
 
@@ -94,6 +95,9 @@ export function restatePhrase(
       if (!story.characters.some(({ label }) => label === NARRATOR_LABEL)) return null;
       restatement.tokens.push(restateFirstPerson(token, event.actor));
     } else if (referent && !isKnown) {
+      // In reported speech, "he" or "she" can be someone whom only the conversation names.
+      if (isWord(token, 'he', 'she') && SPEECH_VERBS.has(event.verbs.at(-1)?.lemma ?? ''))
+        return null;
       restatement.tokens.push(...toTokens(token, referent));
       restatement.namingSentences.push(referent.namingSentence);
       knownCharacters.push(referent.character);

@@ -24,7 +24,7 @@ export function getProminence(tokens: readonly Token[], story: Story): number {
 }
 
 /** True when the first object of `complement` makes its verb a gesture or an idiom: "gave a big smile". */
-function isGesture(complement: readonly Token[]): boolean {
+export function isGesture(complement: readonly Token[]): boolean {
   const head = complement.find(
     (token, index) => token.tag === 'noun' && !isNoun(complement[index + 1]),
   );

@@ -37,8 +37,8 @@ const BACKGROUND_NOUNS = createWordSet(`
   glimpse ground hand haste head heart hold hour idea interest joy kind knee laugh leg lip look
   lot matter middle mind minute moment morning mouth neck night noise nose notice pace pair part
   place rest room scream seat shine shoulder shout side sigh sight silence smile sort sound speed
-  start step surprise tear thing time top track trouble turn use voice walk way week while window
-  word year`);
+  start step surprise tail tear thing time top track trouble turn use voice walk way week while
+  window wing word year`);
 
 export function isPlotVerb(verb: string): boolean {
   return PLOT_VERBS.has(verb);

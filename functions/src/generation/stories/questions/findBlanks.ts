@@ -14,6 +14,8 @@ import type { Options, StoryEvent } from '../types';
 
 const MISLEADING_NOUN =
   /^(?:waters?|cattle|pocket|house|branch(?:es)?|rocks?|roofs?|toast|watch|dance|engine|.+ing|.+-.+)$/;
+/** A thing that one sentence alone mentions is an incidental detail. */
+const MIN_NOUN_SENTENCE_COUNT = 2;
 const DETERMINER = /^(?:.*['’]s|an?|the|his|her|their) /;
 
 /** A range of a sentence's text, with the options that could fill it. */
@@ -38,6 +40,7 @@ function findNounBlank(
   const isRepeated = tokens.some((other) => other !== head && getWordStem(other.lower) === stem);
   // "Into the water" has no alternative among the drinks, nor "dancing" among the nouns.
   if (isRepeated || isNoun(tokens[options.end]) || MISLEADING_NOUN.test(head.lower)) return null;
+  if ((plot.stemCounts.get(stem) ?? 0) < MIN_NOUN_SENTENCE_COUNT) return null;
   // "A" or "an" goes into the blank, where it would otherwise rule out some options.
   const article = tokens[options.end - 2];
   const hasArticle = article !== undefined && isWord(article, 'a', 'an');
@@ -71,7 +74,9 @@ function findNumberBlank(tokens: readonly Token[], index: number): Blank | null 
   const isCount = tokens[findNounPhraseEnd(tokens, index) - 1]?.isPlural === true;
   // "The two friends" and "two or three days" give no count to remember.
   const isIncidental =
-    index === 0 || isWord(tokens[index - 1], 'the', 'or', 'and', 'its', 'these', 'those');
+    index === 0 ||
+    isWord(tokens[findNounPhraseEnd(tokens, index)], 'ago') ||
+    isWord(tokens[index - 1], 'the', 'or', 'and', 'its', 'these', 'those');
   return options && first && last && isCount && !isIncidental
     ? { ...options, start: first.start, end: last.end, features: ['blank:number'] }
     : null;

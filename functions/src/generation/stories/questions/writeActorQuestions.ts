@@ -1,14 +1,16 @@
 import { countShared } from '../../language/contentWords';
 import { findNounPhraseEnd } from '../../language/phrases';
-import { isWord, joinTokens } from '../../language/tokens';
+import { isNoun, isWord, joinTokens } from '../../language/tokens';
 import { toFlagFeatures } from '../../ranking/features';
 import { isAnimal } from '../options/areDistinct';
-import { isNamedIn, selectCharacterLabels } from '../options/characterOptions';
+import { isMuteAnimal, isNamedIn, selectCharacterLabels } from '../options/characterOptions';
 import { formatOptions } from '../options/formatOptions';
 import { getVerbLemma } from '../plot/events';
+import { isActorCertain } from '../plot/isActorCertain';
 import type { Plot } from '../plot/readPlot';
-import { isPlotEvent } from '../plot/significance';
+import { isGesture, isPlotEvent } from '../plot/significance';
 import { formatInversion, isAction, isDeed, isFact, type Statement } from '../plot/statements';
+import { isIncidentalVerb, isMotionVerb } from '../plot/wordClasses';
 import type { Gender, StoryEvent, StoryQuestion } from '../types';
 import { createQuestion } from './createQuestion';
 import { explainEvent } from './explanations';
@@ -20,6 +22,7 @@ const MIN_OBJECT_MENTION_COUNT = 3;
 /** Verbs that a character may do to several others, or whose object is no other person. */
 const UNSPECIFIC_VERB =
   /^(?:see|watch|meet|reach|become|mount|give|name|remember|pass|describe|call|smell|stop)$/;
+const PERCEPTION_VERB = /^(?:see|hear|notice|observe)$/;
 const MIN_SIMILAR_SHARE = 0.6;
 const HABIT_CUE = /\b(?:sometimes|some days)\b/i;
 const COMPANY_CUE = /\b(?:with|together|too|also|both)\b/;
@@ -36,6 +39,20 @@ function listSimilarEvents({ event, stems }: Statement, plot: Plot): StoryEvent[
     ({ sentence }) =>
       sentence !== event.sentence &&
       countShared(stems, sentence.stems) >= Math.max(2, stems.size * MIN_SIMILAR_SHARE),
+  );
+}
+
+/** True for a gesture, a perception, a movement or a predicate without a noun. */
+function isTrivial({ event, complement }: Statement): boolean {
+  const verb = getVerbLemma(event);
+  const isMovement =
+    isMotionVerb(verb) && ['preposition', 'adverb'].includes(complement[0]?.tag ?? '');
+  return (
+    isMovement ||
+    isIncidentalVerb(verb) ||
+    PERCEPTION_VERB.test(verb) ||
+    isGesture(complement) ||
+    !complement.some(isNoun)
   );
 }
 
@@ -89,10 +106,8 @@ function askActor(action: Statement, plot: Plot): StoryQuestion[] {
     plot,
     (other) =>
       !isNamedIn(other, involvedText) &&
-      // A farm animal is no plausible option for what a person did.
-      (isAnimal(actor) ||
-        !isAnimal(other) ||
-        plot.spokenLines.some(({ speaker }) => speaker === other)) &&
+      // A pet or a farm animal is no plausible option for what a person did.
+      (isAnimal(actor) || !isMuteAnimal(other, plot)) &&
       (!gender || [gender, 'unknown'].includes(other.gender)) &&
       !similarEvents.some((similar) => similar.actor === other),
   );
@@ -153,7 +168,12 @@ function askObject(action: Statement, plot: Plot): StoryQuestion[] {
 /** Asks who did an action, and to whom. */
 export function writeActorQuestions(plot: Plot): StoryQuestion[] {
   return [
-    ...plot.statements.filter(isIdentifiable).flatMap((action) => askActor(action, plot)),
+    ...plot.statements
+      .filter(
+        (action) =>
+          isIdentifiable(action) && !isTrivial(action) && isActorCertain(action.event, plot),
+      )
+      .flatMap((action) => askActor(action, plot)),
     ...plot.actions
       .filter(({ verbs }) => verbs.length === 1)
       .flatMap((action) => askObject(action, plot)),

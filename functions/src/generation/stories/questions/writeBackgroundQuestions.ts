@@ -6,6 +6,7 @@ import { getDoForm, getVerbLemma, isPast, isStated, listEvidence } from '../plot
 import type { Options, Story, StoryEvent, StoryQuestion } from '../types';
 import { explainEvent } from './explanations';
 
+const OPENING_SENTENCE_COUNT = 6;
 const UNINHABITABLE = /\b(?:sea|gate|fence|well|ditch|puddle|haystack)s?$/;
 
 type Draft = Options & { question: string };
@@ -34,7 +35,9 @@ function askHome(event: StoryEvent, story: Story): Draft | null {
   };
 }
 
+/** A character ages during a story, so only an age from its opening has a known occasion. */
 function askAge(event: StoryEvent): Draft | null {
+  if (event.sentence.index >= OPENING_SENTENCE_COUNT) return null;
   const options = readNumberOptions(
     event.complement,
     isWord(event.complement[0], 'only', 'just') ? 1 : 0,
@@ -45,7 +48,10 @@ function askAge(event: StoryEvent): Draft | null {
     event.role === 'main' &&
     joinTokens(event.complement.slice(options.end)).startsWith('years old');
   return isAge
-    ? { ...options, question: `how old ${isPast(event) ? 'was' : 'is'} ${event.actorLabel}?` }
+    ? {
+        ...options,
+        question: `how old ${isPast(event) ? 'was' : 'is'} ${event.actorLabel} at the start?`,
+      }
     : null;
 }
 

@@ -22,6 +22,7 @@ import { type Blank, findBlanks, findFeelingBlank } from './findBlanks';
 
 const BLANK = '_____';
 const WORD_COUNT_RANGE = { min: 6, max: 32 };
+const MIN_ACTOR_MENTION_COUNT = 4;
 const LINKING_OPENER = /^(?:And|But|So|Then|Now),? (?:then |so )?/;
 const LEADING_PRONOUN =
   /^(?:(?:when|as|after|while|if) )?(?:he|she|they|it|his|her|their|this|that|these|because|for)\b/i;
@@ -30,6 +31,10 @@ const LATER_PRONOUN = /\b(?:he|she|they|his|you)\b/;
 function hasUsableLength(text: string): boolean {
   const wordCount = splitWords(text).length;
   return wordCount >= WORD_COUNT_RANGE.min && wordCount <= WORD_COUNT_RANGE.max;
+}
+
+function hasMajorActor({ actor }: StoryEvent): boolean {
+  return actor !== null && actor.mentionCount >= MIN_ACTOR_MENTION_COUNT;
 }
 
 function insertBlank(text: string, { start, end }: Blank): string {
@@ -95,6 +100,8 @@ function askSentence(sentence: StorySentence, plot: Plot): StoryQuestion[] {
     const event = getEvent(blank);
     // Any option is true of "never sold the _____".
     if (isNegated(event)) return [];
+    const isFeeling = blank.features.includes('blank:feeling');
+    if (!isFeeling && (hasObjectPronoun || !hasMajorActor(event))) return [];
     return [
       {
         form: 'completion',

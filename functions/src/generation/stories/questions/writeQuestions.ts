@@ -3,7 +3,6 @@ import type { StoryQuestion } from '../types';
 import { writeActorQuestions } from './writeActorQuestions';
 import { writeBackgroundQuestions } from './writeBackgroundQuestions';
 import { writeCompletionQuestions } from './writeCompletionQuestions';
-import { writeDeedQuestions } from './writeDeedQuestions';
 import { writeDetailQuestions } from './writeDetailQuestions';
 import { writeFeelingQuestions } from './writeFeelingQuestions';
 import { writeIntentionQuestions } from './writeIntentionQuestions';
@@ -32,7 +31,6 @@ const WRITERS = [
   writeReactionQuestions,
   writeActorQuestions,
   writeOrderQuestions,
-  writeDeedQuestions,
   writeCompletionQuestions,
 ];
 

@@ -38,8 +38,12 @@ function listAlternatives(
     actor && isDeed(action)
       ? isDeed(other) && (other.event.actor === actor || isTransferable(other, actor))
       : other.event.actor !== null || !actor;
+  // An action on a similar occasion would be a second correct option.
+  const sharesOccasion = ({ event }: Statement): boolean =>
+    [...occasion.stems].some((stem) => !plot.nameStems.has(stem) && event.sentence.stems.has(stem));
   const isEligible = (other: Statement): boolean =>
     isSameKind(other) &&
+    !sharesOccasion(other) &&
     // A present-tense verb agrees with its own subject only.
     (isPast(other.event)
       ? isPast(action.event)

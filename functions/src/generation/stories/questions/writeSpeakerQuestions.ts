@@ -1,5 +1,5 @@
 import { isAnimal } from '../options/areDistinct';
-import { isNamedIn, selectCharacterLabels } from '../options/characterOptions';
+import { isMuteAnimal, isNamedIn, selectCharacterLabels } from '../options/characterOptions';
 import { formatOptions } from '../options/formatOptions';
 import { isPast } from '../plot/events';
 import type { Plot } from '../plot/readPlot';
@@ -11,8 +11,9 @@ import { explainPronoun } from './explanations';
 const MAX_TAG_LENGTH = 160;
 
 function canSpeak(character: Character, plot: Plot): boolean {
-  const speakers = plot.spokenLines.map(({ speaker }) => speaker);
-  return speakers.includes(character) || !isAnimal(character) || speakers.some(isAnimal);
+  return (
+    !isMuteAnimal(character, plot) || plot.spokenLines.some(({ speaker }) => isAnimal(speaker))
+  );
 }
 
 function askSpeaker(line: SpokenLine, plot: Plot): StoryQuestion[] {

@@ -78,7 +78,10 @@ function hasCommonerObjectSense(noun: string): boolean {
 
 /** True for a name of several words that ends in a common noun for a thing: "Silver Street". */
 function isThingName(label: string): boolean {
-  const lastWord = label.toLowerCase().replace(/.* /, '');
+  const lastWord = label
+    .toLowerCase()
+    .replace(/ of .*/, '')
+    .replace(/.* /, '');
   const isCommon = (getSenses(lastWord, 'noun')[0]?.tagCount ?? 0) > 5;
   return label.includes(' ') && isCommon && !isAnimateNoun(lastWord);
 }

@@ -1,6 +1,6 @@
 import type { ExtractedPage } from '../../../extraction/types';
 import { isExerciseHeading } from '../../blocks/blockCues';
-import { capitalize } from '../../language/inflection';
+import { capitalize, isPlural } from '../../language/inflection';
 import { isFunctionWord } from '../../language/wordReadings';
 
 const TITLE_BLOCK_COUNT = 4;
@@ -31,11 +31,22 @@ function toTitleCase(text: string): string {
     .join(' ');
 }
 
+/** Removes the number of "4 The Kite", but not that of "3 Little Pigs", which counts a plural noun. */
+function removeChapterNumber(title: string): string {
+  const [, rest] = /^\d{1,2} (\p{Lu}.*)/u.exec(title) ?? [];
+  if (!rest) return title;
+  const words = rest.toLowerCase().split(' ');
+  const phraseEnd = words.findIndex((word) => isFunctionWord(word) && word !== 'little');
+  return words.slice(0, phraseEnd < 0 ? undefined : phraseEnd).some((word) => isPlural(word))
+    ? title
+    : rest;
+}
+
 /** Returns the title at the top of the first page, or null if it has none that a stem can quote. */
 export function findStoryTitle(pages: readonly ExtractedPage[]): string | null {
   for (const { type, text } of pages[0]?.blocks.slice(0, TITLE_BLOCK_COUNT) ?? []) {
     const isUpperCase = text === text.toUpperCase();
-    const title = text.replace(
+    const title = removeChapterNumber(text).replace(
       /^chapter ?(?:\d+|[IVXL]+|\w+(?=[:.]))[.:]? |^(?:\d+|[IVXL]+)\. |^reading comprehension ?[:–-] |\.$|^["“‘']|["”’']$/gi,
       '',
     );

@@ -1,6 +1,14 @@
+import { isPlural, toSingular } from '../../language/inflection';
 import { isNumberWord } from '../../language/numbers';
 import { findNounPhraseEnd } from '../../language/phrases';
-import { createWordSet, isNoun, isWord, joinTokens } from '../../language/tokens';
+import {
+  createWordSet,
+  findTokenIndex,
+  isNoun,
+  isWord,
+  joinTokens,
+  type Token,
+} from '../../language/tokens';
 import { isFunctionWord } from '../../language/wordReadings';
 import type { Gender, StoryClause, StorySentence } from '../types';
 import { getWordGender, isAnimateNoun, VAGUE_NOUNS } from './animacy';
@@ -33,6 +41,37 @@ export interface Reference {
   gender: Gender;
 }
 
+function isCapitalized(token: Token | undefined): boolean {
+  return /^\p{Lu}/u.test(token?.text ?? '');
+}
+
+/** Returns `head` as a common noun when it is a capitalised plural for people: "Princes". */
+function normalizeHead(head: Token | undefined): Token | undefined {
+  if (head?.tag !== 'proper' || !isPlural(head.lower)) return head;
+  const lemma = toSingular(head.lower);
+  return isAnimateNoun(lemma) ? { ...head, lemma, isPlural: true } : head;
+}
+
+/** Reads a title such as "the Queen of Hearts", whose first noun phrase ends at `headEnd`. */
+function readTitle(
+  { tokens, index }: StorySentence,
+  start: number,
+  headEnd: number,
+): Reference | null {
+  const head = normalizeHead(tokens[headEnd - 1]);
+  const isTitle =
+    headEnd - 1 > start &&
+    tokens[headEnd - 2]?.tag === 'determiner' &&
+    isCapitalized(head) &&
+    isWord(tokens[headEnd], 'of') &&
+    isCapitalized(tokens[headEnd + 1]);
+  if (!head || !isTitle || !isAnimateNoun(head.lemma)) return null;
+  const end = findTokenIndex(tokens, (token) => !isCapitalized(token), headEnd + 1);
+  const label = `the ${joinTokens(tokens.slice(headEnd - 1, end)).replace(/['’]s?$/, '')}`;
+  const gender = head.isPlural ? 'plural' : getWordGender([head]);
+  return { sentenceIndex: index, start, end, key: label, label, noun: null, gender };
+}
+
 function readReference(
   { tokens, index: sentenceIndex }: StorySentence,
   start: number,
@@ -40,7 +79,7 @@ function readReference(
   personifiedNouns: ReadonlySet<string>,
 ): Reference | null {
   const phrase = tokens.slice(start, end);
-  const head = phrase.at(-1);
+  const head = phrase.length > 1 ? normalizeHead(phrase.at(-1)) : phrase[0];
   if (!head || !(isNoun(head) || head.tag === 'possessive')) return null;
   const position = { sentenceIndex, start, end };
   const removePossessive = (text: string): string => text.replace(/['’]s?$/, '');
@@ -52,7 +91,12 @@ function readReference(
         !/^\p{Lu}/u.test(text) || (tag === 'possessive' && index < phrase.length - 1),
     ) + 1;
   const name = phrase.slice(nameStart);
-  if (name.length > 0 && !(hasDeterminer && isAnimateNoun(head.lemma))) {
+  // In "her Granny" the noun serves as a name.
+  const isFamilyName =
+    phrase.length === 2 && isWord(phrase[0], 'his', 'her', 'their') && !head.isPlural;
+  const isDescription =
+    (hasDeterminer || phrase[0]?.tag === 'number') && isAnimateNoun(head.lemma) && !isFamilyName;
+  if (name.length > 0 && !isDescription) {
     const article = isWord(phrase[0], 'the') && nameStart === 1 ? 'the ' : '';
     const label = article + removePossessive(joinTokens(name));
     const gender = article && head.lemma.endsWith('s') ? 'plural' : getWordGender(name);
@@ -82,7 +126,7 @@ function readReference(
       token.tag === 'possessive' ||
       ORDINALS.has(token.lower) ||
       LASTING_MODIFIERS.has(token.lower) ||
-      token === head,
+      token === phrase.at(-1),
   );
   const isOwnedByName =
     phrase[0] === words[0] &&
@@ -91,13 +135,13 @@ function readReference(
   const label =
     (isOwnedByName ? '' : isWord(phrase[0], 'my') ? `${NARRATOR_LABEL}’s ` : 'the ') +
     removePossessive(joinTokens(words)).replace(/\b\p{Lu}{2,}\b/gu, (word) => word.toLowerCase());
-  const isPlural = head.isPlural === true || head.lemma === 'crowd';
+  const isGroup = head.isPlural === true || head.lemma === 'crowd';
   return {
     ...position,
-    key: `${ordinal} ${head.lemma}${isPlural ? 's' : ''}`,
+    key: `${ordinal} ${head.lemma}${isGroup ? 's' : ''}`,
     label,
     noun: head.lemma,
-    gender: isPlural ? 'plural' : getWordGender([head]),
+    gender: isGroup ? 'plural' : getWordGender([head]),
   };
 }
 
@@ -122,6 +166,12 @@ export function readReferences(
     }
     const phraseEnd = findNounPhraseEnd(tokens, start);
     if (phraseEnd === start || tokens[start]?.tag === 'verb') continue;
+    const title = readTitle(sentence, start, phraseEnd);
+    if (title) {
+      references.push(title);
+      start = title.end - 1;
+      continue;
+    }
     // In "one day Pip's aunt" the time is no part of the reference.
     const timeIndex = tokens
       .slice(start, phraseEnd - 1)
