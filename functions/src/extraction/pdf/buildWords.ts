@@ -1,6 +1,7 @@
-import { getOverlapX, getUnion, getWidth } from '../geometry';
+import { getCentreX, getOverlapX, getUnion, getWidth } from '../geometry';
 import { ANSWER_LINE } from '../layout/textPatterns';
-import type { NonEmptyArray } from '../sequences';
+import { type NonEmptyArray, sortBy } from '../sequences';
+import { getMedian } from '../statistics';
 import type { PositionedWord } from '../types';
 import { repairLigatures } from './ligatures';
 import type { Glyph } from './readGlyphs';
@@ -9,7 +10,10 @@ import type { Glyph } from './readGlyphs';
 const MAX_LETTER_GAP = 0.35;
 const MAX_TOUCHING_GAP = 0.08;
 const MAX_SCRIPT_GAP = 0.25;
-const MAX_SCRIPT_SIZE = 0.87;
+export const MAX_SCRIPT_SIZE = 0.87;
+/** Bounds the search for bases, which compares each detached exponent with every word. */
+const MAX_DETACHED_EXPONENT_COUNT = 300;
+const EXPONENT = /^[(−–+-]*(?:\d{1,2}|[a-z])?\)?$/;
 
 const SUPERSCRIPTS = createCharacterMap('0123456789+-−–=()nxyabem', '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁻⁼⁽⁾ⁿˣʸᵃᵇᵉᵐ');
 const SUBSCRIPTS = createCharacterMap('0123456789', '₀₁₂₃₄₅₆₇₈₉');
@@ -128,6 +132,44 @@ function finishWord({ base, glyphs, runs }: WordDraft): PositionedWord {
   };
 }
 
+function appendGlyph(word: WordDraft, glyph: Glyph, script: Script): void {
+  word.glyphs.push(glyph);
+  if (script === 'base') word.base = glyph;
+  const run = word.runs.at(-1);
+  if (run?.script === script) run.text += glyph.text;
+  else word.runs.push({ script, text: glyph.text });
+}
+
+function isBaseOf(word: WordDraft, glyph: Glyph): boolean {
+  return (
+    glyph.fontSize <= word.base.fontSize * MAX_SCRIPT_SIZE &&
+    glyph.left > getCentreX(word.base) &&
+    findContinuation(word, glyph) === 'superscript' &&
+    /[\p{L}\d)\]]/u.test(word.base.text)
+  );
+}
+
+/** Equation editors write exponents apart from their bases, so these are matched by position. */
+function attachDetachedExponents(words: readonly WordDraft[]): WordDraft[] {
+  const maxFontSize = getMedian(words.map(({ base }) => base.fontSize)) * MAX_SCRIPT_SIZE;
+  const exponents = words
+    .filter(
+      ({ base, glyphs }) =>
+        base.fontSize <= maxFontSize && EXPONENT.test(glyphs.map(({ text }) => text).join('')),
+    )
+    .slice(0, MAX_DETACHED_EXPONENT_COUNT);
+  const remainingWords = new Set(words);
+  for (const exponent of sortBy(exponents, ({ glyphs }) => glyphs[0].left)) {
+    const baseWord = words.find(
+      (word) => isBaseOf(word, exponent.glyphs[0]) && remainingWords.has(word),
+    );
+    if (!baseWord) continue;
+    for (const glyph of exponent.glyphs) appendGlyph(baseWord, glyph, 'superscript');
+    remainingWords.delete(exponent);
+  }
+  return [...remainingWords];
+}
+
 /** Groups `glyphs`, which are in content order, into words with their exponents and subscripts. */
 export function buildWords(glyphs: readonly Glyph[]): PositionedWord[] {
   const words: WordDraft[] = [];
@@ -138,11 +180,7 @@ export function buildWords(glyphs: readonly Glyph[]): PositionedWord[] {
       words.push({ base: glyph, glyphs: [glyph], runs: [{ script: 'base', text: glyph.text }] });
       continue;
     }
-    word.glyphs.push(glyph);
-    if (script === 'base') word.base = glyph;
-    const run = word.runs.at(-1);
-    if (run?.script === script) run.text += glyph.text;
-    else word.runs.push({ script, text: glyph.text });
+    appendGlyph(word, glyph, script);
   }
-  return words.map(finishWord);
+  return attachDetachedExponents(words).map(finishWord);
 }

@@ -12,7 +12,7 @@ import {
 import { ANSWER_LINE } from '../layout/textPatterns';
 import { sortBy } from '../sequences';
 import type { Box, PageGraphics, PositionedWord } from '../types';
-import { buildWords } from './buildWords';
+import { buildWords, MAX_SCRIPT_SIZE } from './buildWords';
 import type { Glyph } from './readGlyphs';
 import { getMedian } from '../statistics';
 
@@ -21,6 +21,7 @@ const MAX_BAR_WIDTH = 10;
 const MAX_BAR_OVERHANG = 1.6;
 const MAX_BLANK_OVERHANG = 3;
 const MAX_CENTRE_OFFSET = 0.4;
+const MAX_EXPONENT_RISE = 0.6;
 /** The bar lies this far above the baseline of the surrounding text. */
 const BAR_HEIGHT = 0.28;
 
@@ -46,6 +47,23 @@ function selectTerm(glyphs: Glyph[], bar: Box, minDrop: number, maxDrop: number)
     return isWithinBar(glyph, bar) && drop > minDrop && drop < maxDrop;
   });
   return sortBy(term, (glyph) => glyph.left);
+}
+
+/** An exponent is too high, for its font size, to be selected by its distance from `bar`. */
+function addExponents(term: Glyph[], glyphs: Glyph[], bar: Box): Glyph[] {
+  const exponents = glyphs.filter(
+    (glyph) =>
+      isWithinBar(glyph, bar) &&
+      !term.includes(glyph) &&
+      term.some(
+        ({ baseline, fontSize, left }) =>
+          glyph.fontSize <= fontSize * MAX_SCRIPT_SIZE &&
+          glyph.left > left &&
+          glyph.baseline < baseline &&
+          glyph.baseline > baseline - MAX_EXPONENT_RISE * fontSize,
+      ),
+  );
+  return sortBy([...term, ...exponents], (glyph) => glyph.left);
 }
 
 function formatTerm(term: Glyph[]): string {
@@ -92,7 +110,7 @@ function isColumnSumLine(numerator: Glyph[], bar: Box, nearbyGlyphs: Glyph[]): b
 
 /** Returns the glyphs above and below `bar` when it is a fraction bar. One side may be left blank. */
 function findTerms(bar: Box, nearbyGlyphs: Glyph[], isBorder: boolean): [Glyph[], Glyph[]] | null {
-  const numerator = selectTerm(nearbyGlyphs, bar, -0.95, 0.05);
+  const numerator = addExponents(selectTerm(nearbyGlyphs, bar, -0.95, 0.05), nearbyGlyphs, bar);
   const denominator = selectTerm(nearbyGlyphs, bar, 0.55, 1.5);
   const terms = [numerator, denominator].filter((term) => term.length > 0);
   if (terms.length === 0 || !terms.every((term) => isCentredTerm(term, bar, nearbyGlyphs)))

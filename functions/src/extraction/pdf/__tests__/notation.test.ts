@@ -30,6 +30,25 @@ describe('notation', () => {
     expect(text).toBe(expected);
   });
 
+  it('attaches an exponent that is drawn after the rest of its line', async () => {
+    const text = await extractText(({ drawText }) => {
+      const x = drawText('7', 50, 500);
+      drawText('+ 40 + 6', x + 12, 500);
+      drawText('A line of other text', 50, 400);
+      drawText('3', x, 504, { size: 8 });
+    });
+    expect(text).toContain('7³ + 40 + 6');
+  });
+
+  it('keeps the exponent of a numerator in its fraction', async () => {
+    const text = await extractText(({ page, drawText }) => {
+      drawText('4', drawText('6', 51, 507, { size: 12 }), 512, { size: 7 });
+      drawText('9', 53, 492, { size: 12 });
+      drawRule(page, 50, 63, 503.4);
+    });
+    expect(text).toBe('6⁴/9');
+  });
+
   it('reads a mixed number and a stacked fraction', async () => {
     const text = await extractText((canvas) => {
       const x = drawFraction(canvas, canvas.drawText('2', 50, 500), 500, '1', '2');
