@@ -248,3 +248,7 @@ it('asks nothing about the later steps of a worked solution', () => {
 it('skips a decimal that a fraction follows', () => {
   expect(listAnswers(['Convert 0.2 3/8 to a decimal.'])).toEqual([]);
 });
+
+it('starts the working inside brackets that are printed last', () => {
+  expect(solveSheet(['4 × 5 − (9 − 2) ='])[0]?.explanation).toContain('brackets: 9 − 2 = 7');
+});

@@ -14,6 +14,16 @@ import type { Method } from './types';
 
 const POWERS = 'Powers and roots';
 
+/** Returns the highest rank in `expression`: 3 for brackets, 2 for a power, 1 for a product, else 0. */
+function getPrecedence(expression: Expression): number {
+  const ranks = listNodes(expression).map((node) => {
+    if (node.kind === 'group' && !getSignedLiteral(node)) return 3;
+    if (node.kind === 'power' || node.kind === 'root') return 2;
+    return node.kind === 'binary' && !'+−'.includes(node.operator) ? 1 : 0;
+  });
+  return Math.max(...ranks);
+}
+
 /** Lists each operation of `expression` with its result, in the order of evaluation. */
 export function listSteps(
   expression: Expression,
@@ -28,11 +38,10 @@ export function listSteps(
   if (node.kind === 'binary') {
     const operator = node.operator === '/' ? '÷' : node.operator;
     const step = `${formatPart(node.left)} ${operator} ${formatPart(node.right)} = ${format(result)}`;
-    return [
-      ...listSteps(node.left, format, values),
-      ...listSteps(node.right, format, values),
-      step,
-    ];
+    const operands = [node.left, node.right].sort(
+      (first, second) => getPrecedence(second) - getPrecedence(first),
+    );
+    return [...operands.flatMap((operand) => listSteps(operand, format, values)), step];
   }
   if (!('operand' in node)) return [];
   const steps = listSteps(node.operand, format, values);

@@ -112,6 +112,13 @@ function hasClearPortions(expression: Expression): boolean {
   return isRate && expression.left.kind === 'number' && expression.right.kind === 'number';
 }
 
+function isTrivialPower(expression: Expression): boolean {
+  if (expression.kind !== 'power') return false;
+  return (
+    expression.exponent === 1 || getSignedLiteral(expression.operand)?.value.equals(1) === true
+  );
+}
+
 /** Returns a formatter in the notation of the problem, which rejects values unlike `result`. */
 function createFormatter(
   result: Fraction,
@@ -166,7 +173,7 @@ export function solveCalculation(
   if (!result || unit === undefined || getSignedLiteral(expression)) return null;
   if (result.abs().gt(MAX_RESULT) || literals.some(({ value }) => value.gt(MAX_OPERAND)))
     return null;
-  if (!hasClearPortions(expression)) return null;
+  if (!hasClearPortions(expression) || isTrivialPower(expression)) return null;
 
   const operation = getOperation(expression, result);
   if (operation && needsRemainder(operation, schoolYear)) return solveWithRemainder(operation);

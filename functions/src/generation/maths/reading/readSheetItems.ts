@@ -5,6 +5,8 @@ import { getItemNumberLength } from './itemNumbers';
 import { type MarkedRange, splitAtMarkers } from './markers';
 import { normalizeNotation } from './normalizeNotation';
 import { replaceNumberWords } from './numberWords';
+import { findFragments, hasStrayFragment } from './strayFragments';
+import { findWorkingSteps } from './workingSteps';
 
 const MAX_ITEM_LENGTH = 300;
 const TITLE_HEADING_COUNT = 3;
@@ -12,8 +14,6 @@ const TITLE_HEADING_COUNT = 3;
 const ASIDE =
   /^(?:show |remember|hint|e\.g\.|for example|example|answer|the first |you (?:may|can|must)|do not|don['’]t|use (?:a|the|your) (?!sign|symbol|correct)|give your|write your|choose your|check )|\bmarks?\)?$/i;
 
-/** A later line of a worked solution, which is no problem of its own. */
-const WORKING_STEP = /^(?:then|and|or|so|therefore|hence|thus)(?: \|)? [^ ]*\d?[a-z]? ?[=+−]/;
 const HEADER_CELL = /^(?:\p{L}[\p{L} ]{2,}|(?:to the )?nearest .+|[1-4] ?[ds]\.?[pf]\.?)$/iu;
 
 interface Part extends MarkedRange {
@@ -91,8 +91,10 @@ export function readSheetItems(pages: readonly ExtractedPage[]): SheetItem[] {
   /** One instruction, or the cells of a header row, each of which applies to the rows below. */
   let instructions = [''];
   for (const { pageNumber, blocks } of pages) {
+    const workingSteps = findWorkingSteps(blocks);
+    const fragments = findFragments(blocks);
     blocks.forEach((block, blockIndex) => {
-      if (WORKING_STEP.test(block.text)) return;
+      if (workingSteps.has(block)) return;
       const parts = splitParts(block, getItemNumberLength(blocks, blockIndex), instructions.join());
       if (block.table && parts.length > 1 && parts.every(({ text }) => HEADER_CELL.test(text))) {
         instructions = [...parts.map(({ text }) => text), instructions.at(-1) ?? ''];
@@ -108,9 +110,10 @@ export function readSheetItems(pages: readonly ExtractedPage[]): SheetItem[] {
         const isListed = hasMarker || parts.length > 1;
         const source = { pageNumber, blockIndex, start, end };
         const applicable = /^[\d.,/ %£−]+$/.test(text) ? instructions : instructions.slice(-1);
-        items.push(
-          ...applicable.map((instruction) => ({ text, instruction, title, isListed, source })),
-        );
+        if (!hasStrayFragment(block, source, fragments))
+          items.push(
+            ...applicable.map((instruction) => ({ text, instruction, title, isListed, source })),
+          );
         if (isInstruction(text)) instructions = [text];
       }
     });
