@@ -7,6 +7,7 @@ import { MIN_CONFIDENCE, selectCandidates } from './selection/selectCandidates';
 import { isNarrative } from './stories/isNarrative';
 import { writeStoryCandidates } from './stories/writeStoryCandidates';
 import type { Candidate, GenerationInput } from './types';
+import { isTranslationCandidate } from './wordLists/translations/writeTranslationCandidates';
 import { writeWordListCandidates } from './wordLists/writeWordListCandidates';
 import { writeLessonCandidates } from './writeLessonCandidates';
 
@@ -47,14 +48,24 @@ function writeProseCandidates(input: GenerationInput): Candidate[] {
   return [...writeStoryCandidates(input), ...(isStory ? [] : lesson)];
 }
 
+function isOnPageOf(
+  { source: { pageNumber } }: Candidate,
+  practice: readonly Candidate[],
+): boolean {
+  return (
+    practice.filter(({ source }) => source.pageNumber === pageNumber).length >= MIN_PRACTICE_COUNT
+  );
+}
+
 /** Returns the candidates of every writer that suits the material. */
 export function writeCandidates(input: GenerationInput): Candidate[] {
   const practice = [...writeMathsCandidates(input), ...writeWordListCandidates(input)];
+  const translations = practice.filter(isTranslationCandidate);
   // The sentences and tables on a page of sums or words belong to its problems, not to a lesson.
-  const isOnPracticePage = ({ source: { pageNumber } }: Candidate): boolean =>
-    practice.filter(({ source }) => source.pageNumber === pageNumber).length >= MIN_PRACTICE_COUNT;
+  // The lesson writer would read a foreign-language list as a glossary, with high confidence.
   const prose = writeProseCandidates(input).filter(
-    (candidate) => candidate.confidence >= HIGH_CONFIDENCE || !isOnPracticePage(candidate),
+    (candidate) =>
+      !isOnPageOf(candidate, candidate.confidence >= HIGH_CONFIDENCE ? translations : practice),
   );
   return [...practice, ...prose];
 }

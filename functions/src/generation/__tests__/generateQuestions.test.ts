@@ -161,3 +161,15 @@ describe('refusals', () => {
     expect(generateQuestions(createInput(blocks))).toEqual({ status: 'failed', failCode });
   });
 });
+
+it('does not read a foreign-language dictionary as a lesson glossary', () => {
+  const entries = [
+    '**beber** to drink, sip',
+    '**correr** to run, race',
+    '**dormir** to sleep, rest',
+    '**escribir** to write, spell',
+    '**llorar** to cry, weep',
+  ];
+  const questions = generateFrom('# Spanish vocabulary', ...entries);
+  expect(new Set(questions.map(({ concept }) => concept))).toEqual(new Set(['Spanish verbs']));
+});

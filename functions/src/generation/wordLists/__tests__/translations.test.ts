@@ -197,6 +197,7 @@ describe('a foreign-language list', () => {
     ].join('\n');
     const answers = writeCandidates(['# Spanish', block]).map(({ answer }) => answer);
     expect(answers).toContain('meter');
+    expect(findCandidate(['# Spanish', block], 'Spanish word “meter”')?.answer).toBe('to put');
     expect(answers).not.toContain('pata');
   });
 

@@ -26,7 +26,7 @@ export interface ListLine {
 const EXERCISE_INSTRUCTION =
   /^\W*(?:\w[.)] )?(?:match|join|link|connect|draw (?:a )?lines?|pair up|translate|unscramble|correct the|relie[zr]?|associe[zr]?|trouve[zr]? les paires|empareja|relaciona|une (?:las|los|con)|verbinde|ordne|was passt|abbina|collega|cysyllt\w+)\b/i;
 const NUMBERS_HEADING = /numbers|counting|nombres|chiffres|números|zahlen|numeri|rhifau/i;
-const ARTICLE = /^(?:der|die|das|eine?|l[aeo]s?|l['’]|une?|una|el|il)$/i;
+export const ARTICLE = /^(?:der|die|das|eine?|l[aeo]s?|l['’]|une?|una|el|il)$/i;
 /** An item number has a full stop or a bracket, and a figure to learn has neither. */
 const NUMBER_LINE = /^\d{1,4} (?![.)])|[ =–-]\d{1,4}$/;
 const LETTER_MARKER = /^\(?[a-z][.)](?: |$)/i;

@@ -1,5 +1,5 @@
 import type { SourceSpan } from '../../types';
-import { getEnglishShare } from '../dictionary';
+import { getEnglishShare, isEnglishWord } from '../dictionary';
 import { type Cell, type ListLine, sliceSpan } from './readListLines';
 
 /** Two neighbouring texts of a list, in printed order. */
@@ -19,6 +19,13 @@ const LABEL_CELL = new RegExp(String.raw`^\(?${LABEL}\.?(?: \d(?:/\d)?)?\)?$`, '
 const INLINE_LABEL = new RegExp(String.raw`,? (?:\((${LABEL})\.?\)|(${LABEL})\.)(?=,| |$)`);
 const SEPARATOR =
   / ?(?:[=→⇒↔]|->) ?| [-–—]{1,2} |(?<=\p{L})[–—] ?|: | ?\.{3,} (?=\p{L})(?!.* [-–=] )/u;
+/** A headword that only a label or the "to" of a verb separates from its meaning. */
+const UNPUNCTUATED_ENTRY = new RegExp(
+  String.raw`^(\p{L}+)(?: \(\p{L}+\))? (?:${LABEL}\. |(?=to \p{L}))`,
+  'u',
+);
+/** The start of an example phrase, whose last word and meaning wrap to the next line. */
+const UNFINISHED_EXAMPLE = /; (?:\p{L}+ ){0,2}(\p{L}+)$/u;
 const MAX_ENTRY_LENGTH = 200;
 
 function createPair(
@@ -41,7 +48,7 @@ function createPair(
   };
 }
 
-/** Reads "left - right", "left (right)" and the dictionary form "left, m., right". */
+/** Reads "left - right", "left (right)" and the dictionary forms "left, m., right" and "left m. right". */
 function readEntry({ text, source }: Cell, line: ListLine): Pair[] {
   if (text.length > MAX_ENTRY_LENGTH) return [];
   const separator = SEPARATOR.exec(text);
@@ -49,6 +56,9 @@ function readEntry({ text, source }: Cell, line: ListLine): Pair[] {
     const right = text.slice(separator.index + separator[0].length);
     return [createPair(text.slice(0, separator.index), right, 'separator', line, source)];
   }
+  const [prefix, firstWord] = UNPUNCTUATED_ENTRY.exec(text) ?? [];
+  if (prefix && firstWord && (prefix.includes('.') || !isEnglishWord(firstWord)))
+    return [createPair(prefix.trim(), text.slice(prefix.length), 'unpunctuated', line, source)];
   // A hyphen without spaces separates only where an English article or "to" follows it.
   const [, foreign, english] = /^([^-]+)-((?:the|an?|to) [^-]+)$/.exec(text) ?? [];
   if (foreign && english) return [createPair(foreign, english, 'separator', line, source)];
@@ -139,10 +149,16 @@ function removeContinuations(lines: readonly ListLine[]): readonly ListLine[] {
   });
 }
 
+function continuesExample(line: ListLine, previous: ListLine | undefined): boolean {
+  const lastWord = UNFINISHED_EXAMPLE.exec(previous?.text ?? '')?.[1];
+  return lastWord !== undefined && !isEnglishWord(lastWord) && / to /.test(line.text);
+}
+
 /** Reads the pairs of every line outside an exercise, in reading order. */
 export function readPairs(allLines: readonly ListLine[]): Pair[] {
   const lines = removeContinuations(allLines).filter(
-    ({ isUnreliable, text }) => !isUnreliable && !text.includes('__'),
+    (line, index, all) =>
+      !line.isUnreliable && !line.text.includes('__') && !continuesExample(line, all[index - 1]),
   );
   const isInline = (line: ListLine): boolean =>
     getContentCells(line).length === 1 ||

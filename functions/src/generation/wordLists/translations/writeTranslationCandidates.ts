@@ -12,6 +12,7 @@ const MIN_CONCEPT_SIZE = 5;
 const MAX_ENTRY_COUNT = 120;
 /** Without a language, a few unknown words are more likely a glossary of technical terms. */
 const MIN_UNIDENTIFIED_COUNT = 10;
+const FACT_KEY_PREFIX = 'translation:';
 const CONFIDENCE = {
   firstDirection: 0.93,
   secondDirection: 0.8,
@@ -90,6 +91,10 @@ function writeBothDirections(
   ];
 }
 
+export function isTranslationCandidate({ factKey }: Candidate): boolean {
+  return factKey.startsWith(FACT_KEY_PREFIX);
+}
+
 /** Asks each entry of a foreign-language list in both directions. `titles` may name the language. */
 export function writeTranslationCandidates(pairs: readonly Pair[], titles: string): Candidate[] {
   const entries = readTranslations(pairs).slice(0, MAX_ENTRY_COUNT);
@@ -114,7 +119,7 @@ export function writeTranslationCandidates(pairs: readonly Pair[], titles: strin
       ...question,
       concept: selectConcept(entry, entries, language),
       source: entry.source,
-      factKey: `translation:${direction}:${key}`,
+      factKey: `${FACT_KEY_PREFIX}${direction}:${key}`,
       confidence:
         (direction === index % 2 ? CONFIDENCE.firstDirection : CONFIDENCE.secondDirection) -
         penalty,
