@@ -34,7 +34,7 @@ export interface Taggable {
 }
 
 /** Returns the noun or name that the material uses most. */
-export function findMainNoun(text: StudyText): string | undefined {
+function findMainNoun(text: StudyText): string | undefined {
   const isTopicWord = ({ text: word, lemma }: Token): boolean =>
     (!STRUCTURE_WORDS.has(lemma) || /(graphy|logy|istry)$/.test(lemma)) &&
     !/^(BCE?|AD|CE)$/.test(word) &&
