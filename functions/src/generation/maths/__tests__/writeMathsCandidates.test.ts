@@ -252,3 +252,9 @@ it('skips a decimal that a fraction follows', () => {
 it('starts the working inside brackets that are printed last', () => {
   expect(solveSheet(['4 × 5 − (9 − 2) ='])[0]?.explanation).toContain('brackets: 9 − 2 = 7');
 });
+
+it('cites the instruction above a bare number', () => {
+  const [{ source }] = solveSheet(['Round to the nearest 10.', 'a) 467']);
+
+  expect(source.contextStart?.blockIndex).toBe(source.blockIndex - 1);
+});

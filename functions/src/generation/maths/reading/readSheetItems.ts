@@ -1,5 +1,10 @@
+import { QUESTION_LIMITS } from '@pagesprout/domain/limits';
+
 import type { Block, ExtractedPage, TextRange } from '../../../extraction/types';
+import { joinSpans } from '../../analysis/clauses';
 import { splitSegments } from '../../segments/splitSegments';
+import { getExcerpt } from '../../selection/validateCandidate';
+import type { SourceSpan } from '../../types';
 import type { SheetItem } from '../types';
 import { getItemNumberLength } from './itemNumbers';
 import { type MarkedRange, splitAtMarkers } from './markers';
@@ -80,6 +85,16 @@ function splitParts(block: Block, start: number, instruction: string): Part[] {
   });
 }
 
+/** Returns `item` extended back to its instruction, if one excerpt can hold both. */
+function citeInstruction(
+  instruction: SourceSpan | undefined,
+  item: SourceSpan,
+  pages: readonly ExtractedPage[],
+): SourceSpan {
+  const span = instruction && joinSpans(instruction, item);
+  return span && getExcerpt(span, pages).length <= QUESTION_LIMITS.maxExcerptLength ? span : item;
+}
+
 /** Splits the pages into single problems and sentences, each with the instruction above it. */
 export function readSheetItems(pages: readonly ExtractedPage[]): SheetItem[] {
   const headings = pages.flatMap(({ blocks }) => blocks).filter(({ type }) => type === 'heading');
@@ -90,6 +105,7 @@ export function readSheetItems(pages: readonly ExtractedPage[]): SheetItem[] {
   const items: SheetItem[] = [];
   /** One instruction, or the cells of a header row, each of which applies to the rows below. */
   let instructions = [''];
+  let instructionSource: SourceSpan | undefined;
   for (const { pageNumber, blocks } of pages) {
     const workingSteps = findWorkingSteps(blocks);
     const fragments = findFragments(blocks);
@@ -98,6 +114,7 @@ export function readSheetItems(pages: readonly ExtractedPage[]): SheetItem[] {
       const parts = splitParts(block, getItemNumberLength(blocks, blockIndex), instructions.join());
       if (block.table && parts.length > 1 && parts.every(({ text }) => HEADER_CELL.test(text))) {
         instructions = [...parts.map(({ text }) => text), instructions.at(-1) ?? ''];
+        instructionSource = { pageNumber, blockIndex, start: 0, end: block.text.length };
         return;
       }
       for (const { start, end, hasMarker, text: printedText } of parts) {
@@ -108,13 +125,19 @@ export function readSheetItems(pages: readonly ExtractedPage[]): SheetItem[] {
         // A dash and a space before an unnumbered item is a bullet, not a minus sign.
         const text = normalizeNotation(hasMarker ? printedText : printedText.replace(/^[–-] /, ''));
         const isListed = hasMarker || parts.length > 1;
-        const source = { pageNumber, blockIndex, start, end };
-        const applicable = /^[\d.,/ %£−]+$/.test(text) ? instructions : instructions.slice(-1);
-        if (!hasStrayFragment(block, source, fragments))
+        const span = { pageNumber, blockIndex, start, end };
+        const isOnlyNumbers = /^[\d.,/ %£−]+$/.test(text);
+        const needsInstruction = isOnlyNumbers && !text.includes(' − ');
+        const source = needsInstruction ? citeInstruction(instructionSource, span, pages) : span;
+        const applicable = isOnlyNumbers ? instructions : instructions.slice(-1);
+        if (!hasStrayFragment(block, span, fragments))
           items.push(
             ...applicable.map((instruction) => ({ text, instruction, title, isListed, source })),
           );
-        if (isInstruction(text)) instructions = [text];
+        if (isInstruction(text)) {
+          instructions = [text];
+          instructionSource = span;
+        }
       }
     });
   }
