@@ -79,9 +79,9 @@ export function readObjectOptions(
   event: StoryEvent,
   story: Story,
 ): (Options & { end: number; head: Token }) | null {
-  const thing = readThing(tokens, start);
-  const head = thing?.nouns.at(-1);
-  if (!thing || !head) return null;
+  const objectPhrase = readThing(tokens, start);
+  const head = objectPhrase?.nouns.at(-1);
+  if (!objectPhrase || !head) return null;
   const sameVerbEvents = story.events.filter(
     (other) =>
       getVerbLemma(other) === getVerbLemma(event) && [null, event.actor].includes(other.actor),
@@ -93,7 +93,7 @@ export function readObjectOptions(
   const distractors: string[] = [];
   for (const { text, nouns } of sortByLengthGap(
     listStoryThings(story),
-    thing.text,
+    objectPhrase.text,
     (other) => other.text,
   )) {
     const stems = nouns.map(({ lower }) => getWordStem(lower));
@@ -107,12 +107,12 @@ export function readObjectOptions(
   return distractors.length === 0
     ? null
     : {
-        answer: thing.text,
-        end: thing.end,
+        answer: objectPhrase.text,
+        end: objectPhrase.end,
         head,
         distractors: [
           ...distractors,
-          ...sortByLengthGap(stock, thing.text, (text) => text).slice(0, 1),
+          ...sortByLengthGap(stock, objectPhrase.text, (text) => text).slice(0, 1),
         ],
       };
 }

@@ -61,13 +61,13 @@ export function readPlaceOptions(
   const preposition = tokens[start]?.lower ?? '';
   if (!PLACE_PREPOSITIONS.has(preposition)) return null;
   const noun = readNounOptions(tokens, start + 1, event, story);
-  const place = noun?.set.kind === 'place' ? noun : readPlaceName(tokens, start + 1, story);
-  if (!place || isWord(tokens[place.end], 'and', 'or', ',')) return null;
+  const location = noun?.set.kind === 'place' ? noun : readPlaceName(tokens, start + 1, story);
+  if (!location || isWord(tokens[location.end], 'and', 'or', ',')) return null;
   const isLocative = ['in', 'on', 'at', 'upon'].includes(preposition);
   return {
-    end: place.end,
-    answer: `${preposition} ${place.answer}`,
-    distractors: place.distractors.map(
+    end: location.end,
+    answer: `${preposition} ${location.answer}`,
+    distractors: location.distractors.map(
       (text) => `${isLocative ? getLocativePreposition(text) : preposition} ${text}`,
     ),
   };

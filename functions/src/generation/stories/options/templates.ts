@@ -72,7 +72,7 @@ export function fillTemplates(
   const character =
     others.find((other) => isNamedIn(other, answer)) ??
     others.find(({ mentionCount }) => mentionCount > 2);
-  const thing = plot.keyThings.find((noun) => !nearbyStems.has(getWordStem(noun)));
+  const keyNoun = plot.keyThings.find((noun) => !nearbyStems.has(getWordStem(noun)));
   const usable = shuffleSeeded(templates[listName], answer).filter(
     (template) => !isSupported(template, nearbyStems),
   );
@@ -86,7 +86,7 @@ export function fillTemplates(
     ).slice(0, 1);
   return [
     ...fillPlaceholder('{character}', character?.label),
-    ...fillPlaceholder('{thing}', thing && `the ${thing}`),
+    ...fillPlaceholder('{thing}', keyNoun && `the ${keyNoun}`),
     ...selectNearest(usable.filter((template) => !/\{(?:character|thing)\}/.test(template))),
   ];
 }
