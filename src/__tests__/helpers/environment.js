@@ -22,4 +22,8 @@ module.exports = class EmulatorEnvironment extends TestEnvironment {
       NODE_GLOBAL_NAMES.map((name) => [name, globalThis[name]]),
     );
   }
+
+  handleTestEvent({ name, test }) {
+    if (name === 'test_start') this.global.currentTest = test;
+  }
 };

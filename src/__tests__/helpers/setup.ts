@@ -28,8 +28,24 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
 }));
 
+// The Firestore emulator sometimes corrupts a listen stream (firebase/firebase-tools#8654), and the
+// app then reports that it is offline. Only a test during which that happened may run again.
+const testsWithCorruptStream = new WeakSet();
+jest.retryTimes(1, { logErrorsBeforeRetry: true });
+beforeEach(() => {
+  const { currentTest } = globalThis;
+  if (currentTest.invocations > 1 && !testsWithCorruptStream.has(currentTest)) {
+    throw new Error(
+      `"${currentTest.name}" failed with no corrupt stream; its error is logged above`,
+    );
+  }
+});
+
 // The emulators push updates at any time, so they cannot be wrapped in act().
 const logError = console.error;
 console.error = (message, ...details) => {
+  if (details.join().includes('Received message larger than max')) {
+    testsWithCorruptStream.add(globalThis.currentTest);
+  }
   if (!String(message).includes('not wrapped in act')) logError(message, ...details);
 };
