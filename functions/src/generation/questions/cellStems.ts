@@ -49,13 +49,13 @@ function isOwnedHeader(attribute: string): boolean {
   );
 }
 
-function isManyThings(entity: string): boolean {
+function isCommonPlural(entity: string): boolean {
   return isPlural(entity) && !/^\p{Lu}/u.test(entity);
 }
 
 /** Returns the question for a header that is worded with a verb: "Needed for", "How it is formed". */
 function writeVerbStem({ attribute, entity }: CellWording): string | null {
-  const isMany = isManyThings(entity);
+  const isMany = isCommonPlural(entity);
   const beVerb = isMany ? 'are' : 'is';
   const header = attribute.toLowerCase();
   if (PASSIVE_HEADER.test(header)) return `What ${beVerb} ${entity} ${header}?`;
@@ -77,7 +77,7 @@ export function writeCellStem(wording: CellWording): string | null {
   if (/^(reign|lifetime)$/i.test(attribute)) return `When was the ${attribute} of ${entity}?`;
   const [, counted = attribute] = /^number of (.+)$/i.exec(attribute) ?? [];
   if (isPlural(counted) && /^\d+$/.test(value) && !unit)
-    return `How many ${counted} ${isManyThings(entity) ? 'do' : 'does'} ${entity} have?`;
+    return `How many ${counted} ${isCommonPlural(entity) ? 'do' : 'does'} ${entity} have?`;
   const owner = `of ${entity}${unit ? ` (${unit})` : ''}`;
   if (isListHeader(attribute)) {
     const singular = toSingular(attribute);
@@ -99,7 +99,7 @@ export function writeCellStatement({ attribute, entity, value, unit }: CellWordi
     isDictionaryWord(firstWord.toLowerCase()) && !isUsuallyCapitalized(firstWord);
   const words = isCommonWord && !/^.+\p{Lu}/u.test(value) ? value.toLowerCase() : value;
   if (PASSIVE_HEADER.test(attribute)) {
-    return `${capitalize(entity)} ${isManyThings(entity) ? 'are' : 'is'} ${attribute.toLowerCase()} ${words}.`;
+    return `${capitalize(entity)} ${isCommonPlural(entity) ? 'are' : 'is'} ${attribute.toLowerCase()} ${words}.`;
   }
   const isAmountOrName = /^[\p{Lu}\d]/u.test(words) || words.split(' ').length <= 2;
   return isOwnedHeader(attribute) && isAmountOrName

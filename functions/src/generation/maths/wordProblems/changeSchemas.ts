@@ -2,7 +2,7 @@ import { GAIN_VERBS, getSign, isStartingAmount, LOSS_VERBS } from './gainsAndLos
 import {
   asksForNounOf,
   asksOnlyAbout,
-  countsSameThings,
+  countsSameNoun,
   getResultKind,
   getText,
   hasRateWord,
@@ -35,7 +35,7 @@ export const solveChange: Schema = (story) => {
   if (!start || remarks.length > 0 || !quantities.every(isPlainAmount) || !isStartingAmount(start))
     return null;
   const isOfSameKind = (change: Quantity): boolean =>
-    countsSameThings(start, change) &&
+    countsSameNoun(start, change) &&
     change.modifiers.every((word) => start.modifiers.includes(word));
   const signs = changes.map((change) => (isOfSameKind(change) ? getSign(start, change) : null));
   const asksForEnd = signs.includes('−')
@@ -102,7 +102,7 @@ export const solveMissingChange: Schema = (story) => {
   )
     return null;
   if (
-    !countsSameThings(start, end) ||
+    !countsSameNoun(start, end) ||
     !asksForNounOf(story, start) ||
     story.remarks.filter((word) => word === 'some').length > 1
   )
@@ -187,7 +187,7 @@ export const solveCashChange: Schema = ({ quantities, question, remarks }) => {
   const isPrice = (price: Quantity): boolean =>
     isPlainAmount(price) &&
     /^(?:buy|cost|spend)$/.test(price.clause.verb) &&
-    countsSameThings(payment ?? price, price);
+    countsSameNoun(payment ?? price, price);
   if (payment?.noun !== 'money' || otherPayment || !prices.every(isPrice)) return null;
   const cost =
     prices.length === 1 ? prices[0]?.digits : `(${prices.map(({ digits }) => digits).join(' + ')})`;

@@ -3,7 +3,7 @@ import { createWordSet } from '../../language/tokens';
 import {
   asksForNounOf,
   asksOnlyAbout,
-  countsSameThings,
+  countsSameNoun,
   getAction,
   getResultKind,
   getText,
@@ -57,7 +57,7 @@ export const solveDifference: Schema = (story) => {
     return isNamed(a, b) === isNamed(b, a) ? undefined : isNamed(a, b) ? a : b;
   };
   const [subject, standard] = [findNamed(first), findNamed(second)];
-  const isComparable = a.unit === null && b.unit === null ? a.noun !== '' : countsSameThings(a, b);
+  const isComparable = a.unit === null && b.unit === null ? a.noun !== '' : countsSameNoun(a, b);
   if (
     !subject ||
     !standard ||
@@ -115,7 +115,7 @@ export const solveComparedAmount: Schema = (story) => {
   )
     return null;
   if (
-    !countsSameThings(known, relative) ||
+    !countsSameNoun(known, relative) ||
     !asksForNounOf(story, known) ||
     TOTAL_QUESTION.test(question.text) ||
     isPortion(relative) ||
@@ -153,7 +153,7 @@ export const solveShortfall: Schema = (story) => {
     !isAsked ||
     hasRateWord(getText(target)) ||
     target.clause.words.includes('more') ||
-    !countsSameThings(target, saved)
+    !countsSameNoun(target, saved)
   )
     return null;
   return {

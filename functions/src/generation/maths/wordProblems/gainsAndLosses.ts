@@ -24,9 +24,9 @@ function isShared({ clause, before, after, unit, noun }: Quantity): boolean {
     /^(?:an?|the) .*(?:is|was|holds|contains)$/.test(before.join(' ')) &&
     unit !== null &&
     noun !== 'money';
-  const isInThing =
+  const isInObject =
     /^(?:on|in) it$/.test(after.join(' ')) || (noun === 'page' && clause.verb === 'have');
-  return clause.subject === 'there' || clause.subject === '' || isSizeOfThing || isInThing;
+  return clause.subject === 'there' || clause.subject === '' || isSizeOfThing || isInObject;
 }
 
 /** Returns whether `change` adds to or takes from the amount `start`, or null when it is unclear. */

@@ -4,7 +4,7 @@ import { findUnit } from '../measures/units';
 import {
   asksForNounOf,
   asksOnlyAbout,
-  countsSameThings,
+  countsSameNoun,
   getResultKind,
   getText,
   hasRateWord,
@@ -99,7 +99,7 @@ export const solveRate: Schema = (story) => {
     }
     const { noun } = story.question;
     if (
-      !countsSameThings(other, rate) ||
+      !countsSameNoun(other, rate) ||
       noun === '' ||
       noun === other.noun ||
       !groupNouns.includes(noun)
@@ -194,7 +194,7 @@ export const solveProportion: Schema = (story) => {
   const asksForOne =
     !target && new RegExp(`\\b(?:one|each|per|an?) (?:\\w+ )?${count.noun}\\b`).test(question.text);
   const asksForMany =
-    target?.clause.isQuestion && !hasRateWord(question.text) && countsSameThings(count, target);
+    target?.clause.isQuestion && !hasRateWord(question.text) && countsSameNoun(count, target);
   if (
     !(asksForOne || asksForMany) ||
     !asksOnlyAbout(story, [...listLemmas(a), b.noun, 'one', 'cost', 'price', 'pay', 'need', 'make'])

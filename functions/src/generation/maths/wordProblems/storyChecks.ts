@@ -54,7 +54,7 @@ export function isPlainAmount(quantity: Quantity): boolean {
 }
 
 /** True when `other` counts the same things as `first`, in the same unit, or leaves them out. */
-export function countsSameThings(first: Quantity, other: Quantity): boolean {
+export function countsSameNoun(first: Quantity, other: Quantity): boolean {
   if (other.noun === '') return first.noun !== '' && first.unit === null && other.unit === null;
   return other.noun === first.noun && (first.noun !== 'money' || other.unit === first.unit);
 }

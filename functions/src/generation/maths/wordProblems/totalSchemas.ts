@@ -3,7 +3,7 @@ import { getAncestors, getNounSynset, getSenses } from '../../language/wordNet';
 import {
   asksForNounOf,
   asksOnlyAbout,
-  countsSameThings,
+  countsSameNoun,
   getAction,
   getResultKind,
   hasRateWord,
@@ -77,8 +77,7 @@ export const solveTotal: Schema = (story) => {
     return null;
 
   const isOneKind =
-    quantities.every((quantity) => countsSameThings(first, quantity)) &&
-    asksForNounOf(story, first);
+    quantities.every((quantity) => countsSameNoun(first, quantity)) && asksForNounOf(story, first);
   const isOneCategory =
     question.noun !== '' &&
     quantities.every(
@@ -135,7 +134,7 @@ export const solveRest: Schema = (story) => {
   )?.[1];
   if (!whole || !description || !quantities.every(isPlainAmount) || whole.noun === '') return null;
   const isPart = (part: Quantity): boolean =>
-    part.before.length === 0 && part.clause.verb === 'be' && countsSameThings(whole, part);
+    part.before.length === 0 && part.clause.verb === 'be' && countsSameNoun(whole, part);
   const isAsked =
     question.lemmas.includes(getLemma(description)) &&
     asksOnlyAbout(story, [...listLemmas(whole), getLemma(description)]);

@@ -39,7 +39,7 @@ function isPortable(noun: Token): boolean {
 }
 
 /** Returns the portable thing that the indefinite noun phrase at `start` names, or null. */
-function readThing(tokens: readonly Token[], start: number): Thing | null {
+function readObjectPhrase(tokens: readonly Token[], start: number): Thing | null {
   const end = findExtendedPhraseEnd(tokens, start);
   const phrase = tokens.slice(start, end);
   const head = phrase.at(-1);
@@ -55,13 +55,13 @@ function readThing(tokens: readonly Token[], start: number): Thing | null {
     : null;
 }
 
-function listStoryThings(story: Story): Thing[] {
+function listStoryNouns(story: Story): Thing[] {
   return story.sentences
     .flatMap(({ tokens }) =>
       tokens.flatMap((_, start) =>
         isWord(tokens[start - 1], 'like', 'as', 'of', 'was', 'is', ',')
           ? []
-          : (readThing(tokens, start) ?? []),
+          : (readObjectPhrase(tokens, start) ?? []),
       ),
     )
     .filter(
@@ -79,7 +79,7 @@ export function readObjectOptions(
   event: StoryEvent,
   story: Story,
 ): (Options & { end: number; head: Token }) | null {
-  const objectPhrase = readThing(tokens, start);
+  const objectPhrase = readObjectPhrase(tokens, start);
   const head = objectPhrase?.nouns.at(-1);
   if (!objectPhrase || !head) return null;
   const sameVerbEvents = story.events.filter(
@@ -92,7 +92,7 @@ export function readObjectOptions(
   ]);
   const distractors: string[] = [];
   for (const { text, nouns } of sortByLengthGap(
-    listStoryThings(story),
+    listStoryNouns(story),
     objectPhrase.text,
     (other) => other.text,
   )) {

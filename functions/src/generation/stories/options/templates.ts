@@ -72,7 +72,7 @@ export function fillTemplates(
   const character =
     others.find((other) => isNamedIn(other, answer)) ??
     others.find(({ mentionCount }) => mentionCount > 2);
-  const keyNoun = plot.keyThings.find((noun) => !nearbyStems.has(getWordStem(noun)));
+  const keyNoun = plot.keyNouns.find((noun) => !nearbyStems.has(getWordStem(noun)));
   const usable = shuffleSeeded(templates[listName], answer).filter(
     (template) => !isSupported(template, nearbyStems),
   );

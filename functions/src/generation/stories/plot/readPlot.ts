@@ -17,10 +17,10 @@ export interface Plot extends Story {
   actions: Statement[];
   spokenLines: SpokenLine[];
   /** The portable things that the story mentions more than once, most frequent first. */
-  keyThings: string[];
+  keyNouns: string[];
 }
 
-function listKeyThings({ sentences, stemCounts }: Story): string[] {
+function listKeyNouns({ sentences, stemCounts }: Story): string[] {
   const getCount = (noun: string): number => stemCounts.get(getWordStem(noun)) ?? 0;
   const nouns = sentences
     .flatMap(({ tokens }) => tokens)
@@ -43,7 +43,7 @@ export function readPlot(story: Story): Plot {
     statementsByEvent,
     actions: statements.filter(isAction),
     spokenLines: listSpokenLines(story),
-    keyThings: listKeyThings(story),
+    keyNouns: listKeyNouns(story),
   };
 }
 

@@ -71,12 +71,12 @@ function describeSubject(event: StoryEvent, story: Story): string | null {
     (isWeather || isWord(first, 'there', 'nobody', 'everyone', 'everybody'))
   )
     return first?.lower ?? null;
-  const isThing =
+  const isObject =
     isNoun(subject.at(-1)) &&
     subject.length <= MAX_SUBJECT_LENGTH &&
     findExtendedPhraseEnd(subject, 0) === subject.length &&
     !subject.some(isBackgroundNoun);
-  const restated = isThing ? restatePhrase(subject, event, story) : null;
+  const restated = isObject ? restatePhrase(subject, event, story) : null;
   return restated && joinTokens(restated.tokens);
 }
 

@@ -69,7 +69,7 @@ function startsPrepositionalObject({ event, complement }: Statement, index: numb
 }
 
 /** False for a person, a place and a main character, which "what" does not ask for. */
-function isThing(noun: string, verb: string, plot: Plot): boolean {
+function isObject(noun: string, verb: string, plot: Plot): boolean {
   const set = findNounSet(noun);
   if (set?.kind === 'place')
     return set.isPortable === true || (verb === 'build' && getSemanticClass(noun) === 'artefact');
@@ -114,7 +114,7 @@ function findObjectGap(statement: Statement, start: number, plot: Plot): Gap | n
   if (
     !options ||
     isBackgroundNoun(options.head) ||
-    !isThing(options.head.lemma, verb, plot) ||
+    !isObject(options.head.lemma, verb, plot) ||
     !endsObject(statement, options.end)
   )
     return null;

@@ -3,7 +3,7 @@ import { getBeForm } from '../../language/inflection';
 import { findNounPhraseEnd } from '../../language/phrases';
 import { createWordSet, isNoun, isWord, joinTokens } from '../../language/tokens';
 import { isNamedIn } from '../options/characterOptions';
-import { selectOtherDeeds } from '../options/deedOptions';
+import { selectOtherActions } from '../options/actionOptions';
 import { formatOptions } from '../options/formatOptions';
 import { fillTemplates } from '../options/templates';
 import { getVerbLemma, isAsserted } from '../plot/events';
@@ -76,7 +76,7 @@ function askIntention(statement: Statement, plot: Plot): StoryQuestion[] {
   const doer = plot.characters.find((character) => isNamedIn(character, listener)) ?? event.actor;
   const options = formatOptions({
     answer,
-    distractors: selectOtherDeeds(answer, doer, event, plot),
+    distractors: selectOtherActions(answer, doer, event, plot),
   });
   const words = [
     'what',

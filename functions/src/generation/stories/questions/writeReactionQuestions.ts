@@ -1,6 +1,10 @@
 import { DISTRACTOR_COUNT } from '../../distractors/distractorCounts';
 import { getContentStems, getWordStem } from '../../language/contentWords';
-import { isTransferable, listDistantActions, selectInventedDeeds } from '../options/deedOptions';
+import {
+  isTransferable,
+  listDistantActions,
+  selectInventedActions,
+} from '../options/actionOptions';
 import { formatOptions } from '../options/formatOptions';
 import { getDoForm, getPronoun, getSiblings, getVerbLemma, isPast } from '../plot/events';
 import { findOccasion, type Occasion } from '../plot/occasions';
@@ -52,7 +56,7 @@ function listAlternatives(
   return listDistantActions(answer, action.event, plot, isEligible).slice(0, DISTRACTOR_COUNT);
 }
 
-function askDeed(
+function askAction(
   action: Statement,
   answer: string,
   alternatives: readonly Statement[],
@@ -62,7 +66,7 @@ function askDeed(
   const { event, subject } = action;
   const distractors = [
     ...alternatives.map(({ predicate }) => predicate),
-    ...selectInventedDeeds(answer, event, plot),
+    ...selectInventedActions(answer, event, plot),
   ];
   const options = formatOptions({ answer, distractors }, getPronoun(event.actor) ?? '');
   return createQuestion(
@@ -108,7 +112,7 @@ function askReaction(action: Statement, plot: Plot): StoryQuestion[] {
     return [];
   const question =
     action.event.actor && isDeed(action)
-      ? askDeed(action, predicate, alternatives, occasion, plot)
+      ? askAction(action, predicate, alternatives, occasion, plot)
       : askHappening(action, predicate, alternatives, occasion);
   return [
     {

@@ -3,7 +3,7 @@ import { isComplete } from '../../language/phrases';
 import { tagWords } from '../../language/tagWords';
 import { createWordSet, isNoun, isWord, joinTokens, type Token } from '../../language/tokens';
 import { isNamedIn } from '../options/characterOptions';
-import { selectOtherDeeds } from '../options/deedOptions';
+import { selectOtherActions } from '../options/actionOptions';
 import { formatOptions } from '../options/formatOptions';
 import { getDoForm, getPronoun, isPast } from '../plot/events';
 import { isSelfContained } from '../plot/isSelfContained';
@@ -29,7 +29,7 @@ const POSSESSIVES = { male: 'his', female: 'her', plural: 'their', unknown: 'the
 const MAX_TOKEN_COUNT = 12;
 
 /** Returns the verb phrase `text` as the narrator would report it, or null when it is unclear. */
-function reportDeed(
+function reportAction(
   text: string,
   speaker: Character,
   listener: Character | undefined,
@@ -108,7 +108,7 @@ function askSpeechAct(line: SpokenLine, plot: Plot): StoryQuestion[] {
   const { text, speaker, event, evidence } = line;
   const listener = findListener(line, plot);
   const act = matchSpeechAct(line, listener?.character);
-  const deed = act && reportDeed(act.phrase, speaker, listener?.character, act.isRequest);
+  const deed = act && reportAction(act.phrase, speaker, listener?.character, act.isRequest);
   if (!deed) return [];
   const answer = joinTokens(deed);
   const question = `what ${getDoForm(event)} ${event.actorLabel} ${act.ending}?`;
@@ -118,7 +118,7 @@ function askSpeechAct(line: SpokenLine, plot: Plot): StoryQuestion[] {
     {
       form: 'intention',
       question,
-      ...formatOptions({ answer, distractors: selectOtherDeeds(answer, doer, event, plot) }),
+      ...formatOptions({ answer, distractors: selectOtherActions(answer, doer, event, plot) }),
       explanation: `The text gives the words of ${event.actorLabel}: ${quoteLine(text)}`,
       evidence: needsListener ? [...evidence, listener.source] : evidence,
       key: getLineKey(line),

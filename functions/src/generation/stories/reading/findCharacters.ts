@@ -77,7 +77,7 @@ function hasCommonerObjectSense(noun: string): boolean {
 }
 
 /** True for a name of several words that ends in a common noun for a thing: "Silver Street". */
-function isThingName(label: string): boolean {
+function isObjectName(label: string): boolean {
   const lastWord = label
     .toLowerCase()
     .replace(/ of .*/, '')
@@ -143,7 +143,7 @@ export function findCharacters(
     )
       return false;
     if (isPlaceName(key)) return speechCount > 1 || listVerbs(key).length > 3;
-    return speechCount > 0 || (verbs.length > 0 && !isMostlyLocation(key) && !isThingName(key));
+    return speechCount > 0 || (verbs.length > 0 && !isMostlyLocation(key) && !isObjectName(key));
   };
   const isFirstPerson = hasNarrator(clauses);
   const isCharacter = ({ key, noun, gender }: Reference): boolean =>

@@ -3,7 +3,7 @@ import type { Actor, Character, Mention, Referent, StoryClause, StoryEvent } fro
 import { getPronounGender } from './animacy';
 import { type Antecedent, findAntecedent } from './antecedents';
 import { findSubjectMention, getSubjectRole, listAntecedents } from './listAntecedents';
-import { resolveThing } from './resolveThing';
+import { resolveInanimate } from './resolveInanimate';
 import { resolveIt, resolvePair, resolveThey } from './resolveUngendered';
 
 const HISTORY_LENGTH = 60;
@@ -99,7 +99,7 @@ function resolveObject(
   mentions: readonly Mention[],
   history: Antecedent[],
 ): Referent | null {
-  if (isWord(token, 'it', 'them')) return resolveThing(token, event, previous);
+  if (isWord(token, 'it', 'them')) return resolveInanimate(token, event, previous);
   if (token.tag !== 'pronoun' || !isWord(token, 'him', 'her')) return null;
   // In "she took the key with her" the pronoun is the actor.
   const isReflexive = isWord(

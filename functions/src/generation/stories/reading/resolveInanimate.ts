@@ -6,7 +6,7 @@ import type { Referent, StoryEvent } from '../types';
  * Returns the direct object of `previous` as the referent of `pronoun`, as in "took the jar and hid
  * it", when no other noun of that clause fits.
  */
-export function resolveThing(
+export function resolveInanimate(
   pronoun: Token,
   event: StoryEvent,
   previous: StoryEvent | undefined,

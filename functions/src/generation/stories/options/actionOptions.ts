@@ -64,13 +64,13 @@ export function isTransferable(
 }
 
 /** Returns infinitives to offer beside `deed`: what others do in other scenes, then stock deeds. */
-export function selectOtherDeeds(
+export function selectOtherActions(
   deed: string,
   doer: Character,
   event: StoryEvent,
   plot: Plot,
 ): string[] {
-  const storyDeeds = listDistantActions(
+  const storyActions = listDistantActions(
     deed,
     event,
     plot,
@@ -81,14 +81,14 @@ export function selectOtherDeeds(
       !/^(?:decide|begin|start|try|agree|come|ask|tell)$/.test(getVerbLemma(action.event)) &&
       !action.complement.some(({ isFinite }) => isFinite),
   ).map(({ event: other, complement }) => `${getVerbLemma(other)} ${joinTokens(complement)}`);
-  const stockDeeds = fillTemplates('deeds', deed, event, plot).filter(
+  const stockActions = fillTemplates('deeds', deed, event, plot).filter(
     (text) => !isNamedIn(doer, text),
   );
-  return [...storyDeeds.slice(0, MAX_STORY_DEED_COUNT), ...stockDeeds];
+  return [...storyActions.slice(0, MAX_STORY_DEED_COUNT), ...stockActions];
 }
 
 /** Returns stock deeds, in the tense of `event`, whose verbs the story never uses. */
-export function selectInventedDeeds(predicate: string, event: StoryEvent, plot: Plot): string[] {
+export function selectInventedActions(predicate: string, event: StoryEvent, plot: Plot): string[] {
   const storyVerbs = new Set(plot.events.map(getVerbLemma));
   const form = isPast(event) ? 'past' : event.actor?.gender === 'plural' ? 'base' : 'third_person';
   return fillTemplates('deeds', predicate, event, plot)
